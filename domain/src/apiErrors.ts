@@ -1,0 +1,50 @@
+import type { FieldErrors } from './fieldErrors';
+import type { ReturnLine } from './returns';
+
+/** The HTTP status of every error code that the API returns. */
+export const ERROR_STATUSES = {
+  malformed_request: 400,
+  invalid_credentials: 401,
+  unauthenticated: 401,
+  disabled: 403,
+  password_change_required: 403,
+  manager_required: 403,
+  not_found: 404,
+  sale_not_found: 404,
+  duplicate_id: 409,
+  duplicate_name: 409,
+  duplicate_invoice_number: 409,
+  invalid_status: 409,
+  lines_locked: 409,
+  no_lines: 409,
+  quote_changed: 409,
+  approved_amount_changed: 409,
+  not_dispatched: 409,
+  no_goods: 409,
+  no_return_check: 409,
+  return_conflict: 409,
+  request_too_large: 413,
+  file_too_large: 413,
+  photo_too_large: 413,
+  unsupported_file: 415,
+  not_a_pdf: 415,
+  empty_file: 422,
+  validation_failed: 422,
+  too_many_lines: 422,
+  idempotency_key_reused: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  database_unavailable: 503,
+  suggestions_unavailable: 503,
+  storage_full: 507,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  fieldErrors?: FieldErrors;
+  /** With return_conflict: the stored value of each stale line. */
+  conflictingLines?: ReturnLine[];
+}

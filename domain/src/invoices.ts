@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import {
+  dateSchema,
+  idSchema,
+  nameSchema,
+  positiveAmountSchema,
+} from './fields';
+
+export const invoiceSchema = z.object({
+  id: z.uuid(),
+  saleId: z.uuid(),
+  invoiceNo: z.string(),
+  invoiceDate: z.iso.date(),
+  amount: z.string(),
+  pdfKey: z.uuid(),
+});
+export type Invoice = z.output<typeof invoiceSchema>;
+
+export const invoiceListItemSchema = invoiceSchema.extend({
+  saleNumber: z.int(),
+  firmName: z.string(),
+  projectName: z.string(),
+  approvedAmount: z.string(),
+});
+export type InvoiceListItem = z.output<typeof invoiceListItemSchema>;
+
+export const invoiceFieldsSchema = z.object({
+  invoiceNo: nameSchema,
+  invoiceDate: dateSchema,
+  amount: positiveAmountSchema,
+  pdfKey: idSchema,
+});
+
+export const invoiceInputSchema = invoiceFieldsSchema.extend({
+  id: idSchema.optional(),
+});
+export type InvoiceInput = z.output<typeof invoiceInputSchema>;
+
+export const invoiceChangesSchema = invoiceFieldsSchema.partial();
+export type InvoiceChanges = z.output<typeof invoiceChangesSchema>;

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import type { IsoDate } from './dates';
+import {
+  dateSchema,
+  decimalSchema,
+  idSchema,
+  nameSchema,
+  optionalNameSchema,
+  optionalNoteSchema,
+  positiveAmountSchema,
+  shortTextSchema,
+} from './fields';
+import { MAX_LINES_PER_SALE } from './limits';
+import { pageQuerySchema } from './pagination';
+import { saleLineInputSchema } from './saleLines';
+import { FOLLOW_UP_KINDS } from './sales';
+import { SALE_STATUSES } from './saleStatus';
+
+export function hasValidRentalPeriod(sale: {
+  deliveryDate: IsoDate;
+  returnDueDate?: IsoDate | null;
+}): boolean {
+  return !sale.returnDueDate || sale.returnDueDate >= sale.deliveryDate;
+}
+
+export const saleFieldsSchema = z.object({
+  firmId: idSchema.optional(),
+  /** Used when firmId is absent. Reuses the firm of that name if one exists. */
+  newFirmName: nameSchema.optional(),
+  projectName: nameSchema,
+  contactName: optionalNameSchema,
+  deliveryAddress: optionalNoteSchema,
+  deliveryDate: dateSchema,
+  returnDueDate: dateSchema.nullish(),
+  warehouseId: idSchema,
+});
+
+export const saleInputSchema = saleFieldsSchema
+  .extend({
+    id: idSchema.optional(),
+    followUp: z
+      .object({ parentSaleId: idSchema, kind: z.enum(FOLLOW_UP_KINDS) })
+      .optional(),
+    lines: z
+      .array(saleLineInputSchema)
+      .max(MAX_LINES_PER_SALE, 'too_many_lines')
+      .optional(),
+  })
+  .refine(
+    input => input.firmId !== undefined || input.newFirmName !== undefined,
+    { path: ['firmId'], error: 'required' },
+  )
+  .refine(hasValidRentalPeriod, {
+    path: ['returnDueDate'],
+    error: 'return_before_delivery',
+  });
+export type SaleInput = z.output<typeof saleInputSchema>;
+
+export const saleChangesSchema = saleFieldsSchema.partial();
+export type SaleChanges = z.output<typeof saleChangesSchema>;
+
+/** "active" is what a phone prefetches: Draft, QuoteSent, Approved, awaiting dispatch, or outstanding. */
+export const SALE_FILTERS = ['outstanding', 'overdue', 'active'] as const;
+export type SaleFilter = (typeof SALE_FILTERS)[number];
+
+export const saleListQuerySchema = pageQuerySchema.extend({
+  search: shortTextSchema.optional(),
+  warehouseId: idSchema.optional(),
+  status: z.enum(SALE_STATUSES).optional(),
+  filter: z.enum(SALE_FILTERS).optional(),
+});
+export type SaleListQuery = z.output<typeof saleListQuerySchema>;
+
+export const markSentInputSchema = z.object({
+  expectedQuoteTotal: decimalSchema.optional(),
+});
+export type MarkSentInput = z.output<typeof markSentInputSchema>;
+
+export const cancelInputSchema = z.object({
+  wasDispatched: z.boolean().optional(),
+});
+export type CancelInput = z.output<typeof cancelInputSchema>;
+
+export const approvalInputSchema = z.object({
+  approvedAmount: positiveAmountSchema,
+  expectedQuoteTotal: decimalSchema.optional(),
+  expectedApprovedAmount: decimalSchema.optional(),
+});
+export type ApprovalInput = z.output<typeof approvalInputSchema>;
