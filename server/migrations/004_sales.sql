@@ -1,0 +1,64 @@
+-- The declaration order is the order of the sales list.
+CREATE TYPE sale_status AS ENUM ('Draft', 'QuoteSent', 'Approved', 'OnRent', 'Returned', 'Invoiced', 'Cancelled');
+
+CREATE TABLE sales (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sale_number integer GENERATED ALWAYS AS IDENTITY UNIQUE,
+  version integer NOT NULL DEFAULT 1,
+  status sale_status NOT NULL DEFAULT 'Draft',
+  firm_id uuid NOT NULL REFERENCES firms,
+  warehouse_id uuid NOT NULL REFERENCES warehouses,
+  project_name short_text NOT NULL,
+  contact_name short_text,
+  search_text text NOT NULL,
+  delivery_address long_text,
+  delivery_date date NOT NULL,
+  return_due_date date CHECK (return_due_date >= delivery_date),
+  -- line_count, cover_photo_key and quote_total are recalculated from sale_lines on every line write.
+  line_count integer NOT NULL DEFAULT 0 CHECK (line_count BETWEEN 0 AND 2000),
+  cover_photo_key uuid,
+  quote_total money_amount NOT NULL DEFAULT 0,
+  approved_amount money_amount CHECK (approved_amount > 0),
+  parent_sale_id uuid REFERENCES sales ON DELETE SET NULL,
+  follow_up_kind text CHECK (follow_up_kind IN ('RentAgain', 'AddItems', 'DamageCharge')),
+  approved_at timestamptz,
+  dispatched_at timestamptz,
+  returned_at timestamptz,
+  created_by uuid NOT NULL REFERENCES users,
+  created_at timestamptz NOT NULL,
+  updated_at timestamptz NOT NULL,
+  CONSTRAINT approved_sale_has_amount
+    CHECK (status IN ('Draft', 'QuoteSent', 'Cancelled') OR approved_amount IS NOT NULL),
+  CONSTRAINT rented_sale_is_dispatched
+    CHECK (status NOT IN ('OnRent', 'Returned') OR dispatched_at IS NOT NULL),
+  CONSTRAINT charge_is_not_dispatched
+    CHECK (follow_up_kind IS DISTINCT FROM 'DamageCharge' OR dispatched_at IS NULL)
+);
+CREATE INDEX ON sales (status, delivery_date DESC, sale_number DESC);
+CREATE INDEX ON sales (delivery_date);
+CREATE INDEX ON sales (firm_id);
+CREATE INDEX ON sales (parent_sale_id) WHERE parent_sale_id IS NOT NULL;
+
+CREATE TABLE sale_lines (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sale_id uuid NOT NULL REFERENCES sales ON DELETE CASCADE,
+  position integer NOT NULL CHECK (position >= 0),
+  item_name short_text NOT NULL,
+  folded_item_name text NOT NULL,
+  quantity integer NOT NULL CHECK (quantity BETWEEN 1 AND 999),
+  unit_price money_amount NOT NULL CHECK (unit_price <= 1000000),
+  photo_key uuid REFERENCES media,
+  suggested_names text[] NOT NULL DEFAULT '{}'
+);
+CREATE INDEX ON sale_lines (sale_id, position);
+
+CREATE TABLE sale_events (
+  id bigint GENERATED ALWAYS AS IDENTITY,
+  sale_id uuid NOT NULL REFERENCES sales ON DELETE CASCADE,
+  type text NOT NULL,
+  -- Null for the scheduled dispatch job.
+  actor_id uuid REFERENCES users,
+  occurred_at timestamptz NOT NULL,
+  changes jsonb NOT NULL,
+  PRIMARY KEY (sale_id, id)
+);

@@ -1,0 +1,37 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import { MAX_JSON_BYTES } from '@kulis/domain';
+
+import type { ServerContext } from './context';
+import { ApiError } from './http/apiError';
+import { createErrorHandler } from './http/errorHandler';
+import { createRequestLog } from './http/requestLog';
+import { registerRoutes } from './routes';
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('trust proxy', context.trustedProxyCount);
+  app.disable('etag');
+  app.disable('x-powered-by');
+
+  app.use(createRequestLog(context.logger));
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    // Phones are shared, and the HTTP cache of the operating system is not separated by user.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(express.json({ limit: MAX_JSON_BYTES }));
+
+  registerRoutes(app.router, context);
+
+  app.use(request => {
+    throw new ApiError(
+      'not_found',
+      `No route matches ${request.method} ${request.path}`,
+    );
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { DEFAULT_BUSINESS_TIME_ZONE } from '@kulis/domain';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Date().toLocaleDateString('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z
+    .string('is required')
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+});
+
+const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+  MEDIA_DIRECTORY: z.string('is required').min(1),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be an integer from 0 to 65535')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(3000),
+  BUSINESS_TIME_ZONE: z
+    .string()
+    .refine(isTimeZone, 'must be an IANA time zone')
+    .default(DEFAULT_BUSINESS_TIME_ZONE),
+  TRUSTED_PROXY_COUNT: z.coerce
+    .number('must be a non-negative integer')
+    .int()
+    .min(0)
+    .default(0),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+});
+
+export type ServerConfig = z.output<typeof serverEnvironmentSchema>;
+
+export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  return parseEnvironment(serverEnvironmentSchema, environment);
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}
+
+function parseEnvironment<Config>(
+  schema: z.ZodType<Config>,
+  environment: NodeJS.ProcessEnv,
+): Config {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      issue => `${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+  }
+  return result.data;
+}

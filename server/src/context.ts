@@ -1,0 +1,28 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import { getBusinessDate, type IsoDate } from '@kulis/domain';
+
+import type { MediaStore } from './features/media/mediaStore';
+import type { SuggestionService } from './features/suggestions/suggestionService';
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export const systemClock: Clock = { getNow: () => new Date() };
+
+/** The dependencies that an entry point hands to createApp. */
+export interface ServerContext {
+  pool: Pool;
+  mediaStore: MediaStore;
+  suggestionService: SuggestionService;
+  clock: Clock;
+  logger: Logger;
+  businessTimeZone: string;
+  trustedProxyCount: number;
+}
+
+export function getToday(context: ServerContext): IsoDate {
+  return getBusinessDate(context.clock.getNow(), context.businessTimeZone);
+}

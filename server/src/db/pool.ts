@@ -1,0 +1,51 @@
+import { Client, Pool, type PoolClient, TypeOverrides, types } from 'pg';
+import type { Logger } from 'pino';
+
+/** A pool for a single statement, or the client of a transaction. */
+export type Database = Pool | PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function createTypeParsers(): TypeOverrides {
+  const parseTimestamp = types.getTypeParser(types.builtins.TIMESTAMPTZ);
+  const parsers = new TypeOverrides();
+  // pg parses a date as local midnight by default, which shifts the day in other time zones.
+  parsers.setTypeParser(types.builtins.DATE, text => text);
+  parsers.setTypeParser(types.builtins.TIMESTAMPTZ, text =>
+    parseTimestamp(text).toISOString(),
+  );
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // A dropped connection emits "error" on the pool while idle and on its client while checked out.
+  // Either event would end the process without a listener.
+  const logDisconnect = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'Database connection lost');
+  pool.on('error', logDisconnect);
+  pool.on('connect', client => client.on('error', logDisconnect));
+  return pool;
+}
+
+/** Opens a single connection. The caller ends it. */
+export async function connectDatabase(databaseUrl: string): Promise<Client> {
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`,
+      { cause: error },
+    );
+  }
+}

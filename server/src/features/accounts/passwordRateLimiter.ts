@@ -1,0 +1,72 @@
+import { hash } from 'node:crypto';
+
+import type { Request } from 'express';
+import type { Pool } from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { foldName } from '@kulis/domain';
+
+import { ApiError } from '../../http/apiError';
+
+const WINDOW_SECONDS = 15 * 60;
+const MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS = 10;
+const MAX_FAILURES_PER_ADDRESS = 100;
+
+/** Limits failed password attempts. An account's limit is per address, so a stranger cannot lock it out. */
+export class PasswordRateLimiter {
+  private readonly accountLimiter: RateLimiterPostgres;
+  private readonly addressLimiter: RateLimiterPostgres;
+
+  constructor(pool: Pool) {
+    const options = {
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      duration: WINDOW_SECONDS,
+    };
+    this.accountLimiter = new RateLimiterPostgres({
+      ...options,
+      keyPrefix: 'account',
+      points: MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS,
+    });
+    this.addressLimiter = new RateLimiterPostgres({
+      ...options,
+      keyPrefix: 'address',
+      points: MAX_FAILURES_PER_ADDRESS,
+    });
+  }
+
+  /** Counts the attempt before it runs, so that concurrent guesses count, and refunds it on success. */
+  async runAttempt<Result>(
+    request: Request,
+    username: string,
+    attempt: () => Promise<Result>,
+  ): Promise<Result> {
+    // The store rejects keys over 255 characters.
+    const addressKey = hash('sha256', request.ip ?? '');
+    const accountKey = hash('sha256', `${request.ip} ${foldName(username)}`);
+    try {
+      await this.accountLimiter.consume(accountKey);
+      await this.addressLimiter.consume(addressKey);
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) {
+        throw rejection;
+      }
+      const retrySeconds = Math.ceil(rejection.msBeforeNext / 1000);
+      request.res?.setHeader('Retry-After', retrySeconds);
+      throw new ApiError(
+        'rate_limited',
+        `Too many failed password attempts; retry in ${retrySeconds} seconds`,
+      );
+    }
+
+    const result = await attempt();
+    await Promise.all([
+      this.accountLimiter.delete(accountKey),
+      this.addressLimiter.reward(addressKey),
+    ]);
+    return result;
+  }
+}

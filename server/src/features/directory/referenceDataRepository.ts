@@ -1,0 +1,19 @@
+import type { ReferenceData } from '@kulis/domain';
+
+import type { Database } from '../../db/pool';
+
+type StoredReferenceData = Omit<ReferenceData, 'businessTimeZone'>;
+
+export async function selectReferenceData(
+  database: Database,
+): Promise<StoredReferenceData> {
+  const { rows } = await database.query<StoredReferenceData>(
+    `SELECT
+       (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name) ORDER BY name), '[]')
+        FROM firms WHERE NOT is_archived) AS firms,
+       (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name) ORDER BY name), '[]')
+        FROM warehouses WHERE NOT is_archived) AS warehouses,
+       (SELECT vat_rate FROM company_profile) AS "vatRate"`,
+  );
+  return rows[0];
+}

@@ -1,0 +1,58 @@
+import type { Database } from '../../db/pool';
+import type { WriteContext } from '../../http/write';
+
+export type MediaKind = 'photo' | 'pdf' | 'xlsx';
+
+export interface MediaRecord {
+  key: string;
+  kind: MediaKind;
+  contentType: string;
+  byteCount: number;
+  contentHash: Buffer;
+}
+
+/** Returns false when the key exists. Blocks while a concurrent transaction inserts the same key. */
+export async function insertMedia(
+  { client, user, now }: WriteContext,
+  media: MediaRecord,
+): Promise<boolean> {
+  const { rowCount } = await client.query(
+    `INSERT INTO media (key, kind, content_type, byte_count, content_hash, created_by, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (key) DO NOTHING`,
+    [
+      media.key,
+      media.kind,
+      media.contentType,
+      media.byteCount,
+      media.contentHash,
+      user.id,
+      now,
+    ],
+  );
+  return rowCount === 1;
+}
+
+export async function findMedia(
+  database: Database,
+  key: string,
+): Promise<MediaRecord | undefined> {
+  const { rows } = await database.query<MediaRecord>(
+    `SELECT key, kind, content_type AS "contentType", byte_count AS "byteCount", content_hash AS "contentHash"
+     FROM media WHERE key = $1`,
+    [key],
+  );
+  return rows[0];
+}
+
+export async function selectKeysOfKind(
+  database: Database,
+  keys: string[],
+  kind: MediaKind,
+): Promise<Set<string>> {
+  const { rows } = await database.query<{ key: string }>(
+    'SELECT key FROM media WHERE key = ANY($1) AND kind = $2',
+    [keys, kind],
+  );
+  return new Set(rows.map(row => row.key));
+}

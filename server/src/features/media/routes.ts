@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Router } from 'express';
+
+import { mediaQuerySchema } from '@kulis/domain';
+
+import type { ServerContext } from '../../context';
+import { ApiError, createValidationError } from '../../http/apiError';
+import { getIdempotencyKey } from '../../http/idempotency';
+import { getIdParameter, parseInput } from '../../http/input';
+import { runWrite } from '../../http/write';
+import { parseMultipartFile } from './multipart';
+import { findMedia } from './repository';
+import { storeMedia } from './service';
+import { inspectUpload } from './uploadInspection';
+
+export function registerMediaRoutes(
+  router: Router,
+  context: ServerContext,
+): void {
+  router.post('/media', parseMultipartFile, async (request, response) => {
+    if (!request.file) {
+      throw createValidationError({ file: 'required' });
+    }
+    const key = getIdempotencyKey(request) ?? randomUUID();
+    const file = await inspectUpload(request.file);
+    await runWrite(context, request, write =>
+      storeMedia(write, context.mediaStore, key, file),
+    );
+    if (file.kind === 'photo') {
+      context.suggestionService.notifyPhotoStored(key);
+    }
+    response.status(201).json({ key });
+  });
+
+  router.get('/media/:key', async (request, response) => {
+    const key = getIdParameter(request, 'key');
+    const { size } = parseInput(mediaQuerySchema, request.query);
+    const media = await findMedia(context.pool, key);
+    if (!media || (size === 'thumbnail' && media.kind !== 'photo')) {
+      throw new ApiError('not_found', `Media ${key} has no ${size} file`);
+    }
+    const content = await context.mediaStore.readFile(key, size);
+    response
+      .type(size === 'thumbnail' ? 'image/jpeg' : media.contentType)
+      .send(content);
+  });
+}

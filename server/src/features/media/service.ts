@@ -1,0 +1,89 @@
+import { hash } from 'node:crypto';
+
+import type { FieldErrors } from '@kulis/domain';
+
+import type { Database } from '../../db/pool';
+import { ApiError, createValidationError } from '../../http/apiError';
+import type { WriteContext } from '../../http/write';
+import type { MediaStore } from './mediaStore';
+import {
+  findMedia,
+  insertMedia,
+  type MediaKind,
+  selectKeysOfKind,
+} from './repository';
+
+export interface MediaFile {
+  kind: MediaKind;
+  contentType: string;
+  content: Buffer;
+  thumbnail?: Buffer;
+}
+
+/** Flushes the files before the row commits, so no row lacks its file. An existing key is never overwritten. */
+export async function storeMedia(
+  write: WriteContext,
+  mediaStore: MediaStore,
+  key: string,
+  file: MediaFile,
+): Promise<void> {
+  const { kind, contentType, content, thumbnail } = file;
+  const contentHash = hash('sha256', content, 'buffer');
+  const isInserted = await insertMedia(write, {
+    key,
+    kind,
+    contentType,
+    byteCount: content.length,
+    contentHash,
+  });
+  if (!isInserted) {
+    const existingMedia = await findMedia(write.client, key);
+    if (!existingMedia?.contentHash.equals(contentHash)) {
+      throw new ApiError(
+        'duplicate_id',
+        `Media key ${key} already holds another file`,
+      );
+    }
+    return;
+  }
+  await mediaStore.writeFile(key, 'original', content);
+  if (thumbnail) {
+    await mediaStore.writeFile(key, 'thumbnail', thumbnail);
+  }
+}
+
+/** keysByField maps a request field to its media key. Absent keys are skipped. */
+export async function assertMediaKind(
+  database: Database,
+  kind: MediaKind,
+  keysByField: Record<string, string | null | undefined>,
+): Promise<void> {
+  const keys = Object.values(keysByField).filter(
+    key => typeof key === 'string',
+  );
+  if (keys.length === 0) {
+    return;
+  }
+  const validKeys = await selectKeysOfKind(database, keys, kind);
+  const fieldErrors: FieldErrors = {};
+  for (const [field, key] of Object.entries(keysByField)) {
+    if (key && !validKeys.has(key)) {
+      fieldErrors[field] = 'unknown_reference';
+    }
+  }
+  if (Object.keys(fieldErrors).length > 0) {
+    throw createValidationError(fieldErrors);
+  }
+}
+
+/** Checks the photoKey of every entry of a request's `lines` array. */
+export function assertLinePhotos(
+  database: Database,
+  lines: { photoKey?: string | null }[],
+): Promise<void> {
+  const entries = lines.map((line, index) => [
+    `lines.${index}.photoKey`,
+    line.photoKey,
+  ]);
+  return assertMediaKind(database, 'photo', Object.fromEntries(entries));
+}

@@ -1,0 +1,74 @@
+import sharp from 'sharp';
+
+import { hasPdfSignature, MAX_PHOTO_PIXELS } from '@kulis/domain';
+
+import { ApiError } from '../../http/apiError';
+import type { MediaFile } from './service';
+
+const THUMBNAIL_EDGE_PIXELS = 320;
+const THUMBNAIL_QUALITY = 72;
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
+
+/** Identifies an upload by its content. The file name and declared type only select the error message. */
+export async function inspectUpload(
+  file: Express.Multer.File,
+): Promise<MediaFile> {
+  const content = file.buffer;
+  if (content.length === 0) {
+    throw new ApiError('empty_file', 'file is empty');
+  }
+  if (hasPdfSignature(content)) {
+    return { kind: 'pdf', contentType: 'application/pdf', content };
+  }
+  if (
+    file.mimetype === 'application/pdf' ||
+    /\.pdf$/i.test(file.originalname)
+  ) {
+    throw new ApiError(
+      'not_a_pdf',
+      'file is declared as a PDF, but its content is not a PDF',
+    );
+  }
+  return inspectPhoto(content);
+}
+
+async function inspectPhoto(content: Buffer): Promise<MediaFile> {
+  const { format, width, height } = await sharp(content, {
+    limitInputPixels: false,
+  })
+    .metadata()
+    .catch(rejectUndecodableFile);
+  if (!PHOTO_FORMATS.includes(format)) {
+    throw new ApiError(
+      'unsupported_file',
+      `file has format ${format}; supported formats are JPEG, PNG, WebP and PDF`,
+    );
+  }
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw new ApiError(
+      'photo_too_large',
+      `file has ${width} × ${height} pixels; the limit is 50 megapixels`,
+    );
+  }
+  // Metadata alone does not prove that the pixels decode; creating the thumbnail does.
+  const thumbnail = await sharp(content, {
+    autoOrient: true,
+    failOn: 'truncated',
+  })
+    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: THUMBNAIL_QUALITY })
+    .toBuffer()
+    .catch(rejectUndecodableFile);
+  return { kind: 'photo', contentType: `image/${format}`, content, thumbnail };
+}
+
+function rejectUndecodableFile(): never {
+  throw new ApiError(
+    'unsupported_file',
+    'file is not a PDF or a decodable JPEG, PNG or WebP image',
+  );
+}

@@ -1,0 +1,40 @@
+import type { Router } from 'express';
+
+import {
+  itemNameRequestSchema,
+  photoSearchRequestSchema,
+  returnMatchRequestSchema,
+} from '@kulis/domain';
+
+import type { ServerContext } from '../../context';
+import { parseInput } from '../../http/input';
+import { assertMediaKind } from '../media/service';
+import { getSaleHeader } from '../sales/repository';
+
+export function registerSuggestionRoutes(
+  router: Router,
+  { pool, suggestionService }: ServerContext,
+): void {
+  router.post('/suggest/item-name', async (request, response) => {
+    const input = parseInput(itemNameRequestSchema, request.body);
+    await assertMediaKind(pool, 'photo', { photoKey: input.photoKey });
+    const suggestions = await suggestionService.suggestItems(input);
+    response.json({
+      suggestedNames: suggestions.map(suggestion => suggestion.itemName),
+      suggestions,
+    });
+  });
+
+  router.post('/suggest/return-match', async (request, response) => {
+    const input = parseInput(returnMatchRequestSchema, request.body);
+    await assertMediaKind(pool, 'photo', { photoKey: input.photoKey });
+    await getSaleHeader(pool, input.saleId);
+    response.json(await suggestionService.matchReturnPhoto(input));
+  });
+
+  router.post('/suggest/sales-by-photo', async (request, response) => {
+    const { photoKey } = parseInput(photoSearchRequestSchema, request.body);
+    await assertMediaKind(pool, 'photo', { photoKey });
+    response.json(await suggestionService.findSalesByPhoto(photoKey));
+  });
+}

@@ -1,0 +1,16 @@
+import type {
+  ItemNameRequest,
+  ItemSuggestion,
+  PhotoSearchResult,
+  ReturnMatch,
+  ReturnMatchRequest,
+} from '@kulis/domain';
+
+export interface SuggestionService {
+  /** Starts background work on a new photo and returns at once. */
+  notifyPhotoStored(photoKey: string): void;
+  suggestItems(request: ItemNameRequest): Promise<ItemSuggestion[]>;
+  matchReturnPhoto(request: ReturnMatchRequest): Promise<ReturnMatch>;
+  findSalesByPhoto(photoKey: string): Promise<PhotoSearchResult>;
+  close(): Promise<void>;
+}

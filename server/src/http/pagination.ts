@@ -1,0 +1,38 @@
+import type { z } from 'zod';
+
+import type { Page } from '@kulis/domain';
+
+import { createValidationError } from './apiError';
+
+/** Returns the sort key of the previous page's last row, or undefined for the first page. */
+export function decodeCursor<SortKey>(
+  sortKeySchema: z.ZodType<SortKey>,
+  cursor: string | undefined,
+): SortKey | undefined {
+  if (!cursor) {
+    return undefined;
+  }
+  try {
+    return sortKeySchema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
+  } catch {
+    throw createValidationError({ cursor: 'invalid' });
+  }
+}
+
+/** rows must be selected with LIMIT limit + 1: the extra row shows that another page exists. */
+export function buildPage<Item>(
+  rows: Item[],
+  limit: number,
+  getSortKey: (item: Item) => object,
+): Page<Item> {
+  if (rows.length <= limit) {
+    return { items: rows, nextCursor: null };
+  }
+  const sortKey = getSortKey(rows[limit - 1]);
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: Buffer.from(JSON.stringify(sortKey)).toString('base64url'),
+  };
+}

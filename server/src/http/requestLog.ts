@@ -1,0 +1,22 @@
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+/** Logs one line per request. Headers, bodies and query strings can hold secrets and are left out. */
+export function createRequestLog(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startTime = performance.now();
+    response.once('finish', () => {
+      logger.info(
+        {
+          method: request.method,
+          path: request.path,
+          status: response.statusCode,
+          durationMs: Math.round(performance.now() - startTime),
+          userId: request.user?.id,
+        },
+        'Request completed',
+      );
+    });
+    next();
+  };
+}

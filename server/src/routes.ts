@@ -1,0 +1,34 @@
+import type { Router } from 'express';
+
+import type { ServerContext } from './context';
+import { registerAccountRoutes } from './features/accounts/routes';
+import { registerDirectoryRoutes } from './features/directory/routes';
+import { registerHealthRoutes } from './features/health/routes';
+import { registerInvoiceRoutes } from './features/invoices/routes';
+import { registerMediaRoutes } from './features/media/routes';
+import { registerReturnRoutes } from './features/returns/routes';
+import { registerSaleHistoryRoutes } from './features/saleHistory/routes';
+import { registerSaleLineRoutes } from './features/saleLines/routes';
+import { registerSaleRoutes } from './features/sales/routes';
+import { registerSuggestionRoutes } from './features/suggestions/routes';
+import {
+  requireAccessToken,
+  requirePermanentPassword,
+} from './http/authentication';
+
+/** All features share one router: Express defers to the next event loop turn whenever it leaves a nested one. */
+export function registerRoutes(router: Router, context: ServerContext): void {
+  registerHealthRoutes(router, context);
+  registerAccountRoutes(router, context);
+
+  router.use(requireAccessToken(context), requirePermanentPassword);
+
+  registerSaleRoutes(router, context);
+  registerSaleLineRoutes(router, context);
+  registerSaleHistoryRoutes(router, context);
+  registerReturnRoutes(router, context);
+  registerInvoiceRoutes(router, context);
+  registerMediaRoutes(router, context);
+  registerSuggestionRoutes(router, context);
+  registerDirectoryRoutes(router, context);
+}

@@ -1,0 +1,32 @@
+import { pino } from 'pino';
+
+import { readServerConfig } from './config';
+import { systemClock } from './context';
+import { migrateDatabase } from './db/migrate';
+import { type ServerDependencies, startServer } from './startServer';
+
+/** Reads the configuration, migrates the database and serves until SIGINT or SIGTERM. */
+export async function runServerProcess(
+  createSuggestionService: ServerDependencies['createSuggestionService'],
+): Promise<void> {
+  try {
+    const config = readServerConfig(process.env);
+    const logger = pino({ level: config.LOG_LEVEL });
+    await migrateDatabase(config.DATABASE_URL, logger);
+    const server = await startServer(config, {
+      clock: systemClock,
+      logger,
+      createSuggestionService,
+    });
+    const shutdownSignal = new Promise(resolve =>
+      process.once('SIGINT', resolve).once('SIGTERM', resolve),
+    );
+    logger.info({ host: config.HOST, port: server.port }, 'Server listening');
+
+    logger.info({ signal: await shutdownSignal }, 'Server stopping');
+    await server.close();
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exit(1);
+  }
+}
