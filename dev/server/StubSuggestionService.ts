@@ -1,0 +1,70 @@
+import type { Pool } from 'pg';
+
+import {
+  type ItemNameRequest,
+  type ItemSuggestion,
+  type Language,
+  MAX_SUGGESTION_COUNT,
+  type PhotoSearchResult,
+  type ReturnMatch,
+  type ReturnMatchRequest,
+} from '@kulis/domain';
+import { selectSaleLines } from '@kulis/server/src/features/saleLines/repository';
+import type { SuggestionService } from '@kulis/server/src/features/suggestions/suggestionService';
+import { ApiError } from '@kulis/server/src/http/apiError';
+
+const FIXED_NAMES: Record<Language, string[]> = {
+  en: ['Top hat', 'Brass candlestick', 'Leather suitcase'],
+  tr: ['Silindir şapka', 'Pirinç şamdan', 'Deri bavul'],
+};
+
+/** Returns fixed names and a sale's first lines without looking at the photo. */
+export class StubSuggestionService implements SuggestionService {
+  isFailing = false;
+
+  constructor(private readonly pool: Pool) {}
+
+  notifyPhotoStored(): void {}
+
+  async suggestItems({ language }: ItemNameRequest): Promise<ItemSuggestion[]> {
+    this.assertAvailable();
+    return FIXED_NAMES[language].map(itemName => ({
+      itemName,
+      examplePhotoKey: null,
+      lastPrice: null,
+    }));
+  }
+
+  async matchReturnPhoto({
+    saleId,
+    checkedSaleLineIds = [],
+  }: ReturnMatchRequest): Promise<ReturnMatch> {
+    this.assertAvailable();
+    const lines = await selectSaleLines(this.pool, saleId);
+    const candidateSaleLineIds = lines
+      .filter(line => line.photoKey && !checkedSaleLineIds.includes(line.id))
+      .slice(0, MAX_SUGGESTION_COUNT)
+      .map(line => line.id);
+    return {
+      saleLineId: candidateSaleLineIds[0] ?? null,
+      candidateSaleLineIds,
+      isConfidentMatch: false,
+    };
+  }
+
+  async findSalesByPhoto(): Promise<PhotoSearchResult> {
+    this.assertAvailable();
+    return { matches: [] };
+  }
+
+  async close(): Promise<void> {}
+
+  private assertAvailable(): void {
+    if (this.isFailing) {
+      throw new ApiError(
+        'suggestions_unavailable',
+        'StubSuggestionService.isFailing is true',
+      );
+    }
+  }
+}
