@@ -14,8 +14,8 @@ import { normalizeName } from './text';
 import { parseTypedAmount } from './typedAmount';
 
 // PostgreSQL rejects NUL, and XML (xlsx) rejects the other control characters and unpaired surrogates.
-
 const UNSTORABLE_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
   /[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]/u;
 
 /** Returns zod parameters that report "required" for an absent value and errorCode otherwise. */
