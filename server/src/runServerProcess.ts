@@ -3,9 +3,10 @@ import { pino } from 'pino';
 import { readServerConfig } from './config';
 import { systemClock } from './context';
 import { migrateDatabase } from './db/migrate';
+import { startDispatchJob } from './jobs/dispatchJob';
 import { type ServerDependencies, startServer } from './startServer';
 
-/** Reads the configuration, migrates the database and serves until SIGINT or SIGTERM. */
+/** Reads the configuration, migrates the database, then serves and runs the jobs until SIGINT or SIGTERM. */
 export async function runServerProcess(
   createSuggestionService: ServerDependencies['createSuggestionService'],
 ): Promise<void> {
@@ -18,12 +19,14 @@ export async function runServerProcess(
       logger,
       createSuggestionService,
     });
+    const jobs = [startDispatchJob(server.context)];
     const shutdownSignal = new Promise(resolve =>
       process.once('SIGINT', resolve).once('SIGTERM', resolve),
     );
     logger.info({ host: config.HOST, port: server.port }, 'Server listening');
 
     logger.info({ signal: await shutdownSignal }, 'Server stopping');
+    await Promise.all(jobs.map(job => job.stop()));
     await server.close();
   } catch (error) {
     console.error((error as Error).message);
