@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { idSchema, nameSchema, optionalNameSchema } from './fields';
+import {
+  idSchema,
+  nameSchema,
+  optionalNameSchema,
+  shortTextSchema,
+} from './fields';
+import { pageQuerySchema } from './pagination';
 
 export const warehouseSchema = z.object({
   id: z.uuid(),
@@ -52,6 +58,11 @@ export const firmChangesSchema = firmFieldsSchema
   .extend({ isArchived: z.boolean() })
   .partial();
 export type FirmChanges = z.output<typeof firmChangesSchema>;
+
+export const firmListQuerySchema = pageQuerySchema.extend({
+  search: shortTextSchema.optional(),
+});
+export type FirmListQuery = z.output<typeof firmListQuerySchema>;
 
 const namedReferenceSchema = z.object({ id: z.uuid(), name: z.string() });
 export type NamedReference = z.output<typeof namedReferenceSchema>;

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { getBusinessDate, type IsoDate, type IsoTimestamp } from './dates';
 import {
   dateSchema,
   idSchema,
   nameSchema,
   positiveAmountSchema,
 } from './fields';
+import type { SaleHeader } from './sales';
 
 export const invoiceSchema = z.object({
   id: z.uuid(),
@@ -39,3 +41,21 @@ export type InvoiceInput = z.output<typeof invoiceInputSchema>;
 
 export const invoiceChangesSchema = invoiceFieldsSchema.partial();
 export type InvoiceChanges = z.output<typeof invoiceChangesSchema>;
+
+type SaleTimestamps = Pick<
+  SaleHeader,
+  'returnedAt' | 'approvedAt' | 'createdAt'
+>;
+
+/** A sale enters the Awaiting list when it is approved, and again when its goods are back. */
+export function getAwaitingSinceTimestamp(sale: SaleTimestamps): IsoTimestamp {
+  return sale.returnedAt ?? sale.approvedAt ?? sale.createdAt;
+}
+
+/** Returns the date since which an Approved or Returned sale has waited for its invoice. */
+export function getAwaitingSinceDate(
+  sale: SaleTimestamps,
+  timeZone: string,
+): IsoDate {
+  return getBusinessDate(new Date(getAwaitingSinceTimestamp(sale)), timeZone);
+}

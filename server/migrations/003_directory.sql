@@ -24,6 +24,7 @@ CREATE TABLE firms (
   email short_text,
   is_archived boolean NOT NULL DEFAULT false
 );
+CREATE INDEX ON firms (name);
 
 CREATE TABLE company_profile (
   is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),

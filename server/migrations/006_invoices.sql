@@ -8,3 +8,7 @@ CREATE TABLE invoices (
   pdf_key uuid NOT NULL REFERENCES media
 );
 CREATE UNIQUE INDEX invoices_number_per_year ON invoices (folded_invoice_no, extract(YEAR FROM invoice_date));
+CREATE INDEX ON invoices (invoice_date, folded_invoice_no);
+
+CREATE INDEX sales_awaiting_invoice ON sales (coalesce(returned_at, approved_at, created_at), sale_number)
+  WHERE status IN ('Approved', 'Returned');

@@ -2,15 +2,19 @@ import type { Router } from 'express';
 
 import type { ServerContext } from './context';
 import { registerAccountRoutes } from './features/accounts/routes';
+import { registerCompanyProfileRoutes } from './features/companyProfile/routes';
 import { registerDirectoryRoutes } from './features/directory/routes';
+import { registerExpenseRoutes } from './features/expenses/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerInvoiceRoutes } from './features/invoices/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerPurchaseRoutes } from './features/purchases/routes';
 import { registerReturnRoutes } from './features/returns/routes';
 import { registerSaleHistoryRoutes } from './features/saleHistory/routes';
 import { registerSaleLineRoutes } from './features/saleLines/routes';
 import { registerSaleRoutes } from './features/sales/routes';
 import { registerSuggestionRoutes } from './features/suggestions/routes';
+import { registerSummaryRoutes } from './features/summary/routes';
 import {
   requireAccessToken,
   requirePermanentPassword,
@@ -31,4 +35,8 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerMediaRoutes(router, context);
   registerSuggestionRoutes(router, context);
   registerDirectoryRoutes(router, context);
+  registerPurchaseRoutes(router, context);
+  registerExpenseRoutes(router, context);
+  registerSummaryRoutes(router, context);
+  registerCompanyProfileRoutes(router, context);
 }

@@ -36,3 +36,15 @@ export function buildPage<Item>(
     nextCursor: Buffer.from(JSON.stringify(sortKey)).toString('base64url'),
   };
 }
+
+/** Like buildPage, for rows whose sortKey column is not part of the response. */
+export function buildPageFromKeyedRows<Row extends { sortKey: object }>(
+  rows: Row[],
+  limit: number,
+): Page<Omit<Row, 'sortKey'>> {
+  const { items, nextCursor } = buildPage(rows, limit, row => row.sortKey);
+  return {
+    items: items.map(({ sortKey: _sortKey, ...item }) => item),
+    nextCursor,
+  };
+}

@@ -1,17 +1,44 @@
 import type { Router } from 'express';
 
-import { invoiceChangesSchema, invoiceInputSchema } from '@kulis/domain';
+import {
+  invoiceChangesSchema,
+  invoiceInputSchema,
+  pageQuerySchema,
+} from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
 import { requireManager } from '../../http/authentication';
 import { getIdParameter, parseInput } from '../../http/input';
+import { buildPage, decodeCursor } from '../../http/pagination';
 import { runWrite } from '../../http/write';
+import {
+  awaitingSortKeySchema,
+  getAwaitingSortKey,
+  getInvoiceSortKey,
+  invoiceSortKeySchema,
+  selectAwaitingSales,
+  selectInvoices,
+} from './listRepository';
 import { correctInvoice, createInvoice } from './service';
 
 export function registerInvoiceRoutes(
   router: Router,
   context: ServerContext,
 ): void {
+  router.get('/invoices/awaiting', async (request, response) => {
+    const { cursor, limit } = parseInput(pageQuerySchema, request.query);
+    const after = decodeCursor(awaitingSortKeySchema, cursor);
+    const sales = await selectAwaitingSales(context.pool, after, limit + 1);
+    response.json(buildPage(sales, limit, getAwaitingSortKey));
+  });
+
+  router.get('/invoices', async (request, response) => {
+    const { cursor, limit } = parseInput(pageQuerySchema, request.query);
+    const after = decodeCursor(invoiceSortKeySchema, cursor);
+    const invoices = await selectInvoices(context.pool, after, limit + 1);
+    response.json(buildPage(invoices, limit, getInvoiceSortKey));
+  });
+
   router.post(
     '/sales/:saleId/invoice',
     requireManager,

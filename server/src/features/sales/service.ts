@@ -14,6 +14,7 @@ import { ApiError, createValidationError } from '../../http/apiError';
 import type { WriteContext } from '../../http/write';
 import { findOrCreateFirm } from '../directory/firmRepository';
 import { assertLinePhotos } from '../media/service';
+import { renameLinkedPurchases } from '../purchases/repository';
 import { listFieldChanges } from '../saleHistory/fieldChanges';
 import { insertSaleEvent } from '../saleHistory/repository';
 import { insertSaleLines, updateLineTotals } from '../saleLines/repository';
@@ -93,6 +94,7 @@ export async function updateSale(
     throw createValidationError({ returnDueDate: 'return_before_delivery' });
   }
   await updateSaleFields(write.client, saleId, changedSale);
+  await renameLinkedPurchases(write.client, saleId, changedSale.projectName);
   return recordSaleChange(write, sale, 'SaleUpdated');
 }
 

@@ -1,0 +1,57 @@
+import {
+  APPROVED_STATUSES,
+  type IsoMonth,
+  subtractMoney,
+  type Summary,
+  sumMoney,
+} from '@kulis/domain';
+
+import type { Database } from '../../db/pool';
+
+const TOP_FIRM_COUNT = 5;
+
+/** One statement, so the warehouse rows and the top firms come from the same snapshot. */
+export async function getSummary(
+  database: Database,
+  month: IsoMonth,
+): Promise<Summary> {
+  // Amounts are cast to text because a numeric inside JSON would be parsed as a float.
+  const { rows } = await database.query<
+    Pick<Summary, 'warehouses' | 'topFirms'>
+  >(
+    `WITH month_sales AS (
+       SELECT warehouse_id, firm_id, approved_amount
+       FROM sales
+       WHERE delivery_date >= $1::date AND delivery_date < $1 + interval '1 month' AND status = ANY ($2)
+     ), month_expenses AS MATERIALIZED (
+       SELECT warehouse_id, amount FROM expenses WHERE date >= $1 AND date < $1 + interval '1 month'
+     ), warehouse_totals AS MATERIALIZED (
+       SELECT id, name, is_archived,
+         (SELECT coalesce(sum(approved_amount), 0.00) FROM month_sales WHERE warehouse_id = warehouses.id) AS sales_total,
+         (SELECT coalesce(sum(amount), 0.00) FROM month_expenses WHERE warehouse_id = warehouses.id) AS expense_total
+       FROM warehouses
+     ), top_firms AS (
+       SELECT firms.id, firms.name, sum(approved_amount) AS sales_total
+       FROM month_sales
+       JOIN firms ON firms.id = month_sales.firm_id
+       GROUP BY firms.id
+       ORDER BY sales_total DESC, firms.name
+       LIMIT $3
+     )
+     SELECT
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'name', name, 'salesTotal', sales_total::text, 'expenseTotal', expense_total::text,
+          'netAmount', (sales_total - expense_total)::text) ORDER BY name), '[]')
+        FROM warehouse_totals
+        WHERE NOT is_archived OR sales_total > 0 OR expense_total > 0) AS warehouses,
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'name', name, 'salesTotal', sales_total::text) ORDER BY sales_total DESC, name), '[]')
+        FROM top_firms) AS "topFirms"`,
+    [`${month}-01`, APPROVED_STATUSES, TOP_FIRM_COUNT],
+  );
+  const { warehouses, topFirms } = rows[0];
+  const salesTotal = sumMoney(warehouses.map(row => row.salesTotal));
+  const expenseTotal = sumMoney(warehouses.map(row => row.expenseTotal));
+  const netAmount = subtractMoney(salesTotal, expenseTotal);
+  return { month, salesTotal, expenseTotal, netAmount, warehouses, topFirms };
+}
