@@ -1,0 +1,46 @@
+import type {
+  AppLifecycle,
+  DeviceServices,
+} from '@kulis/app/src/device/deviceServices';
+
+import { alerts } from './alerts';
+import { CalendarDatePicker } from './CalendarDatePicker';
+import { fakeCamera } from './fakeCamera';
+import { documentPicker, gallery } from './filePickers';
+import { fileStore } from './fileStore';
+import { fileTransfer } from './fileTransfer';
+import { imageResizer } from './imageResizer';
+import { connectivity, fetchUnlessOffline } from './network';
+import { shareSheet } from './shareSheet';
+import { keyValueStorage, secureStorage } from './storage';
+
+const appLifecycle: AppLifecycle = {
+  subscribe(listener) {
+    const notifyListener = (): void => listener(!document.hidden);
+    document.addEventListener('visibilitychange', notifyListener);
+    return () =>
+      document.removeEventListener('visibilitychange', notifyListener);
+  },
+};
+
+export const browserDeviceServices: DeviceServices = {
+  camera: fakeCamera,
+  gallery,
+  imageResizer,
+  documentPicker,
+  fileStore,
+  fileTransfer,
+  fetch: fetchUnlessOffline,
+  shareSheet,
+  secureStorage,
+  keyValueStorage,
+  connectivity,
+  appLifecycle,
+  DatePicker: CalendarDatePicker,
+  alerts,
+  haptics: { triggerFeedback() {} },
+  locale: {
+    getPreferredLanguage: () =>
+      navigator.language.startsWith('tr') ? 'tr' : 'en',
+  },
+};
