@@ -1,0 +1,16 @@
+<!-- Generated from assets/logo.svg by scripts/generateIcons.ts. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="1024"
+    android:viewportHeight="1024">
+    <group
+        android:pivotX="512"
+        android:pivotY="512"
+        android:scaleX="0.66"
+        android:scaleY="0.66">
+        <path
+            android:fillColor="#FFF6EC"
+            android:pathData="M232 232H792C805.3 232 816 242.7 816 256C816 269.3 805.3 280 792 280H232C218.7 280 208 269.3 208 256C208 242.7 218.7 232 232 232Z M232 304H304C304 430 292 530 250 612H232Z M324 304H396C392 440 352 548 274 612C312 530 324 430 324 304Z M416 304H500C492 460 424 570 324 612H303C376 540 412 436 416 304Z M232 636H266C284 684 292 736 294 792H232Z M287 636H324C356 680 374 732 380 792H314C312 736 304 684 287 636Z M792 304H720C720 430 732 530 774 612H792Z M700 304H628C632 440 672 548 750 612C712 530 700 430 700 304Z M608 304H524C532 460 600 570 700 612H721C648 540 612 436 608 304Z M792 636H758C740 684 732 736 730 792H792Z M737 636H700C668 680 650 732 644 792H710C712 736 720 684 737 636Z" />
+    </group>
+</vector>
