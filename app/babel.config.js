@@ -5,4 +5,11 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      // The plugin inlines every variable that a file reads, so it is limited to the entry point.
+      test: './index.js',
+      plugins: ['transform-inline-environment-variables'],
+    },
+  ],
 };

@@ -1,0 +1,35 @@
+import type { DeviceServices } from '../deviceServices';
+import { alerts } from './alerts';
+import { appLifecycle } from './appLifecycle';
+import { camera } from './camera';
+import { connectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
+import { fileStore } from './fileStore';
+import { fileTransfer } from './fileTransfer';
+import { gallery } from './gallery';
+import { haptics } from './haptics';
+import { imageResizer } from './imageResizer';
+import { keyValueStorage } from './keyValueStorage';
+import { locale } from './locale';
+import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+
+export const nativeDeviceServices: DeviceServices = {
+  camera,
+  gallery,
+  imageResizer,
+  documentPicker,
+  fileStore,
+  fileTransfer,
+  fetch: (url, options) => fetch(url, options),
+  shareSheet,
+  secureStorage,
+  keyValueStorage,
+  connectivity,
+  appLifecycle,
+  DatePicker,
+  alerts,
+  haptics,
+  locale,
+};
