@@ -48,3 +48,6 @@ export interface ErrorBody {
   /** With return_conflict: the stored value of each stale line. */
   conflictingLines?: ReturnLine[];
 }
+
+/** Every API response has this header, which tells it from the answer of a proxy or a Wi-Fi sign-in page. */
+export const API_MARKER_HEADER = 'kulis-api';

@@ -1,7 +1,7 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
-import { MAX_JSON_BYTES } from '@kulis/domain';
+import { API_MARKER_HEADER, MAX_JSON_BYTES } from '@kulis/domain';
 
 import type { ServerContext } from './context';
 import { ApiError } from './http/apiError';
@@ -20,6 +20,7 @@ export function createApp(context: ServerContext): Express {
   app.use((_request, response, next) => {
     // Phones are shared, and the HTTP cache of the operating system is not separated by user.
     response.setHeader('Cache-Control', 'no-store');
+    response.setHeader(API_MARKER_HEADER, '1');
     next();
   });
   app.use(express.json({ limit: MAX_JSON_BYTES }));
