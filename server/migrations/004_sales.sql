@@ -1,5 +1,11 @@
--- The declaration order is the order of the sales list.
 CREATE TYPE sale_status AS ENUM ('Draft', 'QuoteSent', 'Approved', 'OnRent', 'Returned', 'Invoiced', 'Cancelled');
+
+-- Ascends by status, then from the newest delivery date and sale number to the oldest. An index cannot seek
+-- to a cursor in a sort with mixed directions, so the three values are packed into one integer.
+CREATE FUNCTION calculate_sale_sort_key(status sale_status, delivery_date date, sale_number integer)
+RETURNS bigint IMMUTABLE PARALLEL SAFE
+RETURN array_position('{Draft,QuoteSent,Approved,OnRent,Returned,Invoiced,Cancelled}'::sale_status[], status)
+  * 1e15::bigint - (delivery_date - date '2000-01-01') * 1e10::bigint - sale_number;
 
 CREATE TABLE sales (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -14,7 +20,9 @@ CREATE TABLE sales (
   delivery_address long_text,
   delivery_date date NOT NULL,
   return_due_date date CHECK (return_due_date >= delivery_date),
-  -- line_count, cover_photo_key and quote_total are recalculated from sale_lines on every line write.
+  sort_key bigint NOT NULL GENERATED ALWAYS AS (calculate_sale_sort_key(status, delivery_date, sale_number)) STORED,
+  -- The next four columns are recalculated from sale_lines on every line write.
+  item_search_text text NOT NULL DEFAULT '',
   line_count integer NOT NULL DEFAULT 0 CHECK (line_count BETWEEN 0 AND 2000),
   cover_photo_key uuid,
   quote_total money_amount NOT NULL DEFAULT 0,
@@ -34,10 +42,23 @@ CREATE TABLE sales (
   CONSTRAINT charge_is_not_dispatched
     CHECK (follow_up_kind IS DISTINCT FROM 'DamageCharge' OR dispatched_at IS NULL)
 );
-CREATE INDEX ON sales (status, delivery_date DESC, sale_number DESC);
+CREATE INDEX ON sales (sort_key);
+CREATE INDEX ON sales (status, sort_key);
+CREATE INDEX ON sales (warehouse_id, sort_key);
+-- Serves the filters outstanding, overdue and active.
+CREATE INDEX sales_active ON sales (sort_key)
+  WHERE status IN ('Draft', 'QuoteSent', 'Approved')
+    OR (dispatched_at IS NOT NULL AND returned_at IS NULL)
+    OR (status = 'Invoiced' AND dispatched_at IS NULL AND follow_up_kind IS DISTINCT FROM 'DamageCharge');
+CREATE INDEX sales_awaiting_dispatch ON sales (delivery_date)
+  WHERE status IN ('Approved', 'Invoiced') AND dispatched_at IS NULL AND follow_up_kind IS DISTINCT FROM 'DamageCharge';
 CREATE INDEX ON sales (delivery_date);
 CREATE INDEX ON sales (firm_id);
 CREATE INDEX ON sales (parent_sale_id) WHERE parent_sale_id IS NOT NULL;
+-- Every search reads the whole pending list, so it is limited to 256 kB instead of the default 4 MB.
+CREATE INDEX sales_search ON sales
+  USING gin ((search_text || ' #' || sale_number::text || ' ' || item_search_text) gin_trgm_ops)
+  WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE sale_lines (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -45,6 +66,7 @@ CREATE TABLE sale_lines (
   position integer NOT NULL CHECK (position >= 0),
   item_name short_text NOT NULL,
   folded_item_name text NOT NULL,
+  search_text text NOT NULL,
   quantity integer NOT NULL CHECK (quantity BETWEEN 1 AND 999),
   unit_price money_amount NOT NULL CHECK (unit_price <= 1000000),
   photo_key uuid REFERENCES media,

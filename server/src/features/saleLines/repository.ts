@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { PoolClient } from 'pg';
 
-import { foldName, type SaleLine, type SaleLineInput } from '@kulis/domain';
+import {
+  foldName,
+  foldSearchText,
+  type SaleLine,
+  type SaleLineInput,
+} from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 
@@ -45,17 +50,20 @@ export async function insertSaleLines(
     index,
     item_name: line.itemName,
     folded_item_name: foldName(line.itemName),
+    search_text: foldSearchText(line.itemName),
     quantity: line.quantity,
     unit_price: line.unitPrice,
     photo_key: line.photoKey,
     suggested_names: line.suggestedNames ?? [],
   }));
   const { rows } = await client.query<SaleLine>(
-    `INSERT INTO sale_lines (id, sale_id, position, item_name, folded_item_name, quantity, unit_price, photo_key, suggested_names)
+    `INSERT INTO sale_lines (
+       id, sale_id, position, item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names
+     )
      SELECT id, $1, index + (SELECT coalesce(max(position) + 1, 0) FROM sale_lines WHERE sale_id = $1),
-       item_name, folded_item_name, quantity, unit_price, photo_key, suggested_names
+       item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names
      FROM json_to_recordset($2) AS line (
-       id uuid, index integer, item_name text, folded_item_name text, quantity integer,
+       id uuid, index integer, item_name text, folded_item_name text, search_text text, quantity integer,
        unit_price numeric, photo_key uuid, suggested_names text[]
      )
      RETURNING ${SALE_LINE_COLUMNS}`,
@@ -70,12 +78,13 @@ export async function updateSaleLineRow(
 ): Promise<void> {
   await client.query(
     `UPDATE sale_lines
-     SET item_name = $2, folded_item_name = $3, quantity = $4, unit_price = $5, photo_key = $6
+     SET item_name = $2, folded_item_name = $3, search_text = $4, quantity = $5, unit_price = $6, photo_key = $7
      WHERE id = $1`,
     [
       line.id,
       line.itemName,
       foldName(line.itemName),
+      foldSearchText(line.itemName),
       line.quantity,
       line.unitPrice,
       line.photoKey,
@@ -109,8 +118,10 @@ export async function updateLineTotals(
 ): Promise<void> {
   await client.query(
     `UPDATE sales
-     SET (line_count, quote_total) = (
-         SELECT count(*), coalesce(sum(quantity * unit_price), 0) FROM sale_lines WHERE sale_id = $1
+     SET (line_count, quote_total, item_search_text) = (
+         SELECT count(*), coalesce(sum(quantity * unit_price), 0),
+           coalesce(string_agg(DISTINCT sale_lines.search_text, ' '), '')
+         FROM sale_lines WHERE sale_id = $1
        ),
        cover_photo_key = (
          SELECT photo_key FROM sale_lines WHERE sale_id = $1 AND photo_key IS NOT NULL ORDER BY position LIMIT 1

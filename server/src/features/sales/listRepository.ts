@@ -12,12 +12,27 @@ import type { Database } from '../../db/pool';
 import { buildLikePatterns } from '../../db/search';
 import { SALE_HEADER_COLUMNS } from './repository';
 
+// PostgreSQL uses the indexes sales_search and sales_active only for expressions that match their definitions.
+const SEARCH_TEXT =
+  "search_text || ' #' || sale_number::text || ' ' || item_search_text";
+const IS_OUTSTANDING = 'dispatched_at IS NOT NULL AND returned_at IS NULL';
+const IS_ACTIVE = `
+  status IN ('Draft', 'QuoteSent', 'Approved')
+  OR (${IS_OUTSTANDING})
+  OR (status = 'Invoiced' AND dispatched_at IS NULL AND follow_up_kind IS DISTINCT FROM 'DamageCharge')`;
+
 export const saleSortKeySchema = z.object({
   status: z.enum(SALE_STATUSES),
   deliveryDate: dateSchema,
   saleNumber: z.int32(),
 });
 type SaleSortKey = z.output<typeof saleSortKeySchema>;
+
+interface SearchTerm {
+  pattern: string;
+  /** The firms whose name matches pattern. */
+  firmIds: string[];
+}
 
 export function getSaleSortKey({
   status,
@@ -27,42 +42,72 @@ export function getSaleSortKey({
   return { status, deliveryDate, saleNumber };
 }
 
-/** Returns up to query.limit + 1 sales that sort after `after`. */
+/**
+ * Returns up to query.limit + 1 sales that sort after `after`. The statement is unnamed so that it is planned
+ * for its values: a common term is found fastest in list order, and a rare one through the trigram index.
+ */
 export async function selectSales(
   database: Database,
   query: SaleListQuery,
   after: SaleSortKey | undefined,
   today: IsoDate,
 ): Promise<SaleHeader[]> {
+  const values: unknown[] = [];
+  const bindValue = (value: unknown): string => `$${values.push(value)}`;
+  const conditions = ['true'];
+
+  if (query.warehouseId) {
+    conditions.push(`warehouse_id = ${bindValue(query.warehouseId)}`);
+  }
+  if (query.status) {
+    conditions.push(`status = ${bindValue(query.status)}`);
+  }
+  if (query.filter) {
+    conditions.push(query.filter === 'active' ? IS_ACTIVE : IS_OUTSTANDING);
+  }
+  if (query.filter === 'overdue') {
+    conditions.push(`return_due_date < ${bindValue(today)}`);
+  }
+  if (after) {
+    const sortValues = [after.status, after.deliveryDate, after.saleNumber];
+    conditions.push(
+      `sort_key > calculate_sale_sort_key(${sortValues.map(bindValue).join(', ')})`,
+    );
+  }
+  for (const { pattern, firmIds } of await resolveSearchTerms(
+    database,
+    query.search,
+  )) {
+    conditions.push(
+      `${SEARCH_TEXT} LIKE ${bindValue(pattern)} OR firm_id = ANY (${bindValue(firmIds)})`,
+    );
+  }
+
   const { rows } = await database.query<SaleHeader>(
     `SELECT ${SALE_HEADER_COLUMNS}
      FROM sales
-     JOIN firms ON firms.id = sales.firm_id
-     WHERE concat(firms.search_text, ' ', sales.search_text, ' #', sale_number) LIKE ALL ($1)
-       AND ($2::uuid IS NULL OR warehouse_id = $2)
-       AND ($3::sale_status IS NULL OR status = $3)
-       AND CASE $4::text
-         WHEN 'outstanding' THEN dispatched_at IS NOT NULL AND returned_at IS NULL
-         WHEN 'overdue' THEN dispatched_at IS NOT NULL AND returned_at IS NULL AND return_due_date < $5
-         WHEN 'active' THEN returned_at IS NULL AND (
-           status <= 'OnRent' OR dispatched_at IS NOT NULL
-           OR status = 'Invoiced' AND follow_up_kind IS DISTINCT FROM 'DamageCharge')
-         ELSE true
-       END
-       AND ($6::sale_status IS NULL OR status > $6 OR status = $6 AND (delivery_date, sale_number) < ($7, $8))
-     ORDER BY status, delivery_date DESC, sale_number DESC
-     LIMIT $9`,
-    [
-      buildLikePatterns(query.search),
-      query.warehouseId,
-      query.status,
-      query.filter,
-      today,
-      after?.status,
-      after?.deliveryDate,
-      after?.saleNumber,
-      query.limit + 1,
-    ],
+     WHERE ${conditions.map(condition => `(${condition})`).join(' AND ')}
+     ORDER BY sort_key
+     LIMIT ${bindValue(query.limit + 1)}`,
+    values,
   );
+  return rows;
+}
+
+/** Firm names are matched apart from the sale's own text, so renaming a firm rewrites no sale. */
+async function resolveSearchTerms(
+  database: Database,
+  search: string | undefined,
+): Promise<SearchTerm[]> {
+  const patterns = buildLikePatterns(search);
+  if (patterns.length === 0) {
+    return [];
+  }
+  const { rows } = await database.query<SearchTerm>({
+    name: 'resolveSearchTerms',
+    text: `SELECT DISTINCT pattern, ARRAY(SELECT id FROM firms WHERE search_text LIKE pattern) AS "firmIds"
+           FROM unnest($1::text[]) AS pattern`,
+    values: [patterns],
+  });
   return rows;
 }
