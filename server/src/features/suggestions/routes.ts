@@ -2,6 +2,7 @@ import type { Router } from 'express';
 
 import {
   itemNameRequestSchema,
+  knownItemsQuerySchema,
   photoSearchRequestSchema,
   returnMatchRequestSchema,
 } from '@kulis/domain';
@@ -10,11 +11,17 @@ import type { ServerContext } from '../../context';
 import { parseInput } from '../../http/input';
 import { assertMediaKind } from '../media/service';
 import { getSaleHeader } from '../sales/repository';
+import { selectKnownItems } from './priceRepository';
 
 export function registerSuggestionRoutes(
   router: Router,
   { pool, suggestionService }: ServerContext,
 ): void {
+  router.get('/known-items', async (request, response) => {
+    const { firmId } = parseInput(knownItemsQuerySchema, request.query);
+    response.json({ items: await selectKnownItems(pool, firmId) });
+  });
+
   router.post('/suggest/item-name', async (request, response) => {
     const input = parseInput(itemNameRequestSchema, request.body);
     await assertMediaKind(pool, 'photo', { photoKey: input.photoKey });

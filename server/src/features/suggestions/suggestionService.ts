@@ -6,6 +6,13 @@ import type {
   ReturnMatchRequest,
 } from '@kulis/domain';
 
+import type { ServerContext } from '../../context';
+
+export type SuggestionContext = Pick<
+  ServerContext,
+  'pool' | 'mediaStore' | 'logger'
+>;
+
 export interface SuggestionService {
   /** Starts background work on a new photo and returns at once. */
   notifyPhotoStored(photoKey: string): void;

@@ -1,0 +1,58 @@
+/** In descending order: a user is waiting, a photo was just uploaded, an older photo lacks its embedding. */
+const PRIORITIES = ['request', 'upload', 'backlog'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+interface Task<Result> {
+  key: string;
+  priorities: Set<Priority>;
+  waiters: { resolve(result: Result): void; reject(error: unknown): void }[];
+}
+
+/** Runs one task at a time, by priority and then by arrival. Callers with the same key share one run. */
+export class PriorityTaskQueue<Result> {
+  private readonly tasks = new Map<string, Task<Result>>();
+  private isRunning = false;
+
+  constructor(private readonly runTask: (key: string) => Promise<Result>) {}
+
+  enqueueTask(key: string, priority: Priority): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const task: Task<Result> = this.tasks.get(key) ?? {
+        key,
+        priorities: new Set(),
+        waiters: [],
+      };
+      task.priorities.add(priority);
+      task.waiters.push({ resolve, reject });
+      this.tasks.set(key, task);
+      if (!this.isRunning) {
+        void this.runTasks();
+      }
+    });
+  }
+
+  private async runTasks(): Promise<void> {
+    this.isRunning = true;
+    for (let task = this.findNextTask(); task; task = this.findNextTask()) {
+      try {
+        const result = await this.runTask(task.key);
+        task.waiters.forEach(waiter => waiter.resolve(result));
+      } catch (error) {
+        task.waiters.forEach(waiter => waiter.reject(error));
+      }
+      this.tasks.delete(task.key);
+    }
+    this.isRunning = false;
+  }
+
+  private findNextTask(): Task<Result> | undefined {
+    const tasks = [...this.tasks.values()];
+    for (const priority of PRIORITIES) {
+      const nextTask = tasks.find(task => task.priorities.has(priority));
+      if (nextTask) {
+        return nextTask;
+      }
+    }
+    return undefined;
+  }
+}

@@ -1,0 +1,27 @@
+import type { Logger } from 'pino';
+
+import { WorkerThread } from '../WorkerThread';
+import type { ModelOutput, PhotoEmbedder } from './photoEmbedder';
+
+/** Runs ResNet-50 in a worker thread. */
+export class ResNetEmbedder implements PhotoEmbedder {
+  /** Change it with the weights, readPhotoPixels, poolFeatures or computeColorHistogram. */
+  readonly modelVersion = 'resnet50-1';
+  readonly worker: WorkerThread;
+
+  constructor(logger: Logger) {
+    this.worker = new WorkerThread(
+      require.resolve('./resNetWorker'),
+      'embedPixels',
+      logger,
+    );
+  }
+
+  embedPixels(pixels: Uint8Array): Promise<ModelOutput> {
+    return this.worker.callExport('embedPixels', pixels);
+  }
+
+  close(): Promise<void> {
+    return this.worker.close();
+  }
+}

@@ -1,0 +1,15 @@
+/** Maps a classifier label to its probability. Improbable labels are omitted. */
+export type LabelProbabilities = Record<string, number>;
+
+export interface ModelOutput {
+  vector: Uint8Array;
+  labelProbabilities: LabelProbabilities;
+}
+
+export interface PhotoEmbedder {
+  /** Stored with each embedding. A new value makes the server compute every embedding again. */
+  readonly modelVersion: string;
+  /** pixels is the result of readPhotoPixels. */
+  embedPixels(pixels: Uint8Array): Promise<ModelOutput>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,44 @@
+import { Index, MetricKind, ScalarKind } from 'usearch';
+
+import type { IndexEntry } from '../embeddings/repository';
+
+/** usearch takes every core by default, which would slow other requests during a rebuild. */
+const THREAD_COUNT = 1;
+
+export interface IndexBatch {
+  afterId: number;
+  entries: IndexEntry[];
+}
+
+export interface IndexQuery {
+  vector: Uint8Array;
+  count: number;
+}
+
+let index: Index | undefined;
+let lastId = 0;
+
+export function getLastId(): number {
+  return lastId;
+}
+
+/** Returns the highest id in the index. */
+export function addEntries({ afterId, entries }: IndexBatch): number {
+  // This thread replaced a crashed one after the batch was read; adding the batch would leave a gap.
+  if (afterId !== lastId) {
+    return lastId;
+  }
+  for (const { id, vector } of entries) {
+    index ??= new Index(vector.length, MetricKind.Cos, ScalarKind.I8);
+    index.add(BigInt(id), vector, THREAD_COUNT);
+    lastId = id;
+  }
+  return lastId;
+}
+
+export function findNearestIds({ vector, count }: IndexQuery): number[] {
+  if (!index) {
+    return [];
+  }
+  return Array.from(index.search(vector, count, THREAD_COUNT).keys, Number);
+}

@@ -1,0 +1,73 @@
+import type { Pool } from 'pg';
+
+import { foldName, type ItemSuggestion, type LastPrice } from '@kulis/domain';
+
+const MAX_KNOWN_ITEM_COUNT = 2000;
+/** Bounds the work of selectKnownItems, whatever the size of sale_lines. */
+const RECENT_LINE_COUNT = 20_000;
+
+/** A damage charge bills a repair or a replacement, so its lines say nothing about rental prices. */
+const IS_RENTAL = "follow_up_kind IS DISTINCT FROM 'DamageCharge'";
+
+const LAST_PRICE_OBJECT = `json_build_object(
+  'unitPrice', unit_price::text, 'firmId', firm_id, 'firmName', (SELECT name FROM firms WHERE firms.id = firm_id),
+  'saleNumber', sale_number, 'deliveryDate', delivery_date
+)`;
+
+/** Prefers the last price of firmId, and falls back to the last price of any firm. */
+export async function findLastPrice(
+  pool: Pool,
+  itemName: string,
+  firmId?: string,
+): Promise<LastPrice | null> {
+  const { rows } = await pool.query<{ lastPrice: LastPrice }>(
+    `SELECT ${LAST_PRICE_OBJECT} AS "lastPrice"
+     FROM sale_lines
+     JOIN sales ON sales.id = sale_id
+     WHERE folded_item_name = $1 AND unit_price > 0 AND ${IS_RENTAL} AND ($2::uuid IS NULL OR firm_id = $2)
+     ORDER BY sale_number DESC, position DESC
+     LIMIT 1`,
+    [foldName(itemName), firmId],
+  );
+  if (rows.length === 0 && firmId) {
+    return findLastPrice(pool, itemName);
+  }
+  return rows[0]?.lastPrice ?? null;
+}
+
+/** Returns the most recently used names. With firmId, names and prices come from that firm's sales only. */
+export async function selectKnownItems(
+  pool: Pool,
+  firmId?: string,
+): Promise<ItemSuggestion[]> {
+  const { rows } = await pool.query<ItemSuggestion>(
+    `WITH recent_lines AS (
+       SELECT line.*, sale_number
+       FROM (
+         SELECT id, sale_number FROM sales
+         WHERE ${IS_RENTAL} AND ($1::uuid IS NULL OR firm_id = $1)
+         ORDER BY sale_number DESC
+       ) AS sale
+       JOIN sale_lines AS line ON line.sale_id = sale.id
+       ORDER BY sale_number DESC
+       LIMIT $2
+     ), items AS (
+       SELECT max(ARRAY[sale_number, position]) AS last_use,
+         (array_agg(item_name ORDER BY sale_number DESC, position DESC))[1] AS item_name,
+         (array_agg(photo_key ORDER BY sale_number DESC, position DESC) FILTER (WHERE photo_key IS NOT NULL))[1] AS photo_key,
+         (array_agg(id ORDER BY sale_number DESC, position DESC) FILTER (WHERE unit_price > 0))[1] AS priced_line_id
+       FROM recent_lines
+       GROUP BY folded_item_name COLLATE "C"
+       ORDER BY last_use DESC
+       LIMIT $3
+     )
+     SELECT item_name AS "itemName", photo_key AS "examplePhotoKey", (
+         SELECT ${LAST_PRICE_OBJECT} FROM sale_lines JOIN sales ON sales.id = sale_id
+         WHERE sale_lines.id = priced_line_id
+       ) AS "lastPrice"
+     FROM items
+     ORDER BY last_use DESC`,
+    [firmId, RECENT_LINE_COUNT, MAX_KNOWN_ITEM_COUNT],
+  );
+  return rows;
+}
