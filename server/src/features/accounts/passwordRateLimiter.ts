@@ -6,11 +6,13 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { foldName } from '@kulis/domain';
 
+import type { Database } from '../../db/pool';
 import { ApiError } from '../../http/apiError';
 
 const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS = 10;
 const MAX_FAILURES_PER_ADDRESS = 100;
+const ACCOUNT_KEY_PREFIX = 'account';
 
 /** Limits failed password attempts. An account's limit is per address, so a stranger cannot lock it out. */
 export class PasswordRateLimiter {
@@ -28,7 +30,7 @@ export class PasswordRateLimiter {
     };
     this.accountLimiter = new RateLimiterPostgres({
       ...options,
-      keyPrefix: 'account',
+      keyPrefix: ACCOUNT_KEY_PREFIX,
       points: MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS,
     });
     this.addressLimiter = new RateLimiterPostgres({
@@ -46,7 +48,7 @@ export class PasswordRateLimiter {
   ): Promise<Result> {
     // The store rejects keys over 255 characters.
     const addressKey = hash('sha256', request.ip ?? '');
-    const accountKey = hash('sha256', `${request.ip} ${foldName(username)}`);
+    const accountKey = `${hashUsername(username)}:${addressKey}`;
     try {
       await this.accountLimiter.consume(accountKey);
       await this.addressLimiter.consume(addressKey);
@@ -69,4 +71,27 @@ export class PasswordRateLimiter {
     ]);
     return result;
   }
+}
+
+function hashUsername(username: string): string {
+  return hash('sha256', foldName(username));
+}
+
+/** Clears the account's failed attempts from every address. */
+export async function clearAccountRateLimits(
+  database: Database,
+  username: string,
+): Promise<void> {
+  await database.query('DELETE FROM rate_limits WHERE starts_with(key, $1)', [
+    `${ACCOUNT_KEY_PREFIX}:${hashUsername(username)}:`,
+  ]);
+}
+
+export async function deleteExpiredRateLimits(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database.query('DELETE FROM rate_limits WHERE expire <= $1', [
+    now.getTime(),
+  ]);
 }

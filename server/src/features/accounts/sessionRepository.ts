@@ -117,3 +117,17 @@ export async function deleteUserSessions(
 ): Promise<void> {
   await client.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
 }
+
+/** No token outlives its session, so a session without tokens has expired or been idle too long. */
+export async function deleteExpiredSessions(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    'DELETE FROM token_pairs WHERE refresh_expires_at <= $1',
+    [now],
+  );
+  await database.query(
+    'DELETE FROM sessions WHERE NOT EXISTS (SELECT FROM token_pairs WHERE session_id = sessions.id)',
+  );
+}

@@ -75,3 +75,34 @@ export async function updatePassword(
   );
   return rows[0];
 }
+
+/** Returns false when the flag already had this value. */
+export async function updateActiveFlag(
+  database: Database,
+  userId: string,
+  active: boolean,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'UPDATE users SET active = $2 WHERE id = $1 AND active <> $2',
+    [userId, active],
+  );
+  return rowCount === 1;
+}
+
+export async function updateManagerFlag(
+  database: Database,
+  userId: string,
+  isManager: boolean,
+): Promise<void> {
+  await database.query('UPDATE users SET is_manager = $2 WHERE id = $1', [
+    userId,
+    isManager,
+  ]);
+}
+
+export async function selectUsers(database: Database): Promise<User[]> {
+  const { rows } = await database.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users ORDER BY username COLLATE "tr-x-icu"`,
+  );
+  return rows;
+}
