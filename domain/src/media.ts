@@ -4,9 +4,11 @@ import { z } from 'zod';
 export const PDF_HEADER_BYTE_COUNT = 1024;
 
 export function hasPdfSignature(fileBytes: Uint8Array): boolean {
-  return String.fromCharCode(
+  const header = String.fromCharCode(
     ...fileBytes.subarray(0, PDF_HEADER_BYTE_COUNT),
-  ).includes('%PDF-');
+  );
+  // A signature after a NUL byte belongs to another format, such as a ZIP archive that holds a PDF.
+  return header.split('\0')[0].includes('%PDF-');
 }
 
 export const uploadResponseSchema = z.object({ key: z.uuid() });
