@@ -1,11 +1,12 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
-import { API_MARKER_HEADER, MAX_JSON_BYTES } from '@kulis/domain';
+import { API_MARKER_HEADER } from '@kulis/domain';
 
 import type { ServerContext } from './context';
 import { ApiError } from './http/apiError';
 import { createErrorHandler } from './http/errorHandler';
+import { parseJsonBody } from './http/jsonBody';
 import { createRequestLog } from './http/requestLog';
 import { registerRoutes } from './routes';
 
@@ -23,7 +24,7 @@ export function createApp(context: ServerContext): Express {
     response.setHeader(API_MARKER_HEADER, '1');
     next();
   });
-  app.use(express.json({ limit: MAX_JSON_BYTES }));
+  app.use(parseJsonBody);
 
   registerRoutes(app.router, context);
 

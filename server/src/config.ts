@@ -18,8 +18,8 @@ const databaseEnvironmentSchema = z.object({
 });
 
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
-  MEDIA_DIRECTORY: z.string('is required').min(1),
-  HOST: z.string().min(1).default('127.0.0.1'),
+  MEDIA_DIRECTORY: z.string('is required'),
+  HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number('must be an integer from 0 to 65535')
     .int()
@@ -54,7 +54,11 @@ function parseEnvironment<Config>(
   schema: z.ZodType<Config>,
   environment: NodeJS.ProcessEnv,
 ): Config {
-  const result = schema.safeParse(environment);
+  // An empty variable counts as unset; PORT= would otherwise be coerced to 0.
+  const variables = Object.entries(environment).filter(([, value]) =>
+    value?.trim(),
+  );
+  const result = schema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
     const problems = result.error.issues.map(
       issue => `${issue.path.join('.')}: ${issue.message}`,

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import type { Logger } from 'pino';
@@ -9,6 +10,9 @@ import { type Clock, type ServerContext } from './context';
 import { createPool } from './db/pool';
 import { createMediaStore } from './features/media/mediaStore';
 import type { SuggestionService } from './features/suggestions/suggestionService';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CONNECTION_POLL_MS = 50;
 
 export interface ServerDependencies {
   clock: Clock;
@@ -49,9 +53,28 @@ export async function startServer(
     context,
     port: (httpServer.address() as AddressInfo).port,
     async close() {
-      await once(httpServer.close(), 'close');
+      await closeHttpServer(httpServer);
       await context.suggestionService.close();
       await pool.end();
     },
   };
+}
+
+/** Waits up to SHUTDOWN_TIMEOUT_MS for the requests in progress. */
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  // close() ends only the connections that are idle now. A busy keep-alive connection would go on serving.
+  httpServer.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  const idlePoll = setInterval(
+    () => httpServer.closeIdleConnections(),
+    IDLE_CONNECTION_POLL_MS,
+  );
+  const timeout = setTimeout(
+    () => httpServer.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await once(httpServer.close(), 'close');
+  clearInterval(idlePoll);
+  clearTimeout(timeout);
 }

@@ -6,19 +6,20 @@ import { MAX_JSON_BYTES } from '@kulis/domain';
 
 import { ApiError } from './apiError';
 import { convertConstraintError } from './constraintErrors';
+import { isDatabaseUnavailableError, isDiskFullError } from './outageErrors';
 
 /** Express and body-parser set status; Node and pg set code. */
 type ThrownError = Error & { status?: number; code?: string };
-
-// 53100 is PostgreSQL's disk_full.
-const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
 
 function convertError(error: ThrownError): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  if (DISK_FULL_CODES.includes(error.code ?? '')) {
+  if (isDiskFullError(error)) {
     return new ApiError('storage_full', 'The server has no free disk space');
+  }
+  if (isDatabaseUnavailableError(error)) {
+    return new ApiError('database_unavailable', 'The database is unreachable');
   }
   if (error.status === 413) {
     return new ApiError(

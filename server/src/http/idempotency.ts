@@ -8,6 +8,8 @@ import { idSchema } from '@kulis/domain';
 import type { Database } from '../db/pool';
 import { ApiError } from './apiError';
 
+const RECORD_LIFETIME = '90 days';
+
 export interface IdempotentRequest {
   userId: string;
   key: string;
@@ -37,7 +39,7 @@ export function getIdempotentRequest(
   }
   const requestHash = createHash('sha256')
     .update(`${request.method} ${request.originalUrl}\n`)
-    .update(request.file?.buffer ?? JSON.stringify(request.body ?? {}))
+    .update(request.file?.buffer ?? request.rawBody ?? '')
     .digest();
   return { userId: request.user.id, key, requestHash };
 }
@@ -86,4 +88,14 @@ export async function findRecordedResponse<Body>(
     );
   }
   return rows[0];
+}
+
+export async function deleteExpiredIdempotencyRecords(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    'DELETE FROM idempotency_records WHERE created_at < $1::timestamptz - $2::interval',
+    [now, RECORD_LIFETIME],
+  );
 }

@@ -5,16 +5,16 @@ import type { Logger } from 'pino';
 export function createRequestLog(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now();
-    response.once('finish', () => {
+    response.once('close', () => {
       logger.info(
         {
           method: request.method,
           path: request.path,
-          status: response.statusCode,
+          status: response.headersSent ? response.statusCode : undefined,
           durationMs: Math.round(performance.now() - startTime),
           userId: request.user?.id,
         },
-        'Request completed',
+        response.writableFinished ? 'Request completed' : 'Request aborted',
       );
     });
     next();

@@ -5,7 +5,7 @@ import type { FieldErrors } from '@kulis/domain';
 import type { Database } from '../../db/pool';
 import { ApiError, createValidationError } from '../../http/apiError';
 import type { WriteContext } from '../../http/write';
-import type { MediaStore } from './mediaStore';
+import type { MediaContent, MediaStore } from './mediaStore';
 import {
   findMedia,
   insertMedia,
@@ -13,11 +13,9 @@ import {
   selectKeysOfKind,
 } from './repository';
 
-export interface MediaFile {
+export interface MediaFile extends MediaContent {
   kind: MediaKind;
   contentType: string;
-  content: Buffer;
-  thumbnail?: Buffer;
 }
 
 /** Flushes the files before the row commits, so no row lacks its file. An existing key is never overwritten. */
@@ -27,7 +25,7 @@ export async function storeMedia(
   key: string,
   file: MediaFile,
 ): Promise<void> {
-  const { kind, contentType, content, thumbnail } = file;
+  const { kind, contentType, content } = file;
   const contentHash = hash('sha256', content, 'buffer');
   const isInserted = await insertMedia(write, {
     key,
@@ -46,10 +44,7 @@ export async function storeMedia(
     }
     return;
   }
-  await mediaStore.writeFile(key, 'original', content);
-  if (thumbnail) {
-    await mediaStore.writeFile(key, 'thumbnail', thumbnail);
-  }
+  await mediaStore.writeFiles(key, file);
 }
 
 /** keysByField maps a request field to its media key. Absent keys are skipped. */
