@@ -26,7 +26,9 @@ export interface TestServer extends RunningServer, TestClients {
   clock: FakeClock;
 }
 
-type TestServerOptions = Partial<Omit<ServerDependencies, 'clock'>>;
+interface TestServerOptions extends Partial<Omit<ServerDependencies, 'clock'>> {
+  environment?: NodeJS.ProcessEnv;
+}
 
 /** Empties the database and starts a server with the accounts "staff" and "manager". */
 export async function startTestServer(
@@ -38,6 +40,7 @@ export async function startTestServer(
     DATABASE_URL: storage.databaseUrl,
     MEDIA_DIRECTORY: storage.mediaDirectory,
     PORT: '0',
+    ...options.environment,
   });
   const runningServer = await startServer(config, {
     clock,

@@ -7,6 +7,7 @@ import {
   optionalNoteSchema,
 } from './fields';
 import { compareMoney } from './money';
+import { normalizeName } from './text';
 
 export const companyProfileSchema = z.object({
   legalName: z.string().nullable(),
@@ -46,7 +47,9 @@ export const companyProfileChangesSchema = z.object({
   taxNo: optionalNameSchema,
   iban: z
     .string()
-    .transform(text => text.replace(/[\s-]/g, '').toUpperCase() || null)
+    .transform(
+      text => normalizeName(text).replace(/[ -]/g, '').toUpperCase() || null,
+    )
     .refine(iban => iban === null || isValidIban(iban), 'invalid_iban')
     .nullish(),
   quoteValidityDays: z.int('invalid_validity_days').min(1).max(365).nullish(),

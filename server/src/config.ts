@@ -14,7 +14,10 @@ function isTimeZone(timeZone: string): boolean {
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z
     .string('is required')
-    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    .regex(
+      /^postgres(ql)?:\/\/[^#]*$/,
+      'must be a postgres:// URL with special characters percent-encoded',
+    ),
 });
 
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({

@@ -1,0 +1,84 @@
+import { SALE_STATUSES } from '@kulis/domain';
+import { fetchAllPages } from '@kulis/dev/testing/fetchAllPages';
+import { advanceSale, createTestSale } from '@kulis/dev/testing/saleFactories';
+import { setServerTime, setUpTestServer } from '@kulis/dev/testing/testServer';
+
+const server = setUpTestServer();
+
+async function fetchSaleNumberPages(url) {
+  const pages = await fetchAllPages(server.staffClient, url);
+  return pages.map(items => items.map(item => item.saleNumber));
+}
+
+test('only Approved and Returned sales are awaiting', async () => {
+  for (const status of SALE_STATUSES) {
+    await createTestSale(server, { status });
+  }
+
+  const response = await server.staffClient.get('/invoices/awaiting');
+
+  expect(response.body.items.map(sale => sale.status)).toEqual([
+    'Approved',
+    'Returned',
+  ]);
+});
+
+test('a Returned sale waits from its return, and the longest wait comes first', async () => {
+  await setServerTime(server, '2027-02-01T09:00:00Z');
+  const rentedSale = await createTestSale(server, { status: 'OnRent' });
+  await setServerTime(server, '2027-02-02T09:00:00Z');
+  await createTestSale(server, { status: 'Approved' });
+  await setServerTime(server, '2027-02-03T09:00:00Z');
+  await advanceSale(server, rentedSale, 'Returned');
+
+  expect(await fetchSaleNumberPages('/invoices/awaiting?limit=1')).toEqual([
+    [2],
+    [1],
+  ]);
+});
+
+test('sales approved at the same instant each appear on one page', async () => {
+  await createTestSale(server, { status: 'Approved' });
+  await createTestSale(server, { status: 'Approved' });
+  await server.context.pool.query(
+    "UPDATE sales SET approved_at = '2027-02-01T09:00:00.123Z'",
+  );
+
+  expect(await fetchSaleNumberPages('/invoices/awaiting?limit=1')).toEqual([
+    [1],
+    [2],
+  ]);
+});
+
+test('an invoice is listed with its sale', async () => {
+  const sale = await createTestSale(server, { status: 'Invoiced' });
+
+  const response = await server.staffClient.get('/invoices');
+
+  expect(response.body.items).toEqual([
+    {
+      ...sale.invoice,
+      saleNumber: 1,
+      firmName: 'Işık Film',
+      projectName: 'Winter Tale',
+      approvedAmount: '350.00',
+    },
+  ]);
+});
+
+test('invoices page by date, then number, newest first', async () => {
+  // createTestSale dates an invoice on the delivery date.
+  for (const deliveryDate of [
+    '2027-02-01',
+    '2027-03-01',
+    '2027-02-01',
+    '2027-01-01',
+  ]) {
+    await createTestSale(server, { status: 'Invoiced', deliveryDate });
+  }
+
+  expect(await fetchSaleNumberPages('/invoices?limit=2')).toEqual([
+    [2, 3],
+    [1, 4],
+  ]);
+});
