@@ -49,7 +49,12 @@ export const saleInputSchema = saleFieldsSchema
   })
   .refine(
     input => input.firmId !== undefined || input.newFirmName !== undefined,
-    { path: ['firmId'], error: 'required' },
+    {
+      path: ['firmId'],
+      error: 'required',
+      // By default zod skips a refinement once any field is invalid.
+      when: ({ issues }) => issues.every(issue => issue.path?.length),
+    },
   )
   .refine(hasValidRentalPeriod, {
     path: ['returnDueDate'],

@@ -1,6 +1,6 @@
 // Soft hyphen, zero-width space, direction marks and BOM arrive with pasted text.
 const INVISIBLE_CHARACTERS =
-  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 const turkishCollator = new Intl.Collator('tr');

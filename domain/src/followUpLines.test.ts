@@ -1,0 +1,84 @@
+import { buildFollowUpLines } from './followUpLines';
+
+/** Ten glasses: seven fine, two broken and one lost. */
+function buildSale(itemName = 'Glass') {
+  return {
+    lines: [
+      {
+        id: 'glasses',
+        itemName,
+        quantity: 10,
+        unitPrice: '25.00',
+        photoKey: 'outgoing',
+      },
+    ],
+    returnCheck: {
+      lines: [
+        {
+          saleLineId: 'glasses',
+          returnedQty: 9,
+          damagedQty: 2,
+          missingQty: 1,
+          photoKey: 'returned',
+        },
+      ],
+    },
+  };
+}
+
+test('RentAgain copies the lines without their ids', () => {
+  expect(buildFollowUpLines(buildSale(), 'RentAgain', 'en')).toEqual([
+    {
+      itemName: 'Glass',
+      quantity: 10,
+      unitPrice: '25.00',
+      photoKey: 'outgoing',
+    },
+  ]);
+});
+
+test('AddItems starts without lines', () => {
+  expect(buildFollowUpLines(buildSale(), 'AddItems', 'en')).toEqual([]);
+});
+
+test('DamageCharge lists the damaged and the missing units without a price', () => {
+  expect(buildFollowUpLines(buildSale(), 'DamageCharge', 'en')).toEqual([
+    {
+      itemName: 'Glass (damaged)',
+      quantity: 2,
+      unitPrice: '0.00',
+      photoKey: 'returned',
+    },
+    {
+      itemName: 'Glass (missing)',
+      quantity: 1,
+      unitPrice: '0.00',
+      photoKey: 'outgoing',
+    },
+  ]);
+});
+
+test('DamageCharge names its lines in the given language', () => {
+  const lines = buildFollowUpLines(buildSale('Kadeh'), 'DamageCharge', 'tr');
+
+  expect(lines.map(line => line.itemName)).toEqual([
+    'Kadeh (hasarlı)',
+    'Kadeh (kayıp)',
+  ]);
+});
+
+test('DamageCharge leaves out units that are still out', () => {
+  const sale = { ...buildSale(), returnCheck: null };
+
+  expect(buildFollowUpLines(sale, 'DamageCharge', 'en')).toEqual([]);
+});
+
+test('DamageCharge truncates a name to 120 characters without splitting one', () => {
+  const [line] = buildFollowUpLines(
+    buildSale('🎭'.repeat(120)),
+    'DamageCharge',
+    'en',
+  );
+
+  expect(line.itemName).toBe(`${'🎭'.repeat(109)}… (damaged)`);
+});
