@@ -63,7 +63,7 @@ export async function markQuoteSent(
 ): Promise<SaleHeader> {
   const sale = await lockSale(write.client, saleId);
   assertQuoteTotal(sale, input.expectedQuoteTotal);
-  if (sale.status === 'QuoteSent') {
+  if (sale.status === 'QuoteSent' || isApprovedStatus(sale.status)) {
     return sale;
   }
   assertStatusTransition(sale.status, 'QuoteSent');
