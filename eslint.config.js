@@ -17,6 +17,24 @@ const DEVICE_LIBRARIES = [
   'react-native-vision-camera',
 ];
 
+// Node and Chromium have these, so no test fails on them, and a dependency's typings can declare them to tsc.
+const PROPERTIES_MISSING_IN_HERMES = [
+  ...['formatRange', 'formatToParts', 'toSorted'].map(property => ({
+    property,
+  })),
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map(property => ({ object: 'Intl', property })),
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'subtle' },
+];
+
 function restrictImports(workspaces, libraries = []) {
   const patterns = [
     {
@@ -75,6 +93,25 @@ module.exports = [
       'jest/expect-expect': [
         'error',
         { assertFunctionNames: ['expect', 'expect*', '**.expect'] },
+      ],
+    },
+  },
+  {
+    files: ['app/index.js', 'app/src/**', 'domain/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_IN_HERMES.map(restriction => ({
+          ...restriction,
+          message: 'Hermes lacks this API on iOS or Android.',
+        })),
+        {
+          object: 'Intl',
+          property: 'NumberFormat',
+          message:
+            'Hermes rounds a decimal string to a double. Use formatAmount.',
+        },
       ],
     },
   },
