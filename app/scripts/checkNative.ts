@@ -20,6 +20,11 @@ import {
   type NativePlatform,
 } from './nativeChecks';
 
+/** Metro writes one section for each module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const APP_DIRECTORY = path.dirname(__dirname);
 const REPOSITORY_DIRECTORY = path.dirname(APP_DIRECTORY);
 const PLATFORMS: NativePlatform[] = ['ios', 'android'];
@@ -97,6 +102,13 @@ function checkCodegen(
   console.log(`${platform}: codegen ran for ${libraryNames.length} libraries`);
 }
 
+function readSourcePaths(sourceMapPath: string): string[] {
+  const sourceMap: IndexSourceMap = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  return sourceMap.sections.flatMap(section => section.map.sources);
+}
+
 function checkReleaseBundle(
   platform: NativePlatform,
   libraries: AutolinkedLibrary[],
@@ -113,9 +125,7 @@ function checkReleaseBundle(
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  const sourcePaths: string[] = JSON.parse(
-    readFileSync(sourceMapPath, 'utf8'),
-  ).sources;
+  const sourcePaths = readSourcePaths(sourceMapPath);
   assertEmpty(
     findForbiddenSources(sourcePaths, REPOSITORY_DIRECTORY),
     `The ${platform} release bundle contains forbidden sources`,

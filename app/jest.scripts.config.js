@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../jest.node'),
+  displayName: 'app-scripts',
+  rootDir: 'scripts',
+};

@@ -1,0 +1,67 @@
+import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
+
+import { secureStorage } from './secureStorage';
+
+jest.mock('react-native-sensitive-info', () => ({
+  deleteItem: jest.fn(),
+  getItem: jest.fn(),
+  isIntegrityViolationError: error => error.code === 'E_INTEGRITY_VIOLATION',
+  isKeyInvalidatedError: error => error.code === 'E_KEY_INVALIDATED',
+  setItem: jest.fn(),
+}));
+
+test('setItem writes without biometrics or iCloud synchronisation', async () => {
+  await secureStorage.setItem('session', 'token');
+
+  expect(setItem).toHaveBeenLastCalledWith('session', 'token', {
+    service: 'kulis',
+    accessControl: 'none',
+    iosSynchronizable: false,
+  });
+});
+
+test('setItem rejects when the write fails', async () => {
+  setItem.mockRejectedValueOnce(new Error('Keychain is unavailable'));
+
+  await expect(secureStorage.setItem('session', 'token')).rejects.toThrow(
+    'Keychain is unavailable',
+  );
+});
+
+test('getItem returns the value of the item', async () => {
+  getItem.mockResolvedValue({ key: 'session', value: 'token' });
+
+  expect(await secureStorage.getItem('session')).toBe('token');
+});
+
+test('getItem returns null for a missing item', async () => {
+  getItem.mockResolvedValue(null);
+
+  expect(await secureStorage.getItem('session')).toBeNull();
+});
+
+test.each(['E_KEY_INVALIDATED', 'E_INTEGRITY_VIOLATION'])(
+  'getItem returns null after %s',
+  async code => {
+    getItem.mockRejectedValue({ code });
+
+    expect(await secureStorage.getItem('session')).toBeNull();
+  },
+);
+
+test('getItem rejects on a temporary failure', async () => {
+  getItem.mockRejectedValue(new Error('Keychain is locked'));
+
+  await expect(secureStorage.getItem('session')).rejects.toThrow(
+    'Keychain is locked',
+  );
+});
+
+test('removeItem deletes from the service that setItem writes to', async () => {
+  await secureStorage.removeItem('session');
+
+  expect(deleteItem.mock.lastCall).toMatchObject([
+    'session',
+    { service: 'kulis' },
+  ]);
+});
