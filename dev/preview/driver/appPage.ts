@@ -50,8 +50,13 @@ export async function openApp(
     },
   });
   page.on('pageerror', error => onPageError?.(error));
-  await page.goto(previewUrl);
-  await waitForControls(page);
+  const startupError = new Promise((_, reject) =>
+    page.once('pageerror', reject),
+  );
+  await Promise.race([
+    page.goto(previewUrl).then(() => waitForControls(page)),
+    startupError,
+  ]);
   return page;
 }
 

@@ -9,7 +9,7 @@ import express, { type RequestHandler } from 'express';
 
 import { createApiProxy } from './apiProxy';
 
-const HOST = '127.0.0.1';
+export const PREVIEW_HOST = '127.0.0.1';
 
 export interface PreviewServer {
   url: string;
@@ -26,9 +26,12 @@ export async function startPreviewServer(
   }: { port: number; apiUrl: string; servePage: RequestHandler },
 ): Promise<PreviewServer> {
   const app = express().use('/api', createApiProxy(apiUrl)).use(servePage);
-  await once(httpServer.on('request', app).listen(port, HOST), 'listening');
+  await once(
+    httpServer.on('request', app).listen(port, PREVIEW_HOST),
+    'listening',
+  );
   return {
-    url: `http://${HOST}:${(httpServer.address() as AddressInfo).port}`,
+    url: `http://${PREVIEW_HOST}:${(httpServer.address() as AddressInfo).port}`,
     async close() {
       httpServer.close().closeAllConnections();
       await once(httpServer, 'close');
