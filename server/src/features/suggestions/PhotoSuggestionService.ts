@@ -13,29 +13,31 @@ import { ApiError } from '../../http/apiError';
 import { EmbeddingStore } from './embeddings/EmbeddingStore';
 import type { PhotoEmbedder } from './embeddings/photoEmbedder';
 import type { PhotoEmbedding } from './embeddings/repository';
-import { getCosineSimilarity } from './embeddings/vectors';
+import {
+  findSameObjectPhotoKeys,
+  rankExampleNames,
+  type ScoredExample,
+  scoreExamples,
+} from './exampleRanking';
 import { selectExamples } from './exampleRepository';
-import { rankExampleNames, type SimilarExample } from './nameRanking';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
 import { findLastPrice } from './priceRepository';
 import {
   selectPhotographedLines,
   selectRentalsByPhoto,
 } from './rentalRepository';
-import {
-  getMatchScore,
-  rankReturnLines,
-  type ScoredLine,
-} from './returnRanking';
+import { getMatchScore, rankReturnLines } from './returnRanking';
 import type { SuggestionContext, SuggestionService } from './suggestionService';
 import { getLabelNames } from './vocabulary/labelNames';
 
-const NEIGHBOR_COUNT = 100;
-const MIN_SIMILARITY = 0.5;
+/** Exceeds the example counts, because the index also holds photos without a name, such as return photos. */
+const NEIGHBOR_COUNT = 500;
+const NAMING_EXAMPLE_COUNT = 100;
+const SEARCH_EXAMPLE_COUNT = 250;
 
 /** Suggests by comparing a photo with the company's earlier photos. */
 export class PhotoSuggestionService implements SuggestionService {
-  readonly embeddings: EmbeddingStore;
+  private readonly embeddings: EmbeddingStore;
   readonly index: PhotoIndex;
 
   constructor(
@@ -44,8 +46,6 @@ export class PhotoSuggestionService implements SuggestionService {
   ) {
     this.embeddings = new EmbeddingStore(context, embedder);
     this.index = new PhotoIndex(context, embedder.modelVersion);
-    void this.embeddings.processBacklog();
-    void this.index.loadAllEntries();
   }
 
   notifyPhotoStored(photoKey: string): void {
@@ -57,25 +57,24 @@ export class PhotoSuggestionService implements SuggestionService {
     language,
     firmId,
   }: ItemNameRequest): Promise<ItemSuggestion[]> {
+    const { pool } = this.context;
     return this.runLookup(photoKey, async photo => {
-      await this.index.refreshEntries();
-      const examples = rankExampleNames(await this.findSimilarExamples(photo));
+      // During a rebuild, names come from the part of the index that is loaded.
+      await this.index.loadNewEntries();
+      const examples = rankExampleNames(
+        await this.findNearestExamples(photo, NAMING_EXAMPLE_COUNT),
+      );
       const exampleNames = examples.map(example => foldName(example.itemName));
       const labels = getLabelNames(photo.labelProbabilities, language)
         .filter(itemName => !exampleNames.includes(foldName(itemName)))
         .map(itemName => ({ itemName, photoKey: null }));
+      const items = [...examples, ...labels].slice(0, MAX_SUGGESTION_COUNT);
       return Promise.all(
-        [...examples, ...labels]
-          .slice(0, MAX_SUGGESTION_COUNT)
-          .map(async item => ({
-            itemName: item.itemName,
-            examplePhotoKey: item.photoKey,
-            lastPrice: await findLastPrice(
-              this.context.pool,
-              item.itemName,
-              firmId,
-            ),
-          })),
+        items.map(async item => ({
+          itemName: item.itemName,
+          examplePhotoKey: item.photoKey,
+          lastPrice: await findLastPrice(pool, item.itemName, firmId),
+        })),
       );
     });
   }
@@ -91,25 +90,29 @@ export class PhotoSuggestionService implements SuggestionService {
         saleId,
         checkedSaleLineIds,
       );
-      const scoredLines: ScoredLine[] = [];
-      for (const line of lines) {
-        scoredLines.push({
-          ...line,
-          score: getMatchScore(
-            photo,
-            await this.embeddings.getEmbedding(line.photoKey),
-          ),
-        });
-      }
-      return rankReturnLines(scoredLines);
+      const linePhotos = await this.embeddings.getEmbeddings(
+        lines.map(line => line.photoKey),
+      );
+      return rankReturnLines(
+        lines.map(line => {
+          const linePhoto = linePhotos.get(line.photoKey);
+          return {
+            ...line,
+            score: linePhoto ? getMatchScore(photo, linePhoto) : 0,
+          };
+        }),
+      );
     });
   }
 
   findSalesByPhoto(photoKey: string): Promise<PhotoSearchResult> {
     return this.runLookup(photoKey, async photo => {
-      await this.index.refreshEntries();
-      const photoKeys = (await this.findSimilarExamples(photo)).map(
-        example => example.photoKey,
+      // A partial index lacks the newest rentals, so it would report that nobody has the item.
+      if (!(await this.index.loadNewEntries())) {
+        throw new Error('The photo index is being rebuilt');
+      }
+      const photoKeys = findSameObjectPhotoKeys(
+        await this.findNearestExamples(photo, SEARCH_EXAMPLE_COUNT),
       );
       return {
         matches: await readSnapshot(this.context.pool, client =>
@@ -123,20 +126,19 @@ export class PhotoSuggestionService implements SuggestionService {
     await Promise.all([this.embeddings.close(), this.index.close()]);
   }
 
-  private async findSimilarExamples({
-    vector,
-  }: PhotoEmbedding): Promise<SimilarExample[]> {
+  /** The index's 8-bit vectors are coarse, so the candidates are scored again from their stored vectors. */
+  private async findNearestExamples(
+    photo: PhotoEmbedding,
+    exampleCount: number,
+  ): Promise<ScoredExample[]> {
     const ids = await this.index.findNearestIds({
-      vector,
+      vector: photo.vector,
       count: NEIGHBOR_COUNT,
     });
-    return (await selectExamples(this.context.pool, ids))
-      .map(example => ({
-        ...example,
-        similarity: getCosineSimilarity(vector, example.vector),
-      }))
-      .filter(example => example.similarity >= MIN_SIMILARITY)
-      .sort((left, right) => right.similarity - left.similarity);
+    return scoreExamples(
+      photo,
+      await selectExamples(this.context.pool, ids, exampleCount),
+    );
   }
 
   /** Reports every failure as suggestions_unavailable, on which the app falls back to manual entry. */

@@ -16,8 +16,6 @@ export class WorkerThread {
       minThreads: 1,
       maxThreads: 1,
       execArgv: ['--require', require.resolve('tsx/cjs')],
-      // The default blocks an idle thread's event loop, which would pause the loading of the model.
-      atomics: 'disabled',
     });
     // A crash between calls is emitted as "error", which would end the process without a listener.
     this.pool.on('error', (error: Error) =>

@@ -2,12 +2,11 @@ import type { Pool } from 'pg';
 
 import { foldName, type ItemSuggestion, type LastPrice } from '@kulis/domain';
 
+import { IS_RENTAL } from './rentalRepository';
+
 const MAX_KNOWN_ITEM_COUNT = 2000;
 /** Bounds the work of selectKnownItems, whatever the size of sale_lines. */
 const RECENT_LINE_COUNT = 20_000;
-
-/** A damage charge bills a repair or a replacement, so its lines say nothing about rental prices. */
-const IS_RENTAL = "follow_up_kind IS DISTINCT FROM 'DamageCharge'";
 
 const LAST_PRICE_OBJECT = `json_build_object(
   'unitPrice', unit_price::text, 'firmId', firm_id, 'firmName', (SELECT name FROM firms WHERE firms.id = firm_id),

@@ -4,6 +4,7 @@ import type { PhotoEmbedding } from './embeddings/repository';
 import { getCosineSimilarity } from './embeddings/vectors';
 
 const COLOR_WEIGHT = 0.2;
+const CONFIDENT_SCORE = 0.65;
 const CONFIDENT_MARGIN = 0.08;
 
 export interface ScoredLine {
@@ -38,6 +39,7 @@ export function rankReturnLines(lines: ScoredLine[]): ReturnMatch {
       .map(line => line.id),
     isConfidentMatch:
       bestLine !== undefined &&
+      bestLine.score >= CONFIDENT_SCORE &&
       otherLines.every(line => bestLine.score - line.score >= CONFIDENT_MARGIN),
   };
 }

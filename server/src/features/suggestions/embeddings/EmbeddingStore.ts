@@ -1,4 +1,5 @@
 import { runTransaction } from '../../../db/transaction';
+import { type PeriodicJob, startPeriodicJob } from '../../../jobs/periodicJob';
 import type { SuggestionContext } from '../suggestionService';
 import { computeColorHistogram } from './colorHistogram';
 import type { PhotoEmbedder } from './photoEmbedder';
@@ -18,29 +19,43 @@ export class EmbeddingStore {
   private readonly queue = new PriorityTaskQueue(photoKey =>
     this.computeEmbedding(photoKey),
   );
-  private backlogTimer?: ReturnType<typeof setTimeout>;
+  private readonly backlogJob: PeriodicJob;
   private isClosed = false;
 
   constructor(
     private readonly context: SuggestionContext,
     private readonly embedder: PhotoEmbedder,
-  ) {}
+  ) {
+    this.backlogJob = startPeriodicJob({
+      name: 'embedding backlog',
+      intervalMs: BACKLOG_INTERVAL_MS,
+      logger: context.logger,
+      run: () => this.embedBacklog(),
+    });
+  }
 
-  /** Goes ahead of all background work. */
+  /** Computes a missing embedding ahead of all background work. */
   async getEmbedding(photoKey: string): Promise<PhotoEmbedding> {
     const [embedding] = await this.getStoredEmbeddings([photoKey]);
     return embedding ?? this.queue.enqueueTask(photoKey, 'request');
   }
 
-  getStoredEmbeddings(photoKeys: string[]): Promise<PhotoEmbedding[]> {
-    return selectEmbeddings(
-      this.context.pool,
-      this.embedder.modelVersion,
-      photoKeys,
-    );
+  /** Like getEmbedding, by photo key. A photo that cannot be embedded maps to undefined. */
+  async getEmbeddings(
+    photoKeys: string[],
+  ): Promise<Map<string, PhotoEmbedding | undefined>> {
+    const embeddings = new Map<string, PhotoEmbedding | undefined>();
+    for (const embedding of await this.getStoredEmbeddings(photoKeys)) {
+      embeddings.set(embedding.photoKey, embedding);
+    }
+    // One at a time, so that another user's request does not wait for all of them.
+    for (const photoKey of photoKeys.filter(key => !embeddings.has(key))) {
+      embeddings.set(photoKey, await this.tryEmbedPhoto(photoKey, 'request'));
+    }
+    return embeddings;
   }
 
-  /** Logs a failure and resolves to undefined. The next pass over the backlog retries the photo. */
+  /** Logs a failure and resolves to undefined. The next run of the backlog job retries the photo. */
   async tryEmbedPhoto(
     photoKey: string,
     priority: Priority,
@@ -48,42 +63,49 @@ export class EmbeddingStore {
     try {
       return await this.queue.enqueueTask(photoKey, priority);
     } catch (error) {
-      this.logFailure(error, photoKey);
+      if (!this.isClosed) {
+        this.context.logger.warn(
+          { photoKey, reason: (error as Error).message },
+          'Embedding failed',
+        );
+      }
       return undefined;
     }
   }
 
-  /** Embeds every photo that lacks an embedding, and repeats after BACKLOG_INTERVAL_MS until closed. */
-  async processBacklog(): Promise<void> {
+  /** Finishes the photo in progress and leaves the queued ones to the backlog job of the next start. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.backlogJob.stop();
+    await this.queue.waitUntilIdle();
+    await this.embedder.close();
+  }
+
+  private getStoredEmbeddings(photoKeys: string[]): Promise<PhotoEmbedding[]> {
+    return selectEmbeddings(
+      this.context.pool,
+      this.embedder.modelVersion,
+      photoKeys,
+    );
+  }
+
+  private async embedBacklog(): Promise<void> {
     const photoKeys = await selectPhotoKeysWithoutEmbedding(
       this.context.pool,
       this.embedder.modelVersion,
-    ).catch(error => {
-      this.logFailure(error);
-      return [];
-    });
+    );
     for (const photoKey of photoKeys) {
       if (this.isClosed) {
         return;
       }
       await this.tryEmbedPhoto(photoKey, 'backlog');
     }
-    if (!this.isClosed) {
-      this.backlogTimer = setTimeout(
-        () => this.processBacklog(),
-        BACKLOG_INTERVAL_MS,
-      );
-    }
-  }
-
-  /** Abandons queued work, which the backlog of the next start completes. */
-  async close(): Promise<void> {
-    this.isClosed = true;
-    clearTimeout(this.backlogTimer);
-    await this.embedder.close();
   }
 
   private async computeEmbedding(photoKey: string): Promise<PhotoEmbedding> {
+    if (this.isClosed) {
+      throw new Error('EmbeddingStore is closed');
+    }
     // Another server may have stored it while the task was queued.
     const [storedEmbedding] = await this.getStoredEmbeddings([photoKey]);
     if (storedEmbedding) {
@@ -93,9 +115,6 @@ export class EmbeddingStore {
     const pixels = await readPhotoPixels(
       mediaStore.getFilePath(photoKey, 'original'),
     );
-    if (this.isClosed) {
-      throw new Error('EmbeddingStore is closed');
-    }
     const embedding = {
       ...(await this.embedder.embedPixels(pixels)),
       photoKey,
@@ -105,14 +124,5 @@ export class EmbeddingStore {
       insertEmbedding(client, this.embedder.modelVersion, embedding),
     );
     return embedding;
-  }
-
-  private logFailure(error: unknown, photoKey?: string): void {
-    if (!this.isClosed) {
-      this.context.logger.warn(
-        { photoKey, reason: (error as Error).message },
-        'Embedding failed',
-      );
-    }
   }
 }

@@ -11,7 +11,7 @@ interface Task<Result> {
 /** Runs one task at a time, by priority and then by arrival. Callers with the same key share one run. */
 export class PriorityTaskQueue<Result> {
   private readonly tasks = new Map<string, Task<Result>>();
-  private isRunning = false;
+  private activeRun?: Promise<void>;
 
   constructor(private readonly runTask: (key: string) => Promise<Result>) {}
 
@@ -25,14 +25,15 @@ export class PriorityTaskQueue<Result> {
       task.priorities.add(priority);
       task.waiters.push({ resolve, reject });
       this.tasks.set(key, task);
-      if (!this.isRunning) {
-        void this.runTasks();
-      }
+      this.activeRun ??= this.runTasks();
     });
   }
 
+  async waitUntilIdle(): Promise<void> {
+    await this.activeRun;
+  }
+
   private async runTasks(): Promise<void> {
-    this.isRunning = true;
     for (let task = this.findNextTask(); task; task = this.findNextTask()) {
       try {
         const result = await this.runTask(task.key);
@@ -42,7 +43,7 @@ export class PriorityTaskQueue<Result> {
       }
       this.tasks.delete(task.key);
     }
-    this.isRunning = false;
+    this.activeRun = undefined;
   }
 
   private findNextTask(): Task<Result> | undefined {

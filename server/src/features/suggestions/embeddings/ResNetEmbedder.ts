@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 
 import { WorkerThread } from '../WorkerThread';
 import type { ModelOutput, PhotoEmbedder } from './photoEmbedder';
+import { INPUT_EDGE_PIXELS } from './photoPixels';
 
 /** Runs ResNet-50 in a worker thread. */
 export class ResNetEmbedder implements PhotoEmbedder {
@@ -14,6 +15,10 @@ export class ResNetEmbedder implements PhotoEmbedder {
       require.resolve('./resNetWorker'),
       'embedPixels',
       logger,
+    );
+    // Loads the model ahead of the first photo. That photo's call retries and reports a failed load.
+    this.embedPixels(new Uint8Array(INPUT_EDGE_PIXELS ** 2 * 3)).catch(
+      () => {},
     );
   }
 

@@ -1,8 +1,11 @@
+import type { LayersModel } from '@tensorflow/tfjs-layers';
+
 import type { ModelOutput } from './photoEmbedder';
 import { loadResNetModel, runResNetModel } from './resNetModel';
 
-const modelPromise = loadResNetModel();
+let model: LayersModel | undefined;
 
 export async function embedPixels(pixels: Uint8Array): Promise<ModelOutput> {
-  return runResNetModel(await modelPromise, pixels);
+  model ??= await loadResNetModel();
+  return runResNetModel(model, pixels);
 }

@@ -22,18 +22,18 @@ export function getLastId(): number {
   return lastId;
 }
 
-/** Returns the highest id in the index. */
-export function addEntries({ afterId, entries }: IndexBatch): number {
+export function addEntries({ afterId, entries }: IndexBatch): void {
   // This thread replaced a crashed one after the batch was read; adding the batch would leave a gap.
   if (afterId !== lastId) {
-    return lastId;
+    throw new Error(
+      `afterId is ${afterId}, but the index ends at id ${lastId}`,
+    );
   }
   for (const { id, vector } of entries) {
     index ??= new Index(vector.length, MetricKind.Cos, ScalarKind.I8);
     index.add(BigInt(id), vector, THREAD_COUNT);
     lastId = id;
   }
-  return lastId;
 }
 
 export function findNearestIds({ vector, count }: IndexQuery): number[] {

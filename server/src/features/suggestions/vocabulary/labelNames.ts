@@ -4,25 +4,46 @@ import type { LabelProbabilities } from '../embeddings/photoEmbedder';
 import { COSTUMES } from './costumes';
 import { FURNISHINGS } from './furnishings';
 import { HAND_PROPS } from './handProps';
+import type { VocabularyEntry } from './vocabularyEntry';
 
-/** Model-labelled. A label that is absent here, such as "diaper", is never offered. */
-export const VOCABULARY = [...COSTUMES, ...FURNISHINGS, ...HAND_PROPS];
+// An uncertain prop label is usually absurd, while one garment is usually confused with another garment.
+const MIN_PROP_PROBABILITY = 0.4;
+const MIN_COSTUME_PROBABILITY = 0.03;
+const MIN_TOTAL_COSTUME_PROBABILITY = 0.3;
 
-const MIN_NAME_PROBABILITY = 0.05;
+const PROPS = [...FURNISHINGS, ...HAND_PROPS];
+const COSTUME_LABELS = COSTUMES.flatMap(entry => entry.labels);
 
-/** Returns the names that the classifier supports, most probable first. */
+/** Returns the vocabulary's names that the classifier supports, most probable first. */
 export function getLabelNames(
   labelProbabilities: LabelProbabilities,
   language: Language,
 ): string[] {
-  return VOCABULARY.map(entry => ({
-    name: entry[language],
-    probability: entry.labels.reduce(
+  function sumProbabilities(labels: string[]): number {
+    return labels.reduce(
       (sum, label) => sum + (labelProbabilities[label] ?? 0),
       0,
-    ),
-  }))
-    .filter(({ probability }) => probability >= MIN_NAME_PROBABILITY)
-    .sort((left, right) => right.probability - left.probability)
-    .map(({ name }) => name);
+    );
+  }
+
+  function filterEntries(
+    entries: VocabularyEntry[],
+    minProbability: number,
+  ): VocabularyEntry[] {
+    return entries.filter(
+      entry => sumProbabilities(entry.labels) >= minProbability,
+    );
+  }
+
+  const isCostume =
+    sumProbabilities(COSTUME_LABELS) >= MIN_TOTAL_COSTUME_PROBABILITY;
+  const costumes = isCostume
+    ? filterEntries(COSTUMES, MIN_COSTUME_PROBABILITY)
+    : [];
+  return [...costumes, ...filterEntries(PROPS, MIN_PROP_PROBABILITY)]
+    .sort(
+      (left, right) =>
+        sumProbabilities(right.labels) - sumProbabilities(left.labels),
+    )
+    .map(entry => entry[language]);
 }
