@@ -41,6 +41,9 @@ async function replaceWithSeedData(
   await rm(storage.mediaDirectory, { recursive: true, force: true });
   await seedDatabase(storage.databaseUrl, storage.mediaDirectory);
   await pool.query("COMMENT ON TABLE users IS 'seeded'");
+  console.log(
+    'Seeded. Real suggestions need about a minute to learn the seeded photos.',
+  );
 }
 
 async function createDatabaseIfMissing(databaseName: string): Promise<void> {
