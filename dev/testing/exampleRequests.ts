@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Test } from 'supertest';
+
+import type { SaleStatus } from '@kulis/domain';
+import type { Operation } from '@kulis/server/src/openapi/operation';
+
+import { logIn } from './accountRequests';
+import { uploadTestPdf } from './mediaFactories';
+import { createTestExpense, createTestPurchase } from './officeFactories';
+import { ROUTE_EXAMPLES, type RouteExample } from './routeExamples';
+import { createTestSale, createTestWarehouse } from './saleFactories';
+import type { TestClient, TestClients } from './testUsers';
+
+export interface ExampleRequest extends RouteExample {
+  /** In the form "GET /sales/{saleId}". */
+  route: string;
+  /** The value of each {placeholder}. One without a value gets a new UUID in every request. */
+  placeholders: Record<string, string>;
+}
+
+/** Creates the records that the example of the route refers to. */
+export async function prepareExampleRequest(
+  server: TestClients,
+  route: string,
+): Promise<ExampleRequest> {
+  const example = ROUTE_EXAMPLES[route];
+  return {
+    ...example,
+    route,
+    placeholders: await createRecords(server, example.saleStatus),
+  };
+}
+
+/** Creates two records of each kind, so that every list has a second page. */
+async function createRecords(
+  server: TestClients,
+  status: SaleStatus | undefined,
+): Promise<Record<string, string>> {
+  const sale = await createTestSale(server, { status });
+  const purchase = await createTestPurchase(server, { saleId: sale.id });
+  const expense = await createTestExpense(server);
+  await createTestSale(server, { status, newFirmName: 'Yıldız Film' });
+  await createTestPurchase(server, {
+    saleId: sale.id,
+    photoKey: purchase.photoKey,
+  });
+  await createTestExpense(server);
+  await createTestWarehouse(server, 'Second warehouse');
+  return {
+    saleId: sale.id,
+    saleLineId: sale.lines[0].id,
+    firmId: sale.firmId,
+    warehouseId: sale.warehouseId,
+    purchaseId: purchase.id,
+    expenseId: expense.id,
+    key: purchase.photoKey,
+    pdfKey: await uploadTestPdf(server),
+    refreshToken: (await logIn(server, 'staff')).body.refreshToken,
+  };
+}
+
+export function sendExampleRequest(
+  client: TestClient,
+  { route, placeholders, query, body, file }: ExampleRequest,
+): Test {
+  const fillPlaceholders = (text: string): string =>
+    text.replace(
+      /{(\w+)}/g,
+      (_match, name) => placeholders[name] ?? randomUUID(),
+    );
+  const [method, path] = route.split(' ');
+  const request = client[method.toLowerCase() as Operation['method']](
+    fillPlaceholders(path),
+  )
+    .set('Idempotency-Key', randomUUID())
+    .query(JSON.parse(fillPlaceholders(JSON.stringify(query ?? {}))));
+  if (file) {
+    return request.attach('file', file, 'invoice.pdf');
+  }
+  return body === undefined
+    ? request
+    : request.type('json').send(fillPlaceholders(JSON.stringify(body)));
+}

@@ -1,0 +1,113 @@
+import {
+  companyProfileChangesSchema,
+  companyProfileSchema,
+  firmChangesSchema,
+  firmInputSchema,
+  firmListQuerySchema,
+  firmSchema,
+  pageQuerySchema,
+  referenceDataSchema,
+  warehouseChangesSchema,
+  warehouseInputSchema,
+  warehouseSchema,
+} from '@kulis/domain';
+
+import { createPageSchema, type Operation } from './operation';
+
+export const DIRECTORY_OPERATIONS: Operation[] = [
+  {
+    method: 'get',
+    path: '/reference-data',
+    summary:
+      'Get the active firms and warehouses, the time zone and the VAT rate',
+    status: 200,
+    response: referenceDataSchema,
+  },
+  {
+    method: 'get',
+    path: '/warehouses',
+    summary: 'List warehouses by name, archived ones included',
+    access: 'manager',
+    query: pageQuerySchema,
+    status: 200,
+    response: createPageSchema(warehouseSchema),
+  },
+  {
+    method: 'post',
+    path: '/warehouses',
+    summary:
+      'Create a warehouse, or restore the archived one of that name under its own id',
+    access: 'manager',
+    body: warehouseInputSchema,
+    status: 201,
+    response: warehouseSchema,
+  },
+  {
+    method: 'patch',
+    path: '/warehouses/{warehouseId}',
+    summary: 'Change, archive or restore a warehouse',
+    access: 'manager',
+    body: warehouseChangesSchema,
+    status: 200,
+    response: warehouseSchema,
+  },
+  {
+    method: 'delete',
+    path: '/warehouses/{warehouseId}',
+    summary: 'Delete a warehouse, or archive it when it is in use',
+    access: 'manager',
+    status: 204,
+  },
+  {
+    method: 'get',
+    path: '/firms',
+    summary: 'List firms by name, archived ones included',
+    access: 'manager',
+    query: firmListQuerySchema,
+    status: 200,
+    response: createPageSchema(firmSchema),
+  },
+  {
+    method: 'post',
+    path: '/firms',
+    summary:
+      'Create a firm, or restore the archived one of that name under its own id',
+    access: 'manager',
+    body: firmInputSchema,
+    status: 201,
+    response: firmSchema,
+  },
+  {
+    method: 'patch',
+    path: '/firms/{firmId}',
+    summary: 'Change, archive or restore a firm',
+    access: 'manager',
+    body: firmChangesSchema,
+    status: 200,
+    response: firmSchema,
+  },
+  {
+    method: 'delete',
+    path: '/firms/{firmId}',
+    summary: 'Delete a firm, or archive it when it is in use',
+    access: 'manager',
+    status: 204,
+  },
+  {
+    method: 'get',
+    path: '/company-profile',
+    summary: 'Get the company details that documents carry',
+    access: 'manager',
+    status: 200,
+    response: companyProfileSchema,
+  },
+  {
+    method: 'patch',
+    path: '/company-profile',
+    summary: 'Change the company profile',
+    access: 'manager',
+    body: companyProfileChangesSchema,
+    status: 200,
+    response: companyProfileSchema,
+  },
+];

@@ -1,0 +1,104 @@
+import {
+  expenseCategoriesSchema,
+  expenseChangesSchema,
+  expenseInputSchema,
+  expenseListQuerySchema,
+  expenseSchema,
+  purchaseChangesSchema,
+  purchaseInputSchema,
+  purchaseListQuerySchema,
+  purchaseSchema,
+  summaryQuerySchema,
+  summarySchema,
+} from '@kulis/domain';
+
+import { createPageSchema, type Operation } from './operation';
+
+export const PURCHASE_OPERATIONS: Operation[] = [
+  {
+    method: 'get',
+    path: '/project-purchases',
+    summary:
+      'List purchases by project, the project with the latest purchase first',
+    query: purchaseListQuerySchema,
+    status: 200,
+    response: createPageSchema(purchaseSchema),
+  },
+  {
+    method: 'post',
+    path: '/project-purchases',
+    summary: 'Create a purchase; saleId or projectName is required',
+    body: purchaseInputSchema,
+    status: 201,
+    response: purchaseSchema,
+  },
+  {
+    method: 'patch',
+    path: '/project-purchases/{purchaseId}',
+    summary: "Change a purchase; a linked one keeps its sale's project name",
+    body: purchaseChangesSchema,
+    status: 200,
+    response: purchaseSchema,
+  },
+  {
+    method: 'delete',
+    path: '/project-purchases/{purchaseId}',
+    summary: 'Delete a purchase',
+    status: 204,
+  },
+];
+
+export const FINANCE_OPERATIONS: Operation[] = [
+  {
+    method: 'get',
+    path: '/expenses',
+    summary: 'List expenses, newest first',
+    access: 'manager',
+    query: expenseListQuerySchema,
+    status: 200,
+    response: createPageSchema(expenseSchema),
+  },
+  {
+    method: 'post',
+    path: '/expenses',
+    summary: 'Create an expense',
+    access: 'manager',
+    body: expenseInputSchema,
+    status: 201,
+    response: expenseSchema,
+  },
+  {
+    method: 'patch',
+    path: '/expenses/{expenseId}',
+    summary: 'Change an expense',
+    access: 'manager',
+    body: expenseChangesSchema,
+    status: 200,
+    response: expenseSchema,
+  },
+  {
+    method: 'delete',
+    path: '/expenses/{expenseId}',
+    summary: 'Delete an expense',
+    access: 'manager',
+    status: 204,
+  },
+  {
+    method: 'get',
+    path: '/expense-categories',
+    summary: 'List earlier categories, most used first',
+    access: 'manager',
+    status: 200,
+    response: expenseCategoriesSchema,
+  },
+  {
+    method: 'get',
+    path: '/summary',
+    summary:
+      "Get a month's sales, expenses, net per warehouse and top five firms",
+    access: 'manager',
+    query: summaryQuerySchema,
+    status: 200,
+    response: summarySchema,
+  },
+];
