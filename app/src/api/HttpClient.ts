@@ -1,0 +1,170 @@
+import { API_MARKER_HEADER } from '@kulis/domain';
+
+import type { DeviceServices } from '../device/deviceServices';
+import type {
+  StoredFile,
+  TransferRequest,
+  TransferResponse,
+} from '../device/fileServices';
+import { ApiError, NetworkError, throwStorageError } from './errors';
+
+export interface ApiRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  /** Entries that are null, undefined or empty are left out. */
+  query?: Record<string, string | number | null | undefined>;
+  body?: object;
+  idempotencyKey?: string;
+  accessToken?: string;
+}
+
+export interface FileRequest extends Omit<ApiRequest, 'method' | 'body'> {
+  method: 'GET' | 'POST';
+  file: StoredFile;
+  onProgress?(fraction: number): void;
+}
+
+export interface HttpClientOptions {
+  device: Pick<DeviceServices, 'fetch' | 'fileTransfer' | 'fileStore'>;
+  apiBaseUrl: string;
+  /** For a file transfer, the time without progress. */
+  timeoutMs: number;
+  /** Called after every request with whether the API answered it. */
+  onReachability(isReachable: boolean): void;
+}
+
+type Transport = (
+  signal: AbortSignal,
+  restartTimeout: () => void,
+) => Promise<TransferResponse>;
+
+/** Sends requests to the API. Every method rejects with an ApiError or a NetworkError. */
+export class HttpClient {
+  constructor(private readonly options: HttpClientOptions) {}
+
+  async sendJson<Body>(request: ApiRequest): Promise<Body> {
+    const { bodyText } = await this.exchange(request, async signal => {
+      const response = await this.options.device.fetch(this.buildUrl(request), {
+        method: request.method,
+        headers: buildHeaders(request),
+        body: request.body && JSON.stringify(request.body),
+        signal,
+      });
+      return {
+        status: response.status,
+        headers: {
+          [API_MARKER_HEADER]: response.headers.get(API_MARKER_HEADER) ?? '',
+        },
+        bodyText: await response.text(),
+      };
+    });
+    return JSON.parse(bodyText || 'null');
+  }
+
+  async uploadFile(
+    request: FileRequest & { contentType: string },
+  ): Promise<void> {
+    await this.exchange(request, (signal, restartTimeout) =>
+      this.options.device.fileTransfer.uploadFile({
+        ...this.buildTransfer(request, signal, restartTimeout),
+        contentType: request.contentType,
+      }),
+    );
+  }
+
+  async downloadFile(request: FileRequest): Promise<void> {
+    const { fileTransfer, fileStore } = this.options.device;
+    // A Wi-Fi sign-in page also answers 200, so the file gets its name only after the response is verified.
+    const file = {
+      ...request.file,
+      fileName: `${request.file.fileName}.unverified`,
+    };
+    await this.exchange(request, (signal, restartTimeout) =>
+      fileTransfer.downloadFile(
+        this.buildTransfer({ ...request, file }, signal, restartTimeout),
+      ),
+    );
+    await fileStore.moveFile(file, request.file).catch(throwStorageError);
+  }
+
+  private async exchange(
+    request: ApiRequest,
+    transport: Transport,
+  ): Promise<TransferResponse> {
+    const description = `${request.method} ${request.path}`;
+    const response = await this.runWithTimeout(transport).catch(cause => {
+      this.options.onReachability(false);
+      throw new NetworkError(
+        `${description} got no response: ${String(cause)}`,
+        { cause },
+      );
+    });
+
+    const isFromApi = Boolean(response.headers[API_MARKER_HEADER]);
+    this.options.onReachability(isFromApi);
+    if (!isFromApi) {
+      throw new NetworkError(
+        `${description} got status ${response.status} without the ${API_MARKER_HEADER} header`,
+      );
+    }
+    if (response.status >= 400) {
+      throw new ApiError(response.status, JSON.parse(response.bodyText));
+    }
+    return response;
+  }
+
+  private async runWithTimeout(
+    transport: Transport,
+  ): Promise<TransferResponse> {
+    const controller = new AbortController();
+    const startTimer = (): ReturnType<typeof setTimeout> =>
+      setTimeout(() => controller.abort(), this.options.timeoutMs);
+    let timer = startTimer();
+    try {
+      return await transport(controller.signal, () => {
+        clearTimeout(timer);
+        timer = startTimer();
+      });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  private buildTransfer(
+    request: FileRequest,
+    signal: AbortSignal,
+    restartTimeout: () => void,
+  ): TransferRequest {
+    return {
+      method: request.method,
+      url: this.buildUrl(request),
+      headers: buildHeaders(request),
+      file: request.file,
+      signal,
+      onProgress(fraction) {
+        restartTimeout();
+        request.onProgress?.(fraction);
+      },
+    };
+  }
+
+  private buildUrl({ path, query = {} }: ApiRequest): string {
+    const queryString = Object.entries(query)
+      .filter(([, value]) => (value ?? '') !== '')
+      .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
+      .join('&');
+    return this.options.apiBaseUrl + path + (queryString && `?${queryString}`);
+  }
+}
+
+function buildHeaders({
+  accessToken,
+  idempotencyKey,
+  body,
+}: ApiRequest): Record<string, string> {
+  return {
+    ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+    ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+    ...(body && { 'Content-Type': 'application/json' }),
+  };
+}

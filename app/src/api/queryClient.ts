@@ -1,0 +1,28 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** Spread into the options of a query that must not be persisted. */
+export const TRANSIENT_QUERY_OPTIONS = {
+  meta: { isTransient: true },
+  gcTime: 5 * 60_000,
+};
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // The system's connectivity state can be wrong, so a query always tries. It is refetched on reconnect.
+        networkMode: 'always',
+        retry: false,
+        staleTime: 10_000,
+        gcTime: Infinity,
+      },
+    },
+  });
+}
+
+/** A query that is not paged. */
+export interface RecordQuery<Data> {
+  queryKey: unknown[];
+  queryFn(): Promise<Data>;
+  staleTime?: number;
+}

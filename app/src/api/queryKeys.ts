@@ -1,0 +1,20 @@
+/**
+ * The first element of every query key that writes affect. A detail key continues with an id; a list key
+ * continues with its query parameters.
+ */
+export const QUERY_ROOTS = {
+  referenceData: 'referenceData',
+  saleList: 'saleList',
+  saleDetail: 'saleDetail',
+  saleHistory: 'saleHistory',
+  knownItems: 'knownItems',
+  awaitingInvoiceList: 'awaitingInvoiceList',
+  invoiceList: 'invoiceList',
+  purchaseList: 'purchaseList',
+  expenseList: 'expenseList',
+  expenseCategories: 'expenseCategories',
+  summary: 'summary',
+  warehouseList: 'warehouseList',
+  firmList: 'firmList',
+  companyProfile: 'companyProfile',
+} as const;

@@ -1,0 +1,159 @@
+import { Mutex } from 'async-mutex';
+import { v4 as generateUuid } from 'uuid';
+
+import {
+  hasPdfSignature,
+  MAX_UPLOAD_BYTES,
+  PDF_HEADER_BYTE_COUNT,
+} from '@kulis/domain';
+
+import { LocalError, throwStorageError } from '../api/errors';
+import type { DeviceServices, PickedDocument } from '../device/deviceServices';
+import type { StoredFile } from '../device/fileServices';
+import type { DraftChanges } from '../storage/draftsSlice';
+import type { UploadOperation } from '../sync/operations';
+import type { WriteQueue } from '../sync/WriteQueue';
+import { getLocalFile, type LocalFileType } from './mediaFiles';
+
+export interface PhotoImportOptions {
+  /** Names the upload on the screen of pending changes. */
+  subject: string;
+  /** Returns the drafts that are persisted atomically with the upload. */
+  createDrafts?(photoKey: string): DraftChanges;
+}
+
+/** The photos and PDFs that one user added on this phone. */
+export class LocalMedia {
+  // Decoding several camera images at once can exhaust a phone's memory.
+  private readonly compressionMutex = new Mutex();
+
+  constructor(
+    private readonly device: Pick<DeviceServices, 'fileStore' | 'imageResizer'>,
+    private readonly writeQueue: WriteQueue,
+    private readonly userId: string,
+  ) {}
+
+  /** Keeps the full-size photo, queues its upload and resolves to its key. Compression follows in the background. */
+  async importPhoto(
+    temporaryUri: string,
+    { subject, createDrafts }: PhotoImportOptions,
+  ): Promise<string> {
+    const mediaKey = generateUuid();
+    await this.device.fileStore
+      .importFile(temporaryUri, this.getFile(mediaKey, 'raw'))
+      .catch(throwStorageError);
+    await this.writeQueue.enqueueWrite(
+      { operation: { type: 'uploadPhoto', mediaKey }, subject },
+      { drafts: createDrafts?.(mediaKey) },
+    );
+    // The upload compresses again if this fails, and reports the error.
+    this.findPhoto(mediaKey).catch(() => undefined);
+    return mediaKey;
+  }
+
+  /** Checks the document's size and content, queues its upload and resolves to its key. */
+  async importPdf(document: PickedDocument): Promise<string> {
+    const mediaKey = generateUuid();
+    const file = this.getFile(mediaKey, 'pdf');
+    await this.device.fileStore
+      .importFile(document.uri, file)
+      .catch(throwStorageError);
+    try {
+      await this.assertValidPdf(file);
+      await this.writeQueue.enqueueWrite({
+        operation: { type: 'uploadPdf', mediaKey },
+        subject: document.name,
+      });
+      return mediaKey;
+    } catch (error) {
+      await this.device.fileStore.deleteFile(file);
+      throw error;
+    }
+  }
+
+  async getUploadFile({
+    type,
+    mediaKey,
+  }: UploadOperation): Promise<StoredFile> {
+    const file = await (type === 'uploadPhoto'
+      ? this.findPhoto(mediaKey)
+      : this.findPdf(mediaKey));
+    if (!file) {
+      throw new LocalError(
+        'file_missing',
+        `The file of media ${mediaKey} is not on this phone`,
+      );
+    }
+    return file;
+  }
+
+  findPdf(mediaKey: string): Promise<StoredFile | null> {
+    return this.findFile(mediaKey, 'pdf');
+  }
+
+  /** Returns the compressed photo, first compressing it if that has not finished. */
+  async findPhoto(mediaKey: string): Promise<StoredFile | null> {
+    if (await this.findFile(mediaKey, 'raw')) {
+      await this.compressionMutex.runExclusive(() =>
+        this.compressPhoto(mediaKey),
+      );
+    }
+    return this.findFile(mediaKey, 'jpg');
+  }
+
+  private async compressPhoto(mediaKey: string): Promise<void> {
+    const { fileStore, imageResizer } = this.device;
+    const rawFile = await this.findFile(mediaKey, 'raw');
+    if (!rawFile) {
+      return;
+    }
+    const compressedUri = await imageResizer
+      .compressPhoto(rawFile)
+      .catch(cause => {
+        throw new LocalError(
+          'photo_unreadable',
+          `Compressing photo ${mediaKey} failed: ${String(cause)}`,
+          { cause },
+        );
+      });
+    await fileStore
+      .importFile(compressedUri, this.getFile(mediaKey, 'jpg'))
+      .catch(throwStorageError);
+    await fileStore.deleteFile(rawFile);
+  }
+
+  private async assertValidPdf(file: StoredFile): Promise<void> {
+    const byteCount = await this.device.fileStore.getByteCount(file);
+    if (byteCount === 0) {
+      throw new LocalError('empty_file', 'The picked document is empty');
+    }
+    if (byteCount > MAX_UPLOAD_BYTES) {
+      throw new LocalError(
+        'file_too_large',
+        `The picked document has ${byteCount} bytes; the limit is ${MAX_UPLOAD_BYTES}`,
+      );
+    }
+    if (
+      !hasPdfSignature(
+        await this.device.fileStore.readFirstBytes(file, PDF_HEADER_BYTE_COUNT),
+      )
+    ) {
+      throw new LocalError(
+        'not_a_pdf',
+        'The picked document has no PDF signature',
+      );
+    }
+  }
+
+  private async findFile(
+    mediaKey: string,
+    fileType: LocalFileType,
+  ): Promise<StoredFile | null> {
+    const file = this.getFile(mediaKey, fileType);
+    return (await this.device.fileStore.findFileUri(file)) ? file : null;
+  }
+
+  private getFile(mediaKey: string, fileType: LocalFileType): StoredFile {
+    return getLocalFile(this.userId, mediaKey, fileType);
+  }
+}

@@ -1,0 +1,71 @@
+import { Semaphore } from 'async-mutex';
+
+import type { MediaSize } from '@kulis/domain';
+
+import type { ApiClient } from '../api/ApiClient';
+import { LocalError } from '../api/errors';
+import type { FileStore, StoredFile } from '../device/fileServices';
+import type { LocalMedia } from './LocalMedia';
+import { getDownloadedPhotoFile } from './mediaFiles';
+
+const MAX_CONCURRENT_DOWNLOADS = 4;
+
+/** Media needs a bearer token and must show offline, so every photo is displayed from a file. */
+export class PhotoLoader {
+  private readonly semaphore = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
+  private readonly activeDownloads = new Map<string, Promise<void>>();
+
+  constructor(
+    private readonly fileStore: FileStore,
+    private readonly api: ApiClient,
+    private readonly localMedia: LocalMedia,
+  ) {}
+
+  /** Downloads the photo unless this phone has it. */
+  async loadPhotoUri(photoKey: string, size: MediaSize): Promise<string> {
+    const downloadedFile = getDownloadedPhotoFile(photoKey, size);
+    const existingUri =
+      (await this.fileStore.findFileUri(downloadedFile)) ??
+      (await this.findOriginalUri(photoKey));
+    if (existingUri) {
+      return existingUri;
+    }
+    await this.downloadPhoto(photoKey, size, downloadedFile);
+    const uri = await this.fileStore.findFileUri(downloadedFile);
+    if (!uri) {
+      throw new LocalError(
+        'file_missing',
+        `Photo ${photoKey} is missing after its download`,
+      );
+    }
+    return uri;
+  }
+
+  private async findOriginalUri(photoKey: string): Promise<string | null> {
+    const localFile = await this.localMedia.findPhoto(photoKey);
+    return this.fileStore.findFileUri(
+      localFile ?? getDownloadedPhotoFile(photoKey, 'original'),
+    );
+  }
+
+  private downloadPhoto(
+    photoKey: string,
+    size: MediaSize,
+    file: StoredFile,
+  ): Promise<void> {
+    const download =
+      this.activeDownloads.get(file.fileName) ??
+      this.semaphore
+        .runExclusive(() =>
+          this.api.downloadFile({
+            method: 'GET',
+            path: `/media/${photoKey}`,
+            query: { size },
+            file,
+          }),
+        )
+        .finally(() => this.activeDownloads.delete(file.fileName));
+    this.activeDownloads.set(file.fileName, download);
+    return download;
+  }
+}

@@ -1,0 +1,62 @@
+import { Mutex } from 'async-mutex';
+
+import { HttpClient } from '../api/HttpClient';
+import type { DeviceServices } from '../device/deviceServices';
+import { SessionManager } from '../features/session/SessionManager';
+import { restorePreferences } from '../features/settings/preferences';
+import { UserStorage } from '../storage/UserStorage';
+import { type AppStore, createAppStore } from '../store/store';
+import { ConnectionMonitor } from '../sync/ConnectionMonitor';
+import { DEFAULT_SYNC_TIMING, type SyncTiming } from '../sync/timing';
+
+/** The services that live as long as the app. None of them depends on React. */
+export interface AppServices {
+  device: DeviceServices;
+  timing: SyncTiming;
+  store: AppStore;
+  http: HttpClient;
+  connectionMonitor: ConnectionMonitor;
+  sessionManager: SessionManager;
+  openUserStorage(userId: string): UserStorage;
+  stop(): void;
+}
+
+export async function startAppServices(
+  device: DeviceServices,
+  apiBaseUrl: string,
+  timing = DEFAULT_SYNC_TIMING,
+): Promise<AppServices> {
+  const store = createAppStore();
+  const http: HttpClient = new HttpClient({
+    device,
+    apiBaseUrl,
+    timeoutMs: timing.requestTimeoutMs,
+    onReachability: isReachable => connectionMonitor.setOnline(isReachable),
+  });
+  const connectionMonitor = new ConnectionMonitor({
+    device,
+    store,
+    retryDelayMs: timing.retryDelayMs,
+    sendProbe: () => http.sendJson({ method: 'GET', path: '/health' }),
+  });
+  const sessionManager = new SessionManager(http, device.secureStorage, store);
+  const storageMutex = new Mutex();
+
+  await Promise.all([
+    restorePreferences({ device, store }),
+    sessionManager.restoreSession(),
+  ]);
+  connectionMonitor.start();
+
+  return {
+    device,
+    timing,
+    store,
+    http,
+    connectionMonitor,
+    sessionManager,
+    openUserStorage: userId =>
+      new UserStorage(device.keyValueStorage, storageMutex, userId),
+    stop: () => connectionMonitor.stop(),
+  };
+}

@@ -1,0 +1,79 @@
+import type { Mutex } from 'async-mutex';
+
+import { throwStorageError } from '../api/errors';
+import type { KeyValueStorage } from '../device/deviceServices';
+
+/** The suffix is the format version. A new version of writes or drafts needs a migration; cache can start empty. */
+const COLLECTION_PREFIXES = {
+  writes: 'writes.v1',
+  drafts: 'drafts.v1',
+  cache: 'cache.v1',
+};
+
+export type Collection = keyof typeof COLLECTION_PREFIXES;
+
+/** New values by collection and record id. null deletes the record. */
+export type StorageChanges = Partial<
+  Record<Collection, Record<string, object | null>>
+>;
+
+const TOMBSTONE = 'null';
+
+/** One user's JSON records, each under its own key: "<collection>/<userId>/<recordId>". */
+export class UserStorage {
+  constructor(
+    private readonly keyValueStorage: KeyValueStorage,
+    private readonly mutex: Mutex,
+    private readonly userId: string,
+  ) {}
+
+  readRecords<Value>(collection: Collection): Promise<Record<string, Value>> {
+    const prefix = this.getKeyPrefix(collection);
+    return this.mutex.runExclusive(async () => {
+      const keys = (await this.keyValueStorage.getAllKeys()).filter(key =>
+        key.startsWith(prefix),
+      );
+      const records: Record<string, Value> = {};
+      for (const [key, text] of Object.entries(
+        await this.keyValueStorage.getMany(keys),
+      )) {
+        if (text !== null && text !== TOMBSTONE) {
+          records[key.slice(prefix.length)] = JSON.parse(text);
+        }
+      }
+      return records;
+    });
+  }
+
+  /** Applies all changes or none. Calls take effect in order. */
+  commitChanges(changes: StorageChanges): Promise<void> {
+    const entries: Record<string, string> = {};
+    for (const [collection, records] of Object.entries(changes)) {
+      for (const [recordId, value] of Object.entries(records)) {
+        entries[this.getKeyPrefix(collection as Collection) + recordId] =
+          JSON.stringify(value);
+      }
+    }
+    return this.mutex
+      .runExclusive(() => this.writeEntries(entries))
+      .catch(throwStorageError);
+  }
+
+  private async writeEntries(entries: Record<string, string>): Promise<void> {
+    const keys = Object.keys(entries);
+    const deletedKeys = keys.filter(key => entries[key] === TOMBSTONE);
+    if (deletedKeys.length === keys.length) {
+      await this.keyValueStorage.removeMany(deletedKeys);
+      return;
+    }
+    // Only a single call is atomic, so deletions are written as tombstones. One left behind is harmless.
+    await this.keyValueStorage.setMany(entries);
+    if (deletedKeys.length > 0) {
+      await this.keyValueStorage.removeMany(deletedKeys).catch(() => undefined);
+    }
+  }
+
+  private getKeyPrefix(collection: Collection): string {
+    return `${COLLECTION_PREFIXES[collection]}/${this.userId}/`;
+  }
+}

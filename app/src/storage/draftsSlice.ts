@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { sessionEnded } from '../features/session/slice';
+import { userDataLoaded } from '../store/userData';
+
+/** Unsaved input: the values of a form, a return check in progress, or a photo without a name. */
+export interface Draft<Value = unknown> {
+  value: Value;
+  /** The photos and PDFs that must stay on the phone while the draft exists. */
+  mediaKeys: string[];
+}
+
+/** New drafts by draft key. null deletes the draft. */
+export type DraftChanges = Record<string, Draft | null>;
+
+const initialState: Record<string, Draft> = {};
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftsChanged(drafts, { payload }: PayloadAction<DraftChanges>) {
+      for (const [draftKey, draft] of Object.entries(payload)) {
+        if (draft) {
+          drafts[draftKey] = draft;
+        } else {
+          delete drafts[draftKey];
+        }
+      }
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(userDataLoaded, (_drafts, { payload }) => payload.drafts)
+      .addCase(sessionEnded, () => initialState),
+});
+
+export const { draftsChanged } = draftsSlice.actions;

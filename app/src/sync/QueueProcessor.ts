@@ -1,0 +1,147 @@
+import { isRefusal, LocalError } from '../api/errors';
+import type { Unsubscribe } from '../device/deviceServices';
+import type { UserStore } from '../store/userStore';
+import { getBackoffDelayMs } from '../utils/backoff';
+import type { PendingWrite, WriteFailure } from './pendingWrite';
+import { findSendableWrites } from './writeOrder';
+import type { WriteQueue } from './WriteQueue';
+
+const MAX_CONCURRENT_WRITES = 4;
+/** Leaves connections for JSON writes, which are small and should not wait behind photos. */
+const MAX_CONCURRENT_UPLOADS = 2;
+
+interface QueueProcessorOptions {
+  store: UserStore;
+  writeQueue: WriteQueue;
+  retryDelayMs: number;
+  /** Sends the write and, on success, removes it from the queue. */
+  sendWrite(write: PendingWrite): Promise<void>;
+}
+
+/** Decides which writes are sent when, and what follows a failed attempt. */
+export class QueueProcessor {
+  private readonly activeWrites = new Map<string, PendingWrite>();
+  private readonly attemptCounts = new Map<string, number>();
+  private readonly retryTimers = new Map<
+    string,
+    ReturnType<typeof setTimeout>
+  >();
+  private unsubscribe: Unsubscribe | undefined;
+
+  constructor(private readonly options: QueueProcessorOptions) {}
+
+  start(): void {
+    const { store, writeQueue } = this.options;
+    let lastWrites = writeQueue.getWrites();
+    this.unsubscribe = store.subscribe(() => {
+      if (writeQueue.getWrites() !== lastWrites) {
+        lastWrites = writeQueue.getWrites();
+        this.startAttempts();
+      }
+    });
+    this.startAttempts();
+  }
+
+  stop(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = undefined;
+    this.clearRetryTimers();
+  }
+
+  /** Skips the remaining backoff of every write. */
+  retryNow(): void {
+    this.clearRetryTimers();
+    this.startAttempts();
+  }
+
+  private startAttempts(): void {
+    const { store, writeQueue } = this.options;
+    if (
+      !this.unsubscribe ||
+      !store.getState().connection.isOnline ||
+      this.activeWrites.size >= MAX_CONCURRENT_WRITES
+    ) {
+      return;
+    }
+    // JSON goes before uploads, and a write that keeps failing goes after the others.
+    const writes = findSendableWrites(writeQueue.getWrites()).sort(
+      (left, right) =>
+        Number(isUpload(left)) - Number(isUpload(right)) ||
+        this.getAttemptCount(left) - this.getAttemptCount(right),
+    );
+    for (const write of writes) {
+      if (this.canStartAttempt(write)) {
+        void this.attemptWrite(write);
+      }
+    }
+  }
+
+  private canStartAttempt(write: PendingWrite): boolean {
+    if (
+      this.activeWrites.size >= MAX_CONCURRENT_WRITES ||
+      this.activeWrites.has(write.partitionKey) ||
+      this.retryTimers.has(write.id)
+    ) {
+      return false;
+    }
+    return (
+      !isUpload(write) ||
+      [...this.activeWrites.values()].filter(isUpload).length <
+        MAX_CONCURRENT_UPLOADS
+    );
+  }
+
+  private async attemptWrite(write: PendingWrite): Promise<void> {
+    this.activeWrites.set(write.partitionKey, write);
+    try {
+      await this.options.sendWrite(write);
+      this.attemptCounts.delete(write.id);
+    } catch (error) {
+      const failure = getPermanentFailure(error);
+      if (failure) {
+        await this.options.writeQueue.setFailure(write.id, failure);
+      } else if (this.unsubscribe) {
+        this.scheduleRetry(write);
+      }
+    }
+    this.activeWrites.delete(write.partitionKey);
+    this.startAttempts();
+  }
+
+  private scheduleRetry(write: PendingWrite): void {
+    const attemptCount = this.getAttemptCount(write) + 1;
+    this.attemptCounts.set(write.id, attemptCount);
+    const timer = setTimeout(
+      () => {
+        this.retryTimers.delete(write.id);
+        this.startAttempts();
+      },
+      getBackoffDelayMs(this.options.retryDelayMs, attemptCount),
+    );
+    this.retryTimers.set(write.id, timer);
+  }
+
+  private getAttemptCount(write: PendingWrite): number {
+    return this.attemptCounts.get(write.id) ?? 0;
+  }
+
+  private clearRetryTimers(): void {
+    this.retryTimers.forEach(timer => clearTimeout(timer));
+    this.retryTimers.clear();
+  }
+}
+
+function isUpload(write: PendingWrite): boolean {
+  return 'mediaKey' in write.operation;
+}
+
+/** Returns null for an error that a later attempt may not meet. */
+function getPermanentFailure(error: unknown): WriteFailure | null {
+  if (isRefusal(error)) {
+    return error.body;
+  }
+  if (error instanceof LocalError && error.code !== 'phone_storage_failed') {
+    return { code: error.code, message: error.message };
+  }
+  return null;
+}

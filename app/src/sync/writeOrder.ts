@@ -1,0 +1,66 @@
+import type { PendingWrite } from './pendingWrite';
+import { isCreation } from './writeTarget';
+
+/**
+ * Returns the writes that cannot be sent before rootWrites, directly or through one another: later writes to
+ * the same entity, and writes that reference a record which one of them creates.
+ */
+export function findDependentWrites(
+  writes: PendingWrite[],
+  rootWrites: PendingWrite[],
+): PendingWrite[] {
+  const rootIds = new Set(rootWrites.map(write => write.id));
+  // An edited write keeps its position, so it can reference an upload that was queued after it.
+  const uncreatedIds = getCreatedIds(rootWrites);
+  const heldEntityIds = new Set<string>();
+  const dependentWrites: PendingWrite[] = [];
+
+  for (const write of writes) {
+    if (rootIds.has(write.id)) {
+      heldEntityIds.add(write.entityId);
+    } else if (
+      heldEntityIds.has(write.entityId) ||
+      write.referencedIds.some(id => uncreatedIds.has(id))
+    ) {
+      dependentWrites.push(write);
+      heldEntityIds.add(write.entityId);
+      if (isCreation(write.operation)) {
+        uncreatedIds.add(write.entityId);
+      }
+    }
+  }
+  return dependentWrites;
+}
+
+/** Returns the failed writes and the writes that depend on them. */
+export function findBlockedWrites(writes: PendingWrite[]): Set<PendingWrite> {
+  const failedWrites = writes.filter(write => write.failure);
+  return new Set(
+    failedWrites.length > 0
+      ? [...failedWrites, ...findDependentWrites(writes, failedWrites)]
+      : [],
+  );
+}
+
+/** Returns the first unblocked write of each partition, unless it references a record that is not created yet. */
+export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
+  const blockedWrites = findBlockedWrites(writes);
+  const uncreatedIds = getCreatedIds(writes);
+  const firstWrites = new Map<string, PendingWrite>();
+  for (const write of writes) {
+    if (!firstWrites.has(write.partitionKey) && !blockedWrites.has(write)) {
+      firstWrites.set(write.partitionKey, write);
+    }
+  }
+  return [...firstWrites.values()].filter(
+    write => !write.referencedIds.some(id => uncreatedIds.has(id)),
+  );
+}
+
+function getCreatedIds(writes: PendingWrite[]): Set<string> {
+  return new Set(
+    writes
+      .filter(write => isCreation(write.operation))
+      .map(write => write.entityId),
+  );
+}

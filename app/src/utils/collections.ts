@@ -1,0 +1,27 @@
+/** Replaces the item that has newItem's id, or appends newItem. */
+export function upsertById<Item extends { id: string }>(
+  items: Item[],
+  newItem: Item,
+): Item[] {
+  const isListed = items.some(item => item.id === newItem.id);
+  return isListed
+    ? items.map(item => (item.id === newItem.id ? newItem : item))
+    : [...items, newItem];
+}
+
+export function updateById<Item extends { id: string }>(
+  items: Item[],
+  itemId: string,
+  changes: Partial<Item>,
+): Item[] {
+  return items.map(item =>
+    item.id === itemId ? { ...item, ...changes } : item,
+  );
+}
+
+export function removeById<Item extends { id: string }>(
+  items: Item[],
+  itemId: string,
+): Item[] {
+  return items.filter(item => item.id !== itemId);
+}
