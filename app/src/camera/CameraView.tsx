@@ -1,0 +1,130 @@
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { CameraHandle } from '../device/deviceServices';
+import { useAlerts } from '../hooks/useAlerts';
+import { useDevice } from '../services/contexts';
+import { useAppSelector } from '../store/hooks';
+import { SPACING, VIEWFINDER_COLORS } from '../theme';
+import { CameraUnavailable } from './CameraUnavailable';
+import { useCameraPermission } from './useCameraPermission';
+import {
+  ShutterButton,
+  ViewfinderButton,
+  ViewfinderHeader,
+} from './ViewfinderControls';
+
+interface CameraViewProps {
+  title: string;
+  allowsMultiple?: boolean;
+  /** The bottom safe-area inset, when nothing is shown below the camera. */
+  bottomInset?: number;
+  /** Shown beside the shutter, opposite the gallery button. */
+  accessory?: ReactNode;
+  /** Called for each captured or chosen photo. The shutter does not wait for it; a rejection is shown in an alert. */
+  onPhoto(temporaryUri: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** A viewfinder with shutter, torch and gallery that fills the free space of its parent. */
+export function CameraView({
+  title,
+  allowsMultiple = false,
+  bottomInset = 0,
+  accessory,
+  onPhoto,
+  onClose,
+}: CameraViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { camera, gallery, haptics } = useDevice();
+  const { showError } = useAlerts();
+  const permission = useCameraPermission();
+  const isFocused = useIsFocused();
+  const isForeground = useAppSelector(state => state.connection.isForeground);
+  const cameraRef = useRef<CameraHandle>(null);
+  const [capabilities, setCapabilities] = useState<{
+    hasTorch: boolean;
+  } | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function capturePhoto(): void {
+    haptics.triggerFeedback('shutter');
+    cameraRef.current?.capturePhoto().then(onPhoto).catch(showError);
+  }
+
+  async function chooseFromGallery(): Promise<void> {
+    try {
+      for (const temporaryUri of await gallery.pickPhotos({ allowsMultiple })) {
+        await onPhoto(temporaryUri);
+      }
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  return (
+    <View style={styles.viewfinder}>
+      {permission === 'granted' && !hasFailed && (
+        <View style={StyleSheet.absoluteFill}>
+          <camera.Preview
+            ref={cameraRef}
+            isActive={isFocused && isForeground}
+            isTorchOn={isTorchOn}
+            onReady={setCapabilities}
+            onError={() => setHasFailed(true)}
+          />
+        </View>
+      )}
+      <ViewfinderHeader title={title} onClose={onClose}>
+        {capabilities?.hasTorch && (
+          <ViewfinderButton
+            role="switch"
+            aria-checked={isTorchOn}
+            icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+            label={t('camera.torch')}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        )}
+      </ViewfinderHeader>
+      {permission === 'denied' || hasFailed ? (
+        <CameraUnavailable
+          reason={hasFailed ? 'failed' : 'denied'}
+          onRetry={() => setHasFailed(false)}
+          onChooseFromGallery={chooseFromGallery}
+        />
+      ) : (
+        <View style={[styles.controls, { marginBottom: bottomInset }]}>
+          <View style={styles.leadingControl}>
+            <ViewfinderButton
+              icon="image-multiple-outline"
+              label={t('camera.chooseFromGallery')}
+              onPress={chooseFromGallery}
+            />
+          </View>
+          <ShutterButton isDisabled={!capabilities} onPress={capturePhoto} />
+          <View style={styles.trailingControl}>{accessory}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flex: 1,
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    backgroundColor: VIEWFINDER_COLORS.background,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+  },
+  leadingControl: { flex: 1, alignItems: 'flex-start' },
+  trailingControl: { flex: 1, alignItems: 'flex-end' },
+});

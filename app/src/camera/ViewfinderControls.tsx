@@ -1,0 +1,107 @@
+import { StatusBar, StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton, Text, Touchable } from '../components';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, VIEWFINDER_COLORS } from '../theme';
+
+export function ViewfinderButton(
+  props: ComponentProps<typeof IconButton>,
+): ReactElement {
+  return (
+    <IconButton
+      color={VIEWFINDER_COLORS.foreground}
+      style={styles.button}
+      {...props}
+    />
+  );
+}
+
+interface ViewfinderHeaderProps {
+  title: string;
+  /** One ViewfinderButton. */
+  children?: ReactNode;
+  onClose(): void;
+}
+
+export function ViewfinderHeader({
+  title,
+  children,
+  onClose,
+}: ViewfinderHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
+      <StatusBar barStyle="light-content" />
+      <ViewfinderButton icon="close" label={t('close')} onPress={onClose} />
+      <View style={styles.titlePill}>
+        <Text
+          role="heading"
+          variant="detailStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      </View>
+      <View style={styles.buttonSlot}>{children}</View>
+    </View>
+  );
+}
+
+export function ShutterButton({
+  isDisabled,
+  onPress,
+}: {
+  isDisabled: boolean;
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('camera.takePhoto')}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.shutterRing}
+    >
+      <View style={styles.shutterDisc} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { backgroundColor: VIEWFINDER_COLORS.scrim },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  titlePill: {
+    flexShrink: 1,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderRadius: 18,
+    backgroundColor: VIEWFINDER_COLORS.scrim,
+  },
+  title: { color: VIEWFINDER_COLORS.foreground, textAlign: 'center' },
+  buttonSlot: { minWidth: MIN_TARGET_SIZE },
+  shutterRing: {
+    width: 76,
+    height: 76,
+    padding: 3,
+    borderWidth: 4,
+    borderRadius: RADIUS.pill,
+    borderColor: VIEWFINDER_COLORS.foreground,
+    backgroundColor: VIEWFINDER_COLORS.scrim,
+  },
+  shutterDisc: {
+    flex: 1,
+    borderRadius: RADIUS.pill,
+    backgroundColor: VIEWFINDER_COLORS.foreground,
+  },
+});

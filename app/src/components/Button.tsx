@@ -1,0 +1,69 @@
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import type { ReactElement } from 'react';
+
+import { MIN_ROW_HEIGHT, RADIUS, SPACING, useColors } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ButtonProps {
+  label: string;
+  icon?: IconName;
+  /** A screen has at most one primary button. */
+  variant?: 'primary' | 'secondary' | 'plain';
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isLoading,
+  isDisabled,
+  style,
+  onPress,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = {
+    primary: { foreground: colors.onAccent, background: colors.accent },
+    secondary: colors.tones.accent,
+    plain: { foreground: colors.accent, background: 'transparent' },
+  }[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor: background }, style]}
+    >
+      {isLoading && <ActivityIndicator color={foreground} />}
+      {icon && !isLoading && <Icon name={icon} color={foreground} size={22} />}
+      <Text variant="headline" style={[styles.label, { color: foreground }]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_ROW_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { type Tone, useColors } from '../theme';
+
+export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  color?: string;
+  size?: number;
+}
+
+/** Icons are decorative; the control or row around one carries the label. */
+export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <MaterialDesignIcons
+      name={name}
+      color={color ?? colors.secondaryText}
+      size={size}
+      aria-hidden
+    />
+  );
+}
+
+export function IconTile({
+  name,
+  tone,
+  size = 32,
+}: {
+  name: IconName;
+  tone: Tone;
+  size?: number;
+}): ReactElement {
+  const { foreground, background } = useColors().tones[tone];
+  return (
+    <View
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 4,
+          backgroundColor: background,
+        },
+      ]}
+    >
+      <Icon name={name} color={foreground} size={size * 0.6} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,58 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { SPACING, useColors } from '../theme';
+import { HeaderButton } from './HeaderButton';
+import { Text } from './Text';
+
+interface PickerSheetProps {
+  title: string;
+  children: ReactNode;
+  onClose(): void;
+}
+
+/** A modal that a field mounts to choose its value. It is not a route, so no callback travels in route params. */
+export function PickerSheet({
+  title,
+  children,
+  onClose,
+}: PickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      allowSwipeDismissal
+      onRequestClose={onClose}
+    >
+      <SafeAreaProvider>
+        <SafeAreaView
+          edges={['top']}
+          style={[styles.sheet, { backgroundColor: colors.background }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <HeaderButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          {children}
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../navigation/routeParams';
+import { Photo, type PhotoProps } from './Photo';
+import { Touchable } from './Touchable';
+
+/** A thumbnail that opens full screen. Put it beside a row's button, not inside it, so that screen readers reach it. */
+export function ViewablePhoto({
+  photoKey,
+  size,
+  caption,
+}: PhotoProps & { caption: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!photoKey) {
+    return <Photo photoKey={null} size={size} />;
+  }
+  return (
+    <Touchable
+      aria-label={t('photoOf', { caption })}
+      onPress={() =>
+        navigation.navigate('PhotoViewer', {
+          photos: [{ photoKey, caption }],
+          initialIndex: 0,
+        })
+      }
+    >
+      <Photo photoKey={photoKey} size={size} />
+    </Touchable>
+  );
+}

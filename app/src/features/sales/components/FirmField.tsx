@@ -1,0 +1,130 @@
+import { type ReactElement, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  foldName,
+  matchesSearch,
+  type NamedReference,
+  normalizeName,
+} from '@kulis/domain';
+import {
+  EmptyState,
+  GroupedList,
+  ListRow,
+  ListSection,
+  PickerSheet,
+  SearchField,
+} from '@kulis/app/src/components';
+import { PickerRow } from '@kulis/app/src/forms';
+import { usePendingWrites } from '@kulis/app/src/store/hooks';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+
+import type { FirmChoice, SaleFormValues } from '../saleForm';
+
+interface FirmFieldProps {
+  control: Control<SaleFormValues>;
+  firms: NamedReference[];
+}
+
+export function FirmField({ control, firms }: FirmFieldProps): ReactElement {
+  const { t } = useTranslation('sales');
+  const { field, fieldState } = useController({ control, name: 'firm' });
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectFirm(firm: FirmChoice): void {
+    field.onChange(firm);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <PickerRow
+        label={t('fields.firm')}
+        valueText={field.value.name}
+        error={fieldState.error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PickerSheet title={t('fields.firm')} onClose={() => setIsOpen(false)}>
+          <FirmPicker
+            firms={firms}
+            selectedName={field.value.name}
+            onSelect={selectFirm}
+          />
+        </PickerSheet>
+      )}
+    </>
+  );
+}
+
+interface FirmPickerProps {
+  firms: NamedReference[];
+  selectedName: string;
+  onSelect(firm: FirmChoice): void;
+}
+
+function FirmPicker({
+  firms,
+  selectedName,
+  onSelect,
+}: FirmPickerProps): ReactElement {
+  const { t } = useTranslation('sales');
+  const [search, setSearch] = useState('');
+  const choices = [...listPendingFirms(usePendingWrites()), ...firms];
+  const choicesByFoldedName = new Map(
+    choices.map(firm => [foldName(firm.name), firm]),
+  );
+  const items = [...choicesByFoldedName]
+    .map(([id, firm]) => ({ id, firm }))
+    .filter(({ firm }) => matchesSearch(firm.name, search));
+  const typedName = normalizeName(search);
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        autoCapitalize="words"
+        value={search}
+        placeholder={t('form.firmSearchPlaceholder')}
+        onChangeText={setSearch}
+      />
+      <GroupedList
+        groups={[{ key: 'firms', items }]}
+        renderItem={({ firm }) => (
+          <ListRow
+            title={firm.name}
+            isSelected={firm.name === selectedName}
+            onPress={() => onSelect(firm)}
+          />
+        )}
+        emptyState={
+          typedName ? undefined : (
+            <EmptyState icon="domain" title={t('form.noFirms')} />
+          )
+        }
+        footer={
+          typedName !== '' &&
+          !choicesByFoldedName.has(foldName(typedName)) && (
+            <ListSection>
+              <ListRow
+                titleColor="accent"
+                title={t('form.createFirm', { name: typedName })}
+                onPress={() => onSelect({ id: null, name: typedName })}
+              />
+            </ListSection>
+          )
+        }
+      />
+    </>
+  );
+}
+
+/** Returns the firms that unsent sales will create. */
+function listPendingFirms(writes: PendingWrite[]): FirmChoice[] {
+  return writes.flatMap(({ operation }) =>
+    'firmName' in operation && operation.body.newFirmName
+      ? { id: null, name: operation.body.newFirmName }
+      : [],
+  );
+}

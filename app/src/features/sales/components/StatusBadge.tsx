@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type IsoDate,
+  isOutstanding,
+  isOverdue,
+  type SaleStatus,
+} from '@kulis/domain';
+import { Badge } from '@kulis/app/src/components';
+import type { Tone } from '@kulis/app/src/theme';
+
+import type { LocalSaleHeader } from '../localSale';
+
+const STATUS_TONES: Record<SaleStatus, Tone> = {
+  Draft: 'neutral',
+  QuoteSent: 'blue',
+  Approved: 'green',
+  OnRent: 'amber',
+  Returned: 'teal',
+  Invoiced: 'violet',
+  Cancelled: 'accent',
+};
+
+export function StatusBadge({ status }: { status: SaleStatus }): ReactElement {
+  const { t } = useTranslation('sales');
+  return <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
+}
+
+/** Marks goods that are overdue, or that are out although the status does not say so. */
+export function OutstandingBadge({
+  sale,
+  today,
+}: {
+  sale: LocalSaleHeader;
+  today: IsoDate;
+}): ReactElement | null {
+  const { t } = useTranslation('sales');
+  if (isOverdue(sale, today)) {
+    return <Badge tone="red" icon="clock-alert-outline" label={t('overdue')} />;
+  }
+  return isOutstanding(sale) && sale.status !== 'OnRent' ? (
+    <Badge tone="amber" icon="truck-outline" label={t('outstanding')} />
+  ) : null;
+}

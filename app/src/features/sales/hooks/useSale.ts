@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import {
+  type QueryStatus,
+  useScreenQuery,
+} from '@kulis/app/src/api/queryHooks';
+import {
+  useCurrentUser,
+  useUserServices,
+} from '@kulis/app/src/services/contexts';
+import { useAppSelector } from '@kulis/app/src/store/hooks';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+
+import type { LocalSale } from '../localSale';
+import { applySaleWrites } from '../pendingSale';
+import { createSaleDetailQuery } from '../queries';
+
+export interface SaleState {
+  /** Null while the sale is not loaded, and when it does not exist. QueryFallback shows which. */
+  sale: LocalSale | null;
+  /** The sale's unsent writes. */
+  writes: PendingWrite[];
+  query: QueryStatus;
+}
+
+export function useSale(saleId: string): SaleState {
+  const { api } = useUserServices();
+  const user = useCurrentUser();
+  const writes = useAppSelector(
+    state =>
+      state.writeQueue.writes.filter(write => write.partitionKey === saleId),
+    shallowEqual,
+  );
+  const isCreationPending = writes[0]?.operation.type === 'createSale';
+  const query = useScreenQuery({
+    ...createSaleDetailQuery(api, saleId),
+    enabled: !isCreationPending,
+  });
+  const sale = useMemo(
+    () => applySaleWrites(query.data ?? null, writes, user),
+    [query.data, writes, user],
+  );
+  return { sale, writes, query };
+}

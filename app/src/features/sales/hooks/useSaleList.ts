@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+
+import { normalizeName } from '@kulis/domain';
+import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
+import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
+import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
+import {
+  useCurrentUser,
+  useUserServices,
+} from '@kulis/app/src/services/contexts';
+import { usePendingWrites } from '@kulis/app/src/store/hooks';
+
+import type { SaleListItem } from '../localSale';
+import { createSaleListQuery, type SaleListFilters } from '../queries';
+import {
+  buildSaleListItems,
+  compareSales,
+  getAllCachedSales,
+  matchesSaleFilters,
+  matchesSaleSearch,
+} from '../saleListItems';
+
+/** Until the server answers a search or filter, and when it cannot, the sales on this phone are searched. */
+export function useSaleList({
+  search: typedSearch = '',
+  warehouseId,
+  filter,
+}: SaleListFilters): { sales: SaleListItem[]; query: QueryStatus } {
+  const { api, queryClient } = useUserServices();
+  const user = useCurrentUser();
+  const writes = usePendingWrites();
+  const today = useToday();
+  const search = useDebouncedValue(normalizeName(typedSearch)) || undefined;
+  const { items, query } = useListQuery(
+    createSaleListQuery(api, { search, warehouseId, filter }),
+  );
+  const hasServerResult = query.data !== undefined && !query.error;
+
+  const sales = useMemo(() => {
+    const listedSales = hasServerResult
+      ? items
+      : [...getAllCachedSales(queryClient).values()];
+    const serverMatchIds = new Set(items.map(sale => sale.id));
+    return buildSaleListItems(listedSales, writes, queryClient, user)
+      .filter(sale => matchesSaleFilters(sale, { warehouseId, filter }, today))
+      .filter(
+        sale =>
+          !search ||
+          serverMatchIds.has(sale.id) ||
+          matchesSaleSearch(sale, search),
+      )
+      .sort(compareSales);
+  }, [
+    items,
+    hasServerResult,
+    writes,
+    queryClient,
+    user,
+    search,
+    warehouseId,
+    filter,
+    today,
+  ]);
+
+  return { sales, query };
+}

@@ -1,0 +1,143 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import {
+  type IsoDate,
+  isOutstanding,
+  isOverdue,
+  matchesSearch,
+  SALE_STATUSES,
+  type SaleDetail,
+  type SaleHeader,
+  type User,
+} from '@kulis/domain';
+import { getCachedListItems } from '@kulis/app/src/api/pagedLists';
+import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
+import {
+  getSyncState,
+  groupWrites,
+  type PendingWrite,
+} from '@kulis/app/src/sync/pendingWrite';
+
+import {
+  EMPTY_SALE_PARTS,
+  type LocalSale,
+  type LocalSaleHeader,
+  type SaleListItem,
+} from './localSale';
+import { applySaleWrites } from './pendingSale';
+import type { SaleListFilters } from './queries';
+import { getCachedSale } from './saleCache';
+
+/** Returns the newest cached copy of every sale on this phone, with its lines where they are cached. */
+export function getAllCachedSales(
+  queryClient: QueryClient,
+): Map<string, SaleHeader> {
+  const copies: SaleHeader[] = [
+    ...queryClient
+      .getQueriesData<SaleDetail | null>({ queryKey: [QUERY_ROOTS.saleDetail] })
+      .flatMap(([, sale]) => sale ?? []),
+    ...getCachedListItems<SaleHeader>(queryClient, QUERY_ROOTS.saleList),
+    ...getCachedListItems<SaleHeader>(
+      queryClient,
+      QUERY_ROOTS.awaitingInvoiceList,
+    ),
+  ];
+  const sales = new Map<string, SaleHeader>();
+  for (const copy of copies) {
+    const knownCopy = sales.get(copy.id);
+    if (!knownCopy || copy.version > knownCopy.version) {
+      sales.set(copy.id, { ...knownCopy, ...copy });
+    }
+  }
+  return sales;
+}
+
+/**
+ * Returns listedSales, and every other sale that has pending writes, with those writes applied. A write can
+ * move a sale into or out of a list, so the caller filters and sorts the result.
+ */
+export function buildSaleListItems(
+  listedSales: SaleHeader[],
+  writes: PendingWrite[],
+  queryClient: QueryClient,
+  author: User,
+): SaleListItem[] {
+  const items = new Map<string, SaleListItem>(
+    listedSales.map(sale => [sale.id, { ...sale, syncState: 'synced' }]),
+  );
+  const writesBySale = groupWrites(
+    writes.filter(write => 'saleId' in write.operation),
+    'partitionKey',
+  );
+  const cachedSales =
+    writesBySale.size > 0 ? getAllCachedSales(queryClient) : undefined;
+
+  for (const [saleId, saleWrites] of writesBySale) {
+    const header = cachedSales?.get(saleId);
+    const sale = applySaleWrites(
+      header ? { ...EMPTY_SALE_PARTS, ...header } : null,
+      saleWrites,
+      author,
+    );
+    if (!sale) {
+      items.delete(saleId);
+      continue;
+    }
+    // Without the cached lines the totals cannot be recalculated, so the server's stay.
+    const { lineCount, quoteTotal, coverPhotoKey } =
+      header && !getCachedSale(queryClient, saleId) ? header : sale;
+    items.set(saleId, {
+      ...sale,
+      lineCount,
+      quoteTotal,
+      coverPhotoKey,
+      syncState: getSyncState(saleWrites),
+    });
+  }
+  return [...items.values()];
+}
+
+export function matchesSaleSearch(
+  sale: LocalSaleHeader & Partial<LocalSale>,
+  search: string,
+): boolean {
+  const itemNames = sale.lines?.map(line => line.itemName) ?? [];
+  const saleNumber = sale.saleNumber && `#${sale.saleNumber}`;
+  return matchesSearch(
+    [
+      sale.firmName,
+      sale.projectName,
+      sale.contactName,
+      saleNumber,
+      ...itemNames,
+    ].join(' '),
+    search,
+  );
+}
+
+export function matchesSaleFilters(
+  sale: LocalSaleHeader,
+  { warehouseId, filter }: SaleListFilters,
+  today: IsoDate,
+): boolean {
+  if (warehouseId && sale.warehouseId !== warehouseId) {
+    return false;
+  }
+  if (filter === 'overdue') {
+    return isOverdue(sale, today);
+  }
+  return filter !== 'outstanding' || isOutstanding(sale);
+}
+
+/** The server's order. A sale without a number is the newest. */
+export function compareSales(
+  left: LocalSaleHeader,
+  right: LocalSaleHeader,
+): number {
+  return (
+    SALE_STATUSES.indexOf(left.status) - SALE_STATUSES.indexOf(right.status) ||
+    Date.parse(right.deliveryDate) - Date.parse(left.deliveryDate) ||
+    (right.saleNumber ?? Number.MAX_SAFE_INTEGER) -
+      (left.saleNumber ?? Number.MAX_SAFE_INTEGER)
+  );
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { DismissButton, Notice, ScreenLayout } from '../components';
+import { useAlerts } from '../hooks/useAlerts';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useErrorMessage } from '../i18n/useErrorMessage';
+import { SPACING } from '../theme';
+
+/** Keeps the error or the completions below a focused field visible too. */
+const KEYBOARD_CLEARANCE = 96;
+
+export interface FormLayoutState {
+  /** Leaving asks for confirmation while this is true. */
+  hasUnsavedChanges: boolean;
+  isSaving: boolean;
+  isDraftRestored?: boolean;
+  /** A thrown error or WriteFailure to show above the fields. */
+  saveError: unknown;
+  onSave(): void;
+  onDiscard?(): void;
+}
+
+interface FormLayoutProps extends FormLayoutState {
+  title: string;
+  children: ReactNode;
+}
+
+/** A modal form. Cancel and Save are in the header, where the keyboard cannot cover them. */
+export function FormLayout({
+  title,
+  hasUnsavedChanges,
+  isSaving,
+  isDraftRestored,
+  saveError,
+  onSave,
+  onDiscard,
+  children,
+}: FormLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirmAction } = useAlerts();
+  const getErrorMessage = useErrorMessage();
+  const paddingBottom = useBottomInset() + SPACING.xl;
+
+  useLayoutEffect(
+    () => navigation.setOptions({ headerLeft: renderCancelButton }),
+    [navigation],
+  );
+
+  // Covers Cancel, Android Back and the iOS swipe.
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const confirmation = {
+      title: t('form.discardTitle'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('form.keepEditing'),
+      isDestructive: true,
+    };
+    if (!isSaving && (await confirmAction(confirmation))) {
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (
+    <ScreenLayout
+      title={title}
+      actions={[
+        {
+          label: t('save'),
+          isEmphasized: true,
+          isLoading: isSaving,
+          onPress: onSave,
+        },
+      ]}
+    >
+      {saveError ? (
+        <Notice tone="red" message={getErrorMessage(saveError)} />
+      ) : null}
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={{ paddingBottom }}
+      >
+        {isDraftRestored && (
+          <Notice
+            tone="blue"
+            icon="history"
+            message={t('form.draftRestored')}
+          />
+        )}
+        {children}
+      </KeyboardAwareScrollView>
+    </ScreenLayout>
+  );
+}
+
+function renderCancelButton(): ReactElement {
+  return <DismissButton labelKey="cancel" />;
+}

@@ -1,0 +1,121 @@
+import type { ErrorCode } from '@kulis/domain';
+
+import type { LocalErrorCode } from '../api/errors';
+
+export type ErrorStringKey =
+  ErrorCode | LocalErrorCode | 'no_connection' | 'unexpected';
+
+const en: Record<ErrorStringKey, string> = {
+  malformed_request:
+    'The server could not read this change. Update Kulis and retry.',
+  invalid_credentials: 'Wrong username or password',
+  unauthenticated:
+    'Your session has expired. Sign in again; nothing you entered is lost.',
+  disabled: 'Account disabled, contact your manager',
+  password_change_required:
+    'Your password was reset. Sign in with the temporary password.',
+  manager_required: 'Only a manager can do this.',
+  not_found: 'This record has been deleted.',
+  sale_not_found: 'This sale has been deleted.',
+  duplicate_id: 'This has already been saved.',
+  duplicate_name: 'This name is already in use.',
+  duplicate_invoice_number: 'Another invoice of the same year has this number.',
+  invalid_status:
+    'The sale’s status has changed, so this is no longer possible.',
+  lines_locked:
+    'The sale has been approved or cancelled, so its lines are locked.',
+  no_lines: 'Add at least one line first.',
+  quote_changed:
+    'The quote has changed in the meantime. Check the new total and retry.',
+  approved_amount_changed:
+    'Someone else has changed the approved amount. Check it and retry.',
+  not_dispatched: 'The items of this sale have not gone out yet.',
+  no_goods: 'A charge for damage and loss has no items to hand over.',
+  no_return_check: 'No return has been checked for this sale yet.',
+  return_conflict:
+    'Someone else checked the same lines with a different result.',
+  request_too_large: 'This change is larger than 1 MB.',
+  file_too_large: 'The file is larger than 10 MB.',
+  photo_too_large: 'The photo is larger than 50 megapixels.',
+  unsupported_file: 'The file is not a photo or a PDF that Kulis can read.',
+  not_a_pdf: 'The file is not a PDF.',
+  empty_file: 'The file is empty.',
+  validation_failed: 'Some of the values are not valid.',
+  too_many_lines: 'A sale can have at most 2,000 lines.',
+  idempotency_key_reused:
+    'An earlier version of this change has already been saved.',
+  rate_limited: 'Too many attempts. Try again in 15 minutes.',
+  internal_error: 'The server had a problem. Try again in a moment.',
+  database_unavailable: 'The server is not available. Try again in a moment.',
+  suggestions_unavailable:
+    'Photo recognition is not available. Try again in a moment.',
+  storage_full: 'The server’s storage is full. Tell your administrator.',
+  phone_storage_failed:
+    'Not saved: the phone’s storage is full. Free some space and retry.',
+  photo_unreadable:
+    'The photo could not be processed. Check the phone’s free space and retry.',
+  file_missing: 'The file is no longer on this phone.',
+  unsent_changes:
+    'Some changes to this sale have not reached the server. Settle them first.',
+  no_connection: 'This needs a connection. Try again when you are online.',
+  unexpected: 'Something went wrong. Try again.',
+};
+
+const tr: typeof en = {
+  malformed_request:
+    'Sunucu bu değişikliği okuyamadı. Kulis’i güncelleyip tekrar deneyin.',
+  invalid_credentials: 'Kullanıcı adı veya şifre yanlış',
+  unauthenticated:
+    'Oturumunuzun süresi doldu. Yeniden giriş yapın; girdikleriniz kaybolmadı.',
+  disabled: 'Hesap kapatılmış, yöneticinize başvurun',
+  password_change_required: 'Şifreniz sıfırlandı. Geçici şifreyle giriş yapın.',
+  manager_required: 'Bunu yalnızca bir yönetici yapabilir.',
+  not_found: 'Bu kayıt silinmiş.',
+  sale_not_found: 'Bu satış silinmiş.',
+  duplicate_id: 'Bu zaten kaydedilmiş.',
+  duplicate_name: 'Bu ad zaten kullanılıyor.',
+  duplicate_invoice_number:
+    'Aynı yıl içinde bu numarayla başka bir fatura var.',
+  invalid_status: 'Satışın durumu değiştiği için bu işlem artık yapılamıyor.',
+  lines_locked:
+    'Satış onaylandığı ya da iptal edildiği için kalemleri kilitli.',
+  no_lines: 'Önce en az bir kalem ekleyin.',
+  quote_changed:
+    'Teklif bu arada değişti. Yeni toplamı kontrol edip tekrar deneyin.',
+  approved_amount_changed:
+    'Onaylanan tutarı başka biri değiştirdi. Kontrol edip tekrar deneyin.',
+  not_dispatched: 'Bu satışın ürünleri henüz çıkmadı.',
+  no_goods: 'Hasar ve kayıp bedelinde teslim edilecek ürün yoktur.',
+  no_return_check: 'Bu satış için henüz iade kontrolü yapılmadı.',
+  return_conflict: 'Aynı kalemleri başka biri farklı bir sonuçla kontrol etti.',
+  request_too_large: 'Bu değişiklik 1 MB’tan büyük.',
+  file_too_large: 'Dosya 10 MB’tan büyük.',
+  photo_too_large: 'Fotoğraf 50 megapikselden büyük.',
+  unsupported_file:
+    'Dosya, Kulis’in okuyabildiği bir fotoğraf ya da PDF değil.',
+  not_a_pdf: 'Dosya PDF değil.',
+  empty_file: 'Dosya boş.',
+  validation_failed: 'Bazı değerler geçerli değil.',
+  too_many_lines: 'Bir satışta en fazla 2.000 kalem olabilir.',
+  idempotency_key_reused: 'Bu değişikliğin önceki hâli zaten kaydedilmiş.',
+  rate_limited: 'Çok fazla deneme yapıldı. 15 dakika sonra tekrar deneyin.',
+  internal_error: 'Sunucuda bir sorun oluştu. Biraz sonra tekrar deneyin.',
+  database_unavailable:
+    'Sunucu şu anda hizmet veremiyor. Biraz sonra tekrar deneyin.',
+  suggestions_unavailable:
+    'Fotoğraf tanıma şu anda çalışmıyor. Biraz sonra tekrar deneyin.',
+  storage_full:
+    'Sunucunun depolama alanı dolu. Sistem yöneticinize haber verin.',
+  phone_storage_failed:
+    'Kaydedilmedi: telefonun depolama alanı dolu. Yer açıp tekrar deneyin.',
+  photo_unreadable:
+    'Fotoğraf işlenemedi. Telefonun boş alanını kontrol edip tekrar deneyin.',
+  file_missing: 'Dosya artık bu telefonda yok.',
+  unsent_changes:
+    'Bu satıştaki bazı değişiklikler sunucuya ulaşmadı. Önce onları çözün.',
+  no_connection:
+    'Bunun için bağlantı gerekiyor. İnternete bağlanınca tekrar deneyin.',
+  unexpected: 'Bir sorun oluştu. Tekrar deneyin.',
+};
+
+export const errorStrings = { en, tr };

@@ -1,0 +1,5 @@
+export { salesStrings as sales } from '../features/sales/strings';
+export { sessionStrings as session } from '../features/session/strings';
+export { commonStrings as common } from './commonStrings';
+export { errorStrings as errors } from './errorStrings';
+export { fieldErrorStrings as fieldErrors } from './fieldErrorStrings';

@@ -1,0 +1,3 @@
+// Each export is named after its route in ModalParams.
+
+export { SaleFormScreen as SaleForm } from '../features/sales/screens/SaleFormScreen';

@@ -1,0 +1,38 @@
+import { Platform } from 'react-native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+
+import { FONTS, useColors } from '../theme';
+
+export const Stack = createNativeStackNavigator();
+
+export function renderScreens(
+  screensByRouteName: Record<string, ComponentType<never>>,
+): ReactElement[] {
+  return Object.entries(screensByRouteName).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component as ComponentType}
+    />
+  ));
+}
+
+export function useHeaderOptions(): NativeStackNavigationOptions {
+  const colors = useColors();
+  return {
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: 'minimal',
+    headerTintColor: colors.accent,
+    headerTitleAlign: Platform.OS === 'android' ? 'left' : 'center',
+    headerTitleStyle: {
+      color: colors.text,
+      fontFamily: FONTS.semiBold,
+      fontSize: Platform.OS === 'android' ? 20 : 17,
+    },
+    headerLargeTitleStyle: { color: colors.text, fontFamily: FONTS.bold },
+  };
+}
