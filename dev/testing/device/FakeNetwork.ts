@@ -1,0 +1,89 @@
+import type {
+  FileTransfer,
+  TransferRequest,
+  TransferResponse,
+} from '@kulis/app/src/device/fileServices';
+
+import type { FakeFileStore } from './FakeFileStore';
+import type { FakeStateSource } from './FakeStateSource';
+
+export interface RecordedRequest {
+  method: string;
+  /** Without the query string. */
+  path: string;
+  url: string;
+  signal: AbortSignal | null | undefined;
+}
+
+/** Answers a request itself, throws, or calls forwardRequest to reach the server. */
+export type RequestInterceptor = (
+  request: RecordedRequest,
+  forwardRequest: () => Promise<Response>,
+) => Promise<Response>;
+
+/** Sends real HTTP requests with Node's fetch unless connectivity is off. */
+export class FakeNetwork implements FileTransfer {
+  readonly requests: RecordedRequest[] = [];
+  interceptRequest: RequestInterceptor = (_request, forwardRequest) =>
+    forwardRequest();
+
+  constructor(
+    private readonly connectivity: FakeStateSource,
+    private readonly fileStore: FakeFileStore,
+  ) {}
+
+  async fetch(url: string, options: RequestInit): Promise<Response> {
+    if (!this.connectivity.value) {
+      throw new TypeError('Network request failed');
+    }
+    const request = {
+      method: options.method ?? 'GET',
+      path: new URL(url).pathname,
+      url,
+      signal: options.signal,
+    };
+    this.requests.push(request);
+    return this.interceptRequest(request, () => fetch(url, options));
+  }
+
+  async uploadFile(
+    request: TransferRequest & { contentType: string },
+  ): Promise<TransferResponse> {
+    const { url, method, headers, signal, file, contentType } = request;
+    const body = new FormData();
+    body.append(
+      'file',
+      new File([new Uint8Array(this.fileStore.readFile(file))], file.fileName, {
+        type: contentType,
+      }),
+    );
+    request.onProgress(0);
+    const response = await this.fetch(url, { method, headers, signal, body });
+    request.onProgress(1);
+    return toTransferResponse(response, await response.text());
+  }
+
+  async downloadFile({
+    url,
+    method,
+    headers,
+    signal,
+    file,
+    onProgress,
+  }: TransferRequest): Promise<TransferResponse> {
+    const response = await this.fetch(url, { method, headers, signal });
+    if (!response.ok) {
+      return toTransferResponse(response, await response.text());
+    }
+    this.fileStore.writeFile(file, Buffer.from(await response.arrayBuffer()));
+    onProgress(1);
+    return toTransferResponse(response, '');
+  }
+}
+
+function toTransferResponse(
+  { status, headers }: Response,
+  bodyText: string,
+): TransferResponse {
+  return { status, headers: Object.fromEntries(headers), bodyText };
+}

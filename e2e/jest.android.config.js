@@ -1,0 +1,4 @@
+module.exports = require('./screens/support/createScreenTestConfig')(
+  'android',
+  ['acceptance'],
+);

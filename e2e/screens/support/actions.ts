@@ -1,0 +1,52 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
+
+/** name matches the button's label or any one text inside it. Waits until the button is enabled. */
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
+}
+
+/** Presses the row or choice that shows the text. */
+export async function pressText(text: string | RegExp) {
+  await fireEvent.press(await screen.findByText(text));
+}
+
+export async function openTab(
+  tabName: 'Sales' | 'Invoices' | 'Purchases' | 'Summary' | 'Settings',
+) {
+  await fireEvent.press(await screen.findByTestId(`${tabName}Tab`));
+}
+
+export async function typeText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pickDate(
+  device: FakeDevice,
+  label: string,
+  date: string,
+) {
+  await pressButton(label);
+  const { onChange, onClose } = device.openDatePicker;
+  await act(() => {
+    onChange(date);
+    onClose();
+  });
+}
+
+export async function findAlert(device: FakeDevice) {
+  await waitFor(() => expect(device.alerts.openAlerts).not.toHaveLength(0));
+  return device.alerts.openAlerts[0];
+}
+
+export async function pressAlertButton(device: FakeDevice, label: string) {
+  const alert = await findAlert(device);
+  await act(() => alert.pressButton(label));
+}
+
+export async function waitUntilTextDisappears(text: string | RegExp) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
