@@ -12,6 +12,10 @@ import {
 
 /** Migrates one template database, which every test file copies. */
 export default async function createTemplateDatabase(): Promise<void> {
+  // The global setup of the browser tests calls this function too.
+  if (process.env.TEMPLATE_DATABASE_NAME) {
+    return;
+  }
   loadEnvironmentFile();
   const templateName = `kulis_template_${randomUUID().slice(0, 8)}`;
   await createDatabase(templateName);
