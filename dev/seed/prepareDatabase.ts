@@ -17,18 +17,28 @@ export interface DevelopmentStorage {
   mediaDirectory: string;
 }
 
-/** An "external" database has accounts that the seed did not create, and is never cleared. */
+/** An "external" database holds data but was never seeded. It is neither seeded nor cleared. */
 type SeedState = 'empty' | 'seeding' | 'seeded' | 'external';
 
-// The seed spans many transactions, so its state is recorded, as the comment of the users table.
-async function getSeedState(pool: Pool): Promise<SeedState> {
-  const { rows } = await pool.query<{ state: SeedState }>(
-    `SELECT coalesce(
-       obj_description('users'::regclass, 'pg_class'),
-       CASE WHEN EXISTS (SELECT FROM users) THEN 'external' ELSE 'empty' END
-     ) AS state`,
+/** Ignores the two tables that the migrations fill. */
+async function hasData(pool: Pool): Promise<boolean> {
+  const { rows } = await pool.query<{ statement: string }>(
+    `SELECT format('SELECT FROM %I', tablename) AS statement FROM pg_tables
+     WHERE schemaname = 'public' AND tablename NOT IN ('migrations', 'company_profile')`,
   );
-  return rows[0].state;
+  const statements = rows.map(row => row.statement);
+  const { rowCount } = await pool.query(
+    `${statements.join(' UNION ALL ')} LIMIT 1`,
+  );
+  return rowCount === 1;
+}
+
+// The seed spans many transactions, so it records its state as the comment of the users table.
+async function getSeedState(pool: Pool): Promise<SeedState> {
+  const { rows } = await pool.query<{ state: SeedState | null }>(
+    "SELECT obj_description('users'::regclass, 'pg_class') AS state",
+  );
+  return rows[0].state ?? ((await hasData(pool)) ? 'external' : 'empty');
 }
 
 async function replaceWithSeedData(
@@ -68,12 +78,11 @@ export async function prepareDatabase(
   const pool = createPool(storage.databaseUrl, logger);
   try {
     const state = await getSeedState(pool);
-    if (shouldReset && state === 'external') {
-      throw new Error(
-        `--reset only clears seeded databases, and ${storage.databaseName} was not seeded`,
+    if (state === 'external') {
+      console.log(
+        `${storage.databaseName} holds other data, so it gets neither seed data nor test logins.`,
       );
-    }
-    if (shouldReset || state === 'empty' || state === 'seeding') {
+    } else if (shouldReset || state === 'empty' || state === 'seeding') {
       await replaceWithSeedData(pool, storage);
     } else if (state === 'seeded' && !existsSync(storage.mediaDirectory)) {
       throw new Error(

@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('../server/jest.config'),
+  displayName: 'dev',
+};
