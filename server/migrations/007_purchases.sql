@@ -16,3 +16,5 @@ CREATE TABLE project_purchases (
 );
 CREATE INDEX ON project_purchases (folded_project_name, sequence_number);
 CREATE INDEX ON project_purchases (sale_id) WHERE sale_id IS NOT NULL;
+CREATE INDEX project_purchases_search ON project_purchases
+  USING gin ((project_search_text || ' ' || item_search_text) gin_trgm_ops) WITH (fastupdate = off);

@@ -6,6 +6,9 @@ import type { Database } from '../../db/pool';
 import { buildLikePatterns } from '../../db/search';
 import { PURCHASE_COLUMNS } from './repository';
 
+/** The expression of the index project_purchases_search. */
+const SEARCH_TEXT = "(project_search_text || ' ' || item_search_text)";
+
 /** The sequence numbers of the project's latest purchase and of the purchase itself. */
 export const purchaseSortKeySchema = z.object({
   latestNumber: z.int32(),
@@ -24,6 +27,7 @@ export async function selectPurchases(
   query: PurchaseListQuery,
   after: PurchaseSortKey | undefined,
 ): Promise<PurchaseRow[]> {
+  // LIKE ALL implies LIKE ANY, but only LIKE ANY can use the trigram index.
   const { rows } = await database.query<PurchaseRow>(
     `WITH projects AS (
        SELECT folded_project_name, sequence_number AS latest_number
@@ -36,7 +40,7 @@ export async function selectPurchases(
        json_build_object('latestNumber', latest_number, 'sequenceNumber', sequence_number) AS "sortKey"
      FROM projects
      JOIN project_purchases USING (folded_project_name)
-     WHERE (cardinality($1::text[]) = 0 OR project_search_text || ' ' || item_search_text LIKE ALL ($1))
+     WHERE (cardinality($1::text[]) = 0 OR ${SEARCH_TEXT} LIKE ANY ($1) AND ${SEARCH_TEXT} LIKE ALL ($1))
        AND ($2::uuid IS NULL OR sale_id = $2)
        AND ($3::uuid IS NULL OR warehouse_id = $3)
        AND ($4::integer IS NULL OR latest_number <= $4 AND (latest_number, sequence_number) < ($4, $5))
