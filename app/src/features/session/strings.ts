@@ -8,6 +8,13 @@ const en = {
   newPasswordMessage: 'Your password is temporary. Use at least 8 characters.',
   newPassword: 'New password',
   saveAndContinue: 'Save and continue',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutUnsent:
+    '{{unsent}} will stay only on this phone until you sign in on it again.',
+  signOutOffline: 'You are offline. Signing in again needs a connection.',
+  waitingForUser:
+    '{{name}} has {{unsent}} waiting on this phone. Sending resumes when they sign in.',
 };
 
 const tr: typeof en = {
@@ -20,6 +27,14 @@ const tr: typeof en = {
   newPasswordMessage: 'Şifreniz geçici. En az 8 karakter kullanın.',
   newPassword: 'Yeni şifre',
   saveAndContinue: 'Kaydet ve devam et',
+  signOut: 'Çıkış yap',
+  signOutTitle: 'Çıkış yapılsın mı?',
+  signOutUnsent:
+    '{{unsent}}, siz bu telefonda yeniden giriş yapana kadar yalnızca burada kalacak.',
+  signOutOffline:
+    'Çevrimdışısınız. Yeniden giriş yapmak için bağlantı gerekiyor.',
+  waitingForUser:
+    '{{name}} adına {{unsent}} bu telefonda bekliyor. Kendisi giriş yapınca gönderilecek.',
 };
 
 export const sessionStrings = { en, tr };

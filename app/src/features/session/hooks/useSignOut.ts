@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useUnsentSummary } from '@kulis/app/src/features/syncStatus/hooks/useUnsentSummary';
+import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useAppServices } from '@kulis/app/src/services/contexts';
+import { selectUnsentCounts } from '@kulis/app/src/sync/unsentWork';
+
+/** Returns a function that signs out, after a confirmation when changes are unsent or the phone is offline. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation('session');
+  const { store, sessionManager } = useAppServices();
+  const { confirmAction, showError } = useAlerts();
+  const summarizeUnsent = useUnsentSummary();
+
+  return async () => {
+    const state = store.getState();
+    const unsent = summarizeUnsent(selectUnsentCounts(state));
+    const warnings = [
+      ...(unsent ? [t('signOutUnsent', { unsent })] : []),
+      ...(state.connection.isOnline ? [] : [t('signOutOffline')]),
+    ];
+    const isConfirmed =
+      warnings.length === 0 ||
+      (await confirmAction({
+        title: t('signOutTitle'),
+        message: warnings.join('\n\n'),
+        confirmLabel: t('signOut'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      await sessionManager.signOut().catch(showError);
+    }
+  };
+}
