@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import { getBusinessDate, type IsoDate } from '@kulis/domain';
 
+import type { DocumentRenderer } from './features/documents/documentRenderer';
 import type { MediaStore } from './features/media/mediaStore';
 import type { SuggestionService } from './features/suggestions/suggestionService';
 
@@ -17,6 +18,7 @@ export interface ServerContext {
   pool: Pool;
   mediaStore: MediaStore;
   suggestionService: SuggestionService;
+  documentRenderer: DocumentRenderer;
   clock: Clock;
   logger: Logger;
   businessTimeZone: string;

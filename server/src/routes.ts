@@ -4,6 +4,7 @@ import type { ServerContext } from './context';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { registerCompanyProfileRoutes } from './features/companyProfile/routes';
 import { registerDirectoryRoutes } from './features/directory/routes';
+import { registerDocumentRoutes } from './features/documents/routes';
 import { registerExpenseRoutes } from './features/expenses/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerInvoiceRoutes } from './features/invoices/routes';
@@ -32,6 +33,7 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerSaleHistoryRoutes(router, context);
   registerReturnRoutes(router, context);
   registerInvoiceRoutes(router, context);
+  registerDocumentRoutes(router, context);
   registerMediaRoutes(router, context);
   registerSuggestionRoutes(router, context);
   registerDirectoryRoutes(router, context);

@@ -8,6 +8,7 @@ import { createApp } from './app';
 import type { ServerConfig } from './config';
 import { type Clock, type ServerContext } from './context';
 import { createPool } from './db/pool';
+import { createDocumentRenderer } from './features/documents/documentRenderer';
 import { createMediaStore } from './features/media/mediaStore';
 import type { SuggestionService } from './features/suggestions/suggestionService';
 
@@ -40,6 +41,7 @@ export async function startServer(
     pool,
     mediaStore,
     suggestionService: createSuggestionService({ pool, mediaStore, logger }),
+    documentRenderer: createDocumentRenderer(logger),
     clock,
     logger,
     businessTimeZone: config.BUSINESS_TIME_ZONE,
@@ -55,6 +57,7 @@ export async function startServer(
     async close() {
       await closeHttpServer(httpServer);
       await context.suggestionService.close();
+      await context.documentRenderer.close();
       await pool.end();
     },
   };
