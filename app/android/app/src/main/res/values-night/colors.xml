@@ -1,4 +1,4 @@
 <resources>
-    <color name="accent">#FF8FA6</color>
+    <color name="accent">#FF8DA6</color>
     <color name="window_background">#000000</color>
 </resources>
