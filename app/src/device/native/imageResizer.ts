@@ -1,5 +1,4 @@
 import NativeImageResizer from '@bam.tech/react-native-image-resizer';
-import { Semaphore } from 'async-mutex';
 
 import { PHOTO_LONG_EDGE_PIXELS, PHOTO_QUALITY_PERCENT } from '@kulis/domain';
 
@@ -12,25 +11,19 @@ const ROTATION_DEGREES = 0;
 const OUTPUT_DIRECTORY = null;
 // The metadata of a gallery photo can include its location.
 const KEEPS_METADATA = false;
-// Android holds about 100 MB of bitmaps for each 12-megapixel photo in progress.
-const MAX_CONCURRENT_RESIZES = 2;
-
-const resizeSemaphore = new Semaphore(MAX_CONCURRENT_RESIZES);
 
 export const imageResizer: ImageResizer = {
   async compressPhoto(source) {
-    const { uri } = await resizeSemaphore.runExclusive(() =>
-      NativeImageResizer.createResizedImage(
-        getFileUri(source),
-        PHOTO_LONG_EDGE_PIXELS,
-        PHOTO_LONG_EDGE_PIXELS,
-        'JPEG',
-        PHOTO_QUALITY_PERCENT,
-        ROTATION_DEGREES,
-        OUTPUT_DIRECTORY,
-        KEEPS_METADATA,
-        { mode: 'contain', onlyScaleDown: true },
-      ),
+    const { uri } = await NativeImageResizer.createResizedImage(
+      getFileUri(source),
+      PHOTO_LONG_EDGE_PIXELS,
+      PHOTO_LONG_EDGE_PIXELS,
+      'JPEG',
+      PHOTO_QUALITY_PERCENT,
+      ROTATION_DEGREES,
+      OUTPUT_DIRECTORY,
+      KEEPS_METADATA,
+      { mode: 'contain', onlyScaleDown: true },
     );
     return uri;
   },
