@@ -10,6 +10,9 @@ const en = {
   },
   outstanding: 'Out',
   overdue: 'Overdue',
+  quoteTotal: 'Quote total',
+  approvedAmount: 'Approved amount',
+  projectPurchases: 'Project purchases',
   newSale: 'New sale',
   editSale: 'Edit sale',
   fields: {
@@ -49,6 +52,9 @@ const tr: typeof en = {
   },
   outstanding: 'Dışarıda',
   overdue: 'Gecikmiş',
+  quoteTotal: 'Teklif toplamı',
+  approvedAmount: 'Onaylanan tutar',
+  projectPurchases: 'Proje alımları',
   newSale: 'Yeni satış',
   editSale: 'Satışı düzenle',
   fields: {

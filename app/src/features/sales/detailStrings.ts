@@ -1,0 +1,71 @@
+const en = {
+  title: 'Sale #{{saleNumber}}',
+  unnumberedTitle: 'Sale',
+  actions: {
+    photoSale: 'Photo sale',
+    editLines: 'Edit lines',
+    exportQuote: 'Export quote',
+    markSent: 'Mark sent',
+    recordApproval: 'Record approval',
+    markOnRent: 'Mark on rent',
+    startReturn: 'Start return',
+    continueReturn: 'Continue return',
+    returnList: 'Return list',
+    markInvoiced: 'Mark invoiced',
+    chargeDamage: 'Charge for damage and loss',
+    addItems: 'Add items',
+    rentAgain: 'Rent again',
+    documents: 'Documents…',
+    history: 'History',
+    correctApproval: 'Correct approved amount',
+    deleteSale: 'Delete sale',
+    cancelSale: 'Cancel sale',
+    quotePdf: 'Quote as PDF',
+    quoteXlsx: 'Quote as Excel',
+    quoteFiles: 'Earlier quote files',
+    handoverNote: 'Handover note',
+    returnReport: 'Return report',
+  },
+  startReturn: {
+    title: 'Have the items gone out?',
+    message:
+      'This sale is not marked on rent yet. Starting the return records its items as out.',
+  },
+};
+
+const tr: typeof en = {
+  title: 'Satış #{{saleNumber}}',
+  unnumberedTitle: 'Satış',
+  actions: {
+    photoSale: 'Fotoğraflı satış',
+    editLines: 'Kalemleri düzenle',
+    exportQuote: 'Teklifi paylaş',
+    markSent: 'Gönderildi olarak işaretle',
+    recordApproval: 'Onayı kaydet',
+    markOnRent: 'Kirada olarak işaretle',
+    startReturn: 'İadeyi başlat',
+    continueReturn: 'İadeye devam et',
+    returnList: 'İade listesi',
+    markInvoiced: 'Faturayı gir',
+    chargeDamage: 'Hasar ve kayıp bedeli oluştur',
+    addItems: 'Ürün ekle',
+    rentAgain: 'Yeniden kirala',
+    documents: 'Belgeler…',
+    history: 'Geçmiş',
+    correctApproval: 'Onaylanan tutarı düzelt',
+    deleteSale: 'Satışı sil',
+    cancelSale: 'Satışı iptal et',
+    quotePdf: 'Teklif (PDF)',
+    quoteXlsx: 'Teklif (Excel)',
+    quoteFiles: 'Önceki teklif dosyaları',
+    handoverNote: 'Teslim tutanağı',
+    returnReport: 'İade raporu',
+  },
+  startReturn: {
+    title: 'Ürünler depodan çıktı mı?',
+    message:
+      'Bu satış henüz kirada görünmüyor. İadeyi başlatırsanız ürünler çıkmış olarak kaydedilir.',
+  },
+};
+
+export const saleDetailStrings = { en, tr };
