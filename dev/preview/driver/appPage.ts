@@ -74,7 +74,7 @@ export async function signIn(
     .getByRole('textbox', { name: /^(Username|Kullanıcı adı)$/ })
     .fill(username);
   await page
-    .getByRole('textbox', { name: /^(Password|Şifre|Parola)$/ })
+    .getByRole('textbox', { name: /^(Password|Şifre)$/ })
     .fill(password);
   await page.getByRole('button', { name: /^(Sign in|Giriş yap)$/ }).click();
 }

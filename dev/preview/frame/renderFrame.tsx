@@ -1,6 +1,6 @@
 import './frame.css';
 
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import {
@@ -12,6 +12,13 @@ import {
 function PhoneFrame(): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const [settings, setSettings] = useState(getSettings);
+
+  // The app's permission prompt changes the settings from inside the iframe.
+  useEffect(() => {
+    const reloadSettings = (): void => setSettings(getSettings());
+    window.addEventListener('storage', reloadSettings);
+    return () => window.removeEventListener('storage', reloadSettings);
+  }, []);
 
   function getControls(): PreviewControls {
     return iframeRef.current!.contentWindow!.previewControls;
