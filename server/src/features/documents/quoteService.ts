@@ -15,7 +15,7 @@ import { updateSaleStatus } from '../sales/statusRepository';
 import { assertHasLines } from '../sales/statusService';
 import { findLatestRevision, insertQuoteFile } from './quoteFileRepository';
 import type { QuoteData, SaleDocumentData } from './rendering/documentData';
-import { LABELS } from './rendering/labels';
+import { buildQuoteHeading } from './rendering/quoteText';
 import {
   getSaleFileName,
   readSaleDocumentData,
@@ -78,7 +78,7 @@ export async function renderQuote(
     readQuote(context, client, saleId, language),
   );
   assertHasLines(quote.sale);
-  const reference = `${LABELS[language].quote} ${quote.sale.saleNumber} R${quote.revision}`;
+  const { reference } = buildQuoteHeading(quote);
   return {
     quote,
     format,

@@ -1,9 +1,18 @@
 import type { Request, RequestHandler, Router } from 'express';
 import { z } from 'zod';
 
-import { idSchema, pageQuerySchema, quoteQuerySchema } from '@kulis/domain';
+import {
+  DOCUMENT_CONTENT_TYPES,
+  documentQuerySchema,
+  getWorkbookFileName,
+  idSchema,
+  pageQuerySchema,
+  quoteQuerySchema,
+  workbookQuerySchema,
+} from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
+import { requireManager } from '../../http/authentication';
 import {
   findRecordedResponse,
   getIdempotentRequest,
@@ -12,8 +21,11 @@ import { getIdParameter, parseInput } from '../../http/input';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import { runWrite } from '../../http/write';
 import { getSaleHeader } from '../sales/repository';
+import { renderHandoverNote, renderReturnReport } from './goodsDocumentService';
 import { selectQuoteFiles } from './quoteFileRepository';
 import { renderQuote, saveQuote } from './quoteService';
+import { storeRenderedFile } from './saleDocuments';
+import { renderWorkbook } from './workbookService';
 
 const sortKeySchema = z.object({ id: idSchema });
 
@@ -65,5 +77,49 @@ export function registerDocumentRoutes(
       limit + 1,
     );
     response.json(buildPage(files, limit, ({ id }) => ({ id })));
+  });
+
+  router.post(
+    '/sales/:saleId/handover-note',
+    replayExport,
+    async (request, response) => {
+      const { language } = parseInput(documentQuerySchema, request.query);
+      const file = await renderHandoverNote(
+        context,
+        getSaleId(request),
+        language,
+      );
+      const exportedFile = await runWrite(context, request, write =>
+        storeRenderedFile(context, write, file),
+      );
+      response.status(201).json(exportedFile);
+    },
+  );
+
+  router.post(
+    '/sales/:saleId/return-report',
+    replayExport,
+    async (request, response) => {
+      const { language } = parseInput(documentQuerySchema, request.query);
+      const file = await renderReturnReport(
+        context,
+        getSaleId(request),
+        language,
+      );
+      const exportedFile = await runWrite(context, request, write =>
+        storeRenderedFile(context, write, file),
+      );
+      response.status(201).json(exportedFile);
+    },
+  );
+
+  // Every user can read media, so the workbook goes straight into the response.
+  router.get('/summary/workbook', requireManager, async (request, response) => {
+    const query = parseInput(workbookQuerySchema, request.query);
+    const content = await renderWorkbook(context, query);
+    response
+      .attachment(getWorkbookFileName(query.month, query.language))
+      .type(DOCUMENT_CONTENT_TYPES.xlsx)
+      .send(content);
   });
 }

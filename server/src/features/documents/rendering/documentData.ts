@@ -1,11 +1,16 @@
 import type {
   CompanyProfile,
   DocumentFormat,
+  Expense,
   Firm,
+  InvoiceListItem,
   IsoDate,
   Language,
+  Money,
+  ReturnCheck,
   SaleHeader,
   SaleLine,
+  Summary,
 } from '@kulis/domain';
 
 /** What every document receives. The worker has no database connection. */
@@ -30,8 +35,30 @@ export interface QuoteData extends SaleDocumentData {
   revision: number;
 }
 
-export type RenderTask = {
-  type: 'quote';
-  format: DocumentFormat;
-  data: QuoteData;
+export interface ReturnReportData extends SaleDocumentData {
+  returnCheck: ReturnCheck;
+  checkDate: IsoDate;
+  /** Keyed by sale line id. */
+  returnPhotoPaths: Record<string, string | null>;
+}
+
+export type WorkbookSale = SaleHeader & {
+  approvedAmount: Money;
+  invoiceNo: string | null;
 };
+
+export type WorkbookInvoice = Omit<InvoiceListItem, 'approvedAmount'> &
+  Pick<Firm, 'taxOffice' | 'taxNo'>;
+
+export interface WorkbookData extends DocumentData {
+  summary: Summary;
+  sales: WorkbookSale[];
+  invoices: WorkbookInvoice[];
+  expenses: Expense[];
+}
+
+export type RenderTask =
+  | { type: 'quote'; format: DocumentFormat; data: QuoteData }
+  | { type: 'handoverNote'; data: SaleDocumentData }
+  | { type: 'returnReport'; data: ReturnReportData }
+  | { type: 'workbook'; data: WorkbookData };

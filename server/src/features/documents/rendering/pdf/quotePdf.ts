@@ -1,38 +1,78 @@
+import type { Content } from 'pdfmake/interfaces';
+
 import { calculateLineTotal, formatMoney } from '@kulis/domain';
 
-import type { QuoteData } from '../documentData';
+import { COLORS } from '../colors';
+import type { DocumentLine, QuoteData } from '../documentData';
 import { LABELS } from '../labels';
+import {
+  buildQuoteHeading,
+  listQuoteClosingBlocks,
+  listQuoteTotals,
+} from '../quoteText';
+import { buildItemTable, listLineColumns, type TableColumn } from './itemTable';
+import { CONTENT_WIDTH } from './pdfFile';
+import { buildTextBlock, renderSalePdf } from './salePdf';
 
-const FONT_PATH = require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf');
+const TOTALS_WIDTH = 230;
 
-export async function renderQuotePdf({
-  sale,
+function listColumns({
   lines,
   language,
-}: QuoteData): Promise<Buffer> {
-  const { default: pdfmake } = await import('pdfmake');
-  pdfmake.setFonts({ Roboto: { normal: FONT_PATH } });
-  pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy(filePath => filePath === FONT_PATH);
-
+}: QuoteData): TableColumn<DocumentLine>[] {
   const labels = LABELS[language];
-  const body = [
-    [labels.item, labels.quantity, labels.unitPrice, labels.amount],
-    ...lines.map(line => [
-      line.itemName,
-      line.quantity,
-      formatMoney(line.unitPrice, language),
-      formatMoney(calculateLineTotal(line), language),
-    ]),
-    [labels.total, '', '', formatMoney(sale.quoteTotal, language)],
+  return [
+    ...listLineColumns(lines, labels),
+    {
+      header: labels.unitPrice,
+      width: 70,
+      alignment: 'right',
+      buildCell: line => ({ text: formatMoney(line.unitPrice, language) }),
+    },
+    {
+      header: labels.amount,
+      width: 80,
+      alignment: 'right',
+      buildCell: line => ({
+        text: formatMoney(calculateLineTotal(line), language),
+        bold: true,
+      }),
+    },
   ];
-  const title = `${labels.quote} ${sale.saleNumber} · ${sale.firmName} · ${sale.projectName}`;
-  return pdfmake
-    .createPdf({
-      content: [
-        title,
-        { table: { headerRows: 1, widths: [240, 40, 90, 100], body } },
+}
+
+function buildTotals(data: QuoteData): Content {
+  const totals = listQuoteTotals(data);
+  const rows = totals.map(({ label, amount }, index): Content => {
+    const isPayable = index === totals.length - 1;
+    return {
+      columns: [
+        { text: label, width: 'auto' },
+        {
+          text: formatMoney(amount, data.language),
+          alignment: 'right',
+          color: isPayable ? COLORS.accent : COLORS.text,
+        },
       ],
-    })
-    .getBuffer();
+      bold: isPayable,
+      fontSize: isPayable ? 13 : undefined,
+      marginTop: 7,
+    };
+  });
+  return { stack: rows, margin: [CONTENT_WIDTH - TOTALS_WIDTH, 5, 0, 0] };
+}
+
+export function renderQuotePdf(data: QuoteData): Promise<Buffer> {
+  const closingBlocks = listQuoteClosingBlocks(data).map(block => ({
+    ...buildTextBlock(block),
+    marginTop: 16,
+    unbreakable: true,
+  }));
+  return renderSalePdf(data, {
+    heading: buildQuoteHeading(data),
+    body: [
+      buildItemTable(listColumns(data), data.lines, buildTotals(data)),
+      ...closingBlocks,
+    ],
+  });
 }

@@ -1,0 +1,109 @@
+import { formatDate, hasGoods } from '@kulis/domain';
+
+import type { DocumentData, SaleDocumentData } from './documentData';
+import { LABELS } from './labels';
+
+export interface LabeledValue {
+  label: string;
+  value: string;
+}
+
+export interface DocumentHeading {
+  title: string;
+  /** Identifies the document in every page footer and in its file name. */
+  reference: string;
+  fields: LabeledValue[];
+}
+
+export interface TextBlock {
+  caption: string;
+  headline: string | null;
+  lines: string[];
+}
+
+export function omitNulls(lines: (string | null)[]): string[] {
+  return lines.filter(line => line !== null);
+}
+
+function formatLabeledValue(
+  label: string,
+  value: string | null,
+): string | null {
+  return value && `${label}: ${value}`;
+}
+
+export function buildHeading(
+  title: string,
+  { sale, issueDate, language }: SaleDocumentData,
+): DocumentHeading {
+  const labels = LABELS[language];
+  return {
+    title,
+    reference: `${title} #${sale.saleNumber}`,
+    fields: [
+      { label: labels.saleNumber, value: `#${sale.saleNumber}` },
+      { label: labels.date, value: formatDate(issueDate, language) },
+    ],
+  };
+}
+
+/** The lines under the legal name. */
+export function listCompanyLines({
+  company,
+  language,
+}: DocumentData): string[] {
+  const labels = LABELS[language];
+  return omitNulls([
+    company.address,
+    formatLabeledValue(labels.phone, company.phone),
+    formatLabeledValue(labels.taxOffice, company.taxOffice),
+    formatLabeledValue(labels.taxNo, company.taxNo),
+  ]);
+}
+
+export function listSaleBlocks({
+  sale,
+  firm,
+  language,
+}: SaleDocumentData): TextBlock[] {
+  const labels = LABELS[language];
+  const customerBlock = {
+    caption: labels.customer,
+    headline: firm.name,
+    lines: omitNulls([
+      formatLabeledValue(labels.taxOffice, firm.taxOffice),
+      formatLabeledValue(labels.taxNo, firm.taxNo),
+      formatLabeledValue(labels.phone, firm.phone),
+      firm.email,
+    ]),
+  };
+  const projectBlock = {
+    caption: labels.project,
+    headline: sale.projectName,
+    lines: omitNulls([formatLabeledValue(labels.contact, sale.contactName)]),
+  };
+  const deliveryBlock = {
+    caption: labels.delivery,
+    headline: formatDate(sale.deliveryDate, language),
+    lines: omitNulls([
+      sale.deliveryAddress,
+      formatLabeledValue(
+        labels.returnDueDate,
+        sale.returnDueDate && formatDate(sale.returnDueDate, language),
+      ),
+    ]),
+  };
+  return hasGoods(sale)
+    ? [customerBlock, projectBlock, deliveryBlock]
+    : [customerBlock, projectBlock];
+}
+
+/** Sales and invoice amounts exclude VAT; their labels say so while the company has a VAT rate. */
+export function formatNetLabel(
+  label: string,
+  { company, language }: DocumentData,
+): string {
+  return company.vatRate === null
+    ? label
+    : LABELS[language].formatExcludingVat(label);
+}

@@ -1,0 +1,89 @@
+import {
+  addDays,
+  calculateVat,
+  formatDate,
+  formatIban,
+  hasGoods,
+  type Money,
+  NUMBER_SEPARATORS,
+} from '@kulis/domain';
+
+import type { QuoteData } from './documentData';
+import {
+  buildHeading,
+  type DocumentHeading,
+  omitNulls,
+  type TextBlock,
+} from './documentText';
+import { LABELS } from './labels';
+
+export interface QuoteTotal {
+  label: string;
+  amount: Money;
+}
+
+export function buildQuoteHeading(data: QuoteData): DocumentHeading {
+  const { sale, company, revision, issueDate, language } = data;
+  const labels = LABELS[language];
+  const { title, reference, fields } = buildHeading(
+    hasGoods(sale) ? labels.quote : labels.damageCharge,
+    data,
+  );
+  if (company.quoteValidityDays !== null) {
+    const lastValidDate = addDays(issueDate, company.quoteValidityDays);
+    fields.push({
+      label: labels.validUntil,
+      value: formatDate(lastValidDate, language),
+    });
+  }
+  fields.push({ label: labels.revision, value: String(revision) });
+  return { title, reference: `${reference} R${revision}`, fields };
+}
+
+/** Returns the total alone or, with a VAT rate, the total excluding VAT, the VAT and the grand total. */
+export function listQuoteTotals({
+  sale,
+  company,
+  language,
+}: QuoteData): QuoteTotal[] {
+  const labels = LABELS[language];
+  if (company.vatRate === null) {
+    return [{ label: labels.total, amount: sale.quoteTotal }];
+  }
+  const { vatAmount, grandTotal } = calculateVat(
+    sale.quoteTotal,
+    company.vatRate,
+  );
+  const rateText = String(Number(company.vatRate)).replace(
+    '.',
+    NUMBER_SEPARATORS[language].decimal,
+  );
+  return [
+    { label: labels.formatExcludingVat(labels.total), amount: sale.quoteTotal },
+    { label: labels.formatVat(rateText), amount: vatAmount },
+    { label: labels.grandTotal, amount: grandTotal },
+  ];
+}
+
+export function listQuoteClosingBlocks({
+  company,
+  language,
+}: QuoteData): TextBlock[] {
+  const labels = LABELS[language];
+  const blocks: TextBlock[] = [];
+  if (company.iban) {
+    blocks.push({
+      caption: labels.payment,
+      headline: `IBAN ${formatIban(company.iban)}`,
+      lines: omitNulls([company.legalName]),
+    });
+  }
+  if (company.terms) {
+    blocks.push({
+      caption: labels.terms,
+      headline: null,
+      lines: company.terms.split('\n'),
+    });
+  }
+  return blocks;
+}

@@ -1,0 +1,97 @@
+import type { CellObject } from 'write-excel-file/node';
+import { getCellAddress } from 'write-excel-file/utility';
+
+import { formatMonth, type Money, sumMoney } from '@kulis/domain';
+
+import type { WorkbookData } from '../documentData';
+import { omitNulls } from '../documentText';
+import { LABELS } from '../labels';
+import {
+  buildMoneyCell,
+  buildTextCell,
+  DETAIL_STYLE,
+  HEADER_STYLE,
+  ROW_STYLE,
+  spanColumns,
+  TITLE_STYLE,
+  TOTAL_STYLE,
+} from './cells';
+import type { Worksheet } from './xlsxFile';
+
+const HEADER_ROW_NUMBER = 4;
+const AMOUNT_COLUMN_WIDTH = 34;
+
+interface ListSheet {
+  name: string;
+  description: string;
+  columns: { header: string; width: number }[];
+  amountHeader: string;
+  /** cells has one entry for each of columns. */
+  items: { cells: CellObject[]; amount: Money }[];
+}
+
+/** SUBTOTAL follows the sheet's filter. The range starts at the header, so it is valid for an empty list. */
+function buildTotalFormula(columnIndex: number, itemCount: number): string {
+  const headerRowIndex = HEADER_ROW_NUMBER - 1;
+  const firstAddress = getCellAddress(headerRowIndex, columnIndex);
+  const lastAddress = getCellAddress(headerRowIndex + itemCount, columnIndex);
+  return `SUBTOTAL(9,${firstAddress}:${lastAddress})`;
+}
+
+/** A filterable list whose last column is an amount with a total. */
+export function buildListSheet(
+  { summary, company, language }: WorkbookData,
+  list: ListSheet,
+): Worksheet {
+  const { name, items, columns } = list;
+  const columnCount = columns.length + 1;
+  const title = `${name} · ${formatMonth(summary.month, language)}`;
+  const subtitle = omitNulls([company.legalName, list.description]).join(' · ');
+  const headerRow = [
+    ...columns.map(column => buildTextCell(column.header, HEADER_STYLE)),
+    buildTextCell(list.amountHeader, {
+      ...HEADER_STYLE,
+      align: 'right',
+      indent: 2,
+    }),
+  ];
+  const itemRows = items.map(item => [
+    ...item.cells.map((cell): CellObject => ({
+      ...cell,
+      ...ROW_STYLE,
+      align: 'left',
+    })),
+    buildMoneyCell(item.amount, ROW_STYLE),
+  ]);
+  const totalRow = [
+    ...spanColumns(
+      buildTextCell(LABELS[language].total, TOTAL_STYLE),
+      columns.length,
+    ),
+    buildMoneyCell(sumMoney(items.map(item => item.amount)), {
+      ...TOTAL_STYLE,
+      formula: buildTotalFormula(columns.length, items.length),
+    }),
+  ];
+  return {
+    name,
+    rows: [
+      spanColumns(buildTextCell(title, TITLE_STYLE), columnCount),
+      spanColumns(buildTextCell(subtitle, DETAIL_STYLE), columnCount),
+      [],
+      headerRow,
+      ...itemRows,
+      // An empty row keeps the total out of the range that is sorted and filtered.
+      [],
+      totalRow,
+    ],
+    columnWidths: [...columns.map(column => column.width), AMOUNT_COLUMN_WIDTH],
+    headerRowNumber: HEADER_ROW_NUMBER,
+    stickyRowsCount: HEADER_ROW_NUMBER,
+    autoFilter: {
+      from: { row: HEADER_ROW_NUMBER, column: 1 },
+      to: { row: HEADER_ROW_NUMBER + items.length, column: columnCount },
+    },
+    pageOrientation: 'landscape',
+  };
+}

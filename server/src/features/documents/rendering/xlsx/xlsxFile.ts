@@ -1,0 +1,103 @@
+import { printedPageHeaderFooter } from 'write-excel-file/features';
+import writeExcelFile, {
+  type Feature,
+  type FileContent,
+  type Row,
+  type SheetOptions,
+} from 'write-excel-file/node';
+import { insertElementMarkupAccordingToOrderOfSiblings } from 'write-excel-file/utility';
+
+import type { Language } from '@kulis/domain';
+
+import { LABELS } from '../labels';
+
+const SHEET_FILE = 'xl/worksheets/sheet{id}.xml';
+const A4_PAPER_SIZE = 9;
+
+export interface Worksheet extends Pick<
+  SheetOptions<FileContent>,
+  'images' | 'autoFilter' | 'stickyRowsCount'
+> {
+  name: string;
+  rows: Row[];
+  /** In characters. */
+  columnWidths: number[];
+  /** The 1-based row that is repeated on every printed page. */
+  headerRowNumber: number;
+  pageOrientation: 'portrait' | 'landscape';
+}
+
+function insertPageSetup(sheetXml: string, sheet: Worksheet): string {
+  const elements = [
+    '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>',
+    '<pageMargins left="0.6" right="0.6" top="0.6" bottom="0.8" header="0.3" footer="0.4"/>',
+    `<pageSetup paperSize="${A4_PAPER_SIZE}" orientation="${sheet.pageOrientation}" fitToWidth="1" fitToHeight="0"/>`,
+  ];
+  return elements.reduce(
+    (xml, element) =>
+      insertElementMarkupAccordingToOrderOfSiblings(
+        xml,
+        SHEET_FILE,
+        'worksheet',
+        element,
+      ),
+    sheetXml,
+  );
+}
+
+function buildPrintTitle(
+  { name, headerRowNumber }: Worksheet,
+  sheetIndex: number,
+): string {
+  return `<definedName name="_xlnm.Print_Titles" localSheetId="${sheetIndex}">'${name}'!$${headerRowNumber}:$${headerRowNumber}</definedName>`;
+}
+
+/** write-excel-file has no option for fit-to-width or repeated rows; a feature is its extension point. */
+function createPrintSetupFeature(
+  sheets: Worksheet[],
+): Feature<FileContent | string> {
+  return {
+    files: {
+      transform: {
+        [SHEET_FILE]: {
+          transform: (xml, _options, { sheetIndex }) =>
+            insertPageSetup(xml, sheets[sheetIndex]),
+        },
+        'xl/workbook.xml': {
+          transformElementContent: (tagName, content) =>
+            tagName === 'definedNames'
+              ? (content ?? '') + sheets.map(buildPrintTitle).join('')
+              : content,
+        },
+      },
+    },
+  };
+}
+
+/** footerText is parsed for "&" codes, so it must not hold users' text. */
+export function writeXlsx(
+  sheets: Worksheet[],
+  footerText: string,
+  language: Language,
+): Promise<Buffer> {
+  return writeExcelFile(
+    sheets.map(sheet => ({
+      sheet: sheet.name,
+      data: sheet.rows,
+      columns: sheet.columnWidths.map(width => ({ width })),
+      images: sheet.images,
+      autoFilter: sheet.autoFilter,
+      stickyRowsCount: sheet.stickyRowsCount,
+      showGridLines: false,
+      printedPageFooter: {
+        left: footerText,
+        right: `${LABELS[language].page} &P / &N`,
+      },
+    })),
+    {
+      fontFamily: 'Arial',
+      fontSize: 10,
+      features: [printedPageHeaderFooter, createPrintSetupFeature(sheets)],
+    },
+  ).toBuffer();
+}

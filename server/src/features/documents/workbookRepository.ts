@@ -1,0 +1,55 @@
+import { APPROVED_STATUSES, type Expense, type IsoMonth } from '@kulis/domain';
+
+import type { Database } from '../../db/pool';
+import { EXPENSE_COLUMNS } from '../expenses/repository';
+import { INVOICE_COLUMNS } from '../invoices/repository';
+import { SALE_HEADER_COLUMNS } from '../sales/repository';
+import type { WorkbookInvoice, WorkbookSale } from './rendering/documentData';
+
+/** Returns the sales that the summary of month counts. */
+export async function selectMonthSales(
+  database: Database,
+  month: IsoMonth,
+): Promise<WorkbookSale[]> {
+  const { rows } = await database.query<WorkbookSale>(
+    `SELECT ${SALE_HEADER_COLUMNS}, invoices.invoice_no AS "invoiceNo"
+     FROM sales
+     LEFT JOIN invoices ON invoices.sale_id = sales.id
+     WHERE sales.delivery_date >= $1::date AND sales.delivery_date < $1 + interval '1 month'
+       AND sales.status = ANY ($2)
+     ORDER BY sales.delivery_date, sales.sale_number`,
+    [`${month}-01`, APPROVED_STATUSES],
+  );
+  return rows;
+}
+
+export async function selectMonthInvoices(
+  database: Database,
+  month: IsoMonth,
+): Promise<WorkbookInvoice[]> {
+  const { rows } = await database.query<WorkbookInvoice>(
+    `SELECT ${INVOICE_COLUMNS}, sales.sale_number AS "saleNumber", sales.project_name AS "projectName",
+       firms.name AS "firmName", firms.tax_office AS "taxOffice", firms.tax_no AS "taxNo"
+     FROM invoices
+     JOIN sales ON sales.id = invoices.sale_id
+     JOIN firms ON firms.id = sales.firm_id
+     WHERE invoices.invoice_date >= $1::date AND invoices.invoice_date < $1 + interval '1 month'
+     ORDER BY invoices.invoice_date, invoices.invoice_no`,
+    [`${month}-01`],
+  );
+  return rows;
+}
+
+export async function selectMonthExpenses(
+  database: Database,
+  month: IsoMonth,
+): Promise<Expense[]> {
+  const { rows } = await database.query<Expense>(
+    `SELECT ${EXPENSE_COLUMNS}
+     FROM expenses
+     WHERE date >= $1::date AND date < $1 + interval '1 month'
+     ORDER BY date, sequence_number`,
+    [`${month}-01`],
+  );
+  return rows;
+}
