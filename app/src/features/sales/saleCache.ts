@@ -29,6 +29,18 @@ export function getCachedSale(
   );
 }
 
+/** For a change that does not pass through the write queue, such as a quote export. */
+export function invalidateSale(queryClient: QueryClient, saleId: string): void {
+  const queryKeys = [
+    getSaleDetailKey(saleId),
+    [QUERY_ROOTS.saleHistory, saleId],
+    [QUERY_ROOTS.saleList],
+  ];
+  for (const queryKey of queryKeys) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
 /** response is null after a deletion. */
 export function storeSaleResponse(
   queryClient: QueryClient,
