@@ -21,12 +21,19 @@ const IS_ACTIVE = `
   OR (${IS_OUTSTANDING})
   OR (status = 'Invoiced' AND dispatched_at IS NULL AND follow_up_kind IS DISTINCT FROM 'DamageCharge')`;
 
+/** pg_trgm needs three letters or digits in a row, or the start of a word such as a sale number. */
+const HAS_TRIGRAM = /[\p{L}\d]{3}|#\d/u;
+const MAX_SCANNED_ROW_COUNT = 1000;
+
 export const saleSortKeySchema = z.object({
   status: z.enum(SALE_STATUSES),
   deliveryDate: dateSchema,
   saleNumber: z.int32(),
 });
 type SaleSortKey = z.output<typeof saleSortKeySchema>;
+
+/** Adds a query parameter and returns its placeholder. */
+type ValueBinder = (value: unknown) => string;
 
 interface SearchTerm {
   pattern: string;
@@ -42,20 +49,55 @@ export function getSaleSortKey({
   return { status, deliveryDate, saleNumber };
 }
 
-/**
- * Returns up to query.limit + 1 sales that sort after `after`. The statement is unnamed so that it is planned
- * for its values: a common term is found fastest in list order, and a rare one through the trigram index.
- */
+/** Returns up to query.limit + 1 sales that sort after `after`. */
 export async function selectSales(
   database: Database,
   query: SaleListQuery,
   after: SaleSortKey | undefined,
   today: IsoDate,
 ): Promise<SaleHeader[]> {
-  const values: unknown[] = [];
-  const bindValue = (value: unknown): string => `$${values.push(value)}`;
-  const conditions = ['true'];
+  const terms = await resolveSearchTerms(database, query.search);
+  const values: unknown[] = [query.limit + 1];
+  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const filter = buildFilterCondition(query, after, today, bindValue);
+  const search = buildSearchCondition(terms, bindValue);
 
+  async function selectHeaders(clauses: string): Promise<SaleHeader[]> {
+    const { rows } = await database.query<SaleHeader>(
+      `SELECT ${SALE_HEADER_COLUMNS} ${clauses} LIMIT $1`,
+      values,
+    );
+    return rows;
+  }
+
+  if (!terms.some(term => HAS_TRIGRAM.test(term.pattern))) {
+    return selectHeaders(
+      `FROM sales WHERE ${filter} AND ${search} ORDER BY sort_key`,
+    );
+  }
+
+  // A common term fills the page from the first rows in list order.
+  const firstMatches = await selectHeaders(
+    `FROM (SELECT * FROM sales WHERE ${filter} ORDER BY sort_key LIMIT ${MAX_SCANNED_ROW_COUNT}) AS sales
+     WHERE ${search} ORDER BY sort_key`,
+  );
+  if (firstMatches.length > query.limit) {
+    return firstMatches;
+  }
+  // Other terms need the trigram index. Without "+ 0" the planner assumes that matches are spread evenly,
+  // and reads most of the table in list order to find an old project.
+  return selectHeaders(
+    `FROM sales WHERE ${filter} AND ${search} ORDER BY sort_key + 0`,
+  );
+}
+
+function buildFilterCondition(
+  query: SaleListQuery,
+  after: SaleSortKey | undefined,
+  today: IsoDate,
+  bindValue: ValueBinder,
+): string {
+  const conditions: string[] = [];
   if (query.warehouseId) {
     conditions.push(`warehouse_id = ${bindValue(query.warehouseId)}`);
   }
@@ -74,24 +116,25 @@ export async function selectSales(
       `sort_key > calculate_sale_sort_key(${sortValues.map(bindValue).join(', ')})`,
     );
   }
-  for (const { pattern, firmIds } of await resolveSearchTerms(
-    database,
-    query.search,
-  )) {
-    conditions.push(
-      `${SEARCH_TEXT} LIKE ${bindValue(pattern)} OR firm_id = ANY (${bindValue(firmIds)})`,
-    );
-  }
+  return joinConditions(conditions);
+}
 
-  const { rows } = await database.query<SaleHeader>(
-    `SELECT ${SALE_HEADER_COLUMNS}
-     FROM sales
-     WHERE ${conditions.map(condition => `(${condition})`).join(' AND ')}
-     ORDER BY sort_key
-     LIMIT ${bindValue(query.limit + 1)}`,
-    values,
+function buildSearchCondition(
+  terms: SearchTerm[],
+  bindValue: ValueBinder,
+): string {
+  return joinConditions(
+    terms.map(({ pattern, firmIds }) => {
+      const matchesText = `${SEARCH_TEXT} LIKE ${bindValue(pattern)}`;
+      return firmIds.length === 0
+        ? matchesText
+        : `firm_id = ANY (${bindValue(firmIds)}) OR ${matchesText}`;
+    }),
   );
-  return rows;
+}
+
+function joinConditions(conditions: string[]): string {
+  return conditions.map(condition => `(${condition})`).join(' AND ') || 'true';
 }
 
 /** Firm names are matched apart from the sale's own text, so renaming a firm rewrites no sale. */

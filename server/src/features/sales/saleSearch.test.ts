@@ -122,3 +122,15 @@ test('a renamed project is found by its new name only', async () => {
   expect(await searchSaleIds('guz')).toEqual([sale.id]);
   expect(await searchSaleIds('winter')).toEqual([]);
 });
+
+test('a sale is found behind more than a thousand newer ones', async () => {
+  const oldSale = await createTestSale(server, { deliveryDate: '2020-01-01' });
+  const newSale = await createTestSale(server, { deliveryDate: '2030-01-01' });
+  await server.context.pool.query(
+    `INSERT INTO sales (firm_id, warehouse_id, project_name, search_text, delivery_date, created_by, created_at, updated_at)
+     SELECT $1, $2, 'Other', 'other', '2025-01-01', $3, now(), now() FROM generate_series(1, 1500)`,
+    [oldSale.firmId, oldSale.warehouseId, oldSale.createdBy],
+  );
+
+  expect(await searchSaleIds('velvet')).toEqual([newSale.id, oldSale.id]);
+});
