@@ -83,6 +83,7 @@ test('Cancel asks before it discards typed values', async () => {
 test('a refusal by the server appears in the form', async () => {
   await fillNewSaleForm();
   await server.context.pool.query('DELETE FROM warehouses');
+  await createTestWarehouse(server, 'Annex');
 
   await pressButton('Save');
 

@@ -6,7 +6,12 @@ import type {
   TransferRequest,
   TransferResponse,
 } from '../device/fileServices';
-import { ApiError, NetworkError, throwStorageError } from './errors';
+import {
+  ApiError,
+  LocalError,
+  NetworkError,
+  throwStorageError,
+} from './errors';
 
 export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -38,12 +43,12 @@ type Transport = (
   restartTimeout: () => void,
 ) => Promise<TransferResponse>;
 
-/** Sends requests to the API. Every method rejects with an ApiError or a NetworkError. */
+/** Sends requests to the API. Every method rejects with an ApiError or a NetworkError; a download also with a LocalError. */
 export class HttpClient {
   constructor(private readonly options: HttpClientOptions) {}
 
   async sendJson<Body>(request: ApiRequest): Promise<Body> {
-    const { bodyText } = await this.exchange(request, async signal => {
+    const { status, bodyText } = await this.exchange(request, async signal => {
       const response = await this.options.device.fetch(this.buildUrl(request), {
         method: request.method,
         headers: buildHeaders(request),
@@ -58,7 +63,7 @@ export class HttpClient {
         bodyText: await response.text(),
       };
     });
-    return JSON.parse(bodyText || 'null');
+    return status === 204 ? (null as Body) : parseBody(request, bodyText);
   }
 
   async uploadFile(
@@ -93,6 +98,9 @@ export class HttpClient {
   ): Promise<TransferResponse> {
     const description = `${request.method} ${request.path}`;
     const response = await this.runWithTimeout(transport).catch(cause => {
+      if (cause instanceof LocalError) {
+        throw cause;
+      }
       this.options.onReachability(false);
       throw new NetworkError(
         `${description} got no response: ${String(cause)}`,
@@ -108,7 +116,10 @@ export class HttpClient {
       );
     }
     if (response.status >= 400) {
-      throw new ApiError(response.status, JSON.parse(response.bodyText));
+      throw new ApiError(
+        response.status,
+        parseBody(request, response.bodyText),
+      );
     }
     return response;
   }
@@ -154,6 +165,17 @@ export class HttpClient {
       .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
       .join('&');
     return this.options.apiBaseUrl + path + (queryString && `?${queryString}`);
+  }
+}
+
+function parseBody<Body>(request: ApiRequest, bodyText: string): Body {
+  try {
+    return JSON.parse(bodyText);
+  } catch (cause) {
+    throw new NetworkError(
+      `${request.method} ${request.path} got a truncated body`,
+      { cause },
+    );
   }
 }
 

@@ -58,6 +58,6 @@ export interface FileTransfer {
   uploadFile(
     request: TransferRequest & { contentType: string },
   ): Promise<TransferResponse>;
-  /** Leaves request.file in place only when the status is 2xx and the body is complete. */
+  /** Leaves request.file in place only when the status is 2xx and the body is complete. Rejects with a LocalError when it cannot be stored. */
   downloadFile(request: TransferRequest): Promise<TransferResponse>;
 }

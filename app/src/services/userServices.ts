@@ -43,7 +43,6 @@ export async function startUserServices(
   const writeSender = new WriteSender({
     api,
     store,
-    storage,
     queryClient,
     cachePersister,
     localMedia,
@@ -51,8 +50,8 @@ export async function startUserServices(
   const queueProcessor = new QueueProcessor({
     store,
     writeQueue,
+    writeSender,
     retryDelayMs: timing.retryDelayMs,
-    sendWrite: write => writeSender.sendWrite(write),
   });
 
   queueProcessor.start();
@@ -62,6 +61,14 @@ export async function startUserServices(
       { type: 'active', stale: true },
       { cancelRefetch: false },
     );
+  });
+
+  const unsubscribeFromStore = appServices.store.subscribe(() => {
+    const { connection, session } = appServices.store.getState();
+    // Timers do not run in the background, and Sign in counts the stored writes as soon as it opens.
+    if (!connection.isForeground || session.user?.id !== userId) {
+      void cachePersister.flush();
+    }
   });
 
   return {
@@ -77,10 +84,10 @@ export async function startUserServices(
     photoLoader: new PhotoLoader(device.fileStore, api, localMedia),
     async stop() {
       unsubscribeFromResume();
+      unsubscribeFromStore();
       queueProcessor.stop();
       store.close();
       await cachePersister.stop();
-      await writeSender.deleteSentWrites();
       queryClient.clear();
     },
   };

@@ -8,6 +8,7 @@ const COLLECTION_PREFIXES = {
   writes: 'writes.v1',
   drafts: 'drafts.v1',
   cache: 'cache.v1',
+  account: 'account.v1',
 };
 
 export type Collection = keyof typeof COLLECTION_PREFIXES;
@@ -18,6 +19,18 @@ export type StorageChanges = Partial<
 >;
 
 const TOMBSTONE = 'null';
+
+/** Returns the id of every user who has records on this phone. */
+export async function listStoredUserIds(
+  keyValueStorage: KeyValueStorage,
+): Promise<string[]> {
+  const prefixes = Object.values(COLLECTION_PREFIXES);
+  const userIds = (await keyValueStorage.getAllKeys()).flatMap(key => {
+    const [prefix, userId] = key.split('/');
+    return prefixes.includes(prefix) ? userId : [];
+  });
+  return [...new Set(userIds)];
+}
 
 /** One user's JSON records, each under its own key: "<collection>/<userId>/<recordId>". */
 export class UserStorage {
@@ -61,6 +74,9 @@ export class UserStorage {
 
   private async writeEntries(entries: Record<string, string>): Promise<void> {
     const keys = Object.keys(entries);
+    if (keys.length === 0) {
+      return;
+    }
     const deletedKeys = keys.filter(key => entries[key] === TOMBSTONE);
     if (deletedKeys.length === keys.length) {
       await this.keyValueStorage.removeMany(deletedKeys);

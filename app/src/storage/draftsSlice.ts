@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { sessionEnded } from '../features/session/slice';
 import { userDataLoaded } from '../store/userData';
+import { writesChanged } from '../sync/writeQueueSlice';
 
 /** Unsaved input: the values of a form, a return check in progress, or a photo without a name. */
 export interface Draft<Value = unknown> {
@@ -20,19 +21,29 @@ export const draftsSlice = createSlice({
   initialState,
   reducers: {
     draftsChanged(drafts, { payload }: PayloadAction<DraftChanges>) {
-      for (const [draftKey, draft] of Object.entries(payload)) {
-        if (draft) {
-          drafts[draftKey] = draft;
-        } else {
-          delete drafts[draftKey];
-        }
-      }
+      applyDraftChanges(drafts, payload);
     },
   },
   extraReducers: builder =>
     builder
+      .addCase(writesChanged, (drafts, { payload }) =>
+        applyDraftChanges(drafts, payload.drafts ?? {}),
+      )
       .addCase(userDataLoaded, (_drafts, { payload }) => payload.drafts)
       .addCase(sessionEnded, () => initialState),
 });
 
 export const { draftsChanged } = draftsSlice.actions;
+
+function applyDraftChanges(
+  drafts: Record<string, Draft>,
+  changes: DraftChanges,
+): void {
+  for (const [draftKey, draft] of Object.entries(changes)) {
+    if (draft) {
+      drafts[draftKey] = draft;
+    } else {
+      delete drafts[draftKey];
+    }
+  }
+}

@@ -1,10 +1,8 @@
 import type { Action } from '@reduxjs/toolkit';
 
-import type { Draft } from '../storage/draftsSlice';
 import type { UserStorage } from '../storage/UserStorage';
-import type { PendingWrite } from '../sync/pendingWrite';
 import type { AppStore } from './store';
-import { userDataLoaded } from './userData';
+import { readUserData, userDataLoaded } from './userData';
 
 /**
  * The store as one user's services see it. Once that user's session has ended, the state no longer changes
@@ -41,10 +39,6 @@ export async function openUserStore(
     },
   };
 
-  const writes = Object.values(
-    await storage.readRecords<PendingWrite>('writes'),
-  ).sort((left, right) => left.sequenceNumber - right.sequenceNumber);
-  const drafts = await storage.readRecords<Draft>('drafts');
-  userStore.dispatch(userDataLoaded({ writes, drafts }));
+  userStore.dispatch(userDataLoaded(await readUserData(storage)));
   return userStore;
 }

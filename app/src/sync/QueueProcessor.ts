@@ -1,10 +1,18 @@
-import { isRefusal, LocalError } from '../api/errors';
+import {
+  ApiError,
+  isRefusal,
+  isSessionError,
+  LocalError,
+  NetworkError,
+} from '../api/errors';
 import type { Unsubscribe } from '../device/deviceServices';
 import type { UserStore } from '../store/userStore';
 import { getBackoffDelayMs } from '../utils/backoff';
 import type { PendingWrite, WriteFailure } from './pendingWrite';
 import { findSendableWrites } from './writeOrder';
 import type { WriteQueue } from './WriteQueue';
+import { type RetryReason, retryScheduled } from './writeQueueSlice';
+import type { WriteSender } from './WriteSender';
 
 const MAX_CONCURRENT_WRITES = 4;
 /** Leaves connections for JSON writes, which are small and should not wait behind photos. */
@@ -13,9 +21,8 @@ const MAX_CONCURRENT_UPLOADS = 2;
 interface QueueProcessorOptions {
   store: UserStore;
   writeQueue: WriteQueue;
+  writeSender: WriteSender;
   retryDelayMs: number;
-  /** Sends the write and, on success, removes it from the queue. */
-  sendWrite(write: PendingWrite): Promise<void>;
 }
 
 /** Decides which writes are sent when, and what follows a failed attempt. */
@@ -27,6 +34,7 @@ export class QueueProcessor {
     ReturnType<typeof setTimeout>
   >();
   private unsubscribe: Unsubscribe | undefined;
+  private priorityPartitionKey: string | undefined;
 
   constructor(private readonly options: QueueProcessorOptions) {}
 
@@ -54,6 +62,12 @@ export class QueueProcessor {
     this.startAttempts();
   }
 
+  /** Sends the partition that the user is waiting for ahead of the others. */
+  prioritizePartition(partitionKey: string): void {
+    this.priorityPartitionKey = partitionKey;
+    this.retryNow();
+  }
+
   private startAttempts(): void {
     const { store, writeQueue } = this.options;
     if (
@@ -63,17 +77,23 @@ export class QueueProcessor {
     ) {
       return;
     }
-    // JSON goes before uploads, and a write that keeps failing goes after the others.
     const writes = findSendableWrites(writeQueue.getWrites()).sort(
       (left, right) =>
         Number(isUpload(left)) - Number(isUpload(right)) ||
-        this.getAttemptCount(left) - this.getAttemptCount(right),
+        this.getRank(left) - this.getRank(right),
     );
     for (const write of writes) {
       if (this.canStartAttempt(write)) {
         void this.attemptWrite(write);
       }
     }
+  }
+
+  /** Lower ranks go first, so a write that keeps failing goes after the others. */
+  private getRank(write: PendingWrite): number {
+    return write.partitionKey === this.priorityPartitionKey
+      ? -1
+      : this.getAttemptCount(write);
   }
 
   private canStartAttempt(write: PendingWrite): boolean {
@@ -94,18 +114,35 @@ export class QueueProcessor {
   private async attemptWrite(write: PendingWrite): Promise<void> {
     this.activeWrites.set(write.partitionKey, write);
     try {
-      await this.options.sendWrite(write);
+      await this.options.writeSender.sendWrite(write);
       this.attemptCounts.delete(write.id);
     } catch (error) {
-      const failure = getPermanentFailure(error);
-      if (failure) {
-        await this.options.writeQueue.setFailure(write.id, failure);
-      } else if (this.unsubscribe) {
-        this.scheduleRetry(write);
-      }
+      await this.handleFailedAttempt(write, error);
     }
     this.activeWrites.delete(write.partitionKey);
     this.startAttempts();
+  }
+
+  private async handleFailedAttempt(
+    write: PendingWrite,
+    error: unknown,
+  ): Promise<void> {
+    const { store, writeQueue, writeSender } = this.options;
+    // After a stop, the stored queue may belong to the user's next session.
+    if (!this.unsubscribe || !writeQueue.findWrite(write.id)) {
+      return;
+    }
+    const failure = getPermanentFailure(error);
+    if (failure) {
+      await writeQueue.setFailure(write.id, failure);
+      writeSender.refetchIfDrained(write);
+      return;
+    }
+    this.scheduleRetry(write);
+    const reason = getRetryReason(error);
+    if (reason) {
+      store.dispatch(retryScheduled({ writeId: write.id, reason }));
+    }
   }
 
   private scheduleRetry(write: PendingWrite): void {
@@ -144,4 +181,16 @@ function getPermanentFailure(error: unknown): WriteFailure | null {
     return { code: error.code, message: error.message };
   }
   return null;
+}
+
+/** Returns null for an error that the Offline banner or Sign in already explains. */
+function getRetryReason(error: unknown): RetryReason | null {
+  if (error instanceof LocalError) {
+    return error.code;
+  }
+  if (error instanceof ApiError) {
+    const { code } = error.body;
+    return isSessionError(error) ? null : code;
+  }
+  return error instanceof NetworkError ? null : 'unexpected';
 }

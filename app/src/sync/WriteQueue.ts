@@ -1,10 +1,17 @@
+import { Mutex } from 'async-mutex';
 import { v4 as generateUuid } from 'uuid';
 
-import { type DraftChanges, draftsChanged } from '../storage/draftsSlice';
+import { MAX_JSON_BYTES } from '@kulis/domain';
+
+import { LocalError } from '../api/errors';
+import type { DraftChanges } from '../storage/draftsSlice';
 import type { UserStorage } from '../storage/UserStorage';
 import type { UserStore } from '../store/userStore';
+import { countJsonBytes } from '../utils/jsonSize';
+import type { Operation } from './operations';
 import type { NewWrite, PendingWrite, WriteFailure } from './pendingWrite';
 import { type WriteChanges, writesChanged } from './writeQueueSlice';
+import { buildWriteRequest } from './writeRequest';
 import { getWriteTarget } from './writeTarget';
 
 /** Changes that are persisted atomically with a write, so that an app kill neither loses nor repeats it. */
@@ -17,6 +24,7 @@ export interface EnqueueOptions {
 
 /** One user's unsent writes. A method that rejects, because storage is full, has changed nothing. */
 export class WriteQueue {
+  private readonly mutex = new Mutex();
   private lastSequenceNumber: number;
 
   constructor(
@@ -39,18 +47,69 @@ export class WriteQueue {
 
   /** Resolves once the write is persisted. */
   async enqueueWrite(
-    { operation, subject }: NewWrite,
-    options: EnqueueOptions = {},
+    newWrite: NewWrite,
+    { replacedWriteId, ...changes }: EnqueueOptions = {},
   ): Promise<PendingWrite> {
-    const replacedWrite = this.findWrite(options.replacedWriteId);
-    const savedWrite: PendingWrite = {
+    return this.mutex.runExclusive(async () => {
+      const write = this.createWrite(newWrite);
+      const replacedWrite = this.findWrite(replacedWriteId);
+      // Only a refusal proves that the server has not recorded the key.
+      if (!replacedWrite?.failure) {
+        await this.commitChanges({ ...changes, appendedWrites: [write] });
+        return write;
+      }
+      const { id, sequenceNumber } = replacedWrite;
+      const editedWrite = { ...write, id, sequenceNumber };
+      await this.commitChanges({ ...changes, editedWrites: [editedWrite] });
+      return editedWrite;
+    });
+  }
+
+  /** Commits the planned changes atomically. planChanges runs once every earlier change has taken effect. */
+  changeWrites(
+    planChanges: (
+      createWrite: (newWrite: NewWrite) => PendingWrite,
+    ) => WriteChanges,
+  ): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      this.commitChanges(planChanges(newWrite => this.createWrite(newWrite))),
+    );
+  }
+
+  discardWrites(writeIds: string[], drafts?: DraftChanges): Promise<void> {
+    return this.changeWrites(() => ({ removedWriteIds: writeIds, drafts }));
+  }
+
+  /** Queues the failed writes again. */
+  retryWrites(writeIds: string[]): Promise<void> {
+    return this.changeWrites(() => ({
+      editedWrites: this.getWrites()
+        .filter(write => write.failure && writeIds.includes(write.id))
+        .map(write => ({ ...write, failure: null })),
+    }));
+  }
+
+  /** Never rejects. */
+  setFailure(writeId: string, failure: WriteFailure): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const write = this.findWrite(writeId);
+      if (!write) {
+        return;
+      }
+      const changes = { editedWrites: [{ ...write, failure }] };
+      // If this is not persisted, the write is sent once more after a restart.
+      await this.commitChanges(changes).catch(() =>
+        this.store.dispatch(writesChanged(changes)),
+      );
+    });
+  }
+
+  private createWrite({ operation, subject }: NewWrite): PendingWrite {
+    assertRequestSize(operation);
+    return {
       // The server uses the idempotency key of an upload as its media key.
-      id:
-        'mediaKey' in operation
-          ? operation.mediaKey
-          : (replacedWrite?.id ?? generateUuid()),
-      sequenceNumber:
-        replacedWrite?.sequenceNumber ?? ++this.lastSequenceNumber,
+      id: 'mediaKey' in operation ? operation.mediaKey : generateUuid(),
+      sequenceNumber: ++this.lastSequenceNumber,
       authorId: this.userId,
       createdAt: new Date().toISOString(),
       ...getWriteTarget(operation),
@@ -59,45 +118,33 @@ export class WriteQueue {
       subject,
       failure: null,
     };
-    await this.commitChanges(
-      { savedWrite, removedWriteIds: options.removedWriteIds },
-      options.drafts,
-    );
-    return savedWrite;
   }
 
-  /** Passing null as failure queues the write again. */
-  async setFailure(
-    writeId: string,
-    failure: WriteFailure | null,
-  ): Promise<void> {
-    const write = this.findWrite(writeId);
-    if (!write) {
-      return;
-    }
-    const savedWrite = { ...write, failure };
-    this.store.dispatch(writesChanged({ savedWrite }));
-    // If this is not persisted, the write is sent once more after a restart, or stays failed until then.
-    await this.storage
-      .commitChanges({ writes: { [writeId]: savedWrite } })
-      .catch(() => undefined);
-  }
-
-  discardWrites(writeIds: string[], drafts?: DraftChanges): Promise<void> {
-    return this.commitChanges({ removedWriteIds: writeIds }, drafts);
-  }
-
-  private async commitChanges(
-    changes: WriteChanges,
-    drafts: DraftChanges = {},
-  ): Promise<void> {
-    const { savedWrite, removedWriteIds = [] } = changes;
-    const writes = {
-      ...Object.fromEntries(removedWriteIds.map(writeId => [writeId, null])),
-      ...(savedWrite && { [savedWrite.id]: savedWrite }),
-    };
+  private async commitChanges(changes: WriteChanges): Promise<void> {
+    const {
+      appendedWrites = [],
+      editedWrites = [],
+      removedWriteIds = [],
+      drafts = {},
+    } = changes;
+    const writes = Object.fromEntries([
+      ...removedWriteIds.map(writeId => [writeId, null]),
+      ...[...editedWrites, ...appendedWrites].map(write => [write.id, write]),
+    ]);
     await this.storage.commitChanges({ writes, drafts });
-    this.store.dispatch(draftsChanged(drafts));
     this.store.dispatch(writesChanged(changes));
+  }
+}
+
+function assertRequestSize(operation: Operation): void {
+  if (!('body' in operation)) {
+    return;
+  }
+  const byteCount = countJsonBytes(buildWriteRequest(operation).body);
+  if (byteCount > MAX_JSON_BYTES) {
+    throw new LocalError(
+      'request_too_large',
+      `The body of ${operation.type} has ${byteCount} bytes; the limit is ${MAX_JSON_BYTES}`,
+    );
   }
 }

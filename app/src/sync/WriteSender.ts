@@ -3,12 +3,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/ApiClient';
 import type { LocalMedia } from '../media/LocalMedia';
 import type { CachePersister } from '../storage/CachePersister';
-import type { UserStorage } from '../storage/UserStorage';
 import type { UserStore } from '../store/userStore';
 import { getAffectedQueryFilter } from './affectedQueries';
 import { storeResponse } from './cacheUpdates';
 import type { JsonOperation, UploadOperation } from './operations';
 import type { PendingWrite } from './pendingWrite';
+import { isPartitionDrained } from './writeOrder';
 import {
   uploadEnded,
   uploadProgressed,
@@ -16,13 +16,9 @@ import {
 } from './writeQueueSlice';
 import { buildWriteRequest } from './writeRequest';
 
-/** Persisting the cache costs as much as the sale is long, so a long partition does it once per batch. */
-const SENT_WRITE_BATCH_SIZE = 50;
-
 interface WriteSenderOptions {
   api: ApiClient;
   store: UserStore;
-  storage: UserStorage;
   queryClient: QueryClient;
   cachePersister: CachePersister;
   localMedia: LocalMedia;
@@ -33,46 +29,29 @@ interface WriteSenderOptions {
  * storage, so a row never disappears. A sent write that is still stored after an app kill is replayed.
  */
 export class WriteSender {
-  private readonly sentWriteIds = new Set<string>();
-
   constructor(private readonly options: WriteSenderOptions) {}
 
   async sendWrite(write: PendingWrite): Promise<void> {
-    const { store, queryClient } = this.options;
+    const { store, cachePersister } = this.options;
     const { operation } = write;
     await ('mediaKey' in operation
       ? this.sendUpload(write.id, operation)
       : this.sendJson(write.id, operation));
 
+    cachePersister.addSentWrite(write.id);
     store.dispatch(writesChanged({ removedWriteIds: [write.id] }));
-    this.sentWriteIds.add(write.id);
-    const isPartitionDrained = !store
-      .getState()
-      .writeQueue.writes.some(
-        ({ partitionKey, failure }) =>
-          partitionKey === write.partitionKey && !failure,
-      );
-    if (isPartitionDrained && !('mediaKey' in operation)) {
-      // A replayed response can be old, and other users may have written in between.
-      void queryClient.invalidateQueries(getAffectedQueryFilter(operation));
-    }
-    if (isPartitionDrained || this.sentWriteIds.size >= SENT_WRITE_BATCH_SIZE) {
-      await this.deleteSentWrites();
-    }
+    this.refetchIfDrained(write);
   }
 
-  /** Never rejects: writes that could not be deleted stay in the batch. */
-  async deleteSentWrites(): Promise<void> {
-    const writeIds = [...this.sentWriteIds];
-    await this.options.cachePersister.flush();
-    await this.options.storage
-      .commitChanges({
-        writes: Object.fromEntries(writeIds.map(writeId => [writeId, null])),
-      })
-      .then(
-        () => writeIds.forEach(writeId => this.sentWriteIds.delete(writeId)),
-        () => undefined,
-      );
+  /** A replayed response can be old, and a refusal usually means that another user has changed the record. */
+  refetchIfDrained({ operation, partitionKey }: PendingWrite): void {
+    const { store, queryClient } = this.options;
+    if (
+      !('mediaKey' in operation) &&
+      isPartitionDrained(store.getState().writeQueue.writes, partitionKey)
+    ) {
+      void queryClient.invalidateQueries(getAffectedQueryFilter(operation));
+    }
   }
 
   private async sendJson(
@@ -94,7 +73,10 @@ export class WriteSender {
       racingQueries.map(query => query.cancel({ revert: true })),
     );
     storeResponse(queryClient, operation, response);
-    racingQueries.forEach(query => query.fetch().catch(() => undefined));
+    // The others are refetched once, when the partition has drained.
+    racingQueries
+      .filter(query => query.state.data === undefined)
+      .forEach(query => query.fetch().catch(() => undefined));
   }
 
   private async sendUpload(

@@ -57,6 +57,17 @@ export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
   );
 }
 
+/** Returns whether the partition has only blocked writes left, or none. */
+export function isPartitionDrained(
+  writes: PendingWrite[],
+  partitionKey: string,
+): boolean {
+  const blockedWrites = findBlockedWrites(writes);
+  return writes.every(
+    write => write.partitionKey !== partitionKey || blockedWrites.has(write),
+  );
+}
+
 function getCreatedIds(writes: PendingWrite[]): Set<string> {
   return new Set(
     writes

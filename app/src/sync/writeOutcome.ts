@@ -12,6 +12,7 @@ export async function waitForRefusal(
 ): Promise<WriteFailure | null> {
   const isSettled = (state: RootState): boolean =>
     !state.connection.isOnline ||
+    writeId in state.writeQueue.retryReasons ||
     writeQueue.findWrite(writeId)?.failure !== null;
   await waitForState(store, isSettled, timing.firstAttemptTimeoutMs);
   return writeQueue.findWrite(writeId)?.failure ?? null;
@@ -22,7 +23,7 @@ export async function waitUntilSent(
   { store, writeQueue, queueProcessor, timing }: UserServices,
   partitionKey: string,
 ): Promise<void> {
-  queueProcessor.retryNow();
+  queueProcessor.prioritizePartition(partitionKey);
   while (
     writeQueue.getWrites().some(write => write.partitionKey === partitionKey)
   ) {

@@ -1,40 +1,56 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import { sessionEnded } from '../features/session/slice';
+import type { DraftChanges } from '../storage/draftsSlice';
 import { userDataLoaded } from '../store/userData';
-import { upsertById } from '../utils/collections';
-import type { PendingWrite } from './pendingWrite';
+import type { PendingWrite, WriteFailure } from './pendingWrite';
+
+export type RetryReason = WriteFailure['code'] | 'unexpected';
 
 interface WriteQueueState {
   /** Ordered by sequenceNumber. */
   writes: PendingWrite[];
   /** The sent fraction of each upload in progress, by write id. */
   uploadProgress: Record<string, number>;
+  /** Why a pending write is being retried, by write id. A network error leaves no entry. */
+  retryReasons: Record<string, RetryReason | undefined>;
 }
 
 export interface WriteChanges {
-  /** Appended, or put in the position of the write with the same id. */
-  savedWrite?: PendingWrite;
+  appendedWrites?: PendingWrite[];
+  /** Each takes the position of the write with the same id. */
+  editedWrites?: PendingWrite[];
   removedWriteIds?: string[];
+  drafts?: DraftChanges;
 }
 
-const initialState: WriteQueueState = { writes: [], uploadProgress: {} };
+const initialState: WriteQueueState = {
+  writes: [],
+  uploadProgress: {},
+  retryReasons: {},
+};
 
 export const writeQueueSlice = createSlice({
   name: 'writeQueue',
   initialState,
   reducers: {
     writesChanged(state, { payload }: PayloadAction<WriteChanges>) {
-      // Reading the Immer draft would create a proxy for every queued write.
+      // Without original and the shallow freeze, Immer would visit every queued write.
       const { writes } = original(state) as WriteQueueState;
-      const removedIds = new Set(payload.removedWriteIds);
-      const keptWrites =
-        removedIds.size > 0
-          ? writes.filter(write => !removedIds.has(write.id))
-          : writes;
-      state.writes = payload.savedWrite
-        ? upsertById(keptWrites, payload.savedWrite)
-        : keptWrites;
+      state.writes = freeze(applyWriteChanges(writes, payload));
+      payload.removedWriteIds?.forEach(id => delete state.retryReasons[id]);
+      payload.editedWrites?.forEach(({ id }) => delete state.retryReasons[id]);
+    },
+    retryScheduled(
+      state,
+      { payload }: PayloadAction<{ writeId: string; reason: RetryReason }>,
+    ) {
+      state.retryReasons[payload.writeId] = payload.reason;
     },
     uploadProgressed(
       state,
@@ -55,5 +71,31 @@ export const writeQueueSlice = createSlice({
       .addCase(sessionEnded, () => initialState),
 });
 
-export const { writesChanged, uploadProgressed, uploadEnded } =
+export const { writesChanged, retryScheduled, uploadProgressed, uploadEnded } =
   writeQueueSlice.actions;
+
+function applyWriteChanges(
+  writes: PendingWrite[],
+  {
+    appendedWrites = [],
+    editedWrites = [],
+    removedWriteIds = [],
+  }: WriteChanges,
+): PendingWrite[] {
+  const changedWrites = [...writes];
+  const findIndex = (writeId: string): number =>
+    changedWrites.findIndex(write => write.id === writeId);
+  for (const writeId of removedWriteIds) {
+    const index = findIndex(writeId);
+    if (index >= 0) {
+      changedWrites.splice(index, 1);
+    }
+  }
+  for (const editedWrite of editedWrites) {
+    const index = findIndex(editedWrite.id);
+    if (index >= 0) {
+      changedWrites[index] = editedWrite;
+    }
+  }
+  return changedWrites.concat(appendedWrites);
+}

@@ -1,3 +1,4 @@
+import { throwStorageError } from '@kulis/app/src/api/errors';
 import type {
   FileTransfer,
   TransferRequest,
@@ -12,10 +13,11 @@ export interface RecordedRequest {
   /** Without the query string. */
   path: string;
   url: string;
+  headers: Headers;
   signal: AbortSignal | null | undefined;
 }
 
-/** Answers a request itself, throws, or calls forwardRequest to reach the server. */
+/** Answers a request itself, throws, or calls forwardRequest to reach the server. It may first change headers and signal. */
 export type RequestInterceptor = (
   request: RecordedRequest,
   forwardRequest: () => Promise<Response>,
@@ -40,10 +42,17 @@ export class FakeNetwork implements FileTransfer {
       method: options.method ?? 'GET',
       path: new URL(url).pathname,
       url,
+      headers: new Headers(options.headers),
       signal: options.signal,
     };
     this.requests.push(request);
-    return this.interceptRequest(request, () => fetch(url, options));
+    return this.interceptRequest(request, () =>
+      fetch(url, {
+        ...options,
+        headers: request.headers,
+        signal: request.signal,
+      }),
+    );
   }
 
   async uploadFile(
@@ -75,7 +84,10 @@ export class FakeNetwork implements FileTransfer {
     if (!response.ok) {
       return toTransferResponse(response, await response.text());
     }
-    this.fileStore.writeFile(file, Buffer.from(await response.arrayBuffer()));
+    const content = Buffer.from(await response.arrayBuffer());
+    await this.fileStore
+      .importFile(this.fileStore.createTemporaryFile(content), file)
+      .catch(throwStorageError);
     onProgress(1);
     return toTransferResponse(response, '');
   }

@@ -3,6 +3,7 @@ import BlobUtil, {
   type StatefulPromise,
 } from 'react-native-blob-util';
 
+import { throwStorageError } from '../../api/errors';
 import type {
   FileTransfer,
   TransferRequest,
@@ -114,8 +115,8 @@ async function downloadFile(
       const bodyText: string = await BlobUtil.fs.readFile(bodyPath, 'utf8');
       return { status, headers, bodyText };
     }
-    await assertCompleteBody(bodyPath, headers);
-    await replaceFile('mv', bodyPath, request.file);
+    await assertCompleteBody(bodyPath, headers).catch(throwStorageError);
+    await replaceFile('mv', bodyPath, request.file).catch(throwStorageError);
     return { status, headers, bodyText: '' };
   } finally {
     await deletePath(bodyPath);

@@ -81,22 +81,33 @@ export class SessionManager {
     userId: string,
     send: (accessToken: string) => Promise<Result>,
   ): Promise<Result> {
-    let session = this.getSession(userId);
+    const session = this.getSession(userId);
     try {
-      return await send(session.accessToken).catch(async error => {
-        if (!(error instanceof ApiError && error.status === 401)) {
-          throw error;
-        }
-        await this.refreshSession(session);
-        session = this.getSession(userId);
-        return send(session.accessToken);
-      });
+      return await send(session.accessToken);
     } catch (error) {
-      if (isSessionError(error) && this.session === session) {
-        await this.endSession(error.body.code);
+      if (!isSessionError(error)) {
+        throw error;
       }
-      throw error;
+      if (error.status !== 401) {
+        return this.endSessionIfRefused(session, error);
+      }
     }
+    await this.refreshSession(session).catch(error =>
+      this.endSessionIfRefused(session, error),
+    );
+    // A second 401 ends nothing: the new access token may have expired too, while the app was suspended.
+    return send(this.getSession(userId).accessToken);
+  }
+
+  /** Rethrows error. */
+  private async endSessionIfRefused(
+    session: Session,
+    error: unknown,
+  ): Promise<never> {
+    if (isSessionError(error) && this.session === session) {
+      await this.endSession(error.body.code);
+    }
+    throw error;
   }
 
   private getSession(userId: string): Session {
