@@ -1,19 +1,33 @@
-import { computeColorHistogram } from '@kulis/server/src/features/suggestions/embeddings/colorHistogram';
 import type {
   LabelProbabilities,
-  ModelOutput,
   PhotoEmbedder,
+  PhotoFeatures,
 } from '@kulis/server/src/features/suggestions/embeddings/photoEmbedder';
+import { quantizeVector } from '@kulis/server/src/features/suggestions/embeddings/vectors';
 
-/** Embeds a photo by its colours alone: two photos of one colour show the same item. */
+const LEVEL_COUNT = 4;
+const LEVELS = Uint8Array.from({ length: 256 }, (_, value) =>
+  Math.floor((value * LEVEL_COUNT) / 256),
+);
+
+/** Embeds a photo as its RGB histogram: two photos of one colour show the same item. */
 export class FakePhotoEmbedder implements PhotoEmbedder {
   labelProbabilities: LabelProbabilities = {};
 
   constructor(readonly modelVersion = 'fake-1') {}
 
-  async embedPixels(pixels: Uint8Array): Promise<ModelOutput> {
+  async embedPixels(pixels: Uint8Array): Promise<PhotoFeatures> {
+    const histogram = new Float32Array(LEVEL_COUNT ** 3);
+    for (let offset = 0; offset < pixels.length; offset += 3) {
+      const red = LEVELS[pixels[offset]];
+      const green = LEVELS[pixels[offset + 1]];
+      const blue = LEVELS[pixels[offset + 2]];
+      histogram[(red * LEVEL_COUNT + green) * LEVEL_COUNT + blue]++;
+    }
+    const vector = quantizeVector(histogram);
     return {
-      vector: computeColorHistogram(pixels),
+      vector,
+      colorHistogram: vector,
       labelProbabilities: this.labelProbabilities,
     };
   }

@@ -1,31 +1,17 @@
-import { setTimeout } from 'node:timers/promises';
-
-import type { Pool } from 'pg';
-
+import type { SaleLineInput } from '@kulis/domain';
 import { PhotoSuggestionService } from '@kulis/server/src/features/suggestions/PhotoSuggestionService';
 import type { SuggestionContext } from '@kulis/server/src/features/suggestions/suggestionService';
 
 import { FakePhotoEmbedder } from './FakePhotoEmbedder';
 import { createPhotoBytes, uploadTestPhoto } from './mediaFactories';
+import { waitForEmbedding } from './suggestionQueries';
 import type { TestServer } from './testServer';
-
-const POLL_INTERVAL_MS = 20;
 
 /** The real service over FakePhotoEmbedder, for `setUpTestServer({ createSuggestionService })`. */
 export function createSuggestionService(
   context: SuggestionContext,
 ): PhotoSuggestionService {
   return new PhotoSuggestionService(context, new FakePhotoEmbedder());
-}
-
-export async function waitForEmbedding(
-  pool: Pool,
-  photoKey: string,
-): Promise<void> {
-  const statement = 'SELECT FROM photo_embeddings WHERE photo_key = $1';
-  while ((await pool.query(statement, [photoKey])).rowCount === 0) {
-    await setTimeout(POLL_INTERVAL_MS);
-  }
 }
 
 /** Uploads a photo of one CSS colour and returns its key once the server has embedded it. */
@@ -39,4 +25,14 @@ export async function uploadEmbeddedPhoto(
   );
   await waitForEmbedding(server.context.pool, photoKey);
   return photoKey;
+}
+
+/** Returns the input of a line whose photo has one CSS colour. */
+export async function createPhotoLine(
+  server: TestServer,
+  itemName: string,
+  color: string,
+): Promise<SaleLineInput> {
+  const photoKey = await uploadEmbeddedPhoto(server, color);
+  return { itemName, quantity: 2, unitPrice: '150.50', photoKey };
 }

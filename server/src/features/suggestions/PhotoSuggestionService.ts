@@ -1,5 +1,4 @@
 import {
-  foldName,
   type ItemNameRequest,
   type ItemSuggestion,
   MAX_SUGGESTION_COUNT,
@@ -20,6 +19,7 @@ import {
   scoreExamples,
 } from './exampleRanking';
 import { selectExamples } from './exampleRepository';
+import { removeDuplicateNames } from './knownItems';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
 import { findLastPrice } from './priceRepository';
 import {
@@ -64,13 +64,12 @@ export class PhotoSuggestionService implements SuggestionService {
       const examples = rankExampleNames(
         await this.findNearestExamples(photo, NAMING_EXAMPLE_COUNT),
       );
-      const exampleNames = examples.map(example => foldName(example.itemName));
-      const labels = getLabelNames(photo.labelProbabilities, language)
-        .filter(itemName => !exampleNames.includes(foldName(itemName)))
-        .map(itemName => ({ itemName, photoKey: null }));
-      const items = [...examples, ...labels].slice(0, MAX_SUGGESTION_COUNT);
+      const labels = getLabelNames(photo.labelProbabilities, language).map(
+        itemName => ({ itemName, photoKey: null }),
+      );
+      const items = removeDuplicateNames([...examples, ...labels]);
       return Promise.all(
-        items.map(async item => ({
+        items.slice(0, MAX_SUGGESTION_COUNT).map(async item => ({
           itemName: item.itemName,
           examplePhotoKey: item.photoKey,
           lastPrice: await findLastPrice(pool, item.itemName, firmId),

@@ -4,8 +4,8 @@ import { foldName, type ItemSuggestion, type LastPrice } from '@kulis/domain';
 
 import { IS_RENTAL } from './rentalRepository';
 
-const MAX_KNOWN_ITEM_COUNT = 2000;
-/** Bounds the work of selectKnownItems, whatever the size of sale_lines. */
+const MAX_RENTED_ITEM_COUNT = 2000;
+/** Bounds the work of selectRentedItems, whatever the size of sale_lines. */
 const RECENT_LINE_COUNT = 20_000;
 
 const LAST_PRICE_OBJECT = `json_build_object(
@@ -35,7 +35,7 @@ export async function findLastPrice(
 }
 
 /** Returns the most recently used names. With firmId, names and prices come from that firm's sales only. */
-export async function selectKnownItems(
+export async function selectRentedItems(
   pool: Pool,
   firmId?: string,
 ): Promise<ItemSuggestion[]> {
@@ -66,7 +66,7 @@ export async function selectKnownItems(
        ) AS "lastPrice"
      FROM items
      ORDER BY last_use DESC`,
-    [firmId, RECENT_LINE_COUNT, MAX_KNOWN_ITEM_COUNT],
+    [firmId, RECENT_LINE_COUNT, MAX_RENTED_ITEM_COUNT],
   );
   return rows;
 }

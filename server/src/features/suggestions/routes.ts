@@ -11,7 +11,7 @@ import type { ServerContext } from '../../context';
 import { parseInput } from '../../http/input';
 import { assertMediaKind } from '../media/service';
 import { getSaleHeader } from '../sales/repository';
-import { selectKnownItems } from './priceRepository';
+import { listKnownItems } from './knownItems';
 
 export function registerSuggestionRoutes(
   router: Router,
@@ -19,7 +19,7 @@ export function registerSuggestionRoutes(
 ): void {
   router.get('/known-items', async (request, response) => {
     const { firmId } = parseInput(knownItemsQuerySchema, request.query);
-    response.json({ items: await selectKnownItems(pool, firmId) });
+    response.json({ items: await listKnownItems(pool, firmId) });
   });
 
   router.post('/suggest/item-name', async (request, response) => {

@@ -1,7 +1,6 @@
 import { runTransaction } from '../../../db/transaction';
 import { type PeriodicJob, startPeriodicJob } from '../../../jobs/periodicJob';
 import type { SuggestionContext } from '../suggestionService';
-import { computeColorHistogram } from './colorHistogram';
 import type { PhotoEmbedder } from './photoEmbedder';
 import { readPhotoPixels } from './photoPixels';
 import { type Priority, PriorityTaskQueue } from './PriorityTaskQueue';
@@ -118,7 +117,6 @@ export class EmbeddingStore {
     const embedding = {
       ...(await this.embedder.embedPixels(pixels)),
       photoKey,
-      colorHistogram: computeColorHistogram(pixels),
     };
     await runTransaction(pool, client =>
       insertEmbedding(client, this.embedder.modelVersion, embedding),

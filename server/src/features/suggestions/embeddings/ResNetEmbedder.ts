@@ -1,13 +1,15 @@
 import type { Logger } from 'pino';
 
 import { WorkerThread } from '../WorkerThread';
-import type { ModelOutput, PhotoEmbedder } from './photoEmbedder';
+import type { PhotoEmbedder, PhotoFeatures } from './photoEmbedder';
 import { INPUT_EDGE_PIXELS } from './photoPixels';
+
+/** Change it with the weights, readPhotoPixels, poolFeatures or computeColorHistogram. */
+export const RESNET_MODEL_VERSION = 'resnet50-1';
 
 /** Runs ResNet-50 in a worker thread. */
 export class ResNetEmbedder implements PhotoEmbedder {
-  /** Change it with the weights, readPhotoPixels, poolFeatures or computeColorHistogram. */
-  readonly modelVersion = 'resnet50-1';
+  readonly modelVersion = RESNET_MODEL_VERSION;
   readonly worker: WorkerThread;
 
   constructor(logger: Logger) {
@@ -22,7 +24,7 @@ export class ResNetEmbedder implements PhotoEmbedder {
     );
   }
 
-  embedPixels(pixels: Uint8Array): Promise<ModelOutput> {
+  embedPixels(pixels: Uint8Array): Promise<PhotoFeatures> {
     return this.worker.callExport('embedPixels', pixels);
   }
 

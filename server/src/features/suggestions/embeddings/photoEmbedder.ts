@@ -6,10 +6,14 @@ export interface ModelOutput {
   labelProbabilities: LabelProbabilities;
 }
 
+export interface PhotoFeatures extends ModelOutput {
+  colorHistogram: Uint8Array;
+}
+
 export interface PhotoEmbedder {
   /** Stored with each embedding. A new value makes the server compute every embedding again. */
   readonly modelVersion: string;
   /** pixels is the result of readPhotoPixels. */
-  embedPixels(pixels: Uint8Array): Promise<ModelOutput>;
+  embedPixels(pixels: Uint8Array): Promise<PhotoFeatures>;
   close(): Promise<void>;
 }

@@ -1,10 +1,9 @@
 import type { Pool, PoolClient } from 'pg';
 
-import type { ModelOutput } from './photoEmbedder';
+import type { PhotoFeatures } from './photoEmbedder';
 
-export interface PhotoEmbedding extends ModelOutput {
+export interface PhotoEmbedding extends PhotoFeatures {
   photoKey: string;
-  colorHistogram: Uint8Array;
 }
 
 export interface IndexEntry {

@@ -1,11 +1,15 @@
 import type { LayersModel } from '@tensorflow/tfjs-layers';
 
-import type { ModelOutput } from './photoEmbedder';
+import { computeColorHistogram } from './colorHistogram';
+import type { PhotoFeatures } from './photoEmbedder';
 import { loadResNetModel, runResNetModel } from './resNetModel';
 
 let model: LayersModel | undefined;
 
-export async function embedPixels(pixels: Uint8Array): Promise<ModelOutput> {
+export async function embedPixels(pixels: Uint8Array): Promise<PhotoFeatures> {
   model ??= await loadResNetModel();
-  return runResNetModel(model, pixels);
+  return {
+    ...runResNetModel(model, pixels),
+    colorHistogram: computeColorHistogram(pixels),
+  };
 }

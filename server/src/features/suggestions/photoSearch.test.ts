@@ -1,0 +1,86 @@
+import { photoSearchResultSchema } from '@kulis/domain';
+import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import {
+  createPhotoLine,
+  createSuggestionService,
+  uploadEmbeddedPhoto,
+} from '@kulis/dev/testing/suggestionFactories';
+import { setUpTestServer } from '@kulis/dev/testing/testServer';
+
+const server = setUpTestServer({ createSuggestionService });
+
+async function createRental(projectName, options) {
+  const lines = [
+    await createPhotoLine(server, 'Velvet cape', 'red'),
+    await createPhotoLine(server, 'Oil lamp', 'blue'),
+  ];
+  return createTestSale(server, { projectName, lines, ...options });
+}
+
+function saveCapeReturn(sale, counts) {
+  return server.staffClient
+    .patch(`/sales/${sale.id}/return-check`)
+    .send({ lines: [{ saleLineId: sale.lines[0].id, ...counts }] })
+    .expect(200);
+}
+
+async function findRentals(color) {
+  const photoKey = await uploadEmbeddedPhoto(server, color);
+  const response = await server.staffClient
+    .post('/suggest/sales-by-photo')
+    .send({ photoKey });
+  return photoSearchResultSchema.parse(response.body).matches;
+}
+
+test('a photo finds the sale and the line that had the item', async () => {
+  const sale = await createRental('Winter Tale', { status: 'OnRent' });
+
+  expect(await findRentals('red')).toMatchObject([
+    {
+      sale: { id: sale.id, firmName: 'Işık Film' },
+      line: sale.lines[0],
+      isOutstanding: true,
+    },
+  ]);
+});
+
+test('matches are ordered: outstanding, missing, returned, never dispatched', async () => {
+  await createRental('Outstanding', { status: 'OnRent' });
+  const sale = await createRental('Missing', { status: 'OnRent' });
+  await saveCapeReturn(sale, { returnedQty: 0, condition: 'missing' });
+  await createRental('Returned', { status: 'Returned' });
+  await createRental('Draft', { status: 'Draft' });
+
+  const matches = await findRentals('red');
+
+  expect(matches.map(match => match.sale.projectName)).toEqual([
+    'Outstanding',
+    'Missing',
+    'Returned',
+    'Draft',
+  ]);
+});
+
+test('a returned line is not outstanding while the rest of its sale is', async () => {
+  const sale = await createRental('Winter Tale', { status: 'OnRent' });
+  await saveCapeReturn(sale, { returnedQty: 2, condition: 'ok' });
+
+  expect(await findRentals('red')).toMatchObject([{ isOutstanding: false }]);
+});
+
+test('a damage charge that repeats the line is not listed', async () => {
+  const sale = await createRental('Winter Tale', { status: 'Returned' });
+  const { itemName, photoKey } = sale.lines[0];
+  await createTestSale(server, {
+    followUp: { parentSaleId: sale.id, kind: 'DamageCharge' },
+    lines: [{ itemName, photoKey, quantity: 1, unitPrice: '4000.00' }],
+  });
+
+  expect(await findRentals('red')).toMatchObject([{ sale: { id: sale.id } }]);
+});
+
+test('an item that was never rented finds nothing', async () => {
+  await createRental('Winter Tale', { status: 'OnRent' });
+
+  expect(await findRentals('green')).toEqual([]);
+});

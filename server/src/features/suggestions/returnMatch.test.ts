@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+
+import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import {
+  createPhotoLine,
+  createSuggestionService,
+  uploadEmbeddedPhoto,
+} from '@kulis/dev/testing/suggestionFactories';
+import { setUpTestServer } from '@kulis/dev/testing/testServer';
+
+const server = setUpTestServer({ createSuggestionService });
+
+/** Every line has a quantity of 2. */
+async function createRental(colors) {
+  const lines = await Promise.all(
+    colors.map(color => createPhotoLine(server, 'Cape', color)),
+  );
+  return createTestSale(server, { lines, status: 'OnRent' });
+}
+
+function saveReturnLine(sale, line) {
+  return server.staffClient
+    .patch(`/sales/${sale.id}/return-check`)
+    .send({ lines: [line] })
+    .expect(200);
+}
+
+async function matchPhoto(sale, color, checkedSaleLineIds) {
+  const photoKey = await uploadEmbeddedPhoto(server, color);
+  const response = await server.staffClient
+    .post('/suggest/return-match')
+    .send({ photoKey, saleId: sale.id, checkedSaleLineIds });
+  return response.body;
+}
+
+test('the line with the same item is a confident match and leads three candidates', async () => {
+  const sale = await createRental(['blue', 'green', 'gold', 'red']);
+  const [blueLine, greenLine, , redLine] = sale.lines;
+
+  expect(await matchPhoto(sale, 'red')).toEqual({
+    saleLineId: redLine.id,
+    candidateSaleLineIds: [redLine.id, blueLine.id, greenLine.id],
+    isConfidentMatch: true,
+  });
+});
+
+test('a match between two identical items is not confident', async () => {
+  const sale = await createRental(['red', 'red']);
+
+  expect(await matchPhoto(sale, 'red')).toMatchObject({
+    isConfidentMatch: false,
+  });
+});
+
+test("an unrelated item is not a confident match for a sale's only line", async () => {
+  const sale = await createRental(['red']);
+
+  expect(await matchPhoto(sale, 'blue')).toMatchObject({
+    isConfidentMatch: false,
+  });
+});
+
+test('a line in checkedSaleLineIds ranks after the outstanding lines', async () => {
+  const sale = await createRental(['red', 'blue']);
+  const [redLine, blueLine] = sale.lines;
+
+  expect(await matchPhoto(sale, 'red', [redLine.id])).toEqual({
+    saleLineId: blueLine.id,
+    candidateSaleLineIds: [blueLine.id, redLine.id],
+    isConfidentMatch: false,
+  });
+});
+
+test('a line that is saved as returned ranks after an identical outstanding line', async () => {
+  const sale = await createRental(['red', 'red']);
+  const [returnedLine, outstandingLine] = sale.lines;
+  await saveReturnLine(sale, {
+    saleLineId: returnedLine.id,
+    returnedQty: 2,
+    condition: 'ok',
+  });
+
+  const match = await matchPhoto(sale, 'red');
+
+  expect(match.candidateSaleLineIds).toEqual([
+    outstandingLine.id,
+    returnedLine.id,
+  ]);
+});
+
+test.each([
+  ['partly returned', { returnedQty: 1, condition: null }],
+  ['missing', { returnedQty: 0, condition: 'missing' }],
+])(
+  'a line that is saved as %s can still rank first',
+  async (_state, counts) => {
+    const sale = await createRental(['blue', 'red']);
+    const saleLineId = sale.lines[1].id;
+    await saveReturnLine(sale, { saleLineId, ...counts });
+
+    expect(await matchPhoto(sale, 'red')).toMatchObject({ saleLineId });
+  },
+);
+
+test('the lines of other sales are not candidates', async () => {
+  await createRental(['red']);
+  const sale = await createRental(['blue']);
+
+  const match = await matchPhoto(sale, 'red');
+
+  expect(match.candidateSaleLineIds).toEqual([sale.lines[0].id]);
+});
+
+test('a sale without photos has no match', async () => {
+  const sale = await createTestSale(server, { status: 'OnRent' });
+
+  expect(await matchPhoto(sale, 'red')).toEqual({
+    saleLineId: null,
+    candidateSaleLineIds: [],
+    isConfidentMatch: false,
+  });
+});
+
+test('an unknown saleId is reported as sale_not_found', async () => {
+  expect(await matchPhoto({ id: randomUUID() }, 'red')).toMatchObject({
+    code: 'sale_not_found',
+  });
+});
