@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Test } from 'supertest';
 
-import type { SaleStatus } from '@kulis/domain';
+import { DOCUMENT_FORMATS, type SaleStatus } from '@kulis/domain';
 import type { Operation } from '@kulis/server/src/openapi/operation';
 
 import { logIn } from './accountRequests';
@@ -25,11 +25,16 @@ export async function prepareExampleRequest(
   route: string,
 ): Promise<ExampleRequest> {
   const example = ROUTE_EXAMPLES[route];
-  return {
-    ...example,
-    route,
-    placeholders: await createRecords(server, example.saleStatus),
-  };
+  const placeholders = await createRecords(server, example.saleStatus);
+  if (example.hasQuoteFiles) {
+    for (const format of DOCUMENT_FORMATS) {
+      await server.staffClient
+        .post(`/sales/${placeholders.saleId}/quote`)
+        .query({ format })
+        .expect(201);
+    }
+  }
+  return { ...example, route, placeholders };
 }
 
 /** Creates two records of each kind, so that every list has a second page. */

@@ -7,6 +7,7 @@ import { TEST_PASSWORD } from './testUsers';
 export interface RouteExample {
   /** The status that the sale needs. Defaults to Draft. */
   saleStatus?: SaleStatus;
+  hasQuoteFiles?: boolean;
   query?: Record<string, unknown>;
   body?: Record<string, unknown>;
   file?: Buffer;
@@ -138,6 +139,18 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     body: { ...invoice, id: '{newId}' },
   },
   'PATCH /sales/{saleId}/invoice': { saleStatus: 'Invoiced', body: invoice },
+
+  'POST /sales/{saleId}/quote': { query: { format: 'pdf', language: 'tr' } },
+  'GET /sales/{saleId}/quote-files': { hasQuoteFiles: true, query: page },
+  'POST /sales/{saleId}/handover-note': {
+    saleStatus: 'Approved',
+    query: { language: 'tr' },
+  },
+  'POST /sales/{saleId}/return-report': {
+    saleStatus: 'Returned',
+    query: { language: 'tr' },
+  },
+  'GET /summary/workbook': { query: { month: '2027-02', language: 'tr' } },
 
   'POST /media': { file: createPdfBytes() },
   'GET /media/{key}': { query: { size: 'thumbnail' } },

@@ -2,19 +2,25 @@ import { z } from 'zod';
 
 import {
   DOCUMENT_CONTENT_TYPES,
+  documentQuerySchema,
+  exportedFileSchema,
   itemNameRequestSchema,
   itemNameResponseSchema,
   knownItemsQuerySchema,
   knownItemsSchema,
   mediaQuerySchema,
+  pageQuerySchema,
   photoSearchRequestSchema,
   photoSearchResultSchema,
+  quoteFileSchema,
+  quoteQuerySchema,
   returnMatchRequestSchema,
   returnMatchSchema,
   uploadResponseSchema,
+  workbookQuerySchema,
 } from '@kulis/domain';
 
-import type { Operation } from './operation';
+import { createPageSchema, type Operation } from './operation';
 
 export const MEDIA_OPERATIONS: Operation[] = [
   {
@@ -73,5 +79,49 @@ export const SUGGESTION_OPERATIONS: Operation[] = [
     body: photoSearchRequestSchema,
     status: 200,
     response: photoSearchResultSchema,
+  },
+];
+
+export const DOCUMENT_OPERATIONS: Operation[] = [
+  {
+    method: 'post',
+    path: '/sales/{saleId}/quote',
+    summary: 'Export the quote, which moves a Draft to QuoteSent',
+    query: quoteQuerySchema,
+    status: 201,
+    response: exportedFileSchema,
+  },
+  {
+    method: 'get',
+    path: '/sales/{saleId}/quote-files',
+    summary: 'List the exported quotes of a sale',
+    query: pageQuerySchema,
+    status: 200,
+    response: createPageSchema(quoteFileSchema),
+  },
+  {
+    method: 'post',
+    path: '/sales/{saleId}/handover-note',
+    summary: 'Export the handover note as a PDF',
+    query: documentQuerySchema,
+    status: 201,
+    response: exportedFileSchema,
+  },
+  {
+    method: 'post',
+    path: '/sales/{saleId}/return-report',
+    summary: 'Export the return report as a PDF',
+    query: documentQuerySchema,
+    status: 201,
+    response: exportedFileSchema,
+  },
+  {
+    method: 'get',
+    path: '/summary/workbook',
+    summary: "Download a month's summary, sales, invoices and expenses",
+    access: 'manager',
+    query: workbookQuerySchema,
+    status: 200,
+    fileTypes: [DOCUMENT_CONTENT_TYPES.xlsx],
   },
 ];

@@ -1,6 +1,10 @@
 import { ACCOUNT_OPERATIONS } from './accountOperations';
 import { DIRECTORY_OPERATIONS } from './directoryOperations';
-import { MEDIA_OPERATIONS, SUGGESTION_OPERATIONS } from './fileOperations';
+import {
+  DOCUMENT_OPERATIONS,
+  MEDIA_OPERATIONS,
+  SUGGESTION_OPERATIONS,
+} from './fileOperations';
 import { FINANCE_OPERATIONS, PURCHASE_OPERATIONS } from './officeOperations';
 import type { Operation } from './operation';
 import { INVOICE_OPERATIONS, SALE_OPERATIONS } from './saleOperations';
@@ -9,6 +13,7 @@ export const OPERATIONS_BY_TAG: Record<string, Operation[]> = {
   'Health and accounts': ACCOUNT_OPERATIONS,
   Sales: SALE_OPERATIONS,
   Invoices: INVOICE_OPERATIONS,
+  Documents: DOCUMENT_OPERATIONS,
   Media: MEDIA_OPERATIONS,
   Suggestions: SUGGESTION_OPERATIONS,
   'Project purchases': PURCHASE_OPERATIONS,
