@@ -30,10 +30,12 @@ async function uploadItemPhotos(
   client: TestClient,
 ): Promise<Map<CatalogItem, string>> {
   const items = [...new Set(SALE_PLANS.flatMap(plan => plan.items))];
-  const photoKeys = await Promise.all(
-    items.map((item, index) => uploadPhoto(client, item, index)),
-  );
-  return new Map(items.map((item, index) => [item, photoKeys[index]]));
+  const photoKeys = new Map<CatalogItem, string>();
+  // Concurrent rendering fills libuv's thread pool, and new database connections then time out.
+  for (const [index, item] of items.entries()) {
+    photoKeys.set(item, await uploadPhoto(client, item, index));
+  }
+  return photoKeys;
 }
 
 export async function seedSales(
