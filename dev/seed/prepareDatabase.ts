@@ -8,7 +8,6 @@ import { migrateDatabase } from '@kulis/server/src/db/migrate';
 import { createPool } from '@kulis/server/src/db/pool';
 
 import { createDatabase, runMaintenanceStatement } from '../server/databases';
-import { clearDatabase } from '../testing/testStorage';
 import { seedDatabase } from './seedDatabase';
 
 export interface DevelopmentStorage {
@@ -17,8 +16,7 @@ export interface DevelopmentStorage {
   mediaDirectory: string;
 }
 
-/** An "external" database holds data but was never seeded. It is neither seeded nor cleared. */
-type SeedState = 'empty' | 'seeding' | 'seeded' | 'external';
+type SeedState = 'unseeded' | 'seeding' | 'seeded';
 
 /** Ignores the two tables that the migrations fill. */
 async function hasData(pool: Pool): Promise<boolean> {
@@ -35,25 +33,48 @@ async function hasData(pool: Pool): Promise<boolean> {
 
 // The seed spans many transactions, so it records its state as the comment of the users table.
 async function getSeedState(pool: Pool): Promise<SeedState> {
-  const { rows } = await pool.query<{ state: SeedState | null }>(
-    "SELECT obj_description('users'::regclass, 'pg_class') AS state",
+  const { rows } = await pool.query<{ comment: string | null }>(
+    "SELECT obj_description(to_regclass('users'), 'pg_class') AS comment",
   );
-  return rows[0].state ?? ((await hasData(pool)) ? 'external' : 'empty');
+  const { comment } = rows[0];
+  return comment === 'seeding' || comment === 'seeded' ? comment : 'unseeded';
 }
 
-async function replaceWithSeedData(
+/** Drops the schema too, so that edited migrations run again. */
+async function discardSeed(
   pool: Pool,
   storage: DevelopmentStorage,
 ): Promise<void> {
+  await pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
+  await rm(storage.mediaDirectory, { recursive: true, force: true });
+}
+
+async function seedIfEmpty(
+  pool: Pool,
+  storage: DevelopmentStorage,
+): Promise<void> {
+  if (await hasData(pool)) {
+    console.log(
+      `${storage.databaseName} holds other data, so it gets neither seed data nor test logins.`,
+    );
+    return;
+  }
   console.log(`Seeding ${storage.databaseName}…`);
   await pool.query("COMMENT ON TABLE users IS 'seeding'");
-  await clearDatabase(pool);
-  await rm(storage.mediaDirectory, { recursive: true, force: true });
   await seedDatabase(storage.databaseUrl, storage.mediaDirectory);
   await pool.query("COMMENT ON TABLE users IS 'seeded'");
   console.log(
-    'Seeded. Real suggestions need about a minute to learn the seeded photos.',
+    'Seeded. Real suggestions need about a minute to index the seeded photos.',
   );
+}
+
+function assertMediaExists(storage: DevelopmentStorage): void {
+  if (!existsSync(storage.mediaDirectory)) {
+    throw new Error(
+      `${storage.databaseName} is seeded, but its photos are not in ${storage.mediaDirectory}. ` +
+        'Run "npm run dev -- --reset" to replace its data, or set DATABASE_URL to another database.',
+    );
+  }
 }
 
 async function createDatabaseIfMissing(databaseName: string): Promise<void> {
@@ -73,22 +94,18 @@ export async function prepareDatabase(
 ): Promise<void> {
   const logger = pino({ level: 'error' });
   await createDatabaseIfMissing(storage.databaseName);
-  await migrateDatabase(storage.databaseUrl, logger);
-
   const pool = createPool(storage.databaseUrl, logger);
   try {
-    const state = await getSeedState(pool);
-    if (state === 'external') {
-      console.log(
-        `${storage.databaseName} holds other data, so it gets neither seed data nor test logins.`,
-      );
-    } else if (shouldReset || state === 'empty' || state === 'seeding') {
-      await replaceWithSeedData(pool, storage);
-    } else if (state === 'seeded' && !existsSync(storage.mediaDirectory)) {
-      throw new Error(
-        `${storage.databaseName} is seeded, but its photos are not in ${storage.mediaDirectory}. ` +
-          'Run "npm run dev -- --reset" to replace its data, or set DATABASE_URL to another database.',
-      );
+    let state = await getSeedState(pool);
+    if (state === 'seeding' || (state === 'seeded' && shouldReset)) {
+      await discardSeed(pool, storage);
+      state = 'unseeded';
+    }
+    await migrateDatabase(storage.databaseUrl, logger);
+    if (state === 'seeded') {
+      assertMediaExists(storage);
+    } else {
+      await seedIfEmpty(pool, storage);
     }
   } finally {
     await pool.end();
