@@ -21,7 +21,11 @@ export function createWorkletsPlugin(): Plugin {
           babelrc: false,
           configFile: false,
           retainLines: true,
-          parserOpts: { plugins: ['jsx'] },
+          parserOpts: {
+            plugins: filename.endsWith('.ts')
+              ? ['typescript']
+              : ['typescript', 'jsx'],
+          },
           plugins: [
             [
               'react-native-worklets/plugin',
