@@ -41,5 +41,10 @@ export function updateSettings(changes: Partial<PreviewSettings>): void {
 
 export function subscribeToSettings(listener: () => void): () => void {
   listeners.add(listener);
-  return () => listeners.delete(listener);
+  // The side panel and the app are separate windows, and each gets this event for the other's changes.
+  window.addEventListener('storage', listener);
+  return () => {
+    listeners.delete(listener);
+    window.removeEventListener('storage', listener);
+  };
 }

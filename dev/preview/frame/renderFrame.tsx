@@ -5,28 +5,19 @@ import { createRoot } from 'react-dom/client';
 
 import {
   getSettings,
-  type PreviewControls,
   type PreviewSettings,
+  subscribeToSettings,
+  updateSettings,
 } from '../settings';
 
 function PhoneFrame(): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const [settings, setSettings] = useState(getSettings);
 
-  // The app's permission prompt changes the settings from inside the iframe.
-  useEffect(() => {
-    const reloadSettings = (): void => setSettings(getSettings());
-    window.addEventListener('storage', reloadSettings);
-    return () => window.removeEventListener('storage', reloadSettings);
-  }, []);
+  useEffect(() => subscribeToSettings(() => setSettings(getSettings())), []);
 
-  function getControls(): PreviewControls {
-    return iframeRef.current!.contentWindow!.previewControls;
-  }
-
-  function changeSettings(changes: Partial<PreviewSettings>): void {
-    getControls().updateSettings(changes);
-    setSettings(getSettings());
+  function setCameraImages(images: File[]): void {
+    iframeRef.current?.contentWindow?.previewControls.setCameraImages(images);
   }
 
   return (
@@ -44,7 +35,7 @@ function PhoneFrame(): ReactElement {
             role="switch"
             checked={settings.isAirplaneModeOn}
             onChange={event =>
-              changeSettings({ isAirplaneModeOn: event.target.checked })
+              updateSettings({ isAirplaneModeOn: event.target.checked })
             }
           />
           Airplane mode
@@ -54,7 +45,7 @@ function PhoneFrame(): ReactElement {
           <select
             value={settings.cameraPermission}
             onChange={event =>
-              changeSettings({
+              updateSettings({
                 cameraPermission: event.target
                   .value as PreviewSettings['cameraPermission'],
               })
@@ -72,9 +63,7 @@ function PhoneFrame(): ReactElement {
             accept="image/*"
             multiple
             onChange={event =>
-              getControls().setCameraImages(
-                Array.from(event.target.files ?? []),
-              )
+              setCameraImages(Array.from(event.target.files ?? []))
             }
           />
         </label>
@@ -83,7 +72,7 @@ function PhoneFrame(): ReactElement {
           <select
             value={settings.safeArea}
             onChange={event =>
-              changeSettings({
+              updateSettings({
                 safeArea: event.target.value as PreviewSettings['safeArea'],
               })
             }
