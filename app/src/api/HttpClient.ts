@@ -69,12 +69,15 @@ export class HttpClient {
   async uploadFile(
     request: FileRequest & { contentType: string },
   ): Promise<void> {
-    await this.exchange(request, (signal, restartTimeout) =>
-      this.options.device.fileTransfer.uploadFile({
-        ...this.buildTransfer(request, signal, restartTimeout),
-        contentType: request.contentType,
-      }),
+    const { bodyText } = await this.exchange(
+      request,
+      (signal, restartTimeout) =>
+        this.options.device.fileTransfer.uploadFile({
+          ...this.buildTransfer(request, signal, restartTimeout),
+          contentType: request.contentType,
+        }),
     );
+    parseBody(request, bodyText);
   }
 
   async downloadFile(request: FileRequest): Promise<void> {

@@ -15,6 +15,8 @@ import type { UploadOperation } from '../sync/operations';
 import type { WriteQueue } from '../sync/WriteQueue';
 import { getLocalFile, type LocalFileType } from './mediaFiles';
 
+const RECENT_IMPORT_MS = 60 * 60_000;
+
 export interface PhotoImportOptions {
   /** Names the upload on the screen of pending changes. */
   subject: string;
@@ -26,6 +28,7 @@ export interface PhotoImportOptions {
 export class LocalMedia {
   // Decoding several camera images at once can exhaust a phone's memory.
   private readonly compressionMutex = new Mutex();
+  private readonly importTimes = new Map<string, number>();
 
   constructor(
     private readonly device: Pick<DeviceServices, 'fileStore' | 'imageResizer'>,
@@ -39,12 +42,11 @@ export class LocalMedia {
     { subject, createDrafts }: PhotoImportOptions,
   ): Promise<string> {
     const mediaKey = generateUuid();
-    await this.device.fileStore
-      .importFile(temporaryUri, this.getFile(mediaKey, 'raw'))
-      .catch(throwStorageError);
-    await this.writeQueue.enqueueWrite(
-      { operation: { type: 'uploadPhoto', mediaKey }, subject },
-      { drafts: createDrafts?.(mediaKey) },
+    await this.importFile(temporaryUri, mediaKey, 'raw', () =>
+      this.writeQueue.enqueueWrite(
+        { operation: { type: 'uploadPhoto', mediaKey }, subject },
+        { drafts: createDrafts?.(mediaKey) },
+      ),
     );
     // The upload compresses again if this fails, and reports the error.
     this.findPhoto(mediaKey).catch(() => undefined);
@@ -54,21 +56,21 @@ export class LocalMedia {
   /** Checks the document's size and content, queues its upload and resolves to its key. */
   async importPdf(document: PickedDocument): Promise<string> {
     const mediaKey = generateUuid();
-    const file = this.getFile(mediaKey, 'pdf');
-    await this.device.fileStore
-      .importFile(document.uri, file)
-      .catch(throwStorageError);
-    try {
+    await this.importFile(document.uri, mediaKey, 'pdf', async file => {
       await this.assertValidPdf(file);
       await this.writeQueue.enqueueWrite({
         operation: { type: 'uploadPdf', mediaKey },
         subject: document.name,
       });
-      return mediaKey;
-    } catch (error) {
-      await this.device.fileStore.deleteFile(file);
-      throw error;
-    }
+    });
+    return mediaKey;
+  }
+
+  /** A screen can hold the key of a recent file before, or without, any write or draft that references it. */
+  isRecentImport(mediaKey: string): boolean {
+    return (
+      Date.now() - (this.importTimes.get(mediaKey) ?? 0) < RECENT_IMPORT_MS
+    );
   }
 
   async getUploadFile({
@@ -99,6 +101,24 @@ export class LocalMedia {
       );
     }
     return this.findFile(mediaKey, 'jpg');
+  }
+
+  private async importFile(
+    temporaryUri: string,
+    mediaKey: string,
+    fileType: LocalFileType,
+    enqueueUpload: (file: StoredFile) => Promise<unknown>,
+  ): Promise<void> {
+    const { fileStore } = this.device;
+    const file = this.getFile(mediaKey, fileType);
+    this.importTimes.set(mediaKey, Date.now());
+    await fileStore.importFile(temporaryUri, file).catch(throwStorageError);
+    try {
+      await enqueueUpload(file);
+    } catch (error) {
+      await fileStore.deleteFile(file);
+      throw error;
+    }
   }
 
   private async compressPhoto(mediaKey: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiClient } from '../api/ApiClient';
 import { createQueryClient } from '../api/queryClient';
+import { storeAccountName } from '../features/session/waitingUsers';
 import { LocalMedia } from '../media/LocalMedia';
 import { PhotoLoader } from '../media/PhotoLoader';
 import { CachePersister } from '../storage/CachePersister';
@@ -36,6 +37,10 @@ export async function startUserServices(
   const cachePersister = new CachePersister(queryClient, storage);
   await cachePersister.start();
   const store = await openUserStore(appServices.store, storage, userId);
+  const { user } = store.getState().session;
+  if (user?.id === userId) {
+    void storeAccountName(storage, user);
+  }
 
   const api = new ApiClient(http, sessionManager, userId);
   const writeQueue = new WriteQueue(store, storage, userId);

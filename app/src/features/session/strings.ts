@@ -8,6 +8,7 @@ const en = {
   newPasswordMessage: 'Your password is temporary. Use at least 8 characters.',
   newPassword: 'New password',
   saveAndContinue: 'Save and continue',
+  unknownUser: 'A colleague',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutUnsent:
@@ -27,6 +28,7 @@ const tr: typeof en = {
   newPasswordMessage: 'Şifreniz geçici. En az 8 karakter kullanın.',
   newPassword: 'Yeni şifre',
   saveAndContinue: 'Kaydet ve devam et',
+  unknownUser: 'Bir çalışan',
   signOut: 'Çıkış yap',
   signOutTitle: 'Çıkış yapılsın mı?',
   signOutUnsent:

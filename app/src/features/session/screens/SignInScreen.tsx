@@ -9,6 +9,7 @@ import { useAppServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
 import { SignedOutLayout } from '../components/SignedOutLayout';
+import { WaitingUserNotices } from '../components/WaitingUserNotices';
 import { NewPasswordScreen } from './NewPasswordScreen';
 
 export function SignInScreen(): ReactElement {
@@ -52,6 +53,7 @@ export function SignInScreen(): ReactElement {
         </>
       }
     >
+      <WaitingUserNotices />
       <ListSection>
         <TextField
           control={form.control}

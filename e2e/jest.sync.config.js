@@ -1,0 +1,9 @@
+module.exports = {
+  ...require('../jest.node'),
+  displayName: 'sync',
+  testMatch: ['<rootDir>/sync/**/*.test.ts'],
+  globalSetup: '@kulis/dev/testing/globalSetup.ts',
+  globalTeardown: '@kulis/dev/testing/globalTeardown.ts',
+  // uuid publishes ES modules only.
+  transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+};

@@ -1,0 +1,39 @@
+import type { Pool } from 'pg';
+
+/** The tables and columns in which saves put their markers. A deleted row logs "deleted-<id>". */
+const MARKER_COLUMNS = [
+  ['sales', 'project_name'],
+  ['sales', 'status'],
+  ['sale_lines', 'item_name'],
+  ['return_lines', 'note'],
+  ['invoices', 'invoice_no'],
+  ['project_purchases', 'item_name'],
+  ['expenses', 'category'],
+];
+
+/** Logs every committed change of a marker column, independently of the server's idempotency records. */
+export async function installEffectLog(pool: Pool) {
+  await pool.query(`
+    CREATE TABLE IF NOT EXISTS effect_log (position serial, marker text);
+    CREATE OR REPLACE FUNCTION log_effect() RETURNS trigger AS $$
+    BEGIN
+      IF to_jsonb(NEW) ->> TG_ARGV[0] IS DISTINCT FROM to_jsonb(OLD) ->> TG_ARGV[0] THEN
+        INSERT INTO effect_log (marker)
+        VALUES (coalesce(to_jsonb(NEW) ->> TG_ARGV[0], 'deleted-' || (to_jsonb(OLD) ->> 'id')));
+      END IF;
+      RETURN NULL;
+    END $$ LANGUAGE plpgsql`);
+  for (const [table, column] of MARKER_COLUMNS) {
+    await pool.query(`
+      CREATE OR REPLACE TRIGGER log_${column} AFTER INSERT OR UPDATE OR DELETE ON ${table}
+      FOR EACH ROW EXECUTE FUNCTION log_effect('${column}')`);
+  }
+}
+
+/** Returns the markers in the order of their effects. */
+export async function readEffectLog(pool: Pool): Promise<string[]> {
+  const { rows } = await pool.query(
+    'SELECT marker FROM effect_log ORDER BY position',
+  );
+  return rows.map(row => row.marker);
+}

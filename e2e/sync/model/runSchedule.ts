@@ -1,0 +1,141 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/testServer';
+import { waitUntil } from '@kulis/dev/testing/waitUntil';
+
+import { injectFaults, type NetworkFault } from '../support/networkFaults';
+import { killPhones, TestPhone } from '../support/TestPhone';
+import { installEffectLog, readEffectLog } from './effectLog';
+import { SaveModel } from './SaveModel';
+import type { Step } from './schedule';
+import { type SharedSales, USER_ACTIONS } from './userActions';
+import { findViolations } from './violations';
+
+interface Participant {
+  username: string;
+  phone: TestPhone;
+  pendingFaults: NetworkFault[];
+}
+
+interface Simulation {
+  server: TestServer;
+  model: SaveModel;
+  sales: SharedSales;
+}
+
+/** Runs the steps on two phones, removes every fault, and returns the broken guarantees. */
+export async function runSchedule(
+  server: TestServer,
+  steps: Step[],
+  preparePhone?: (phone: TestPhone) => void,
+) {
+  await installEffectLog(server.context.pool);
+  const model = new SaveModel();
+  const sales = {
+    draft: await createTestSale(server),
+    onRent: await createTestSale(server, { status: 'OnRent' }),
+    returned: await createTestSale(server, { status: 'Returned' }),
+  };
+  const participants = ['manager', 'staff'].map(username => {
+    const phone = new TestPhone(server, { requestTimeoutMs: 30 });
+    const pendingFaults = [];
+    injectFaults(phone.device, pendingFaults);
+    preparePhone?.(phone);
+    return { username, phone, pendingFaults };
+  });
+  try {
+    for (const step of steps) {
+      await runStep(
+        { server, model, sales },
+        participants[step.phoneIndex],
+        step,
+      );
+    }
+    await Promise.all(participants.map(settlePhone));
+    return findViolations(model, await readEffectLog(server.context.pool));
+  } finally {
+    killPhones();
+  }
+}
+
+async function runStep(
+  { server, model, sales }: Simulation,
+  participant: Participant,
+  step: Step,
+) {
+  const { phone, pendingFaults, username } = participant;
+  const isReady = await openApp(participant);
+  switch (step.type) {
+    case 'userAction': {
+      const { actionName, targetIndex } = step;
+      const marker = model.createMarker();
+      if (isReady) {
+        await USER_ACTIONS[actionName]({
+          phone,
+          model,
+          sales,
+          targetIndex,
+          marker,
+        });
+      }
+      break;
+    }
+    case 'failNextRequest':
+      pendingFaults.push(step);
+      break;
+    case 'killApp':
+      phone.app.process.killAfterSteps(step.afterStepCount);
+      break;
+    case 'fillStorage':
+      phone.device[step.service].isFull = true;
+      break;
+    case 'goOffline':
+      phone.setOnline(false);
+      break;
+    case 'recoverPhone':
+      recoverPhone(phone);
+      break;
+    case 'expireTokens':
+      server.clock.advanceMinutes(16);
+      break;
+    case 'endSession':
+      await server.context.pool.query(
+        'DELETE FROM sessions WHERE user_id = $1',
+        [server[username].id],
+      );
+      break;
+    case 'wait':
+      await setTimeout(step.durationMs);
+  }
+}
+
+/** Launches a killed app and signs in where that is needed and possible. Returns whether the user can work. */
+async function openApp({ phone, username }: Participant) {
+  if (!phone.app || phone.app.process.isKilled) {
+    await Promise.race([phone.restartApp(), phone.app.process.exit]);
+  }
+  const { app, device } = phone;
+  if (!app.process.isKilled && !app.isSignedIn() && device.connectivity.value) {
+    await Promise.race([app.signIn(username), app.process.exit]);
+  }
+  return !app.process.isKilled && app.isSignedIn();
+}
+
+function recoverPhone(phone: TestPhone) {
+  phone.device.keyValueStorage.isFull = false;
+  phone.device.fileStore.isFull = false;
+  phone.setOnline(true);
+}
+
+/** The last kill proves that the failed writes and the drafts are in storage. */
+async function settlePhone(participant: Participant) {
+  const { phone } = participant;
+  const isSettled = async () =>
+    (await openApp(participant)) && phone.isSettled();
+  recoverPhone(phone);
+  await waitUntil(isSettled);
+  phone.app.process.kill();
+  await waitUntil(isSettled);
+  phone.app.process.kill();
+}
