@@ -1,7 +1,10 @@
 import { Client, Pool, type PoolClient, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 
-/** A pool for a single statement, or the client of a transaction. */
+/**
+ * A pool for a single statement, or the client of a transaction. A frequent statement that takes longer to
+ * plan than to run passes a unique `name` to query(), so that each connection prepares it once.
+ */
 export type Database = Pool | PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 10_000;

@@ -72,6 +72,11 @@ const ACTIONS = [
     errorCode: 'invalid_status',
   },
   {
+    name: 'exporting the quote',
+    sendAction: sale => sendRequest('post', sale, '/quote?format=xlsx'),
+    results: { ...keepStatuses(...SALE_STATUSES), Draft: 'QuoteSent' },
+  },
+  {
     name: 'recording or correcting the approval',
     sendAction: sale =>
       sendRequest('put', sale, '/approval', {
