@@ -36,3 +36,24 @@ export async function createPhotoLine(
   const photoKey = await uploadEmbeddedPhoto(server, color);
   return { itemName, quantity: 2, unitPrice: '150.50', photoKey };
 }
+
+/** Stores unnamed copies of an embedded photo, without files. Each vector differs slightly in one component. */
+export async function insertPhotoCopies(
+  server: TestServer,
+  photoKey: string,
+  copyCount: number,
+): Promise<void> {
+  await server.context.pool.query(
+    `WITH copies AS (
+       INSERT INTO media (key, kind, content_type, byte_count, content_hash, created_by, created_at)
+       SELECT gen_random_uuid(), kind, content_type, byte_count, content_hash, created_by, created_at
+       FROM media, generate_series(1, $2) WHERE key = $1
+       RETURNING key
+     )
+     INSERT INTO photo_embeddings (photo_key, model_version, vector, color_histogram, label_probabilities)
+     SELECT copies.key, model_version, set_byte(vector, number % 12, 10 + number / 4), color_histogram, label_probabilities
+     FROM (SELECT key, row_number() OVER ()::integer AS number FROM copies) AS copies, photo_embeddings
+     WHERE photo_key = $1`,
+    [photoKey, copyCount],
+  );
+}

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { FakePhotoEmbedder } from '@kulis/dev/testing/FakePhotoEmbedder';
 import {
   createPhotoBytes,
@@ -8,6 +10,7 @@ import { createTestPurchase } from '@kulis/dev/testing/officeFactories';
 import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import {
   createPhotoLine,
+  insertPhotoCopies,
   uploadEmbeddedPhoto,
 } from '@kulis/dev/testing/suggestionFactories';
 import { fetchSuggestedNames } from '@kulis/dev/testing/suggestionQueries';
@@ -134,13 +137,17 @@ test('classifier labels use the language of the request', async () => {
   ]);
 });
 
-test('120 unnamed photos of an item do not hide its named photo', async () => {
-  await rentItem('Velvet cape', 'red');
-  const photo = await createPhotoBytes({ color: 'red' });
-  for (let count = 0; count < 120; count++) {
-    await uploadTestPhoto(server, photo);
-  }
+test('120 closer photos without a name do not hide a named photo', async () => {
+  const borderedPhoto = await sharp(await createPhotoBytes({ color: 'red' }))
+    .extend({ left: 64, background: 'blue' })
+    .toBuffer();
+  await createTestPurchase(server, {
+    itemName: 'Velvet cape',
+    photoKey: await uploadTestPhoto(server, borderedPhoto),
+  });
   const photoKey = await uploadEmbeddedPhoto(server, 'red');
+
+  await insertPhotoCopies(server, photoKey, 120);
 
   expect(await fetchSuggestedNames(server, photoKey)).toEqual(['Velvet cape']);
 });

@@ -4,6 +4,9 @@ import type { IndexEntry } from '../embeddings/repository';
 
 /** usearch takes every core by default, which would slow other requests during a rebuild. */
 const THREAD_COUNT = 1;
+const CONNECTIVITY = 16;
+/** The default of 128 doubles the time of a rebuild, and lookups ask for enough neighbours not to need it. */
+const EXPANSION_ON_ADD = 48;
 
 export interface IndexBatch {
   afterId: number;
@@ -30,7 +33,13 @@ export function addEntries({ afterId, entries }: IndexBatch): void {
     );
   }
   for (const { id, vector } of entries) {
-    index ??= new Index(vector.length, MetricKind.Cos, ScalarKind.I8);
+    index ??= new Index(
+      vector.length,
+      MetricKind.Cos,
+      ScalarKind.I8,
+      CONNECTIVITY,
+      EXPANSION_ON_ADD,
+    );
     index.add(BigInt(id), vector, THREAD_COUNT);
     lastId = id;
   }
