@@ -24,6 +24,9 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without TCP keep-alive, a query to a host that lost power would hold its connection forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // A dropped connection emits "error" on the pool while idle and on its client while checked out.
