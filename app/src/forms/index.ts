@@ -4,6 +4,7 @@ export * from './FieldFrame';
 export * from './FormLayout';
 export * from './MoneyField';
 export * from './PasswordField';
+export * from './PhotoField';
 export * from './PickerRow';
 export * from './QuantityField';
 export * from './SelectField';

@@ -60,6 +60,12 @@ const en = {
     restart: 'Restart Kulis',
   },
   transfer: { preparing: 'Preparing the file…', downloading: 'Downloading…' },
+  photoField: {
+    camera: 'Camera',
+    retake: 'Retake',
+    gallery: 'Gallery',
+    remove: 'Remove photo',
+  },
   camera: {
     takePhoto: 'Take photo',
     chooseFromGallery: 'Choose from gallery',
@@ -136,6 +142,12 @@ const tr: typeof en = {
     restart: 'Kulis’i yeniden başlat',
   },
   transfer: { preparing: 'Dosya hazırlanıyor…', downloading: 'İndiriliyor…' },
+  photoField: {
+    camera: 'Kamera',
+    retake: 'Tekrar çek',
+    gallery: 'Galeri',
+    remove: 'Fotoğrafı kaldır',
+  },
   camera: {
     takePhoto: 'Fotoğraf çek',
     chooseFromGallery: 'Galeriden seç',

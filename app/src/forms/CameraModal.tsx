@@ -1,0 +1,33 @@
+import { Modal } from 'react-native';
+import type { ReactElement } from 'react';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { CameraView } from '../camera/CameraView';
+
+interface CameraModalProps {
+  title: string;
+  onPhoto(temporaryUri: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** A full-screen camera that a field mounts. Its insets differ from those of the sheet below it. */
+export function CameraModal(props: CameraModalProps): ReactElement {
+  return (
+    <Modal
+      animationType="slide"
+      presentationStyle="fullScreen"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={props.onClose}
+    >
+      <SafeAreaProvider>
+        <SafeAreaInsetsContext.Consumer>
+          {insets => <CameraView bottomInset={insets?.bottom} {...props} />}
+        </SafeAreaInsetsContext.Consumer>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,124 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton, ViewablePhoto } from '../components';
+import { useAlerts } from '../hooks/useAlerts';
+import { useUserServices } from '../services/contexts';
+import { SPACING, useColors } from '../theme';
+import { CameraModal } from './CameraModal';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+/** The height of the two buttons, which stack beside the photo. */
+const PHOTO_SIZE = 108;
+
+interface PhotoFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends FieldProps<Values, Output> {
+  /** Names the upload on the screen of pending changes. Defaults to label. */
+  subject?: string;
+  /** Allows removing the photo, which sets the value to null. */
+  isOptional?: boolean;
+}
+
+/** The form value is a photoKey. The upload is queued as soon as the photo is taken. */
+export function PhotoField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  subject,
+  isOptional,
+}: PhotoFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const { device, localMedia } = useUserServices();
+  const { showError } = useAlerts();
+  const colors = useColors();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const caption = subject || label;
+
+  async function importPhoto(temporaryUri: string): Promise<void> {
+    field.onChange(
+      await localMedia.importPhoto(temporaryUri, { subject: caption }),
+    );
+    setIsCameraOpen(false);
+  }
+
+  function openCamera(): void {
+    Keyboard.dismiss();
+    setIsCameraOpen(true);
+  }
+
+  async function chooseFromGallery(): Promise<void> {
+    Keyboard.dismiss();
+    const [temporaryUri] = await device.gallery.pickPhotos({
+      allowsMultiple: false,
+    });
+    if (temporaryUri) {
+      await importPhoto(temporaryUri);
+    }
+  }
+
+  return (
+    <FieldFrame label={label} error={fieldState.error}>
+      <View style={styles.row}>
+        {field.value ? (
+          <ViewablePhoto
+            photoKey={field.value}
+            size={PHOTO_SIZE}
+            caption={caption}
+          />
+        ) : null}
+        <View style={[styles.buttons, !field.value && styles.buttonRow]}>
+          <Button
+            variant="secondary"
+            icon="camera-outline"
+            label={t(field.value ? 'photoField.retake' : 'photoField.camera')}
+            style={styles.button}
+            onPress={openCamera}
+          />
+          <Button
+            variant="secondary"
+            icon="image-outline"
+            label={t('photoField.gallery')}
+            style={styles.button}
+            onPress={() => chooseFromGallery().catch(showError)}
+          />
+        </View>
+        {isOptional && field.value ? (
+          <IconButton
+            icon="close-circle"
+            color={colors.secondaryText}
+            label={t('photoField.remove')}
+            style={styles.removeButton}
+            onPress={() => field.onChange(null)}
+          />
+        ) : null}
+      </View>
+      {isCameraOpen && (
+        <CameraModal
+          title={caption}
+          onPhoto={importPhoto}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginVertical: SPACING.xs,
+  },
+  buttons: { flexGrow: 1, maxWidth: '100%', gap: SPACING.sm },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  removeButton: { marginHorizontal: -SPACING.md },
+});
