@@ -62,8 +62,9 @@ export async function readSaleDocumentData(
     ...(await readDocumentData(context, client, language)),
     sale,
     firm: await getFirm(client, sale.firmId),
-    lines: lines.map(line => ({
+    lines: lines.map((line, index) => ({
       ...line,
+      lineNumber: index + 1,
       photoPath: getThumbnailPath(context, line.photoKey),
     })),
   };

@@ -22,6 +22,8 @@ export interface DocumentData {
 }
 
 export interface DocumentLine extends SaleLine {
+  /** Starts at 1 and is the same on every document of the sale. */
+  lineNumber: number;
   photoPath: string | null;
 }
 

@@ -54,7 +54,7 @@ export function listCompanyLines({
 }: DocumentData): string[] {
   const labels = LABELS[language];
   return omitNulls([
-    company.address,
+    ...(company.address?.split('\n') ?? []),
     formatLabeledValue(labels.phone, company.phone),
     formatLabeledValue(labels.taxOffice, company.taxOffice),
     formatLabeledValue(labels.taxNo, company.taxNo),

@@ -1,43 +1,79 @@
-import type { StyleDictionary, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { buffer } from 'node:stream/consumers';
 
-import { COLORS } from '../colors';
+import PDFDocument from 'pdfkit';
 
-export const PAGE_MARGIN = 42;
-const A4_WIDTH = 595.28;
-export const CONTENT_WIDTH = A4_WIDTH - 2 * PAGE_MARGIN;
+import type { Language } from '@kulis/domain';
 
-const FONT_PATHS = {
-  normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
-  bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
-};
+import { LABELS } from '../labels';
+import { registerFonts } from './fonts';
+import { type Block, buildRow, buildStack } from './layout';
+import { CONTENT_WIDTH, PageWriter } from './PageWriter';
+import { buildText, TEXT_STYLES } from './text';
 
-const STYLES: StyleDictionary = {
-  title: { fontSize: 22, bold: true, color: COLORS.accent },
-  headline: { fontSize: 10.5, bold: true, lineHeight: 1.15 },
-  caption: { fontSize: 8, bold: true, color: COLORS.secondaryText },
-  detail: { fontSize: 8.5, lineHeight: 1.2, color: COLORS.secondaryText },
-  footer: { fontSize: 7.5, color: COLORS.secondaryText },
-};
+/** Pages break between blocks. */
+export interface Section {
+  blocks: Block[];
+  /** Drawn above the first block and again on every further page of the section. */
+  header?: Block;
+}
 
-/** The definition can read no URL, and no file except photoPaths. */
-export async function writePdf(
-  definition: TDocumentDefinitions,
-  photoPaths: (string | null)[],
-): Promise<Buffer> {
-  // A dependency of pdfmake has no CommonJS entry, so a static import fails under tsx/cjs.
-  const { default: pdfmake } = await import('pdfmake');
-  const readablePaths = new Set([...Object.values(FONT_PATHS), ...photoPaths]);
-  // These settings are global to the thread, which renders one document at a time.
-  pdfmake.setFonts({ Roboto: FONT_PATHS });
-  pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy(filePath => readablePaths.has(filePath));
-  return pdfmake
-    .createPdf({
-      pageSize: 'A4',
-      pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 56],
-      defaultStyle: { fontSize: 9.5, color: COLORS.text },
-      styles: STYLES,
-      ...definition,
-    })
-    .getBuffer();
+interface PdfFile {
+  title: string;
+  language: Language;
+  sections: Section[];
+  footerText: string;
+}
+
+function buildFooter(
+  { footerText, language }: PdfFile,
+  pageNumber: number,
+  pageCount: number,
+): Block {
+  const pageText = `${LABELS[language].page} ${pageNumber} / ${pageCount}`;
+  return buildRow([
+    { block: buildText(footerText, TEXT_STYLES.footer) },
+    {
+      block: buildText(pageText, { ...TEXT_STYLES.footer, alignment: 'right' }),
+      width: 80,
+    },
+  ]);
+}
+
+function writeSection(
+  pdf: PDFKit.PDFDocument,
+  writer: PageWriter,
+  { blocks, header }: Section,
+): void {
+  const headerLayout = header?.(pdf, CONTENT_WIDTH);
+  for (const [index, block] of blocks.entries()) {
+    if (header && index === 0) {
+      writer.writeLayout(buildStack([header, block])(pdf, CONTENT_WIDTH));
+    } else {
+      writer.writeLayout(block(pdf, CONTENT_WIDTH), headerLayout);
+    }
+  }
+}
+
+export function writePdf(file: PdfFile): Promise<Buffer> {
+  const pdf = new PDFDocument({
+    size: 'A4',
+    lang: file.language,
+    info: { Title: file.title, Creator: 'Kulis' },
+    // An empty name skips loading the default font, Helvetica.
+    font: '',
+    // The footers need the page count.
+    bufferPages: true,
+  });
+  registerFonts(pdf);
+  const writer = new PageWriter(pdf);
+  for (const section of file.sections) {
+    writeSection(pdf, writer, section);
+  }
+  const pageCount = pdf.bufferedPageRange().count;
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    const footer = buildFooter(file, pageIndex + 1, pageCount);
+    writer.writeFooter(pageIndex, footer(pdf, CONTENT_WIDTH));
+  }
+  pdf.end();
+  return buffer(pdf);
 }

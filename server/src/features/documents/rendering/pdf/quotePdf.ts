@@ -1,5 +1,3 @@
-import type { Content } from 'pdfmake/interfaces';
-
 import { calculateLineTotal, formatMoney } from '@kulis/domain';
 
 import { COLORS } from '../colors';
@@ -10,11 +8,18 @@ import {
   listQuoteClosingBlocks,
   listQuoteTotals,
 } from '../quoteText';
-import { buildItemTable, listLineColumns, type TableColumn } from './itemTable';
-import { CONTENT_WIDTH } from './pdfFile';
+import {
+  buildItemTable,
+  buildNumberColumn,
+  listLineColumns,
+  type TableColumn,
+} from './itemTable';
+import { type Block, buildRow, buildSpacer, buildStack } from './layout';
 import { buildTextBlock, renderSalePdf } from './salePdf';
+import { buildText, TEXT_STYLES } from './text';
 
-const TOTALS_WIDTH = 230;
+const TOTAL_LABEL_WIDTH = 90;
+const TOTAL_AMOUNT_WIDTH = 140;
 
 function listColumns({
   lines,
@@ -23,56 +28,52 @@ function listColumns({
   const labels = LABELS[language];
   return [
     ...listLineColumns(lines, labels),
-    {
-      header: labels.unitPrice,
-      width: 70,
-      alignment: 'right',
-      buildCell: line => ({ text: formatMoney(line.unitPrice, language) }),
-    },
-    {
-      header: labels.amount,
-      width: 80,
-      alignment: 'right',
-      buildCell: line => ({
-        text: formatMoney(calculateLineTotal(line), language),
-        bold: true,
-      }),
-    },
+    buildNumberColumn(labels.unitPrice, 70, line =>
+      formatMoney(line.unitPrice, language),
+    ),
+    buildNumberColumn(
+      labels.amount,
+      80,
+      line => formatMoney(calculateLineTotal(line), language),
+      'bold',
+    ),
   ];
 }
 
-function buildTotals(data: QuoteData): Content {
-  const totals = listQuoteTotals(data);
-  const rows = totals.map(({ label, amount }, index): Content => {
-    const isPayable = index === totals.length - 1;
-    return {
-      columns: [
-        { text: label, width: 'auto' },
-        {
-          text: formatMoney(amount, data.language),
-          alignment: 'right',
-          color: isPayable ? COLORS.accent : COLORS.text,
-        },
-      ],
-      bold: isPayable,
-      fontSize: isPayable ? 13 : undefined,
-      marginTop: 7,
-    };
-  });
-  return { stack: rows, margin: [CONTENT_WIDTH - TOTALS_WIDTH, 5, 0, 0] };
+function buildTotalRow(
+  label: string,
+  amountText: string,
+  isPayable: boolean,
+): Block {
+  const style = isPayable ? TEXT_STYLES.total : {};
+  const color = isPayable ? COLORS.accent : COLORS.text;
+  return buildRow([
+    { block: buildSpacer(0) },
+    { block: buildText(label, style), width: TOTAL_LABEL_WIDTH },
+    {
+      block: buildText(amountText, { ...style, color, alignment: 'right' }),
+      width: TOTAL_AMOUNT_WIDTH,
+    },
+  ]);
 }
 
 export function renderQuotePdf(data: QuoteData): Promise<Buffer> {
-  const closingBlocks = listQuoteClosingBlocks(data).map(block => ({
-    ...buildTextBlock(block),
-    marginTop: 16,
-    unbreakable: true,
-  }));
-  return renderSalePdf(data, {
-    heading: buildQuoteHeading(data),
-    body: [
-      buildItemTable(listColumns(data), data.lines, buildTotals(data)),
-      ...closingBlocks,
-    ],
-  });
+  const totals = listQuoteTotals(data);
+  const totalRows = totals.map(({ label, amount }, index) =>
+    buildTotalRow(
+      label,
+      formatMoney(amount, data.language),
+      index === totals.length - 1,
+    ),
+  );
+  const closingBlocks = listQuoteClosingBlocks(data).map(textBlock =>
+    buildStack([buildSpacer(14), buildTextBlock(textBlock)]),
+  );
+  return renderSalePdf(data, buildQuoteHeading(data), [
+    buildItemTable(listColumns(data), data.lines, [
+      buildSpacer(12),
+      buildStack(totalRows, 5),
+    ]),
+    { blocks: closingBlocks },
+  ]);
 }

@@ -1,5 +1,3 @@
-import type { Content, TableCell } from 'pdfmake/interfaces';
-
 import {
   formatDate,
   type ReturnSummary,
@@ -8,25 +6,35 @@ import {
 } from '@kulis/domain';
 
 import { COLORS } from '../colors';
-import type { ReturnReportData } from '../documentData';
+import type { DocumentLine, ReturnReportData } from '../documentData';
 import { buildHeading } from '../documentText';
 import { LABELS, type Labels } from '../labels';
-import { buildItemTable, buildPhotoCell, type TableColumn } from './itemTable';
+import { buildBox } from './graphics';
+import {
+  buildItemTable,
+  buildNumberColumn,
+  buildPhotoColumn,
+  LINE_NUMBER_COLUMN,
+  type TableColumn,
+} from './itemTable';
+import {
+  type Block,
+  buildRow,
+  buildSpacer,
+  buildStack,
+  type Column,
+} from './layout';
 import { renderSalePdf } from './salePdf';
+import { buildText, TEXT_STYLES } from './text';
 
-const PHOTO_WIDTH = 76;
-const PHOTO_HEIGHT = 68;
+const PHOTO_SIZE = { width: 76, height: 68 };
+const COUNT_COLUMN_WIDTH = 36;
 
-interface ReportRow extends ReturnSummaryLine {
-  /** The number that the line has on the quote and the handover note. */
-  lineNumber: number;
-  beforePhotoPath: string | null;
-  afterPhotoPath: string | null;
-}
+type ReportRow = DocumentLine & ReturnSummaryLine;
 
 /** Lists each line that has damaged, missing or outstanding units once, in the order of the sale. */
 function listReportRows(
-  { lines, returnPhotoPaths }: ReturnReportData,
+  lines: DocumentLine[],
   { damaged, missing, outstanding }: ReturnSummary,
 ): ReportRow[] {
   const affectedLines = new Map(
@@ -35,143 +43,105 @@ function listReportRows(
       line,
     ]),
   );
-  return lines.flatMap((line, index) => {
+  return lines.flatMap(line => {
     const affectedLine = affectedLines.get(line.id);
-    if (!affectedLine) {
-      return [];
-    }
-    return {
-      ...affectedLine,
-      lineNumber: index + 1,
-      beforePhotoPath: line.photoPath,
-      afterPhotoPath: returnPhotoPaths[line.id] ?? null,
-    };
+    return affectedLine ? [{ ...line, ...affectedLine }] : [];
   });
-}
-
-function buildPhotoColumn(
-  header: string,
-  getPath: (row: ReportRow) => string | null,
-): TableColumn<ReportRow> {
-  return {
-    header,
-    width: PHOTO_WIDTH,
-    alignment: 'center',
-    buildCell: row => buildPhotoCell(getPath(row), [PHOTO_WIDTH, PHOTO_HEIGHT]),
-  };
 }
 
 function buildCountColumn(
   header: string,
   getCount: (row: ReportRow) => number,
 ): TableColumn<ReportRow> {
-  return {
+  return buildNumberColumn(
     header,
-    width: 35,
-    alignment: 'right',
-    buildCell: row =>
-      getCount(row) > 0
-        ? { text: String(getCount(row)), bold: true }
-        : { text: '–', color: COLORS.secondaryText },
-  };
+    COUNT_COLUMN_WIDTH,
+    row => String(getCount(row) || '–'),
+    'bold',
+  );
 }
 
-function listColumns(labels: Labels): TableColumn<ReportRow>[] {
+function buildItemCell({ itemName, returnLine }: ReportRow): Block {
+  return buildStack(
+    [
+      buildText(itemName),
+      buildText(returnLine?.note ?? null, TEXT_STYLES.detail),
+    ],
+    2,
+  );
+}
+
+function listColumns({
+  returnPhotoPaths,
+  language,
+}: ReturnReportData): TableColumn<ReportRow>[] {
+  const labels = LABELS[language];
   return [
-    {
-      header: '#',
-      width: 22,
-      buildCell: row => ({
-        text: String(row.lineNumber),
-        color: COLORS.secondaryText,
-      }),
-    },
-    buildPhotoColumn(labels.photoBefore, row => row.beforePhotoPath),
-    buildPhotoColumn(labels.photoAfter, row => row.afterPhotoPath),
-    {
-      header: labels.item,
-      buildCell: ({ saleLine, returnLine }) => ({
-        stack: [
-          saleLine.itemName,
-          returnLine?.note
-            ? { text: returnLine.note, style: 'detail', marginTop: 3 }
-            : [],
-        ],
-      }),
-    },
-    {
-      header: labels.sent,
-      width: 22,
-      alignment: 'right',
-      buildCell: row => ({ text: String(row.saleLine.quantity) }),
-    },
+    LINE_NUMBER_COLUMN,
+    buildPhotoColumn(labels.photoBefore, PHOTO_SIZE, row => row.photoPath),
+    buildPhotoColumn(
+      labels.photoAfter,
+      PHOTO_SIZE,
+      row => returnPhotoPaths[row.id] ?? null,
+    ),
+    { header: labels.item, buildCell: buildItemCell },
+    buildNumberColumn(labels.sent, 22, row => String(row.quantity)),
     buildCountColumn(labels.damaged, row => row.damagedQty),
     buildCountColumn(labels.missing, row => row.missingQty),
     buildCountColumn(labels.outstanding, row => row.outstandingQty),
   ];
 }
 
-function buildUnitCell(
+function buildUnitTotal(
   label: string,
   unitCount: number,
   isLoss = false,
-): TableCell {
+): Column {
+  const color = isLoss && unitCount > 0 ? COLORS.accent : COLORS.text;
   return {
-    stack: [
-      { text: label, style: 'caption', marginBottom: 3 },
-      {
-        text: String(unitCount),
-        fontSize: 16,
-        bold: true,
-        color: isLoss && unitCount > 0 ? COLORS.accent : COLORS.text,
-      },
-    ],
-    fillColor: COLORS.surface,
-    margin: [12, 8],
+    block: buildStack(
+      [
+        buildText(label, TEXT_STYLES.caption),
+        buildText(String(unitCount), { ...TEXT_STYLES.total, color }),
+      ],
+      2,
+    ),
   };
 }
 
 function buildUnitTotals(
   { ok, damaged, missing, outstanding }: ReturnSummary,
   labels: Labels,
-): Content {
+): Block {
   const sentCount =
     ok.unitCount +
     damaged.unitCount +
     missing.unitCount +
     outstanding.unitCount;
-  const cells = [
-    buildUnitCell(labels.unitCount, sentCount),
-    buildUnitCell(labels.undamaged, ok.unitCount),
-    buildUnitCell(labels.damaged, damaged.unitCount, true),
-    buildUnitCell(labels.missing, missing.unitCount, true),
-    buildUnitCell(labels.outstanding, outstanding.unitCount),
+  const columns = [
+    buildUnitTotal(labels.unitCount, sentCount),
+    buildUnitTotal(labels.undamaged, ok.unitCount),
+    buildUnitTotal(labels.damaged, damaged.unitCount, true),
+    buildUnitTotal(labels.missing, missing.unitCount, true),
+    buildUnitTotal(labels.outstanding, outstanding.unitCount),
   ];
-  return {
-    table: { widths: cells.map(() => '*'), body: [cells] },
-    layout: 'noBorders',
-    marginBottom: 16,
-  };
+  return buildBox(buildRow(columns), COLORS.surface);
 }
 
 export function renderReturnReportPdf(data: ReturnReportData): Promise<Buffer> {
   const { lines, returnCheck, checkDate, language } = data;
   const labels = LABELS[language];
   const summary = summarizeReturnCheck(lines, returnCheck.lines);
-  const rows = listReportRows(data, summary);
+  const rows = listReportRows(lines, summary);
   const heading = buildHeading(labels.returnReport, data);
   heading.fields.push(
     { label: labels.checkDate, value: formatDate(checkDate, language) },
     { label: labels.checkedBy, value: returnCheck.checkedByName },
   );
-  return renderSalePdf(data, {
-    heading,
-    body: [
-      buildUnitTotals(summary, labels),
-      rows.length > 0
-        ? buildItemTable(listColumns(labels), rows)
-        : { text: labels.allReturned, style: 'headline' },
-    ],
-    extraPhotoPaths: Object.values(data.returnPhotoPaths),
-  });
+  return renderSalePdf(data, heading, [
+    { blocks: [buildUnitTotals(summary, labels), buildSpacer(16)] },
+    rows.length > 0
+      ? buildItemTable(listColumns(data), rows)
+      : { blocks: [buildText(labels.allReturned, TEXT_STYLES.headline)] },
+  ]);
 }

@@ -7,7 +7,9 @@ import { COLORS } from '../colors';
 type CellStyle = Omit<CellObject, 'value' | 'type'>;
 
 const TEXT_LINE_HEIGHT = 14;
-const MAX_ROW_HEIGHT = 409;
+const ROW_PADDING = 8;
+/** Excel allows rows of 409 points. */
+const MAX_TEXT_HEIGHT = 400;
 /** Excel shows "###" for longer text in a cell that has the Text format. */
 const MAX_TEXT_FORMAT_LENGTH = 255;
 
@@ -25,7 +27,7 @@ export const HEADER_STYLE: CellStyle = {
   bottomBorderColor: COLORS.text,
   height: 22,
 };
-export const ROW_STYLE: CellStyle = {
+const ROW_STYLE: CellStyle = {
   bottomBorderStyle: 'thin',
   bottomBorderColor: COLORS.border,
 };
@@ -68,7 +70,7 @@ export function buildMoneyCell(
   return {
     type: Number,
     value: Number(amount),
-    format: '"₺"#,##0.00',
+    format: '"₺"#,##0.00;[Red]"−₺"#,##0.00',
     alignVertical: 'center',
     ...style,
   };
@@ -90,14 +92,29 @@ export function spanColumns(cell: CellObject, columnCount: number): Row {
   ];
 }
 
-/** Spreadsheets do not grow a row that has merged cells or a set height. columnWidth is in characters. */
-export function estimateRowHeight(text: string, columnWidth: number): number {
-  const lineCount = text
+/** Viewers do not reliably grow a row to fit wrapped text. columnWidth is in characters. */
+export function estimateTextHeight(
+  cell: CellObject,
+  columnWidth: number,
+): number {
+  const lineCount = (typeof cell.value === 'string' ? cell.value : '')
     .split('\n')
     .reduce(
       (count, line) =>
         count + Math.max(1, Math.ceil(line.length / columnWidth)),
       0,
     );
-  return Math.min(lineCount * TEXT_LINE_HEIGHT, MAX_ROW_HEIGHT);
+  return Math.min(lineCount * TEXT_LINE_HEIGHT, MAX_TEXT_HEIGHT);
+}
+
+export function buildTableRow(
+  cells: CellObject[],
+  columnWidths: number[],
+  minHeight = 0,
+): Row {
+  const textHeights = cells.map((cell, index) =>
+    estimateTextHeight(cell, columnWidths[index]),
+  );
+  const height = Math.max(minHeight, Math.max(...textHeights) + ROW_PADDING);
+  return cells.map(cell => ({ ...cell, ...ROW_STYLE, height }));
 }

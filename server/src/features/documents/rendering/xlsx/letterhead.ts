@@ -10,7 +10,7 @@ import { readLogo } from '../logo';
 import {
   buildTextCell,
   DETAIL_STYLE,
-  estimateRowHeight,
+  estimateTextHeight,
   spanColumns,
   TITLE_STYLE,
 } from './cells';
@@ -48,8 +48,11 @@ export function buildTextRows(textColumns: TextColumn[]): Row[] {
     textColumns.flatMap(({ cells, columnWidths }) => {
       const cell = cells[rowIndex] ?? buildTextCell(null);
       const mergedWidth = columnWidths.reduce((sum, width) => sum + width);
-      const height = estimateRowHeight(String(cell.value ?? ''), mergedWidth);
-      return spanColumns({ ...cell, height }, columnWidths.length);
+      const height = estimateTextHeight(cell, mergedWidth);
+      return spanColumns(
+        { ...cell, height, alignVertical: 'top' },
+        columnWidths.length,
+      );
     }),
   );
 }
@@ -63,7 +66,7 @@ export async function buildLetterhead(
 ): Promise<{ rows: Row[]; images: Image[] }> {
   const { company, logoPath } = data;
   const fieldCells = fields.map(({ label, value }) =>
-    buildTextCell(`${label}: ${value}`, { alignVertical: 'top' }),
+    buildTextCell(`${label}: ${value}`),
   );
   const companyCells = [
     buildTextCell(company.legalName, { fontWeight: 'bold', align: 'right' }),

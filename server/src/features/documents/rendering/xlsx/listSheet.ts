@@ -8,10 +8,10 @@ import { omitNulls } from '../documentText';
 import { LABELS } from '../labels';
 import {
   buildMoneyCell,
+  buildTableRow,
   buildTextCell,
   DETAIL_STYLE,
   HEADER_STYLE,
-  ROW_STYLE,
   spanColumns,
   TITLE_STYLE,
   TOTAL_STYLE,
@@ -44,7 +44,11 @@ export function buildListSheet(
   list: ListSheet,
 ): Worksheet {
   const { name, items, columns } = list;
-  const columnCount = columns.length + 1;
+  const columnWidths = [
+    ...columns.map(column => column.width),
+    AMOUNT_COLUMN_WIDTH,
+  ];
+  const columnCount = columnWidths.length;
   const title = `${name} · ${formatMonth(summary.month, language)}`;
   const subtitle = omitNulls([company.legalName, list.description]).join(' · ');
   const headerRow = [
@@ -55,14 +59,16 @@ export function buildListSheet(
       indent: 2,
     }),
   ];
-  const itemRows = items.map(item => [
-    ...item.cells.map((cell): CellObject => ({
+  const itemRows = items.map(({ cells, amount }) => {
+    const leftAlignedCells = cells.map((cell): CellObject => ({
       ...cell,
-      ...ROW_STYLE,
       align: 'left',
-    })),
-    buildMoneyCell(item.amount, ROW_STYLE),
-  ]);
+    }));
+    return buildTableRow(
+      [...leftAlignedCells, buildMoneyCell(amount)],
+      columnWidths,
+    );
+  });
   const totalRow = [
     ...spanColumns(
       buildTextCell(LABELS[language].total, TOTAL_STYLE),
@@ -85,7 +91,7 @@ export function buildListSheet(
       [],
       totalRow,
     ],
-    columnWidths: [...columns.map(column => column.width), AMOUNT_COLUMN_WIDTH],
+    columnWidths,
     headerRowNumber: HEADER_ROW_NUMBER,
     stickyRowsCount: HEADER_ROW_NUMBER,
     autoFilter: {

@@ -15,11 +15,10 @@ import {
 import {
   buildIntegerCell,
   buildMoneyCell,
+  buildTableRow,
   buildTextCell,
   DETAIL_STYLE,
-  estimateRowHeight,
   HEADER_STYLE,
-  ROW_STYLE,
   spanColumns,
   TOTAL_STYLE,
 } from './cells';
@@ -34,11 +33,11 @@ const ITEM_COLUMN_WIDTH = 36;
 const COLUMN_WIDTHS = [6, PHOTO_COLUMN_WIDTH, ITEM_COLUMN_WIDTH, 8, 17, 23];
 const RIGHT_HALF_COLUMN_INDEX = 3;
 const PHOTO_ROW_HEIGHT = 62;
-const ROW_PADDING = 8;
 
 function buildSaleRows(data: QuoteData): Row[] {
-  const [customerCells, projectCells, deliveryCells = []] =
-    listSaleBlocks(data).map(listBlockCells);
+  const [customerCells, projectCells, deliveryCells = []] = listSaleBlocks(
+    data,
+  ).map(block => listBlockCells({ ...block, lines: [block.lines.join('\n')] }));
   return buildTextRows([
     {
       cells: [...customerCells, ...projectCells],
@@ -65,15 +64,11 @@ function buildHeaderRow({ language }: QuoteData): Row {
 
 function buildLineRow(
   line: DocumentLine,
-  lineNumber: number,
+
   rowNumber: number,
 ): Row {
-  const height = Math.max(
-    line.photoPath ? PHOTO_ROW_HEIGHT : 0,
-    estimateRowHeight(line.itemName, ITEM_COLUMN_WIDTH) + ROW_PADDING,
-  );
   const cells = [
-    buildIntegerCell(lineNumber, { ...DETAIL_STYLE, align: 'left', height }),
+    buildIntegerCell(line.lineNumber, { ...DETAIL_STYLE, align: 'left' }),
     buildTextCell(null),
     buildTextCell(line.itemName),
     buildIntegerCell(line.quantity),
@@ -82,7 +77,11 @@ function buildLineRow(
       formula: `ROUND(D${rowNumber}*E${rowNumber},2)`,
     }),
   ];
-  return cells.map(cell => ({ ...cell, ...ROW_STYLE }));
+  return buildTableRow(
+    cells,
+    COLUMN_WIDTHS,
+    line.photoPath ? PHOTO_ROW_HEIGHT : 0,
+  );
 }
 
 function buildTotalRows(data: QuoteData, firstLineRowNumber: number): Row[] {
@@ -144,7 +143,7 @@ export async function renderQuoteXlsx(data: QuoteData): Promise<Buffer> {
   const rows = [
     ...leadingRows,
     ...data.lines.map((line, index) =>
-      buildLineRow(line, index + 1, firstLineRowNumber + index),
+      buildLineRow(line, firstLineRowNumber + index),
     ),
     ...buildTotalRows(data, firstLineRowNumber),
     ...buildTextRows([{ cells: closingCells, columnWidths: COLUMN_WIDTHS }]),

@@ -5,9 +5,9 @@ import { type DocumentHeading, formatNetLabel } from '../documentText';
 import { LABELS } from '../labels';
 import {
   buildMoneyCell,
+  buildTableRow,
   buildTextCell,
   HEADER_STYLE,
-  ROW_STYLE,
   TOTAL_STYLE,
 } from './cells';
 import { buildLetterhead } from './letterhead';
@@ -35,11 +35,10 @@ function buildWarehouseRows(
   const warehouseRows = warehouses.map((warehouse, index) => {
     const rowNumber = headerRowNumber + 1 + index;
     return [
-      buildTextCell(warehouse.name, ROW_STYLE),
-      buildMoneyCell(warehouse.salesTotal, ROW_STYLE),
-      buildMoneyCell(warehouse.expenseTotal, ROW_STYLE),
+      buildTextCell(warehouse.name),
+      buildMoneyCell(warehouse.salesTotal),
+      buildMoneyCell(warehouse.expenseTotal),
       buildMoneyCell(warehouse.netAmount, {
-        ...ROW_STYLE,
         formula: `B${rowNumber}-C${rowNumber}`,
       }),
     ];
@@ -61,7 +60,7 @@ function buildWarehouseRows(
       labels.expenses,
       labels.net,
     ]),
-    ...warehouseRows,
+    ...warehouseRows.map(cells => buildTableRow(cells, COLUMN_WIDTHS)),
     [buildTextCell(labels.total, TOTAL_STYLE), ...totalCells],
   ];
 }
@@ -74,10 +73,12 @@ function buildTopFirmRows(data: WorkbookData): Row[] {
   }
   return [
     buildHeaderRow(labels.topFirms, [formatNetLabel(labels.sales, data)]),
-    ...topFirms.map(firm => [
-      buildTextCell(firm.name, ROW_STYLE),
-      buildMoneyCell(firm.salesTotal, ROW_STYLE),
-    ]),
+    ...topFirms.map(firm =>
+      buildTableRow(
+        [buildTextCell(firm.name), buildMoneyCell(firm.salesTotal)],
+        COLUMN_WIDTHS,
+      ),
+    ),
   ];
 }
 
