@@ -1,0 +1,77 @@
+import { COLORS } from '../colors';
+import { type Block, translateItems } from './layout';
+
+const LINE_WIDTH = 0.5;
+const CORNER_RADIUS = 3;
+const BOX_PADDING = 12;
+const CHECKBOX_SIZE = 12;
+
+type DrawGraphic = (
+  pdf: PDFKit.PDFDocument,
+  x: number,
+  y: number,
+  width: number,
+) => void;
+
+function buildGraphic(height: number, drawGraphic: DrawGraphic): Block {
+  return (pdf, width) => ({
+    height,
+    items: [
+      { x: 0, y: 0, height, draw: (x, y) => drawGraphic(pdf, x, y, width) },
+    ],
+  });
+}
+
+export function buildRule(color = COLORS.border): Block {
+  return buildGraphic(LINE_WIDTH, (pdf, x, y, width) =>
+    pdf
+      .moveTo(x, y)
+      .lineTo(x + width, y)
+      .lineWidth(LINE_WIDTH)
+      .stroke(color),
+  );
+}
+
+/** Scales a JPEG, given as a file path or as bytes, to fit without cropping it. */
+export function buildImage(
+  source: string | Buffer,
+  height: number,
+  align: 'center' | 'right',
+): Block {
+  return buildGraphic(height, (pdf, x, y, width) =>
+    pdf.image(source, x, y, { fit: [width, height], align, valign: 'center' }),
+  );
+}
+
+export function buildCheckbox(): Block {
+  return buildGraphic(CHECKBOX_SIZE, (pdf, x, y, width) =>
+    pdf
+      .rect(x + width - CHECKBOX_SIZE, y, CHECKBOX_SIZE, CHECKBOX_SIZE)
+      .lineWidth(LINE_WIDTH)
+      .stroke(COLORS.secondaryText),
+  );
+}
+
+export function buildBox(
+  content: Block,
+  fillColor: string,
+  borderColor = fillColor,
+): Block {
+  return (pdf, width) => {
+    const contentLayout = content(pdf, width - 2 * BOX_PADDING);
+    const height = contentLayout.height + 2 * BOX_PADDING;
+    const draw = (x: number, y: number): void => {
+      pdf
+        .roundedRect(x, y, width, height, CORNER_RADIUS)
+        .lineWidth(LINE_WIDTH)
+        .fillAndStroke(fillColor, borderColor);
+    };
+    return {
+      height,
+      items: [
+        { x: 0, y: 0, height, draw },
+        ...translateItems(contentLayout, BOX_PADDING, BOX_PADDING),
+      ],
+    };
+  };
+}

@@ -1,0 +1,76 @@
+import { COLORS } from '../colors';
+import type { FontName } from './fonts';
+import { type Alignment, type Block, getAlignmentOffset } from './layout';
+
+const LINE_HEIGHT_RATIO = 1.35;
+
+interface TextStyle {
+  font?: FontName;
+  size?: number;
+  color?: string;
+  alignment?: Alignment;
+}
+
+export const TEXT_STYLES = {
+  title: { font: 'bold', size: 22, color: COLORS.accent },
+  total: { font: 'bold', size: 13 },
+  headline: { font: 'bold', size: 10.5 },
+  caption: { font: 'bold', size: 8, color: COLORS.secondaryText },
+  detail: { size: 8.5, color: COLORS.secondaryText },
+  footer: { size: 7.5, color: COLORS.secondaryText },
+} satisfies Record<string, TextStyle>;
+
+/** Breaks at spaces, and inside a word only when the word alone is too wide. */
+function wrapParagraph(
+  paragraph: string,
+  fitsOnLine: (text: string) => boolean,
+): string[] {
+  if (fitsOnLine(paragraph)) {
+    return [paragraph];
+  }
+  const fragments = paragraph
+    .split(/(?<= )/)
+    .flatMap(word => (fitsOnLine(word.trimEnd()) ? [word] : [...word]));
+  const lines = [''];
+  for (const fragment of fragments) {
+    const extendedLine = lines[lines.length - 1] + fragment;
+    if (fitsOnLine(extendedLine.trimEnd())) {
+      lines[lines.length - 1] = extendedLine;
+    } else {
+      lines.push(fragment);
+    }
+  }
+  return lines.map(line => line.trimEnd());
+}
+
+/** Null or empty text takes no space. */
+export function buildText(text: string | null, style: TextStyle = {}): Block {
+  const {
+    font = 'regular',
+    size = 9.5,
+    color = COLORS.text,
+    alignment = 'left',
+  } = style;
+  const lineHeight = size * LINE_HEIGHT_RATIO;
+  // The font has no glyph for a tab.
+  const paragraphs = text ? text.replaceAll('\t', ' ').split(/\r\n?|\n/) : [];
+  return (pdf, width) => {
+    pdf.font(font, size);
+    const lines = paragraphs.flatMap(paragraph =>
+      wrapParagraph(paragraph, line => pdf.widthOfString(line) <= width),
+    );
+    return {
+      height: lines.length * lineHeight,
+      items: lines.map((line, index) => ({
+        x: getAlignmentOffset(alignment, width - pdf.widthOfString(line)),
+        y: index * lineHeight,
+        height: lineHeight,
+        draw: (x, y) =>
+          pdf
+            .font(font, size)
+            .fillColor(color)
+            .text(line, x, y, { lineBreak: false }),
+      })),
+    };
+  };
+}

@@ -1,0 +1,109 @@
+import { strFromU8, unzipSync } from 'fflate';
+
+import {
+  exportSaleDocument,
+  listRowValues,
+  readWorkbook,
+} from '@kulis/dev/testing/documentReaders';
+import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/testServer';
+
+const server = setUpTestServer();
+
+async function exportXlsx(saleOptions) {
+  const sale = await createTestSale(server, saleOptions);
+  return exportSaleDocument(server, sale.id, 'quote?format=xlsx');
+}
+
+async function exportSheet(saleOptions) {
+  const content = await exportXlsx(saleOptions);
+  return (await readWorkbook(content)).worksheets[0];
+}
+
+/** exceljs does not list these images, so the anchors are read from the drawing's XML. */
+function listImageRowNumbers(content) {
+  const xml = strFromU8(unzipSync(content)['xl/drawings/drawing1.xml']);
+  return [...xml.matchAll(/<xdr:row>(\d+)</g)].map(
+    ([, rowIndex]) => Number(rowIndex) + 1,
+  );
+}
+
+function findItemRowNumber(sheet, itemName) {
+  return sheet.getColumn('C').values.indexOf(itemName);
+}
+
+test('the lines and the total are numbers without recalculation', async () => {
+  const sheet = await exportSheet();
+
+  expect(listRowValues(sheet).slice(-4)).toEqual([
+    ['#', 'Photo', 'Item', 'Qty', 'Unit price', 'Amount'],
+    [1, 'Velvet cape', 2, 150.5, 301],
+    [2, 'Oil lamp', 1, 99.99, 99.99],
+    ['Total', 400.99],
+  ]);
+});
+
+test('amounts, VAT and totals are formulas with cached values', async () => {
+  await server.managerClient.patch('/company-profile').send({ vatRate: '20' });
+
+  const sheet = await exportSheet();
+
+  expect(sheet.getColumn('F').values.slice(15)).toEqual([
+    { formula: 'ROUND(D15*E15,2)', result: 301 },
+    { formula: 'ROUND(D16*E16,2)', result: 99.99 },
+    { formula: 'ROUND(SUM(F15:F16),2)', result: 400.99 },
+    { formula: 'ROUND(F17*20.00/100,2)', result: 80.2 },
+    { formula: 'F17+F18', result: 481.19 },
+  ]);
+});
+
+test('3 × 19.99 is cached as exactly 59.97', async () => {
+  const sheet = await exportSheet({
+    lines: [{ itemName: 'Hat', quantity: 3, unitPrice: '19.99' }],
+  });
+
+  expect(listRowValues(sheet)).toContainEqual([1, 'Hat', 3, 19.99, 59.97]);
+});
+
+test('item names that look like formulas or markup are text cells', async () => {
+  const itemNames = ['=1+1', '+90 212', '@x', '<b>', '007'];
+
+  const sheet = await exportSheet({
+    lines: itemNames.map(itemName => ({
+      itemName,
+      quantity: 1,
+      unitPrice: '0',
+    })),
+  });
+
+  expect(sheet.getColumn('C').values.slice(-6, -1)).toEqual(itemNames);
+});
+
+test("a photo is anchored in its line's row", async () => {
+  const photoKey = await uploadTestPhoto(server);
+
+  const content = await exportXlsx({
+    lines: [
+      { itemName: 'Cane', quantity: 1, unitPrice: '5' },
+      { itemName: 'Hat', quantity: 1, unitPrice: '5', photoKey },
+    ],
+  });
+
+  const [sheet] = (await readWorkbook(content)).worksheets;
+  expect(listImageRowNumbers(content)).toEqual([
+    findItemRowNumber(sheet, 'Hat'),
+  ]);
+});
+
+test('the sheet prints one page wide with the table header repeated', async () => {
+  const sheet = await exportSheet();
+
+  const headerRowNumber = findItemRowNumber(sheet, 'Item');
+  expect(sheet.pageSetup).toMatchObject({
+    fitToPage: true,
+    fitToWidth: 1,
+    fitToHeight: 0,
+    printTitlesRow: `${headerRowNumber}:${headerRowNumber}`,
+  });
+});
