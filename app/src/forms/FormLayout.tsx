@@ -25,12 +25,15 @@ export interface FormLayoutState {
 
 interface FormLayoutProps extends FormLayoutState {
   title: string;
+  /** Defaults to "Save". */
+  saveLabel?: string;
   children: ReactNode;
 }
 
 /** A modal form. Cancel and Save are in the header, where the keyboard cannot cover them. */
 export function FormLayout({
   title,
+  saveLabel,
   hasUnsavedChanges,
   isSaving,
   isDraftRestored,
@@ -69,7 +72,7 @@ export function FormLayout({
       title={title}
       actions={[
         {
-          label: t('save'),
+          label: saveLabel ?? t('save'),
           isEmphasized: true,
           isLoading: isSaving,
           onPress: onSave,
