@@ -54,7 +54,7 @@ export function summarizeReturnCheck(
   };
 }
 
-function summarizeReturnLine(
+export function summarizeReturnLine(
   saleLine: SaleLine,
   returnLine: ReturnLine | null,
 ): ReturnSummaryLine {
