@@ -1,6 +1,7 @@
 import {
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 
@@ -20,7 +21,7 @@ export type ListQuery<Item> = UseInfiniteQueryOptions<
   Page<Item>,
   Error,
   PagedList<Item>,
-  ListKey,
+  QueryKey,
   Cursor
 >;
 
