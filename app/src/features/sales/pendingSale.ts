@@ -3,6 +3,7 @@ import {
   canDispatch,
   canEditLines,
   canTransition,
+  foldName,
   isReturnCheckComplete,
   resolveReturnLine,
   type ReturnCheckInput,
@@ -10,6 +11,10 @@ import {
   type User,
   ZERO_MONEY,
 } from '@kulis/domain';
+import {
+  hasFields,
+  pickChangedFields,
+} from '@kulis/app/src/forms/changedFields';
 import type {
   OperationOfType,
   SaleOperation,
@@ -96,20 +101,8 @@ function applyOperation(
   origin: WriteOrigin,
 ): LocalSale | null {
   switch (operation.type) {
-    case 'updateSale': {
-      const {
-        newFirmName,
-        firmId = newFirmName ? null : sale.firmId,
-        ...fields
-      } = operation.body;
-      return {
-        ...sale,
-        ...fields,
-        firmId,
-        firmName: operation.firmName,
-        warehouseName: operation.warehouseName,
-      };
-    }
+    case 'updateSale':
+      return applySaleChanges(sale, operation);
     case 'deleteSale':
       return null;
     case 'markSent':
@@ -157,6 +150,22 @@ function applyOperation(
   }
 }
 
+function applySaleChanges(
+  sale: LocalSale,
+  { body, firmName, warehouseName }: OperationOfType<'updateSale'>,
+): LocalSale {
+  const { firmId, newFirmName, ...fields } = body;
+  const changesFirm = newFirmName
+    ? foldName(newFirmName) !== foldName(sale.firmName)
+    : firmId !== undefined;
+  return {
+    ...sale,
+    ...fields,
+    ...(changesFirm && { firmId: firmId ?? null, firmName }),
+    ...(fields.warehouseId && { warehouseName }),
+  };
+}
+
 function applyStatus(sale: LocalSale, status: SaleStatus): LocalSale {
   return canTransition(sale.status, status) ? { ...sale, status } : sale;
 }
@@ -176,6 +185,17 @@ function applyReturnCheck(
       ? resolveReturnLine(inputLine, quantity)
       : (storedLines.get(id) ?? []);
   });
+  const isAlreadySaved =
+    sale.returnCheck !== null &&
+    lines.every(
+      line =>
+        !hasFields(
+          pickChangedFields(storedLines.get(line.saleLineId) ?? {}, line),
+        ),
+    );
+  if (isAlreadySaved) {
+    return sale;
+  }
   const complete =
     lines.length > 0 && isReturnCheckComplete(lines, sale.lines.length);
   const returnCheck = {
