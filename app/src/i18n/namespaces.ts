@@ -1,3 +1,5 @@
+export { documentsStrings as documents } from '../features/documents/strings';
+export { saleHistoryStrings as saleHistory } from '../features/saleHistory/strings';
 export { saleDetailStrings as saleDetail } from '../features/sales/detailStrings';
 export { salesStrings as sales } from '../features/sales/strings';
 export { sessionStrings as session } from '../features/session/strings';

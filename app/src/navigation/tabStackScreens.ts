@@ -1,4 +1,6 @@
 // Each export is named after its route in TabStackParams.
 
+export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';
+export { SaleHistoryScreen as SaleHistory } from '../features/saleHistory/screens/SaleHistoryScreen';
 export { SaleDetailScreen as SaleDetail } from '../features/sales/screens/SaleDetailScreen';
 export { SaleListScreen as SaleList } from '../features/sales/screens/SaleListScreen';

@@ -26,10 +26,56 @@ const en = {
     handoverNote: 'Handover note',
     returnReport: 'Return report',
   },
-  startReturn: {
-    title: 'Have the items gone out?',
-    message:
-      'This sale is not marked on rent yet. Starting the return records its items as out.',
+  amounts: 'Amounts',
+  invoice: 'Invoice',
+  parentSale: 'Original sale',
+  lineCount_one: '{{count}} line',
+  lineCount_other: '{{count}} lines',
+  unitCount_one: '{{count}} piece',
+  unitCount_other: '{{count}} pieces',
+  noLines: 'No items yet',
+  noLinesHint:
+    'Photograph each item that goes out, and Kulis suggests its name.',
+  awaitingApproval: 'A manager records the customer’s approval.',
+  failedWrites: {
+    count_one: '{{count}} change was refused',
+    count_other: '{{count}} changes were refused',
+    review: 'Review',
+  },
+  photoDrafts: {
+    count_one: '{{count}} photo to name',
+    count_other: '{{count}} photos to name',
+    name: 'Name photos',
+    exportWarning:
+      'A photo without a name is not a line yet, so the file will leave it out.',
+    exportAnyway: 'Export anyway',
+  },
+  returnProgress: {
+    title_one: '{{checkedCount}} of {{count}} line checked in',
+    title_other: '{{checkedCount}} of {{count}} lines checked in',
+    allOk: 'All back and fine',
+    outstanding: '{{count}} still out',
+    damaged: '{{count}} damaged',
+    missing: '{{count}} missing',
+  },
+  haveItemsLeft: 'Have the items gone out?',
+  startReturnMessage:
+    'This sale is not marked on rent yet. Starting the return records its items as out.',
+  keepSale: 'Keep sale',
+  cancellation: {
+    title: 'Cancel this sale?',
+    message: 'It stays in the records as cancelled and cannot be reopened.',
+    dispatchedTitle: 'Cancel this sale: did the items leave?',
+    dispatchedMessage:
+      'Items that left stay listed as out until their return is checked. A cancelled sale cannot be reopened.',
+    notDispatched: 'They never left',
+    dispatched: 'They are out',
+  },
+  deletion: {
+    title: 'Delete this sale?',
+    message: 'The sale and its lines are deleted for everyone.',
+    photoDrafts_one: 'Its {{count}} photo without a name is deleted too.',
+    photoDrafts_other: 'Its {{count}} photos without a name are deleted too.',
   },
 };
 
@@ -61,10 +107,55 @@ const tr: typeof en = {
     handoverNote: 'Teslim tutanağı',
     returnReport: 'İade raporu',
   },
-  startReturn: {
-    title: 'Ürünler depodan çıktı mı?',
-    message:
-      'Bu satış henüz kirada görünmüyor. İadeyi başlatırsanız ürünler çıkmış olarak kaydedilir.',
+  amounts: 'Tutarlar',
+  invoice: 'Fatura',
+  parentSale: 'Asıl satış',
+  lineCount_one: '{{count}} kalem',
+  lineCount_other: '{{count}} kalem',
+  unitCount_one: '{{count}} adet',
+  unitCount_other: '{{count}} adet',
+  noLines: 'Henüz ürün yok',
+  noLinesHint: 'Çıkan her ürünün fotoğrafını çekin; Kulis adını önersin.',
+  awaitingApproval: 'Müşterinin onayını bir yönetici kaydeder.',
+  failedWrites: {
+    count_one: '{{count}} değişiklik reddedildi',
+    count_other: '{{count}} değişiklik reddedildi',
+    review: 'İncele',
+  },
+  photoDrafts: {
+    count_one: 'Adı bekleyen {{count}} fotoğraf',
+    count_other: 'Adı bekleyen {{count}} fotoğraf',
+    name: 'Adlandır',
+    exportWarning:
+      'Adı olmayan fotoğraflar henüz kalem sayılmadığı için dosyada yer almaz.',
+    exportAnyway: 'Yine de paylaş',
+  },
+  returnProgress: {
+    title_one: 'İade: {{checkedCount}} / {{count}} kalem',
+    title_other: 'İade: {{checkedCount}} / {{count}} kalem',
+    allOk: 'Hepsi sağlam döndü',
+    outstanding: '{{count}} dışarıda',
+    damaged: '{{count}} hasarlı',
+    missing: '{{count}} kayıp',
+  },
+  haveItemsLeft: 'Ürünler depodan çıktı mı?',
+  startReturnMessage:
+    'Bu satış henüz kirada görünmüyor. İadeyi başlatırsanız ürünler çıkmış olarak kaydedilir.',
+  keepSale: 'Vazgeç',
+  cancellation: {
+    title: 'Satış iptal edilsin mi?',
+    message: 'Kayıtlarda iptal edilmiş olarak kalır ve yeniden açılamaz.',
+    dispatchedTitle: 'Satış iptal edilecek. Ürünler depodan çıktı mı?',
+    dispatchedMessage:
+      'Çıkan ürünler, iadesi alınana kadar dışarıda görünür. İptal edilen satış yeniden açılamaz.',
+    notDispatched: 'Hiç çıkmadı',
+    dispatched: 'Çıktı, dışarıda',
+  },
+  deletion: {
+    title: 'Satış silinsin mi?',
+    message: 'Satış ve kalemleri herkes için silinir.',
+    photoDrafts_one: 'Adı olmayan {{count}} fotoğrafı da silinir.',
+    photoDrafts_other: 'Adı olmayan {{count}} fotoğrafı da silinir.',
   },
 };
 

@@ -1,13 +1,19 @@
 import { z } from 'zod';
 
 import {
+  type FollowUpKind,
   hasValidRentalPeriod,
   type IsoDate,
   nameSchema,
   type SaleChanges,
+  saleChangesSchema,
   saleFieldsSchema,
 } from '@kulis/domain';
 import { pickChangedFields } from '@kulis/app/src/forms/changedFields';
+import type {
+  Operation,
+  OperationOfType,
+} from '@kulis/app/src/sync/operations';
 
 import type { LocalSaleHeader } from './localSale';
 
@@ -31,6 +37,14 @@ export const saleFormSchema = saleFieldsSchema
 
 export type SaleFormValues = z.output<typeof saleFormSchema>;
 export type SaleFields = z.output<typeof saleFieldsSchema>;
+
+type SaleFormOperation = OperationOfType<'createSale' | 'updateSale'>;
+
+export function isSaleFormOperation(
+  operation: Operation,
+): operation is SaleFormOperation {
+  return operation.type === 'createSale' || operation.type === 'updateSale';
+}
 
 export function createEmptySaleValues(
   today: IsoDate,
@@ -65,6 +79,57 @@ export function getSaleValues(sale: LocalSaleHeader): SaleFormValues {
     returnDueDate,
     warehouseId,
   };
+}
+
+/** Added items share what remains of the parent's rental period; the other kinds start today. */
+export function createFollowUpValues(
+  parentSale: LocalSaleHeader,
+  kind: FollowUpKind,
+  today: IsoDate,
+): SaleFormValues {
+  const values = getSaleValues(parentSale);
+  const { deliveryDate, returnDueDate } = parentSale;
+  switch (kind) {
+    case 'RentAgain':
+      return { ...values, deliveryDate: today, returnDueDate: null };
+    case 'DamageCharge':
+      return {
+        ...values,
+        deliveryDate: today,
+        returnDueDate: null,
+        deliveryAddress: null,
+      };
+    case 'AddItems':
+      return {
+        ...values,
+        deliveryDate: deliveryDate > today ? deliveryDate : today,
+        returnDueDate:
+          returnDueDate && returnDueDate >= today ? returnDueDate : null,
+      };
+  }
+}
+
+/** Returns values with the fields that the operation sends. */
+export function applyOperationValues(
+  values: SaleFormValues,
+  { body, firmName }: SaleFormOperation,
+): SaleFormValues {
+  // Parsing leaves out the lines and followUp of a creation.
+  const { firmId, newFirmName, ...fields } = saleChangesSchema.parse(body);
+  const firm =
+    firmId || newFirmName
+      ? { id: firmId ?? null, name: firmName }
+      : values.firm;
+  return { ...values, ...fields, firm };
+}
+
+/** Returns values with the sale's own SUMMARY_FIELDS. */
+export function restoreSummaryValues(
+  values: SaleFormValues,
+  sale: LocalSaleHeader,
+): SaleFormValues {
+  const { firm, warehouseId, deliveryDate } = getSaleValues(sale);
+  return { ...values, firm, warehouseId, deliveryDate };
 }
 
 export function toSaleFields({ firm, ...fields }: SaleFormValues): SaleFields {

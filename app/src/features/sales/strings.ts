@@ -21,10 +21,24 @@ const en = {
     contactName: 'Contact',
     deliveryAddress: 'Delivery address',
     deliveryDate: 'Delivery date',
+    chargeDate: 'Date',
     returnDueDate: 'Return due date',
+  },
+  followUpKind: {
+    RentAgain: 'Repeat rental',
+    AddItems: 'Added items',
+    DamageCharge: 'Damage and loss',
+  },
+  approval: {
+    title: 'Approval',
+    currentAmount: 'Currently approved',
+    useQuoteTotal: 'Use the quote total',
+    belowQuote: '{{amount}} below the quote',
+    aboveQuote: '{{amount}} above the quote',
   },
   list: {
     searchPlaceholder: 'Firm, project or item',
+    findByPhoto: 'Find by photo',
     allWarehouses: 'All warehouses',
     empty: 'No sales yet – add your first rental',
     addFirst: 'Add a rental',
@@ -37,6 +51,19 @@ const en = {
     firmSearchPlaceholder: 'Search or type a new firm',
     createFirm: 'Add “{{name}}” as a new firm',
     noFirms: 'Type the name of the first firm',
+    lockedTitle: 'Locked after approval',
+    lockedReason:
+      'These count in the monthly summary, so only a manager can change them now.',
+    followUpHint: {
+      RentAgain_one: 'A new draft with the same line and price.',
+      RentAgain_other: 'A new draft with the same {{count}} lines and prices.',
+      AddItems:
+        'Approved lines are locked, so further items go on a linked sale with its own quote.',
+      DamageCharge_one:
+        'A new draft with {{count}} damaged or missing line, for you to price.',
+      DamageCharge_other:
+        'A new draft with {{count}} damaged or missing lines, for you to price.',
+    },
   },
 };
 
@@ -63,10 +90,24 @@ const tr: typeof en = {
     contactName: 'İlgili kişi',
     deliveryAddress: 'Teslimat adresi',
     deliveryDate: 'Teslimat tarihi',
+    chargeDate: 'Tarih',
     returnDueDate: 'İade tarihi',
+  },
+  followUpKind: {
+    RentAgain: 'Yeniden kiralama',
+    AddItems: 'Ek ürünler',
+    DamageCharge: 'Hasar ve kayıp',
+  },
+  approval: {
+    title: 'Onay',
+    currentAmount: 'Şu an onaylı',
+    useQuoteTotal: 'Teklif toplamını kullan',
+    belowQuote: 'Tekliften {{amount}} düşük',
+    aboveQuote: 'Tekliften {{amount}} yüksek',
   },
   list: {
     searchPlaceholder: 'Firma, proje veya ürün',
+    findByPhoto: 'Fotoğrafla bul',
     allWarehouses: 'Tüm depolar',
     empty: 'Henüz satış yok – ilk kiralamanızı ekleyin',
     addFirst: 'Kiralama ekle',
@@ -79,6 +120,21 @@ const tr: typeof en = {
     firmSearchPlaceholder: 'Arayın veya yeni firma yazın',
     createFirm: '“{{name}}” adıyla yeni firma ekle',
     noFirms: 'İlk firmanın adını yazın',
+    lockedTitle: 'Onaydan sonra kilitli',
+    lockedReason:
+      'Bu alanlar aylık özeti etkilediği için artık yalnızca bir yönetici değiştirebilir.',
+    followUpHint: {
+      RentAgain_one:
+        'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
+      RentAgain_other:
+        'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
+      AddItems:
+        'Onaylanan kalemler kilitlidir; ek ürünler, kendi teklifi olan bağlı bir satışa eklenir.',
+      DamageCharge_one:
+        'Hasarlı veya kayıp {{count}} kalemle yeni bir taslak oluşturulur; fiyatları siz girersiniz.',
+      DamageCharge_other:
+        'Hasarlı veya kayıp {{count}} kalemle yeni bir taslak oluşturulur; fiyatları siz girersiniz.',
+    },
   },
 };
 

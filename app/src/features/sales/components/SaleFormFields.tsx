@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { NamedReference } from '@kulis/domain';
+import {
+  type FollowUpKind,
+  hasGoods,
+  type NamedReference,
+} from '@kulis/domain';
 import { ListSection } from '@kulis/app/src/components';
 import { WarehouseField } from '@kulis/app/src/features/directory/components/WarehouseField';
 import { DateField, TextField } from '@kulis/app/src/forms';
@@ -14,19 +18,25 @@ interface SaleFormFieldsProps {
   control: Control<SaleFormValues>;
   firms: NamedReference[];
   warehouses: NamedReference[];
+  followUpKind: FollowUpKind | null;
+  /** Leaves out the firm, the delivery date and the warehouse. */
+  isSummaryLocked?: boolean;
 }
 
 export function SaleFormFields({
   control,
   firms,
   warehouses,
+  followUpKind,
+  isSummaryLocked,
 }: SaleFormFieldsProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const deliveryDate = useWatch({ control, name: 'deliveryDate' });
+  const isRental = hasGoods({ followUpKind });
   return (
     <>
       <ListSection title={t('form.customer')}>
-        <FirmField control={control} firms={firms} />
+        {!isSummaryLocked && <FirmField control={control} firms={firms} />}
         <TextField
           control={control}
           name="projectName"
@@ -41,31 +51,39 @@ export function SaleFormFields({
           autoCapitalize="words"
         />
       </ListSection>
-      <ListSection title={t('form.delivery')}>
-        <TextField
-          control={control}
-          name="deliveryAddress"
-          label={t('fields.deliveryAddress')}
-          placeholder={t('common:optional')}
-          multiline
-        />
-        <DateField
-          control={control}
-          name="deliveryDate"
-          label={t('fields.deliveryDate')}
-        />
-        <DateField
-          control={control}
-          name="returnDueDate"
-          label={t('fields.returnDueDate')}
-          minimumDate={deliveryDate}
-          isOptional
-        />
-        <WarehouseField
-          control={control}
-          name="warehouseId"
-          options={warehouses}
-        />
+      <ListSection title={isRental ? t('form.delivery') : undefined}>
+        {isRental && (
+          <TextField
+            control={control}
+            name="deliveryAddress"
+            label={t('fields.deliveryAddress')}
+            placeholder={t('common:optional')}
+            multiline
+          />
+        )}
+        {!isSummaryLocked && (
+          <DateField
+            control={control}
+            name="deliveryDate"
+            label={t(isRental ? 'fields.deliveryDate' : 'fields.chargeDate')}
+          />
+        )}
+        {isRental && (
+          <DateField
+            control={control}
+            name="returnDueDate"
+            label={t('fields.returnDueDate')}
+            minimumDate={deliveryDate}
+            isOptional
+          />
+        )}
+        {!isSummaryLocked && (
+          <WarehouseField
+            control={control}
+            name="warehouseId"
+            options={warehouses}
+          />
+        )}
       </ListSection>
     </>
   );

@@ -1,12 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import type { IsoDate } from '@kulis/domain';
-import { ListRow, Photo, SyncBadge, Text } from '@kulis/app/src/components';
+import { Photo, SyncBadge, Text, Touchable } from '@kulis/app/src/components';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { SPACING } from '@kulis/app/src/theme';
 
 import type { SaleListItem } from '../localSale';
-import { OutstandingBadge, StatusBadge } from './StatusBadge';
+import { FollowUpBadge, OutstandingBadge, StatusBadge } from './StatusBadge';
 
 interface SaleRowProps {
   sale: SaleListItem;
@@ -14,27 +15,59 @@ interface SaleRowProps {
   onPress(): void;
 }
 
+/** Long names are truncated so that rows keep their shape; Sale detail shows them whole. */
 export function SaleRow({ sale, today, onPress }: SaleRowProps): ReactElement {
   const { formatMoney, formatDate } = useFormatters();
   const numberPrefix = sale.saleNumber ? `#${sale.saleNumber} · ` : '';
   return (
-    <ListRow
-      isEmphasized
-      leading={<Photo photoKey={sale.coverPhotoKey} size={64} />}
-      title={sale.projectName}
-      subtitle={`${sale.firmName}\n${numberPrefix}${formatDate(sale.deliveryDate)}`}
-      onPress={onPress}
-    >
-      <StatusBadge status={sale.status} />
-      <OutstandingBadge sale={sale} today={today} />
-      <SyncBadge syncState={sale.syncState} />
-      <Text variant="detailStrong" style={styles.amount}>
-        {formatMoney(sale.approvedAmount ?? sale.quoteTotal)}
-      </Text>
-    </ListRow>
+    <Touchable style={styles.row} onPress={() => onPress()}>
+      <Photo photoKey={sale.coverPhotoKey} size={64} />
+      <View style={styles.texts}>
+        <Text variant="headline" numberOfLines={2}>
+          {sale.projectName}
+        </Text>
+        <Text variant="detail" color="secondaryText" numberOfLines={1}>
+          {sale.firmName}
+        </Text>
+        <View style={styles.figures}>
+          <Text variant="detail" color="secondaryText">
+            {numberPrefix + formatDate(sale.deliveryDate)}
+          </Text>
+          <Text variant="detailStrong">
+            {formatMoney(sale.approvedAmount ?? sale.quoteTotal)}
+          </Text>
+        </View>
+        <View style={styles.badges}>
+          <StatusBadge status={sale.status} />
+          <OutstandingBadge sale={sale} today={today} />
+          <FollowUpBadge kind={sale.followUpKind} />
+          <SyncBadge syncState={sale.syncState} />
+        </View>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  amount: { marginLeft: 'auto' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: SPACING.xs,
+  },
 });

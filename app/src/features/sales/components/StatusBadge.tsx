@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  type FollowUpKind,
   type IsoDate,
   isOutstanding,
   isOverdue,
@@ -25,6 +26,24 @@ const STATUS_TONES: Record<SaleStatus, Tone> = {
 export function StatusBadge({ status }: { status: SaleStatus }): ReactElement {
   const { t } = useTranslation('sales');
   return <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
+}
+
+/** Tells a follow-up from its parent, which has the same firm and project name. */
+export function FollowUpBadge({
+  kind,
+}: {
+  kind: FollowUpKind | null;
+}): ReactElement | null {
+  const { t } = useTranslation('sales');
+  return (
+    kind && (
+      <Badge
+        tone="neutral"
+        icon="link-variant"
+        label={t(`followUpKind.${kind}`)}
+      />
+    )
+  );
 }
 
 /** Marks goods that are overdue, or that are out although the status does not say so. */

@@ -1,89 +1,91 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { calculateLineTotal } from '@kulis/domain';
+import { canEditLines } from '@kulis/domain';
 import {
-  Button,
+  EmptyState,
   GroupedList,
-  ListRow,
-  ListSection,
-  PhotoRow,
   QueryFallback,
   ScreenLayout,
 } from '@kulis/app/src/components';
-import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
-import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
-import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
-import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
-import { useCurrentUser } from '@kulis/app/src/services/contexts';
-import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
-
-import { StatusBadge } from '../components/StatusBadge';
-import { useSale } from '../hooks/useSale';
+import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
+import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
+import { usePhotoDrafts } from '@kulis/app/src/features/photoSale/photoDrafts';
 import {
-  getNextAction,
-  listMenuActions,
-  type SaleAction,
-} from '../saleActions';
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
+import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
+
+import { NextActionButton } from '../components/NextActionButton';
+import { SaleAmounts } from '../components/SaleAmounts';
+import { SaleDetailLineRow } from '../components/SaleDetailLineRow';
+import { SaleFacts } from '../components/SaleFacts';
+import { SaleHeading } from '../components/SaleHeading';
+import { SaleLinks } from '../components/SaleLinks';
+import { SaleNotices } from '../components/SaleNotices';
+import { type SaleState, useSale } from '../hooks/useSale';
+import { useSaleActions } from '../hooks/useSaleActions';
+import type { LocalSale } from '../localSale';
+import { buildLineItems } from '../pendingLines';
+import { getNextAction } from '../saleActions';
+import { isSaleFormOperation } from '../saleForm';
 
 export function SaleDetailScreen({
-  navigation,
   route,
 }: ScreenProps<'SaleDetail'>): ReactElement {
-  const { saleId } = route.params;
-  const { t } = useTranslation(['saleDetail', 'sales', 'common']);
-  const { sale, query } = useSale(saleId);
-  const { isManager } = useCurrentUser();
-  const { formatMoney } = useFormatters();
-  const { confirmAction } = useAlerts();
-  const showActionMenu = useActionMenu();
-  const submitWrite = useWriteAction();
+  const { t } = useTranslation('saleDetail');
+  const { sale, writes, query } = useSale(route.params.saleId);
   if (!sale) {
+    const isDeleted = writes.some(
+      write => write.operation.type === 'deleteSale',
+    );
     return (
       <ScreenLayout title={t('unnumberedTitle')}>
-        <QueryFallback query={query} />
+        <QueryFallback query={isDeleted ? { ...query, data: null } : query} />
       </ScreenLayout>
     );
   }
-  const subject = sale.projectName;
-  const markOnRent = (): Promise<boolean> =>
-    submitWrite({ subject, operation: { type: 'dispatchSale', saleId } });
-  const handlers: Partial<Record<SaleAction, () => unknown>> = {
-    photoSale: () => navigation.navigate('PhotoSale', { saleId }),
-    editLines: () => navigation.push('SaleLines', { saleId }),
-    markSent: () =>
-      submitWrite({
-        subject,
-        operation: {
-          type: 'markSent',
-          saleId,
-          body: { expectedQuoteTotal: sale.quoteTotal },
-        },
-      }),
-    markOnRent,
-    async startReturn() {
-      const confirmation = {
-        title: t('startReturn.title'),
-        message: t('startReturn.message'),
-        confirmLabel: t('actions.startReturn'),
-      };
-      if (
-        sale.dispatchedAt ||
-        ((await confirmAction(confirmation)) && (await markOnRent()))
-      ) {
-        navigation.navigate('ReturnCheck', { saleId });
-      }
-    },
-    continueReturn: () => navigation.navigate('ReturnCheck', { saleId }),
-    returnList: () => navigation.push('ReturnList', { saleId }),
-    markInvoiced: () => navigation.navigate('InvoiceForm', { saleId }),
-  };
-  const context = { sale, isManager, photoDraftCount: 0 };
+  return <SaleDetail key={sale.id} sale={sale} writes={writes} query={query} />;
+}
+
+function SaleDetail({
+  sale,
+  writes,
+  query,
+}: SaleState & { sale: LocalSale }): ReactElement {
+  const { t } = useTranslation(['saleDetail', 'sales', 'common']);
+  const navigation = useAppNavigation();
+  const { isManager } = useCurrentUser();
+  const photoDraftCount = usePhotoDrafts(sale.id).length;
+  const context = { sale, isManager, photoDraftCount };
   const nextAction = getNextAction(context);
-  const menuActions = listMenuActions(context).flatMap(action => {
-    const onPress = handlers[action];
-    return onPress ? { label: t(`actions.${action}`), onPress } : [];
-  });
+  const documents = useSaleDocuments(sale.id);
+  const { runAction, openMenu } = useSaleActions(context, documents);
+  const groups = useMemo(() => {
+    const unitCount = sale.lines.reduce((sum, line) => sum + line.quantity, 0);
+    return [
+      {
+        key: 'lines',
+        title: t('lineCount', { count: sale.lines.length }),
+        detail: t('unitCount', { count: unitCount }),
+        items: buildLineItems(sale.lines, writes),
+      },
+    ];
+  }, [sale.lines, writes, t]);
+
+  function openSaleForm(): void {
+    // A new edit would wait behind the refused one, so the form replaces it.
+    const failedWrite = writes.find(
+      write => write.failure && isSaleFormOperation(write.operation),
+    );
+    navigation.navigate('SaleForm', {
+      saleId: sale.id,
+      failedWriteId: failedWrite?.id,
+    });
+  }
+
   return (
     <ScreenLayout
       title={
@@ -93,50 +95,55 @@ export function SaleDetailScreen({
       }
       actions={[
         {
+          icon: 'pencil-outline',
+          label: t('sales:editSale'),
+          onPress: openSaleForm,
+        },
+        {
           icon: 'dots-horizontal',
           label: t('common:moreActions'),
-          onPress: () => showActionMenu(menuActions),
+          onPress: openMenu,
         },
       ]}
       footer={
         nextAction && (
-          <Button
-            label={t(`actions.${nextAction}`)}
-            onPress={() => handlers[nextAction]?.()}
+          <NextActionButton
+            action={nextAction}
+            isDisabled={documents.progress !== null}
+            onPress={runAction}
           />
         )
       }
     >
       <GroupedList
-        groups={[{ key: 'lines', items: sale.lines }]}
+        groups={groups}
+        // The server does not have an unnumbered sale, so there is nothing to refresh.
+        query={sale.saleNumber ? query : undefined}
         header={
-          <ListSection>
-            <ListRow
-              isEmphasized
-              title={sale.projectName}
-              subtitle={sale.firmName}
-            >
-              <StatusBadge status={sale.status} />
-            </ListRow>
-            <ListRow
-              title={t('sales:quoteTotal')}
-              value={formatMoney(sale.quoteTotal)}
-            />
-            <ListRow
-              title={t('sales:projectPurchases')}
-              onPress={() => navigation.push('PurchaseList', { saleId })}
-            />
-          </ListSection>
+          <>
+            <SaleHeading sale={sale} syncState={getSyncState(writes)} />
+            <SaleNotices {...context} writes={writes} />
+            <SaleFacts sale={sale} />
+            <SaleAmounts sale={sale} openDocument={documents.openDocument} />
+            <SaleLinks sale={sale} />
+          </>
         }
-        renderItem={line => (
-          <PhotoRow
-            photoKey={line.photoKey}
-            title={line.itemName}
-            subtitle={`${line.quantity} × ${formatMoney(line.unitPrice)}`}
-            value={formatMoney(calculateLineTotal(line))}
+        renderItem={({ line, syncState }) => (
+          <SaleDetailLineRow
+            line={line}
+            syncState={syncState}
+            isEditable={canEditLines(sale.status)}
           />
         )}
+        emptyState={
+          <EmptyState
+            icon="camera-outline"
+            title={t('noLines')}
+            message={nextAction === 'photoSale' ? t('noLinesHint') : undefined}
+          />
+        }
       />
+      <DocumentProgressOverlay progress={documents.progress} />
     </ScreenLayout>
   );
 }

@@ -1,8 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
-import type { ReferenceData } from '@kulis/domain';
+import {
+  buildFollowUpLines,
+  type ReferenceData,
+  type SaleInput,
+} from '@kulis/domain';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import {
   useReferenceData,
@@ -10,62 +13,130 @@ import {
 } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import {
   getDefaultWarehouseId,
-  getWarehouseName,
+  listWarehouseOptions,
 } from '@kulis/app/src/features/directory/warehouseOptions';
-import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
+import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 
-import { SaleFormFields } from '../components/SaleFormFields';
+import { EditSaleForm } from '../components/EditSaleForm';
+import { NewSaleForm } from '../components/NewSaleForm';
+import { useSale } from '../hooks/useSale';
 import {
+  applyOperationValues,
   createEmptySaleValues,
-  saleFormSchema,
-  toSaleFields,
+  createFollowUpValues,
 } from '../saleForm';
 
-export function SaleFormScreen(): ReactElement {
+export function SaleFormScreen({
+  route,
+}: ScreenProps<'SaleForm'>): ReactElement {
+  const { followUp, failedWriteId } = route.params;
   const { t } = useTranslation('sales');
   const { referenceData, query } = useReferenceData();
+  const today = useToday();
+  const failedOperation = useFailedOperation<'createSale' | 'updateSale'>(
+    failedWriteId,
+  );
+  const saleId = failedOperation?.saleId ?? route.params.saleId;
+
   if (!referenceData) {
     return (
-      <ScreenLayout title={t('newSale')}>
+      <ScreenLayout title={t(saleId ? 'editSale' : 'newSale')}>
         <QueryFallback query={query} />
       </ScreenLayout>
     );
   }
-  return <NewSaleForm referenceData={referenceData} />;
-}
-
-function NewSaleForm({
-  referenceData: { firms, warehouses },
-}: {
-  referenceData: ReferenceData;
-}): ReactElement {
-  const { t } = useTranslation('sales');
-  const [saleId] = useState(() => generateUuid());
-  const { form, layoutState } = useWriteForm({
-    draftKey: 'saleForm/new',
-    schema: saleFormSchema,
-    initialValues: createEmptySaleValues(
-      useToday(),
-      getDefaultWarehouseId(warehouses),
-    ),
-    buildWrite: values => ({
-      subject: values.projectName,
-      operation: {
-        type: 'createSale',
-        saleId,
-        body: toSaleFields(values),
-        firmName: values.firm.name,
-        warehouseName: getWarehouseName(warehouses, values.warehouseId),
-      },
-    }),
-  });
-  return (
-    <FormLayout title={t('newSale')} {...layoutState}>
-      <SaleFormFields
-        control={form.control}
+  const { firms, warehouses } = referenceData;
+  const emptyValues = createEmptySaleValues(
+    today,
+    getDefaultWarehouseId(warehouses),
+  );
+  if (failedOperation?.type === 'createSale') {
+    return (
+      <NewSaleForm
         firms={firms}
         warehouses={warehouses}
+        initialValues={applyOperationValues(emptyValues, failedOperation)}
+        followUp={failedOperation.body.followUp}
+        lines={failedOperation.body.lines}
+        failedSaleId={saleId}
+        failedWriteId={failedWriteId}
       />
-    </FormLayout>
+    );
+  }
+  if (saleId) {
+    return (
+      <EditedSaleLoader
+        saleId={saleId}
+        referenceData={referenceData}
+        failedWriteId={failedWriteId}
+      />
+    );
+  }
+  if (followUp) {
+    return (
+      <ParentSaleLoader followUp={followUp} referenceData={referenceData} />
+    );
+  }
+  return (
+    <NewSaleForm
+      firms={firms}
+      warehouses={warehouses}
+      initialValues={emptyValues}
+    />
+  );
+}
+
+interface EditedSaleLoaderProps {
+  saleId: string;
+  referenceData: ReferenceData;
+  failedWriteId: string | undefined;
+}
+
+function EditedSaleLoader({
+  saleId,
+  ...formProps
+}: EditedSaleLoaderProps): ReactElement {
+  const { t } = useTranslation('sales');
+  const { sale, query } = useSale(saleId);
+  if (!sale) {
+    return (
+      <ScreenLayout title={t('editSale')}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return <EditSaleForm sale={sale} {...formProps} />;
+}
+
+interface ParentSaleLoaderProps {
+  followUp: NonNullable<SaleInput['followUp']>;
+  referenceData: ReferenceData;
+}
+
+function ParentSaleLoader({
+  followUp,
+  referenceData,
+}: ParentSaleLoaderProps): ReactElement {
+  const { t } = useTranslation('sales');
+  const language = useLanguage();
+  const today = useToday();
+  const { sale: parentSale, query } = useSale(followUp.parentSaleId);
+  if (!parentSale) {
+    return (
+      <ScreenLayout title={t(`followUpKind.${followUp.kind}`)}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <NewSaleForm
+      firms={referenceData.firms}
+      warehouses={listWarehouseOptions(referenceData, parentSale)}
+      initialValues={createFollowUpValues(parentSale, followUp.kind, today)}
+      followUp={followUp}
+      lines={buildFollowUpLines(parentSale, followUp.kind, language)}
+    />
   );
 }

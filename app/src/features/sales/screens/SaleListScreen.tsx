@@ -6,6 +6,7 @@ import {
   Button,
   EmptyState,
   GroupedList,
+  IconButton,
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
@@ -50,6 +51,13 @@ export function SaleListScreen({
             <SearchField
               value={search}
               placeholder={t('list.searchPlaceholder')}
+              accessory={
+                <IconButton
+                  icon="camera-outline"
+                  label={t('list.findByPhoto')}
+                  onPress={() => navigation.navigate('PhotoSearch')}
+                />
+              }
               onChangeText={setSearch}
             />
             <SaleFilterChips filters={filters} onChange={setFilters} />

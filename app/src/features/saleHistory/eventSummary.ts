@@ -1,0 +1,63 @@
+import type { FieldChange, HistoryField, SaleEvent } from '@kulis/domain';
+
+const MAX_COLLAPSED_CHANGE_COUNT = 4;
+const DAMAGE_FIELDS: HistoryField[] = ['damagedQty', 'missingQty'];
+
+export interface EventSummary {
+  /** The line that the event is about, when there is exactly one. */
+  itemName: string | null;
+  /** The changes to list. Only those of a return check keep their itemName. */
+  changes: FieldChange[];
+  omittedChangeCount: number;
+  /** The units that a return check took back; 0 for other events. */
+  returnedUnitCount: number;
+}
+
+export function summarizeEvent(
+  event: SaleEvent,
+  isExpanded: boolean,
+): EventSummary {
+  if (event.type === 'ReturnChecked') {
+    return summarizeReturnEvent(event.changes, isExpanded);
+  }
+  const isWholeLine =
+    event.type === 'LineAdded' || event.type === 'LineDeleted';
+  const impliedFields: HistoryField[] = isWholeLine
+    ? ['itemName', 'photoKey']
+    : [];
+  return {
+    itemName: event.changes[0]?.itemName ?? null,
+    changes: event.changes
+      .filter(change => !impliedFields.includes(change.field))
+      .map(({ field, oldValue, newValue }) => ({ field, oldValue, newValue })),
+    omittedChangeCount: 0,
+    returnedUnitCount: 0,
+  };
+}
+
+/** A return check can change every line, so a long one is collapsed to its first damaged and missing counts. */
+function summarizeReturnEvent(
+  changes: FieldChange[],
+  isExpanded: boolean,
+): EventSummary {
+  const saleChanges = changes.filter(change => !change.itemName);
+  const lineChanges = changes.filter(change => change.itemName);
+  const listedChanges =
+    isExpanded || lineChanges.length <= MAX_COLLAPSED_CHANGE_COUNT
+      ? lineChanges
+      : lineChanges
+          .filter(change => DAMAGE_FIELDS.includes(change.field))
+          .slice(0, MAX_COLLAPSED_CHANGE_COUNT);
+  return {
+    itemName: null,
+    changes: [...saleChanges, ...listedChanges],
+    omittedChangeCount: lineChanges.length - listedChanges.length,
+    returnedUnitCount: lineChanges
+      .filter(change => change.field === 'returnedQty')
+      .reduce(
+        (sum, change) =>
+          sum + Number(change.newValue) - Number(change.oldValue),
+        0,
+      ),
+  };
+}

@@ -1,0 +1,72 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type IconName } from '@kulis/app/src/components';
+
+import type { SaleAction } from '../saleActions';
+
+/** Longer than the gap of a double tap, whose second half would otherwise press the next status's action. */
+const ACTION_CHANGE_DELAY_MS = 600;
+
+const ACTION_ICONS: Partial<Record<SaleAction, IconName>> = {
+  photoSale: 'camera-outline',
+  editLines: 'playlist-edit',
+  exportQuote: 'export-variant',
+  recordApproval: 'check-decagram-outline',
+  markOnRent: 'truck-outline',
+  startReturn: 'clipboard-check-outline',
+  continueReturn: 'clipboard-check-outline',
+  returnList: 'format-list-checks',
+  markInvoiced: 'receipt-text-outline',
+  rentAgain: 'repeat',
+};
+
+interface NextActionButtonProps {
+  action: SaleAction;
+  isDisabled: boolean;
+  onPress(action: SaleAction): Promise<unknown>;
+}
+
+export function NextActionButton({
+  action,
+  isDisabled,
+  onPress,
+}: NextActionButtonProps): ReactElement {
+  const { t } = useTranslation('saleDetail');
+  const [enabledAction, setEnabledAction] = useState(action);
+  const [isRunning, setIsRunning] = useState(false);
+  // A ref, because the second tap can arrive before the next render.
+  const hasStarted = useRef(false);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setEnabledAction(action),
+      ACTION_CHANGE_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [action]);
+
+  async function runAction(): Promise<void> {
+    if (hasStarted.current) {
+      return;
+    }
+    hasStarted.current = true;
+    setIsRunning(true);
+    try {
+      await onPress(action);
+    } finally {
+      hasStarted.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return (
+    <Button
+      icon={ACTION_ICONS[action]}
+      label={t(`actions.${action}`)}
+      variant={action === 'rentAgain' ? 'secondary' : 'primary'}
+      isDisabled={isDisabled || isRunning || action !== enabledAction}
+      onPress={runAction}
+    />
+  );
+}

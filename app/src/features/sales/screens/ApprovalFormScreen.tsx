@@ -1,0 +1,153 @@
+import { type ReactElement, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  createTypedAmountSchema,
+  formatAmount,
+  type Money,
+  positiveAmountSchema,
+} from '@kulis/domain';
+import {
+  ListRow,
+  ListSection,
+  Notice,
+  QueryFallback,
+  ScreenLayout,
+} from '@kulis/app/src/components';
+import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import { FormLayout, MoneyField, useWriteForm } from '@kulis/app/src/forms';
+import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+import type { NewWrite } from '@kulis/app/src/sync/pendingWrite';
+import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
+
+import { useQuoteDifference } from '../hooks/useQuoteDifference';
+import { useSale } from '../hooks/useSale';
+import type { LocalSale } from '../localSale';
+import { invalidateSale } from '../saleCache';
+
+export function ApprovalFormScreen({
+  route,
+}: ScreenProps<'ApprovalForm'>): ReactElement {
+  const { t } = useTranslation('sales');
+  const { sale, query } = useSale(route.params.saleId);
+  if (!sale) {
+    return (
+      <ScreenLayout title={t('approval.title')}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ApprovalForm sale={sale} failedWriteId={route.params.failedWriteId} />
+  );
+}
+
+interface ApprovalFormProps {
+  sale: LocalSale;
+  failedWriteId: string | undefined;
+}
+
+function ApprovalForm({
+  sale,
+  failedWriteId,
+}: ApprovalFormProps): ReactElement {
+  const { t } = useTranslation('sales');
+  const { queryClient } = useUserServices();
+  const language = useLanguage();
+  const { formatMoney } = useFormatters();
+  const addVatLabel = useVatLabel();
+  const failedOperation = useFailedOperation<'saveApproval'>(failedWriteId);
+  const initialAmount =
+    failedOperation?.body.approvedAmount ?? sale.approvedAmount;
+  const amountSchema =
+    createTypedAmountSchema(language).pipe(positiveAmountSchema);
+  const { form, layoutState } = useWriteForm({
+    draftKey: `approvalForm/${sale.id}`,
+    failedWriteId,
+    schema: z.object({ approvedAmount: amountSchema }),
+    initialValues: {
+      approvedAmount: initialAmount
+        ? formatAmount(initialAmount, language)
+        : '',
+    },
+    buildWrite: ({ approvedAmount }) =>
+      buildApprovalWrite(sale, approvedAmount),
+  });
+  const typedText = useWatch({ control: form.control, name: 'approvedAmount' });
+  const typedAmount = amountSchema.safeParse(typedText).data ?? null;
+  const quoteDifference = useQuoteDifference(typedAmount, sale.quoteTotal);
+
+  // After a refusal the form must show the amounts that the server has now.
+  useEffect(() => {
+    if (layoutState.saveError) {
+      invalidateSale(queryClient, sale.id);
+    }
+  }, [layoutState.saveError, queryClient, sale.id]);
+
+  function fillQuoteTotal(): void {
+    form.setValue('approvedAmount', formatAmount(sale.quoteTotal, language), {
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <FormLayout title={t('approval.title')} {...layoutState}>
+      <ListSection title={`${sale.projectName} · ${sale.firmName}`}>
+        <ListRow
+          title={addVatLabel(t('quoteTotal'))}
+          value={formatMoney(sale.quoteTotal)}
+        />
+        {sale.approvedAmount !== null && (
+          <ListRow
+            title={t('approval.currentAmount')}
+            value={formatMoney(sale.approvedAmount)}
+          />
+        )}
+      </ListSection>
+      <ListSection>
+        <MoneyField
+          autoFocus
+          isLastField
+          control={form.control}
+          name="approvedAmount"
+          label={addVatLabel(t('approvedAmount'))}
+        />
+        <ListRow
+          titleColor="accent"
+          title={t('approval.useQuoteTotal')}
+          onPress={fillQuoteTotal}
+        />
+      </ListSection>
+      {quoteDifference !== null && (
+        <Notice
+          tone="amber"
+          icon="scale-unbalanced"
+          message={quoteDifference}
+        />
+      )}
+    </FormLayout>
+  );
+}
+
+/** The expected amounts are the ones that the form shows, so the server refuses an approval of anything else. */
+function buildApprovalWrite(
+  sale: LocalSale,
+  approvedAmount: Money,
+): NewWrite | null {
+  if (approvedAmount === sale.approvedAmount) {
+    return null;
+  }
+  const body = {
+    approvedAmount,
+    expectedQuoteTotal: sale.quoteTotal,
+    expectedApprovedAmount: sale.approvedAmount ?? undefined,
+  };
+  return {
+    subject: sale.projectName,
+    operation: { type: 'saveApproval', saleId: sale.id, body },
+  };
+}
