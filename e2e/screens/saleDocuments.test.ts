@@ -1,6 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
@@ -13,13 +12,9 @@ import {
 } from './support/actions';
 import { launchSignedIn, setAirplaneMode } from './support/app';
 import { chooseSaleAction, openSale, openSaleAction } from './support/sales';
+import { findSharedFiles } from './support/sharedFiles';
 
 const server = setUpTestServer();
-
-async function findSharedFiles(device: FakeDevice, fileCount = 1) {
-  await waitFor(() => expect(device.sharedFiles.length).toBe(fileCount));
-  return device.sharedFiles;
-}
 
 test('exporting offline says that a connection is needed', async () => {
   await createTestSale(server);
