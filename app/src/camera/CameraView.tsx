@@ -16,6 +16,8 @@ import {
   ViewfinderHeader,
 } from './ViewfinderControls';
 
+export type PhotoSource = 'camera' | 'gallery';
+
 interface CameraViewProps {
   title: string;
   allowsMultiple?: boolean;
@@ -23,8 +25,12 @@ interface CameraViewProps {
   bottomInset?: number;
   /** Shown beside the shutter, opposite the gallery button. */
   accessory?: ReactNode;
+  /** Shown below the viewfinder, unless the camera is unavailable and its explanation needs the space. */
+  footer?: ReactNode;
+  /** Stops the camera while another view covers it. */
+  isPaused?: boolean;
   /** Called for each captured or chosen photo. The shutter does not wait for it; a rejection is shown in an alert. */
-  onPhoto(temporaryUri: string): Promise<unknown>;
+  onPhoto(temporaryUri: string, source: PhotoSource): Promise<unknown>;
   onClose(): void;
 }
 
@@ -34,6 +40,8 @@ export function CameraView({
   allowsMultiple = false,
   bottomInset = 0,
   accessory,
+  footer,
+  isPaused = false,
   onPhoto,
   onClose,
 }: CameraViewProps): ReactElement {
@@ -49,16 +57,20 @@ export function CameraView({
   } | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const isUnavailable = permission === 'denied' || hasFailed;
 
   function capturePhoto(): void {
     haptics.triggerFeedback('shutter');
-    cameraRef.current?.capturePhoto().then(onPhoto).catch(showError);
+    cameraRef.current
+      ?.capturePhoto()
+      .then(temporaryUri => onPhoto(temporaryUri, 'camera'))
+      .catch(showError);
   }
 
   async function chooseFromGallery(): Promise<void> {
     try {
       for (const temporaryUri of await gallery.pickPhotos({ allowsMultiple })) {
-        await onPhoto(temporaryUri);
+        await onPhoto(temporaryUri, 'gallery');
       }
     } catch (error) {
       showError(error);
@@ -66,49 +78,52 @@ export function CameraView({
   }
 
   return (
-    <View style={styles.viewfinder}>
-      {permission === 'granted' && !hasFailed && (
-        <View style={StyleSheet.absoluteFill}>
-          <camera.Preview
-            ref={cameraRef}
-            isActive={isFocused && isForeground}
-            isTorchOn={isTorchOn}
-            onReady={setCapabilities}
-            onError={() => setHasFailed(true)}
-          />
-        </View>
-      )}
-      <ViewfinderHeader title={title} onClose={onClose}>
-        {capabilities?.hasTorch && (
-          <ViewfinderButton
-            role="switch"
-            aria-checked={isTorchOn}
-            icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
-            label={t('camera.torch')}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        )}
-      </ViewfinderHeader>
-      {permission === 'denied' || hasFailed ? (
-        <CameraUnavailable
-          reason={hasFailed ? 'failed' : 'denied'}
-          onRetry={() => setHasFailed(false)}
-          onChooseFromGallery={chooseFromGallery}
-        />
-      ) : (
-        <View style={[styles.controls, { marginBottom: bottomInset }]}>
-          <View style={styles.leadingControl}>
-            <ViewfinderButton
-              icon="image-multiple-outline"
-              label={t('camera.chooseFromGallery')}
-              onPress={chooseFromGallery}
+    <>
+      <View style={styles.viewfinder}>
+        {permission === 'granted' && !hasFailed && (
+          <View style={StyleSheet.absoluteFill}>
+            <camera.Preview
+              ref={cameraRef}
+              isActive={isFocused && isForeground && !isPaused}
+              isTorchOn={isTorchOn}
+              onReady={setCapabilities}
+              onError={() => setHasFailed(true)}
             />
           </View>
-          <ShutterButton isDisabled={!capabilities} onPress={capturePhoto} />
-          <View style={styles.trailingControl}>{accessory}</View>
-        </View>
-      )}
-    </View>
+        )}
+        <ViewfinderHeader title={title} onClose={onClose}>
+          {capabilities?.hasTorch && (
+            <ViewfinderButton
+              role="switch"
+              aria-checked={isTorchOn}
+              icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+              label={t('camera.torch')}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          )}
+        </ViewfinderHeader>
+        {isUnavailable ? (
+          <CameraUnavailable
+            reason={hasFailed ? 'failed' : 'denied'}
+            onRetry={() => setHasFailed(false)}
+            onChooseFromGallery={chooseFromGallery}
+          />
+        ) : (
+          <View style={[styles.controls, { marginBottom: bottomInset }]}>
+            <View style={styles.leadingControl}>
+              <ViewfinderButton
+                icon="image-multiple-outline"
+                label={t('camera.chooseFromGallery')}
+                onPress={chooseFromGallery}
+              />
+            </View>
+            <ShutterButton isDisabled={!capabilities} onPress={capturePhoto} />
+            <View style={styles.trailingControl}>{accessory}</View>
+          </View>
+        )}
+      </View>
+      {!isUnavailable && footer}
+    </>
   );
 }
 

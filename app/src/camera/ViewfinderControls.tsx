@@ -18,6 +18,31 @@ export function ViewfinderButton(
   );
 }
 
+export function ViewfinderTextButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, styles.textButton]}
+    >
+      <Text
+        variant="headline"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface ViewfinderHeaderProps {
   title: string;
   /** One ViewfinderButton. */
@@ -74,6 +99,13 @@ export function ShutterButton({
 
 const styles = StyleSheet.create({
   button: { backgroundColor: VIEWFINDER_COLORS.scrim },
+  textButton: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,12 +19,7 @@ export function ViewablePhoto({
   return (
     <Touchable
       aria-label={t('photoOf', { caption })}
-      onPress={() =>
-        navigation.navigate('PhotoViewer', {
-          photos: [{ photoKey, caption }],
-          initialIndex: 0,
-        })
-      }
+      onPress={() => navigation.navigate('PhotoViewer', { photoKey, caption })}
     >
       <Photo photoKey={photoKey} size={size} />
     </Touchable>

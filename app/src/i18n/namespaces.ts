@@ -1,8 +1,13 @@
 export { documentsStrings as documents } from '../features/documents/strings';
+export { photoSaleStrings as photoSale } from '../features/photoSale/strings';
+export { photoSearchStrings as photoSearch } from '../features/photoSearch/strings';
+export { photoViewerStrings as photoViewer } from '../features/photoViewer/strings';
 export { saleHistoryStrings as saleHistory } from '../features/saleHistory/strings';
+export { saleLinesStrings as saleLines } from '../features/saleLines/strings';
 export { saleDetailStrings as saleDetail } from '../features/sales/detailStrings';
 export { salesStrings as sales } from '../features/sales/strings';
 export { sessionStrings as session } from '../features/session/strings';
+export { suggestionsStrings as suggestions } from '../features/suggestions/strings';
 export { syncStatusStrings as syncStatus } from '../features/syncStatus/strings';
 export { commonStrings as common } from './commonStrings';
 export { errorStrings as errors } from './errorStrings';

@@ -1,5 +1,9 @@
 // Each export is named after its route in ModalParams.
 
+export { PhotoSaleScreen as PhotoSale } from '../features/photoSale/screens/PhotoSaleScreen';
+export { PhotoSearchScreen as PhotoSearch } from '../features/photoSearch/screens/PhotoSearchScreen';
+export { PhotoViewerScreen as PhotoViewer } from '../features/photoViewer/screens/PhotoViewerScreen';
+export { SaleLineFormScreen as SaleLineForm } from '../features/saleLines/screens/SaleLineFormScreen';
 export { ApprovalFormScreen as ApprovalForm } from '../features/sales/screens/ApprovalFormScreen';
 export { SaleFormScreen as SaleForm } from '../features/sales/screens/SaleFormScreen';
 export { PendingChangesScreen as PendingChanges } from '../features/syncStatus/screens/PendingChangesScreen';

@@ -57,10 +57,7 @@ export type ModalParams = {
   PendingChanges: undefined;
   PhotoSale: SaleParams;
   PhotoSearch: undefined;
-  PhotoViewer: {
-    photos: { photoKey: string; caption: string }[];
-    initialIndex: number;
-  };
+  PhotoViewer: { photoKey: string; caption: string };
 };
 
 export type RouteParams = TabStackParams &

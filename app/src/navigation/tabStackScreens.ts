@@ -2,5 +2,6 @@
 
 export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';
 export { SaleHistoryScreen as SaleHistory } from '../features/saleHistory/screens/SaleHistoryScreen';
+export { SaleLinesScreen as SaleLines } from '../features/saleLines/screens/SaleLinesScreen';
 export { SaleDetailScreen as SaleDetail } from '../features/sales/screens/SaleDetailScreen';
 export { SaleListScreen as SaleList } from '../features/sales/screens/SaleListScreen';

@@ -11,12 +11,15 @@ export interface PhotoDraft {
   saleId: string;
   /** Orders the drafts of one sale by capture. */
   sequenceNumber: number;
-  /** The text of the fields, once the user has changed one. */
-  typedValues?: { itemName: string; quantity: string; unitPrice: string };
 }
 
 export function getPhotoDraftKey(photoKey: string): string {
   return KEY_PREFIX + photoKey;
+}
+
+/** The typed values are a draft of their own, so a keystroke does not change the list of photo drafts. */
+export function getPhotoFormDraftKey(photoKey: string): string {
+  return `photoForm/${photoKey}`;
 }
 
 /** Returns the sale's photo drafts in capture order. */
@@ -53,7 +56,10 @@ export function buildPhotoDraftDeletions(
   photoDrafts: PhotoDraft[],
 ): DraftChanges {
   return Object.fromEntries(
-    photoDrafts.map(({ photoKey }) => [getPhotoDraftKey(photoKey), null]),
+    photoDrafts.flatMap(({ photoKey }) => [
+      [getPhotoDraftKey(photoKey), null],
+      [getPhotoFormDraftKey(photoKey), null],
+    ]),
   );
 }
 

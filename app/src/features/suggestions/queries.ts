@@ -1,6 +1,13 @@
-import type { KnownItems } from '@kulis/domain';
+import type {
+  ItemNameRequest,
+  ItemNameResponse,
+  KnownItems,
+} from '@kulis/domain';
 import type { ApiClient } from '@kulis/app/src/api/ApiClient';
-import type { RecordQuery } from '@kulis/app/src/api/queryClient';
+import {
+  type RecordQuery,
+  TRANSIENT_QUERY_OPTIONS,
+} from '@kulis/app/src/api/queryClient';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 
 /** With firmId, the items that this firm has rented, at its prices; without, every item at its latest price. */
@@ -11,5 +18,23 @@ export function createKnownItemsQuery(
   return {
     queryKey: [QUERY_ROOTS.knownItems, firmId ?? null],
     queryFn: () => api.getJson('/known-items', { firmId }),
+  };
+}
+
+export function createItemSuggestionsQuery(
+  api: ApiClient,
+  request: ItemNameRequest,
+): RecordQuery<ItemNameResponse> {
+  return {
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['itemSuggestions', request],
+    queryFn: () =>
+      api.sendJson({
+        method: 'POST',
+        path: '/suggest/item-name',
+        body: request,
+      }),
+    // A refetch could reorder the names while the user reaches for one.
+    staleTime: Infinity,
   };
 }

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, QuantityStepper } from '@kulis/app/src/components';
+import type {
+  LineFields,
+  LineFormValues,
+} from '@kulis/app/src/features/saleLines/lineForm';
+import { FieldErrorText, MoneyField } from '@kulis/app/src/forms';
+import {
+  MIN_ROW_HEIGHT,
+  RADIUS,
+  SPACING,
+  useColors,
+} from '@kulis/app/src/theme';
+
+interface AmountFieldsProps {
+  control: Control<LineFormValues, unknown, LineFields>;
+  onSubmit(): void;
+}
+
+/** Quantity, price and the add button in one row, which fits above the keyboard on the smallest phone. */
+export function AmountFields({
+  control,
+  onSubmit,
+}: AmountFieldsProps): ReactElement {
+  const { t } = useTranslation('saleLines');
+  const colors = useColors();
+  const { field, fieldState } = useController({ control, name: 'quantity' });
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <View>
+          <QuantityStepper
+            label={t('fields.quantity')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        </View>
+        <View style={styles.price}>
+          <MoneyField
+            isLastField
+            control={control}
+            name="unitPrice"
+            label={t('fields.unitPrice')}
+            placeholder={t('priceLater')}
+            submitBehavior="submit"
+            onSubmitEditing={onSubmit}
+          />
+        </View>
+        <IconButton
+          icon="check-bold"
+          label={t('addLine')}
+          color={colors.onAccent}
+          style={[styles.addButton, { backgroundColor: colors.accent }]}
+          onPress={onSubmit}
+        />
+      </View>
+      <FieldErrorText error={fieldState.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  // Takes back part of the field's own padding.
+  price: { flex: 1, marginLeft: -SPACING.xs, marginRight: -SPACING.md },
+  addButton: {
+    width: MIN_ROW_HEIGHT,
+    height: MIN_ROW_HEIGHT,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,90 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import type { SaleLineInput } from '@kulis/domain';
+import { IconButton, Separator } from '@kulis/app/src/components';
+import { ItemNameField } from '@kulis/app/src/features/suggestions/components/ItemNameField';
+import { SuggestionFallback } from '@kulis/app/src/features/suggestions/components/SuggestionFallback';
+import { useItemSuggestions } from '@kulis/app/src/features/suggestions/hooks/useItemSuggestions';
+import {
+  applyOpenSalePrice,
+  type KnownItem,
+} from '@kulis/app/src/features/suggestions/knownItems';
+import { SPACING, useColors } from '@kulis/app/src/theme';
+
+import { usePhotoForm } from '../hooks/usePhotoForm';
+import { AmountFields } from './AmountFields';
+
+interface PhotoFormProps {
+  photoKey: string;
+  nextPhotoKey: string | undefined;
+  firmId: string | undefined;
+  knownItems: KnownItem[];
+  thumbnail: ReactNode;
+  onSubmit(input: SaleLineInput): Promise<boolean>;
+  onDiscard(): void;
+}
+
+/** The name, quantity and price of one photo. Only the list between the fields changes when suggestions arrive. */
+export function PhotoForm({
+  photoKey,
+  nextPhotoKey,
+  firmId,
+  knownItems,
+  thumbnail,
+  onSubmit,
+  onDiscard,
+}: PhotoFormProps): ReactElement {
+  const { t } = useTranslation(['photoSale', 'saleLines']);
+  const colors = useColors();
+  const { suggestions, isLoading } = useItemSuggestions({
+    photoKey,
+    nextPhotoKey,
+    firmId,
+  });
+  const { form, submitForm, chooseOption } = usePhotoForm(photoKey, input =>
+    onSubmit({
+      ...input,
+      suggestedNames: suggestions.map(suggestion => suggestion.itemName),
+    }),
+  );
+  // A user who typed the previous photo's name goes on typing.
+  const [wasKeyboardVisible] = useState(() => KeyboardController.isVisible());
+
+  return (
+    <>
+      <ItemNameField
+        control={form.control}
+        name="itemName"
+        label={t('saleLines:fields.itemName')}
+        placeholder={t('namePlaceholder')}
+        autoFocus={wasKeyboardVisible}
+        knownItems={knownItems}
+        suggestions={suggestions.map(suggestion =>
+          applyOpenSalePrice(suggestion, knownItems),
+        )}
+        suggestionFallback={<SuggestionFallback isLoading={isLoading} />}
+        leading={thumbnail}
+        trailing={
+          <IconButton
+            icon="delete-outline"
+            label={t('discardPhoto')}
+            color={colors.secondaryText}
+            style={styles.discardButton}
+            onPress={onDiscard}
+          />
+        }
+        onChoose={chooseOption}
+        onSubmitEditing={() => form.setFocus('unitPrice')}
+      />
+      <Separator />
+      <AmountFields control={form.control} onSubmit={submitForm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  discardButton: { marginLeft: -SPACING.md, marginRight: SPACING.md },
+});

@@ -1,0 +1,141 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CameraView, type PhotoSource } from '@kulis/app/src/camera/CameraView';
+import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useKnownItems } from '@kulis/app/src/features/suggestions/hooks/useKnownItems';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { openSaleLinesFromModal } from '@kulis/app/src/navigation/openSale';
+import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+
+import { useLineAddition } from '../hooks/useLineAddition';
+import { usePhotoDraftDiscard } from '../hooks/usePhotoDraftDiscard';
+import { usePhotoDraftSelection } from '../hooks/usePhotoDraftSelection';
+import { NamingHint } from './NamingHint';
+import { NamingPanel } from './NamingPanel';
+import { PhotoDraftThumbnail } from './PhotoDraftThumbnail';
+import { PhotoForm } from './PhotoForm';
+import { PhotoReview } from './PhotoReview';
+import { StatusRow } from './StatusRow';
+
+interface PhotoSaleProps {
+  sale: LocalSale;
+  writes: PendingWrite[];
+}
+
+export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
+  const { t } = useTranslation(['photoSale', 'saleDetail', 'common']);
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const knownItems = useKnownItems(sale);
+  const { photoDrafts, selectedIndex, selectDraft, createDraft } =
+    usePhotoDraftSelection(sale);
+  const { addedItem, addLine, undoAddition } = useLineAddition(
+    sale,
+    writes,
+    selectDraft,
+  );
+  const discardDrafts = usePhotoDraftDiscard();
+  const [prefersReview, setPrefersReview] = useState(photoDrafts.length > 0);
+  const photoDraft = photoDrafts.at(selectedIndex);
+  const nextDraft = photoDrafts.at(selectedIndex + 1) ?? photoDrafts.at(0);
+  const isCameraCovered =
+    photoDraft !== undefined && (prefersReview || isKeyboardVisible);
+  const runningTotal = `${t('saleDetail:lineCount', { count: sale.lineCount })} · ${formatMoney(sale.quoteTotal)}`;
+
+  const openLines = (): void => openSaleLinesFromModal(navigation, sale.id);
+  const closeScreen = addedItem ? openLines : navigation.goBack;
+
+  function importPhoto(
+    temporaryUri: string,
+    source: PhotoSource,
+  ): Promise<void> {
+    setPrefersReview(source === 'gallery');
+    return createDraft(temporaryUri, source);
+  }
+
+  function toggleReview(): void {
+    Keyboard.dismiss();
+    setPrefersReview(isKeyboardVisible || !prefersReview);
+  }
+
+  const panel = (
+    <NamingPanel>
+      <StatusRow sale={sale} addedItem={addedItem} onUndo={undoAddition} />
+      {photoDraft ? (
+        <PhotoForm
+          key={photoDraft.photoKey}
+          photoKey={photoDraft.photoKey}
+          nextPhotoKey={nextDraft?.photoKey}
+          firmId={sale.firmId ?? undefined}
+          knownItems={knownItems}
+          thumbnail={
+            <PhotoDraftThumbnail
+              photoKey={photoDraft.photoKey}
+              draftCount={photoDrafts.length}
+              onPress={toggleReview}
+            />
+          }
+          onSubmit={input => addLine(photoDraft, input)}
+          onDiscard={() => discardDrafts([photoDraft])}
+        />
+      ) : (
+        <NamingHint />
+      )}
+    </NamingPanel>
+  );
+  // An empty panel is the camera's footer, which gives way to the explanation of a denied permission.
+  const isPanelEmpty = !photoDraft && !addedItem;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      <View style={[styles.fill, { minHeight: insets.top }]}>
+        <View aria-hidden={isCameraCovered} style={styles.fill}>
+          <CameraView
+            allowsMultiple
+            title={sale.lineCount > 0 ? runningTotal : t('title')}
+            isPaused={isCameraCovered && prefersReview}
+            accessory={
+              <ViewfinderTextButton
+                label={t('common:done')}
+                onPress={openLines}
+              />
+            }
+            footer={isPanelEmpty && panel}
+            onPhoto={importPhoto}
+            onClose={closeScreen}
+          />
+        </View>
+        {isCameraCovered && (
+          <PhotoReview
+            photoDrafts={photoDrafts}
+            selectedIndex={selectedIndex}
+            isKeyboardVisible={isKeyboardVisible}
+            onSelect={selectDraft}
+            onOpenCamera={() => setPrefersReview(false)}
+            onClose={closeScreen}
+          />
+        )}
+      </View>
+      {!isPanelEmpty && panel}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,148 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  HeaderButton,
+  Icon,
+  type IconName,
+  Text,
+  Touchable,
+} from '@kulis/app/src/components';
+import { useLineFormOpener } from '@kulis/app/src/features/saleLines/hooks/useLineFormOpener';
+import { isUnpriced } from '@kulis/app/src/features/saleLines/lineRules';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import type { LineItem } from '@kulis/app/src/features/sales/pendingLines';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { useIsOnline } from '@kulis/app/src/store/hooks';
+import {
+  MIN_ROW_HEIGHT,
+  SPACING,
+  type Tone,
+  useColors,
+} from '@kulis/app/src/theme';
+
+/** The row has a fixed height, so that the fields below it stay where they are. */
+const MAX_FONT_SCALE = 1.2;
+
+interface StatusRowProps {
+  sale: LocalSale;
+  addedItem: LineItem | undefined;
+  onUndo(): void;
+}
+
+/** Shows the line that was added last or, before that, the sale that lines are added to. */
+export function StatusRow({
+  sale,
+  addedItem,
+  onUndo,
+}: StatusRowProps): ReactElement {
+  return addedItem ? (
+    <AddedLineStatus item={addedItem} onUndo={onUndo} />
+  ) : (
+    <SaleStatus sale={sale} />
+  );
+}
+
+function SaleStatus({ sale }: { sale: LocalSale }): ReactElement {
+  const { t } = useTranslation(['saleLines', 'common']);
+  const isOnline = useIsOnline();
+  const isQuoteSent = sale.status === 'QuoteSent';
+  const { foreground, background } =
+    useColors().tones[isQuoteSent ? 'blue' : 'neutral'];
+  const saleLabel = isOnline
+    ? `${sale.projectName} · ${sale.firmName}`
+    : `${t('common:offline')} · ${sale.projectName}`;
+  return (
+    <View style={[styles.row, { backgroundColor: background }]}>
+      <Text
+        variant="detail"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.message, { color: foreground }]}
+      >
+        {isQuoteSent ? t('quoteSentWarning') : saleLabel}
+      </Text>
+    </View>
+  );
+}
+
+function AddedLineStatus({
+  item,
+  onUndo,
+}: {
+  item: LineItem;
+  onUndo(): void;
+}): ReactElement {
+  const { line, syncState } = item;
+  const { t } = useTranslation(['photoSale', 'saleLines', 'common']);
+  const { formatMoney } = useFormatters();
+  const openLineForm = useLineFormOpener();
+  const { tone, icon } = getAppearance(item);
+  const { foreground: color, background } = useColors().tones[tone];
+  const price = isUnpriced(line)
+    ? t('saleLines:unpriced')
+    : formatMoney(line.unitPrice);
+  const amounts =
+    syncState === 'failed' ? t('common:failed') : `${line.quantity} × ${price}`;
+  const textProps = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    style: { color },
+  };
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.row, { backgroundColor: background }]}
+    >
+      <Touchable
+        aria-label={t('editAddedLine', { itemName: line.itemName, amounts })}
+        onPress={() => openLineForm(line)}
+        style={styles.line}
+      >
+        <Icon name={icon} color={color} />
+        <View style={styles.texts}>
+          <Text variant="detailStrong" {...textProps}>
+            {line.itemName}
+          </Text>
+          <Text variant="caption" {...textProps}>
+            {amounts}
+          </Text>
+        </View>
+        <Icon name="pencil-outline" color={color} size={20} />
+      </Touchable>
+      <HeaderButton isEmphasized label={t('common:undo')} onPress={onUndo} />
+    </View>
+  );
+}
+
+function getAppearance({ line, syncState }: LineItem): {
+  tone: Tone;
+  icon: IconName;
+} {
+  if (syncState === 'failed') {
+    return { tone: 'red', icon: 'cloud-alert-outline' };
+  }
+  return { tone: isUnpriced(line) ? 'amber' : 'green', icon: 'check-circle' };
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: MIN_ROW_HEIGHT,
+    paddingRight: SPACING.xs,
+    overflow: 'hidden',
+  },
+  message: { flex: 1, marginLeft: SPACING.lg, marginRight: SPACING.md },
+  line: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+
+import { buildPhotoDraftDeletions, type PhotoDraft } from '../photoDrafts';
+
+/** Returns a function that deletes photo drafts after a confirmation. */
+export function usePhotoDraftDiscard(): (
+  photoDrafts: PhotoDraft[],
+) => Promise<void> {
+  const { t } = useTranslation(['photoSale', 'common']);
+  const { draftStore } = useUserServices();
+  const { confirmAction, showError } = useAlerts();
+  return async photoDrafts => {
+    const isConfirmed = await confirmAction({
+      title: t('discardTitle', { count: photoDrafts.length }),
+      confirmLabel: t('common:discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await draftStore
+        .changeDrafts(buildPhotoDraftDeletions(photoDrafts))
+        .catch(showError);
+    }
+  };
+}

@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+
+import type { PhotoSource } from '@kulis/app/src/camera/CameraView';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+
+import {
+  buildPhotoDraftUpserts,
+  type PhotoDraft,
+  usePhotoDrafts,
+} from '../photoDrafts';
+
+interface PhotoDraftSelection {
+  photoDrafts: PhotoDraft[];
+  /** When the selected draft is deleted, the one after it is selected; after the last one, the first. */
+  selectedIndex: number;
+  selectDraft(photoDraft: PhotoDraft): void;
+  /** Persists a draft together with its upload. A photo from the camera is also selected. */
+  createDraft(temporaryUri: string, source: PhotoSource): Promise<void>;
+}
+
+export function usePhotoDraftSelection(sale: LocalSale): PhotoDraftSelection {
+  const { localMedia } = useUserServices();
+  const photoDrafts = usePhotoDrafts(sale.id);
+  const [selectedDraft, selectDraft] = useState<PhotoDraft>();
+  // A ref, because captures overlap.
+  const lastSequenceNumber = useRef(photoDrafts.at(-1)?.sequenceNumber ?? 0);
+
+  async function createDraft(
+    temporaryUri: string,
+    source: PhotoSource,
+  ): Promise<void> {
+    const fields = {
+      saleId: sale.id,
+      sequenceNumber: ++lastSequenceNumber.current,
+    };
+    const photoKey = await localMedia.importPhoto(temporaryUri, {
+      subject: sale.projectName,
+      createDrafts: newKey =>
+        buildPhotoDraftUpserts([{ ...fields, photoKey: newKey }]),
+    });
+    if (
+      source === 'camera' &&
+      fields.sequenceNumber === lastSequenceNumber.current
+    ) {
+      selectDraft({ ...fields, photoKey });
+    }
+  }
+
+  return {
+    photoDrafts,
+    selectedIndex: findSelectedIndex(photoDrafts, selectedDraft),
+    selectDraft,
+    createDraft,
+  };
+}
+
+function findSelectedIndex(
+  photoDrafts: PhotoDraft[],
+  selectedDraft: PhotoDraft | undefined,
+): number {
+  const index = photoDrafts.findIndex(
+    ({ sequenceNumber }) =>
+      sequenceNumber >= (selectedDraft?.sequenceNumber ?? 0),
+  );
+  return Math.max(index, 0);
+}

@@ -1,0 +1,37 @@
+const en = {
+  title: 'Photo sale',
+  hintTitle: 'One photo per item',
+  hintMessage:
+    'Name each photo here at once, or shoot them all and name them later.',
+  namePlaceholder: 'Type a name',
+  photoPosition: 'Photo {{position}} of {{count}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  backToCamera: 'Back to camera',
+  hideKeyboard: 'Hide keyboard',
+  discardPhoto: 'Discard photo',
+  discardPhotos: 'Discard photos',
+  discardTitle_one: 'Discard this photo?',
+  discardTitle_other: 'Discard {{count}} photos?',
+  editAddedLine: 'Added {{itemName}}, {{amounts}}. Edit',
+};
+
+const tr: typeof en = {
+  title: 'Fotoğraflı satış',
+  hintTitle: 'Her ürüne bir fotoğraf',
+  hintMessage:
+    'Her fotoğrafı burada hemen adlandırın ya da hepsini çekip sonra adlandırın.',
+  namePlaceholder: 'Bir ad yazın',
+  photoPosition: 'Fotoğraf {{position}} / {{count}}',
+  previousPhoto: 'Önceki fotoğraf',
+  nextPhoto: 'Sonraki fotoğraf',
+  backToCamera: 'Kameraya dön',
+  hideKeyboard: 'Klavyeyi kapat',
+  discardPhoto: 'Fotoğrafı sil',
+  discardPhotos: 'Fotoğrafları sil',
+  discardTitle_one: 'Bu fotoğraf silinsin mi?',
+  discardTitle_other: '{{count}} fotoğraf silinsin mi?',
+  editAddedLine: '{{itemName}} eklendi, {{amounts}}. Düzenle',
+};
+
+export const photoSaleStrings = { en, tr };

@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { CameraView } from '@kulis/app/src/camera/CameraView';
+import { CapturedPhoto } from '@kulis/app/src/camera/CapturedPhoto';
+import { ViewfinderHeader } from '@kulis/app/src/camera/ViewfinderControls';
+import { Button, ScreenLayout, Text } from '@kulis/app/src/components';
+import { useBottomInset } from '@kulis/app/src/hooks/useBottomInset';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+import { useIsOnline } from '@kulis/app/src/store/hooks';
+import { SPACING, VIEWFINDER_COLORS } from '@kulis/app/src/theme';
+
+import { RentalMatches } from '../components/RentalMatches';
+
+export function PhotoSearchScreen({
+  navigation,
+}: ScreenProps<'PhotoSearch'>): ReactElement {
+  const { t } = useTranslation('photoSearch');
+  const { localMedia } = useUserServices();
+  const isOnline = useIsOnline();
+  const paddingBottom = useBottomInset() + SPACING.lg;
+  const [photoKey, setPhotoKey] = useState<string | null>(null);
+
+  async function importPhoto(temporaryUri: string): Promise<void> {
+    setPhotoKey(
+      await localMedia.importPhoto(temporaryUri, { subject: t('title') }),
+    );
+  }
+
+  if (!photoKey) {
+    return (
+      <CameraView
+        title={t('title')}
+        footer={
+          <Text
+            aria-live="polite"
+            variant="detail"
+            style={[styles.hint, { paddingBottom }]}
+          >
+            {t(isOnline ? 'hint' : 'offlineTitle')}
+          </Text>
+        }
+        onPhoto={importPhoto}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <ScreenLayout
+      title={t('title')}
+      footer={
+        <Button
+          icon="camera-outline"
+          label={t('retake')}
+          onPress={() => setPhotoKey(null)}
+        />
+      }
+    >
+      <View style={styles.photo}>
+        <CapturedPhoto photoKey={photoKey} />
+        <ViewfinderHeader title={t('title')} onClose={navigation.goBack} />
+      </View>
+      <RentalMatches photoKey={photoKey} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    padding: SPACING.lg,
+    textAlign: 'center',
+    color: VIEWFINDER_COLORS.foreground,
+    backgroundColor: VIEWFINDER_COLORS.background,
+  },
+  photo: { height: '28%' },
+});

@@ -1,0 +1,141 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { canEditLines } from '@kulis/domain';
+import {
+  Button,
+  type HeaderAction,
+  QueryFallback,
+  ScreenLayout,
+  Text,
+} from '@kulis/app/src/components';
+import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import {
+  type SaleState,
+  useSale,
+} from '@kulis/app/src/features/sales/hooks/useSale';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import {
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
+import { SPACING } from '@kulis/app/src/theme';
+
+import { LineList } from '../components/LineList';
+import { SortableLineList } from '../components/SortableLineList';
+import { useLineActions } from '../hooks/useLineActions';
+import { getAdditionRefusal } from '../lineRules';
+
+export function SaleLinesScreen({
+  route,
+}: ScreenProps<'SaleLines'>): ReactElement {
+  const { t } = useTranslation('saleLines');
+  const { sale, writes, query } = useSale(route.params.saleId);
+  if (!sale) {
+    return (
+      <ScreenLayout title={t('title')}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return <SaleLines key={sale.id} sale={sale} writes={writes} query={query} />;
+}
+
+function SaleLines({
+  sale,
+  writes,
+  query,
+}: SaleState & { sale: LocalSale }): ReactElement {
+  const { t } = useTranslation(['saleLines', 'sales', 'photoSale', 'common']);
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  const { showError } = useAlerts();
+  const addVatLabel = useVatLabel();
+  const actions = useLineActions(sale);
+  const [isReordering, setIsReordering] = useState(false);
+  const isEditable = canEditLines(sale.status);
+
+  function openNewLineForm(): void {
+    const refusal = getAdditionRefusal(sale);
+    if (refusal) {
+      showError(refusal);
+    } else {
+      navigation.navigate('SaleLineForm', { saleId: sale.id });
+    }
+  }
+
+  function listHeaderActions(): HeaderAction[] {
+    if (isReordering) {
+      return [
+        {
+          label: t('common:done'),
+          isEmphasized: true,
+          onPress: () => setIsReordering(false),
+        },
+      ];
+    }
+    const reorderAction: HeaderAction = {
+      icon: 'swap-vertical',
+      label: t('reorder'),
+      onPress: () => setIsReordering(true),
+    };
+    const addAction: HeaderAction = {
+      icon: 'plus',
+      label: t('addLine'),
+      onPress: openNewLineForm,
+    };
+    return sale.lineCount > 1 ? [reorderAction, addAction] : [addAction];
+  }
+
+  return (
+    <ScreenLayout
+      title={t('title')}
+      actions={isEditable ? listHeaderActions() : undefined}
+      footer={
+        <>
+          <View accessible style={styles.total}>
+            <Text color="secondaryText">
+              {addVatLabel(t('sales:quoteTotal'))}
+            </Text>
+            <Text testID="runningTotal" variant="headline">
+              {formatMoney(sale.quoteTotal)}
+            </Text>
+          </View>
+          {isEditable && !isReordering && (
+            <Button
+              icon="camera-outline"
+              label={t('photoSale:title')}
+              onPress={() =>
+                navigation.navigate('PhotoSale', { saleId: sale.id })
+              }
+            />
+          )}
+        </>
+      }
+    >
+      {isEditable && isReordering ? (
+        <SortableLineList sale={sale} onReorder={actions.saveOrder} />
+      ) : (
+        <LineList
+          sale={sale}
+          writes={writes}
+          query={query}
+          actions={actions}
+          onAddLine={openNewLineForm}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});

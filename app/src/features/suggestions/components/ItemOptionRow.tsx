@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Icon, Photo, Text, Touchable } from '@kulis/app/src/components';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { MIN_ROW_HEIGHT, SPACING, useColors } from '@kulis/app/src/theme';
+
+import { usePriceSource } from '../hooks/usePriceSource';
+import type { ItemOption } from '../knownItems';
+
+interface ItemOptionRowProps {
+  option: ItemOption;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** Lower than a ListRow with a subtitle, so that three fit between the camera and the keyboard. */
+export function ItemOptionRow({
+  option,
+  isSelected,
+  onPress,
+}: ItemOptionRowProps): ReactElement {
+  const { itemName, examplePhotoKey, lastPrice } = option;
+  const colors = useColors();
+  const { formatMoney } = useFormatters();
+  const describeSource = usePriceSource();
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <Photo photoKey={examplePhotoKey} size={44} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text numberOfLines={2} style={styles.name}>
+            {itemName}
+          </Text>
+          {lastPrice && (
+            <Text variant="headline" color="accent">
+              {formatMoney(lastPrice.unitPrice)}
+            </Text>
+          )}
+        </View>
+        {lastPrice && (
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {describeSource(lastPrice)}
+          </Text>
+        )}
+      </View>
+      {isSelected && <Icon name="check" color={colors.accent} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_ROW_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 3,
+  },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,127 @@
+import {
+  foldName,
+  foldSearchText,
+  hasGoods,
+  type ItemSuggestion,
+  type Money,
+  splitSearchTerms,
+  ZERO_MONEY,
+} from '@kulis/domain';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+
+const MAX_COMPLETION_COUNT = 5;
+
+/** A unit price with the sale that it came from. */
+export interface KnownPrice extends Pick<
+  LocalSale,
+  'firmName' | 'saleNumber' | 'deliveryDate'
+> {
+  unitPrice: Money;
+  isFromOpenSale?: boolean;
+}
+
+/** A name that the user can choose for a line. */
+export interface ItemOption extends Omit<ItemSuggestion, 'lastPrice'> {
+  lastPrice: KnownPrice | null;
+}
+
+/** The name is folded once, since folding thousands of names would delay every keystroke. */
+export interface KnownItem extends ItemOption {
+  foldedName: string;
+  searchText: string;
+}
+
+export function createKnownItem(option: ItemOption): KnownItem {
+  return {
+    ...option,
+    foldedName: foldName(option.itemName),
+    searchText: foldSearchText(option.itemName),
+  };
+}
+
+/** Returns the sale's lines, last first. A damage charge has none, since its prices are not rental prices. */
+export function listSaleItems(
+  sale: LocalSale,
+  { isFromOpenSale = false } = {},
+): KnownItem[] {
+  const { firmName, saleNumber, deliveryDate } = sale;
+  return (hasGoods(sale) ? sale.lines : [])
+    .map(({ itemName, photoKey, unitPrice }) =>
+      createKnownItem({
+        itemName,
+        examplePhotoKey: photoKey,
+        lastPrice:
+          unitPrice === ZERO_MONEY
+            ? null
+            : { unitPrice, firmName, saleNumber, deliveryDate, isFromOpenSale },
+      }),
+    )
+    .reverse();
+}
+
+/** Keeps one item per name, at the position of its first occurrence and with its most relevant price. */
+export function mergeKnownItems(
+  items: KnownItem[],
+  firmName: string,
+): KnownItem[] {
+  const itemsByName = new Map<string, KnownItem>();
+  for (const item of items) {
+    const firstItem = itemsByName.get(item.foldedName) ?? item;
+    itemsByName.set(item.foldedName, {
+      ...firstItem,
+      examplePhotoKey: firstItem.examplePhotoKey ?? item.examplePhotoKey,
+      lastPrice: choosePrice(firstItem.lastPrice, item.lastPrice, firmName),
+    });
+  }
+  return [...itemsByName.values()];
+}
+
+/** Prefers the open sale, then the firm with firmName, then the newer sale, then `first`. */
+function choosePrice(
+  first: KnownPrice | null,
+  second: KnownPrice | null,
+  firmName: string,
+): KnownPrice | null {
+  if (!first || !second) {
+    return first ?? second;
+  }
+  if (first.isFromOpenSale || second.isFromOpenSale) {
+    return first.isFromOpenSale ? first : second;
+  }
+  if ((first.firmName === firmName) !== (second.firmName === firmName)) {
+    return first.firmName === firmName ? first : second;
+  }
+  // A sale without a number has not reached the server, so it is the newest.
+  return (second.saleNumber ?? Infinity) > (first.saleNumber ?? Infinity)
+    ? second
+    : first;
+}
+
+/** Returns the items that contain every typed term; those with a word that starts with the first term lead. */
+export function findCompletions(
+  items: KnownItem[],
+  typedName: string,
+): KnownItem[] {
+  const terms = splitSearchTerms(typedName);
+  const matches = items.filter(item =>
+    terms.every(term => item.searchText.includes(term)),
+  );
+  const isPrefixMatch = (item: KnownItem): boolean =>
+    ` ${item.searchText}`.includes(` ${terms[0]}`);
+  return [
+    ...matches.filter(isPrefixMatch),
+    ...matches.filter(item => !isPrefixMatch(item)),
+  ].slice(0, MAX_COMPLETION_COUNT);
+}
+
+/** A suggestion can be older than the open sale's newest lines, so a price from those lines replaces its own. */
+export function applyOpenSalePrice(
+  suggestion: ItemOption,
+  knownItems: KnownItem[],
+): ItemOption {
+  const foldedName = foldName(suggestion.itemName);
+  const lastPrice = knownItems.find(
+    item => item.foldedName === foldedName,
+  )?.lastPrice;
+  return lastPrice?.isFromOpenSale ? { ...suggestion, lastPrice } : suggestion;
+}

@@ -1,0 +1,15 @@
+const en = {
+  loading: 'Looking for names…',
+  noSuggestion: 'No suggestion – type a name',
+  lastPrice: 'Last price: {{firmName}}, {{date}}',
+  openSalePrice: 'Price on this sale',
+};
+
+const tr: typeof en = {
+  loading: 'Ad aranıyor…',
+  noSuggestion: 'Öneri yok – bir ad yazın',
+  lastPrice: 'Son fiyat: {{firmName}}, {{date}}',
+  openSalePrice: 'Bu satıştaki fiyat',
+};
+
+export const suggestionsStrings = { en, tr };
