@@ -15,7 +15,7 @@ import { findSharedFiles } from '../screens/support/sharedFiles';
 
 const server = setUpTestServer();
 
-async function exportQuote(formatLabel: string) {
+async function exportQuote(menuLabel: string, formatLabel: string) {
   const sale = await createTestSale(server, {
     lines: [
       { itemName: 'Velvet cape', quantity: 2, unitPrice: '150.50' },
@@ -24,14 +24,14 @@ async function exportQuote(formatLabel: string) {
     ],
   });
   const device = await launchSignedIn(server);
-  await openSaleAction('Winter Tale', 'Export quote');
+  await openSaleAction('Winter Tale', menuLabel);
   await chooseMenuAction(formatLabel);
   const [file] = await findSharedFiles(device);
   return { sale, file };
 }
 
 test('check 6: the shared PDF lists the 3 lines with the total', async () => {
-  const { file } = await exportQuote('Quote as PDF');
+  const { file } = await exportQuote('Export quote', 'Quote as PDF');
 
   const text = await readPdfText(file.content);
 
@@ -41,7 +41,7 @@ test('check 6: the shared PDF lists the 3 lines with the total', async () => {
 });
 
 test('check 6: the shared Excel file lists the 3 lines with the total', async () => {
-  const { file } = await exportQuote('Quote as Excel');
+  const { file } = await exportQuote('Export quote', 'Quote as Excel');
 
   const [sheet] = (await readWorkbook(file.content)).worksheets;
 
@@ -56,7 +56,7 @@ test('check 6: the shared Excel file lists the 3 lines with the total', async ()
 });
 
 test('check 6: the export makes the status QuoteSent', async () => {
-  const { sale } = await exportQuote('Quote as PDF');
+  const { sale } = await exportQuote('Documents…', 'Quote as PDF');
 
   expect(await screen.findByText('Quote sent')).toBeOnTheScreen();
   expect((await fetchSale(server, sale.id)).status).toBe('QuoteSent');

@@ -34,10 +34,9 @@ const MENU_ACTIONS = [
   'cancelSale',
 ] as const;
 
-export const QUOTE_FORMAT_ACTIONS = ['quotePdf', 'quoteXlsx'] as const;
-
 const DOCUMENT_ACTIONS = [
-  ...QUOTE_FORMAT_ACTIONS,
+  'quotePdf',
+  'quoteXlsx',
   'quoteFiles',
   'handoverNote',
   'returnReport',

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FollowUpKind } from '@kulis/domain';
@@ -9,7 +10,6 @@ import { useDevice } from '@kulis/app/src/services/contexts';
 import {
   listDocumentActions,
   listMenuActions,
-  QUOTE_FORMAT_ACTIONS,
   type SaleAction,
   type SaleActionContext,
 } from '../saleActions';
@@ -32,9 +32,18 @@ export function useSaleActions(
   const showActionMenu = useActionMenu();
   const commands = useSaleCommands(sale);
   const deleteSale = useSaleDeletion(sale);
+  const [submenuActions, setSubmenuActions] = useState<SaleAction[]>();
   const saleId = sale.id;
 
-  function showActions(actions: readonly SaleAction[]): void {
+  // Android's sheet drops a menu that is requested before the previous one has rendered as closed.
+  const showSubmenu = useEffectEvent(showActions);
+  useEffect(() => {
+    if (submenuActions) {
+      showSubmenu(submenuActions);
+    }
+  }, [submenuActions]);
+
+  function showActions(actions: SaleAction[]): void {
     showActionMenu(
       actions.map(action => ({
         label: t(`actions.${action}`),
@@ -85,8 +94,8 @@ export function useSaleActions(
     rentAgain: () => openFollowUpForm('RentAgain'),
     addItems: () => openFollowUpForm('AddItems'),
     chargeDamage: () => openFollowUpForm('DamageCharge'),
-    exportQuote: () => showActions(QUOTE_FORMAT_ACTIONS),
-    documents: () => showActions(listDocumentActions(context)),
+    exportQuote: () => setSubmenuActions(['quotePdf', 'quoteXlsx']),
+    documents: () => setSubmenuActions(listDocumentActions(context)),
     quotePdf: async () =>
       (await confirmExport()) && documents.shareQuote('pdf'),
     quoteXlsx: async () =>
