@@ -64,12 +64,16 @@ export function SectionHeading({
         role="heading"
         variant="label"
         color="secondaryText"
-        style={styles.title}
+        style={styles.headingText}
       >
         {title}
       </Text>
       {detail ? (
-        <Text variant="caption" color="secondaryText">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          style={styles.headingText}
+        >
           {detail}
         </Text>
       ) : null}
@@ -88,12 +92,14 @@ const styles = StyleSheet.create({
   gap: { height: SPACING.lg },
   heading: {
     flexDirection: 'row',
-    gap: SPACING.md,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
     marginHorizontal: 2 * SPACING.lg,
     paddingTop: 20,
     paddingBottom: SPACING.sm,
   },
-  title: { flex: 1 },
+  headingText: { maxWidth: '100%' },
   card: {
     marginHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
