@@ -30,10 +30,10 @@ export function SaleRow({ sale, today, onPress }: SaleRowProps): ReactElement {
           {sale.firmName}
         </Text>
         <View style={styles.figures}>
-          <Text variant="detail" color="secondaryText">
+          <Text variant="detail" color="secondaryText" style={styles.figure}>
             {numberPrefix + formatDate(sale.deliveryDate)}
           </Text>
-          <Text variant="detailStrong">
+          <Text variant="detailStrong" style={styles.figure}>
             {formatMoney(sale.approvedAmount ?? sale.quoteTotal)}
           </Text>
         </View>
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  figure: { maxWidth: '100%' },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
