@@ -48,6 +48,21 @@ function replayRecordedExport(context: ServerContext): RequestHandler {
   };
 }
 
+/** For a document whose export leaves the sale unchanged. */
+function createExportHandler(
+  context: ServerContext,
+  renderFile: typeof renderHandoverNote,
+): RequestHandler {
+  return async (request, response) => {
+    const { language } = parseInput(documentQuerySchema, request.query);
+    const file = await renderFile(context, getSaleId(request), language);
+    const exportedFile = await runWrite(context, request, write =>
+      storeRenderedFile(context, write, file),
+    );
+    response.status(201).json(exportedFile);
+  };
+}
+
 export function registerDocumentRoutes(
   router: Router,
   context: ServerContext,
@@ -82,35 +97,13 @@ export function registerDocumentRoutes(
   router.post(
     '/sales/:saleId/handover-note',
     replayExport,
-    async (request, response) => {
-      const { language } = parseInput(documentQuerySchema, request.query);
-      const file = await renderHandoverNote(
-        context,
-        getSaleId(request),
-        language,
-      );
-      const exportedFile = await runWrite(context, request, write =>
-        storeRenderedFile(context, write, file),
-      );
-      response.status(201).json(exportedFile);
-    },
+    createExportHandler(context, renderHandoverNote),
   );
 
   router.post(
     '/sales/:saleId/return-report',
     replayExport,
-    async (request, response) => {
-      const { language } = parseInput(documentQuerySchema, request.query);
-      const file = await renderReturnReport(
-        context,
-        getSaleId(request),
-        language,
-      );
-      const exportedFile = await runWrite(context, request, write =>
-        storeRenderedFile(context, write, file),
-      );
-      response.status(201).json(exportedFile);
-    },
+    createExportHandler(context, renderReturnReport),
   );
 
   // Every user can read media, so the workbook goes straight into the response.
