@@ -7,6 +7,7 @@ export { saleLinesStrings as saleLines } from '../features/saleLines/strings';
 export { saleDetailStrings as saleDetail } from '../features/sales/detailStrings';
 export { salesStrings as sales } from '../features/sales/strings';
 export { sessionStrings as session } from '../features/session/strings';
+export { settingsStrings as settings } from '../features/settings/strings';
 export { suggestionsStrings as suggestions } from '../features/suggestions/strings';
 export { syncStatusStrings as syncStatus } from '../features/syncStatus/strings';
 export { commonStrings as common } from './commonStrings';

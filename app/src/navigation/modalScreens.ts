@@ -6,4 +6,5 @@ export { PhotoViewerScreen as PhotoViewer } from '../features/photoViewer/screen
 export { SaleLineFormScreen as SaleLineForm } from '../features/saleLines/screens/SaleLineFormScreen';
 export { ApprovalFormScreen as ApprovalForm } from '../features/sales/screens/ApprovalFormScreen';
 export { SaleFormScreen as SaleForm } from '../features/sales/screens/SaleFormScreen';
+export { PasswordFormScreen as PasswordForm } from '../features/settings/screens/PasswordFormScreen';
 export { PendingChangesScreen as PendingChanges } from '../features/syncStatus/screens/PendingChangesScreen';

@@ -5,3 +5,4 @@ export { SaleHistoryScreen as SaleHistory } from '../features/saleHistory/screen
 export { SaleLinesScreen as SaleLines } from '../features/saleLines/screens/SaleLinesScreen';
 export { SaleDetailScreen as SaleDetail } from '../features/sales/screens/SaleDetailScreen';
 export { SaleListScreen as SaleList } from '../features/sales/screens/SaleListScreen';
+export { SettingsScreen as Settings } from '../features/settings/screens/SettingsScreen';

@@ -19,4 +19,11 @@ export const TABS: TabDefinition[] = [
     icon: 'hanger',
     focusedIcon: 'hanger',
   },
+  {
+    name: 'SettingsTab',
+    initialRouteName: 'Settings',
+    labelKey: 'settings',
+    icon: 'cog-outline',
+    focusedIcon: 'cog',
+  },
 ];

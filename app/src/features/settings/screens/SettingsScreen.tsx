@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { version } from '@kulis/app/package.json';
+import {
+  IconTile,
+  ListRow,
+  ListSection,
+  ScreenLayout,
+  ScrollContent,
+} from '@kulis/app/src/components';
+import { useSignOut } from '@kulis/app/src/features/session/hooks/useSignOut';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
+
+import { LanguageRow } from '../components/LanguageRow';
+import { PendingChangesRow } from '../components/PendingChangesRow';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation(['settings', 'common', 'session']);
+  const { displayName, username, isManager } = useCurrentUser();
+  const signOut = useSignOut();
+  const role = t(isManager ? 'role.manager' : 'role.staff');
+
+  return (
+    <ScreenLayout title={t('common:tabs.settings')}>
+      <ScrollContent>
+        <ListSection>
+          <ListRow
+            leading={<IconTile name="account" tone="accent" size={52} />}
+            title={displayName}
+            subtitle={`${username} · ${role}`}
+            isEmphasized
+          />
+        </ListSection>
+        {isManager && (
+          <ListSection title={t('company')}>
+            <ListRow
+              leading={<IconTile name="warehouse" tone="amber" />}
+              title={t('warehouses')}
+              onPress={() => navigation.navigate('WarehouseList')}
+            />
+            <ListRow
+              leading={<IconTile name="domain" tone="teal" />}
+              title={t('firms')}
+              onPress={() => navigation.navigate('FirmList')}
+            />
+            <ListRow
+              leading={
+                <IconTile name="card-account-details-outline" tone="violet" />
+              }
+              title={t('companyProfile')}
+              onPress={() => navigation.navigate('CompanyProfileForm', {})}
+            />
+          </ListSection>
+        )}
+        <ListSection title={t('thisPhone')}>
+          <LanguageRow />
+          <PendingChangesRow />
+        </ListSection>
+        <ListSection title={t('account')} footer={t('version', { version })}>
+          <ListRow
+            leading={<IconTile name="key-outline" tone="neutral" />}
+            title={t('changePassword')}
+            onPress={() => navigation.navigate('PasswordForm')}
+          />
+          <ListRow
+            leading={<IconTile name="logout" tone="red" />}
+            title={t('session:signOut')}
+            titleColor="danger"
+            onPress={signOut}
+          />
+        </ListSection>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}
