@@ -11,6 +11,7 @@ import {
   waitUntilTextDisappears,
 } from './support/actions';
 import { launchSignedIn, setAirplaneMode } from './support/app';
+import { suspendRequests } from './support/photoSale';
 import { chooseSaleAction, openSale, openSaleAction } from './support/sales';
 import { findSharedFiles } from './support/sharedFiles';
 
@@ -29,25 +30,20 @@ test('exporting offline says that a connection is needed', async () => {
 });
 
 test('an export shows progress until the pending edit is sent, and includes it', async () => {
-  await createTestSale(server);
+  const sale = await createTestSale(server);
   const device = await launchSignedIn(server);
   await openSaleAction('Winter Tale', 'Edit sale');
   await typeText('Project name', 'Summer Tale');
   await setAirplaneMode(device, true);
   await pressButton('Save');
   await screen.findByText('Summer Tale');
-  let releaseEdit: () => void;
-  const editReleased = new Promise<void>(resolve => (releaseEdit = resolve));
-  device.network.interceptRequest = (request, forwardRequest) =>
-    request.method === 'PATCH'
-      ? editReleased.then(forwardRequest)
-      : forwardRequest();
+  const resumeRequests = suspendRequests(device, `/sales/${sale.id}`);
   await setAirplaneMode(device, false);
   await waitUntilTextDisappears(/Offline/);
 
   await chooseSaleAction('Quote as Excel');
   await screen.findByText('Preparing the file…');
-  releaseEdit();
+  resumeRequests();
 
   const [file] = await findSharedFiles(device);
   expect(file.fileName).toMatch(/Summer-Tale/);

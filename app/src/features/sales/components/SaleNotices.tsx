@@ -5,21 +5,25 @@ import { Notice } from '@kulis/app/src/components';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
-import type { SaleActionContext } from '../saleActions';
+import type { SaleActions } from '../hooks/useSaleActions';
+import { listMenuActions, type SaleActionContext } from '../saleActions';
 
-interface SaleNoticesProps extends SaleActionContext {
+interface SaleNoticesProps extends Pick<SaleActions, 'runAction'> {
+  context: SaleActionContext;
   writes: PendingWrite[];
 }
 
 export function SaleNotices({
-  sale,
-  isManager,
-  photoDraftCount,
+  context,
   writes,
+  runAction,
 }: SaleNoticesProps): ReactElement {
+  const { sale, isManager, photoDraftCount } = context;
   const { t } = useTranslation('saleDetail');
   const navigation = useAppNavigation();
   const failedWriteCount = writes.filter(write => write.failure).length;
+  // Approval locks the lines, so the remaining photo drafts move to a follow-up.
+  const canAddItems = listMenuActions(context).includes('addItems');
   return (
     <>
       {failedWriteCount > 0 && (
@@ -36,8 +40,8 @@ export function SaleNotices({
           tone="amber"
           icon="image-edit-outline"
           message={t('photoDrafts.count', { count: photoDraftCount })}
-          actionLabel={t('photoDrafts.name')}
-          onPress={() => navigation.navigate('PhotoSale', { saleId: sale.id })}
+          actionLabel={t(canAddItems ? 'actions.addItems' : 'photoDrafts.name')}
+          onPress={() => runAction(canAddItems ? 'addItems' : 'photoSale')}
         />
       )}
       {sale.status === 'QuoteSent' && !isManager && (

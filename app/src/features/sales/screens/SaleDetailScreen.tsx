@@ -11,6 +11,7 @@ import {
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
 import { usePhotoDrafts } from '@kulis/app/src/features/photoSale/photoDrafts';
+import { SaleLineRow } from '@kulis/app/src/features/saleLines/components/SaleLineRow';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -20,7 +21,6 @@ import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
 
 import { NextActionButton } from '../components/NextActionButton';
 import { SaleAmounts } from '../components/SaleAmounts';
-import { SaleDetailLineRow } from '../components/SaleDetailLineRow';
 import { SaleFacts } from '../components/SaleFacts';
 import { SaleHeading } from '../components/SaleHeading';
 import { SaleLinks } from '../components/SaleLinks';
@@ -122,14 +122,18 @@ function SaleDetail({
         header={
           <>
             <SaleHeading sale={sale} syncState={getSyncState(writes)} />
-            <SaleNotices {...context} writes={writes} />
+            <SaleNotices
+              context={context}
+              writes={writes}
+              runAction={runAction}
+            />
             <SaleFacts sale={sale} />
             <SaleAmounts sale={sale} openDocument={documents.openDocument} />
             <SaleLinks sale={sale} />
           </>
         }
         renderItem={({ line, syncState }) => (
-          <SaleDetailLineRow
+          <SaleLineRow
             line={line}
             syncState={syncState}
             isEditable={canEditLines(sale.status)}
