@@ -91,3 +91,22 @@ test('a refusal by the server appears in the form', async () => {
     await screen.findByText('This no longer exists; choose again'),
   ).toBeOnTheScreen();
 });
+
+test('a firm that was deleted meanwhile is refused under its field', async () => {
+  await createTestWarehouse(server);
+  const { body: firm } = await server.managerClient
+    .post('/firms')
+    .send({ name: 'Ada Yapım' });
+  await launchSignedIn(server);
+  await pressButton('New sale');
+  await typeText('Project name', 'Winter Tale');
+  await pressButton('Firm');
+  await pressText('Ada Yapım');
+  await server.managerClient.delete(`/firms/${firm.id}`);
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('This no longer exists; choose again'),
+  ).toBeOnTheScreen();
+});

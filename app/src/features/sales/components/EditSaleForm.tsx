@@ -13,6 +13,7 @@ import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import type { NewWrite } from '@kulis/app/src/sync/pendingWrite';
 import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 
+import { useFirmRefusal } from '../hooks/useFirmRefusal';
 import type { LocalSale } from '../localSale';
 import {
   applyOperationValues,
@@ -76,6 +77,7 @@ export function EditSaleForm({
       : openedValues,
     buildWrite,
   });
+  useFirmRefusal(form.setError, layoutState.saveError);
 
   return (
     <FormLayout title={t('editSale')} {...layoutState}>

@@ -15,6 +15,7 @@ import { openSaleFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 
+import { useFirmRefusal } from '../hooks/useFirmRefusal';
 import { saleFormSchema, type SaleFormValues, toSaleFields } from '../saleForm';
 import { SaleFormFields } from './SaleFormFields';
 
@@ -82,6 +83,7 @@ export function NewSaleForm({
     }),
     onSaved: failedWriteId ? undefined : openSavedSale,
   });
+  useFirmRefusal(form.setError, layoutState.saveError);
 
   return (
     <FormLayout
