@@ -5,7 +5,9 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAlerts } from '../hooks/useAlerts';
 import { useUserServices } from '../services/contexts';
 import type { NewWrite, WriteFailure } from '../sync/pendingWrite';
+import { findBlockedWrites } from '../sync/writeOrder';
 import { waitForRefusal } from '../sync/writeOutcome';
+import { getWriteTarget } from '../sync/writeTarget';
 import type { FormLayoutState } from './FormLayout';
 import { showFieldErrors } from './showFieldErrors';
 import { type DraftFormOptions, useDraftForm } from './useDraftForm';
@@ -25,6 +27,8 @@ interface WriteFormOptions<
 interface WriteForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   layoutState: FormLayoutState;
+  /** Queues the record's deletion instead of its values, drops the draft and closes the form. */
+  submitDeletion(deletion: NewWrite): Promise<void>;
 }
 
 /** A draft form that saves through the write queue. A prompt refusal returns to the form with its values. */
@@ -46,12 +50,18 @@ export function useWriteForm<Values extends FieldValues, Output>(
     createDraft,
     setPersistenceEnabled,
   } = useDraftForm({ ...options, draftKey });
-  const [saveError, setSaveError] = useState<unknown>(
+  const [initialFailure] = useState(
     () => writeQueue.findWrite(failedWriteId)?.failure,
   );
+  const [saveError, setSaveError] = useState<unknown>(initialFailure);
   const [isSaved, setIsSaved] = useState(false);
   // A ref, because a second tap on Save can arrive before the next render.
   const hasStartedSave = useRef(false);
+
+  useEffect(
+    () => showFieldErrors(form, initialFailure?.fieldErrors),
+    [form, initialFailure],
+  );
 
   // Navigation waits for the render in which FormLayout stops guarding the screen.
   const notifySaved = useEffectEvent(onSaved);
@@ -91,7 +101,9 @@ export function useWriteForm<Values extends FieldValues, Output>(
     hasStartedSave.current = false;
   }
 
-  async function saveOutput(output: Output): Promise<void> {
+  async function runSave(
+    submit: () => Promise<WriteFailure | null>,
+  ): Promise<void> {
     if (hasStartedSave.current) {
       return;
     }
@@ -99,7 +111,7 @@ export function useWriteForm<Values extends FieldValues, Output>(
     setPersistenceEnabled(false);
     setSaveError(null);
     try {
-      const refusal = await submitWrite(buildWrite(output));
+      const refusal = await submit();
       if (refusal) {
         showFieldErrors(form, refusal.fieldErrors);
         resumeEditing(refusal);
@@ -110,8 +122,25 @@ export function useWriteForm<Values extends FieldValues, Output>(
     }
   }
 
+  function saveOutput(output: Output): Promise<void> {
+    return runSave(() => submitWrite(buildWrite(output)));
+  }
+
+  async function deleteRecord(
+    deletion: NewWrite,
+  ): Promise<WriteFailure | null> {
+    // The deletion would wait behind the record's blocked writes.
+    const { entityId } = getWriteTarget(deletion.operation);
+    const blockedWriteIds = [...findBlockedWrites(writeQueue.getWrites())]
+      .filter(write => write.entityId === entityId)
+      .map(write => write.id);
+    await writeQueue.discardWrites(blockedWriteIds);
+    return submitWrite(deletion);
+  }
+
   return {
     form,
+    submitDeletion: deletion => runSave(() => deleteRecord(deletion)),
     layoutState: {
       hasUnsavedChanges: hasChanges && !isSaved,
       isSaving: form.formState.isSubmitting,
