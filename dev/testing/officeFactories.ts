@@ -58,3 +58,10 @@ export async function createTestExpense(
     .expect(201);
   return response.body;
 }
+
+export async function fetchPurchases(server: TestClients): Promise<Purchase[]> {
+  const response = await server.staffClient
+    .get('/project-purchases')
+    .expect(200);
+  return response.body.items;
+}

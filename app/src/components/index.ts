@@ -20,6 +20,7 @@ export * from './QueryFallback';
 export * from './ScreenLayout';
 export * from './ScrollContent';
 export * from './SearchField';
+export * from './SegmentedControl';
 export * from './Text';
 export * from './TextInput';
 export * from './Touchable';

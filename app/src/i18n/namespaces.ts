@@ -1,7 +1,9 @@
 export { documentsStrings as documents } from '../features/documents/strings';
+export { invoicesStrings as invoices } from '../features/invoices/strings';
 export { photoSaleStrings as photoSale } from '../features/photoSale/strings';
 export { photoSearchStrings as photoSearch } from '../features/photoSearch/strings';
 export { photoViewerStrings as photoViewer } from '../features/photoViewer/strings';
+export { purchasesStrings as purchases } from '../features/purchases/strings';
 export { saleHistoryStrings as saleHistory } from '../features/saleHistory/strings';
 export { saleLinesStrings as saleLines } from '../features/saleLines/strings';
 export { saleDetailStrings as saleDetail } from '../features/sales/detailStrings';

@@ -1,8 +1,10 @@
 // Each export is named after its route in ModalParams.
 
+export { InvoiceFormScreen as InvoiceForm } from '../features/invoices/screens/InvoiceFormScreen';
 export { PhotoSaleScreen as PhotoSale } from '../features/photoSale/screens/PhotoSaleScreen';
 export { PhotoSearchScreen as PhotoSearch } from '../features/photoSearch/screens/PhotoSearchScreen';
 export { PhotoViewerScreen as PhotoViewer } from '../features/photoViewer/screens/PhotoViewerScreen';
+export { PurchaseFormScreen as PurchaseForm } from '../features/purchases/screens/PurchaseFormScreen';
 export { SaleLineFormScreen as SaleLineForm } from '../features/saleLines/screens/SaleLineFormScreen';
 export { ApprovalFormScreen as ApprovalForm } from '../features/sales/screens/ApprovalFormScreen';
 export { SaleFormScreen as SaleForm } from '../features/sales/screens/SaleFormScreen';

@@ -1,6 +1,8 @@
 // Each export is named after its route in TabStackParams.
 
 export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';
+export { InvoiceListScreen as InvoiceList } from '../features/invoices/screens/InvoiceListScreen';
+export { PurchaseListScreen as PurchaseList } from '../features/purchases/screens/PurchaseListScreen';
 export { SaleHistoryScreen as SaleHistory } from '../features/saleHistory/screens/SaleHistoryScreen';
 export { SaleLinesScreen as SaleLines } from '../features/saleLines/screens/SaleLinesScreen';
 export { SaleDetailScreen as SaleDetail } from '../features/sales/screens/SaleDetailScreen';

@@ -20,6 +20,20 @@ export const TABS: TabDefinition[] = [
     focusedIcon: 'hanger',
   },
   {
+    name: 'InvoicesTab',
+    initialRouteName: 'InvoiceList',
+    labelKey: 'invoices',
+    icon: 'file-document-outline',
+    focusedIcon: 'file-document',
+  },
+  {
+    name: 'PurchasesTab',
+    initialRouteName: 'PurchaseList',
+    labelKey: 'purchases',
+    icon: 'archive-outline',
+    focusedIcon: 'archive',
+  },
+  {
     name: 'SettingsTab',
     initialRouteName: 'Settings',
     labelKey: 'settings',

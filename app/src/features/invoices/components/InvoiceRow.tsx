@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  IconButton,
+  ListRow,
+  SyncBadge,
+} from '@kulis/app/src/components';
+import { formatSaleCaption } from '@kulis/app/src/features/sales/saleCaption';
+import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
+import { SPACING } from '@kulis/app/src/theme';
+
+import { useApprovalDifference } from '../hooks/useApprovalDifference';
+import type { InvoicePdfOpener } from '../hooks/useInvoicePdf';
+import type { LocalInvoice } from '../pendingInvoices';
+
+interface InvoiceRowProps extends Pick<InvoicePdfOpener, 'openPdf'> {
+  invoice: LocalInvoice;
+}
+
+export function InvoiceRow({
+  invoice,
+  openPdf,
+}: InvoiceRowProps): ReactElement {
+  const { saleId, invoiceNo } = invoice;
+  const { t } = useTranslation('invoices');
+  const { formatMoney, formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const { isManager } = useCurrentUser();
+  const showMenu = useActionMenu();
+  const difference = useApprovalDifference(
+    invoice.amount,
+    invoice.approvedAmount,
+  );
+
+  function openMenu(): void {
+    const actions = [
+      { label: t('openPdf'), onPress: () => openPdf('view', invoice) },
+      { label: t('sharePdf'), onPress: () => openPdf('share', invoice) },
+      {
+        label: t('goToSale'),
+        onPress: () => navigation.navigate('SaleDetail', { saleId }),
+      },
+    ];
+    if (isManager) {
+      actions.push({
+        label: t('correctInvoice'),
+        onPress: () => navigation.navigate('InvoiceForm', { saleId }),
+      });
+    }
+    showMenu(actions, invoiceNo);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <ListRow
+          isEmphasized
+          title={invoice.projectName}
+          value={formatMoney(invoice.amount)}
+          subtitle={`${formatSaleCaption(invoice)}\n${formatDate(invoice.invoiceDate)}`}
+          trailing={<></>}
+          onPress={() => openPdf('view', invoice)}
+        >
+          <Badge tone="violet" icon="file-document-outline" label={invoiceNo} />
+          {difference !== null && (
+            <Badge tone="amber" icon="scale-unbalanced" label={difference} />
+          )}
+          <SyncBadge syncState={invoice.syncState} />
+        </ListRow>
+      </View>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('list.invoiceActions', { invoiceNo })}
+        onPress={openMenu}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, marginRight: -SPACING.md },
+});

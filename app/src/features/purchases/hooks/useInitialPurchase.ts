@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Purchase } from '@kulis/domain';
+import { getListItems, type PagedList } from '@kulis/app/src/api/pagedLists';
+import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+
+import { applyPurchaseWrites } from '../pendingPurchases';
+
+/** Returns the purchase as it was when the screen opened; null when no list on this phone has it. */
+export function useInitialPurchase(
+  purchaseId: string | undefined,
+): Purchase | null {
+  const { queryClient, writeQueue } = useUserServices();
+  const [purchase] = useState(() =>
+    applyPurchaseWrites(
+      getCachedPurchases(queryClient),
+      writeQueue.getWrites(),
+    ).find(({ id }) => id === purchaseId),
+  );
+  return purchase ?? null;
+}
+
+/** The copies from the most recently fetched list come last, so they replace older ones. */
+function getCachedPurchases(queryClient: QueryClient): Purchase[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [QUERY_ROOTS.purchaseList] })
+    .sort((left, right) => left.state.dataUpdatedAt - right.state.dataUpdatedAt)
+    .flatMap(({ state }) =>
+      getListItems(state.data as PagedList<Purchase> | undefined),
+    );
+}

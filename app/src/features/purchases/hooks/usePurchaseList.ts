@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+
+import { normalizeName } from '@kulis/domain';
+import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
+import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+import { usePendingWrites } from '@kulis/app/src/store/hooks';
+
+import { applyPurchaseWrites, type LocalPurchase } from '../pendingPurchases';
+import { matchesPurchaseFilters } from '../purchaseList';
+import { createPurchaseListQuery, type PurchaseListFilters } from '../queries';
+
+/** Filters the loaded list on the phone, and asks the server only while that list has more pages. */
+export function usePurchaseList({
+  search: typedSearch = '',
+  saleId,
+}: PurchaseListFilters): { purchases: LocalPurchase[]; query: QueryStatus } {
+  const { api } = useUserServices();
+  const writes = usePendingWrites();
+  const search = useDebouncedValue(normalizeName(typedSearch)) || undefined;
+  const fullList = useListQuery(createPurchaseListQuery(api));
+  const serverFilters = fullList.query.hasNextPage ? { search, saleId } : {};
+  const filteredList = useListQuery(
+    createPurchaseListQuery(api, serverFilters),
+  );
+  const { items } = filteredList.query.data ? filteredList : fullList;
+
+  const purchases = useMemo(
+    () =>
+      applyPurchaseWrites(items, writes).filter(purchase =>
+        matchesPurchaseFilters(purchase, { search, saleId }),
+      ),
+    [items, writes, search, saleId],
+  );
+  return { purchases, query: filteredList.query };
+}

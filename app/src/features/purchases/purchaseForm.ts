@@ -1,0 +1,106 @@
+import { v4 as generateUuid } from 'uuid';
+import type { z } from 'zod';
+
+import {
+  type NamedReference,
+  nameSchema,
+  type Purchase,
+  purchaseFieldsSchema,
+} from '@kulis/domain';
+import { getDefaultWarehouseId } from '@kulis/app/src/features/directory/warehouseOptions';
+import {
+  hasFields,
+  pickChangedFields,
+} from '@kulis/app/src/forms/changedFields';
+import type { PurchaseOperation } from '@kulis/app/src/sync/operations';
+
+export const purchaseFormSchema = purchaseFieldsSchema.extend({
+  projectName: nameSchema,
+});
+export type PurchaseFormValues = z.output<typeof purchaseFormSchema>;
+
+/** saleId is null for a typed project name. */
+export interface ProjectChoice {
+  saleId: string | null;
+  projectName: string;
+  /** The warehouse of the sale, or of the project's latest purchase. */
+  warehouseId?: string;
+}
+
+/** Prefers the project's warehouse, unless it is archived. */
+export function getProjectWarehouseId(
+  project: ProjectChoice | null,
+  warehouses: NamedReference[],
+): string {
+  return (
+    warehouses.find(({ id }) => id === project?.warehouseId)?.id ??
+    getDefaultWarehouseId(warehouses)
+  );
+}
+
+export function createEmptyPurchaseValues(
+  project: ProjectChoice | null,
+  warehouses: NamedReference[],
+): PurchaseFormValues {
+  return {
+    saleId: project?.saleId ?? null,
+    projectName: project?.projectName ?? '',
+    itemName: '',
+    quantity: 1,
+    warehouseId: getProjectWarehouseId(project, warehouses),
+    photoKey: '',
+    note: null,
+  };
+}
+
+export function getPurchaseValues(
+  purchase: Purchase,
+  failedOperation: PurchaseOperation | undefined,
+): PurchaseFormValues {
+  const {
+    saleId,
+    projectName,
+    itemName,
+    quantity,
+    warehouseId,
+    photoKey,
+    note,
+  } = purchase;
+  const failedChanges =
+    failedOperation?.type === 'updatePurchase' ? failedOperation.body : {};
+  return {
+    saleId,
+    projectName,
+    itemName,
+    quantity,
+    warehouseId,
+    photoKey,
+    note,
+    ...failedChanges,
+  };
+}
+
+interface PurchaseSubmission {
+  /** Null for a new purchase. */
+  purchase: Purchase | null;
+  values: PurchaseFormValues;
+  warehouseName: string;
+  failedOperation: PurchaseOperation | undefined;
+}
+
+/** Returns null when an edit changes nothing. */
+export function buildPurchaseOperation({
+  purchase,
+  values,
+  warehouseName,
+  failedOperation,
+}: PurchaseSubmission): PurchaseOperation | null {
+  const purchaseId = purchase?.id ?? generateUuid();
+  if (!purchase || failedOperation?.type === 'createPurchase') {
+    return { type: 'createPurchase', purchaseId, body: values, warehouseName };
+  }
+  const body = pickChangedFields(purchase, values);
+  return hasFields(body)
+    ? { type: 'updatePurchase', purchaseId, body, warehouseName }
+    : null;
+}
