@@ -142,7 +142,9 @@ function PurchaseForm({
           <ListRow
             titleColor="danger"
             title={t('form.delete')}
-            onPress={() => void deletePurchase(purchase)}
+            onPress={() => {
+              void deletePurchase(purchase);
+            }}
           />
         </ListSection>
       )}
