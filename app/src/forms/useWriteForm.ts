@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useAlerts } from '../hooks/useAlerts';
 import { useUserServices } from '../services/contexts';
+import { getFailedWriteDraftKey } from '../storage/draftsSlice';
 import type { NewWrite, WriteFailure } from '../sync/pendingWrite';
 import { findBlockedWrites } from '../sync/writeOrder';
 import { waitForRefusal } from '../sync/writeOutcome';
@@ -41,7 +42,7 @@ export function useWriteForm<Values extends FieldValues, Output>(
   const { writeQueue, draftStore, device } = services;
   const { showError } = useAlerts();
   const draftKey = failedWriteId
-    ? `failedWrite/${failedWriteId}`
+    ? getFailedWriteDraftKey(failedWriteId)
     : options.draftKey;
   const {
     form,

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { ApiClient } from '../api/ApiClient';
 import { createQueryClient } from '../api/queryClient';
 import { storeAccountName } from '../features/session/waitingUsers';
+import { trackDeletedSales } from '../features/syncStatus/deletedSales';
 import { LocalMedia } from '../media/LocalMedia';
 import { PhotoLoader } from '../media/PhotoLoader';
 import { CachePersister } from '../storage/CachePersister';
@@ -60,6 +61,7 @@ export async function startUserServices(
   });
 
   queueProcessor.start();
+  const stopTrackingDeletions = trackDeletedSales(queryClient);
   const unsubscribeFromResume = connectionMonitor.subscribeToResume(() => {
     queueProcessor.retryNow();
     void queryClient.refetchQueries(
@@ -90,6 +92,7 @@ export async function startUserServices(
     async stop() {
       unsubscribeFromResume();
       unsubscribeFromStore();
+      stopTrackingDeletions();
       queueProcessor.stop();
       store.close();
       await cachePersister.stop();

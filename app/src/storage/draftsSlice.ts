@@ -14,6 +14,11 @@ export interface Draft<Value = unknown> {
 /** New drafts by draft key. null deletes the draft. */
 export type DraftChanges = Record<string, Draft | null>;
 
+/** The draft of the form that edits a failed write. */
+export function getFailedWriteDraftKey(writeId: string): string {
+  return `failedWrite/${writeId}`;
+}
+
 const initialState: Record<string, Draft> = {};
 
 export const draftsSlice = createSlice({

@@ -62,6 +62,12 @@ export class ConnectionMonitor {
     }
   }
 
+  probeApi(): void {
+    this.cancelProbe();
+    this.probeCount += 1;
+    this.options.sendProbe().catch(() => undefined);
+  }
+
   private setForeground(isForeground: boolean): void {
     const { store } = this.options;
     store.dispatch(foregroundChanged(isForeground));
@@ -74,12 +80,6 @@ export class ConnectionMonitor {
 
   private notifyResume(): void {
     this.resumeListeners.forEach(listener => listener());
-  }
-
-  private probeApi(): void {
-    this.cancelProbe();
-    this.probeCount += 1;
-    this.options.sendProbe().catch(() => undefined);
   }
 
   private cancelProbe(): void {

@@ -70,19 +70,24 @@ export class WriteQueue {
     planChanges: (
       createWrite: (newWrite: NewWrite) => PendingWrite,
     ) => WriteChanges,
-  ): Promise<void> {
-    return this.mutex.runExclusive(() =>
-      this.commitChanges(planChanges(newWrite => this.createWrite(newWrite))),
-    );
+  ): Promise<WriteChanges> {
+    return this.mutex.runExclusive(async () => {
+      const changes = planChanges(newWrite => this.createWrite(newWrite));
+      await this.commitChanges(changes);
+      return changes;
+    });
   }
 
-  discardWrites(writeIds: string[], drafts?: DraftChanges): Promise<void> {
-    return this.changeWrites(() => ({ removedWriteIds: writeIds, drafts }));
+  async discardWrites(
+    writeIds: string[],
+    drafts?: DraftChanges,
+  ): Promise<void> {
+    await this.changeWrites(() => ({ removedWriteIds: writeIds, drafts }));
   }
 
   /** Queues the failed writes again. */
-  retryWrites(writeIds: string[]): Promise<void> {
-    return this.changeWrites(() => ({
+  async retryWrites(writeIds: string[]): Promise<void> {
+    await this.changeWrites(() => ({
       editedWrites: this.getWrites()
         .filter(write => write.failure && writeIds.includes(write.id))
         .map(write => ({ ...write, failure: null })),

@@ -2,23 +2,109 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Text } from '@kulis/app/src/components';
+import {
+  Icon,
+  type IconName,
+  Text,
+  Touchable,
+} from '@kulis/app/src/components';
+import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
-import { SPACING, useColors } from '@kulis/app/src/theme';
+import { countUnsentWrites } from '@kulis/app/src/sync/unsentWork';
+import {
+  MIN_TARGET_SIZE,
+  SPACING,
+  type Tone,
+  useColors,
+} from '@kulis/app/src/theme';
+
+import { useIsSustained } from '../hooks/useIsSustained';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { useUnsentSummary } from '../hooks/useUnsentSummary';
+import { SendProgressBar } from './SendProgressBar';
+
+/** A save that is sent, or refused back into its form, within these times never shows the banner. */
+const SENDING_DELAY_MS = 2500;
+const FAILURE_DELAY_MS = 500;
+
+const APPEARANCES = {
+  failed: { tone: 'red', icon: 'cloud-alert-outline' },
+  offline: { tone: 'amber', icon: 'cloud-off-outline' },
+  sending: { tone: 'blue', icon: 'cloud-upload-outline' },
+} satisfies Record<string, { tone: Tone; icon: IconName }>;
 
 export function SyncBanner(): ReactElement | null {
-  const { t } = useTranslation();
-  const { foreground, background } = useColors().tones.amber;
-  if (useIsOnline()) {
+  const { t } = useTranslation(['syncStatus', 'common']);
+  const navigation = useAppNavigation();
+  const { tones } = useColors();
+  const summarizeUnsent = useUnsentSummary();
+  const isOnline = useIsOnline();
+  const { strandedSales, failedWrites, waitingWrites, blockedWrites } =
+    useSyncStatus();
+  const failedCount = strandedSales.reduce(
+    (count, sale) => count + sale.lineCount + sale.photoDrafts.length,
+    failedWrites.length,
+  );
+  const sendableWrites = waitingWrites.filter(
+    write => !blockedWrites.has(write),
+  );
+  const hasFailures = useIsSustained(failedCount > 0, FAILURE_DELAY_MS);
+  const hasBacklog = useIsSustained(
+    sendableWrites.length > 0,
+    SENDING_DELAY_MS,
+  );
+  if (isOnline && !hasFailures && !hasBacklog) {
     return null;
   }
+
+  const connectionState = isOnline ? 'sending' : 'offline';
+  const { tone, icon } = APPEARANCES[hasFailures ? 'failed' : connectionState];
+  const { foreground: color, background: backgroundColor } = tones[tone];
+  const { photoCount, changeCount } = countUnsentWrites(sendableWrites);
+  const unsent =
+    hasBacklog || !isOnline
+      ? summarizeUnsent(photoCount > 0 ? { photoCount } : { changeCount })
+      : '';
+  const headings = [
+    ...(isOnline ? [] : [t('common:offline')]),
+    ...(hasFailures ? [t('notSaved', { count: failedCount })] : []),
+    ...(isOnline && !hasFailures ? [t('sending')] : []),
+  ];
+
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: background }]}>
-      <Icon name="cloud-off-outline" color={foreground} size={18} />
-      <Text variant="label" style={{ color: foreground }}>
-        {t('offline')}
-      </Text>
-    </View>
+    <Touchable
+      accessibilityHint={t('title')}
+      style={[styles.banner, { backgroundColor }]}
+      onPress={() => navigation.navigate('PendingChanges')}
+    >
+      <Icon name={icon} color={color} size={20} />
+      <View style={styles.texts}>
+        {headings.map(heading => (
+          <Text
+            key={heading}
+            aria-live="polite"
+            variant="label"
+            maxFontSizeMultiplier={1.5}
+            style={[styles.text, { color }]}
+          >
+            {heading}
+          </Text>
+        ))}
+        {unsent ? (
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.5}
+            style={[styles.text, { color }]}
+          >
+            {t('onlyOnPhone', { unsent })}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-right" color={color} size={20} />
+      {isOnline && hasBacklog && (
+        <SendProgressBar remainingCount={sendableWrites.length} color={color} />
+      )}
+    </Touchable>
   );
 }
 
@@ -26,8 +112,16 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.sm,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+  },
+  text: { maxWidth: '100%' },
 });

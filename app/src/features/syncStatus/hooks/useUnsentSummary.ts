@@ -1,15 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import type { UnsentCounts } from '@kulis/app/src/sync/unsentWork';
+interface Counts {
+  photoCount?: number;
+  changeCount?: number;
+  lineCount?: number;
+  unnamedPhotoCount?: number;
+}
 
-/** Returns a function that gives a text such as "14 photos and 3 changes"; an empty one when both counts are 0. */
-export function useUnsentSummary(): (counts: UnsentCounts) => string {
+/** Returns a function that gives a text such as "14 photos and 3 changes" for up to two counts above 0. */
+export function useUnsentSummary(): (counts: Counts) => string {
   const { t } = useTranslation('syncStatus');
-  return ({ photoCount, changeCount }) => {
-    const photos = photoCount > 0 ? t('photos', { count: photoCount }) : '';
-    const changes = changeCount > 0 ? t('changes', { count: changeCount }) : '';
-    return photos && changes
-      ? t('photosAndChanges', { photos, changes })
-      : photos || changes;
+  return ({ photoCount, changeCount, lineCount, unnamedPhotoCount }) => {
+    const [first = '', second] = [
+      photoCount ? t('photos', { count: photoCount }) : '',
+      changeCount ? t('changes', { count: changeCount }) : '',
+      lineCount ? t('lines', { count: lineCount }) : '',
+      unnamedPhotoCount ? t('unnamedPhotos', { count: unnamedPhotoCount }) : '',
+    ].filter(Boolean);
+    return second ? t('both', { first, second }) : first;
   };
 }

@@ -2,36 +2,107 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   EmptyState,
   GroupedList,
-  ListRow,
+  Notice,
   ScreenLayout,
-  SyncBadge,
 } from '@kulis/app/src/components';
-import { useAppSelector } from '@kulis/app/src/store/hooks';
-import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
-import { selectUnsentWrites } from '@kulis/app/src/sync/unsentWork';
+import {
+  useAppServices,
+  useUserServices,
+} from '@kulis/app/src/services/contexts';
+import { useIsOnline } from '@kulis/app/src/store/hooks';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import {
+  collectReferences,
+  countUnsentWrites,
+} from '@kulis/app/src/sync/unsentWork';
+
+import { FailedWriteCard } from '../components/FailedWriteCard';
+import { StrandedSaleCard } from '../components/StrandedSaleCard';
+import { WaitingWriteRow } from '../components/WaitingWriteRow';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { useUnsentSummary } from '../hooks/useUnsentSummary';
+import type { StrandedSale } from '../strandedSales';
 
 export function PendingChangesScreen(): ReactElement {
   const { t } = useTranslation('syncStatus');
-  const writes = useAppSelector(selectUnsentWrites);
+  const { connectionMonitor } = useAppServices();
+  const { queueProcessor } = useUserServices();
+  const summarizeUnsent = useUnsentSummary();
+  const isOnline = useIsOnline();
+  const { strandedSales, failedWrites, waitingWrites, blockedWrites } =
+    useSyncStatus();
+  const unsent = summarizeUnsent(
+    countUnsentWrites(waitingWrites.filter(write => !blockedWrites.has(write))),
+  );
+
+  function sendNow(): void {
+    connectionMonitor.probeApi();
+    queueProcessor.retryNow();
+  }
+
+  function renderItem(item: StrandedSale | PendingWrite): ReactElement {
+    if ('photoDrafts' in item) {
+      return <StrandedSaleCard sale={item} />;
+    }
+    return item.failure ? (
+      <FailedWriteCard write={item} />
+    ) : (
+      <WaitingWriteRow write={item} isBlocked={blockedWrites.has(item)} />
+    );
+  }
+
   return (
-    <ScreenLayout title={t('title')}>
+    <ScreenLayout
+      title={t('title')}
+      footer={
+        unsent ? (
+          <Button variant="secondary" label={t('sendNow')} onPress={sendNow} />
+        ) : null
+      }
+    >
       <GroupedList
-        groups={[{ key: 'writes', items: writes }]}
-        renderItem={write => (
-          <ListRow title={write.subject}>
-            <SyncBadge syncState={getSyncState([write])} />
-          </ListRow>
-        )}
+        groups={[
+          {
+            key: 'failed',
+            title: t('failedHeading'),
+            items: [...strandedSales, ...failedWrites],
+          },
+          {
+            key: 'waiting',
+            title: t('waitingHeading'),
+            items: omitAttachedUploads(waitingWrites),
+          },
+        ]}
+        renderItem={renderItem}
+        header={
+          unsent ? (
+            <Notice
+              tone={isOnline ? 'blue' : 'amber'}
+              icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
+              message={t(isOnline ? 'sendingMessage' : 'offlineMessage', {
+                unsent,
+              })}
+            />
+          ) : null
+        }
         emptyState={
           <EmptyState
             icon="cloud-check-outline"
             tone="green"
             title={t('allSent')}
+            message={t('allSentMessage')}
           />
         }
       />
     </ScreenLayout>
   );
+}
+
+/** The row of a write also stands for the uploads that it references. */
+function omitAttachedUploads(writes: PendingWrite[]): PendingWrite[] {
+  const references = collectReferences(writes, {});
+  return writes.filter(write => !references.has(write.id));
 }

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { findPhotoDrafts } from '@kulis/app/src/features/photoSale/photoDrafts';
+import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+import { selectUserData } from '@kulis/app/src/store/userData';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import { countUnsentWrites } from '@kulis/app/src/sync/unsentWork';
+
+import { planDiscard } from '../discardPlan';
+
+const MAX_LISTED_SUBJECT_COUNT = 5;
+const CONSEQUENCES = [
+  'discardedWrites',
+  'detachedWrites',
+  'invalidatedWrites',
+] as const;
+
+/** Returns a function that discards a write after a confirmation that names what depends on it. */
+export function useDiscardWrite(): (write: PendingWrite) => Promise<void> {
+  const { t } = useTranslation(['syncStatus', 'common']);
+  const { store, writeQueue } = useUserServices();
+  const { confirmAction, showError } = useAlerts();
+
+  function listSubjects(writes: PendingWrite[]): string {
+    const { photoCount, changeCount } = countUnsentWrites(writes);
+    const unlistedCount = changeCount - MAX_LISTED_SUBJECT_COUNT;
+    return [
+      ...writes
+        .filter(write => !('mediaKey' in write.operation))
+        .slice(0, MAX_LISTED_SUBJECT_COUNT)
+        .map(write => write.subject),
+      ...(unlistedCount > 0
+        ? [t('discard.more', { count: unlistedCount })]
+        : []),
+      ...(photoCount > 0 ? [t('photos', { count: photoCount })] : []),
+    ].join(', ');
+  }
+
+  function describeConsequences(write: PendingWrite): string {
+    const userData = selectUserData(store.getState());
+    const plan = planDiscard(userData, write);
+    const hasUnnamedPhotos =
+      write.operation.type === 'createSale' &&
+      findPhotoDrafts(userData.drafts, write.entityId).length > 0;
+    return [
+      ...CONSEQUENCES.filter(name => listSubjects(plan[name])).map(name =>
+        t(`discard.${name}`, { subjects: listSubjects(plan[name]) }),
+      ),
+      ...(hasUnnamedPhotos ? [t('discard.unnamedPhotos')] : []),
+      ...(write.failure ? [] : [t('discard.maybeSent')]),
+      t('discard.irreversible'),
+    ].join('\n\n');
+  }
+
+  return async write => {
+    const isConfirmed = await confirmAction({
+      title: t('discard.title', {
+        subject: write.subject || t(`operations.${write.operation.type}`),
+      }),
+      message: describeConsequences(write),
+      confirmLabel: t('common:discard'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    // The write may have been sent while the confirmation was open.
+    await writeQueue
+      .changeWrites(() =>
+        writeQueue.findWrite(write.id)
+          ? planDiscard(selectUserData(store.getState()), write).changes
+          : {},
+      )
+      .catch(showError);
+  };
+}

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+
+import type { SaleDetail } from '@kulis/domain';
+import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+import { useAppSelector, usePendingWrites } from '@kulis/app/src/store/hooks';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import { selectUnsentWrites } from '@kulis/app/src/sync/unsentWork';
+import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
+
+import {
+  findStrandedSale,
+  listCandidateSaleIds,
+  type StrandedSale,
+} from '../strandedSales';
+
+/** Each unsent write is in strandedSales, failedWrites or waitingWrites. */
+export interface SyncStatus {
+  strandedSales: StrandedSale[];
+  failedWrites: PendingWrite[];
+  waitingWrites: PendingWrite[];
+  blockedWrites: Set<PendingWrite>;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const unsentWrites = useAppSelector(selectUnsentWrites);
+  const strandedSales = useStrandedSales();
+  return useMemo(() => {
+    const strandedWrites = new Set(strandedSales.flatMap(sale => sale.writes));
+    const writes = unsentWrites.filter(write => !strandedWrites.has(write));
+    return {
+      strandedSales,
+      failedWrites: writes.filter(write => write.failure),
+      waitingWrites: writes.filter(write => !write.failure),
+      blockedWrites: findBlockedWrites(unsentWrites),
+    };
+  }, [unsentWrites, strandedSales]);
+}
+
+function useStrandedSales(): StrandedSale[] {
+  const { api } = useUserServices();
+  const writes = usePendingWrites();
+  const drafts = useAppSelector(state => state.drafts);
+  const saleIds = useMemo(
+    () => listCandidateSaleIds({ writes, drafts }),
+    [writes, drafts],
+  );
+  const cachedSales = useQueries({
+    queries: saleIds.map(saleId => ({
+      ...createSaleDetailQuery(api, saleId),
+      enabled: false,
+    })),
+    combine: listQueryData,
+  });
+  return useMemo(
+    () =>
+      saleIds.flatMap(
+        (saleId, index) =>
+          findStrandedSale({ writes, drafts }, saleId, cachedSales[index]) ??
+          [],
+      ),
+    [saleIds, writes, drafts, cachedSales],
+  );
+}
+
+function listQueryData(
+  queries: UseQueryResult<SaleDetail | null>[],
+): (SaleDetail | null | undefined)[] {
+  return queries.map(query => query.data);
+}
