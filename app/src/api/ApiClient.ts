@@ -3,6 +3,8 @@ import type { ApiRequest, FileRequest, HttpClient } from './HttpClient';
 
 /** Sends requests as one user. It rejects once another user, or nobody, is signed in. */
 export class ApiClient {
+  private readonly activeRequests = new Set<Promise<unknown>>();
+
   constructor(
     private readonly http: HttpClient,
     private readonly sessionManager: SessionManager,
@@ -14,20 +16,38 @@ export class ApiClient {
   }
 
   sendJson<Body>(request: ApiRequest): Promise<Body> {
-    return this.sessionManager.runAuthorized(this.userId, accessToken =>
+    return this.runRequest(accessToken =>
       this.http.sendJson<Body>({ ...request, accessToken }),
     );
   }
 
   uploadFile(request: FileRequest & { contentType: string }): Promise<void> {
-    return this.sessionManager.runAuthorized(this.userId, accessToken =>
+    return this.runRequest(accessToken =>
       this.http.uploadFile({ ...request, accessToken }),
     );
   }
 
   downloadFile(request: FileRequest): Promise<void> {
-    return this.sessionManager.runAuthorized(this.userId, accessToken =>
+    return this.runRequest(accessToken =>
       this.http.downloadFile({ ...request, accessToken }),
     );
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    while (this.activeRequests.size > 0) {
+      await Promise.allSettled([...this.activeRequests]);
+    }
+  }
+
+  private async runRequest<Result>(
+    send: (accessToken: string) => Promise<Result>,
+  ): Promise<Result> {
+    const request = this.sessionManager.runAuthorized(this.userId, send);
+    this.activeRequests.add(request);
+    try {
+      return await request;
+    } finally {
+      this.activeRequests.delete(request);
+    }
   }
 }

@@ -4,7 +4,7 @@ import type { MediaSize } from '@kulis/domain';
 
 import type { ApiClient } from '../api/ApiClient';
 import { LocalError } from '../api/errors';
-import type { FileStore, StoredFile } from '../device/fileServices';
+import type { FileStore } from '../device/fileServices';
 import type { LocalMedia } from './LocalMedia';
 import { getDownloadedPhotoFile } from './mediaFiles';
 
@@ -30,7 +30,7 @@ export class PhotoLoader {
     if (existingUri) {
       return existingUri;
     }
-    await this.downloadPhoto(photoKey, size, downloadedFile);
+    await this.downloadPhoto(photoKey, size);
     const uri = await this.fileStore.findFileUri(downloadedFile);
     if (!uri) {
       throw new LocalError(
@@ -41,18 +41,17 @@ export class PhotoLoader {
     return uri;
   }
 
-  private async findOriginalUri(photoKey: string): Promise<string | null> {
-    const localFile = await this.localMedia.findPhoto(photoKey);
-    return this.fileStore.findFileUri(
-      localFile ?? getDownloadedPhotoFile(photoKey, 'original'),
+  async findMissingThumbnails(photoKeys: string[]): Promise<string[]> {
+    const files = await this.fileStore.listFiles('downloads');
+    const fileNames = new Set(files.map(file => file.fileName));
+    return [...new Set(photoKeys)].filter(
+      photoKey =>
+        !fileNames.has(getDownloadedPhotoFile(photoKey, 'thumbnail').fileName),
     );
   }
 
-  private downloadPhoto(
-    photoKey: string,
-    size: MediaSize,
-    file: StoredFile,
-  ): Promise<void> {
+  downloadPhoto(photoKey: string, size: MediaSize): Promise<void> {
+    const file = getDownloadedPhotoFile(photoKey, size);
     const download =
       this.activeDownloads.get(file.fileName) ??
       this.semaphore
@@ -67,5 +66,12 @@ export class PhotoLoader {
         .finally(() => this.activeDownloads.delete(file.fileName));
     this.activeDownloads.set(file.fileName, download);
     return download;
+  }
+
+  private async findOriginalUri(photoKey: string): Promise<string | null> {
+    const localFile = await this.localMedia.findPhoto(photoKey);
+    return this.fileStore.findFileUri(
+      localFile ?? getDownloadedPhotoFile(photoKey, 'original'),
+    );
   }
 }

@@ -4,8 +4,7 @@ import type { MediaSize } from '@kulis/domain';
 
 import { TRANSIENT_QUERY_OPTIONS } from '../api/queryClient';
 import { useUserServices } from '../services/contexts';
-
-export const PHOTO_URI_QUERY_ROOT = 'photoUri';
+import { PHOTO_URI_QUERY_ROOT } from './mediaFiles';
 
 export function usePhotoUri(
   photoKey: string | null | undefined,

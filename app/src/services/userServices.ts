@@ -9,6 +9,7 @@ import { PhotoLoader } from '../media/PhotoLoader';
 import { CachePersister } from '../storage/CachePersister';
 import { DraftStore } from '../storage/DraftStore';
 import { openUserStore, type UserStore } from '../store/userStore';
+import { CacheMaintainer } from '../sync/prefetch/CacheMaintainer';
 import { QueueProcessor } from '../sync/QueueProcessor';
 import { WriteQueue } from '../sync/WriteQueue';
 import { WriteSender } from '../sync/WriteSender';
@@ -24,6 +25,8 @@ export interface UserServices extends Pick<AppServices, 'device' | 'timing'> {
   draftStore: DraftStore;
   localMedia: LocalMedia;
   photoLoader: PhotoLoader;
+  cachePersister: CachePersister;
+  cacheMaintainer: CacheMaintainer;
   stop(): Promise<void>;
 }
 
@@ -31,72 +34,95 @@ export async function startUserServices(
   appServices: AppServices,
   userId: string,
 ): Promise<UserServices> {
-  const { device, timing, http, sessionManager, connectionMonitor } =
-    appServices;
+  const { device, timing, http, sessionManager } = appServices;
   const storage = appServices.openUserStorage(userId);
   const queryClient = createQueryClient();
   const cachePersister = new CachePersister(queryClient, storage);
   await cachePersister.start();
   const store = await openUserStore(appServices.store, storage, userId);
+  const writeQueue = new WriteQueue(store, storage, userId);
   const { user } = store.getState().session;
   if (user?.id === userId) {
+    await writeQueue.discardUnusedUploads();
     void storeAccountName(storage, user);
   }
 
   const api = new ApiClient(http, sessionManager, userId);
-  const writeQueue = new WriteQueue(store, storage, userId);
   const localMedia = new LocalMedia(device, writeQueue, userId);
-  const writeSender = new WriteSender({
+  const photoLoader = new PhotoLoader(device.fileStore, api, localMedia);
+  const dataServices = {
     api,
     store,
     queryClient,
     cachePersister,
     localMedia,
-  });
-  const queueProcessor = new QueueProcessor({
-    store,
-    writeQueue,
-    writeSender,
-    retryDelayMs: timing.retryDelayMs,
-  });
-
-  queueProcessor.start();
-  const stopTrackingDeletions = trackDeletedSales(queryClient);
-  const unsubscribeFromResume = connectionMonitor.subscribeToResume(() => {
-    queueProcessor.retryNow();
-    void queryClient.refetchQueries(
-      { type: 'active', stale: true },
-      { cancelRefetch: false },
-    );
-  });
-
-  const unsubscribeFromStore = appServices.store.subscribe(() => {
-    const { connection, session } = appServices.store.getState();
-    // Timers do not run in the background, and Sign in counts the stored writes as soon as it opens.
-    if (!connection.isForeground || session.user?.id !== userId) {
-      void cachePersister.flush();
-    }
-  });
-
-  return {
+    photoLoader,
+  };
+  const services = {
+    ...dataServices,
     device,
     timing,
-    store,
-    api,
-    queryClient,
     writeQueue,
-    queueProcessor,
-    localMedia,
     draftStore: new DraftStore(store, storage),
-    photoLoader: new PhotoLoader(device.fileStore, api, localMedia),
+    cacheMaintainer: new CacheMaintainer({
+      ...dataServices,
+      appServices,
+      userId,
+    }),
+    queueProcessor: new QueueProcessor({
+      store,
+      writeQueue,
+      writeSender: new WriteSender(dataServices),
+      retryDelayMs: timing.retryDelayMs,
+    }),
+  };
+  const stopBackgroundWork = startBackgroundWork(appServices, services);
+
+  return {
+    ...services,
     async stop() {
-      unsubscribeFromResume();
-      unsubscribeFromStore();
-      stopTrackingDeletions();
-      queueProcessor.stop();
+      stopBackgroundWork();
       store.close();
       await cachePersister.stop();
       queryClient.clear();
     },
+  };
+}
+
+/** Returns the function that stops it. */
+function startBackgroundWork(
+  { store, connectionMonitor }: AppServices,
+  {
+    queryClient,
+    queueProcessor,
+    cachePersister,
+    cacheMaintainer,
+  }: Omit<UserServices, 'stop'>,
+): () => void {
+  const subscriptions = [
+    trackDeletedSales(queryClient),
+    connectionMonitor.subscribeToResume(() => {
+      queueProcessor.retryNow();
+      void queryClient.refetchQueries(
+        { type: 'active', stale: true },
+        { cancelRefetch: false },
+      );
+      void cacheMaintainer.updateCache();
+    }),
+    store.subscribe(() => {
+      const { connection, session } = store.getState();
+      // Timers do not run in the background, and Sign in counts the stored writes as soon as it opens.
+      if (!connection.isForeground || !session.user) {
+        void cachePersister.flush();
+      }
+    }),
+  ];
+  queueProcessor.start();
+  cacheMaintainer.start();
+
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    queueProcessor.stop();
+    cacheMaintainer.stop();
   };
 }

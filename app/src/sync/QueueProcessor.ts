@@ -1,17 +1,15 @@
-import {
-  ApiError,
-  isRefusal,
-  isSessionError,
-  LocalError,
-  NetworkError,
-} from '../api/errors';
 import type { Unsubscribe } from '../device/deviceServices';
 import type { UserStore } from '../store/userStore';
 import { getBackoffDelayMs } from '../utils/backoff';
-import type { PendingWrite, WriteFailure } from './pendingWrite';
+import { isUpload, type PendingWrite } from './pendingWrite';
+import {
+  getPermanentFailure,
+  getRetryReason,
+  repairRefusedWrite,
+} from './writeFailures';
 import { findSendableWrites } from './writeOrder';
 import type { WriteQueue } from './WriteQueue';
-import { type RetryReason, retryScheduled } from './writeQueueSlice';
+import { retryScheduled } from './writeQueueSlice';
 import type { WriteSender } from './WriteSender';
 
 const MAX_CONCURRENT_WRITES = 4;
@@ -133,6 +131,15 @@ export class QueueProcessor {
       return;
     }
     const failure = getPermanentFailure(error);
+    const repairedWrite = failure && repairRefusedWrite(write, failure);
+    if (repairedWrite) {
+      await writeQueue
+        .changeWrites(() => ({
+          editedWrites: writeQueue.findWrite(write.id) && [repairedWrite],
+        }))
+        .catch(() => this.scheduleRetry(write));
+      return;
+    }
     if (failure) {
       await writeQueue.setFailure(write.id, failure);
       writeSender.refetchIfDrained(write);
@@ -166,31 +173,4 @@ export class QueueProcessor {
     this.retryTimers.forEach(timer => clearTimeout(timer));
     this.retryTimers.clear();
   }
-}
-
-function isUpload(write: PendingWrite): boolean {
-  return 'mediaKey' in write.operation;
-}
-
-/** Returns null for an error that a later attempt may not meet. */
-function getPermanentFailure(error: unknown): WriteFailure | null {
-  if (isRefusal(error)) {
-    return error.body;
-  }
-  if (error instanceof LocalError && error.code !== 'phone_storage_failed') {
-    return { code: error.code, message: error.message };
-  }
-  return null;
-}
-
-/** Returns null for an error that the Offline banner or Sign in already explains. */
-function getRetryReason(error: unknown): RetryReason | null {
-  if (error instanceof LocalError) {
-    return error.code;
-  }
-  if (error instanceof ApiError) {
-    const { code } = error.body;
-    return isSessionError(error) ? null : code;
-  }
-  return error instanceof NetworkError ? null : 'unexpected';
 }

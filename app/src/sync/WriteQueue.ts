@@ -9,7 +9,13 @@ import type { UserStorage } from '../storage/UserStorage';
 import type { UserStore } from '../store/userStore';
 import { countJsonBytes } from '../utils/jsonSize';
 import type { Operation } from './operations';
-import type { NewWrite, PendingWrite, WriteFailure } from './pendingWrite';
+import {
+  isUpload,
+  type NewWrite,
+  type PendingWrite,
+  type WriteFailure,
+} from './pendingWrite';
+import { collectUsedIds } from './unsentWork';
 import { type WriteChanges, writesChanged } from './writeQueueSlice';
 import { buildWriteRequest } from './writeRequest';
 import { getWriteTarget } from './writeTarget';
@@ -83,6 +89,21 @@ export class WriteQueue {
     drafts?: DraftChanges,
   ): Promise<void> {
     await this.changeWrites(() => ({ removedWriteIds: writeIds, drafts }));
+  }
+
+  /** Only for start-up, when no screen can hold a key that it is about to reference. Never rejects. */
+  async discardUnusedUploads(): Promise<void> {
+    const writes = this.getWrites();
+    const usedIds = collectUsedIds({
+      writes: writes.filter(write => !isUpload(write)),
+      drafts: this.store.getState().drafts,
+    });
+    const unusedUploads = writes.filter(
+      write => isUpload(write) && !usedIds.has(write.id),
+    );
+    await this.discardWrites(unusedUploads.map(write => write.id)).catch(
+      () => undefined,
+    );
   }
 
   /** Queues the failed writes again. */

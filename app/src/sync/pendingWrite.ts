@@ -32,6 +32,10 @@ export interface PendingWrite extends NewWrite, WriteTarget {
   failure: WriteFailure | null;
 }
 
+export function isUpload(write: PendingWrite): boolean {
+  return 'mediaKey' in write.operation;
+}
+
 /** How a row on screen relates to the server. */
 export type SyncState = 'synced' | 'pending' | 'failed';
 

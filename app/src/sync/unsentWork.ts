@@ -2,7 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Draft } from '../storage/draftsSlice';
 import type { RootState } from '../store/store';
+import type { UserData } from '../store/userData';
 import type { PendingWrite } from './pendingWrite';
+
+const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 export interface UnsentCounts {
   photoCount: number;
@@ -33,6 +36,15 @@ export function findUnsentWrites(
     ({ operation }) =>
       !('mediaKey' in operation) || references.has(operation.mediaKey),
   );
+}
+
+/** Also finds the ids inside each draft's key and value, whose shape only its feature knows. */
+export function collectUsedIds({ writes, drafts }: UserData): Set<string> {
+  return new Set([
+    ...writes.map(write => write.partitionKey),
+    ...collectReferences(writes, drafts),
+    ...(JSON.stringify(drafts).match(UUID_PATTERN) ?? []),
+  ]);
 }
 
 export function countUnsentWrites(writes: PendingWrite[]): UnsentCounts {

@@ -3,6 +3,9 @@ import type {
   SecureStorage,
 } from '@kulis/app/src/device/deviceServices';
 
+/** Android fails to read a larger value. */
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+
 export class FakeKeyValueStorage implements KeyValueStorage {
   readonly entries = new Map<string, string>();
   isFull = false;
@@ -12,6 +15,13 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   }
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
+    if (
+      keys.some(
+        key => Buffer.byteLength(this.entries.get(key) ?? '') > MAX_VALUE_BYTES,
+      )
+    ) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
     return Object.fromEntries(
       keys.map(key => [key, this.entries.get(key) ?? null]),
     );

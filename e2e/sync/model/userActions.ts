@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SaleDetail } from '@kulis/domain';
+import { moveStrandedSale } from '@kulis/app/src/features/syncStatus/moveStrandedSale';
 import type { Operation } from '@kulis/app/src/sync/operations';
 import { createPdfBytes } from '@kulis/dev/testing/mediaFactories';
 import {
@@ -40,6 +41,7 @@ export const USER_ACTIONS = {
   addPurchase,
   addExpense,
   retryFailedWrites,
+  moveRefusedLines,
 };
 export type UserActionName = keyof typeof USER_ACTIONS;
 
@@ -165,6 +167,13 @@ function addExpense(context: ActionContext) {
 function retryFailedWrites({ phone }: ActionContext) {
   const writeIds = phone.getWrites().map(write => write.id);
   return waitForOutcome(phone, phone.services.writeQueue.retryWrites(writeIds));
+}
+
+function moveRefusedLines({ phone, sales: { draft } }: ActionContext) {
+  return waitForOutcome(
+    phone,
+    moveStrandedSale(phone.services, draft.id, draft.deliveryDate),
+  );
 }
 
 /** Takes a photo, then saves with the oldest unnamed one. */

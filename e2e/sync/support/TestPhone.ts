@@ -77,20 +77,23 @@ export class TestPhone {
     return findBlockedWrites(this.getWrites()).size === this.getWrites().length;
   }
 
+  async updateCache() {
+    await this.services.cacheMaintainer.updateCache();
+    await this.services.cachePersister.flush();
+  }
+
   async sendQueue() {
     this.setOnline(true);
     await waitUntil(() => this.isSettled());
   }
 }
 
-export async function launchPhone(
-  server: { url: string },
-  username = 'staff',
-  timing: Partial<SyncTiming> = {},
-) {
-  const phone = new TestPhone(server, timing);
+/** Resolves once the first prefetch has finished. */
+export async function launchPhone(server: { url: string }, username = 'staff') {
+  const phone = new TestPhone(server);
   await phone.restartApp();
   await phone.app.signIn(username);
+  await phone.updateCache();
   return phone;
 }
 

@@ -1,0 +1,51 @@
+import {
+  ApiError,
+  isRefusal,
+  isSessionError,
+  LocalError,
+  NetworkError,
+} from '../api/errors';
+import type { PendingWrite, WriteFailure } from './pendingWrite';
+import type { RetryReason } from './writeQueueSlice';
+import { getWriteTarget } from './writeTarget';
+
+/** Returns null for an error that a later attempt may not meet. */
+export function getPermanentFailure(error: unknown): WriteFailure | null {
+  if (isRefusal(error)) {
+    return error.body;
+  }
+  if (error instanceof LocalError && error.code !== 'phone_storage_failed') {
+    return { code: error.code, message: error.message };
+  }
+  return null;
+}
+
+/** Returns null for an error that the Offline banner or Sign in already explains. */
+export function getRetryReason(error: unknown): RetryReason | null {
+  if (error instanceof LocalError) {
+    return error.code;
+  }
+  if (error instanceof ApiError) {
+    const { code } = error.body;
+    return isSessionError(error) ? null : code;
+  }
+  return error instanceof NetworkError ? null : 'unexpected';
+}
+
+/** A follow-up whose parent sale has been deleted is saved without the link. Returns null for any other refusal. */
+export function repairRefusedWrite(
+  write: PendingWrite,
+  failure: WriteFailure,
+): PendingWrite | null {
+  if (
+    write.operation.type !== 'createSale' ||
+    failure.code !== 'sale_not_found'
+  ) {
+    return null;
+  }
+  const { followUp, ...body } = write.operation.body;
+  const operation = { ...write.operation, body };
+  return followUp
+    ? { ...write, ...getWriteTarget(operation), operation }
+    : null;
+}
