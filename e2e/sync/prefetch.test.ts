@@ -95,7 +95,7 @@ test('prefetch sends nothing while a request of the user is active', async () =>
   const { network } = phone.device;
   let concurrentRequests;
   network.interceptRequest = async (request, forwardRequest) => {
-    if (request.path === '/invoices') {
+    if (request.path === '/health') {
       await setTimeout(50);
       concurrentRequests = network.requests.slice(
         network.requests.indexOf(request) + 1,
@@ -105,7 +105,7 @@ test('prefetch sends nothing while a request of the user is active', async () =>
   };
 
   await Promise.all([
-    phone.services.api.getJson('/invoices'),
+    phone.services.api.getJson('/health'),
     phone.updateCache(),
   ]);
 
