@@ -3,7 +3,6 @@ import type { Pool } from 'pg';
 /** The tables and columns in which saves put their markers. A deleted row logs "deleted-<id>". */
 const MARKER_COLUMNS = [
   ['sales', 'project_name'],
-  ['sales', 'status'],
   ['sale_lines', 'item_name'],
   ['return_lines', 'note'],
   ['invoices', 'invoice_no'],
@@ -28,6 +27,9 @@ export async function installEffectLog(pool: Pool) {
       CREATE OR REPLACE TRIGGER log_${column} AFTER INSERT OR UPDATE OR DELETE ON ${table}
       FOR EACH ROW EXECUTE FUNCTION log_effect('${column}')`);
   }
+  await pool.query(`
+    CREATE OR REPLACE TRIGGER log_status AFTER UPDATE ON sales
+    FOR EACH ROW EXECUTE FUNCTION log_effect('status')`);
 }
 
 /** Returns the markers in the order of their effects. */

@@ -60,13 +60,13 @@ export function findFailedLineWrite(
 }
 
 /** Also discards the line's blocked writes, which the deletion would otherwise wait behind. */
-export function enqueueLineDeletion(
+export async function enqueueLineDeletion(
   writeQueue: WriteQueue,
   line: SaleLine,
   drafts?: DraftChanges,
 ): Promise<void> {
   const { id: saleLineId, saleId, itemName } = line;
-  return writeQueue.changeWrites(createWrite => {
+  await writeQueue.changeWrites(createWrite => {
     const blockedWrites = [...findBlockedWrites(writeQueue.getWrites())].filter(
       write => write.entityId === saleLineId,
     );
