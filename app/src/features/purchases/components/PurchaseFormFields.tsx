@@ -9,6 +9,7 @@ import { PhotoField, QuantityField, TextField } from '@kulis/app/src/forms';
 
 import type { PurchaseFormValues } from '../purchaseForm';
 import { ProjectField } from './ProjectField';
+import { PurchaseNameField } from './PurchaseNameField';
 
 interface PurchaseFormFieldsProps {
   control: Control<PurchaseFormValues>;
@@ -33,12 +34,7 @@ export function PurchaseFormFields({
           label={t('form.photo')}
           subject={itemName || projectName || t('newPurchase')}
         />
-        <TextField
-          isLastField
-          control={control}
-          name="itemName"
-          label={t('form.itemName')}
-        />
+        <PurchaseNameField control={control} />
         <QuantityField
           control={control}
           name="quantity"
