@@ -71,7 +71,7 @@ test('an invoice shows its amount, date, number and difference from the approved
   expect(
     await screen.findByRole('button', { name: /^Winter Tale/ }),
   ).toHaveTextContent(
-    /₺300\.00.*1 Feb 2027.*INV-1.*₺50\.00 less than approved/,
+    /₺300\.00.*INV-1.*1 Feb 2027.*₺50\.00 less than approved/,
   );
 });
 

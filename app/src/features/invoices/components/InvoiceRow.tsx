@@ -7,6 +7,7 @@ import {
   IconButton,
   ListRow,
   SyncBadge,
+  Text,
 } from '@kulis/app/src/components';
 import { formatSaleCaption } from '@kulis/app/src/features/sales/saleCaption';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
@@ -63,11 +64,14 @@ export function InvoiceRow({
           isEmphasized
           title={invoice.projectName}
           value={formatMoney(invoice.amount)}
-          subtitle={`${formatSaleCaption(invoice)}\n${formatDate(invoice.invoiceDate)}`}
+          subtitle={formatSaleCaption(invoice)}
           trailing={<></>}
           onPress={() => openPdf('view', invoice)}
         >
           <Badge tone="violet" icon="file-document-outline" label={invoiceNo} />
+          <Text variant="caption" color="secondaryText">
+            {formatDate(invoice.invoiceDate)}
+          </Text>
           {difference !== null && (
             <Badge tone="amber" icon="scale-unbalanced" label={difference} />
           )}

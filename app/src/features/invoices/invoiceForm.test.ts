@@ -1,0 +1,46 @@
+import { buildInvoice } from '@kulis/dev/testing/officeFixtures';
+
+import { buildInvoiceOperation, getInvoiceValues } from './invoiceForm';
+
+const INVOICE = buildInvoice();
+const TARGET = { ...INVOICE, invoice: INVOICE };
+const VALUES = { ...INVOICE, invoiceNo: 'INV-2', pdfName: null };
+
+test('a failed correction opens on top of the stored invoice', () => {
+  const values = getInvoiceValues(
+    TARGET,
+    { amount: '1250.50' },
+    '2027-03-01',
+    'tr',
+  );
+
+  expect(values).toEqual({
+    invoiceNo: 'INV-1',
+    invoiceDate: '2027-02-01',
+    amount: '1.250,50',
+    pdfKey: 'pdf-1',
+    pdfName: null,
+  });
+});
+
+test('a correction carries only the changed fields', () => {
+  const operation = buildInvoiceOperation(TARGET, VALUES, undefined);
+
+  expect(operation.body).toEqual({ invoiceNo: 'INV-2' });
+});
+
+test('a failed creation does not overwrite the invoice that someone else saved', () => {
+  const failedCreation = {
+    type: 'createInvoice',
+    saleId: 'sale-1',
+    invoiceId: 'invoice-2',
+    body: VALUES,
+  } as const;
+
+  const operation = buildInvoiceOperation(TARGET, VALUES, failedCreation);
+
+  expect(operation).toMatchObject({
+    type: 'createInvoice',
+    invoiceId: 'invoice-2',
+  });
+});
