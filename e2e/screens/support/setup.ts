@@ -18,3 +18,18 @@ console.error = (message, ...values) => {
     logError(message, ...values);
   }
 };
+
+const IGNORED_REANIMATED_WARNINGS = [
+  // The zoom and sorting libraries pass dependency arrays for their web builds.
+  'Dependencies should only be used on the web',
+  // The test renderer has no native view tags.
+  'animatedRef is not initialized',
+];
+const logWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (
+    !IGNORED_REANIMATED_WARNINGS.some(text => String(message).includes(text))
+  ) {
+    logWarning(message, ...values);
+  }
+};

@@ -48,6 +48,17 @@ export function buildLineUpdate(
   };
 }
 
+export function buildLineDeletion({
+  id,
+  saleId,
+  itemName,
+}: SaleLine): NewWrite {
+  return {
+    subject: itemName,
+    operation: { type: 'deleteSaleLine', saleId, saleLineId: id },
+  };
+}
+
 /** Returns the line's refused write that the line form can replace. */
 export function findFailedLineWrite(
   writes: PendingWrite[],
@@ -65,7 +76,7 @@ export async function enqueueLineDeletion(
   line: SaleLine,
   drafts?: DraftChanges,
 ): Promise<void> {
-  const { id: saleLineId, saleId, itemName } = line;
+  const { id: saleLineId, saleId } = line;
   await writeQueue.changeWrites(createWrite => {
     const blockedWrites = [...findBlockedWrites(writeQueue.getWrites())].filter(
       write => write.entityId === saleLineId,
@@ -77,12 +88,7 @@ export async function enqueueLineDeletion(
       removedWriteIds: blockedWrites.map(write => write.id),
       appendedWrites: isNeverCreated
         ? []
-        : [
-            createWrite({
-              subject: itemName,
-              operation: { type: 'deleteSaleLine', saleId, saleLineId },
-            }),
-          ],
+        : [createWrite(buildLineDeletion(line))],
       drafts: { ...drafts, [getLineFormDraftKey(saleId, saleLineId)]: null },
     };
   });

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SaleLine } from '@kulis/domain';
@@ -6,12 +6,15 @@ import { ListRow, ListSection } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
-import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 
-import { useLineDeletion } from '../hooks/useLineDeletion';
+import { useLineDeletionConfirmation } from '../hooks/useLineDeletionConfirmation';
 import { createLineFormSchema, getLineValues } from '../lineForm';
-import { buildLineUpdate, getLineFormDraftKey } from '../lineWrites';
+import {
+  buildLineDeletion,
+  buildLineUpdate,
+  getLineFormDraftKey,
+} from '../lineWrites';
 import { LineFormFields } from './LineFormFields';
 import { QuoteSentNotice } from './LineNotices';
 
@@ -27,12 +30,10 @@ export function EditLineForm({
   failedWriteId,
 }: EditLineFormProps): ReactElement {
   const { t } = useTranslation('saleLines');
-  const navigation = useAppNavigation();
   const language = useLanguage();
-  const deleteLine = useLineDeletion();
+  const confirmDeletion = useLineDeletionConfirmation();
   const failedOperation = useFailedOperation<'updateSaleLine'>(failedWriteId);
-  const [isDeleted, setIsDeleted] = useState(false);
-  const { form, layoutState } = useWriteForm({
+  const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: getLineFormDraftKey(sale.id, line.id),
     failedWriteId,
     schema: createLineFormSchema(language),
@@ -43,33 +44,23 @@ export function EditLineForm({
     buildWrite: fields => buildLineUpdate(line, fields),
   });
 
-  // Navigation waits for the render in which FormLayout stops guarding the screen.
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
-
-  async function deleteAndClose(): Promise<void> {
-    if (await deleteLine(line)) {
-      layoutState.onDiscard?.();
-      setIsDeleted(true);
+  async function deleteLine(): Promise<void> {
+    if (await confirmDeletion(line)) {
+      await submitDeletion(buildLineDeletion(line));
     }
   }
 
   return (
-    <FormLayout
-      title={t('editLine')}
-      {...layoutState}
-      hasUnsavedChanges={layoutState.hasUnsavedChanges && !isDeleted}
-    >
+    <FormLayout title={t('editLine')} {...layoutState}>
       <QuoteSentNotice sale={sale} />
       <LineFormFields sale={sale} form={form} />
       <ListSection>
         <ListRow
           titleColor="danger"
           title={t('deleteLine')}
-          onPress={deleteAndClose}
+          onPress={() => {
+            void deleteLine();
+          }}
         />
       </ListSection>
     </FormLayout>

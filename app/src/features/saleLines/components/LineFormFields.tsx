@@ -14,7 +14,7 @@ import type {
   ItemOption,
   KnownPrice,
 } from '@kulis/app/src/features/suggestions/knownItems';
-import { MoneyField, QuantityField } from '@kulis/app/src/forms';
+import { MoneyField, PhotoField, QuantityField } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import type { LineFields, LineFormValues } from '../lineForm';
@@ -61,33 +61,44 @@ export function LineFormFields({
   }
 
   return (
-    <ListSection
-      footer={isPriceFilled ? describeSource(filledPrice) : undefined}
-    >
-      <View>
-        <ItemNameField
+    <>
+      <ListSection
+        footer={isPriceFilled ? describeSource(filledPrice) : undefined}
+      >
+        <View>
+          <ItemNameField
+            control={control}
+            name="itemName"
+            label={t('fields.itemName')}
+            autoFocus={firstEmptyField === 'itemName'}
+            knownItems={knownItems}
+            onChoose={chooseOption}
+            onSubmitEditing={() => form.setFocus('unitPrice')}
+          />
+        </View>
+        <QuantityField
           control={control}
-          name="itemName"
-          label={t('fields.itemName')}
-          autoFocus={firstEmptyField === 'itemName'}
-          knownItems={knownItems}
-          onChoose={chooseOption}
-          onSubmitEditing={() => form.setFocus('unitPrice')}
+          name="quantity"
+          label={t('fields.quantity')}
         />
-      </View>
-      <QuantityField
-        control={control}
-        name="quantity"
-        label={t('fields.quantity')}
-      />
-      <MoneyField
-        isLastField
-        control={control}
-        name="unitPrice"
-        label={addVatLabel(t('fields.unitPrice'))}
-        placeholder={t('priceLater')}
-        autoFocus={firstEmptyField === 'unitPrice'}
-      />
-    </ListSection>
+        <MoneyField
+          isLastField
+          control={control}
+          name="unitPrice"
+          label={addVatLabel(t('fields.unitPrice'))}
+          placeholder={t('priceLater')}
+          autoFocus={firstEmptyField === 'unitPrice'}
+        />
+      </ListSection>
+      <ListSection>
+        <PhotoField
+          isOptional
+          control={control}
+          name="photoKey"
+          label={t('fields.photo')}
+          subject={sale.projectName}
+        />
+      </ListSection>
+    </>
   );
 }

@@ -8,7 +8,8 @@ import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import { LINE_MOVES, type LineMove, moveLine } from '../lineOrder';
-import { useLineDeletion } from './useLineDeletion';
+import { enqueueLineDeletion } from '../lineWrites';
+import { useLineDeletionConfirmation } from './useLineDeletionConfirmation';
 
 export interface LineActions {
   openMenu(line: SaleLine): void;
@@ -36,7 +37,7 @@ function useCurrentLineActions(sale: LocalSale): LineActions {
   const { writeQueue } = useUserServices();
   const { showError } = useAlerts();
   const showActionMenu = useActionMenu();
-  const deleteLine = useLineDeletion();
+  const confirmDeletion = useLineDeletionConfirmation();
   const currentIds = sale.lines.map(line => line.id);
 
   function saveOrder(saleLineIds: string[]): void {
@@ -56,6 +57,12 @@ function useCurrentLineActions(sale: LocalSale): LineActions {
     const saleLineIds = moveLine(currentIds, line.id, move);
     if (saleLineIds) {
       saveOrder(saleLineIds);
+    }
+  }
+
+  async function deleteLine(line: SaleLine): Promise<void> {
+    if (await confirmDeletion(line)) {
+      await enqueueLineDeletion(writeQueue, line).catch(showError);
     }
   }
 

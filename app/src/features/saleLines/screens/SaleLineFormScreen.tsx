@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -8,6 +8,7 @@ import {
 } from '@kulis/app/src/components';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useFirstLoadedValue } from '@kulis/app/src/hooks/useFirstLoadedValue';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import type {
   ModalParams,
@@ -23,7 +24,9 @@ export function SaleLineFormScreen({
   route,
 }: ScreenProps<'SaleLineForm'>): ReactElement {
   const { t } = useTranslation('saleLines');
-  const { sale, query } = useSale(route.params.saleId);
+  const { sale: currentSale, query } = useSale(route.params.saleId);
+  // Changes are taken against this copy, and a sale that is locked or deleted meanwhile does not close the form.
+  const sale = useFirstLoadedValue(currentSale);
   if (!sale) {
     return (
       <ScreenLayout title={t('editLine')}>
@@ -42,28 +45,22 @@ function LineForm({
   const failedOperation = useFailedOperation<'addSaleLine' | 'updateSaleLine'>(
     failedWriteId,
   );
-  // Changes are taken against this copy, and a sale that is locked meanwhile does not take the form away.
-  const [openedSale] = useState(sale);
   const lineId = failedOperation?.saleLineId ?? saleLineId;
   const isNewLine = !lineId || failedOperation?.type === 'addSaleLine';
-  const refusal = isNewLine
-    ? getAdditionRefusal(openedSale)
-    : getEditRefusal(openedSale);
-  const line = openedSale.lines.find(({ id }) => id === lineId);
+  const refusal = isNewLine ? getAdditionRefusal(sale) : getEditRefusal(sale);
+  const line = sale.lines.find(({ id }) => id === lineId);
 
   // The values of a refused write stay readable even when they cannot be saved.
   if (refusal && !failedOperation) {
     return <FormRefusal error={refusal} />;
   }
   if (isNewLine) {
-    return <NewLineForm sale={openedSale} failedWriteId={failedWriteId} />;
+    return <NewLineForm sale={sale} failedWriteId={failedWriteId} />;
   }
   if (!line) {
     return <FormRefusal error={{ code: 'not_found' }} />;
   }
-  return (
-    <EditLineForm sale={openedSale} line={line} failedWriteId={failedWriteId} />
-  );
+  return <EditLineForm sale={sale} line={line} failedWriteId={failedWriteId} />;
 }
 
 function FormRefusal({ error }: { error: unknown }): ReactElement {

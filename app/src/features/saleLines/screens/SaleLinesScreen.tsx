@@ -97,7 +97,7 @@ function SaleLines({
       footer={
         <>
           <View accessible style={styles.total}>
-            <Text color="secondaryText">
+            <Text color="secondaryText" style={styles.totalLabel}>
               {addVatLabel(t('sales:quoteTotal'))}
             </Text>
             <Text testID="runningTotal" variant="headline">
@@ -132,6 +132,7 @@ function SaleLines({
 }
 
 const styles = StyleSheet.create({
+  totalLabel: { maxWidth: '100%' },
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',

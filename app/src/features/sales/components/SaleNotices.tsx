@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@kulis/app/src/components';
+import { UnpricedLineNotice } from '@kulis/app/src/features/saleLines/components/LineNotices';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
@@ -44,6 +45,7 @@ export function SaleNotices({
           onPress={() => runAction(canAddItems ? 'addItems' : 'photoSale')}
         />
       )}
+      <UnpricedLineNotice sale={sale} />
       {sale.status === 'QuoteSent' && !isManager && (
         <Notice
           tone="blue"
