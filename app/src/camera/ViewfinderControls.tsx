@@ -45,20 +45,29 @@ export function ViewfinderTextButton({
 
 interface ViewfinderHeaderProps {
   title: string;
-  /** One ViewfinderButton. */
+  /** Draws a black bar, for a header that has no viewfinder or photo behind it. */
+  isOpaque?: boolean;
+  /** One control of the size of a ViewfinderButton. */
   children?: ReactNode;
   onClose(): void;
 }
 
 export function ViewfinderHeader({
   title,
+  isOpaque,
   children,
   onClose,
 }: ViewfinderHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
+    <View
+      style={[
+        styles.header,
+        isOpaque && styles.opaqueHeader,
+        { paddingTop: top + SPACING.sm },
+      ]}
+    >
       <StatusBar barStyle="light-content" />
       <ViewfinderButton icon="close" label={t('close')} onPress={onClose} />
       <View style={styles.titlePill}>
@@ -100,6 +109,7 @@ export function ShutterButton({
 const styles = StyleSheet.create({
   button: { backgroundColor: VIEWFINDER_COLORS.scrim },
   textButton: {
+    maxWidth: '100%',
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
@@ -112,6 +122,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+  },
+  opaqueHeader: {
+    paddingBottom: SPACING.sm,
+    backgroundColor: VIEWFINDER_COLORS.background,
   },
   titlePill: {
     flexShrink: 1,

@@ -10,9 +10,8 @@ const en = {
   backToCamera: 'Back to camera',
   hideKeyboard: 'Hide keyboard',
   discardPhoto: 'Discard photo',
-  discardPhotos: 'Discard photos',
-  discardTitle_one: 'Discard this photo?',
-  discardTitle_other: 'Discard {{count}} photos?',
+  reviewPhotos: 'Move or discard the photos',
+  discardTitle: 'Discard this photo?',
   editAddedLine: 'Added {{itemName}}, {{amounts}}. Edit',
 };
 
@@ -28,9 +27,8 @@ const tr: typeof en = {
   backToCamera: 'Kameraya dön',
   hideKeyboard: 'Klavyeyi kapat',
   discardPhoto: 'Fotoğrafı sil',
-  discardPhotos: 'Fotoğrafları sil',
-  discardTitle_one: 'Bu fotoğraf silinsin mi?',
-  discardTitle_other: '{{count}} fotoğraf silinsin mi?',
+  reviewPhotos: 'Fotoğrafları taşı ya da sil',
+  discardTitle: 'Bu fotoğraf silinsin mi?',
   editAddedLine: '{{itemName}} eklendi, {{amounts}}. Düzenle',
 };
 

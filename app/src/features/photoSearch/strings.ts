@@ -1,6 +1,7 @@
 const en = {
   title: 'Find by photo',
-  hint: 'Photograph a stray item to see the rentals that had it.',
+  hint: 'Photograph a stray item to see who rented it.',
+  searchedItem: 'Searched item',
   offlineTitle: 'Find by photo needs a connection',
   offlineMessage: 'The search starts as soon as you are online.',
   failedTitle: 'The search did not work',
@@ -16,6 +17,7 @@ const en = {
 const tr: typeof en = {
   title: 'Fotoğrafla bul',
   hint: 'Sahipsiz bir ürünün fotoğrafını çekin, hangi kiralamalarda olduğunu görün.',
+  searchedItem: 'Aranan ürün',
   offlineTitle: 'Fotoğrafla bulmak için bağlantı gerekir',
   offlineMessage: 'Bağlantı gelir gelmez arama başlar.',
   failedTitle: 'Arama yapılamadı',

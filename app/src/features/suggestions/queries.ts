@@ -18,6 +18,8 @@ export function createKnownItemsQuery(
   return {
     queryKey: [QUERY_ROOTS.knownItems, firmId ?? null],
     queryFn: () => api.getJson('/known-items', { firmId }),
+    // The response is large, and useKnownItems adds the lines that this phone has edited since.
+    staleTime: 5 * 60_000,
   };
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,9 @@ import {
   useColors,
 } from '@kulis/app/src/theme';
 
+/** With less width, as with large text, the price and the button wrap below the quantity. */
+const MIN_PRICE_GROUP_WIDTH = 150;
+
 interface AmountFieldsProps {
   control: Control<LineFormValues, unknown, LineFields>;
   onSubmit(): void;
@@ -27,6 +30,7 @@ export function AmountFields({
   onSubmit,
 }: AmountFieldsProps): ReactElement {
   const { t } = useTranslation('saleLines');
+  const { fontScale } = useWindowDimensions();
   const colors = useColors();
   const { field, fieldState } = useController({ control, name: 'quantity' });
   return (
@@ -39,24 +43,31 @@ export function AmountFields({
             onChange={field.onChange}
           />
         </View>
-        <View style={styles.price}>
-          <MoneyField
-            isLastField
-            control={control}
-            name="unitPrice"
-            label={t('fields.unitPrice')}
-            placeholder={t('priceLater')}
-            submitBehavior="submit"
-            onSubmitEditing={onSubmit}
+        <View
+          style={[
+            styles.priceGroup,
+            { flexBasis: MIN_PRICE_GROUP_WIDTH * fontScale },
+          ]}
+        >
+          <View style={styles.price}>
+            <MoneyField
+              isLastField
+              control={control}
+              name="unitPrice"
+              label={t('fields.unitPrice')}
+              placeholder={t('priceLater')}
+              submitBehavior="submit"
+              onSubmitEditing={onSubmit}
+            />
+          </View>
+          <IconButton
+            icon="check-bold"
+            label={t('addLine')}
+            color={colors.onAccent}
+            style={[styles.addButton, { backgroundColor: colors.accent }]}
+            onPress={onSubmit}
           />
         </View>
-        <IconButton
-          icon="check-bold"
-          label={t('addLine')}
-          color={colors.onAccent}
-          style={[styles.addButton, { backgroundColor: colors.accent }]}
-          onPress={onSubmit}
-        />
       </View>
       <FieldErrorText error={fieldState.error} />
     </View>
@@ -65,7 +76,13 @@ export function AmountFields({
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  priceGroup: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   // Takes back part of the field's own padding.
   price: { flex: 1, marginLeft: -SPACING.xs, marginRight: -SPACING.md },
   addButton: {

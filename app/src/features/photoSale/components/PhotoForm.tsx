@@ -65,7 +65,9 @@ export function PhotoForm({
         suggestions={suggestions.map(suggestion =>
           applyOpenSalePrice(suggestion, knownItems),
         )}
-        suggestionFallback={<SuggestionFallback isLoading={isLoading} />}
+        suggestionFallback={
+          <SuggestionFallback photoKey={photoKey} isLoading={isLoading} />
+        }
         leading={thumbnail}
         trailing={
           <IconButton

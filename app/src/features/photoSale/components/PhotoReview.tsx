@@ -2,7 +2,6 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CapturedPhoto } from '@kulis/app/src/camera/CapturedPhoto';
 import {
   ViewfinderButton,
   ViewfinderHeader,
@@ -11,6 +10,7 @@ import {
 import { SPACING } from '@kulis/app/src/theme';
 
 import type { PhotoDraft } from '../photoDrafts';
+import { CapturedPhoto } from './CapturedPhoto';
 
 interface PhotoReviewProps {
   photoDrafts: PhotoDraft[];

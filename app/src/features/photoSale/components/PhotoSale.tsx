@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -26,6 +26,9 @@ import { PhotoForm } from './PhotoForm';
 import { PhotoReview } from './PhotoReview';
 import { StatusRow } from './StatusRow';
 
+/** From this scale on, the fields need all the height that the keyboard leaves. */
+const LARGE_FONT_SCALE = 1.3;
+
 interface PhotoSaleProps {
   sale: LocalSale;
   writes: PendingWrite[];
@@ -35,6 +38,7 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
   const { t } = useTranslation(['photoSale', 'saleDetail', 'common']);
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const knownItems = useKnownItems(sale);
@@ -45,12 +49,13 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
     writes,
     selectDraft,
   );
-  const discardDrafts = usePhotoDraftDiscard();
+  const discardDraft = usePhotoDraftDiscard();
   const [prefersReview, setPrefersReview] = useState(photoDrafts.length > 0);
   const photoDraft = photoDrafts.at(selectedIndex);
   const nextDraft = photoDrafts.at(selectedIndex + 1) ?? photoDrafts.at(0);
   const isCameraCovered =
     photoDraft !== undefined && (prefersReview || isKeyboardVisible);
+  const hasRoomForStatus = !isKeyboardVisible || fontScale < LARGE_FONT_SCALE;
   const runningTotal = `${t('saleDetail:lineCount', { count: sale.lineCount })} · ${formatMoney(sale.quoteTotal)}`;
 
   const openLines = (): void => openSaleLinesFromModal(navigation, sale.id);
@@ -71,7 +76,9 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
 
   const panel = (
     <NamingPanel>
-      <StatusRow sale={sale} addedItem={addedItem} onUndo={undoAddition} />
+      {hasRoomForStatus && (
+        <StatusRow sale={sale} addedItem={addedItem} onUndo={undoAddition} />
+      )}
       {photoDraft ? (
         <PhotoForm
           key={photoDraft.photoKey}
@@ -87,7 +94,9 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
             />
           }
           onSubmit={input => addLine(photoDraft, input)}
-          onDiscard={() => discardDrafts([photoDraft])}
+          onDiscard={() => {
+            void discardDraft(photoDraft);
+          }}
         />
       ) : (
         <NamingHint />

@@ -5,22 +5,22 @@ import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import { buildPhotoDraftDeletions, type PhotoDraft } from '../photoDrafts';
 
-/** Returns a function that deletes photo drafts after a confirmation. */
+/** Returns a function that deletes a photo draft after a confirmation. */
 export function usePhotoDraftDiscard(): (
-  photoDrafts: PhotoDraft[],
+  photoDraft: PhotoDraft,
 ) => Promise<void> {
   const { t } = useTranslation(['photoSale', 'common']);
   const { draftStore } = useUserServices();
   const { confirmAction, showError } = useAlerts();
-  return async photoDrafts => {
+  return async photoDraft => {
     const isConfirmed = await confirmAction({
-      title: t('discardTitle', { count: photoDrafts.length }),
+      title: t('discardTitle'),
       confirmLabel: t('common:discard'),
       isDestructive: true,
     });
     if (isConfirmed) {
       await draftStore
-        .changeDrafts(buildPhotoDraftDeletions(photoDrafts))
+        .changeDrafts(buildPhotoDraftDeletions([photoDraft]))
         .catch(showError);
     }
   };

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +7,12 @@ import { ViewfinderHeader } from '@kulis/app/src/camera/ViewfinderControls';
 import { Button, EmptyState, QueryFallback } from '@kulis/app/src/components';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
-import { SPACING, VIEWFINDER_COLORS } from '@kulis/app/src/theme';
+import {
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
 
 import { PhotoSale } from '../components/PhotoSale';
-import { usePhotoDraftDiscard } from '../hooks/usePhotoDraftDiscard';
 import { usePhotoDrafts } from '../photoDrafts';
 
 export function PhotoSaleScreen({
@@ -25,9 +26,11 @@ export function PhotoSaleScreen({
   }
   return (
     <>
-      <View style={styles.header}>
-        <ViewfinderHeader title={t('title')} onClose={navigation.goBack} />
-      </View>
+      <ViewfinderHeader
+        isOpaque
+        title={t('title')}
+        onClose={navigation.goBack}
+      />
       <ScrollView>
         {sale ? <LockedSale sale={sale} /> : <QueryFallback query={query} />}
       </ScrollView>
@@ -38,7 +41,7 @@ export function PhotoSaleScreen({
 function LockedSale({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation(['photoSale', 'saleDetail', 'errors']);
   const photoDrafts = usePhotoDrafts(sale.id);
-  const discardDrafts = usePhotoDraftDiscard();
+  const navigation = useAppNavigation();
   const count = photoDrafts.length;
   return (
     <EmptyState
@@ -51,18 +54,10 @@ function LockedSale({ sale }: { sale: LocalSale }): ReactElement {
     >
       {count > 0 && (
         <Button
-          variant="plain"
-          label={t('discardPhotos')}
-          onPress={() => discardDrafts(photoDrafts)}
+          label={t('reviewPhotos')}
+          onPress={() => navigation.replace('PendingChanges')}
         />
       )}
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    paddingBottom: SPACING.sm,
-    backgroundColor: VIEWFINDER_COLORS.background,
-  },
-});

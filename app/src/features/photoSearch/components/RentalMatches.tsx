@@ -9,9 +9,10 @@ import {
   QueryFallback,
 } from '@kulis/app/src/components';
 import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
+import { useUploadFailure } from '@kulis/app/src/features/suggestions/hooks/useUploadFailure';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { useUserServices } from '@kulis/app/src/services/contexts';
-import { useAppSelector, useIsOnline } from '@kulis/app/src/store/hooks';
+import { useIsOnline } from '@kulis/app/src/store/hooks';
 
 import { createPhotoSearchQuery } from '../queries';
 import { RentalMatchRow } from './RentalMatchRow';
@@ -28,10 +29,7 @@ export function RentalMatches({
   const query = useScreenQuery(
     createPhotoSearchQuery(useUserServices(), photoKey),
   );
-  const uploadFailure = useAppSelector(
-    state =>
-      state.writeQueue.writes.find(write => write.id === photoKey)?.failure,
-  );
+  const uploadFailure = useUploadFailure(photoKey);
   const matches = (query.data?.matches ?? []).map(match => ({
     ...match,
     id: match.line.id,

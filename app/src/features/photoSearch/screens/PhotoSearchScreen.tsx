@@ -1,16 +1,24 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { CameraView } from '@kulis/app/src/camera/CameraView';
-import { CapturedPhoto } from '@kulis/app/src/camera/CapturedPhoto';
 import { ViewfinderHeader } from '@kulis/app/src/camera/ViewfinderControls';
-import { Button, ScreenLayout, Text } from '@kulis/app/src/components';
+import {
+  Button,
+  ScreenLayout,
+  Text,
+  ViewablePhoto,
+} from '@kulis/app/src/components';
 import { useBottomInset } from '@kulis/app/src/hooks/useBottomInset';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
-import { SPACING, VIEWFINDER_COLORS } from '@kulis/app/src/theme';
+import {
+  MIN_TARGET_SIZE,
+  SPACING,
+  VIEWFINDER_COLORS,
+} from '@kulis/app/src/theme';
 
 import { RentalMatches } from '../components/RentalMatches';
 
@@ -58,10 +66,13 @@ export function PhotoSearchScreen({
         />
       }
     >
-      <View style={styles.photo}>
-        <CapturedPhoto photoKey={photoKey} />
-        <ViewfinderHeader title={t('title')} onClose={navigation.goBack} />
-      </View>
+      <ViewfinderHeader isOpaque title={t('title')} onClose={navigation.goBack}>
+        <ViewablePhoto
+          photoKey={photoKey}
+          size={MIN_TARGET_SIZE}
+          caption={t('searchedItem')}
+        />
+      </ViewfinderHeader>
       <RentalMatches photoKey={photoKey} />
     </ScreenLayout>
   );
@@ -74,5 +85,4 @@ const styles = StyleSheet.create({
     color: VIEWFINDER_COLORS.foreground,
     backgroundColor: VIEWFINDER_COLORS.background,
   },
-  photo: { height: '28%' },
 });

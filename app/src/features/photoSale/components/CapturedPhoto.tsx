@@ -2,8 +2,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePhotoUri } from '../media/usePhotoUri';
-import { VIEWFINDER_COLORS } from '../theme';
+import { usePhotoUri } from '@kulis/app/src/media/usePhotoUri';
+import { VIEWFINDER_COLORS } from '@kulis/app/src/theme';
 
 /** Covers its parent with the uncropped photo on black, clear of the status bar. */
 export function CapturedPhoto({
