@@ -37,7 +37,10 @@ export function Notice({
           {message}
         </Text>
         {actionLabel ? (
-          <Text variant="detailStrong" style={{ color: foreground }}>
+          <Text
+            variant="detailStrong"
+            style={[styles.message, { color: foreground }]}
+          >
             {actionLabel}
           </Text>
         ) : null}
