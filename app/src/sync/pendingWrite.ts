@@ -1,6 +1,7 @@
 import type { ErrorBody, ErrorCode, IsoTimestamp } from '@kulis/domain';
 
 import type { LocalErrorCode } from '../api/errors';
+import { groupItems } from '../utils/collections';
 import type { Operation } from './operations';
 
 export interface NewWrite {
@@ -51,11 +52,5 @@ export function groupWrites(
   writes: PendingWrite[],
   field: 'entityId' | 'partitionKey',
 ): Map<string, PendingWrite[]> {
-  const groups = new Map<string, PendingWrite[]>();
-  for (const write of writes) {
-    const group = groups.get(write[field]) ?? [];
-    group.push(write);
-    groups.set(write[field], group);
-  }
-  return groups;
+  return groupItems(writes, write => write[field]);
 }
