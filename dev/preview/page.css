@@ -55,6 +55,12 @@ textarea[dir] {
   outline: none;
 }
 
+/* On a phone a covered screen keeps its layout. Without layout, a list measures its rows as 0 and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 body[data-safe-area='ios'] {
   --inset-top: 59px;
   --inset-bottom: 34px;
