@@ -17,7 +17,7 @@ interface CameraModalProps {
 export function CameraModal(props: CameraModalProps): ReactElement {
   return (
     <Modal
-      animationType="slide"
+      animationType="fade"
       presentationStyle="fullScreen"
       statusBarTranslucent
       navigationBarTranslucent
