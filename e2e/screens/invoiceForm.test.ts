@@ -179,6 +179,28 @@ test('an offline correction keeps a field that someone else changed meanwhile', 
   });
 });
 
+test('a refused correction is edited from Pending changes', async () => {
+  const { sale, device } = await openInvoicedList();
+  await setAirplaneMode(device, true);
+  const otherSale = await createTestSale(server, { status: 'Invoiced' });
+  await openCorrection();
+  await typeText('Invoice number', otherSale.invoice.invoiceNo);
+  await typeText('Amount', '360');
+  await saveForm();
+  await setAirplaneMode(device, false);
+  await pressText(/1 change not saved/);
+
+  await pressButton(/^Edit/);
+  await typeText('Invoice number', 'INV-9');
+  await saveForm();
+
+  await pressButton('Close');
+  expect(await fetchSentInvoice(sale.id)).toMatchObject({
+    invoiceNo: 'INV-9',
+    amount: '360.00',
+  });
+});
+
 test('saving an unchanged invoice queues nothing', async () => {
   const { device } = await openInvoicedList();
   await setAirplaneMode(device, true);

@@ -198,6 +198,15 @@ test('a refused purchase is corrected from the list', async () => {
   expect(screen.queryByText('Not saved')).toBeNull();
 });
 
+test('a refused purchase opens from Pending changes with its values', async () => {
+  await createFailedPurchase();
+  await pressText(/1 change not saved/);
+
+  await pressButton(/^Edit/);
+
+  expect(await screen.findByLabelText('Item name')).toHaveDisplayValue('Globe');
+});
+
 test('a refused purchase can be deleted', async () => {
   const device = await createFailedPurchase();
   await pressText('Not saved');
