@@ -57,10 +57,10 @@ export class TestPhone {
     ).length;
   }
 
-  saveOperation(operation: Operation) {
+  saveOperation(operation: Operation, subject: string = operation.type) {
     return this.services.writeQueue.enqueueWrite({
       operation,
-      subject: operation.type,
+      subject,
     });
   }
 
