@@ -6,7 +6,6 @@ import {
   type IsoDate,
   nameSchema,
   type SaleChanges,
-  saleChangesSchema,
   saleFieldsSchema,
 } from '@kulis/domain';
 import { pickChangedFields } from '@kulis/app/src/forms/changedFields';
@@ -114,8 +113,11 @@ export function applyOperationValues(
   values: SaleFormValues,
   { body, firmName }: SaleFormOperation,
 ): SaleFormValues {
-  // Parsing leaves out the lines and followUp of a creation.
-  const { firmId, newFirmName, ...fields } = saleChangesSchema.parse(body);
+  const { firmId, newFirmName } = body;
+  // A refused body may be invalid, so it is filtered and not parsed.
+  const fields = Object.fromEntries(
+    Object.entries(body).filter(([field]) => field in values),
+  );
   const firm =
     firmId || newFirmName
       ? { id: firmId ?? null, name: firmName }
