@@ -1,14 +1,31 @@
 import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { buildPhotoDraftUpserts } from '@kulis/app/src/features/photoSale/photoDrafts';
-import { advanceSale, createTestSale, createTestWarehouse } from '@kulis/dev/testing/saleFactories';
+import {
+  advanceSale,
+  createTestSale,
+  createTestWarehouse,
+} from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { buildLineAddition, buildSaleCreation } from '@kulis/dev/testing/writeFactories';
+import {
+  buildLineAddition,
+  buildSaleCreation,
+} from '@kulis/dev/testing/writeFactories';
 
-import { createErrorResponse, injectFaults } from '../sync/support/networkFaults';
+import {
+  createErrorResponse,
+  injectFaults,
+} from '../sync/support/networkFaults';
 import { launchOfflinePhone, type TestPhone } from '../sync/support/TestPhone';
-import { findAlert, pressAlertButton, pressButton, pressText, typeText } from './support/actions';
+import {
+  findAlert,
+  pressAlertButton,
+  pressButton,
+  pressText,
+  typeText,
+} from './support/actions';
 import { saveForm } from './support/forms';
 import { expectSavedLines } from './support/photoSale';
 import { launchOnPreparedPhone } from './support/preparedPhone';
@@ -40,13 +57,16 @@ test('a waiting line is listed with its sale', async () => {
 
 test('a change that keeps retrying says why', async () => {
   const { phone } = await queueLine();
-  phone.device.network.interceptRequest = async () => createErrorResponse('storage_full');
+  phone.device.network.interceptRequest = async () =>
+    createErrorResponse('storage_full');
   phone.setOnline(true);
   await launchOnPreparedPhone(server, phone);
 
   await pressText('Sending');
 
-  expect(await screen.findByText(/storage is full.*keeps trying/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/storage is full.*keeps trying/),
+  ).toBeOnTheScreen();
 });
 
 test('Edit replaces a refused line', async () => {
@@ -63,7 +83,9 @@ test('Edit replaces a refused line', async () => {
 
 test('Retry sends a refused change again', async () => {
   const { sale, phone } = await queueLine();
-  injectFaults(phone.device, [{ outcome: 'too_many_lines', isDelivered: false }]);
+  injectFaults(phone.device, [
+    { outcome: 'too_many_lines', isDelivered: false },
+  ]);
   await sendAndOpenFailures(phone);
 
   await pressButton('Retry');
@@ -75,7 +97,10 @@ test('Discard names what depends on the change', async () => {
   const creation = buildSaleCreation(randomUUID());
   const phone = await launchOfflinePhone(server);
   await phone.saveOperation(creation, 'Winter Tale');
-  await phone.saveOperation(buildLineAddition(creation.saleId, 'Top hat', await phone.takePhoto()), 'Top hat');
+  await phone.saveOperation(
+    buildLineAddition(creation.saleId, 'Top hat', await phone.takePhoto()),
+    'Top hat',
+  );
   await sendAndOpenFailures(phone);
 
   await pressButton('Discard');
@@ -91,13 +116,25 @@ test('Discard names what depends on the change', async () => {
 test('a return conflict shows both values', async () => {
   const sale = await createTestSale(server, { status: 'OnRent' });
   const phone = await launchOfflinePhone(server);
-  const line = { saleLineId: sale.lines[0].id, returnedQty: 1, condition: 'damaged' as const, note: 'Torn', expectedVersion: 0 };
-  await phone.saveOperation({ type: 'saveReturnCheck', saleId: sale.id, body: { lines: [line] } });
+  const line = {
+    saleLineId: sale.lines[0].id,
+    returnedQty: 1,
+    condition: 'damaged' as const,
+    note: 'Torn',
+    expectedVersion: 0,
+  };
+  await phone.saveOperation({
+    type: 'saveReturnCheck',
+    saleId: sale.id,
+    body: { lines: [line] },
+  });
   await advanceSale(server, sale, 'Returned');
 
   await sendAndOpenFailures(phone);
 
-  expect(await screen.findByText('Yours: 1 back, 1 damaged, 1 missing, “Torn”')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Yours: 1 back, 1 damaged, 1 missing, “Torn”'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Saved: 2 back')).toBeOnTheScreen();
 });
 
@@ -115,13 +152,17 @@ test('an unnamed photo of a cancelled sale needs attention without any refusal',
   const sale = await createTestSale(server);
   const phone = await launchOfflinePhone(server);
   await phone.services.draftStore.changeDrafts(
-    buildPhotoDraftUpserts([{ photoKey: await phone.takePhoto(), saleId: sale.id, sequenceNumber: 1 }]),
+    buildPhotoDraftUpserts([
+      { photoKey: await phone.takePhoto(), saleId: sale.id, sequenceNumber: 1 },
+    ]),
   );
   await advanceSale(server, sale, 'Cancelled');
 
   await sendAndOpenFailures(phone);
 
-  expect(await screen.findByText('1 unnamed photo could not be added.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('1 unnamed photo could not be added.'),
+  ).toBeOnTheScreen();
 });
 
 test('when the phone no longer has the old header, the move opens the sale form', async () => {
@@ -138,5 +179,7 @@ test('when the phone no longer has the old header, the move opens the sale form'
   await saveForm();
 
   await screen.findByText('Everything has been sent');
-  expect((await server.staffClient.get('/sales')).body.items).toMatchObject([{ projectName: 'Winter Tale', lineCount: 1 }]);
+  expect((await server.staffClient.get('/sales')).body.items).toMatchObject([
+    { projectName: 'Winter Tale', lineCount: 1 },
+  ]);
 });

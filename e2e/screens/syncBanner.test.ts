@@ -5,7 +5,13 @@ import { setUpTestServer } from '@kulis/dev/testing/testServer';
 import { buildLineAddition } from '@kulis/dev/testing/writeFactories';
 
 import { launchOfflinePhone } from '../sync/support/TestPhone';
-import { findAlert, openTab, pressAlertButton, pressText, waitUntilTextDisappears } from './support/actions';
+import {
+  findAlert,
+  openTab,
+  pressAlertButton,
+  pressText,
+  waitUntilTextDisappears,
+} from './support/actions';
 import { setAirplaneMode, signIn } from './support/app';
 import { suspendRequests } from './support/photoSale';
 import { launchOnPreparedPhone } from './support/preparedPhone';
@@ -16,7 +22,9 @@ async function launchWithTwoUnsentPhotos() {
   const sale = await createTestSale(server);
   const phone = await launchOfflinePhone(server);
   for (const itemName of ['Top hat', 'Cane']) {
-    await phone.saveOperation(buildLineAddition(sale.id, itemName, await phone.takePhoto()));
+    await phone.saveOperation(
+      buildLineAddition(sale.id, itemName, await phone.takePhoto()),
+    );
   }
   return launchOnPreparedPhone(server, phone);
 }
@@ -61,7 +69,9 @@ test('Sign in says whose changes are waiting', async () => {
   await pressSignOut();
   await pressAlertButton(device, 'Sign out');
 
-  expect(await screen.findByText(/^Test Staff has 2 photos and 2 changes waiting/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Test Staff has 2 photos and 2 changes waiting/),
+  ).toBeOnTheScreen();
 });
 
 test('the next user sees the sale without the previous user’s pending lines', async () => {

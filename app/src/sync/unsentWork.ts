@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Draft } from '../storage/draftsSlice';
 import type { RootState } from '../store/store';
 import type { UserData } from '../store/userData';
-import type { PendingWrite } from './pendingWrite';
+import { isUpload, type PendingWrite } from './pendingWrite';
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
@@ -32,10 +32,7 @@ export function findUnsentWrites(
   drafts: Record<string, Draft>,
 ): PendingWrite[] {
   const references = collectReferences(writes, drafts);
-  return writes.filter(
-    ({ operation }) =>
-      !('mediaKey' in operation) || references.has(operation.mediaKey),
-  );
+  return writes.filter(write => !isUpload(write) || references.has(write.id));
 }
 
 /** Also finds the ids inside each draft's key and value, whose shape only its feature knows. */
@@ -51,8 +48,7 @@ export function countUnsentWrites(writes: PendingWrite[]): UnsentCounts {
   return {
     photoCount: writes.filter(write => write.operation.type === 'uploadPhoto')
       .length,
-    changeCount: writes.filter(write => !('mediaKey' in write.operation))
-      .length,
+    changeCount: writes.filter(write => !isUpload(write)).length,
     failedCount: writes.filter(write => write.failure).length,
   };
 }

@@ -6,13 +6,13 @@ import { useAppServices } from '@kulis/app/src/services/contexts';
 import { selectUnsentCounts } from '@kulis/app/src/sync/unsentWork';
 
 /** Returns a function that signs out, after a confirmation when changes are unsent or the phone is offline. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(): () => void {
   const { t } = useTranslation('session');
   const { store, sessionManager } = useAppServices();
   const { confirmAction, showError } = useAlerts();
   const summarizeUnsent = useUnsentSummary();
 
-  return async () => {
+  async function confirmAndSignOut(): Promise<void> {
     const state = store.getState();
     const unsent = summarizeUnsent(selectUnsentCounts(state));
     const warnings = [
@@ -28,7 +28,11 @@ export function useSignOut(): () => Promise<void> {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await sessionManager.signOut().catch(showError);
+      await sessionManager.signOut();
     }
+  }
+
+  return () => {
+    confirmAndSignOut().catch(showError);
   };
 }

@@ -81,7 +81,9 @@ export function StrandedSaleCard({
           },
           {
             label: t('common:discard'),
-            onPress: () => discardAll().catch(showError),
+            onPress: () => {
+              discardAll().catch(showError);
+            },
           },
         ]}
       />

@@ -6,6 +6,7 @@ import { IconButton, Text } from '@kulis/app/src/components';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import { useColors } from '@kulis/app/src/theme';
 
 import { useDiscardWrite } from '../hooks/useDiscardWrite';
 import { WriteRow } from './WriteRow';
@@ -22,6 +23,7 @@ export function WaitingWriteRow({
 }: WaitingWriteRowProps): ReactElement {
   const { t } = useTranslation('syncStatus');
   const getErrorMessage = useErrorMessage();
+  const colors = useColors();
   const discardWrite = useDiscardWrite();
   const ids = [write.id, ...write.referencedIds];
   const fraction = useAppSelector(state =>
@@ -50,6 +52,7 @@ export function WaitingWriteRow({
       trailing={
         <IconButton
           icon="trash-can-outline"
+          color={colors.secondaryText}
           label={t('discard.label', { subject: write.subject })}
           onPress={() => discardWrite(write)}
         />

@@ -4,7 +4,7 @@ import { findPhotoDrafts } from '@kulis/app/src/features/photoSale/photoDrafts';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { selectUserData } from '@kulis/app/src/store/userData';
-import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import { isUpload, type PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { countUnsentWrites } from '@kulis/app/src/sync/unsentWork';
 
 import { planDiscard } from '../discardPlan';
@@ -17,7 +17,7 @@ const CONSEQUENCES = [
 ] as const;
 
 /** Returns a function that discards a write after a confirmation that names what depends on it. */
-export function useDiscardWrite(): (write: PendingWrite) => Promise<void> {
+export function useDiscardWrite(): (write: PendingWrite) => void {
   const { t } = useTranslation(['syncStatus', 'common']);
   const { store, writeQueue } = useUserServices();
   const { confirmAction, showError } = useAlerts();
@@ -27,7 +27,7 @@ export function useDiscardWrite(): (write: PendingWrite) => Promise<void> {
     const unlistedCount = changeCount - MAX_LISTED_SUBJECT_COUNT;
     return [
       ...writes
-        .filter(write => !('mediaKey' in write.operation))
+        .filter(write => !isUpload(write))
         .slice(0, MAX_LISTED_SUBJECT_COUNT)
         .map(write => write.subject),
       ...(unlistedCount > 0
@@ -53,7 +53,7 @@ export function useDiscardWrite(): (write: PendingWrite) => Promise<void> {
     ].join('\n\n');
   }
 
-  return async write => {
+  async function confirmAndDiscard(write: PendingWrite): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('discard.title', {
         subject: write.subject || t(`operations.${write.operation.type}`),
@@ -66,12 +66,14 @@ export function useDiscardWrite(): (write: PendingWrite) => Promise<void> {
       return;
     }
     // The write may have been sent while the confirmation was open.
-    await writeQueue
-      .changeWrites(() =>
-        writeQueue.findWrite(write.id)
-          ? planDiscard(selectUserData(store.getState()), write).changes
-          : {},
-      )
-      .catch(showError);
+    await writeQueue.changeWrites(() =>
+      writeQueue.findWrite(write.id)
+        ? planDiscard(selectUserData(store.getState()), write).changes
+        : {},
+    );
+  }
+
+  return write => {
+    confirmAndDiscard(write).catch(showError);
   };
 }

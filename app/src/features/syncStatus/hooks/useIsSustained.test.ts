@@ -6,7 +6,9 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function renderSustained() {
-  return renderHook(condition => useIsSustained(condition, 1000), { initialProps: true });
+  return renderHook(condition => useIsSustained(condition, 1000), {
+    initialProps: true,
+  });
 }
 
 test('a condition that lasts for the duration is sustained', async () => {
