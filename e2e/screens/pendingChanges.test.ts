@@ -97,17 +97,14 @@ test('Discard names what depends on the change', async () => {
   const creation = buildSaleCreation(randomUUID());
   const phone = await launchOfflinePhone(server);
   await phone.saveOperation(creation, 'Winter Tale');
-  await phone.saveOperation(
-    buildLineAddition(creation.saleId, 'Top hat', await phone.takePhoto()),
-    'Top hat',
-  );
+  await phone.saveOperation(buildLineAddition(creation.saleId), 'Top hat');
   await sendAndOpenFailures(phone);
 
   await pressButton('Discard');
 
   expect(await findAlert(phone.device)).toMatchObject({
     title: 'Discard “Winter Tale”?',
-    message: 'Discarded with it: Top hat, 1 photo.\n\nThis cannot be undone.',
+    message: 'Discarded with it: Top hat.\n\nThis cannot be undone.',
   });
   await pressAlertButton(phone.device, 'Discard');
   await screen.findByText('Everything has been sent');
