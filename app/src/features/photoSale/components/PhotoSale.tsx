@@ -12,7 +12,7 @@ import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useKnownItems } from '@kulis/app/src/features/suggestions/hooks/useKnownItems';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
-import { openSaleLinesFromModal } from '@kulis/app/src/navigation/openSale';
+import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
@@ -58,7 +58,8 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
   const hasRoomForStatus = !isKeyboardVisible || fontScale < LARGE_FONT_SCALE;
   const runningTotal = `${t('saleDetail:lineCount', { count: sale.lineCount })} · ${formatMoney(sale.quoteTotal)}`;
 
-  const openLines = (): void => openSaleLinesFromModal(navigation, sale.id);
+  const openLines = (): void =>
+    openSaleScreenFromModal(navigation, 'SaleLines', sale.id);
   const closeScreen = addedItem ? openLines : navigation.goBack;
 
   function importPhoto(
