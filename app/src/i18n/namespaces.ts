@@ -4,6 +4,7 @@ export { photoSaleStrings as photoSale } from '../features/photoSale/strings';
 export { photoSearchStrings as photoSearch } from '../features/photoSearch/strings';
 export { photoViewerStrings as photoViewer } from '../features/photoViewer/strings';
 export { purchasesStrings as purchases } from '../features/purchases/strings';
+export { returnsStrings as returns } from '../features/returns/strings';
 export { saleHistoryStrings as saleHistory } from '../features/saleHistory/strings';
 export { saleLinesStrings as saleLines } from '../features/saleLines/strings';
 export { saleDetailStrings as saleDetail } from '../features/sales/detailStrings';

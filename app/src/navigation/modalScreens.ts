@@ -5,6 +5,9 @@ export { PhotoSaleScreen as PhotoSale } from '../features/photoSale/screens/Phot
 export { PhotoSearchScreen as PhotoSearch } from '../features/photoSearch/screens/PhotoSearchScreen';
 export { PhotoViewerScreen as PhotoViewer } from '../features/photoViewer/screens/PhotoViewerScreen';
 export { PurchaseFormScreen as PurchaseForm } from '../features/purchases/screens/PurchaseFormScreen';
+export { ReturnCameraScreen as ReturnCamera } from '../features/returns/screens/ReturnCameraScreen';
+export { ReturnCheckScreen as ReturnCheck } from '../features/returns/screens/ReturnCheckScreen';
+export { ReturnLineFormScreen as ReturnLineForm } from '../features/returns/screens/ReturnLineFormScreen';
 export { SaleLineFormScreen as SaleLineForm } from '../features/saleLines/screens/SaleLineFormScreen';
 export { ApprovalFormScreen as ApprovalForm } from '../features/sales/screens/ApprovalFormScreen';
 export { SaleFormScreen as SaleForm } from '../features/sales/screens/SaleFormScreen';

@@ -3,6 +3,7 @@
 export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';
 export { InvoiceListScreen as InvoiceList } from '../features/invoices/screens/InvoiceListScreen';
 export { PurchaseListScreen as PurchaseList } from '../features/purchases/screens/PurchaseListScreen';
+export { ReturnListScreen as ReturnList } from '../features/returns/screens/ReturnListScreen';
 export { SaleHistoryScreen as SaleHistory } from '../features/saleHistory/screens/SaleHistoryScreen';
 export { SaleLinesScreen as SaleLines } from '../features/saleLines/screens/SaleLinesScreen';
 export { SaleDetailScreen as SaleDetail } from '../features/sales/screens/SaleDetailScreen';

@@ -46,7 +46,7 @@ export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement {
   );
 }
 
-function LinkedSaleRow({
+export function LinkedSaleRow({
   sale,
   label,
 }: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@kulis/app/src/components';
+import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/UnsavedReturnNotice';
 import { UnpricedLineNotice } from '@kulis/app/src/features/saleLines/components/LineNotices';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
@@ -46,6 +47,7 @@ export function SaleNotices({
         />
       )}
       <UnpricedLineNotice sale={sale} />
+      <UnsavedReturnNotice saleId={sale.id} />
       {sale.status === 'QuoteSent' && !isManager && (
         <Notice
           tone="blue"

@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@kulis/app/src/components';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
+
+import { useLineStates } from '../hooks/useReturnDrafts';
+import { countProgress } from '../returnDrafts';
+
+/** Its height never changes, because the rows below it must not move. */
+export function ChecklistProgress({ sale }: { sale: LocalSale }): ReactElement {
+  const { t } = useTranslation('returns');
+  const colors = useColors();
+  const { lineCount, returnedCount, missingCount } = countProgress(
+    useLineStates(sale),
+  );
+  const missingPrefix =
+    missingCount > 0
+      ? `${t('counts.missing', { count: missingCount })} · `
+      : '';
+  const progressText = t('progress', { returnedCount, lineCount });
+  return (
+    <View style={styles.progress}>
+      <View>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.count}
+        >
+          {progressText}
+        </Text>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+        >
+          {missingPrefix + sale.projectName}
+        </Text>
+      </View>
+
+      <View
+        accessible
+        role="progressbar"
+        aria-label={progressText}
+        aria-valuemin={0}
+        aria-valuemax={lineCount}
+        aria-valuenow={returnedCount}
+        style={[styles.track, { backgroundColor: colors.separator }]}
+      >
+        <View
+          style={{ flexGrow: returnedCount, backgroundColor: colors.success }}
+        />
+        <View
+          style={{ flexGrow: missingCount, backgroundColor: colors.danger }}
+        />
+        <View style={{ flexGrow: lineCount - returnedCount - missingCount }} />
+      </View>
+    </View>
+  );
+}
+
+export function ChecklistHint(): ReactElement {
+  const { t } = useTranslation('returns');
+  return (
+    <Text variant="caption" color="secondaryText" style={styles.hint}>
+      {t('check.hint')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  count: { fontVariant: ['tabular-nums'] },
+  track: {
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+  hint: {
+    marginHorizontal: 2 * SPACING.lg,
+    marginTop: SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+});

@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
+import {
+  Button,
+  GroupedList,
+  Notice,
+  ScreenLayout,
+} from '@kulis/app/src/components';
+import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+
+import type { ReturnSave } from '../hooks/useReturnSave';
+import type { ConflictChoices } from '../refusedSaves';
+import { ConflictCard } from './ConflictCard';
+
+/** The refused save stays in the queue until every line is settled, so leaving loses nothing. */
+export function ConflictForm({
+  saleId,
+  save,
+}: {
+  saleId: string;
+  save: ReturnSave;
+}): ReactElement {
+  const { t } = useTranslation(['returns', 'common']);
+  const [choices, setChoices] = useState<ConflictChoices>({});
+  // Without pending writes: what the server accepts depends on the check that it has.
+  const { data: serverSale } = useScreenQuery(
+    createSaleDetailQuery(useUserServices().api, saleId),
+  );
+  const groups = save.conflicts.map(conflict => ({
+    key: conflict.saleLine.id,
+    items: [{ id: conflict.saleLine.id, conflict }],
+  }));
+  const openCount = groups.filter(({ key }) => !choices[key]).length;
+
+  return (
+    <ScreenLayout
+      title={t('conflict.title')}
+      footer={
+        <Button
+          label={
+            openCount > 0
+              ? t('conflict.openCount', { count: openCount })
+              : t('common:save')
+          }
+          isDisabled={openCount > 0}
+          isLoading={save.status !== 'editing'}
+          onPress={() => save.settleConflicts(choices)}
+        />
+      }
+    >
+      <GroupedList
+        groups={groups}
+        header={
+          <Notice
+            tone="amber"
+            icon="account-multiple-outline"
+            message={t('conflict.message')}
+          />
+        }
+        renderItem={({ id, conflict }) => (
+          <ConflictCard
+            conflict={conflict}
+            choice={choices[id]}
+            isCheckComplete={serverSale?.returnCheck?.complete ?? false}
+            onChoose={side => setChoices({ ...choices, [id]: side })}
+          />
+        )}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Text } from '@kulis/app/src/components';
+import { SPACING, useColors } from '@kulis/app/src/theme';
+
+import { useLineResult } from '../hooks/useLineResult';
+import {
+  getCurrentLine,
+  hasInvalidDraft,
+  type LineState,
+} from '../returnDrafts';
+import { RETURN_GROUP_STYLES } from '../returnGroups';
+
+interface LineLabelProps {
+  lineState: LineState;
+  maxFontSizeMultiplier?: number;
+}
+
+/** The item name above its result. The result takes exactly one line, so the height never depends on it. */
+export function LineLabel({
+  lineState,
+  maxFontSizeMultiplier = 2,
+}: LineLabelProps): ReactElement {
+  const { t } = useTranslation('returns');
+  const line = getCurrentLine(lineState);
+  const { resultText, groupName } = useLineResult(lineState.saleLine, line);
+  const color =
+    useColors().tones[RETURN_GROUP_STYLES[groupName].tone].foreground;
+
+  function getStatusText(): string {
+    if (hasInvalidDraft(lineState)) {
+      return t('check.noteNeeded');
+    }
+    return lineState.draft
+      ? t('check.unsavedResult', { result: resultText })
+      : resultText;
+  }
+
+  return (
+    <View style={styles.shrinking}>
+      <Text numberOfLines={2} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+        {lineState.saleLine.itemName}
+      </Text>
+      <View style={styles.status}>
+        {line?.photoKey ? <Icon name="camera" color={color} size={14} /> : null}
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={[styles.shrinking, { color }]}
+        >
+          {getStatusText()}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinking: { flexShrink: 1 },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 18,
+  },
+});

@@ -1,0 +1,210 @@
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  HeaderButton,
+  IconButton,
+  Text,
+  ViewablePhoto,
+} from '@kulis/app/src/components';
+import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useDevice } from '@kulis/app/src/services/contexts';
+import { useIsOnline } from '@kulis/app/src/store/hooks';
+import { SPACING } from '@kulis/app/src/theme';
+
+import { buildPhotoLink } from '../draftEdits';
+import { useDraftEdit } from '../hooks/useDraftEdit';
+import { useLineProposals } from '../hooks/useLineProposals';
+import {
+  getCurrentLine,
+  getUnlinkedPhotoKey,
+  type LineState,
+} from '../returnDrafts';
+import { LineOption } from './LineOption';
+import { LinePicker } from './LinePicker';
+
+const NEW_PHOTO_SIZE = 120;
+
+interface PhotoLinkPanelProps {
+  saleId: string;
+  photoKey: string;
+  /** The number of unlinked photos, this one included. */
+  photoCount: number;
+  lineStates: LineState[];
+  onLinked(saleLineId: string): void;
+}
+
+/** Shows a new photo beside its proposed lines. Only the user's tap links it. */
+export function PhotoLinkPanel({
+  saleId,
+  photoKey,
+  photoCount,
+  lineStates,
+  onLinked,
+}: PhotoLinkPanelProps): ReactElement {
+  const { t } = useTranslation(['returns', 'common']);
+  const { haptics } = useDevice();
+  const { confirmAction } = useAlerts();
+  const editDrafts = useDraftEdit();
+  const { proposals, isLoading } = useLineProposals(
+    saleId,
+    photoKey,
+    lineStates,
+  );
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = (): void => setIsPickerOpen(true);
+
+  async function linkPhoto(lineState: LineState): Promise<void> {
+    const confirmation = {
+      title: t('camera.replaceTitle'),
+      message: t('camera.replaceMessage', {
+        itemName: lineState.saleLine.itemName,
+      }),
+      confirmLabel: t('camera.replace'),
+      isDestructive: true,
+    };
+    if (
+      getCurrentLine(lineState)?.photoKey &&
+      !(await confirmAction(confirmation))
+    ) {
+      return;
+    }
+    haptics.triggerFeedback('success');
+    onLinked(lineState.saleLine.id);
+    await editDrafts(buildPhotoLink(lineState, photoKey));
+  }
+
+  async function deletePhoto(): Promise<void> {
+    if (
+      await confirmAction({
+        title: t('camera.deleteTitle'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      })
+    ) {
+      await editDrafts({ [getUnlinkedPhotoKey(saleId, photoKey)]: null });
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.growing}
+        >
+          {photoCount > 1
+            ? t('unlinkedPhotos', { count: photoCount })
+            : t('camera.question')}
+        </Text>
+        <IconButton
+          icon="delete-outline"
+          label={t('camera.deletePhoto')}
+          onPress={deletePhoto}
+        />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.newPhoto}>
+          <ViewablePhoto
+            photoKey={photoKey}
+            size={NEW_PHOTO_SIZE}
+            caption={t('camera.newPhoto')}
+          />
+          <HeaderButton
+            label={t('camera.allLines')}
+
+            onPress={openPicker}
+          />
+        </View>
+        <ScrollView
+          style={styles.growing}
+          contentContainerStyle={styles.proposals}
+        >
+          {proposals.map(lineState => (
+            <LineOption
+              key={lineState.saleLine.id}
+              lineState={lineState}
+              maxFontSizeMultiplier={1.3}
+              onSelect={linkPhoto}
+            />
+          ))}
+          {proposals.length === 0 && (
+            <ProposalFallback isLoading={isLoading} onChooseLine={openPicker} />
+          )}
+        </ScrollView>
+      </View>
+      {isPickerOpen && (
+        <LinePicker
+          photoKey={photoKey}
+          lineStates={lineStates}
+          onSelect={linkPhoto}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Has no button while loading, because a proposal could replace it under the finger. */
+function ProposalFallback({
+  isLoading,
+  onChooseLine,
+}: {
+  isLoading: boolean;
+  onChooseLine(): void;
+}): ReactElement {
+  const { t } = useTranslation('returns');
+  const failureKey = useIsOnline() ? 'camera.noProposal' : 'camera.offline';
+  return (
+    <View style={styles.fallback}>
+      {isLoading && <ActivityIndicator />}
+      <Text
+        aria-live="polite"
+        variant="detail"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.3}
+        style={styles.message}
+      >
+        {t(isLoading ? 'camera.matching' : failureKey)}
+      </Text>
+      {!isLoading && (
+        <Button label={t('camera.chooseLine')} onPress={onChooseLine} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  growing: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.lg,
+  },
+  newPhoto: {
+    width: NEW_PHOTO_SIZE,
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
+  proposals: { flexGrow: 1 },
+  fallback: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  message: { textAlign: 'center' },
+});

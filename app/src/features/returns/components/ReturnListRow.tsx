@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReturnSummaryLine } from '@kulis/domain';
+import {
+  ListRow,
+  PhotoRow,
+  Text,
+  ViewablePhoto,
+} from '@kulis/app/src/components';
+import { SPACING } from '@kulis/app/src/theme';
+
+export interface ReturnListItem extends ReturnSummaryLine {
+  id: string;
+  /** The line's units in the group that lists it. */
+  unitCount: number;
+}
+
+export function ReturnListRow({
+  item: { saleLine, returnLine, unitCount },
+}: {
+  item: ReturnListItem;
+}): ReactElement {
+  const { t } = useTranslation('returns');
+  const rowProps = {
+    title: saleLine.itemName,
+    value: t('list.unitShare', { unitCount, quantity: saleLine.quantity }),
+    subtitle: returnLine?.note,
+  };
+  if (!returnLine?.photoKey) {
+    return <PhotoRow photoKey={saleLine.photoKey} {...rowProps} />;
+  }
+
+  const labeledPhotos = [
+    { photoKey: saleLine.photoKey, label: t('outgoingPhoto') },
+    { photoKey: returnLine.photoKey, label: t('returnPhoto') },
+  ];
+  return (
+    <>
+      <ListRow {...rowProps} />
+      <View style={styles.photos}>
+        {labeledPhotos.map(({ photoKey, label }) => (
+          <View key={label} style={styles.photo}>
+            <ViewablePhoto
+              photoKey={photoKey}
+              size={88}
+              caption={`${saleLine.itemName} – ${label}`}
+            />
+            <Text variant="caption" color="secondaryText">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: 10,
+  },
+  photo: { alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,143 @@
+import {
+  buildReturnCheck,
+  buildSaleLine,
+} from '@kulis/dev/testing/saleFixtures';
+
+import {
+  buildCheckIn,
+  buildLineEdit,
+  buildPhotoLink,
+  buildUndo,
+} from './draftEdits';
+import { listChangedLines } from './returnDrafts';
+
+const LINE_KEY = 'returnLine/sale-1/line-1';
+const saleLine = buildSaleLine({ quantity: 2 });
+
+function buildLine(fields = {}) {
+  return buildReturnCheck(fields).lines[0];
+}
+
+const PARTLY_RETURNED = buildLine({
+  returnedQty: 1,
+  damagedQty: 1,
+  condition: null,
+  note: 'Torn',
+});
+const MISSING = { condition: 'missing', returnedQty: 0, missingQty: 2 };
+
+test('checking in the rest of a line keeps its damage and note', () => {
+  const changes = buildCheckIn({
+    saleLine,
+    savedLine: PARTLY_RETURNED,
+    draft: null,
+  });
+
+  expect(changes[LINE_KEY].value.line).toMatchObject({
+    condition: 'damaged',
+    returnedQty: 2,
+    damagedQty: 1,
+    note: 'Torn',
+  });
+});
+
+test('undoing a check-in restores the unsaved count before it', () => {
+  const draft = { line: PARTLY_RETURNED, baseLine: null };
+  const checkIn = buildCheckIn({ saleLine, savedLine: null, draft })[LINE_KEY]
+    .value;
+
+  const changes = buildUndo({ saleLine, savedLine: null, draft: checkIn });
+
+  expect(changes).toEqual({ [LINE_KEY]: { value: draft, mediaKeys: [] } });
+});
+
+test('linking a photo keeps counts that were already entered', () => {
+  const savedLine = buildLine({ returnedQty: 1, missingQty: 1 });
+
+  const changes = buildPhotoLink(
+    { saleLine, savedLine, draft: null },
+    'photo-1',
+  );
+
+  expect(changes[LINE_KEY].value.line).toMatchObject({
+    returnedQty: 1,
+    missingQty: 1,
+    photoKey: 'photo-1',
+  });
+});
+
+test('linking a photo to a missing line marks it back', () => {
+  const changes = buildPhotoLink(
+    { saleLine, savedLine: buildLine(MISSING), draft: null },
+    'photo-1',
+  );
+
+  expect(changes[LINE_KEY].value.line).toMatchObject({
+    condition: 'ok',
+    returnedQty: 2,
+  });
+});
+
+test('a replaced photo stays referenced while Undo can restore it', () => {
+  const draft = { line: buildLine({ photoKey: 'photo-1' }), baseLine: null };
+
+  const changes = buildPhotoLink(
+    { saleLine, savedLine: null, draft },
+    'photo-2',
+  );
+
+  expect(changes[LINE_KEY].mediaKeys).toEqual(['photo-2', 'photo-1']);
+});
+
+test('editing a line back to its saved result deletes its draft', () => {
+  const savedLine = buildLine({ version: 4 });
+  const draft = { line: buildLine(MISSING), baseLine: savedLine };
+
+  expect(buildLineEdit({ saleLine, savedLine, draft }, buildLine())).toEqual({
+    [LINE_KEY]: null,
+  });
+});
+
+test('a second edit keeps the base of the first', () => {
+  const draft = { line: buildLine(), baseLine: null };
+
+  const changes = buildLineEdit(
+    { saleLine, savedLine: PARTLY_RETURNED, draft },
+    buildLine(MISSING),
+  );
+
+  expect(changes[LINE_KEY].value.baseLine).toBeNull();
+});
+
+test.each([
+  ['was never saved', null, null, 0],
+  ['was first saved by another user', null, buildLine(), 0],
+  ['is unchanged', buildLine({ version: 3 }), buildLine({ version: 3 }), 3],
+  [
+    'was changed by another user',
+    buildLine(),
+    buildLine({ ...MISSING, version: 3 }),
+    1,
+  ],
+  [
+    'has the seen result under a later version',
+    buildLine(),
+    buildLine({ version: 2 }),
+    2,
+  ],
+  [
+    'has another result under the seen version',
+    buildLine(),
+    buildLine(MISSING),
+    0,
+  ],
+])(
+  'expectedVersion is that of the seen result when the line %s',
+  (_title, baseLine, savedLine, expectedVersion) => {
+    const draft = { line: PARTLY_RETURNED, baseLine };
+
+    expect(listChangedLines([{ saleLine, savedLine, draft }])).toMatchObject([
+      { expectedVersion },
+    ]);
+  },
+);

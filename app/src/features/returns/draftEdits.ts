@@ -1,0 +1,119 @@
+import type { ReturnLine } from '@kulis/domain';
+import type { DraftChanges } from '@kulis/app/src/storage/draftsSlice';
+
+import {
+  buildLineDraftChange,
+  buildUnlinkedPhoto,
+  getCurrentLine,
+  getUnlinkedPhotoKey,
+  type LineState,
+} from './returnDrafts';
+import { createFullyReturnedLine, hasSameResult } from './returnLines';
+
+/** Leaves no draft when `line` says what is already saved. */
+export function buildLineEdit(
+  lineState: LineState,
+  line: ReturnLine,
+): DraftChanges {
+  const { saleLine, savedLine } = lineState;
+  const isUnchanged = savedLine
+    ? hasSameResult(savedLine, line)
+    : isBlank(line);
+  return buildLineDraftChange(
+    saleLine,
+    isUnchanged ? null : { line, baseLine: getBaseLine(lineState) },
+  );
+}
+
+export function buildCheckIn(lineState: LineState): DraftChanges {
+  return buildUndoableEdit(
+    lineState,
+    createFullyReturnedLine(lineState.saleLine, getCurrentLine(lineState)),
+  );
+}
+
+/** Checks the line in, unless its returned units have already been counted. */
+export function buildPhotoLink(
+  lineState: LineState,
+  photoKey: string,
+): DraftChanges {
+  const { saleLine } = lineState;
+  const currentLine = getCurrentLine(lineState);
+  const line =
+    currentLine?.condition === 'ok' || currentLine?.condition === 'damaged'
+      ? currentLine
+      : createFullyReturnedLine(saleLine, currentLine);
+  return {
+    ...buildUndoableEdit(lineState, { ...line, photoKey }),
+    [getUnlinkedPhotoKey(saleLine.saleId, photoKey)]: null,
+  };
+}
+
+/** Marks one returned unit as damaged. The line cannot be saved until it has a note. */
+export function buildDamageMark(lineState: LineState): DraftChanges {
+  const line = getCurrentLine(lineState);
+  return line?.condition === 'ok'
+    ? buildUndoableEdit(lineState, {
+        ...line,
+        condition: 'damaged',
+        damagedQty: 1,
+      })
+    : {};
+}
+
+export function canUndo({ draft }: LineState): boolean {
+  return draft?.undo !== undefined;
+}
+
+/** Returns the line with the latest undoable edit that was made at or after sinceMs. */
+export function findLastUndoableLine(
+  lineStates: LineState[],
+  sinceMs: number,
+): LineState | undefined {
+  const getEditTime = ({ draft }: LineState): number =>
+    draft?.undo?.editedAtMs ?? 0;
+  return lineStates
+    .filter(lineState => getEditTime(lineState) >= sinceMs)
+    .sort((left, right) => getEditTime(right) - getEditTime(left))[0];
+}
+
+/** Reverts the line's last one-tap edit. A photo that it linked becomes unlinked again. */
+export function buildUndo({ saleLine, draft }: LineState): DraftChanges {
+  if (!draft?.undo) {
+    return {};
+  }
+  const { photoKey } = draft.line;
+  const { previousDraft } = draft.undo;
+  const previousLine = previousDraft?.line ?? draft.baseLine;
+  return {
+    ...buildLineDraftChange(saleLine, previousDraft),
+    ...(photoKey &&
+      photoKey !== previousLine?.photoKey &&
+      buildUnlinkedPhoto(saleLine.saleId, photoKey)),
+  };
+}
+
+function buildUndoableEdit(
+  lineState: LineState,
+  line: ReturnLine,
+): DraftChanges {
+  return buildLineDraftChange(lineState.saleLine, {
+    line,
+    baseLine: getBaseLine(lineState),
+    undo: { previousDraft: lineState.draft, editedAtMs: Date.now() },
+  });
+}
+
+/** A draft hides the saved line, so a later change is still based on what the first one saw. */
+function getBaseLine({ savedLine, draft }: LineState): ReturnLine | null {
+  return draft ? draft.baseLine : savedLine;
+}
+
+function isBlank({
+  condition,
+  returnedQty,
+  note,
+  photoKey,
+}: ReturnLine): boolean {
+  return !condition && returnedQty === 0 && !note && !photoKey;
+}

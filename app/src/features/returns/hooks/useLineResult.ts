@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  type ReturnLine,
+  type SaleLine,
+  summarizeReturnLine,
+} from '@kulis/domain';
+
+import { listLineGroups, type ReturnGroupName } from '../returnGroups';
+
+interface LineResult {
+  /** Such as "2 damaged · 1 missing · 7 OK". */
+  resultText: string;
+  /** The first group in which the line has units. */
+  groupName: ReturnGroupName;
+}
+
+export function useLineResult(
+  saleLine: SaleLine,
+  line: ReturnLine | null,
+): LineResult {
+  const { t } = useTranslation('returns');
+  const summary = summarizeReturnLine(saleLine, line);
+  const groupNames = listLineGroups(summary);
+  return {
+    resultText: groupNames
+      .map(name => t(`counts.${name}`, { count: summary[`${name}Qty`] }))
+      .join(' · '),
+    groupName: groupNames[0],
+  };
+}

@@ -1,0 +1,158 @@
+import { z } from 'zod';
+
+import {
+  type FieldErrors,
+  optionalNoteSchema,
+  resolveReturnLine,
+  RETURN_CONDITIONS,
+  type ReturnCondition,
+  type ReturnLine,
+  type SaleLine,
+  validateReturnLine,
+} from '@kulis/domain';
+
+export const REMAINDER_STATES = ['outstanding', 'missing'] as const;
+
+// Text that is not a number gives NaN, which is refused later and only while its field is shown.
+const countSchema = z.number().catch(NaN);
+
+const valuesSchema = z.object({
+  condition: z.enum(RETURN_CONDITIONS),
+  returnedQty: countSchema,
+  damagedQty: countSchema,
+  /** What became of the units that did not come back; null until the user answers. */
+  remainder: z.enum(REMAINDER_STATES).nullable(),
+  note: optionalNoteSchema,
+  photoKey: z.string().nullable(),
+});
+
+export type ReturnLineValues = z.input<typeof valuesSchema>;
+
+/** The values of hidden fields are those that they should show when they appear. */
+export function getReturnLineValues(
+  saleLine: SaleLine,
+  line: ReturnLine | null,
+  isCheckComplete: boolean,
+): ReturnLineValues {
+  return {
+    condition: line?.condition ?? (line?.damagedQty ? 'damaged' : 'ok'),
+    returnedQty:
+      line && line.condition !== 'missing'
+        ? line.returnedQty
+        : saleLine.quantity,
+    damagedQty: line?.damagedQty || 1,
+    remainder: isCheckComplete ? 'missing' : getRemainder(line),
+    note: line?.note ?? '',
+    photoKey: line?.photoKey ?? null,
+  };
+}
+
+function getRemainder(line: ReturnLine | null): ReturnLineValues['remainder'] {
+  if (line?.condition === null) {
+    return 'outstanding';
+  }
+  return line?.missingQty ? 'missing' : null;
+}
+
+export function createReturnLineSchema(
+  saleLine: SaleLine,
+  isCheckComplete: boolean,
+): z.ZodType<ReturnLine, ReturnLineValues> {
+  return valuesSchema.transform((values, context) => {
+    const fieldErrors = {
+      ...validateCounts(values, saleLine),
+      ...validateRemainder(values, saleLine, isCheckComplete),
+    };
+    for (const [field, message] of Object.entries(fieldErrors)) {
+      context.addIssue({ code: 'custom', path: [field], message });
+    }
+    return createLine(values, saleLine, getStoredCondition(values, saleLine));
+  });
+}
+
+/** Returns the number of units that the form must ask about. */
+export function getRemainderQty(
+  {
+    condition,
+    returnedQty,
+  }: Pick<ReturnLineValues, 'condition' | 'returnedQty'>,
+  { quantity }: SaleLine,
+): number {
+  return condition !== 'missing' && returnedQty < quantity
+    ? quantity - returnedQty
+    : 0;
+}
+
+export function appendPhrase(
+  note: string | null | undefined,
+  phrase: string,
+): string {
+  const text = note?.replace(/[\s,]+$/, '');
+  return text ? `${text}, ${phrase}` : phrase;
+}
+
+function getStoredCondition(
+  values: ReturnLineValues,
+  saleLine: SaleLine,
+): ReturnCondition | null {
+  if (
+    getRemainderQty(values, saleLine) > 0 &&
+    values.remainder === 'outstanding'
+  ) {
+    return null;
+  }
+  return values.returnedQty === 0 ? 'missing' : values.condition;
+}
+
+function createLine(
+  values: ReturnLineValues,
+  saleLine: SaleLine,
+  condition: ReturnCondition | null,
+): ReturnLine {
+  const damagedQty = values.condition === 'damaged' ? values.damagedQty : 0;
+  return resolveReturnLine(
+    {
+      ...values,
+      saleLineId: saleLine.id,
+      damagedQty,
+      condition,
+      expectedVersion: 0,
+    },
+    saleLine.quantity,
+  );
+}
+
+function validateCounts(
+  values: ReturnLineValues,
+  saleLine: SaleLine,
+): FieldErrors {
+  // With ok, a count of 0 is valid: the remainder then decides the condition.
+  const line = createLine(
+    values,
+    saleLine,
+    values.condition === 'ok' ? null : values.condition,
+  );
+  const invalidField = (['returnedQty', 'damagedQty'] as const).find(
+    field => !Number.isInteger(line[field]),
+  );
+  return invalidField
+    ? { [invalidField]: 'invalid' }
+    : validateReturnLine(line, saleLine.quantity);
+}
+
+function validateRemainder(
+  values: ReturnLineValues,
+  saleLine: SaleLine,
+  isCheckComplete: boolean,
+): FieldErrors {
+  if (
+    getRemainderQty(values, saleLine) === 0 ||
+    values.remainder === 'missing'
+  ) {
+    return {};
+  }
+  if (values.remainder === null) {
+    return { remainder: 'required' };
+  }
+  return isCheckComplete ? { remainder: 'condition_required' } : {};
+}

@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { CameraView } from '@kulis/app/src/camera/CameraView';
+import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
+import { DismissButton, QueryFallback } from '@kulis/app/src/components';
+import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useBottomInset } from '@kulis/app/src/hooks/useBottomInset';
+import {
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+import { useColors } from '@kulis/app/src/theme';
+
+import { LastLinkBar } from '../components/LastLinkBar';
+import { LastLinkPanel } from '../components/LastLinkPanel';
+import { PhotoLinkPanel } from '../components/PhotoLinkPanel';
+import { useLineStates, useUnlinkedPhotos } from '../hooks/useReturnDrafts';
+import { buildUnlinkedPhoto, countProgress } from '../returnDrafts';
+
+/** Fixed, so that the shutter never moves. */
+const PANEL_HEIGHT = 244;
+
+export function ReturnCameraScreen({
+  route,
+}: ScreenProps<'ReturnCamera'>): ReactElement {
+  const { sale, query } = useSale(route.params.saleId);
+  if (!sale) {
+    return (
+      <SafeAreaView>
+        <DismissButton labelKey="close" />
+        <QueryFallback query={query} />
+      </SafeAreaView>
+    );
+  }
+  return <ReturnCamera sale={sale} />;
+}
+
+function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
+  const { t } = useTranslation('returns');
+  const navigation = useAppNavigation();
+  const { localMedia } = useUserServices();
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+  const lineStates = useLineStates(sale);
+  const photos = useUnlinkedPhotos(sale.id);
+  const [lastLinkedLineId, setLastLinkedLineId] = useState<string>();
+  const lastLinkedLine = lineStates.find(
+    ({ saleLine, draft }) =>
+      saleLine.id === lastLinkedLineId && draft?.line.photoKey,
+  );
+
+  function importPhoto(temporaryUri: string): Promise<string> {
+    setLastLinkedLineId(undefined);
+    return localMedia.importPhoto(temporaryUri, {
+      subject: sale.projectName,
+      createDrafts: photoKey => buildUnlinkedPhoto(sale.id, photoKey),
+    });
+  }
+
+  const panel = (
+    <View
+      style={{
+        height: PANEL_HEIGHT + bottomInset,
+        paddingBottom: bottomInset,
+        backgroundColor: colors.card,
+      }}
+    >
+      {photos.length > 0 ? (
+        <PhotoLinkPanel
+          key={photos[0].photoKey}
+          saleId={sale.id}
+          photoKey={photos[0].photoKey}
+          photoCount={photos.length}
+          lineStates={lineStates}
+          onLinked={setLastLinkedLineId}
+        />
+      ) : (
+        <LastLinkPanel lineState={lastLinkedLine} />
+      )}
+    </View>
+  );
+  // With only the hint, the panel is the camera's footer, which gives way when the permission is denied.
+  const isPanelEmpty = photos.length === 0 && !lastLinkedLine;
+
+  return (
+    <>
+      <CameraView
+        allowsMultiple
+        title={t('progress', countProgress(lineStates))}
+        accessory={
+          <ViewfinderTextButton
+            label={t('review')}
+            onPress={navigation.goBack}
+          />
+        }
+        footer={isPanelEmpty && panel}
+        onPhoto={importPhoto}
+        onClose={navigation.goBack}
+      />
+      {photos.length > 0 && lastLinkedLine && (
+        <LastLinkBar lineState={lastLinkedLine} />
+      )}
+      {!isPanelEmpty && panel}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
+import {
+  type SaleState,
+  useSale,
+} from '@kulis/app/src/features/sales/hooks/useSale';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
+import {
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
+
+import { Checklist } from '../components/Checklist';
+import { ConflictForm } from '../components/ConflictForm';
+import { useReturnSave } from '../hooks/useReturnSave';
+
+/** Takes up the sale's refused save whether or not failedWriteId names it, because it blocks every later one. */
+export function ReturnCheckScreen({
+  route,
+}: ScreenProps<'ReturnCheck'>): ReactElement {
+  const { t } = useTranslation('returns');
+  const { sale, writes, query } = useSale(route.params.saleId);
+  if (!sale) {
+    return (
+      <ScreenLayout title={t('check.title')}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return <ReturnCheck sale={sale} writes={writes} query={query} />;
+}
+
+function ReturnCheck({
+  sale,
+  writes,
+  query,
+}: SaleState & { sale: LocalSale }): ReactElement {
+  const navigation = useAppNavigation();
+  const save = useReturnSave(sale, writes);
+
+  // Navigation waits for the render in which the screen stops guarding its unsaved changes.
+  useEffect(() => {
+    if (save.status === 'saved') {
+      openSaleScreenFromModal(navigation, 'ReturnList', sale.id);
+    }
+  }, [navigation, sale.id, save.status]);
+
+  if (save.conflicts.length === 0) {
+    return <Checklist sale={sale} query={query} save={save} />;
+  }
+  // The key clears the choices when settling meets a new conflict.
+  const key = save.conflicts
+    .map(({ remote }) => `${remote.saleLineId}/${remote.version}`)
+    .join();
+  return <ConflictForm key={key} saleId={sale.id} save={save} />;
+}

@@ -1,0 +1,137 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReturnLine, SaleLine } from '@kulis/domain';
+import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
+import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { FormLayout, hasFields, useDraftForm } from '@kulis/app/src/forms';
+import {
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+
+import { ReturnLineFields } from '../components/ReturnLineFields';
+import { buildLineEdit } from '../draftEdits';
+import { useDraftEdit } from '../hooks/useDraftEdit';
+import {
+  getCurrentLine,
+  getFormDraftKey,
+  getLineDraftKey,
+  hasInvalidDraft,
+  type LineDraft,
+  type LineState,
+} from '../returnDrafts';
+import { createReturnLineSchema, getReturnLineValues } from '../returnLineForm';
+import { indexReturnLines } from '../returnLines';
+
+export function ReturnLineFormScreen({
+  route,
+}: ScreenProps<'ReturnLineForm'>): ReactElement {
+  const { t } = useTranslation('returns');
+  const { sale, query } = useSale(route.params.saleId);
+  const saleLine = sale?.lines.find(({ id }) => id === route.params.saleLineId);
+  if (!sale || !saleLine) {
+    return (
+      <ScreenLayout title={t('form.title')}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return <ReturnLineForm key={saleLine.id} sale={sale} saleLine={saleLine} />;
+}
+
+/** Done changes the draft of the return check; only the check's Save sends it. */
+function ReturnLineForm({
+  sale,
+  saleLine,
+}: {
+  sale: LocalSale;
+  saleLine: SaleLine;
+}): ReactElement {
+  const { t } = useTranslation(['returns', 'common']);
+  const navigation = useAppNavigation();
+  const { draftStore, device } = useUserServices();
+  const editDrafts = useDraftEdit();
+  // Read once: a result that another user saves while the form is open is a conflict, not the base of this edit.
+  const [lineState] = useState<LineState>(() => ({
+    saleLine,
+    savedLine: indexReturnLines(sale.returnCheck).get(saleLine.id) ?? null,
+    draft:
+      draftStore.getDraftValue<LineDraft>(
+        getLineDraftKey(sale.id, saleLine.id),
+      ) ?? null,
+  }));
+  const isCheckComplete = sale.returnCheck?.complete ?? false;
+  const draftKey = getFormDraftKey(sale.id, saleLine.id);
+  const { form, hasChanges, isDraftRestored, setPersistenceEnabled } =
+    useDraftForm({
+      draftKey,
+      schema: createReturnLineSchema(saleLine, isCheckComplete),
+      initialValues: getReturnLineValues(
+        saleLine,
+        getCurrentLine(lineState),
+        isCheckComplete,
+      ),
+    });
+  const [isDone, setIsDone] = useState(false);
+  const { subscribe, trigger, formState } = form;
+  const hasErrors = hasFields(formState.errors);
+
+  useEffect(() => {
+    if (isDraftRestored || hasInvalidDraft(lineState)) {
+      void trigger();
+    }
+  }, [isDraftRestored, lineState, trigger]);
+
+  // The rules span fields, and react-hook-form updates only the error of the field that changed.
+  useEffect(
+    () =>
+      hasErrors
+        ? subscribe({ formState: { values: true }, callback: () => trigger() })
+        : undefined,
+    [hasErrors, subscribe, trigger],
+  );
+
+  // Navigation waits for the render in which FormLayout stops guarding the screen.
+  useEffect(() => {
+    if (isDone) {
+      navigation.goBack();
+    }
+  }, [isDone, navigation]);
+
+  async function applyLine(line: ReturnLine): Promise<void> {
+    setPersistenceEnabled(false);
+    const isStored = await editDrafts({
+      ...buildLineEdit(lineState, line),
+      [draftKey]: null,
+    });
+    setPersistenceEnabled(!isStored);
+    setIsDone(isStored);
+  }
+
+  function discardChanges(): void {
+    setPersistenceEnabled(false);
+    void editDrafts({ [draftKey]: null });
+  }
+
+  return (
+    <FormLayout
+      title={t('form.title')}
+      saveLabel={t('common:done')}
+      hasUnsavedChanges={hasChanges && !isDone}
+      isSaving={formState.isSubmitting}
+      isDraftRestored={isDraftRestored}
+      saveError={null}
+      onSave={() =>
+        form.handleSubmit(applyLine, () =>
+          device.haptics.triggerFeedback('error'),
+        )()
+      }
+      onDiscard={discardChanges}
+    >
+      <ReturnLineFields form={form} saleLine={saleLine} />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,170 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { summarizeReturnCheck } from '@kulis/domain';
+import {
+  Button,
+  GroupedList,
+  Notice,
+  QueryFallback,
+  ScreenLayout,
+} from '@kulis/app/src/components';
+import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
+import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
+import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
+import {
+  type SaleState,
+  useSale,
+} from '@kulis/app/src/features/sales/hooks/useSale';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
+import {
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
+import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
+
+import { ChargeSection } from '../components/ChargeSection';
+import { ReturnHeadline } from '../components/ReturnHeadline';
+import {
+  type ReturnListItem,
+  ReturnListRow,
+} from '../components/ReturnListRow';
+import { UnsavedReturnNotice } from '../components/UnsavedReturnNotice';
+import { findRefusedSave } from '../refusedSaves';
+import { listLineGroups, RETURN_GROUP_NAMES } from '../returnGroups';
+
+export function ReturnListScreen({
+  route,
+}: ScreenProps<'ReturnList'>): ReactElement {
+  const { t } = useTranslation('returns');
+  const { sale, writes, query } = useSale(route.params.saleId);
+  if (!sale) {
+    return (
+      <ScreenLayout title={t('list.title')}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return <ReturnList sale={sale} writes={writes} query={query} />;
+}
+
+function ReturnList({
+  sale,
+  writes,
+  query,
+}: SaleState & { sale: LocalSale }): ReactElement {
+  const { t } = useTranslation('returns');
+  const navigation = useAppNavigation();
+  const getErrorMessage = useErrorMessage();
+  const { progress, shareReturnReport } = useSaleDocuments(sale.id);
+  const charges = useLinkedSales(sale).followUpSales.filter(
+    ({ followUpKind, status }) =>
+      followUpKind === 'DamageCharge' && status !== 'Cancelled',
+  );
+  const summary = useMemo(
+    () => summarizeReturnCheck(sale.lines, sale.returnCheck?.lines ?? []),
+    [sale.lines, sale.returnCheck],
+  );
+  const groups = useMemo(
+    () =>
+      RETURN_GROUP_NAMES.map(groupName => {
+        const items = summary[groupName].lines.map((line): ReturnListItem => ({
+          ...line,
+          id: line.saleLine.id,
+          // A line in several groups shows its note and return photo in the first only.
+          returnLine:
+            listLineGroups(line)[0] === groupName ? line.returnLine : null,
+          unitCount: line[`${groupName}Qty`],
+        }));
+        const count = items.reduce((sum, item) => sum + item.unitCount, 0);
+        return {
+          key: groupName,
+          title: t(`condition.${groupName}`),
+          detail: t('list.unitCount', { count }),
+          items,
+        };
+      }),
+    [summary, t],
+  );
+  const refusedSave = findRefusedSave(writes, sale.id);
+  const hasDamageOrLoss =
+    summary.damaged.lineCount + summary.missing.lineCount > 0;
+  const isChargeDue = hasDamageOrLoss && charges.length === 0;
+  const isComplete = summary.outstanding.lineCount === 0;
+
+  const openCheck = (): void =>
+    navigation.navigate('ReturnCheck', { saleId: sale.id });
+  const openChargeForm = (): void =>
+    navigation.navigate('SaleForm', {
+      followUp: { parentSaleId: sale.id, kind: 'DamageCharge' },
+    });
+
+  function renderMainAction(): ReactElement | null {
+    if (!isComplete) {
+      return <Button label={t('list.continueReturn')} onPress={openCheck} />;
+    }
+    return isChargeDue ? (
+      <Button label={t('list.charge')} onPress={openChargeForm} />
+    ) : null;
+  }
+
+  return (
+    <ScreenLayout
+      title={t('list.title')}
+      actions={[
+        {
+          icon: 'pencil-outline',
+          label: t('list.correctReturn'),
+          onPress: openCheck,
+        },
+        {
+          icon: 'share-variant-outline',
+          label: t('list.share'),
+          onPress: shareReturnReport,
+        },
+      ]}
+      footer={renderMainAction()}
+    >
+      <GroupedList
+        groups={groups}
+        query={query}
+        renderItem={renderRow}
+        header={
+          <>
+            {refusedSave && (
+              <Notice
+                tone="red"
+                icon="cloud-alert-outline"
+                message={getErrorMessage(refusedSave.failure)}
+                actionLabel={t('conflict.settle')}
+                onPress={openCheck}
+              />
+            )}
+            <UnsavedReturnNotice saleId={sale.id} />
+            <ReturnHeadline
+              sale={sale}
+              summary={summary}
+              syncState={getSyncState(
+                writes.filter(
+                  write => write.operation.type === 'saveReturnCheck',
+                ),
+              )}
+            />
+            {(hasDamageOrLoss || charges.length > 0) && (
+              <ChargeSection
+                charges={charges}
+                onCharge={hasDamageOrLoss ? openChargeForm : undefined}
+              />
+            )}
+          </>
+        }
+      />
+      <DocumentProgressOverlay progress={progress} />
+    </ScreenLayout>
+  );
+}
+
+function renderRow(item: ReturnListItem): ReactElement {
+  return <ReturnListRow item={item} />;
+}
