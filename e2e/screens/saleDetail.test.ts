@@ -32,9 +32,7 @@ test('amounts are labelled as excluding VAT when the company has a rate', async 
 
   await openSale('Winter Tale');
 
-  expect(
-    await screen.findByText('Approved amount (excl. VAT)'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Amounts (excl. VAT)')).toBeOnTheScreen();
 });
 
 test('a partial return shows its progress', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Invoice } from '@kulis/domain';
+import { buildFileName, type Invoice } from '@kulis/domain';
 import { ListRow, ListSection } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import type { DocumentOpener } from '@kulis/app/src/features/documents/hooks/useDocumentOpener';
@@ -28,12 +28,12 @@ export function SaleAmounts({
   const addVatLabel = useVatLabel();
   const quoteDifference = useQuoteDifference(approvedAmount, quoteTotal);
 
-  function openInvoice({ pdfKey }: Invoice): void {
+  function openInvoice({ invoiceNo, pdfKey }: Invoice): void {
     if (isManager) {
       navigation.navigate('InvoiceForm', { saleId: sale.id });
       return;
     }
-    const fileName = `${t('saleDetail:invoice')} ${sale.saleNumber}.pdf`;
+    const fileName = buildFileName([t('saleDetail:invoice'), invoiceNo], 'pdf');
     void openDocument('view', () => ({
       mediaKey: pdfKey,
       fileName,
