@@ -3,10 +3,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, ViewablePhoto } from '../components';
+import { Button, Icon, Touchable, ViewablePhoto } from '../components';
 import { useAlerts } from '../hooks/useAlerts';
 import { useUserServices } from '../services/contexts';
-import { SPACING, useColors } from '../theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, VIEWFINDER_COLORS } from '../theme';
 import { CameraModal } from './CameraModal';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -35,7 +35,6 @@ export function PhotoField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const { device, localMedia } = useUserServices();
   const { showError } = useAlerts();
-  const colors = useColors();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const caption = subject || label;
 
@@ -65,11 +64,16 @@ export function PhotoField<Values extends FieldValues, Output>({
     <FieldFrame label={label} error={fieldState.error}>
       <View style={styles.row}>
         {field.value ? (
-          <ViewablePhoto
-            photoKey={field.value}
-            size={PHOTO_SIZE}
-            caption={caption}
-          />
+          <View>
+            <ViewablePhoto
+              photoKey={field.value}
+              size={PHOTO_SIZE}
+              caption={caption}
+            />
+            {isOptional && (
+              <RemoveButton onPress={() => field.onChange(null)} />
+            )}
+          </View>
         ) : null}
         <View style={[styles.buttons, !field.value && styles.buttonRow]}>
           <Button
@@ -87,15 +91,6 @@ export function PhotoField<Values extends FieldValues, Output>({
             onPress={() => chooseFromGallery().catch(showError)}
           />
         </View>
-        {isOptional && field.value ? (
-          <IconButton
-            icon="close-circle"
-            color={colors.secondaryText}
-            label={t('photoField.remove')}
-            style={styles.removeButton}
-            onPress={() => field.onChange(null)}
-          />
-        ) : null}
       </View>
       {isCameraOpen && (
         <CameraModal
@@ -105,6 +100,21 @@ export function PhotoField<Values extends FieldValues, Output>({
         />
       )}
     </FieldFrame>
+  );
+}
+
+function RemoveButton({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('photoField.remove')}
+      style={styles.removeButton}
+      onPress={onPress}
+    >
+      <View style={styles.removeIcon}>
+        <Icon name="close" color={VIEWFINDER_COLORS.foreground} size={18} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -120,5 +130,18 @@ const styles = StyleSheet.create({
   buttons: { flexGrow: 1, maxWidth: '100%', gap: SPACING.sm },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
   button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  removeButton: { marginHorizontal: -SPACING.md },
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'flex-end',
+    padding: SPACING.xs,
+  },
+  removeIcon: {
+    padding: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: VIEWFINDER_COLORS.scrim,
+  },
 });
