@@ -78,6 +78,14 @@ export function formatMonth(month: IsoMonth, language: Language): string {
   }).format(new Date(`${month}-01`));
 }
 
+/** Returns the abbreviated name without the year, such as "Feb". */
+export function formatMonthName(month: IsoMonth, language: Language): string {
+  return getFormatter(LOCALES[language], {
+    month: 'short',
+    timeZone: 'UTC',
+  }).format(new Date(`${month}-01`));
+}
+
 export function formatTimestamp(
   timestamp: IsoTimestamp,
   language: Language,

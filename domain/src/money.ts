@@ -71,3 +71,10 @@ export function formatMoney(amount: Money, language: Language): string {
   const digits = formatAmount(amount, language);
   return digits.startsWith('-') ? `−₺${digits.slice(1)}` : `₺${digits}`;
 }
+
+/** Returns a percentage without its sign or trailing zeros, such as "20" or "18,5". */
+export function formatVatRate(vatRate: string, language: Language): string {
+  return new Big(vatRate)
+    .toString()
+    .replace('.', NUMBER_SEPARATORS[language].decimal);
+}

@@ -11,6 +11,7 @@ export * from './LaunchScreen';
 export * from './ListRow';
 export * from './ListSection';
 export * from './Logo';
+export * from './MonthPicker';
 export * from './Notice';
 export * from './Photo';
 export * from './PhotoRow';

@@ -1,7 +1,9 @@
 export * from './changedFields';
 export * from './DateField';
+export * from './DeleteSection';
 export * from './FieldFrame';
 export * from './FormLayout';
+export * from './MissingRecordScreen';
 export * from './MoneyField';
 export * from './PasswordField';
 export * from './PhotoField';
@@ -10,5 +12,6 @@ export * from './QuantityField';
 export * from './SelectField';
 export * from './TextField';
 export * from './useDraftForm';
+export * from './useEditedRecord';
 export * from './useRequestForm';
 export * from './useWriteForm';

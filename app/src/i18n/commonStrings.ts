@@ -54,6 +54,11 @@ const en = {
     addFirst: 'Add the first warehouse',
     askManager: 'Ask a manager to add one',
   },
+  monthPicker: {
+    title: 'Choose a month',
+    previous: { month: 'Previous month', year: 'Previous year' },
+    next: { month: 'Next month', year: 'Next year' },
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your saved changes and photos are safe.',
@@ -135,6 +140,11 @@ const tr: typeof en = {
     noneYet: 'Henüz depo yok',
     addFirst: 'İlk depoyu ekleyin',
     askManager: 'Bir yöneticiden eklemesini isteyin',
+  },
+  monthPicker: {
+    title: 'Ay seçin',
+    previous: { month: 'Önceki ay', year: 'Önceki yıl' },
+    next: { month: 'Sonraki ay', year: 'Sonraki yıl' },
   },
   crash: {
     title: 'Bir sorun oluştu',

@@ -1,4 +1,7 @@
+export { companyProfileStrings as companyProfile } from '../features/companyProfile/strings';
+export { directoryStrings as directory } from '../features/directory/strings';
 export { documentsStrings as documents } from '../features/documents/strings';
+export { expensesStrings as expenses } from '../features/expenses/strings';
 export { invoicesStrings as invoices } from '../features/invoices/strings';
 export { photoSaleStrings as photoSale } from '../features/photoSale/strings';
 export { photoSearchStrings as photoSearch } from '../features/photoSearch/strings';
@@ -12,6 +15,7 @@ export { salesStrings as sales } from '../features/sales/strings';
 export { sessionStrings as session } from '../features/session/strings';
 export { settingsStrings as settings } from '../features/settings/strings';
 export { suggestionsStrings as suggestions } from '../features/suggestions/strings';
+export { summaryStrings as summary } from '../features/summary/strings';
 export { syncStatusStrings as syncStatus } from '../features/syncStatus/strings';
 export { commonStrings as common } from './commonStrings';
 export { errorStrings as errors } from './errorStrings';

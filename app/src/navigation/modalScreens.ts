@@ -1,5 +1,9 @@
 // Each export is named after its route in ModalParams.
 
+export { CompanyProfileFormScreen as CompanyProfileForm } from '../features/companyProfile/screens/CompanyProfileFormScreen';
+export { FirmFormScreen as FirmForm } from '../features/directory/screens/FirmFormScreen';
+export { WarehouseFormScreen as WarehouseForm } from '../features/directory/screens/WarehouseFormScreen';
+export { ExpenseFormScreen as ExpenseForm } from '../features/expenses/screens/ExpenseFormScreen';
 export { InvoiceFormScreen as InvoiceForm } from '../features/invoices/screens/InvoiceFormScreen';
 export { PhotoSaleScreen as PhotoSale } from '../features/photoSale/screens/PhotoSaleScreen';
 export { PhotoSearchScreen as PhotoSearch } from '../features/photoSearch/screens/PhotoSearchScreen';

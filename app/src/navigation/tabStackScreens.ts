@@ -1,6 +1,9 @@
 // Each export is named after its route in TabStackParams.
 
+export { FirmListScreen as FirmList } from '../features/directory/screens/FirmListScreen';
+export { WarehouseListScreen as WarehouseList } from '../features/directory/screens/WarehouseListScreen';
 export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';
+export { ExpenseListScreen as ExpenseList } from '../features/expenses/screens/ExpenseListScreen';
 export { InvoiceListScreen as InvoiceList } from '../features/invoices/screens/InvoiceListScreen';
 export { PurchaseListScreen as PurchaseList } from '../features/purchases/screens/PurchaseListScreen';
 export { ReturnListScreen as ReturnList } from '../features/returns/screens/ReturnListScreen';
@@ -9,3 +12,4 @@ export { SaleLinesScreen as SaleLines } from '../features/saleLines/screens/Sale
 export { SaleDetailScreen as SaleDetail } from '../features/sales/screens/SaleDetailScreen';
 export { SaleListScreen as SaleList } from '../features/sales/screens/SaleListScreen';
 export { SettingsScreen as Settings } from '../features/settings/screens/SettingsScreen';
+export { SummaryScreen as Summary } from '../features/summary/screens/SummaryScreen';

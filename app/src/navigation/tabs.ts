@@ -34,6 +34,14 @@ export const TABS: TabDefinition[] = [
     focusedIcon: 'archive',
   },
   {
+    name: 'SummaryTab',
+    initialRouteName: 'Summary',
+    labelKey: 'summary',
+    icon: 'chart-box-outline',
+    focusedIcon: 'chart-box',
+    isManagerOnly: true,
+  },
+  {
     name: 'SettingsTab',
     initialRouteName: 'Settings',
     labelKey: 'settings',

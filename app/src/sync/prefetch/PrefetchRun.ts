@@ -1,6 +1,14 @@
 import { hashKey, type QueryClient } from '@tanstack/react-query';
 
-import { MAX_PAGE_SIZE, type Page, type SaleHeader } from '@kulis/domain';
+import {
+  DEFAULT_BUSINESS_TIME_ZONE,
+  getBusinessDate,
+  getMonth,
+  MAX_PAGE_SIZE,
+  type Page,
+  type ReferenceData,
+  type SaleHeader,
+} from '@kulis/domain';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError, NetworkError } from '../../api/errors';
@@ -16,7 +24,11 @@ import {
   selectFirmIdsToPrefetch,
   selectSalesToPrefetch,
 } from './activeSales';
-import { listTabQueries, type PrefetchQuery } from './defaultQueries';
+import {
+  listManagerQueries,
+  listTabQueries,
+  type PrefetchQuery,
+} from './defaultQueries';
 
 const LIST_MAX_AGE_MS = 60_000;
 const KNOWN_ITEMS_MAX_AGE_MS = 60 * 60_000;
@@ -49,6 +61,7 @@ export class PrefetchRun {
     const selectedSales = selectSalesToPrefetch(activeSales);
     await this.fetchChangedSales(selectedSales);
     await this.fetchDeactivatedSales(activeSales);
+    await this.fetchManagerQueries();
     for (const firmId of [
       undefined,
       ...selectFirmIdsToPrefetch(selectedSales),
@@ -72,6 +85,23 @@ export class PrefetchRun {
           throw error;
         }
       });
+    }
+  }
+
+  private async fetchManagerQueries(): Promise<void> {
+    const { api, store, queryClient } = this.services;
+    if (!store.getState().session.user?.isManager) {
+      return;
+    }
+    const referenceData = queryClient.getQueryData<ReferenceData>(
+      createReferenceDataQuery(api).queryKey,
+    );
+    const today = getBusinessDate(
+      new Date(),
+      referenceData?.businessTimeZone ?? DEFAULT_BUSINESS_TIME_ZONE,
+    );
+    for (const query of listManagerQueries(api, getMonth(today))) {
+      await this.fetchIfOlder(query, LIST_MAX_AGE_MS);
     }
   }
 

@@ -3,9 +3,9 @@ import {
   calculateVat,
   formatDate,
   formatIban,
+  formatVatRate,
   hasGoods,
   type Money,
-  NUMBER_SEPARATORS,
 } from '@kulis/domain';
 
 import type { QuoteData } from './documentData';
@@ -54,10 +54,7 @@ export function listQuoteTotals({
     sale.quoteTotal,
     company.vatRate,
   );
-  const rateText = String(Number(company.vatRate)).replace(
-    '.',
-    NUMBER_SEPARATORS[language].decimal,
-  );
+  const rateText = formatVatRate(company.vatRate, language);
   return [
     { label: labels.formatExcludingVat(labels.total), amount: sale.quoteTotal },
     { label: labels.formatVat(rateText), amount: vatAmount },

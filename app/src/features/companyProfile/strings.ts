@@ -1,0 +1,30 @@
+const en = {
+  companyHint: 'Printed on quotes, handover notes and return reports.',
+  legalName: 'Legal name',
+  logo: 'Logo',
+  address: 'Address',
+  vatRate: 'VAT rate (%)',
+  vatHint:
+    'With a rate, quotes add VAT to their total. Prices, approved amounts, invoices and the summary exclude VAT.',
+  quotes: 'Quotes',
+  iban: 'IBAN',
+  quoteValidityDays: 'Quote validity (days)',
+  terms: 'Terms',
+};
+
+const tr: typeof en = {
+  companyHint:
+    'Tekliflerde, teslim tutanaklarında ve iade raporlarında yer alır.',
+  legalName: 'Ticari unvan',
+  logo: 'Logo',
+  address: 'Adres',
+  vatRate: 'KDV oranı (%)',
+  vatHint:
+    'Oran girilirse tekliflerin toplamına KDV eklenir. Fiyatlar, onaylanan tutarlar, faturalar ve özet KDV hariçtir.',
+  quotes: 'Teklifler',
+  iban: 'IBAN',
+  quoteValidityDays: 'Teklif geçerliliği (gün)',
+  terms: 'Koşullar',
+};
+
+export const companyProfileStrings = { en, tr };

@@ -1,0 +1,68 @@
+import type { Firm, Warehouse } from '@kulis/domain';
+import {
+  applyRecordWrites,
+  type LocalRecord,
+} from '@kulis/app/src/sync/pendingRecords';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+
+import { sortByName } from './pendingReferenceData';
+
+export function applyWarehouseWrites(
+  warehouses: Warehouse[],
+  writes: PendingWrite[],
+): LocalRecord<Warehouse>[] {
+  const warehouseWrites = writes.filter(
+    write => 'warehouseId' in write.operation,
+  );
+  return sortByName(
+    applyRecordWrites(warehouses, warehouseWrites, applyWarehouseWrite),
+  );
+}
+
+export function applyFirmWrites(
+  firms: Firm[],
+  writes: PendingWrite[],
+): LocalRecord<Firm>[] {
+  const firmWrites = writes.filter(write => 'firmId' in write.operation);
+  return sortByName(applyRecordWrites(firms, firmWrites, applyFirmWrite));
+}
+
+/** Returns the names of the firms that unsent sales will create. */
+export function listPendingFirmNames(writes: PendingWrite[]): string[] {
+  return writes.flatMap(
+    ({ operation }) =>
+      ('firmName' in operation && operation.body.newFirmName) || [],
+  );
+}
+
+function applyWarehouseWrite(
+  warehouse: Warehouse | undefined,
+  { operation }: PendingWrite,
+): Warehouse | undefined {
+  if (operation.type === 'createWarehouse') {
+    return { ...operation.body, id: operation.warehouseId, isArchived: false };
+  }
+  return warehouse && operation.type === 'updateWarehouse'
+    ? { ...warehouse, ...operation.body }
+    : undefined;
+}
+
+function applyFirmWrite(
+  firm: Firm | undefined,
+  { operation }: PendingWrite,
+): Firm | undefined {
+  if (operation.type === 'createFirm') {
+    return {
+      taxOffice: null,
+      taxNo: null,
+      phone: null,
+      email: null,
+      ...operation.body,
+      id: operation.firmId,
+      isArchived: false,
+    };
+  }
+  return firm && operation.type === 'updateFirm'
+    ? { ...firm, ...operation.body }
+    : undefined;
+}

@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Firm, firmFieldsSchema } from '@kulis/domain';
+import { ListSection } from '@kulis/app/src/components';
+import {
+  DeleteSection,
+  type EditedRecord,
+  FormLayout,
+  MissingRecordScreen,
+  TextField,
+  useEditedRecord,
+  useWriteForm,
+} from '@kulis/app/src/forms';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { usePendingWrites } from '@kulis/app/src/store/hooks';
+
+import { TaxFields } from '../components/TaxFields';
+import {
+  buildFirmOperation,
+  DUPLICATE_NAME_ISSUE,
+  isNameAvailable,
+} from '../directoryForm';
+import { useFirms } from '../hooks/useDirectory';
+import { useReferenceData } from '../hooks/useReferenceData';
+import { listPendingFirmNames } from '../pendingDirectory';
+
+export function FirmFormScreen({
+  route,
+}: ScreenProps<'FirmForm'>): ReactElement {
+  const { firmId, failedWriteId } = route.params;
+  const { t } = useTranslation('directory');
+  const { firms, query } = useFirms();
+  const edited = useEditedRecord(firms, firmId, failedWriteId);
+  return edited ? (
+    <FirmForm edited={edited} firms={firms} />
+  ) : (
+    <MissingRecordScreen title={t('firm.edit')} listQuery={query} />
+  );
+}
+
+function FirmForm({
+  edited,
+  firms,
+}: {
+  edited: EditedRecord<Firm>;
+  firms: Firm[];
+}): ReactElement {
+  const { t } = useTranslation(['directory', 'common']);
+  const { referenceData } = useReferenceData();
+  const pendingFirmNames = listPendingFirmNames(usePendingWrites());
+  const firm = edited.initialRecord;
+  const knownNames = [
+    ...firms,
+    ...(referenceData?.firms ?? []),
+    ...pendingFirmNames.map(name => ({ name })),
+  ];
+  const { form, layoutState, submitDeletion } = useWriteForm({
+    draftKey: `firmForm/${firm?.id ?? 'new'}`,
+    failedWriteId: edited.failedWriteId,
+    schema: firmFieldsSchema.refine(
+      ({ name }) => isNameAvailable(name, edited, knownNames),
+      DUPLICATE_NAME_ISSUE,
+    ),
+    initialValues: {
+      name: firm?.name ?? '',
+      taxOffice: firm?.taxOffice ?? '',
+      taxNo: firm?.taxNo ?? '',
+      phone: firm?.phone ?? '',
+      email: firm?.email ?? '',
+    },
+    buildWrite(fields) {
+      const operation = buildFirmOperation(fields, edited, firms);
+      return operation && { operation, subject: fields.name };
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormLayout title={t(firm ? 'firm.edit' : 'firm.new')} {...layoutState}>
+      <ListSection>
+        <TextField
+          control={control}
+          name="name"
+          label={t('firm.name')}
+          autoCapitalize="words"
+          autoFocus={!firm}
+        />
+      </ListSection>
+      <TaxFields control={control} officeName="taxOffice" numberName="taxNo" />
+      <ListSection title={t('contact')}>
+        <TextField
+          control={control}
+          name="phone"
+          label={t('phone')}
+          placeholder={t('common:optional')}
+          keyboardType="phone-pad"
+        />
+        <TextField
+          control={control}
+          name="email"
+          label={t('email')}
+          placeholder={t('common:optional')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+          isLastField
+        />
+      </ListSection>
+      {firm && (
+        <DeleteSection
+          label={t('firm.delete')}
+          confirmationTitle={t('deleteTitle', { name: firm.name })}
+          confirmationMessage={t('firm.deleteMessage')}
+          onDelete={() =>
+            submitDeletion({
+              subject: firm.name,
+              operation: { type: 'deleteFirm', firmId: firm.id },
+            })
+          }
+        />
+      )}
+    </FormLayout>
+  );
+}

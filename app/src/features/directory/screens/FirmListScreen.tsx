@@ -1,0 +1,73 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { matchesSearch } from '@kulis/domain';
+import {
+  Button,
+  EmptyState,
+  ScreenLayout,
+  SearchField,
+} from '@kulis/app/src/components';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+
+import { DirectoryList } from '../components/DirectoryList';
+import { buildFirmRestoration } from '../directoryForm';
+import { useFirms } from '../hooks/useDirectory';
+
+export function FirmListScreen({
+  navigation,
+}: ScreenProps<'FirmList'>): ReactElement {
+  const { t } = useTranslation(['directory', 'common', 'settings']);
+  const { firms, query } = useFirms();
+  const [search, setSearch] = useState('');
+  const matchingFirms = useMemo(
+    () =>
+      firms.filter(firm =>
+        matchesSearch(`${firm.name} ${firm.taxNo ?? ''}`, search),
+      ),
+    [firms, search],
+  );
+  const openForm = (firmId?: string): void =>
+    navigation.navigate('FirmForm', { firmId });
+
+  return (
+    <ScreenLayout
+      title={t('settings:firms')}
+      actions={[{ icon: 'plus', label: t('firm.new'), onPress: openForm }]}
+    >
+      <DirectoryList
+        records={matchingFirms}
+        query={query}
+        header={
+          <SearchField
+            value={search}
+            placeholder={t('firm.searchPlaceholder')}
+            onChangeText={setSearch}
+          />
+        }
+        getSubtitle={firm => firm.phone ?? firm.email ?? ''}
+        buildRestoration={buildFirmRestoration}
+        onOpen={openForm}
+        emptyState={
+          firms.length > 0 ? (
+            <EmptyState
+              icon="magnify"
+              tone="neutral"
+              title={t('common:noResults')}
+              message={t('firm.noMatchesHint')}
+            />
+          ) : (
+            <EmptyState
+              icon="domain"
+              tone="teal"
+              title={t('firm.empty')}
+              message={t('firm.emptyHint')}
+            >
+              <Button icon="plus" label={t('firm.add')} onPress={openForm} />
+            </EmptyState>
+          )
+        }
+      />
+    </ScreenLayout>
+  );
+}

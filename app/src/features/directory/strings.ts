@@ -1,0 +1,72 @@
+const en = {
+  archived: 'Archived',
+  restore: 'Restore',
+  deleteTitle: 'Delete {{name}}?',
+  taxDetails: 'Tax details',
+  taxOffice: 'Tax office',
+  taxNo: 'Tax number',
+  contact: 'Contact',
+  phone: 'Phone',
+  email: 'Email',
+  warehouse: {
+    new: 'New warehouse',
+    add: 'Add a warehouse',
+    edit: 'Edit warehouse',
+    name: 'Warehouse name',
+    emptyHint: 'Every sale, purchase and expense belongs to a warehouse.',
+    delete: 'Delete warehouse',
+    deleteMessage:
+      'If a sale, purchase or expense uses this warehouse, it is archived instead: those records keep it, and you can restore it.',
+  },
+  firm: {
+    new: 'New firm',
+    add: 'Add a firm',
+    edit: 'Edit firm',
+    name: 'Firm name',
+    searchPlaceholder: 'Name or tax number',
+    noMatchesHint: 'Check the spelling, or add the firm with +.',
+    empty: 'No firms yet',
+    emptyHint: 'Add your customers here, or as you record their first rental.',
+    delete: 'Delete firm',
+    deleteMessage:
+      'If this firm has sales, it is archived instead: those sales keep it, and you can restore it.',
+  },
+};
+
+const tr: typeof en = {
+  archived: 'Arşivlenenler',
+  restore: 'Geri getir',
+  deleteTitle: '{{name}} silinsin mi?',
+  taxDetails: 'Vergi bilgileri',
+  taxOffice: 'Vergi dairesi',
+  taxNo: 'Vergi numarası',
+  contact: 'İletişim',
+  phone: 'Telefon',
+  email: 'E-posta',
+  warehouse: {
+    new: 'Yeni depo',
+    add: 'Depo ekle',
+    edit: 'Depoyu düzenle',
+    name: 'Depo adı',
+    emptyHint: 'Her satış, alım ve gider bir depoya bağlıdır.',
+    delete: 'Depoyu sil',
+    deleteMessage:
+      'Bu depo bir satışta, alımda ya da giderde kullanılıyorsa silinmez, arşivlenir: o kayıtlarda kalır ve geri getirilebilir.',
+  },
+  firm: {
+    new: 'Yeni firma',
+    add: 'Firma ekle',
+    edit: 'Firmayı düzenle',
+    name: 'Firma adı',
+    searchPlaceholder: 'Ad ya da vergi numarası',
+    noMatchesHint: 'Yazımı kontrol edin ya da + ile firmayı ekleyin.',
+    empty: 'Henüz firma yok',
+    emptyHint:
+      'Müşterilerinizi buradan ya da ilk kiralamalarını kaydederken ekleyin.',
+    delete: 'Firmayı sil',
+    deleteMessage:
+      'Bu firmanın satışı varsa silinmez, arşivlenir: o satışlarda kalır ve geri getirilebilir.',
+  },
+};
+
+export const directoryStrings = { en, tr };

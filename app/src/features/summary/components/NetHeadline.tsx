@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { compareMoney, type Money, ZERO_MONEY } from '@kulis/domain';
+import { Badge, Text } from '@kulis/app/src/components';
+import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { SPACING } from '@kulis/app/src/theme';
+
+export function NetHeadline({ netAmount }: { netAmount: Money }): ReactElement {
+  const { t } = useTranslation('summary');
+  const label = useVatLabel()(t('net'));
+  const amountText = useFormatters().formatMoney(netAmount);
+  const sign = compareMoney(netAmount, ZERO_MONEY);
+  return (
+    <View
+      accessible
+      aria-label={`${label}, ${amountText}`}
+      style={styles.headline}
+    >
+      <View style={styles.labelLine}>
+        <Text variant="detailStrong" color="secondaryText">
+          {label}
+        </Text>
+        {sign > 0 && <Badge tone="green" label={t('profit')} />}
+        {sign < 0 && <Badge tone="red" label={t('loss')} />}
+      </View>
+      <Text
+        variant="display"
+        color={sign < 0 ? 'danger' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {amountText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: SPACING.xs, padding: SPACING.lg },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    minHeight: SPACING.xl,
+  },
+});

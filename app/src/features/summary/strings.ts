@@ -1,0 +1,34 @@
+const en = {
+  net: 'Net',
+  profit: 'Profit',
+  loss: 'Loss',
+  sales: 'Sales',
+  expenses: 'Expenses',
+  salesHint: 'Sales are approved amounts, by delivery date.',
+  netPerWarehouse: 'Net per warehouse',
+  topFirms: 'Top firms',
+  noSales: 'No approved sales in {{month}}',
+  unsentChanges: 'Unsent changes on this phone are not in these figures yet.',
+  manageExpenses: 'Manage expenses',
+  shareWorkbook: 'Share monthly workbook',
+  workbookHint: 'An Excel file for your accountant',
+};
+
+const tr: typeof en = {
+  net: 'Net',
+  profit: 'Kâr',
+  loss: 'Zarar',
+  sales: 'Satışlar',
+  expenses: 'Giderler',
+  salesHint: 'Satışlar, teslim tarihine göre onaylanan tutarlardır.',
+  netPerWarehouse: 'Depo başına net',
+  topFirms: 'En çok çalışılan firmalar',
+  noSales: '{{month}} için onaylanan satış yok',
+  unsentChanges:
+    'Bu telefondaki gönderilmemiş değişiklikler henüz bu rakamlara yansımadı.',
+  manageExpenses: 'Giderleri yönet',
+  shareWorkbook: 'Aylık raporu paylaş',
+  workbookHint: 'Muhasebeciniz için Excel dosyası',
+};
+
+export const summaryStrings = { en, tr };

@@ -1,0 +1,114 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/testServer';
+
+import {
+  openTab,
+  pressAlertButton,
+  pressButton,
+  pressText,
+  typeText,
+} from './support/actions';
+import { launchSignedIn, setAirplaneMode } from './support/app';
+import { saveForm } from './support/forms';
+import { openSetting } from './support/settings';
+
+const server = setUpTestServer();
+
+async function launchOnWarehouses() {
+  const device = await launchSignedIn(server, 'manager');
+  await openSetting('Warehouses');
+  return device;
+}
+
+async function createArchivedWarehouse(name) {
+  const { id } = await createTestWarehouse(server, name);
+  await server.managerClient
+    .patch(`/warehouses/${id}`)
+    .send({ isArchived: true })
+    .expect(200);
+  return id;
+}
+
+async function addSaleWithFirstWarehouse(warehouseName) {
+  await openTab('Sales');
+  await pressButton('New sale');
+  await pressText('Add the first warehouse');
+  await typeText('Warehouse name', warehouseName);
+  await pressButton('Save');
+  await pressButton('Firm');
+  await typeText('Search or type a new firm', 'Ada Yapım');
+  await pressText(/Ada Yapım/);
+  await typeText('Project name', 'Winter Tale');
+  await saveForm();
+}
+
+async function expectServerItems(path, expectedItems) {
+  await waitFor(async () => {
+    const response = await server.managerClient.get(path);
+    expect(response.body.items).toMatchObject(expectedItems);
+  });
+}
+
+test('a warehouse renamed offline is listed under its new name as pending', async () => {
+  await createTestWarehouse(server, 'North');
+  const device = await launchOnWarehouses();
+  await pressText('North');
+  await setAirplaneMode(device, true);
+
+  await typeText('Warehouse name', 'South');
+  await saveForm();
+
+  expect(
+    await screen.findByRole('button', { name: /South/ }),
+  ).toHaveTextContent(/Pending/);
+});
+
+test('deleting an unused warehouse removes it', async () => {
+  await createTestWarehouse(server, 'North');
+  const device = await launchOnWarehouses();
+  await pressText('North');
+
+  await pressButton('Delete warehouse');
+  await pressAlertButton(device, 'Delete');
+
+  await expectServerItems('/warehouses', []);
+});
+
+test('the first warehouse can be added from the sale form', async () => {
+  await launchSignedIn(server, 'manager');
+
+  await addSaleWithFirstWarehouse('North');
+
+  await expectServerItems('/sales', [{ warehouseName: 'North' }]);
+});
+
+test('an offline sale is saved in the archived warehouse whose name was added again', async () => {
+  const warehouseId = await createArchivedWarehouse('North');
+  const device = await launchOnWarehouses();
+  await screen.findByText('Archived');
+  await setAirplaneMode(device, true);
+  await addSaleWithFirstWarehouse('NORTH');
+
+  await setAirplaneMode(device, false);
+
+  await expectServerItems('/sales', [{ warehouseId }]);
+});
+
+test('a sale in an archived warehouse that the phone did not know is refused and can be corrected', async () => {
+  const device = await launchOnWarehouses();
+  await screen.findByText('No warehouse yet');
+  await setAirplaneMode(device, true);
+  const warehouseId = await createArchivedWarehouse('North');
+  await addSaleWithFirstWarehouse('North');
+  await setAirplaneMode(device, false);
+
+  await pressText('Review');
+  await pressButton('Edit');
+  await pressButton('Warehouse');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'North' }));
+  await saveForm();
+
+  await expectServerItems('/sales', [{ warehouseId }]);
+});
