@@ -142,7 +142,7 @@ export class QueueProcessor {
     }
     if (failure) {
       await writeQueue.setFailure(write.id, failure);
-      writeSender.refetchIfDrained(write);
+      writeSender.refetchAfterRefusal(write, failure);
       return;
     }
     this.scheduleRetry(write);

@@ -1,13 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/ApiClient';
+import { QUERY_ROOTS } from '../api/queryKeys';
 import type { LocalMedia } from '../media/LocalMedia';
 import type { CachePersister } from '../storage/CachePersister';
 import type { UserStore } from '../store/userStore';
 import { getAffectedQueryFilter } from './affectedQueries';
 import { storeResponse } from './cacheUpdates';
 import type { JsonOperation, UploadOperation } from './operations';
-import type { PendingWrite } from './pendingWrite';
+import type { PendingWrite, WriteFailure } from './pendingWrite';
 import { isPartitionDrained } from './writeOrder';
 import {
   uploadEnded,
@@ -43,8 +44,21 @@ export class WriteSender {
     this.refetchIfDrained(write);
   }
 
+  /** After unknown_reference, the pickers must stop offering the deleted firm or warehouse. */
+  refetchAfterRefusal(
+    write: PendingWrite,
+    { fieldErrors = {} }: WriteFailure,
+  ): void {
+    if (Object.values(fieldErrors).includes('unknown_reference')) {
+      void this.options.queryClient.invalidateQueries({
+        queryKey: [QUERY_ROOTS.referenceData],
+      });
+    }
+    this.refetchIfDrained(write);
+  }
+
   /** A replayed response can be old, and a refusal usually means that another user has changed the record. */
-  refetchIfDrained({ operation, partitionKey }: PendingWrite): void {
+  private refetchIfDrained({ operation, partitionKey }: PendingWrite): void {
     const { store, queryClient } = this.options;
     if (
       !('mediaKey' in operation) &&
