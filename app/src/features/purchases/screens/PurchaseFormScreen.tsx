@@ -1,11 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Purchase, ReferenceData } from '@kulis/domain';
 import {
   EmptyState,
-  ListRow,
-  ListSection,
   QueryFallback,
   ScreenLayout,
 } from '@kulis/app/src/components';
@@ -14,12 +12,11 @@ import {
   getWarehouseName,
   listWarehouseOptions,
 } from '@kulis/app/src/features/directory/warehouseOptions';
-import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
-import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { DeleteSection, FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
-import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { PurchaseOperation } from '@kulis/app/src/sync/operations';
 import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
+import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { PurchaseFormFields } from '../components/PurchaseFormFields';
 import { useInitialPurchase } from '../hooks/useInitialPurchase';
@@ -86,18 +83,9 @@ function PurchaseForm({
   referenceData,
 }: PurchaseFormProps): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
-  const { writeQueue } = useUserServices();
-  const { confirmAction } = useAlerts();
   const saleProject = useSaleProject(saleId);
   const warehouses = listWarehouseOptions(referenceData, purchase);
-  // A new write would be blocked by a failed one, so the form edits that one even when it opens from the list.
-  const [failedWriteId] = useState(
-    () =>
-      requestedWriteId ??
-      writeQueue
-        .getWrites()
-        .find(write => write.failure && write.entityId === purchase?.id)?.id,
-  );
+  const failedWriteId = useFailedWrite(requestedWriteId, purchase?.id)?.id;
   const failedOperation =
     useFailedOperation<PurchaseOperation['type']>(failedWriteId);
   const { form, layoutState, submitDeletion } = useWriteForm({
@@ -119,34 +107,23 @@ function PurchaseForm({
     },
   });
 
-  async function deletePurchase({ id, itemName }: Purchase): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('form.deleteTitle', { itemName }),
-      message: t('form.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await submitDeletion({
-        subject: itemName,
-        operation: { type: 'deletePurchase', purchaseId: id },
-      });
-    }
-  }
-
   return (
     <FormLayout title={title} {...layoutState}>
       <PurchaseFormFields control={form.control} warehouses={warehouses} />
       {purchase && (
-        <ListSection>
-          <ListRow
-            titleColor="danger"
-            title={t('form.delete')}
-            onPress={() => {
-              void deletePurchase(purchase);
-            }}
-          />
-        </ListSection>
+        <DeleteSection
+          label={t('form.delete')}
+          confirmationTitle={t('form.deleteTitle', {
+            itemName: purchase.itemName,
+          })}
+          confirmationMessage={t('form.deleteMessage')}
+          onDelete={() =>
+            submitDeletion({
+              subject: purchase.itemName,
+              operation: { type: 'deletePurchase', purchaseId: purchase.id },
+            })
+          }
+        />
       )}
     </FormLayout>
   );

@@ -16,6 +16,7 @@ import {
   PickerSheet,
   SearchField,
 } from '@kulis/app/src/components';
+import { listPendingFirmNames } from '@kulis/app/src/features/directory/pendingDirectory';
 import { PickerRow } from '@kulis/app/src/forms';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
@@ -122,9 +123,5 @@ function FirmPicker({
 
 /** Returns the firms that unsent sales will create. */
 function listPendingFirms(writes: PendingWrite[]): FirmChoice[] {
-  return writes.flatMap(({ operation }) =>
-    'firmName' in operation && operation.body.newFirmName
-      ? { id: null, name: operation.body.newFirmName }
-      : [],
-  );
+  return listPendingFirmNames(writes).map(name => ({ id: null, name }));
 }
