@@ -17,7 +17,8 @@ import { fillInvoiceForm } from './support/invoices';
 import { saveLineForm, takePhoto } from './support/photoSale';
 import { launchOnPreparedPhone } from './support/preparedPhone';
 import { startPurchase, typeProjectName } from './support/purchases';
-import { chooseSaleAction } from './support/sales';
+import { createRental, saveReturn, toggleLine } from './support/returns';
+import { chooseSaleAction, openSaleAction } from './support/sales';
 
 const server = setUpTestServer();
 
@@ -92,6 +93,24 @@ test('100 queued photos and lines show after a cold start and are saved once, in
   await restartAndReconnect(phone);
 
   expect((await fetchSale(server, sale.id)).lines).toMatchObject(lines);
+});
+
+test('the return of a sale that this phone has never opened is saved once', async () => {
+  const sale = await createRental(server);
+  const phone = await launchColdOffline();
+
+  await openSaleAction('Winter Tale', 'Start return');
+  for (const { itemName } of sale.lines) {
+    await toggleLine(itemName);
+  }
+  expect(await screen.findAllByTestId('photo')).toHaveLength(3);
+  await saveReturn();
+  await restartAndReconnect(phone);
+
+  expect(await fetchSale(server, sale.id)).toMatchObject({
+    status: 'Returned',
+    returnCheck: { lines: [{ version: 1 }, { version: 1 }, { version: 1 }] },
+  });
 });
 
 test('an invoice is saved once with its PDF', async () => {

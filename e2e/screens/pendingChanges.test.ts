@@ -110,7 +110,7 @@ test('Discard names what depends on the change', async () => {
   await screen.findByText('Everything has been sent');
 });
 
-test('a return conflict shows both values', async () => {
+async function openReturnConflict() {
   const sale = await createTestSale(server, { status: 'OnRent' });
   const phone = await launchOfflinePhone(server);
   const line = {
@@ -126,13 +126,24 @@ test('a return conflict shows both values', async () => {
     body: { lines: [line] },
   });
   await advanceSale(server, sale, 'Returned');
-
   await sendAndOpenFailures(phone);
+}
+
+test('a return conflict shows both values', async () => {
+  await openReturnConflict();
 
   expect(
     await screen.findByText('Yours: 1 back, 1 damaged, 1 missing, “Torn”'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Saved: 2 back')).toBeOnTheScreen();
+});
+
+test('Review offers the choice between both values', async () => {
+  await openReturnConflict();
+
+  await pressButton('Review');
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(2);
 });
 
 test('the line of a deleted sale moves to a new Draft, which opens', async () => {

@@ -1,7 +1,6 @@
 import {
   buildPhotoDraftDeletions,
   findPhotoDrafts,
-  getPhotoDraftKey,
 } from '@kulis/app/src/features/photoSale/photoDrafts';
 import {
   type DraftChanges,
@@ -49,7 +48,10 @@ export function planDiscard(
   );
   const removedIds = new Set(changes.removedWriteIds);
   return {
-    changes,
+    changes: {
+      ...changes,
+      editedWrites: revertExpectedVersions(userData.writes, write),
+    },
     discardedWrites: userData.writes.filter(
       ({ id }) => id !== write.id && removedIds.has(id),
     ),
@@ -120,13 +122,13 @@ function planUploadDiscard(
   const draftChanges: DraftChanges = {};
   for (const [draftKey, { value, mediaKeys }] of Object.entries(drafts)) {
     if (mediaKeys.includes(mediaKey)) {
-      draftChanges[draftKey] =
-        draftKey === getPhotoDraftKey(mediaKey)
-          ? null
-          : {
-              value: replaceKey(value, mediaKey, null),
-              mediaKeys: mediaKeys.filter(key => key !== mediaKey),
-            };
+      // A draft that is keyed by its photo has no meaning without it.
+      draftChanges[draftKey] = draftKey.endsWith(mediaKey)
+        ? null
+        : {
+            value: replaceKey(value, mediaKey, null),
+            mediaKeys: mediaKeys.filter(key => key !== mediaKey),
+          };
     }
   }
   return {
@@ -139,6 +141,30 @@ function planUploadDiscard(
     detachedWrites,
     invalidatedWrites,
   };
+}
+
+/** Later saves of a return line count on the discarded one, and would otherwise overwrite a colleague's result. */
+function revertExpectedVersions(
+  writes: PendingWrite[],
+  discardedWrite: PendingWrite,
+): PendingWrite[] {
+  if (discardedWrite.operation.type !== 'saveReturnCheck') {
+    return [];
+  }
+  const lineIds = new Set(
+    discardedWrite.operation.body.lines.map(line => line.saleLineId),
+  );
+  return findDependentWrites(writes, [discardedWrite]).map(write => {
+    if (write.operation.type !== 'saveReturnCheck') {
+      return write;
+    }
+    const lines = write.operation.body.lines.map(line =>
+      lineIds.has(line.saleLineId)
+        ? { ...line, expectedVersion: Math.max(line.expectedVersion - 1, 0) }
+        : line,
+    );
+    return { ...write, operation: { ...write.operation, body: { lines } } };
+  });
 }
 
 function requiresFile(operation: Operation): boolean {

@@ -34,6 +34,8 @@ const en = {
     label: 'Discard {{subject}}',
     title: 'Discard “{{subject}}”?',
     strandedTitle: 'Discard {{unsent}}?',
+    returnLines:
+      'The results of all {{count}} lines in this check are discarded.',
     irreversible: 'This cannot be undone.',
     maybeSent: 'If it has already reached the server, it stays there.',
     discardedWrites: 'Discarded with it: {{subjects}}.',
@@ -118,6 +120,7 @@ const tr: typeof en = {
     label: 'Sil: {{subject}}',
     title: '“{{subject}}” gönderilmeden silinsin mi?',
     strandedTitle: '{{unsent}} silinsin mi?',
+    returnLines: 'Bu kontroldeki {{count}} kalemin hepsinin sonucu silinir.',
     irreversible: 'Bu işlem geri alınamaz.',
     maybeSent: 'Sunucuya zaten ulaştıysa orada kalır.',
     discardedWrites: 'Birlikte silinecekler: {{subjects}}.',

@@ -43,7 +43,14 @@ export function useDiscardWrite(): (write: PendingWrite) => void {
     const hasUnnamedPhotos =
       write.operation.type === 'createSale' &&
       findPhotoDrafts(userData.drafts, write.entityId).length > 0;
+    const returnLineCount =
+      write.operation.type === 'saveReturnCheck'
+        ? write.operation.body.lines.length
+        : 0;
     return [
+      ...(returnLineCount > 1
+        ? [t('discard.returnLines', { count: returnLineCount })]
+        : []),
       ...CONSEQUENCES.filter(name => listSubjects(plan[name])).map(name =>
         t(`discard.${name}`, { subjects: listSubjects(plan[name]) }),
       ),
