@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
 import { pressButton } from './support/actions';
-import { setAirplaneMode } from './support/app';
+import { restartApp, setAirplaneMode } from './support/app';
 import {
   createRental,
   fetchReturnLines,
@@ -17,6 +17,7 @@ import {
   submitLineForm,
   toggleLine,
 } from './support/returns';
+import { openSale } from './support/sales';
 
 const server = setUpTestServer();
 const DENTED = { condition: 'damaged', note: 'Dented' } as const;
@@ -129,4 +130,22 @@ test('a result that is still out cannot be chosen once the check is complete', a
   expect(
     await screen.findByRole('radio', { name: /Yours/, disabled: true }),
   ).toBeOnTheScreen();
+});
+
+test('a conflict that was left open is settled from Pending changes after a restart', async () => {
+  const { sale, device } = await checkConcurrently({ 'Oil lamp': DENTED });
+  await pressButton('Save');
+  await screen.findByText('Already saved');
+  await restartApp(server, device);
+  await openSale('Winter Tale');
+  await pressButton(/was refused/);
+
+  await pressButton('Review');
+  await pressRadio('Already saved');
+  await sendReturn();
+
+  expect(await fetchReturnLines(server, sale.id)).toMatchObject({
+    'Velvet cape': { condition: 'ok' },
+    'Oil lamp': { condition: 'damaged' },
+  });
 });
