@@ -1,12 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import {
-  type SaleState,
-  useSale,
-} from '@kulis/app/src/features/sales/hooks/useSale';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+  type LoadedSaleState,
+  SaleLoader,
+} from '@kulis/app/src/features/sales/components/SaleLoader';
 import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
 import {
   type ScreenProps,
@@ -22,22 +20,15 @@ export function ReturnCheckScreen({
   route,
 }: ScreenProps<'ReturnCheck'>): ReactElement {
   const { t } = useTranslation('returns');
-  const { sale, writes, query } = useSale(route.params.saleId);
-  if (!sale) {
-    return (
-      <ScreenLayout title={t('check.title')}>
-        <QueryFallback query={query} />
-      </ScreenLayout>
-    );
-  }
-  return <ReturnCheck sale={sale} writes={writes} query={query} />;
+  const { saleId } = route.params;
+  return (
+    <SaleLoader saleId={saleId} title={t('check.title')}>
+      {saleState => <ReturnCheck key={saleId} {...saleState} />}
+    </SaleLoader>
+  );
 }
 
-function ReturnCheck({
-  sale,
-  writes,
-  query,
-}: SaleState & { sale: LocalSale }): ReactElement {
+function ReturnCheck({ sale, writes, query }: LoadedSaleState): ReactElement {
   const navigation = useAppNavigation();
   const save = useReturnSave(sale, writes);
 

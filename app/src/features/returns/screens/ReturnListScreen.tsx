@@ -6,17 +6,15 @@ import {
   Button,
   GroupedList,
   Notice,
-  QueryFallback,
   ScreenLayout,
 } from '@kulis/app/src/components';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
-import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
 import {
-  type SaleState,
-  useSale,
-} from '@kulis/app/src/features/sales/hooks/useSale';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+  type LoadedSaleState,
+  SaleLoader,
+} from '@kulis/app/src/features/sales/components/SaleLoader';
+import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import {
   type ScreenProps,
@@ -38,22 +36,15 @@ export function ReturnListScreen({
   route,
 }: ScreenProps<'ReturnList'>): ReactElement {
   const { t } = useTranslation('returns');
-  const { sale, writes, query } = useSale(route.params.saleId);
-  if (!sale) {
-    return (
-      <ScreenLayout title={t('list.title')}>
-        <QueryFallback query={query} />
-      </ScreenLayout>
-    );
-  }
-  return <ReturnList sale={sale} writes={writes} query={query} />;
+  const { saleId } = route.params;
+  return (
+    <SaleLoader saleId={saleId} title={t('list.title')}>
+      {saleState => <ReturnList key={saleId} {...saleState} />}
+    </SaleLoader>
+  );
 }
 
-function ReturnList({
-  sale,
-  writes,
-  query,
-}: SaleState & { sale: LocalSale }): ReactElement {
+function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
   const { t } = useTranslation('returns');
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
