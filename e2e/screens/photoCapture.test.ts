@@ -83,6 +83,19 @@ test('photos chosen together in the gallery are shown from the first', async () 
   expect(await screen.findByText('Photo 1 of 3')).toBeOnTheScreen();
 });
 
+test('naming a photo shows the one after it', async () => {
+  const { device } = await launchPhotoSale(server);
+  device.gallerySelection = Array(3).fill(await createPhotoBytes());
+  await pressButton('Choose from gallery');
+  await screen.findByText('Photo 1 of 3');
+  await pressButton('Next photo');
+
+  await typeText('Item name', 'Wooden sword');
+  await pressButton('Add line');
+
+  expect(await screen.findByText('Photo 2 of 2')).toBeOnTheScreen();
+});
+
 test('a photo that does not fit on the phone is reported', async () => {
   const { device } = await launchPhotoSale(server);
   device.fileStore.isFull = true;

@@ -104,8 +104,6 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
       )}
     </NamingPanel>
   );
-  // An empty panel is the camera's footer, which gives way to the explanation of a denied permission.
-  const isPanelEmpty = !photoDraft && !addedItem;
 
   return (
     <KeyboardAvoidingView
@@ -125,7 +123,8 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
                 onPress={openLines}
               />
             }
-            footer={isPanelEmpty && panel}
+            // As the footer, an empty panel gives way to the explanation of a denied permission.
+            footer={!photoDraft && panel}
             onPhoto={importPhoto}
             onClose={closeScreen}
           />
@@ -141,7 +140,7 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
           />
         )}
       </View>
-      {!isPanelEmpty && panel}
+      {photoDraft && panel}
     </KeyboardAvoidingView>
   );
 }

@@ -97,7 +97,12 @@ function SaleLines({
       footer={
         <>
           <View accessible style={styles.total}>
-            <Text color="secondaryText" style={styles.totalLabel}>
+            <Text
+              variant="detail"
+              maxFontSizeMultiplier={1.5}
+              color="secondaryText"
+              style={styles.totalLabel}
+            >
               {addVatLabel(t('sales:quoteTotal'))}
             </Text>
             <Text testID="runningTotal" variant="headline">
@@ -134,6 +139,7 @@ function SaleLines({
 const styles = StyleSheet.create({
   totalLabel: { maxWidth: '100%' },
   total: {
+    alignItems: 'baseline',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
