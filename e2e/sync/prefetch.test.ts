@@ -52,6 +52,18 @@ test('known items are prefetched for all firms and for the firm of an open sale'
   expect(queries.map(([queryKey]) => queryKey[1])).toEqual([null, sale.firmId]);
 });
 
+test.each([
+  ['manager', 1],
+  ['staff', 0],
+])(
+  'for %s, the summary is requested %i time(s)',
+  async (username, expectedCount) => {
+    const phone = await launchPhone(server, username);
+
+    expect(phone.countRequests('GET', '/summary')).toBe(expectedCount);
+  },
+);
+
 test('only a changed sale is fetched again', async () => {
   const changedSale = await createTestSale(server);
   const unchangedSale = await createTestSale(server);

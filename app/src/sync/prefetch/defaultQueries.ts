@@ -22,8 +22,8 @@ import { createSummaryQuery } from '../../features/summary/queries';
 
 export type PrefetchQuery = RecordQuery<unknown> | ListQuery<unknown>;
 
-/** Returns the queries that every user's tabs open with. */
-export function listStaffQueries(api: ApiClient): PrefetchQuery[] {
+/** Returns the queries that the user's tabs open with. */
+export function listTabQueries(api: ApiClient): PrefetchQuery[] {
   return [
     createSaleListQuery(api, {}),
     createAwaitingInvoiceListQuery(api),
@@ -32,6 +32,7 @@ export function listStaffQueries(api: ApiClient): PrefetchQuery[] {
   ] as PrefetchQuery[];
 }
 
+/** Returns the queries of the screens and forms that only a manager can open. */
 export function listManagerQueries(
   api: ApiClient,
   month: IsoMonth,
