@@ -34,6 +34,8 @@ export function SummaryScreen({
   const query = useScreenQuery(
     createSummaryQuery(useUserServices().api, month),
   );
+  // Without data, QueryFallback shows the error.
+  const refreshQuery = query.data ? query : { ...query, error: null };
   const hasUnsentWrites = useAppSelector(state =>
     state.writeQueue.writes.some(write =>
       canChangeSummary(write.operation, month),
@@ -54,7 +56,7 @@ export function SummaryScreen({
         },
       ]}
     >
-      <ScrollContent query={query.data && query}>
+      <ScrollContent query={refreshQuery}>
         <MonthPicker month={month} onChange={setSelectedMonth} />
         {hasUnsentWrites && query.data && (
           <Notice
