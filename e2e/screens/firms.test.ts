@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestFirm } from '@kulis/dev/testing/officeFactories';
 import { createTestSale } from '@kulis/dev/testing/saleFactories';
@@ -14,6 +14,7 @@ import {
 import { launchSignedIn, restartApp, setAirplaneMode } from './support/app';
 import { waitUntilCached } from './support/cache';
 import { saveForm } from './support/forms';
+import { expectServerItems } from './support/serverItems';
 import { openSetting } from './support/settings';
 
 const server = setUpTestServer();
@@ -22,13 +23,6 @@ async function launchOnFirms() {
   const device = await launchSignedIn(server, 'manager');
   await openSetting('Firms');
   return device;
-}
-
-async function expectServerFirms(expectedFirms) {
-  await waitFor(async () => {
-    const response = await server.managerClient.get('/firms');
-    expect(response.body.items).toMatchObject(expectedFirms);
-  });
 }
 
 test('a new firm is saved with its details', async () => {
@@ -42,7 +36,7 @@ test('a new firm is saved with its details', async () => {
   await typeText('Email', 'muhasebe@example.com');
   await saveForm();
 
-  await expectServerFirms([
+  await expectServerItems(server, '/firms', [
     {
       name: 'Işık Film',
       taxOffice: 'Şişli',
@@ -61,7 +55,7 @@ test('a firm can be renamed to another spelling of its own name', async () => {
   await typeText('Firm name', 'Işık Film');
   await saveForm();
 
-  await expectServerFirms([{ name: 'Işık Film' }]);
+  await expectServerItems(server, '/firms', [{ name: 'Işık Film' }]);
 });
 
 test('search works after an offline start on a phone that never opened Firms', async () => {
@@ -126,5 +120,7 @@ test('Restore returns an archived firm to the active ones', async () => {
 
   await pressButton('Restore');
 
-  await expectServerFirms([{ id: firm.id, isArchived: false }]);
+  await expectServerItems(server, '/firms', [
+    { id: firm.id, isArchived: false },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
@@ -12,6 +12,7 @@ import {
 } from './support/actions';
 import { launchSignedIn, setAirplaneMode } from './support/app';
 import { saveForm } from './support/forms';
+import { expectServerItems } from './support/serverItems';
 import { openSetting } from './support/settings';
 
 const server = setUpTestServer();
@@ -44,13 +45,6 @@ async function addSaleWithFirstWarehouse(warehouseName) {
   await saveForm();
 }
 
-async function expectServerItems(path, expectedItems) {
-  await waitFor(async () => {
-    const response = await server.managerClient.get(path);
-    expect(response.body.items).toMatchObject(expectedItems);
-  });
-}
-
 test('a warehouse renamed offline is listed under its new name as pending', async () => {
   await createTestWarehouse(server, 'North');
   const device = await launchOnWarehouses();
@@ -73,7 +67,7 @@ test('deleting an unused warehouse removes it', async () => {
   await pressButton('Delete warehouse');
   await pressAlertButton(device, 'Delete');
 
-  await expectServerItems('/warehouses', []);
+  await expectServerItems(server, '/warehouses', []);
 });
 
 test('the first warehouse can be added from the sale form', async () => {
@@ -81,7 +75,7 @@ test('the first warehouse can be added from the sale form', async () => {
 
   await addSaleWithFirstWarehouse('North');
 
-  await expectServerItems('/sales', [{ warehouseName: 'North' }]);
+  await expectServerItems(server, '/sales', [{ warehouseName: 'North' }]);
 });
 
 test('an offline sale is saved in the archived warehouse whose name was added again', async () => {
@@ -93,7 +87,7 @@ test('an offline sale is saved in the archived warehouse whose name was added ag
 
   await setAirplaneMode(device, false);
 
-  await expectServerItems('/sales', [{ warehouseId }]);
+  await expectServerItems(server, '/sales', [{ warehouseId }]);
 });
 
 test('a sale in an archived warehouse that the phone did not know is refused and can be corrected', async () => {
@@ -110,5 +104,5 @@ test('a sale in an archived warehouse that the phone did not know is refused and
   await fireEvent.press(await screen.findByRole('radio', { name: 'North' }));
   await saveForm();
 
-  await expectServerItems('/sales', [{ warehouseId }]);
+  await expectServerItems(server, '/sales', [{ warehouseId }]);
 });
