@@ -128,6 +128,23 @@ test('an invoice is saved once with its PDF', async () => {
   await server.staffClient.get(`/media/${items[0].pdfKey}`).expect(200);
 });
 
+test('an expense is saved once', async () => {
+  await createTestWarehouse(server);
+  const phone = await launchColdOffline('manager');
+
+  await openTab('Summary');
+  await pressText('Manage expenses');
+  await pressButton('New expense');
+  await typeText('Amount', '1.250,50');
+  await typeText('Category', 'Fuel');
+  await saveForm();
+  await restartAndReconnect(phone);
+
+  expect(
+    (await server.managerClient.get('/expenses')).body.items,
+  ).toMatchObject([{ category: 'Fuel', amount: '1250.50' }]);
+});
+
 test('a purchase is saved once with its photo', async () => {
   await createTestWarehouse(server);
   const phone = await launchColdOffline();

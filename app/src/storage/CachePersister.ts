@@ -5,7 +5,9 @@ import type { Unsubscribe } from '../device/deviceServices';
 import { type CacheRecord, createCacheRecord } from './cacheRecord';
 import type { UserStorage } from './UserStorage';
 
-const FLUSH_DELAY_MS = 300;
+const MIN_FLUSH_DELAY_MS = 300;
+/** Larger records are stored less often, so that sending a long sale takes constant time per write. */
+const FLUSHED_BYTES_PER_MS = 200;
 
 /** Stores each query's last data under its own key. Data never expires, and a failed refetch does not remove it. */
 export class CachePersister {
@@ -68,9 +70,17 @@ export class CachePersister {
   }
 
   private scheduleFlush(): void {
-    if (this.unsubscribe) {
-      this.flushTimer ??= setTimeout(() => this.flush(), FLUSH_DELAY_MS);
+    if (!this.unsubscribe || this.flushTimer) {
+      return;
     }
+    const byteCount = [...this.changedQueryHashes].reduce(
+      (sum, queryHash) => sum + this.getStoredByteCount(queryHash),
+      0,
+    );
+    this.flushTimer = setTimeout(
+      () => this.flush(),
+      Math.max(MIN_FLUSH_DELAY_MS, byteCount / FLUSHED_BYTES_PER_MS),
+    );
   }
 
   private async commitChanges(): Promise<void> {

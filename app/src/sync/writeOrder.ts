@@ -45,14 +45,20 @@ export function findBlockedWrites(writes: PendingWrite[]): Set<PendingWrite> {
 /** Returns the first unblocked write of each partition, unless it references a record that is not created yet. */
 export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
   const blockedWrites = findBlockedWrites(writes);
-  const uncreatedIds = getCreatedIds(writes);
   const firstWrites = new Map<string, PendingWrite>();
   for (const write of writes) {
     if (!firstWrites.has(write.partitionKey) && !blockedWrites.has(write)) {
       firstWrites.set(write.partitionKey, write);
     }
   }
-  return [...firstWrites.values()].filter(
+  const candidates = [...firstWrites.values()];
+  const referencedIds = new Set(
+    candidates.flatMap(write => write.referencedIds),
+  );
+  const uncreatedIds = getCreatedIds(
+    writes.filter(write => referencedIds.has(write.entityId)),
+  );
+  return candidates.filter(
     write => !write.referencedIds.some(id => uncreatedIds.has(id)),
   );
 }

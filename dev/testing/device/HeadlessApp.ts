@@ -27,11 +27,6 @@ export class HeadlessApp {
     private readonly timing: Partial<SyncTiming> = {},
   ) {
     this.process = new AppProcess(device);
-    // A killed process no longer reaches the device, so stopping only clears its timers.
-    void this.process.exit.then(() => {
-      void this.startedUserServices?.stop();
-      this.startedAppServices?.stop();
-    });
   }
 
   get appServices(): AppServices {
@@ -52,12 +47,10 @@ export class HeadlessApp {
       this.apiBaseUrl,
       { ...DEFAULT_SYNC_TIMING, ...this.timing },
     );
+    this.stopOnExit(this.appServices);
     const { user } = this.appServices.store.getState().session;
     if (user) {
-      this.startedUserServices = await startUserServices(
-        this.appServices,
-        user.id,
-      );
+      await this.startSession(user.id);
     }
   }
 
@@ -67,15 +60,25 @@ export class HeadlessApp {
       username,
       password: TEST_PASSWORD,
     });
-    this.startedUserServices = await startUserServices(
-      this.appServices,
-      user.id,
-    );
+    await this.startSession(user.id);
   }
 
   async signOut(): Promise<void> {
     await this.appServices.sessionManager.signOut();
     await this.stopUserServices();
+  }
+
+  private async startSession(userId: string): Promise<void> {
+    this.startedUserServices = await startUserServices(
+      this.appServices,
+      userId,
+    );
+    this.stopOnExit(this.services);
+  }
+
+  /** A killed process no longer reaches the device, so stopping only clears its timers. */
+  private stopOnExit(services: AppServices | UserServices): void {
+    void this.process.exit.then(() => services.stop());
   }
 
   private async stopUserServices(): Promise<void> {
