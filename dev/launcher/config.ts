@@ -12,8 +12,8 @@ import { getDevelopmentDatabaseUrl } from '../server/databases';
 const portSchema = z.coerce.number().int().min(1).max(65535);
 
 const environmentSchema = z.object({
-  // A debug build on a phone reaches Metro and the API over the local network.
-  HOST: z.enum(['0.0.0.0', '127.0.0.1']).default('0.0.0.0'),
+  // 0.0.0.0 lets an iPhone reach Metro and the API, and opens the test logins to the local network.
+  HOST: z.enum(['0.0.0.0', '127.0.0.1']).default('127.0.0.1'),
   PORT: portSchema.default(3000),
   METRO_PORT: portSchema.default(8081),
   PREVIEW_PORT: portSchema.default(5173),
