@@ -1,3 +1,9 @@
+import {
+  fillField,
+  getButton,
+  openTab,
+  pressButton,
+} from '@kulis/dev/preview/driver/actions';
 import { setAirplaneMode } from '@kulis/dev/preview/driver/appPage';
 import { fetchPurchases } from '@kulis/dev/testing/officeFactories';
 import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
@@ -10,24 +16,22 @@ const { server, openSignedInApp } = setUpBrowserTest();
 test('a purchase added offline survives a reload and is sent after reconnecting', async () => {
   await createTestWarehouse(server);
   const page = await openSignedInApp('staff');
-  const getButton = (name: string) =>
-    page.getByRole('button', { name, exact: true });
-  const purchaseRow = page.getByRole('button', { name: /^Brass lantern/ });
-  await page.getByTestId('PurchasesTab').click();
-  await getButton('New purchase').click();
-  await expect(getButton('Warehouse')).toBeVisible();
+  const purchaseRow = getButton(page, /^Brass lantern/);
+  await openTab(page, 'Purchases');
+  await pressButton(page, 'New purchase');
+  await expect(getButton(page, 'Warehouse')).toBeVisible();
   await setAirplaneMode(page, true);
-  await getButton('Camera').click();
-  await getButton('Take photo').click();
-  await expect(getButton('Take photo')).toBeHidden();
-  await page.getByRole('textbox', { name: 'Item name' }).fill('Brass lantern');
-  await getButton('Project').click();
+  await pressButton(page, 'Camera');
+  await pressButton(page, 'Take photo');
+  await expect(getButton(page, 'Take photo')).toBeHidden();
+  await fillField(page, 'Item name', 'Brass lantern');
+  await pressButton(page, 'Project');
   await page.getByPlaceholder('Search or type a project').fill('Gece Treni');
-  await getButton('Use “Gece Treni” without a sale').click();
-  await getButton('Save').click();
+  await pressButton(page, 'Use “Gece Treni” without a sale');
+  await pressButton(page, 'Save');
   await expect(purchaseRow).toContainText('Pending');
   await page.reload();
-  await page.getByTestId('PurchasesTab').click();
+  await openTab(page, 'Purchases');
   await expect(purchaseRow).toContainText('Pending');
 
   await setAirplaneMode(page, false);

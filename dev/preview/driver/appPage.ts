@@ -13,6 +13,8 @@ export interface AppPageOptions {
   colorScheme?: 'light' | 'dark';
   language?: Language;
   settings?: Partial<PreviewSettings>;
+  /** The phone's clock starts at this timestamp and keeps running. */
+  systemTime?: string;
   onPageError?(error: Error): void;
 }
 
@@ -32,6 +34,7 @@ export async function openApp(
     colorScheme = 'light',
     language = 'en',
     settings = {},
+    systemTime,
     onPageError,
   }: AppPageOptions = {},
 ): Promise<Page> {
@@ -49,6 +52,9 @@ export async function openApp(
       origins: [{ origin: previewUrl, localStorage }],
     },
   });
+  if (systemTime) {
+    await page.clock.setSystemTime(systemTime);
+  }
   page.on('pageerror', error => onPageError?.(error));
   const startupError = new Promise((_, reject) =>
     page.once('pageerror', reject),

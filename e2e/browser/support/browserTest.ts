@@ -16,6 +16,9 @@ import {
 } from '@kulis/dev/testing/testServer';
 import { TEST_PASSWORD } from '@kulis/dev/testing/testUsers';
 
+/** For a test that passes through many screens, on a loaded machine. */
+export const FLOW_TIMEOUT_MS = 240_000;
+
 export interface BrowserTest {
   server: TestServer;
   /** Each call opens another phone, with empty storage. */
