@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -58,6 +64,14 @@ export function CameraView({
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isUnavailable = permission === 'denied' || hasFailed;
+  // On Android a camera on a later screen unbinds this one for good, so a covered screen unmounts its preview.
+  const hasPreview = permission === 'granted' && !hasFailed && isFocused;
+
+  useEffect(() => {
+    if (!hasPreview) {
+      setCapabilities(null);
+    }
+  }, [hasPreview]);
 
   function capturePhoto(): void {
     haptics.triggerFeedback('shutter');
@@ -80,11 +94,11 @@ export function CameraView({
   return (
     <>
       <View style={styles.viewfinder}>
-        {permission === 'granted' && !hasFailed && (
+        {hasPreview && (
           <View style={StyleSheet.absoluteFill}>
             <camera.Preview
               ref={cameraRef}
-              isActive={isFocused && isForeground && !isPaused}
+              isActive={isForeground && !isPaused}
               isTorchOn={isTorchOn}
               onReady={setCapabilities}
               onError={() => setHasFailed(true)}
