@@ -7,6 +7,11 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { FONTS, useColors } from '../theme';
 
+// React Navigation makes a header with a large title transparent. Before iOS 26 the system adds no blur,
+// so rows would scroll through the title. From iOS 26 a background colour hides the large title.
+const NEEDS_HEADER_BACKGROUND =
+  Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
+
 export const Stack = createNativeStackNavigator();
 
 export function renderScreens(
@@ -24,6 +29,9 @@ export function renderScreens(
 export function useHeaderOptions(): NativeStackNavigationOptions {
   const colors = useColors();
   return {
+    headerStyle: NEEDS_HEADER_BACKGROUND
+      ? { backgroundColor: colors.background }
+      : undefined,
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
     headerTintColor: colors.accent,
