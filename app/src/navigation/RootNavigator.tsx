@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
@@ -16,6 +17,8 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 const VIEWFINDER_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',
   headerShown: false,
+  // On iOS a native screen ignores the StatusBar component. On Android this option would outlast the screen.
+  statusBarStyle: Platform.OS === 'ios' ? 'light' : undefined,
 };
 
 const OPTIONS_BY_ROUTE: Partial<
