@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { QueryStatus } from '../api/queryHooks';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -48,7 +49,11 @@ export function GroupedList<Item extends { id: string }>({
   emptyState,
 }: GroupedListProps<Item>): ReactElement {
   const colors = useColors();
-  const paddingBottom = useBottomInset() + SPACING.xl;
+  // Neither platform resizes the window for the keyboard, which would cover the last search results.
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  const paddingBottom = Math.max(useBottomInset(), keyboardHeight) + SPACING.xl;
   const refreshControl = useRefreshControl(query);
   const cells = useMemo(() => groups.flatMap(createCells), [groups]);
 
