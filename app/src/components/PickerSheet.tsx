@@ -1,7 +1,7 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useColors } from '../theme';
 import { HeaderButton } from './HeaderButton';
@@ -21,6 +21,9 @@ export function PickerSheet({
 }: PickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
+  // Only the iOS page sheet starts below the status bar.
+  const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
   return (
     <Modal
       animationType="slide"
@@ -28,20 +31,20 @@ export function PickerSheet({
       allowSwipeDismissal
       onRequestClose={onClose}
     >
-      <SafeAreaProvider>
-        <SafeAreaView
-          edges={['top']}
-          style={[styles.sheet, { backgroundColor: colors.background }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            <HeaderButton icon="close" label={t('close')} onPress={onClose} />
-          </View>
-          {children}
-        </SafeAreaView>
-      </SafeAreaProvider>
+      <View
+        style={[
+          styles.sheet,
+          { paddingTop, backgroundColor: colors.background },
+        ]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <HeaderButton icon="close" label={t('close')} onPress={onClose} />
+        </View>
+        {children}
+      </View>
     </Modal>
   );
 }
