@@ -55,6 +55,11 @@ textarea[dir] {
   outline: none;
 }
 
+/* On a phone a multiline field grows with its text. */
+textarea[dir] {
+  field-sizing: content;
+}
+
 /* On a phone a covered screen keeps its layout. Without layout, a list measures its rows as 0 and mounts them all. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

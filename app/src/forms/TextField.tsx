@@ -10,6 +10,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Text, TextInput, type TextInputProps } from '../components';
+import { SPACING } from '../theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 export interface TextFieldProps<Values extends FieldValues, Output>
@@ -56,6 +57,8 @@ export function TextField<Values extends FieldValues, Output>({
           onChangeText={field.onChange}
           onBlur={handleBlur}
           style={styles.input}
+          // A multiline input grows with its text, and the form scrolls.
+          scrollEnabled={false}
           {...(!inputProps.multiline && getReturnKeyProps(isLastField))}
           {...inputProps}
         />
@@ -77,5 +80,5 @@ function getReturnKeyProps(isLastField: boolean | undefined): TextInputProps {
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: 28 },
+  input: { flex: 1, paddingVertical: SPACING.xs },
 });
