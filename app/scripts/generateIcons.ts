@@ -21,6 +21,15 @@ const LEGACY_ICON_PIXELS = {
   xxxhdpi: 192,
 };
 
+const LOGO_PATTERN =
+  /<rect [^>]*fill="([^"]+)"\/>\s*<path fill="([^"]+)" d="([^"]+)"/;
+
+interface LogoShape {
+  backgroundColor: string;
+  markColor: string;
+  pathData: string;
+}
+
 const logoSvg = readFileSync(path.join(APP_DIRECTORY, 'assets/logo.svg'));
 
 function writeAsset(relativePath: string, content: Buffer | string): void {
@@ -39,12 +48,41 @@ function renderRoundedLogo(size: number): Promise<Buffer> {
     .toBuffer();
 }
 
-function createForegroundDrawable(): string {
-  const match = /<path fill="([^"]+)" d="([^"]+)"/.exec(logoSvg.toString());
+function parseLogo(): LogoShape {
+  const match = LOGO_PATTERN.exec(logoSvg.toString());
   if (!match) {
-    throw new Error('logo.svg must draw the mark as one <path fill d> element');
+    throw new Error(
+      'logo.svg must consist of one <rect fill> and one <path fill d> element',
+    );
   }
-  const [, fillColor, pathData] = match;
+  const [, backgroundColor, markColor, pathData] = match;
+  return {
+    backgroundColor,
+    markColor,
+    pathData: pathData.trim().replace(/\s+/g, ' '),
+  };
+}
+
+function createLogoJson({
+  backgroundColor,
+  markColor,
+  pathData,
+}: LogoShape): string {
+  const logo = {
+    viewBox: `0 0 ${LOGO_SIZE} ${LOGO_SIZE}`,
+    launchSize: LAUNCH_LOGO_POINTS,
+    background: {
+      width: LOGO_SIZE,
+      height: LOGO_SIZE,
+      rx: LOGO_SIZE * CORNER_RADIUS_RATIO,
+      fill: backgroundColor,
+    },
+    mark: { d: pathData, fill: markColor },
+  };
+  return `${JSON.stringify(logo, null, 2)}\n`;
+}
+
+function createForegroundDrawable({ markColor, pathData }: LogoShape): string {
   return `<!-- Generated from assets/logo.svg by scripts/generateIcons.ts. -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="108dp"
@@ -57,14 +95,16 @@ function createForegroundDrawable(): string {
         android:scaleX="${ADAPTIVE_ICON_SCALE}"
         android:scaleY="${ADAPTIVE_ICON_SCALE}">
         <path
-            android:fillColor="${fillColor}"
-            android:pathData="${pathData.trim().replace(/\s+/g, ' ')}" />
+            android:fillColor="${markColor}"
+            android:pathData="${pathData}" />
     </group>
 </vector>
 `;
 }
 
 async function generateIcons(): Promise<void> {
+  const logoShape = parseLogo();
+  writeAsset('src/components/logo.generated.json', createLogoJson(logoShape));
   // App Store Connect rejects an icon with an alpha channel.
   writeAsset(
     `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/AppIcon.png`,
@@ -78,7 +118,7 @@ async function generateIcons(): Promise<void> {
   }
   writeAsset(
     `${ANDROID_RESOURCE_DIRECTORY}/drawable/ic_launcher_foreground.xml`,
-    createForegroundDrawable(),
+    createForegroundDrawable(logoShape),
   );
   for (const [density, size] of Object.entries(LEGACY_ICON_PIXELS)) {
     writeAsset(

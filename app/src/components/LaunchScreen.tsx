@@ -9,7 +9,7 @@ export function LaunchScreen(): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <Logo size={120} />
+      <Logo />
     </View>
   );
 }

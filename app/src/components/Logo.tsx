@@ -1,25 +1,19 @@
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-/** The outline of assets/logo.svg, from which the app icons are generated. */
-const CURTAIN_PATH = `
-  M232 232H792C805.3 232 816 242.7 816 256C816 269.3 805.3 280 792 280H232C218.7 280 208 269.3 208 256C208 242.7 218.7 232 232 232Z
-  M232 304H304C304 430 292 530 250 612H232Z
-  M324 304H396C392 440 352 548 274 612C312 530 324 430 324 304Z
-  M416 304H500C492 460 424 570 324 612H303C376 540 412 436 416 304Z
-  M232 636H266C284 684 292 736 294 792H232Z
-  M287 636H324C356 680 374 732 380 792H314C312 736 304 684 287 636Z
-  M792 304H720C720 430 732 530 774 612H792Z
-  M700 304H628C632 440 672 548 750 612C712 530 700 430 700 304Z
-  M608 304H524C532 460 600 570 700 612H721C648 540 612 436 608 304Z
-  M792 636H758C740 684 732 736 730 792H792Z
-  M737 636H700C668 680 650 732 644 792H710C712 736 720 684 737 636Z`;
+// Generated from assets/logo.svg by scripts/generateIcons.ts.
+import logo from './logo.generated.json';
 
-export function Logo({ size }: { size: number }): ReactElement {
+/** size defaults to that of the logo on the native launch screen. */
+export function Logo({
+  size = logo.launchSize,
+}: {
+  size?: number;
+}): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 1024 1024" aria-hidden>
-      <Rect width={1024} height={1024} rx={230} fill="#A3173A" />
-      <Path d={CURTAIN_PATH} fill="#FFF6EC" />
+    <Svg width={size} height={size} viewBox={logo.viewBox} aria-hidden>
+      <Rect {...logo.background} />
+      <Path {...logo.mark} />
     </Svg>
   );
 }
