@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_ROW_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -66,18 +66,20 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   target: {
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     maxWidth: 280,
     justifyContent: 'center',
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.chip,
   },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.chip,
   },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },

@@ -9,12 +9,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components';
 import { SyncBanner } from '../features/syncStatus/components/SyncBanner';
 import { useCurrentUser } from '../services/contexts';
 import { FONTS, useColors } from '../theme';
 import type { TabParams } from './routeParams';
 import { renderScreens, Stack, useHeaderOptions } from './stack';
+import { TAB_ICON_SIZE, TabIcon } from './TabIcon';
 import { type TabDefinition, TABS } from './tabs';
 import * as tabStackScreens from './tabStackScreens';
 
@@ -33,6 +33,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
+        tabBarIconStyle: TAB_ICON_SIZE,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
@@ -84,7 +85,7 @@ function createTabOptions(
     title: label,
     tabBarButtonTestID: tab.name,
     tabBarIcon: ({ focused, color }) => (
-      <Icon name={focused ? tab.focusedIcon : tab.icon} color={color} />
+      <TabIcon tab={tab} isFocused={focused} color={color} />
     ),
   };
 }

@@ -1,5 +1,14 @@
+import { Platform } from 'react-native';
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
-export const RADIUS = { control: 10, card: 12, pill: 999 };
+export const RADIUS = {
+  control: 10,
+  card: 12,
+  pill: 999,
+  // Material 3 has fully rounded buttons and rectangular chips.
+  button: Platform.OS === 'android' ? 25 : 12,
+  chip: Platform.OS === 'android' ? 8 : 999,
+};
 export const MIN_TARGET_SIZE = 44;
 export const MIN_ROW_HEIGHT = 50;
 
