@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   MIN_TARGET_SIZE,
   RADIUS,
@@ -28,6 +29,7 @@ export function Notice({
   onPress,
 }: NoticeProps): ReactElement {
   const { foreground, background } = useColors().tones[tone];
+  useAnnouncement(tone === 'red' && !onPress ? message : null);
   const style = [styles.notice, { backgroundColor: background }];
   const content = (
     <>

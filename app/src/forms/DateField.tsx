@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { formatDate, type IsoDate } from '@kulis/domain';
@@ -36,7 +36,7 @@ export function DateField<Values extends FieldValues, Output>({
 
   function togglePicker(): void {
     // The iOS calendar reports no change for the day that it already shows as selected.
-    if (!isOpen && !field.value) {
+    if (Platform.OS === 'ios' && !isOpen && !field.value) {
       field.onChange(pickerDate);
     }
     setIsOpen(!isOpen);
@@ -50,6 +50,7 @@ export function DateField<Values extends FieldValues, Output>({
   return (
     <View>
       <PickerRow
+        ref={field.ref}
         label={label}
         icon="calendar-blank-outline"
         valueText={field.value && formatDate(field.value, language)}

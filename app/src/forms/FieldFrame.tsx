@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { toFieldErrorCode } from '@kulis/domain';
 
 import { Text } from '../components';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme';
 
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -32,24 +33,35 @@ export function FieldFrame({
         {label}
       </Text>
       <View style={styles.control}>{children}</View>
-      <FieldErrorText error={error} />
+      <FieldErrorText error={error} label={label} />
     </View>
   );
 }
 
 /** error.message is a FieldErrorCode. */
+export function useFieldErrorMessage(
+  error: Pick<FieldError, 'message'> | undefined,
+): string | undefined {
+  const { t } = useTranslation('fieldErrors');
+  return error && t(toFieldErrorCode(error.message));
+}
+
 export function FieldErrorText({
   error,
+  label,
 }: {
-  error: { message?: string } | undefined;
+  error: Pick<FieldError, 'message'> | undefined;
+  /** Names the field when the error is announced. */
+  label?: string;
 }): ReactElement | null {
-  const { t } = useTranslation('fieldErrors');
-  if (!error) {
+  const message = useFieldErrorMessage(error);
+  useAnnouncement(message && label ? `${label}: ${message}` : message);
+  if (!message) {
     return null;
   }
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="danger">
-      {t(toFieldErrorCode(error.message))}
+      {message}
     </Text>
   );
 }

@@ -1,13 +1,22 @@
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { DismissButton, Notice, ScreenLayout } from '../components';
 import { useAlerts } from '../hooks/useAlerts';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useErrorMessage } from '../i18n/useErrorMessage';
 import { SPACING } from '../theme';
+import { FormScrollViewContext } from './useScrollTarget';
 
 /** Keeps the error or the completions below a focused field visible too. */
 const KEYBOARD_CLEARANCE = 96;
@@ -47,6 +56,7 @@ export function FormLayout({
   const { confirmAction } = useAlerts();
   const getErrorMessage = useErrorMessage();
   const paddingBottom = useBottomInset() + SPACING.xl;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   useLayoutEffect(
     () => navigation.setOptions({ headerLeft: renderCancelButton }),
@@ -83,6 +93,7 @@ export function FormLayout({
         <Notice tone="red" message={getErrorMessage(saveError)} />
       ) : null}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -95,7 +106,9 @@ export function FormLayout({
             message={t('form.draftRestored')}
           />
         )}
-        {children}
+        <FormScrollViewContext value={scrollViewRef}>
+          {children}
+        </FormScrollViewContext>
       </KeyboardAwareScrollView>
     </ScreenLayout>
   );

@@ -9,6 +9,7 @@ import { useUserServices } from '../services/contexts';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, VIEWFINDER_COLORS } from '../theme';
 import { CameraModal } from './CameraModal';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useScrollTarget } from './useScrollTarget';
 
 /** The height of the two buttons, which stack beside the photo. */
 const PHOTO_SIZE = 108;
@@ -33,6 +34,7 @@ export function PhotoField<Values extends FieldValues, Output>({
 }: PhotoFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const viewRef = useScrollTarget(field.ref);
   const { device, localMedia } = useUserServices();
   const { showError } = useAlerts();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -62,7 +64,7 @@ export function PhotoField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame label={label} error={fieldState.error}>
-      <View style={styles.row}>
+      <View ref={viewRef} style={styles.row}>
         {field.value ? (
           <View>
             <ViewablePhoto

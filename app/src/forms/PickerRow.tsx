@@ -1,6 +1,6 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
-import type { FieldError } from 'react-hook-form';
+import type { FieldError, RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,9 +11,12 @@ import {
   Touchable,
 } from '../components';
 import { useColors } from '../theme';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, useFieldErrorMessage } from './FieldFrame';
+import { useScrollTarget } from './useScrollTarget';
 
 interface PickerRowProps {
+  /** The ref of the field's controller. */
+  ref: RefCallBack;
   label: string;
   valueText: string | null | undefined;
   icon?: IconName;
@@ -25,6 +28,7 @@ interface PickerRowProps {
 
 /** A field whose value is chosen in a picker instead of typed. */
 export function PickerRow({
+  ref,
   label,
   valueText,
   icon = 'chevron-right',
@@ -34,6 +38,8 @@ export function PickerRow({
 }: PickerRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const viewRef = useScrollTarget(ref);
+  const errorMessage = useFieldErrorMessage(error);
   const displayedText = valueText || t(onClear ? 'optional' : 'choose');
 
   function openPicker(): void {
@@ -42,10 +48,12 @@ export function PickerRow({
   }
 
   return (
-    <View style={styles.row}>
+    <View ref={viewRef} style={styles.row}>
       <Touchable
         aria-label={label}
         aria-valuetext={displayedText}
+        // The label replaces the button's content for screen readers.
+        accessibilityHint={errorMessage}
         onPress={openPicker}
         style={styles.growing}
       >

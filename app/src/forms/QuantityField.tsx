@@ -5,6 +5,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { QuantityStepper, Text } from '../components';
 import { SPACING } from '../theme';
 import { FieldErrorText, type FieldProps } from './FieldFrame';
+import { useScrollTarget } from './useScrollTarget';
 
 export function QuantityField<Values extends FieldValues, Output>({
   control,
@@ -14,8 +15,9 @@ export function QuantityField<Values extends FieldValues, Output>({
   max,
 }: FieldProps<Values, Output> & { min?: number; max?: number }): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const viewRef = useScrollTarget(field.ref);
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <View style={styles.row}>
         <Text>{label}</Text>
         <QuantityStepper
@@ -26,7 +28,7 @@ export function QuantityField<Values extends FieldValues, Output>({
           onChange={field.onChange}
         />
       </View>
-      <FieldErrorText error={fieldState.error} />
+      <FieldErrorText error={fieldState.error} label={label} />
     </View>
   );
 }

@@ -30,6 +30,7 @@ export function SelectField<Values extends FieldValues, Output>({
   return (
     <>
       <PickerRow
+        ref={field.ref}
         label={label}
         valueText={options.find(option => option.id === field.value)?.name}
         error={fieldState.error}

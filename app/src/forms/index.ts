@@ -14,4 +14,5 @@ export * from './TextField';
 export * from './useDraftForm';
 export * from './useEditedRecord';
 export * from './useRequestForm';
+export * from './useScrollTarget';
 export * from './useWriteForm';

@@ -11,7 +11,8 @@ import {
   Text,
 } from '@kulis/app/src/components';
 import type { PickedDocument } from '@kulis/app/src/device/deviceServices';
-import { FieldErrorText } from '@kulis/app/src/forms';
+import { FieldErrorText, useScrollTarget } from '@kulis/app/src/forms';
+import { useAnnouncement } from '@kulis/app/src/hooks/useAnnouncement';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { SPACING } from '@kulis/app/src/theme';
@@ -35,6 +36,8 @@ export function PdfField({ control, onOpen }: PdfFieldProps): ReactElement {
   const { field: nameField } = useController({ control, name: 'pdfName' });
   const [isPicking, setIsPicking] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const viewRef = useScrollTarget(keyField.ref);
+  useAnnouncement(errorMessage);
 
   async function attachDocument(document: PickedDocument): Promise<void> {
     try {
@@ -78,7 +81,7 @@ export function PdfField({ control, onOpen }: PdfFieldProps): ReactElement {
           onPress={onOpen}
         />
       )}
-      <View style={styles.picker}>
+      <View ref={viewRef} style={styles.picker}>
         <Button
           variant="secondary"
           icon="paperclip"

@@ -41,6 +41,7 @@ export function ProjectField({
   return (
     <>
       <PickerRow
+        ref={projectName.field.ref}
         label={t('form.project')}
         valueText={projectName.field.value}
         error={projectName.fieldState.error ?? saleId.fieldState.error}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReturnLine } from '@kulis/domain';
 import { Icon, Text, Touchable } from '@kulis/app/src/components';
-import { FieldErrorText } from '@kulis/app/src/forms';
+import { FieldErrorText, useScrollTarget } from '@kulis/app/src/forms';
 import {
   MIN_ROW_HEIGHT,
   RADIUS,
@@ -31,6 +31,7 @@ export function ChoiceField({
   const { t } = useTranslation('returns');
   const colors = useColors();
   const { field, fieldState } = useController({ control, name });
+  const viewRef = useScrollTarget(field.ref);
 
   function renderOption(option: ReturnGroupName): ReactElement {
     const { tone, icon, outlineIcon } = RETURN_GROUP_STYLES[option];
@@ -60,7 +61,7 @@ export function ChoiceField({
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <View role="radiogroup" style={styles.options}>
         {options.map(renderOption)}
       </View>

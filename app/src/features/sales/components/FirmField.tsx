@@ -41,6 +41,7 @@ export function FirmField({ control, firms }: FirmFieldProps): ReactElement {
   return (
     <>
       <PickerRow
+        ref={field.ref}
         label={t('fields.firm')}
         valueText={field.value.name}
         error={fieldState.error}
