@@ -1,8 +1,9 @@
 <resources>
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <style name="AppTheme" parent="Theme.Material3.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/window_background</item>
-        <!-- Tints alerts, the date picker and text selection handles. -->
+        <!-- These two tint alerts, the date picker and text selection handles. -->
+        <item name="colorPrimary">@color/accent</item>
         <item name="colorAccent">@color/accent</item>
     </style>
 
