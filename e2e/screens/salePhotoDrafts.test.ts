@@ -10,9 +10,9 @@ import {
   pressButton,
   pressText,
 } from './support/actions';
-import { launchSignedIn } from './support/app';
+import { launchSignedIn, setAirplaneMode } from './support/app';
 import { takePhotoDrafts } from './support/photoSale';
-import { chooseSaleAction, openSaleAction } from './support/sales';
+import { chooseSaleAction, openSale, openSaleAction } from './support/sales';
 import { findSharedFiles } from './support/sharedFiles';
 
 const server = setUpTestServer();
@@ -62,6 +62,20 @@ test('a refused deletion keeps the photos', async () => {
 
   expect((await findAlert(device)).message).toMatch(/status has changed/);
   expect(countStoredPhotoDrafts(device)).toBe(2);
+});
+
+test('a deletion that was queued offline and is refused later keeps the photos', async () => {
+  const { sale, device } = await openSaleWithPhotoDrafts();
+  await setAirplaneMode(device, true);
+  await chooseSaleAction('Delete sale');
+  await pressAlertButton(device, 'Delete');
+  await screen.findByText(/No sales yet/);
+  await advanceSale(server, sale, 'QuoteSent');
+
+  await setAirplaneMode(device, false);
+
+  await openSale('Winter Tale');
+  expect(await screen.findByText('2 photos to name')).toBeOnTheScreen();
 });
 
 test('after approval the photos move to the Add items sale', async () => {

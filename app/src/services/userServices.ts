@@ -57,13 +57,13 @@ export async function startUserServices(
     cachePersister,
     localMedia,
     photoLoader,
+    draftStore: new DraftStore(store, storage),
   };
   const services = {
     ...dataServices,
     device,
     timing,
     writeQueue,
-    draftStore: new DraftStore(store, storage),
     cacheMaintainer: new CacheMaintainer({
       ...dataServices,
       appServices,

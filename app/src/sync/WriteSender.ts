@@ -2,8 +2,13 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/ApiClient';
 import { QUERY_ROOTS } from '../api/queryKeys';
+import {
+  buildPhotoDraftDeletions,
+  findPhotoDrafts,
+} from '../features/photoSale/photoDrafts';
 import type { LocalMedia } from '../media/LocalMedia';
 import type { CachePersister } from '../storage/CachePersister';
+import type { DraftStore } from '../storage/DraftStore';
 import type { UserStore } from '../store/userStore';
 import { getAffectedQueryFilter } from './affectedQueries';
 import { storeResponse } from './cacheUpdates';
@@ -23,6 +28,7 @@ interface WriteSenderOptions {
   queryClient: QueryClient;
   cachePersister: CachePersister;
   localMedia: LocalMedia;
+  draftStore: DraftStore;
 }
 
 /**
@@ -77,6 +83,9 @@ export class WriteSender {
       ...buildWriteRequest(operation),
       idempotencyKey: writeId,
     });
+    if (operation.type === 'deleteSale') {
+      await this.deletePhotoDrafts(operation.saleId);
+    }
 
     // A read that started before the write committed would overwrite the response with older data.
     const racingQueries = queryClient.getQueryCache().findAll({
@@ -91,6 +100,13 @@ export class WriteSender {
     racingQueries
       .filter(query => query.state.data === undefined)
       .forEach(query => query.fetch().catch(() => undefined));
+  }
+
+  /** A sale's photo drafts outlive its queued deletion, because the server can refuse it. */
+  private deletePhotoDrafts(saleId: string): Promise<void> {
+    const { store, draftStore } = this.options;
+    const photoDrafts = findPhotoDrafts(store.getState().drafts, saleId);
+    return draftStore.changeDrafts(buildPhotoDraftDeletions(photoDrafts));
   }
 
   private async sendUpload(

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  buildPhotoDraftDeletions,
-  usePhotoDrafts,
-} from '@kulis/app/src/features/photoSale/photoDrafts';
+import { usePhotoDrafts } from '@kulis/app/src/features/photoSale/photoDrafts';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
@@ -13,11 +10,11 @@ import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
 import type { LocalSale } from '../localSale';
 import { invalidateSale } from '../saleCache';
 
-/** Returns a function that deletes the sale and its photo drafts after a confirmation that counts them. */
+/** Returns a function that deletes the sale after a confirmation. WriteSender deletes its photo drafts. */
 export function useSaleDeletion(sale: LocalSale): () => Promise<void> {
   const { t } = useTranslation(['saleDetail', 'common']);
   const navigation = useAppNavigation();
-  const { writeQueue, draftStore, queryClient } = useUserServices();
+  const { writeQueue, queryClient } = useUserServices();
   const { confirmAction, showError } = useAlerts();
   const submitWrite = useWriteAction();
   const photoDrafts = usePhotoDrafts(sale.id);
@@ -45,9 +42,7 @@ export function useSaleDeletion(sale: LocalSale): () => Promise<void> {
       subject: sale.projectName,
       operation: { type: 'deleteSale', saleId: sale.id },
     });
-    if (isAccepted) {
-      await draftStore.changeDrafts(buildPhotoDraftDeletions(photoDrafts));
-    } else {
+    if (!isAccepted) {
       invalidateSale(queryClient, sale.id);
     }
   }
