@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,12 @@ export interface MenuAction {
   onPress(): void;
 }
 
+interface Menu {
+  actions: MenuAction[];
+  title?: string;
+}
+
+/** Returns a function that shows a menu. An action of one menu may show another. */
 export function useActionMenu(): (
   actions: MenuAction[],
   title?: string,
@@ -18,7 +25,9 @@ export function useActionMenu(): (
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  return (actions, title) =>
+  const [requestedMenu, setRequestedMenu] = useState<Menu>();
+
+  const showMenu = useEffectEvent(({ actions, title }: Menu) =>
     showActionSheetWithOptions(
       {
         title,
@@ -42,5 +51,15 @@ export function useActionMenu(): (
         },
       },
       (index = actions.length) => actions[index]?.onPress(),
-    );
+    ),
+  );
+
+  // Android's sheet drops a menu that is shown before the previous one has rendered as closed.
+  useEffect(() => {
+    if (requestedMenu) {
+      showMenu(requestedMenu);
+    }
+  }, [requestedMenu]);
+
+  return (actions, title) => setRequestedMenu({ actions, title });
 }

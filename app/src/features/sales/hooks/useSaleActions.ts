@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FollowUpKind } from '@kulis/domain';
@@ -32,16 +31,7 @@ export function useSaleActions(
   const showActionMenu = useActionMenu();
   const commands = useSaleCommands(sale);
   const deleteSale = useSaleDeletion(sale);
-  const [submenuActions, setSubmenuActions] = useState<SaleAction[]>();
   const saleId = sale.id;
-
-  // Android's sheet drops a menu that is requested before the previous one has rendered as closed.
-  const showSubmenu = useEffectEvent(showActions);
-  useEffect(() => {
-    if (submenuActions) {
-      showSubmenu(submenuActions);
-    }
-  }, [submenuActions]);
 
   function showActions(actions: SaleAction[]): void {
     showActionMenu(
@@ -94,8 +84,8 @@ export function useSaleActions(
     rentAgain: () => openFollowUpForm('RentAgain'),
     addItems: () => openFollowUpForm('AddItems'),
     chargeDamage: () => openFollowUpForm('DamageCharge'),
-    exportQuote: () => setSubmenuActions(['quotePdf', 'quoteXlsx']),
-    documents: () => setSubmenuActions(listDocumentActions(context)),
+    exportQuote: () => showActions(['quotePdf', 'quoteXlsx']),
+    documents: () => showActions(listDocumentActions(context)),
     quotePdf: async () =>
       (await confirmExport()) && documents.shareQuote('pdf'),
     quoteXlsx: async () =>
