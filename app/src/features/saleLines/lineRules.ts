@@ -2,6 +2,7 @@ import {
   canEditLines,
   type ErrorBody,
   MAX_LINES_PER_SALE,
+  type SaleDetail,
   type SaleHeader,
   type SaleLine,
   ZERO_MONEY,
@@ -11,6 +12,13 @@ type Refusal = Pick<ErrorBody, 'code'>;
 
 export function isUnpriced(line: Pick<SaleLine, 'unitPrice'>): boolean {
   return line.unitPrice === ZERO_MONEY;
+}
+
+/** Returns the unpriced lines while their prices can still be entered. */
+export function listLinesToPrice(
+  sale: Pick<SaleDetail, 'status' | 'lines'>,
+): SaleLine[] {
+  return canEditLines(sale.status) ? sale.lines.filter(isUnpriced) : [];
 }
 
 /** Returns the error with which the server would refuse any change to the lines; null if it would accept one. */

@@ -46,9 +46,13 @@ const en = {
     count_one: '{{count}} photo to name',
     count_other: '{{count}} photos to name',
     name: 'Name photos',
-    exportWarning:
-      'A photo without a name is not a line yet, so the file will leave it out.',
+  },
+  incomplete: {
+    photoDrafts: 'A photo without a name is not a line yet, so it is left out.',
+    unpricedLines: 'A line without a price is quoted as free.',
+    enterPrices: 'Enter prices',
     exportAnyway: 'Export anyway',
+    markSentAnyway: 'Mark sent anyway',
   },
   returnProgress: {
     title_one: '{{checkedCount}} of {{count}} line checked in',
@@ -126,9 +130,14 @@ const tr: typeof en = {
     count_one: 'Adı bekleyen {{count}} fotoğraf',
     count_other: 'Adı bekleyen {{count}} fotoğraf',
     name: 'Adlandır',
-    exportWarning:
-      'Adı olmayan fotoğraflar henüz kalem sayılmadığı için dosyada yer almaz.',
+  },
+  incomplete: {
+    photoDrafts:
+      'Adı olmayan fotoğraflar henüz kalem sayılmadığı için listede yer almaz.',
+    unpricedLines: 'Fiyatı olmayan kalemler teklifte ücretsiz görünür.',
+    enterPrices: 'Fiyatları gir',
     exportAnyway: 'Yine de paylaş',
+    markSentAnyway: 'Yine de işaretle',
   },
   returnProgress: {
     title_one: 'İade: {{checkedCount}} / {{count}} kalem',

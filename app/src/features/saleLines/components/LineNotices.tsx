@@ -8,7 +8,7 @@ import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { useLineFormOpener } from '../hooks/useLineFormOpener';
-import { isUnpriced } from '../lineRules';
+import { listLinesToPrice } from '../lineRules';
 
 export function LineNotices({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation('errors');
@@ -53,8 +53,8 @@ export function UnpricedLineNotice({
 }): ReactElement | null {
   const { t } = useTranslation('saleLines');
   const openLineForm = useLineFormOpener();
-  const unpricedLines = sale.lines.filter(isUnpriced);
-  if (unpricedLines.length === 0 || !canEditLines(sale.status)) {
+  const unpricedLines = listLinesToPrice(sale);
+  if (unpricedLines.length === 0) {
     return null;
   }
   return (

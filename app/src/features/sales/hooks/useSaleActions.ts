@@ -4,7 +4,6 @@ import type { FollowUpKind } from '@kulis/domain';
 import type { SaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
-import { useDevice } from '@kulis/app/src/services/contexts';
 
 import {
   listDocumentActions,
@@ -12,6 +11,7 @@ import {
   type SaleAction,
   type SaleActionContext,
 } from '../saleActions';
+import { useIncompleteSaleWarning } from './useIncompleteSaleWarning';
 import { useSaleCommands } from './useSaleCommands';
 import { useSaleDeletion } from './useSaleDeletion';
 
@@ -24,13 +24,13 @@ export function useSaleActions(
   context: SaleActionContext,
   documents: SaleDocuments,
 ): SaleActions {
-  const { sale, photoDraftCount } = context;
-  const { t } = useTranslation(['saleDetail', 'common']);
+  const { sale } = context;
+  const { t } = useTranslation('saleDetail');
   const navigation = useAppNavigation();
-  const { alerts } = useDevice();
   const showActionMenu = useActionMenu();
   const commands = useSaleCommands(sale);
   const deleteSale = useSaleDeletion(sale);
+  const confirmIfIncomplete = useIncompleteSaleWarning(context);
   const saleId = sale.id;
 
   function showActions(actions: SaleAction[]): void {
@@ -47,26 +47,6 @@ export function useSaleActions(
     navigation.navigate('SaleForm', {
       followUp: { parentSaleId: saleId, kind },
     });
-  }
-
-  /** Resolves to true when a document may be exported without the photo drafts. */
-  async function confirmExport(): Promise<boolean> {
-    if (photoDraftCount === 0) {
-      return true;
-    }
-    const choice = await alerts.showAlert({
-      title: t('photoDrafts.count', { count: photoDraftCount }),
-      message: t('photoDrafts.exportWarning'),
-      buttons: [
-        { choice: 'cancel', label: t('common:cancel'), style: 'cancel' },
-        { choice: 'export', label: t('photoDrafts.exportAnyway') },
-        { choice: 'name', label: t('photoDrafts.name') },
-      ],
-    });
-    if (choice === 'name') {
-      handlers.photoSale();
-    }
-    return choice === 'export';
   }
 
   const handlers: Record<SaleAction, () => unknown> = {
@@ -86,12 +66,16 @@ export function useSaleActions(
     chargeDamage: () => openFollowUpForm('DamageCharge'),
     exportQuote: () => showActions(['quotePdf', 'quoteXlsx']),
     documents: () => showActions(listDocumentActions(context)),
+    markSent: async () =>
+      (await confirmIfIncomplete('markSent')) && commands.markSent(),
     quotePdf: async () =>
-      (await confirmExport()) && documents.shareQuote('pdf'),
+      (await confirmIfIncomplete('exportQuote')) && documents.shareQuote('pdf'),
     quoteXlsx: async () =>
-      (await confirmExport()) && documents.shareQuote('xlsx'),
+      (await confirmIfIncomplete('exportQuote')) &&
+      documents.shareQuote('xlsx'),
     handoverNote: async () =>
-      (await confirmExport()) && documents.shareHandoverNote(),
+      (await confirmIfIncomplete('handoverNote')) &&
+      documents.shareHandoverNote(),
     returnReport: documents.shareReturnReport,
   };
 
