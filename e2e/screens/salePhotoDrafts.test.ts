@@ -78,17 +78,31 @@ test('a deletion that was queued offline and is refused later keeps the photos',
   expect(await screen.findByText('2 photos to name')).toBeOnTheScreen();
 });
 
-test('after approval the photos move to the Add items sale', async () => {
+test('after approval the photos move to a linked Draft', async () => {
   const { sale, device } = await openSaleWithPhotoDrafts();
   await advanceSale(server, sale, 'QuoteSent');
   await advanceSale(server, sale, 'Approved');
   // The response tells this phone about the approval.
   await chooseSaleAction('Mark sent');
 
-  await pressText('Add items');
-  await pressButton('Save');
+  await pressText('Move or discard the photos');
+  await pressButton('Move to a new draft');
 
   await screen.findByText('Original sale #1');
   expect(screen.getByText('2 photos to name')).toBeOnTheScreen();
   expect(countStoredPhotoDrafts(device)).toBe(2);
+});
+
+test('the photos of a sale that was cancelled offline can be moved after a reconnect', async () => {
+  const { device } = await openSaleWithPhotoDrafts();
+  await setAirplaneMode(device, true);
+  await chooseSaleAction('Cancel sale');
+  await pressAlertButton(device, 'Cancel sale');
+  await screen.findByText(/once your changes are sent/);
+
+  await setAirplaneMode(device, false);
+
+  expect(
+    await screen.findByText('Move or discard the photos'),
+  ).toBeOnTheScreen();
 });

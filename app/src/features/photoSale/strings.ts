@@ -11,6 +11,10 @@ const en = {
   hideKeyboard: 'Hide keyboard',
   discardPhoto: 'Discard photo',
   reviewPhotos: 'Move or discard the photos',
+  movableLater_one:
+    '{{count}} photo has no name. You can move it to a new draft once your changes are sent.',
+  movableLater_other:
+    '{{count}} photos have no name. You can move them to a new draft once your changes are sent.',
   discardTitle: 'Discard this photo?',
   editAddedLine: 'Added {{itemName}}, {{amounts}}. Edit',
 };
@@ -28,6 +32,10 @@ const tr: typeof en = {
   hideKeyboard: 'Klavyeyi kapat',
   discardPhoto: 'Fotoğrafı sil',
   reviewPhotos: 'Fotoğrafları taşı ya da sil',
+  movableLater_one:
+    '{{count}} fotoğrafın adı yok. Değişiklikleriniz gönderilince yeni bir taslağa taşıyabilirsiniz.',
+  movableLater_other:
+    '{{count}} fotoğrafın adı yok. Değişiklikleriniz gönderilince yeni bir taslağa taşıyabilirsiniz.',
   discardTitle: 'Bu fotoğraf silinsin mi?',
   editAddedLine: '{{itemName}} eklendi, {{amounts}}. Düzenle',
 };

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { canEditLines } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
-import { usePhotoDrafts } from '@kulis/app/src/features/photoSale/photoDrafts';
+import { PhotoDraftNotice } from '@kulis/app/src/features/photoSale/components/PhotoDraftNotice';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { useLineFormOpener } from '../hooks/useLineFormOpener';
 import { listLinesToPrice } from '../lineRules';
@@ -22,27 +21,9 @@ export function LineNotices({ sale }: { sale: LocalSale }): ReactElement {
         />
       )}
       <QuoteSentNotice sale={sale} />
-      <PhotoDraftNotice saleId={sale.id} />
+      <PhotoDraftNotice sale={sale} />
       <UnpricedLineNotice sale={sale} />
     </>
-  );
-}
-
-function PhotoDraftNotice({ saleId }: { saleId: string }): ReactElement | null {
-  const { t } = useTranslation('saleDetail');
-  const navigation = useAppNavigation();
-  const photoDraftCount = usePhotoDrafts(saleId).length;
-  if (photoDraftCount === 0) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="amber"
-      icon="image-edit-outline"
-      message={t('photoDrafts.count', { count: photoDraftCount })}
-      actionLabel={t('photoDrafts.name')}
-      onPress={() => navigation.navigate('PhotoSale', { saleId })}
-    />
   );
 }
 

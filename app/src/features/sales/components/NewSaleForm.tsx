@@ -5,15 +5,9 @@ import { v4 as generateUuid } from 'uuid';
 import type { NamedReference, SaleInput } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
 import { getWarehouseName } from '@kulis/app/src/features/directory/warehouseOptions';
-import {
-  buildPhotoDraftMoves,
-  findPhotoDrafts,
-} from '@kulis/app/src/features/photoSale/photoDrafts';
 import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
-import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { openSaleFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
-import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import { useFirmRefusal } from '../hooks/useFirmRefusal';
 import { saleFormSchema, type SaleFormValues, toSaleFields } from '../saleForm';
@@ -39,23 +33,7 @@ export function NewSaleForm({
 }: NewSaleFormProps): ReactElement {
   const { t } = useTranslation('sales');
   const navigation = useAppNavigation();
-  const { store, draftStore } = useUserServices();
-  const { showError } = useAlerts();
   const [saleId] = useState(() => failedSaleId ?? generateUuid());
-
-  function openSavedSale(): void {
-    if (followUp?.kind === 'AddItems') {
-      // The parent's lines are locked, so its photo drafts can be named only here.
-      const photoDrafts = findPhotoDrafts(
-        store.getState().drafts,
-        followUp.parentSaleId,
-      );
-      draftStore
-        .changeDrafts(buildPhotoDraftMoves(photoDrafts, saleId))
-        .catch(showError);
-    }
-    openSaleFromModal(navigation, saleId);
-  }
 
   const { form, layoutState } = useWriteForm({
     draftKey: followUp
@@ -81,7 +59,9 @@ export function NewSaleForm({
         warehouseName: getWarehouseName(warehouses, values.warehouseId),
       },
     }),
-    onSaved: failedWriteId ? undefined : openSavedSale,
+    onSaved: failedWriteId
+      ? undefined
+      : () => openSaleFromModal(navigation, saleId),
   });
   useFirmRefusal(form.setError, layoutState.saveError);
 

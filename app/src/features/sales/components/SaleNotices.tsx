@@ -2,30 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@kulis/app/src/components';
+import { PhotoDraftNotice } from '@kulis/app/src/features/photoSale/components/PhotoDraftNotice';
 import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/UnsavedReturnNotice';
 import { UnpricedLineNotice } from '@kulis/app/src/features/saleLines/components/LineNotices';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
-import type { SaleActions } from '../hooks/useSaleActions';
-import { listMenuActions, type SaleActionContext } from '../saleActions';
+import type { LocalSale } from '../localSale';
 
-interface SaleNoticesProps extends Pick<SaleActions, 'runAction'> {
-  context: SaleActionContext;
+interface SaleNoticesProps {
+  sale: LocalSale;
   writes: PendingWrite[];
 }
 
-export function SaleNotices({
-  context,
-  writes,
-  runAction,
-}: SaleNoticesProps): ReactElement {
-  const { sale, isManager, photoDraftCount } = context;
+export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
   const { t } = useTranslation('saleDetail');
   const navigation = useAppNavigation();
+  const { isManager } = useCurrentUser();
   const failedWriteCount = writes.filter(write => write.failure).length;
-  // Approval locks the lines, so the remaining photo drafts move to a follow-up.
-  const canAddItems = listMenuActions(context).includes('addItems');
   return (
     <>
       {failedWriteCount > 0 && (
@@ -37,15 +32,7 @@ export function SaleNotices({
           onPress={() => navigation.navigate('PendingChanges')}
         />
       )}
-      {photoDraftCount > 0 && (
-        <Notice
-          tone="amber"
-          icon="image-edit-outline"
-          message={t('photoDrafts.count', { count: photoDraftCount })}
-          actionLabel={t(canAddItems ? 'actions.addItems' : 'photoDrafts.name')}
-          onPress={() => runAction(canAddItems ? 'addItems' : 'photoSale')}
-        />
-      )}
+      <PhotoDraftNotice sale={sale} />
       <UnpricedLineNotice sale={sale} />
       <UnsavedReturnNotice saleId={sale.id} />
       {sale.status === 'QuoteSent' && !isManager && (

@@ -122,11 +122,7 @@ function SaleDetail({
         header={
           <>
             <SaleHeading sale={sale} syncState={getSyncState(writes)} />
-            <SaleNotices
-              context={context}
-              writes={writes}
-              runAction={runAction}
-            />
+            <SaleNotices sale={sale} writes={writes} />
             <SaleFacts sale={sale} />
             <SaleAmounts sale={sale} openDocument={documents.openDocument} />
             <SaleLinks sale={sale} />
