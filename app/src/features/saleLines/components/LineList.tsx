@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { canEditLines } from '@kulis/domain';
 import { Button, EmptyState, GroupedList } from '@kulis/app/src/components';
-import type { SaleState } from '@kulis/app/src/features/sales/hooks/useSale';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import type { LoadedSaleState } from '@kulis/app/src/features/sales/components/SaleLoader';
 import { buildLineItems } from '@kulis/app/src/features/sales/pendingLines';
 
 import type { LineActions } from '../hooks/useLineActions';
 import { LineNotices } from './LineNotices';
 import { SaleLineRow } from './SaleLineRow';
 
-interface LineListProps extends SaleState {
-  sale: LocalSale;
+interface LineListProps extends LoadedSaleState {
   actions: LineActions;
   onAddLine(): void;
 }

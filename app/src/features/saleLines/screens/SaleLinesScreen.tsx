@@ -6,16 +6,14 @@ import { canEditLines } from '@kulis/domain';
 import {
   Button,
   type HeaderAction,
-  QueryFallback,
   ScreenLayout,
   Text,
 } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import {
-  type SaleState,
-  useSale,
-} from '@kulis/app/src/features/sales/hooks/useSale';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+  type LoadedSaleState,
+  SaleLoader,
+} from '@kulis/app/src/features/sales/components/SaleLoader';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import {
@@ -33,22 +31,14 @@ export function SaleLinesScreen({
   route,
 }: ScreenProps<'SaleLines'>): ReactElement {
   const { t } = useTranslation('saleLines');
-  const { sale, writes, query } = useSale(route.params.saleId);
-  if (!sale) {
-    return (
-      <ScreenLayout title={t('title')}>
-        <QueryFallback query={query} />
-      </ScreenLayout>
-    );
-  }
-  return <SaleLines key={sale.id} sale={sale} writes={writes} query={query} />;
+  return (
+    <SaleLoader saleId={route.params.saleId} title={t('title')}>
+      {saleState => <SaleLines key={saleState.sale.id} {...saleState} />}
+    </SaleLoader>
+  );
 }
 
-function SaleLines({
-  sale,
-  writes,
-  query,
-}: SaleState & { sale: LocalSale }): ReactElement {
+function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
   const { t } = useTranslation(['saleLines', 'sales', 'photoSale', 'common']);
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();

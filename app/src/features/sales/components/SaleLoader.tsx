@@ -22,9 +22,12 @@ export function SaleLoader({
 }: SaleLoaderProps): ReactElement {
   const { sale, writes, query } = useSale(saleId);
   if (!sale) {
+    const isDeleted = writes.some(
+      write => write.operation.type === 'deleteSale',
+    );
     return (
       <ScreenLayout title={title}>
-        <QueryFallback query={query} />
+        <QueryFallback query={isDeleted ? { ...query, data: null } : query} />
       </ScreenLayout>
     );
   }

@@ -9,13 +9,7 @@ import {
   type Money,
   positiveAmountSchema,
 } from '@kulis/domain';
-import {
-  ListRow,
-  ListSection,
-  Notice,
-  QueryFallback,
-  ScreenLayout,
-} from '@kulis/app/src/components';
+import { ListRow, ListSection, Notice } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { FormLayout, MoneyField, useWriteForm } from '@kulis/app/src/forms';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
@@ -24,8 +18,8 @@ import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { NewWrite } from '@kulis/app/src/sync/pendingWrite';
 import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 
+import { SaleLoader } from '../components/SaleLoader';
 import { useQuoteDifference } from '../hooks/useQuoteDifference';
-import { useSale } from '../hooks/useSale';
 import type { LocalSale } from '../localSale';
 import { invalidateSale } from '../saleCache';
 
@@ -33,16 +27,11 @@ export function ApprovalFormScreen({
   route,
 }: ScreenProps<'ApprovalForm'>): ReactElement {
   const { t } = useTranslation('sales');
-  const { sale, query } = useSale(route.params.saleId);
-  if (!sale) {
-    return (
-      <ScreenLayout title={t('approval.title')}>
-        <QueryFallback query={query} />
-      </ScreenLayout>
-    );
-  }
+  const { saleId, failedWriteId } = route.params;
   return (
-    <ApprovalForm sale={sale} failedWriteId={route.params.failedWriteId} />
+    <SaleLoader saleId={saleId} title={t('approval.title')}>
+      {({ sale }) => <ApprovalForm sale={sale} failedWriteId={failedWriteId} />}
+    </SaleLoader>
   );
 }
 

@@ -5,7 +5,6 @@ import { canEditLines } from '@kulis/domain';
 import {
   EmptyState,
   GroupedList,
-  QueryFallback,
   ScreenLayout,
 } from '@kulis/app/src/components';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
@@ -24,10 +23,9 @@ import { SaleAmounts } from '../components/SaleAmounts';
 import { SaleFacts } from '../components/SaleFacts';
 import { SaleHeading } from '../components/SaleHeading';
 import { SaleLinks } from '../components/SaleLinks';
+import { type LoadedSaleState, SaleLoader } from '../components/SaleLoader';
 import { SaleNotices } from '../components/SaleNotices';
-import { type SaleState, useSale } from '../hooks/useSale';
 import { useSaleActions } from '../hooks/useSaleActions';
-import type { LocalSale } from '../localSale';
 import { buildLineItems } from '../pendingLines';
 import { getNextAction } from '../saleActions';
 import { isSaleFormOperation } from '../saleForm';
@@ -36,25 +34,14 @@ export function SaleDetailScreen({
   route,
 }: ScreenProps<'SaleDetail'>): ReactElement {
   const { t } = useTranslation('saleDetail');
-  const { sale, writes, query } = useSale(route.params.saleId);
-  if (!sale) {
-    const isDeleted = writes.some(
-      write => write.operation.type === 'deleteSale',
-    );
-    return (
-      <ScreenLayout title={t('unnumberedTitle')}>
-        <QueryFallback query={isDeleted ? { ...query, data: null } : query} />
-      </ScreenLayout>
-    );
-  }
-  return <SaleDetail key={sale.id} sale={sale} writes={writes} query={query} />;
+  return (
+    <SaleLoader saleId={route.params.saleId} title={t('unnumberedTitle')}>
+      {saleState => <SaleDetail key={saleState.sale.id} {...saleState} />}
+    </SaleLoader>
+  );
 }
 
-function SaleDetail({
-  sale,
-  writes,
-  query,
-}: SaleState & { sale: LocalSale }): ReactElement {
+function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
   const { t } = useTranslation(['saleDetail', 'sales', 'common']);
   const navigation = useAppNavigation();
   const { isManager } = useCurrentUser();

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  buildFollowUpLines,
-  type ReferenceData,
-  type SaleInput,
-} from '@kulis/domain';
+import { buildFollowUpLines } from '@kulis/domain';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import {
   useReferenceData,
@@ -21,7 +17,7 @@ import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 
 import { EditSaleForm } from '../components/EditSaleForm';
 import { NewSaleForm } from '../components/NewSaleForm';
-import { useSale } from '../hooks/useSale';
+import { SaleLoader } from '../components/SaleLoader';
 import {
   applyOperationValues,
   createEmptySaleValues,
@@ -34,6 +30,7 @@ export function SaleFormScreen({
   const { followUp, failedWriteId } = route.params;
   const { t } = useTranslation('sales');
   const { referenceData, query } = useReferenceData();
+  const language = useLanguage();
   const today = useToday();
   const failedOperation = useFailedOperation<'createSale' | 'updateSale'>(
     failedWriteId,
@@ -67,16 +64,31 @@ export function SaleFormScreen({
   }
   if (saleId) {
     return (
-      <EditedSaleLoader
-        saleId={saleId}
-        referenceData={referenceData}
-        failedWriteId={failedWriteId}
-      />
+      <SaleLoader saleId={saleId} title={t('editSale')}>
+        {({ sale }) => (
+          <EditSaleForm
+            sale={sale}
+            referenceData={referenceData}
+            failedWriteId={failedWriteId}
+          />
+        )}
+      </SaleLoader>
     );
   }
   if (followUp) {
+    const { parentSaleId, kind } = followUp;
     return (
-      <ParentSaleLoader followUp={followUp} referenceData={referenceData} />
+      <SaleLoader saleId={parentSaleId} title={t(`followUpKind.${kind}`)}>
+        {({ sale: parentSale }) => (
+          <NewSaleForm
+            firms={firms}
+            warehouses={listWarehouseOptions(referenceData, parentSale)}
+            initialValues={createFollowUpValues(parentSale, kind, today)}
+            followUp={followUp}
+            lines={buildFollowUpLines(parentSale, kind, language)}
+          />
+        )}
+      </SaleLoader>
     );
   }
   return (
@@ -84,59 +96,6 @@ export function SaleFormScreen({
       firms={firms}
       warehouses={warehouses}
       initialValues={emptyValues}
-    />
-  );
-}
-
-interface EditedSaleLoaderProps {
-  saleId: string;
-  referenceData: ReferenceData;
-  failedWriteId: string | undefined;
-}
-
-function EditedSaleLoader({
-  saleId,
-  ...formProps
-}: EditedSaleLoaderProps): ReactElement {
-  const { t } = useTranslation('sales');
-  const { sale, query } = useSale(saleId);
-  if (!sale) {
-    return (
-      <ScreenLayout title={t('editSale')}>
-        <QueryFallback query={query} />
-      </ScreenLayout>
-    );
-  }
-  return <EditSaleForm sale={sale} {...formProps} />;
-}
-
-interface ParentSaleLoaderProps {
-  followUp: NonNullable<SaleInput['followUp']>;
-  referenceData: ReferenceData;
-}
-
-function ParentSaleLoader({
-  followUp,
-  referenceData,
-}: ParentSaleLoaderProps): ReactElement {
-  const { t } = useTranslation('sales');
-  const language = useLanguage();
-  const today = useToday();
-  const { sale: parentSale, query } = useSale(followUp.parentSaleId);
-  if (!parentSale) {
-    return (
-      <ScreenLayout title={t(`followUpKind.${followUp.kind}`)}>
-        <QueryFallback query={query} />
-      </ScreenLayout>
-    );
-  }
-  return (
-    <NewSaleForm
-      firms={referenceData.firms}
-      warehouses={listWarehouseOptions(referenceData, parentSale)}
-      initialValues={createFollowUpValues(parentSale, followUp.kind, today)}
-      followUp={followUp}
-      lines={buildFollowUpLines(parentSale, followUp.kind, language)}
     />
   );
 }
