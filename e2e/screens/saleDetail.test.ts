@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
+import { pressButton } from './support/actions';
 import { launchSignedIn } from './support/app';
 import { openSale } from './support/sales';
 
@@ -59,4 +60,14 @@ test('a sale of 400 lines mounts only the first rows', async () => {
   await openSale('Winter Tale');
 
   expect((await screen.findAllByText(/^Chair/)).length).toBeLessThan(40);
+});
+
+test('a Draft with lines opens the camera in one tap', async () => {
+  await createTestSale(server);
+  await launchSignedIn(server);
+  await openSale('Winter Tale');
+
+  await pressButton('Photo sale');
+
+  expect(await screen.findByLabelText('Take photo')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
 
 import {
   getNextAction,
+  hasCameraShortcut,
   listDocumentActions,
   listMenuActions,
 } from './saleActions';
@@ -97,13 +98,27 @@ test('photo drafts are named before a Draft is exported', () => {
 });
 
 test.each([
+  ['emptyDraft', false],
+  ['draft', true],
+  ['quoteSent', true],
+  ['approved', false],
+] as const)(
+  '%s has a camera beside its next action: %s',
+  (saleName, expectedResult) => {
+    expect(hasCameraShortcut(createContext(saleName, 'staff'))).toBe(
+      expectedResult,
+    );
+  },
+);
+
+test.each([
   ['emptyDraft', 'staff', 'editLines history deleteSale cancelSale'],
   [
     'draft',
     'staff',
-    'photoSale editLines markSent documents history deleteSale cancelSale',
+    'editLines markSent documents history deleteSale cancelSale',
   ],
-  ['quoteSent', 'staff', 'photoSale editLines documents history cancelSale'],
+  ['quoteSent', 'staff', 'editLines documents history cancelSale'],
   ['approved', 'staff', 'startReturn addItems rentAgain documents history'],
   [
     'approved',

@@ -14,7 +14,6 @@ import type { LocalSale } from './localSale';
 
 /** In the order of the menu: the rental's next steps, its paperwork, then corrections. */
 const MENU_ACTIONS = [
-  'photoSale',
   'editLines',
   'exportQuote',
   'markSent',
@@ -43,7 +42,9 @@ const DOCUMENT_ACTIONS = [
 ] as const;
 
 export type SaleAction =
-  (typeof MENU_ACTIONS)[number] | (typeof DOCUMENT_ACTIONS)[number];
+  | 'photoSale'
+  | (typeof MENU_ACTIONS)[number]
+  | (typeof DOCUMENT_ACTIONS)[number];
 
 /** After Draft, the next action is the first available one of these. */
 const NEXT_ACTION_PRIORITY: SaleAction[] = [
@@ -63,7 +64,7 @@ export interface SaleActionContext {
   photoDraftCount: number;
 }
 
-/** Returns the action of the footer; null when this user has nothing left to do. */
+/** Returns the footer's main action; null when this user has nothing left to do. */
 export function getNextAction(context: SaleActionContext): SaleAction | null {
   const { sale } = context;
   if (sale.status === 'Draft') {
@@ -87,6 +88,15 @@ function getNextDraftAction({
   return sale.quoteTotal === ZERO_MONEY ? 'editLines' : 'exportQuote';
 }
 
+/** Photographing is the main job, so the footer offers it for as long as lines can be added. */
+export function hasCameraShortcut(context: SaleActionContext): boolean {
+  return (
+    getActionAvailability(context).photoSale &&
+    getNextAction(context) !== 'photoSale'
+  );
+}
+
+/** Returns the available actions that the footer does not offer. */
 export function listMenuActions(context: SaleActionContext): SaleAction[] {
   const availability = getActionAvailability(context);
   const nextAction = getNextAction(context);

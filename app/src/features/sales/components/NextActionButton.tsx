@@ -21,7 +21,7 @@ const ACTION_ICONS: Partial<Record<SaleAction, IconName>> = {
   rentAgain: 'repeat',
 };
 
-interface NextActionButtonProps {
+export interface NextActionButtonProps {
   action: SaleAction;
   isDisabled: boolean;
   onPress(action: SaleAction): Promise<unknown>;

@@ -16,11 +16,13 @@ import type { LocalSale } from '../localSale';
 import { ReturnProgressRow } from './ReturnProgressRow';
 import { StatusBadge } from './StatusBadge';
 
-/** The records that belong to a sale: its return, its parent, its follow-ups and its purchases. */
-export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement {
+/** The sale's return check, its parent and its follow-ups. */
+export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement | null {
   const { t } = useTranslation(['saleDetail', 'sales']);
-  const navigation = useAppNavigation();
   const { parentSale, followUpSales } = useLinkedSales(sale);
+  if (!sale.returnCheck && !parentSale && followUpSales.length === 0) {
+    return null;
+  }
   return (
     <ListSection>
       {sale.returnCheck && <ReturnProgressRow sale={sale} />}
@@ -37,10 +39,19 @@ export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement {
             />
           ),
       )}
+    </ListSection>
+  );
+}
+
+export function PurchasesLink({ saleId }: { saleId: string }): ReactElement {
+  const { t } = useTranslation('sales');
+  const navigation = useAppNavigation();
+  return (
+    <ListSection>
       <ListRow
         leading={<IconTile name="package-variant-closed" tone="amber" />}
-        title={t('sales:projectPurchases')}
-        onPress={() => navigation.push('PurchaseList', { saleId: sale.id })}
+        title={t('projectPurchases')}
+        onPress={() => navigation.push('PurchaseList', { saleId })}
       />
     </ListSection>
   );

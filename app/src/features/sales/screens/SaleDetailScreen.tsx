@@ -18,16 +18,16 @@ import {
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
 
-import { NextActionButton } from '../components/NextActionButton';
 import { SaleAmounts } from '../components/SaleAmounts';
 import { SaleFacts } from '../components/SaleFacts';
+import { SaleFooter } from '../components/SaleFooter';
 import { SaleHeading } from '../components/SaleHeading';
-import { SaleLinks } from '../components/SaleLinks';
+import { PurchasesLink, SaleLinks } from '../components/SaleLinks';
 import { type LoadedSaleState, SaleLoader } from '../components/SaleLoader';
 import { SaleNotices } from '../components/SaleNotices';
 import { useSaleActions } from '../hooks/useSaleActions';
 import { buildLineItems } from '../pendingLines';
-import { getNextAction } from '../saleActions';
+import { getNextAction, hasCameraShortcut } from '../saleActions';
 import { isSaleFormOperation } from '../saleForm';
 
 export function SaleDetailScreen({
@@ -94,7 +94,8 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
       ]}
       footer={
         nextAction && (
-          <NextActionButton
+          <SaleFooter
+            hasCameraShortcut={hasCameraShortcut(context)}
             action={nextAction}
             isDisabled={documents.progress !== null}
             onPress={runAction}
@@ -115,6 +116,7 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             <SaleLinks sale={sale} />
           </>
         }
+        footer={<PurchasesLink saleId={sale.id} />}
         renderItem={({ line, syncState }) => (
           <SaleLineRow
             line={line}
