@@ -7,7 +7,7 @@ import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { SPACING } from '@kulis/app/src/theme';
 
 import type { SaleListItem } from '../localSale';
-import { FollowUpBadge, OutstandingBadge, StatusBadge } from './StatusBadge';
+import { FollowUpBadge, OutstandingBadge } from './StatusBadge';
 
 interface SaleRowProps {
   sale: SaleListItem;
@@ -15,13 +15,13 @@ interface SaleRowProps {
   onPress(): void;
 }
 
-/** Long names are truncated so that rows keep their shape; Sale detail shows them whole. */
+/** The group's heading names the status. Long names are truncated; Sale detail shows them whole. */
 export function SaleRow({ sale, today, onPress }: SaleRowProps): ReactElement {
   const { formatMoney, formatDate } = useFormatters();
   const numberPrefix = sale.saleNumber ? `#${sale.saleNumber} · ` : '';
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
-      <Photo photoKey={sale.coverPhotoKey} size={64} />
+      <Photo photoKey={sale.coverPhotoKey} size={60} />
       <View style={styles.texts}>
         <Text variant="headline" numberOfLines={2}>
           {sale.projectName}
@@ -38,7 +38,6 @@ export function SaleRow({ sale, today, onPress }: SaleRowProps): ReactElement {
           </Text>
         </View>
         <View style={styles.badges}>
-          <StatusBadge status={sale.status} />
           <OutstandingBadge sale={sale} today={today} />
           <FollowUpBadge kind={sale.followUpKind} />
           <SyncBadge syncState={sale.syncState} />
@@ -69,6 +68,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,
-    marginTop: SPACING.xs,
+    marginTop: 2,
   },
 });
