@@ -139,6 +139,19 @@ test('with the permission denied, a photo from the gallery becomes a line', asyn
   ]);
 });
 
+test('with the permission denied, the line of the last photo can be undone', async () => {
+  const { device } = await launchWithoutPermission();
+  device.gallerySelection = [await createPhotoBytes()];
+  await screen.findByText('Camera access is off');
+  await pressButton('Choose from gallery');
+  await typeText('Item name', 'Wooden sword');
+  await pressButton('Add line');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
 test('the camera opens after the permission is granted in the system settings', async () => {
   const { device } = await launchWithoutPermission();
   await screen.findByText('Camera access is off');

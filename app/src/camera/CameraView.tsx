@@ -33,6 +33,8 @@ interface CameraViewProps {
   accessory?: ReactNode;
   /** Shown below the viewfinder, unless the camera is unavailable and its explanation needs the space. */
   footer?: ReactNode;
+  /** Replaces footer while the camera is unavailable. */
+  compactFooter?: ReactNode;
   /** Stops the camera while another view covers it. */
   isPaused?: boolean;
   /** Called for each captured or chosen photo. The shutter does not wait for it; a rejection is shown in an alert. */
@@ -47,6 +49,7 @@ export function CameraView({
   bottomInset = 0,
   accessory,
   footer,
+  compactFooter,
   isPaused = false,
   onPhoto,
   onClose,
@@ -136,7 +139,7 @@ export function CameraView({
           </View>
         )}
       </View>
-      {!isUnavailable && footer}
+      {isUnavailable ? compactFooter : footer}
     </>
   );
 }

@@ -75,11 +75,12 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
     setPrefersReview(isKeyboardVisible || !prefersReview);
   }
 
+  const statusRow = (
+    <StatusRow sale={sale} addedItem={addedItem} onUndo={undoAddition} />
+  );
   const panel = (
     <NamingPanel>
-      {hasRoomForStatus && (
-        <StatusRow sale={sale} addedItem={addedItem} onUndo={undoAddition} />
-      )}
+      {hasRoomForStatus && statusRow}
       {photoDraft ? (
         <PhotoForm
           key={photoDraft.photoKey}
@@ -125,6 +126,14 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
             }
             // As the footer, an empty panel gives way to the explanation of a denied permission.
             footer={!photoDraft && panel}
+            compactFooter={
+              !photoDraft &&
+              addedItem && (
+                <View style={{ paddingBottom: insets.bottom }}>
+                  {statusRow}
+                </View>
+              )
+            }
             onPhoto={importPhoto}
             onClose={closeScreen}
           />
