@@ -17,6 +17,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, TextInputProps {
   /** The return key closes the keyboard instead of moving to the next text field. */
   isLastField?: boolean;
+  /** The parent shows the error, because the field is too narrow for it. */
+  isErrorHidden?: boolean;
   prefix?: string;
   accessory?: ReactNode;
   /** Rewrites the text when the field loses focus. */
@@ -28,6 +30,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   isLastField,
+  isErrorHidden,
   prefix,
   accessory,
   formatText,
@@ -48,7 +51,10 @@ export function TextField<Values extends FieldValues, Output>({
 
   return (
     <Pressable accessible={false} focusable={false} onPress={focusInput}>
-      <FieldFrame label={label} error={fieldState.error}>
+      <FieldFrame
+        label={label}
+        error={isErrorHidden ? undefined : fieldState.error}
+      >
         {prefix ? <Text color="secondaryText">{prefix}</Text> : null}
         <TextInput
           ref={inputRef}

@@ -1,6 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, QuantityStepper } from '@kulis/app/src/components';
@@ -32,9 +37,20 @@ export function AmountFields({
   const { t } = useTranslation('saleLines');
   const { fontScale } = useWindowDimensions();
   const colors = useColors();
-  const { field, fieldState } = useController({ control, name: 'quantity' });
+  const { field } = useController({ control, name: 'quantity' });
+  const { errors } = useFormState({ control });
+  const error = errors.quantity ?? errors.unitPrice;
   return (
-    <View style={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={styles.container}
+    >
+      {error && (
+        <View style={styles.error}>
+          <FieldErrorText error={error} />
+        </View>
+      )}
       <View style={styles.row}>
         <View>
           <QuantityStepper
@@ -52,6 +68,7 @@ export function AmountFields({
           <View style={styles.price}>
             <MoneyField
               isLastField
+              isErrorHidden
               control={control}
               name="unitPrice"
               label={t('fields.unitPrice')}
@@ -69,14 +86,19 @@ export function AmountFields({
           />
         </View>
       </View>
-      <FieldErrorText error={fieldState.error} />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  container: { flexGrow: 0 },
+  error: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  row: {
+    paddingHorizontal: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
   priceGroup: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -12,7 +12,7 @@ import {
   applyOpenSalePrice,
   type KnownItem,
 } from '@kulis/app/src/features/suggestions/knownItems';
-import { SPACING, useColors } from '@kulis/app/src/theme';
+import { MIN_ROW_HEIGHT, SPACING, useColors } from '@kulis/app/src/theme';
 
 import { usePhotoForm } from '../hooks/usePhotoForm';
 import { AmountFields } from './AmountFields';
@@ -39,6 +39,7 @@ export function PhotoForm({
 }: PhotoFormProps): ReactElement {
   const { t } = useTranslation(['photoSale', 'saleLines']);
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { suggestions, isLoading } = useItemSuggestions({
     photoKey,
     nextPhotoKey,
@@ -55,32 +56,34 @@ export function PhotoForm({
 
   return (
     <>
-      <ItemNameField
-        control={form.control}
-        name="itemName"
-        label={t('saleLines:fields.itemName')}
-        placeholder={t('namePlaceholder')}
-        autoFocus={wasKeyboardVisible}
-        knownItems={knownItems}
-        suggestions={suggestions.map(suggestion =>
-          applyOpenSalePrice(suggestion, knownItems),
-        )}
-        suggestionFallback={
-          <SuggestionFallback photoKey={photoKey} isLoading={isLoading} />
-        }
-        leading={thumbnail}
-        trailing={
-          <IconButton
-            icon="delete-outline"
-            label={t('discardPhoto')}
-            color={colors.secondaryText}
-            style={styles.discardButton}
-            onPress={onDiscard}
-          />
-        }
-        onChoose={chooseOption}
-        onSubmitEditing={() => form.setFocus('unitPrice')}
-      />
+      <View style={[styles.name, { minHeight: MIN_ROW_HEIGHT * fontScale }]}>
+        <ItemNameField
+          control={form.control}
+          name="itemName"
+          label={t('saleLines:fields.itemName')}
+          placeholder={t('namePlaceholder')}
+          autoFocus={wasKeyboardVisible}
+          knownItems={knownItems}
+          suggestions={suggestions.map(suggestion =>
+            applyOpenSalePrice(suggestion, knownItems),
+          )}
+          suggestionFallback={
+            <SuggestionFallback photoKey={photoKey} isLoading={isLoading} />
+          }
+          leading={thumbnail}
+          trailing={
+            <IconButton
+              icon="delete-outline"
+              label={t('discardPhoto')}
+              color={colors.secondaryText}
+              style={styles.discardButton}
+              onPress={onDiscard}
+            />
+          }
+          onChoose={chooseOption}
+          onSubmitEditing={() => form.setFocus('unitPrice')}
+        />
+      </View>
       <Separator />
       <AmountFields control={form.control} onSubmit={submitForm} />
     </>
@@ -88,5 +91,7 @@ export function PhotoForm({
 }
 
 const styles = StyleSheet.create({
+  // Takes the height that the amounts leave.
+  name: { flex: 1, overflow: 'hidden' },
   discardButton: { marginLeft: -SPACING.md, marginRight: SPACING.md },
 });
