@@ -1,0 +1,51 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/testServer';
+
+import { pressText } from './support/actions';
+import { launchSignedIn, setAirplaneMode } from './support/app';
+import { chooseSaleAction, openSale } from './support/sales';
+
+const server = setUpTestServer();
+
+test('the invoice row opens its PDF for a staff member', async () => {
+  await createTestSale(server, { status: 'Invoiced' });
+  const device = await launchSignedIn(server, 'staff');
+  await openSale('Winter Tale');
+
+  await pressText(/^INV-1 · /);
+
+  await waitFor(() =>
+    expect(device.viewedFiles).toMatchObject([
+      { fileName: 'Invoice_INV-1.pdf' },
+    ]),
+  );
+});
+
+test('the invoice row opens its form for a manager', async () => {
+  await createTestSale(server, { status: 'Invoiced' });
+  await launchSignedIn(server, 'manager');
+  await openSale('Winter Tale');
+
+  await pressText(/^INV-1 · /);
+
+  expect(await screen.findByDisplayValue('INV-1')).toBeOnTheScreen();
+});
+
+test('the notice of a refused change opens Pending changes', async () => {
+  const sale = await createTestSale(server);
+  const device = await launchSignedIn(server);
+  await openSale('Winter Tale');
+  await setAirplaneMode(device, true);
+  await chooseSaleAction('Mark sent');
+  await screen.findByText('Quote sent');
+  await server.managerClient.delete(
+    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
+  );
+  await setAirplaneMode(device, false);
+
+  await pressText('1 change was refused');
+
+  expect(await screen.findByText('Needs your attention')).toBeOnTheScreen();
+});
