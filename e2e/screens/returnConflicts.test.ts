@@ -149,3 +149,22 @@ test('a conflict that was left open is settled from Pending changes after a rest
     'Oil lamp': { condition: 'damaged' },
   });
 });
+
+test('a line form restored after an app kill conflicts with a result saved meanwhile', async () => {
+  const sale = await createRental(server);
+  const device = await launchReturnCheck(server);
+  await pressLine('Oil lamp');
+  await pressRadio('Missing');
+  await saveRemoteReturn(server, sale, { 'Oil lamp': DENTED });
+  await restartApp(server, device);
+  await openSale('Winter Tale');
+  await pressButton('Continue return');
+  await pressLine('Oil lamp');
+  await submitLineForm();
+
+  await pressButton('Save');
+
+  const [local, remote] = await screen.findAllByRole('radio');
+  expect(local).toHaveTextContent(/Yours1 missing$/);
+  expect(remote).toHaveTextContent(/Already saved1 damagedDented$/);
+});

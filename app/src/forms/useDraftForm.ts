@@ -21,6 +21,8 @@ export interface DraftFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
   /** Read once, when the form mounts. Use null, not undefined, for an empty value. */
   initialValues: Values;
+  /** Stored in the draft as its baseRecord. */
+  baseRecord?: unknown;
 }
 
 export interface DraftForm<Values extends FieldValues, Output> {
@@ -37,7 +39,7 @@ export interface DraftForm<Values extends FieldValues, Output> {
 export function useDraftForm<Values extends FieldValues, Output>(
   options: DraftFormOptions<Values, Output>,
 ): DraftForm<Values, Output> {
-  const { draftKey, schema } = options;
+  const { draftKey, schema, baseRecord } = options;
   const { draftStore } = useUserServices();
   const [initialValues] = useState(options.initialValues);
   const [restoredValues] = useState(() =>
@@ -56,10 +58,9 @@ export function useDraftForm<Values extends FieldValues, Output>(
 
   const createDraft = useCallback((): Draft | null => {
     const value = pickChangedFields(initialValues, getValues());
-    return hasFields(value)
-      ? { value, mediaKeys: MEDIA_FIELDS.flatMap(field => value[field] || []) }
-      : null;
-  }, [getValues, initialValues]);
+    const mediaKeys = MEDIA_FIELDS.flatMap(field => value[field] || []);
+    return hasFields(value) ? { value, mediaKeys, baseRecord } : null;
+  }, [getValues, initialValues, baseRecord]);
 
   useEffect(
     () =>

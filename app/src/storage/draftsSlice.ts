@@ -9,6 +9,8 @@ export interface Draft<Value = unknown> {
   value: Value;
   /** The photos and PDFs that must stay on the phone while the draft exists. */
   mediaKeys: string[];
+  /** The record that a form's changes were made to, where saving detects conflicts. */
+  baseRecord?: unknown;
 }
 
 /** New drafts by draft key. null deletes the draft. */

@@ -91,6 +91,24 @@ export function buildLineStates(
   }));
 }
 
+/** A restored form keeps the saved line that it was first opened with, so a result saved since is a conflict. */
+export function getFormLineState(
+  saleLine: SaleLine,
+  savedLines: ReturnLineIndex,
+  drafts: Drafts,
+): LineState {
+  const { saleId, id } = saleLine;
+  const [lineState] = buildLineStates(
+    [saleLine],
+    savedLines,
+    findLineDrafts(drafts, saleId),
+  );
+  const formDraft = drafts[getFormDraftKey(saleId, id)];
+  return formDraft
+    ? { ...lineState, savedLine: formDraft.baseRecord as ReturnLine | null }
+    : lineState;
+}
+
 export function getCurrentLine({
   savedLine,
   draft,

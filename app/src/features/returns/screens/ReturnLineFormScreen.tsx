@@ -18,10 +18,8 @@ import { useDraftEdit } from '../hooks/useDraftEdit';
 import {
   getCurrentLine,
   getFormDraftKey,
-  getLineDraftKey,
+  getFormLineState,
   hasInvalidDraft,
-  type LineDraft,
-  type LineState,
 } from '../returnDrafts';
 import { createReturnLineSchema, getReturnLineValues } from '../returnLineForm';
 import { indexReturnLines } from '../returnLines';
@@ -52,22 +50,22 @@ function ReturnLineForm({
 }): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
   const navigation = useAppNavigation();
-  const { draftStore, device } = useUserServices();
+  const { store, device } = useUserServices();
   const editDrafts = useDraftEdit();
   // Read once: a result that another user saves while the form is open is a conflict, not the base of this edit.
-  const [lineState] = useState<LineState>(() => ({
-    saleLine,
-    savedLine: indexReturnLines(sale.returnCheck).get(saleLine.id) ?? null,
-    draft:
-      draftStore.getDraftValue<LineDraft>(
-        getLineDraftKey(sale.id, saleLine.id),
-      ) ?? null,
-  }));
+  const [lineState] = useState(() =>
+    getFormLineState(
+      saleLine,
+      indexReturnLines(sale.returnCheck),
+      store.getState().drafts,
+    ),
+  );
   const isCheckComplete = sale.returnCheck?.complete ?? false;
   const draftKey = getFormDraftKey(sale.id, saleLine.id);
   const { form, hasChanges, isDraftRestored, setPersistenceEnabled } =
     useDraftForm({
       draftKey,
+      baseRecord: lineState.savedLine,
       schema: createReturnLineSchema(saleLine, isCheckComplete),
       initialValues: getReturnLineValues(
         saleLine,
