@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { matchesSearch, type SaleLine } from '@kulis/domain';
 import type { QueryStatus } from '@kulis/app/src/api/queryHooks';
@@ -7,6 +8,7 @@ import {
   Chip,
   EmptyState,
   GroupedList,
+  type HeaderAction,
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
@@ -46,6 +48,7 @@ export function Checklist({ sale, query, save }: ChecklistProps): ReactElement {
     () => indexReturnLines(sale.returnCheck),
     [sale.returnCheck],
   );
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [search, setSearch] = useState('');
   // A snapshot from when the filter was turned on, so that a line stays in place after it is checked in.
   const [outstandingLines, setOutstandingLines] = useState<SaleLine[] | null>(
@@ -94,20 +97,24 @@ export function Checklist({ sale, query, save }: ChecklistProps): ReactElement {
     }
   }
 
+  // The keyboard covers the footer, and raising the footer would leave a small phone no room for the rows.
+  const headerAction: HeaderAction = isKeyboardVisible
+    ? {
+        label: t('common:save'),
+        isEmphasized: true,
+        isLoading: save.status !== 'editing',
+        onPress: save.saveDrafts,
+      }
+    : {
+        icon: 'delete-outline',
+        label: t('check.discard'),
+        onPress: discardDrafts,
+      };
+
   return (
     <ScreenLayout
       title={t('check.title')}
-      actions={
-        hasDrafts
-          ? [
-              {
-                icon: 'delete-outline',
-                label: t('check.discard'),
-                onPress: discardDrafts,
-              },
-            ]
-          : undefined
-      }
+      actions={hasDrafts ? [headerAction] : undefined}
       footer={<ChecklistFooter sale={sale} save={save} />}
     >
       <ChecklistProgress sale={sale} />

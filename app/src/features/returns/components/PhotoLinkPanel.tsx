@@ -115,11 +115,7 @@ export function PhotoLinkPanel({
             size={NEW_PHOTO_SIZE}
             caption={t('camera.newPhoto')}
           />
-          <HeaderButton
-            label={t('camera.allLines')}
-
-            onPress={openPicker}
-          />
+          <HeaderButton label={t('camera.allLines')} onPress={openPicker} />
         </View>
         <ScrollView
           style={styles.growing}
