@@ -8,6 +8,9 @@ import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { SPACING } from '@kulis/app/src/theme';
 
+/** Gives the size that the other amounts have with 200% text. A longer amount wraps, as they do. */
+const MAX_AMOUNT_SCALE = 1.15;
+
 export function NetHeadline({ netAmount }: { netAmount: Money }): ReactElement {
   const { t } = useTranslation('summary');
   const label = useVatLabel()(t('net'));
@@ -29,8 +32,7 @@ export function NetHeadline({ netAmount }: { netAmount: Money }): ReactElement {
       <Text
         variant="display"
         color={sign < 0 ? 'danger' : 'text'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_AMOUNT_SCALE}
       >
         {amountText}
       </Text>
