@@ -82,3 +82,40 @@ test('DamageCharge truncates a name to 120 characters without splitting one', ()
 
   expect(line.itemName).toBe(`${'🎭'.repeat(109)}… (damaged)`);
 });
+
+test.each([
+  ['the same name', { itemName: 'Glass (damaged)', photoKey: null }],
+  ['its Turkish name', { itemName: 'Glass (hasarlı)', photoKey: null }],
+  [
+    'another name and the same photo',
+    { itemName: 'Repair', photoKey: 'returned' },
+  ],
+])(
+  'DamageCharge leaves out a unit that was charged with %s',
+  (_title, chargedLine) => {
+    const lines = buildFollowUpLines(buildSale(), 'DamageCharge', 'en', [
+      { ...chargedLine, quantity: 1 },
+    ]);
+
+    expect(lines).toMatchObject([
+      { itemName: 'Glass (damaged)', quantity: 1 },
+      { itemName: 'Glass (missing)', quantity: 1 },
+    ]);
+  },
+);
+
+test('DamageCharge does not count surplus damaged units as missing ones', () => {
+  const lines = buildFollowUpLines(buildSale(), 'DamageCharge', 'en', [
+    { itemName: 'Glass (damaged)', quantity: 5, photoKey: 'outgoing' },
+  ]);
+
+  expect(lines).toMatchObject([{ itemName: 'Glass (missing)', quantity: 1 }]);
+});
+
+test('DamageCharge ignores a charged line of another item', () => {
+  const lines = buildFollowUpLines(buildSale(), 'DamageCharge', 'en', [
+    { itemName: 'Transport', quantity: 3, photoKey: null },
+  ]);
+
+  expect(lines).toMatchObject([{ quantity: 2 }, { quantity: 1 }]);
+});

@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { SaleDetail, SaleStatus } from '@kulis/domain';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import {
+  buildFollowUpLines,
+  type SaleDetail,
+  type SaleStatus,
+} from '@kulis/domain';
+import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
 import { pressButton } from './support/actions';
@@ -26,11 +30,21 @@ async function createDamagedRental() {
   return sale;
 }
 
-function createCharge(sale: SaleDetail, status: SaleStatus) {
+async function createCharge(sale: SaleDetail, status: SaleStatus) {
+  const returnedSale = await fetchSale(server, sale.id);
   return createTestSale(server, {
     status,
     projectName: 'Repairs',
     followUp: { parentSaleId: sale.id, kind: 'DamageCharge' },
+    lines: buildFollowUpLines(returnedSale, 'DamageCharge', 'en'),
+  });
+}
+
+async function createRentalWithLaterDamage() {
+  const sale = await createDamagedRental();
+  await createCharge(sale, 'Draft');
+  await saveRemoteReturn(server, sale, {
+    'Velvet cape': { condition: 'damaged', note: 'Torn', expectedVersion: 1 },
   });
 }
 
@@ -85,8 +99,28 @@ test('a charge marks the damage as charged', async () => {
 
   await launchReturnList();
 
-  expect(screen.getByText('Damage and loss charged')).toBeOnTheScreen();
+  expect(await screen.findByText('Damage and loss charged')).toBeOnTheScreen();
   expect(screen.queryByText('Charge for damage and loss')).toBeNull();
+});
+
+test('damage found after a charge is shown as not charged', async () => {
+  await createRentalWithLaterDamage();
+
+  await launchReturnList();
+
+  expect(await screen.findByText('2 units not charged yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Damage and loss charged')).toBeNull();
+});
+
+test('a second charge lists only the units that the first does not', async () => {
+  await createRentalWithLaterDamage();
+  await launchReturnList();
+
+  await pressButton('Charge for damage and loss');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Velvet cape (damaged)')).toBeOnTheScreen();
+  expect(screen.queryByText('Tea glass (damaged)')).toBeNull();
 });
 
 test('a cancelled charge does not count', async () => {

@@ -97,10 +97,12 @@ const en = {
     continueReturn: 'Continue return',
     correctReturn: 'Correct the return',
     charge: 'Charge for damage and loss',
-    chargeAgain: 'Add another charge',
+    charges: 'Charges',
     chargeSale: 'Charge',
     charged: 'Damage and loss charged',
     notCharged: 'Damage and loss not charged yet',
+    unchargedUnits_one: '{{count}} unit not charged yet',
+    unchargedUnits_other: '{{count}} units not charged yet',
   },
 };
 
@@ -203,10 +205,12 @@ const tr: typeof en = {
     continueReturn: 'İadeye devam et',
     correctReturn: 'İadeyi düzelt',
     charge: 'Hasar ve kayıp bedeli oluştur',
-    chargeAgain: 'Yeni bedel ekle',
+    charges: 'Bedeller',
     chargeSale: 'Bedel',
     charged: 'Hasar ve kayıp bedeli oluşturuldu',
     notCharged: 'Hasar ve kayıp bedeli henüz oluşturulmadı',
+    unchargedUnits_one: '{{count}} adet için henüz bedel oluşturulmadı',
+    unchargedUnits_other: '{{count}} adet için henüz bedel oluşturulmadı',
   },
 };
 

@@ -59,6 +59,8 @@ const en = {
       RentAgain_other: 'A new draft with the same {{count}} lines and prices.',
       AddItems:
         'Approved lines are locked, so further items go on a linked sale with its own quote.',
+      DamageCharge_zero:
+        'All damage and loss has been charged, so another draft starts empty.',
       DamageCharge_one:
         'A new draft with {{count}} damaged or missing line, for you to price.',
       DamageCharge_other:
@@ -130,6 +132,8 @@ const tr: typeof en = {
         'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
       AddItems:
         'Onaylanan kalemler kilitlidir; ek ürünler, kendi teklifi olan bağlı bir satışa eklenir.',
+      DamageCharge_zero:
+        'Tüm hasar ve kayıpların bedeli oluşturuldu; yeni taslak boş başlar.',
       DamageCharge_one:
         'Hasarlı veya kayıp {{count}} kalemle yeni bir taslak oluşturulur; fiyatları siz girersiniz.',
       DamageCharge_other:

@@ -1,34 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SaleLineInput } from '@kulis/domain';
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
 import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/SaleLinks';
 import type { LocalLinkedSale } from '@kulis/app/src/features/sales/linkedSales';
 
 interface ChargeSectionProps {
   charges: LocalLinkedSale[];
-  /** Absent when a correction has left nothing to charge. */
-  onCharge?(): void;
+  /** Null while the lines of a charge are not on this phone. */
+  unchargedLines: SaleLineInput[] | null;
+  onCharge(): void;
 }
 
 export function ChargeSection({
   charges,
+  unchargedLines,
   onCharge,
 }: ChargeSectionProps): ReactElement {
   const { t } = useTranslation('returns');
-  if (charges.length === 0) {
-    return (
-      <ListSection>
-        <ListRow
-          leading={<IconTile name="cash-clock" tone="amber" />}
-          title={t('list.notCharged')}
-          onPress={onCharge}
-        />
-      </ListSection>
-    );
-  }
+  const unchargedQty = unchargedLines?.reduce(
+    (sum, line) => sum + line.quantity,
+    0,
+  );
   return (
-    <ListSection title={t('list.charged')}>
+    <ListSection
+      title={t(unchargedQty === 0 ? 'list.charged' : 'list.charges')}
+    >
       {charges.map(charge => (
         <LinkedSaleRow
           key={charge.id}
@@ -36,13 +34,17 @@ export function ChargeSection({
           label={t('list.chargeSale')}
         />
       ))}
-      {onCharge && (
+      {unchargedQty ? (
         <ListRow
-          titleColor="accent"
-          title={t('list.chargeAgain')}
+          leading={<IconTile name="cash-clock" tone="amber" />}
+          title={
+            charges.length === 0
+              ? t('list.notCharged')
+              : t('list.unchargedUnits', { count: unchargedQty })
+          }
           onPress={onCharge}
         />
-      )}
+      ) : null}
     </ListSection>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { summarizeReturnCheck } from '@kulis/domain';
+import { buildChargeLines, summarizeReturnCheck } from '@kulis/domain';
 import {
   Button,
   GroupedList,
@@ -14,8 +14,8 @@ import {
   type LoadedSaleState,
   SaleLoader,
 } from '@kulis/app/src/features/sales/components/SaleLoader';
-import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
+import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -29,6 +29,7 @@ import {
   ReturnListRow,
 } from '../components/ReturnListRow';
 import { UnsavedReturnNotice } from '../components/UnsavedReturnNotice';
+import { useCharges } from '../hooks/useCharges';
 import { findRefusedSave } from '../refusedSaves';
 import { listLineGroups, RETURN_GROUP_NAMES } from '../returnGroups';
 
@@ -49,10 +50,8 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const { progress, shareReturnReport } = useSaleDocuments(sale.id);
-  const charges = useLinkedSales(sale).followUpSales.filter(
-    ({ followUpKind, status }) =>
-      followUpKind === 'DamageCharge' && status !== 'Cancelled',
-  );
+  const language = useLanguage();
+  const { charges, chargedLines, isEveryChargeLoaded } = useCharges(sale);
   const summary = useMemo(
     () => summarizeReturnCheck(sale.lines, sale.returnCheck?.lines ?? []),
     [sale.lines, sale.returnCheck],
@@ -81,7 +80,9 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
   const refusedSave = findRefusedSave(writes, sale.id);
   const hasDamageOrLoss =
     summary.damaged.lineCount + summary.missing.lineCount > 0;
-  const isChargeDue = hasDamageOrLoss && charges.length === 0;
+  const unchargedLines = isEveryChargeLoaded
+    ? buildChargeLines(sale, language, chargedLines)
+    : null;
   const isComplete = summary.outstanding.lineCount === 0;
 
   const openCheck = (): void =>
@@ -95,7 +96,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
     if (!isComplete) {
       return <Button label={t('list.continueReturn')} onPress={openCheck} />;
     }
-    return isChargeDue ? (
+    return unchargedLines?.length ? (
       <Button label={t('list.charge')} onPress={openChargeForm} />
     ) : null;
   }
@@ -145,7 +146,8 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
             {(hasDamageOrLoss || charges.length > 0) && (
               <ChargeSection
                 charges={charges}
-                onCharge={hasDamageOrLoss ? openChargeForm : undefined}
+                unchargedLines={unchargedLines}
+                onCharge={openChargeForm}
               />
             )}
           </>

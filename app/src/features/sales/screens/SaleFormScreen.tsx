@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildFollowUpLines } from '@kulis/domain';
+import {
+  buildFollowUpLines,
+  type ReferenceData,
+  type SaleInput,
+} from '@kulis/domain';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import {
   useReferenceData,
@@ -11,6 +15,7 @@ import {
   getDefaultWarehouseId,
   listWarehouseOptions,
 } from '@kulis/app/src/features/directory/warehouseOptions';
+import { useCharges } from '@kulis/app/src/features/returns/hooks/useCharges';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
@@ -18,6 +23,7 @@ import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 import { EditSaleForm } from '../components/EditSaleForm';
 import { NewSaleForm } from '../components/NewSaleForm';
 import { SaleLoader } from '../components/SaleLoader';
+import type { LocalSale } from '../localSale';
 import {
   applyOperationValues,
   createEmptySaleValues,
@@ -30,7 +36,6 @@ export function SaleFormScreen({
   const { followUp, failedWriteId } = route.params;
   const { t } = useTranslation('sales');
   const { referenceData, query } = useReferenceData();
-  const language = useLanguage();
   const today = useToday();
   const failedOperation = useFailedOperation<'createSale' | 'updateSale'>(
     failedWriteId,
@@ -78,14 +83,15 @@ export function SaleFormScreen({
   if (followUp) {
     const { parentSaleId, kind } = followUp;
     return (
-      <SaleLoader saleId={parentSaleId} title={t(`followUpKind.${kind}`)}>
-        {({ sale: parentSale }) => (
-          <NewSaleForm
-            firms={firms}
-            warehouses={listWarehouseOptions(referenceData, parentSale)}
-            initialValues={createFollowUpValues(parentSale, kind, today)}
+      <SaleLoader
+        saleId={followUp.parentSaleId}
+        title={t(`followUpKind.${followUp.kind}`)}
+      >
+        {({ sale }) => (
+          <FollowUpForm
+            parentSale={sale}
             followUp={followUp}
-            lines={buildFollowUpLines(parentSale, kind, language)}
+            referenceData={referenceData}
           />
         )}
       </SaleLoader>
@@ -96,6 +102,36 @@ export function SaleFormScreen({
       firms={firms}
       warehouses={warehouses}
       initialValues={emptyValues}
+    />
+  );
+}
+
+interface FollowUpFormProps {
+  parentSale: LocalSale;
+  followUp: NonNullable<SaleInput['followUp']>;
+  referenceData: ReferenceData;
+}
+
+function FollowUpForm({
+  parentSale,
+  followUp,
+  referenceData,
+}: FollowUpFormProps): ReactElement {
+  const language = useLanguage();
+  const today = useToday();
+  const { chargedLines } = useCharges(parentSale);
+  return (
+    <NewSaleForm
+      firms={referenceData.firms}
+      warehouses={listWarehouseOptions(referenceData, parentSale)}
+      initialValues={createFollowUpValues(parentSale, followUp.kind, today)}
+      followUp={followUp}
+      lines={buildFollowUpLines(
+        parentSale,
+        followUp.kind,
+        language,
+        chargedLines,
+      )}
     />
   );
 }
