@@ -15,7 +15,7 @@ export type FollowUpKind = (typeof FOLLOW_UP_KINDS)[number];
 export const saleHeaderSchema = z.object({
   id: z.uuid(),
   saleNumber: z.int(),
-  /** Grows with every write to the sale, its lines, return check or invoice. */
+  /** Grows with every write to the sale, its lines, return check or invoice, and every change to followUpSales. */
   version: z.int(),
   status: z.enum(SALE_STATUSES),
   firmId: z.uuid(),

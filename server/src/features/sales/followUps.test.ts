@@ -117,3 +117,55 @@ test('a deleted follow-up leaves the list of its parent', async () => {
 
   expect((await fetchSale(server, rental.id)).followUpSales).toEqual([]);
 });
+
+describe('versions', () => {
+  let charge;
+  let parentVersion;
+  beforeEach(async () => {
+    charge = await createTestSale(server, {
+      followUp: { parentSaleId: rental.id, kind: 'DamageCharge' },
+    });
+    parentVersion = await fetchVersion(rental);
+  });
+
+  async function fetchVersion(sale) {
+    return (await fetchSale(server, sale.id)).version;
+  }
+
+  test("pricing a follow-up increments its parent's version", async () => {
+    await server.staffClient
+      .patch(`/sales/${charge.id}/lines/${charge.lines[0].id}`)
+      .send({ unitPrice: '4000' });
+
+    expect(await fetchVersion(rental)).toBe(parentVersion + 1);
+  });
+
+  test("cancelling a follow-up increments its parent's version", async () => {
+    await server.staffClient.post(`/sales/${charge.id}/cancel`);
+
+    expect(await fetchVersion(rental)).toBe(parentVersion + 1);
+  });
+
+  test("deleting a follow-up increments its parent's version", async () => {
+    await server.staffClient.delete(`/sales/${charge.id}`);
+
+    expect(await fetchVersion(rental)).toBe(parentVersion + 1);
+  });
+
+  test("a change that the parent does not list keeps the parent's version", async () => {
+    await server.staffClient
+      .patch(`/sales/${charge.id}`)
+      .send({ contactName: 'Producer' })
+      .expect(200);
+
+    expect(await fetchVersion(rental)).toBe(parentVersion);
+  });
+
+  test("deleting a parent increments its follow-up's version", async () => {
+    const followUp = await createFollowUp(charge, 'AddItems');
+
+    await server.staffClient.delete(`/sales/${charge.id}`);
+
+    expect(await fetchVersion(followUp)).toBe(2);
+  });
+});

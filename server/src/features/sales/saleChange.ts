@@ -33,5 +33,13 @@ export async function recordSaleChange(
     occurredAt: now,
     changes: [...partChanges, ...listFieldChanges(lockedSale, sale)],
   });
+  // The parent's detail lists both fields, and phones refetch a sale only when its version changes.
+  if (
+    sale.parentSaleId &&
+    (sale.status !== lockedSale.status ||
+      sale.quoteTotal !== lockedSale.quoteTotal)
+  ) {
+    await incrementSaleVersion(client, sale.parentSaleId, now);
+  }
   return sale;
 }
