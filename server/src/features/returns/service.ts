@@ -48,7 +48,12 @@ export async function saveReturnCheck(
   const storedCheck = await findReturnCheck(client, saleId);
   const storedLines = indexBySaleLineId(storedCheck?.lines ?? []);
 
-  const incomingLines = resolveIncomingLines(saleLines, input.lines);
+  const incomingLines = resolveIncomingLines(
+    saleLines,
+    input.lines.map(line =>
+      fillOmittedFields(line, storedLines.get(line.saleLineId)),
+    ),
+  );
   assertNoConflicts(incomingLines, storedLines);
   if (storedCheck?.complete) {
     assertNoLineErrors(
@@ -97,6 +102,14 @@ export async function saveReturnCheck(
 
 function indexBySaleLineId(lines: ReturnLine[]): Map<string, ReturnLine> {
   return new Map(lines.map(line => [line.saleLineId, line]));
+}
+
+/** As in every PATCH, an omitted note or photoKey stays unchanged and null clears it. */
+function fillOmittedFields(
+  input: ReturnLineInput,
+  storedLine: ReturnLine | undefined,
+): ReturnLineInput {
+  return { note: storedLine?.note, photoKey: storedLine?.photoKey, ...input };
 }
 
 function resolveIncomingLines(
