@@ -1,6 +1,7 @@
 import { getDatabaseUrl } from '@kulis/dev/server/databases';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
+import { isDatabaseUnavailableError } from '../http/outageErrors';
 import { connectDatabase } from './pool';
 import { runTransaction } from './transaction';
 
@@ -25,4 +26,25 @@ test('a failed connection names DATABASE_URL', async () => {
   await expect(connection).rejects.toThrow(
     'Cannot connect to PostgreSQL at DATABASE_URL',
   );
+});
+
+test.each([
+  ['statement_timeout', '15s'],
+  ['idle_in_transaction_session_timeout', '1min'],
+])('a pooled connection has a %s of %s', async (setting, expectedValue) => {
+  const { rows } = await server.context.pool.query(
+    'SELECT current_setting($1) AS value',
+    [setting],
+  );
+
+  expect(rows).toEqual([{ value: expectedValue }]);
+});
+
+test('a statement timeout counts as an unavailable database', async () => {
+  const error = await runTransaction(server.context.pool, async client => {
+    await client.query('SET LOCAL statement_timeout = 10');
+    await client.query('SELECT pg_sleep(10)');
+  }).catch(cause => cause);
+
+  expect(isDatabaseUnavailableError(error)).toBe(true);
 });

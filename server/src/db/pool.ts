@@ -8,6 +8,10 @@ import type { Logger } from 'pino';
 export type Database = Pool | PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The app's request timeout: no phone waits for a later result. Includes the time spent waiting for locks. */
+const STATEMENT_TIMEOUT_MS = 15_000;
+/** Releases the locks of a server that lost power or its network inside a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 function createTypeParsers(): TypeOverrides {
   const parseTimestamp = types.getTypeParser(types.builtins.TIMESTAMPTZ);
@@ -24,6 +28,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Without TCP keep-alive, a query to a host that lost power would hold its connection forever.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,

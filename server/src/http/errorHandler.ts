@@ -19,7 +19,10 @@ function convertError(error: ThrownError): ApiError {
     return new ApiError('storage_full', 'The server has no free disk space');
   }
   if (isDatabaseUnavailableError(error)) {
-    return new ApiError('database_unavailable', 'The database is unreachable');
+    return new ApiError(
+      'database_unavailable',
+      'The database is unreachable or timed out',
+    );
   }
   if (error.status === 413) {
     return new ApiError(

@@ -15,8 +15,10 @@ const SOCKET_ERROR_CODES = [
 
 const UNAVAILABLE_SQLSTATE_PREFIXES = [
   '08', // Connection exception
+  '25P03', // Idle transaction timeout
   '53300', // Too many connections
   '55000', // The database does not accept connections
+  '57014', // Statement timeout
   '57P', // Shutdown, crash or start-up
 ];
 
