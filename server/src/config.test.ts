@@ -36,6 +36,7 @@ test.each([
   ['PORT', '65536', 'must be an integer from 0 to 65535'],
   ['PORT', 'http', 'must be an integer from 0 to 65535'],
   ['BUSINESS_TIME_ZONE', 'Istanbul', 'must be an IANA time zone'],
+  ['BUSINESS_TIME_ZONE', '+03:00', 'must be an IANA time zone'],
   ['TRUSTED_PROXY_COUNT', 'true', 'must be a non-negative integer'],
   ['LOG_LEVEL', 'verbose', 'Invalid option'],
 ])('%s=%s is refused', (name, value, message) => {

@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { DEFAULT_BUSINESS_TIME_ZONE } from '@kulis/domain';
 
 function isTimeZone(timeZone: string): boolean {
+  // Node.js accepts an offset such as +03:00, which PostgreSQL reads with the opposite sign.
+  if (/^[+-]/.test(timeZone)) {
+    return false;
+  }
   try {
     new Date().toLocaleDateString('en', { timeZone });
     return true;
