@@ -30,8 +30,8 @@ import { getMatchScore, rankReturnLines } from './returnRanking';
 import type { SuggestionContext, SuggestionService } from './suggestionService';
 import { getLabelNames } from './vocabulary/labelNames';
 
-/** Exceeds the example counts, because the index also holds photos without a name, such as return photos. */
-const NEIGHBOR_COUNT = 500;
+const INITIAL_NEIGHBOR_COUNT = 500;
+const NEIGHBOR_COUNT_FACTOR = 4;
 const NAMING_EXAMPLE_COUNT = 100;
 const SEARCH_EXAMPLE_COUNT = 250;
 
@@ -125,19 +125,26 @@ export class PhotoSuggestionService implements SuggestionService {
     await Promise.all([this.embeddings.close(), this.index.close()]);
   }
 
-  /** The index's 8-bit vectors are coarse, so the candidates are scored again from their stored vectors. */
+  /** The index also holds photos without a name, so the search widens until it has exampleCount named ones. */
   private async findNearestExamples(
     photo: PhotoEmbedding,
     exampleCount: number,
+    neighborCount = INITIAL_NEIGHBOR_COUNT,
   ): Promise<ScoredExample[]> {
     const ids = await this.index.findNearestIds({
       vector: photo.vector,
-      count: NEIGHBOR_COUNT,
+      count: neighborCount,
     });
-    return scoreExamples(
-      photo,
-      await selectExamples(this.context.pool, ids, exampleCount),
-    );
+    const examples = await selectExamples(this.context.pool, ids, exampleCount);
+    if (examples.length < exampleCount && ids.length === neighborCount) {
+      return this.findNearestExamples(
+        photo,
+        exampleCount,
+        neighborCount * NEIGHBOR_COUNT_FACTOR,
+      );
+    }
+    // The index's 8-bit vectors are coarse, so the examples are scored again from their stored vectors.
+    return scoreExamples(photo, examples);
   }
 
   /** Reports every failure as suggestions_unavailable, on which the app falls back to manual entry. */

@@ -137,7 +137,7 @@ test('classifier labels use the language of the request', async () => {
   ]);
 });
 
-test('120 closer photos without a name do not hide a named photo', async () => {
+test('700 closer photos without a name do not hide a named photo', async () => {
   const borderedPhoto = await sharp(await createPhotoBytes({ color: 'red' }))
     .extend({ left: 64, background: 'blue' })
     .toBuffer();
@@ -147,7 +147,8 @@ test('120 closer photos without a name do not hide a named photo', async () => {
   });
   const photoKey = await uploadEmbeddedPhoto(server, 'red');
 
-  await insertPhotoCopies(server, photoKey, 120);
+  await insertPhotoCopies(server, photoKey, 700);
+  await server.context.suggestionService.index.loadNewEntries(Infinity);
 
   expect(await fetchSuggestedNames(server, photoKey)).toEqual(['Velvet cape']);
 });
