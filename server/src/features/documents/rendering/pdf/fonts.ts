@@ -19,9 +19,10 @@ function openFont(fileName: string): Font {
 }
 
 // Parsed once per thread: decoding the kerning tables takes longer than drawing a short document.
-const FONTS = {
+export const FONTS = {
   regular: openFont('Roboto-Regular.ttf'),
   bold: openFont('Roboto-Medium.ttf'),
+  emoji: openFont('NotoEmoji-Regular.ttf'),
 };
 
 export type FontName = keyof typeof FONTS;

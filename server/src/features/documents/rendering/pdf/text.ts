@@ -1,8 +1,10 @@
 import { COLORS } from '../colors';
-import type { FontName } from './fonts';
+import { type FontRun, splitFontRuns, splitGraphemes } from './fontRuns';
+import { type FontName, FONTS } from './fonts';
 import { type Alignment, type Block, getAlignmentOffset } from './layout';
 
 const LINE_HEIGHT_RATIO = 1.35;
+const ASCENT_RATIO = FONTS.regular.ascent / FONTS.regular.unitsPerEm;
 
 interface TextStyle {
   font?: FontName;
@@ -30,7 +32,9 @@ function wrapParagraph(
   }
   const fragments = paragraph
     .split(/(?<= )/)
-    .flatMap(word => (fitsOnLine(word.trimEnd()) ? [word] : [...word]));
+    .flatMap(word =>
+      fitsOnLine(word.trimEnd()) ? [word] : splitGraphemes(word),
+    );
   const lines = [''];
   for (const fragment of fragments) {
     const extendedLine = lines[lines.length - 1] + fragment;
@@ -41,6 +45,32 @@ function wrapParagraph(
     }
   }
   return lines.map(line => line.trimEnd());
+}
+
+function measureRun(
+  pdf: PDFKit.PDFDocument,
+  run: FontRun,
+  size: number,
+): number {
+  return pdf.font(run.font, size).widthOfString(run.text);
+}
+
+/** The fonts differ in ascent, so the runs are positioned by their common baseline. */
+function drawRuns(
+  pdf: PDFKit.PDFDocument,
+  runs: FontRun[],
+  size: number,
+  x: number,
+  y: number,
+): void {
+  let runX = x;
+  for (const run of runs) {
+    pdf.font(run.font, size).text(run.text, runX, y + size * ASCENT_RATIO, {
+      lineBreak: false,
+      baseline: 'alphabetic',
+    });
+    runX += measureRun(pdf, run, size);
+  }
 }
 
 /** Null or empty text takes no space. */
@@ -55,21 +85,22 @@ export function buildText(text: string | null, style: TextStyle = {}): Block {
   // The font has no glyph for a tab.
   const paragraphs = text ? text.replaceAll('\t', ' ').split(/\r\n?|\n/) : [];
   return (pdf, width) => {
-    pdf.font(font, size);
+    const measureLine = (line: string): number =>
+      splitFontRuns(line, font).reduce(
+        (sum, run) => sum + measureRun(pdf, run, size),
+        0,
+      );
     const lines = paragraphs.flatMap(paragraph =>
-      wrapParagraph(paragraph, line => pdf.widthOfString(line) <= width),
+      wrapParagraph(paragraph, line => measureLine(line) <= width),
     );
     return {
       height: lines.length * lineHeight,
       items: lines.map((line, index) => ({
-        x: getAlignmentOffset(alignment, width - pdf.widthOfString(line)),
+        x: getAlignmentOffset(alignment, width - measureLine(line)),
         y: index * lineHeight,
         height: lineHeight,
         draw: (x, y) =>
-          pdf
-            .font(font, size)
-            .fillColor(color)
-            .text(line, x, y, { lineBreak: false }),
+          drawRuns(pdf.fillColor(color), splitFontRuns(line, font), size, x, y),
       })),
     };
   };
