@@ -1,3 +1,6 @@
+import { buffer } from 'node:stream/consumers';
+
+import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
 import {
@@ -44,34 +47,22 @@ export async function uploadInvoicePdf(
   sale: SaleHeader,
   invoice: Omit<InvoiceInput, 'pdfKey'>,
 ): Promise<string> {
-  // tsx compiles a static import to require, which cannot load one of pdfmake's dependencies.
-  const { default: pdfmake } = await import('pdfmake');
-  const fontPath = require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf');
-  pdfmake.setFonts({ Roboto: { normal: fontPath } });
-  pdfmake.setLocalAccessPolicy(filePath => filePath === fontPath);
-  pdfmake.setUrlAccessPolicy(() => false);
-
-  const pdf = pdfmake.createPdf({
-    defaultStyle: { lineHeight: 1.4 },
-    content: [
-      { text: 'ÖRNEK FATURA', fontSize: 22 },
-      COMPANY_PROFILE.legalName,
-      COMPANY_PROFILE.address,
-      {
-        marginTop: 24,
-        layout: 'lightHorizontalLines',
-        table: {
-          widths: [120, '*'],
-          body: [
-            ['Fatura no', invoice.invoiceNo],
-            ['Tarih', formatDate(invoice.invoiceDate, 'tr')],
-            ['Alıcı', sale.firmName],
-            ['Açıklama', `${sale.projectName}: kiralama bedeli`],
-            ['Tutar (KDV hariç)', formatMoney(invoice.amount, 'tr')],
-          ],
-        },
-      },
-    ],
+  const lines = [
+    COMPANY_PROFILE.legalName,
+    COMPANY_PROFILE.address,
+    '',
+    `Fatura no: ${invoice.invoiceNo}`,
+    `Tarih: ${formatDate(invoice.invoiceDate, 'tr')}`,
+    `Alıcı: ${sale.firmName}`,
+    `Açıklama: ${sale.projectName}, kiralama bedeli`,
+    `Tutar (KDV hariç): ${formatMoney(invoice.amount, 'tr')}`,
+  ];
+  const pdf = new PDFDocument({
+    size: 'A4',
+    font: require.resolve('@kulis/server/assets/fonts/Roboto-Regular.ttf'),
   });
-  return uploadFile(client, await pdf.getBuffer(), `${invoice.invoiceNo}.pdf`);
+  pdf.fontSize(22).text('ÖRNEK FATURA').moveDown();
+  pdf.fontSize(12).text(lines.join('\n'), { lineGap: 6 });
+  pdf.end();
+  return uploadFile(client, await buffer(pdf), `${invoice.invoiceNo}.pdf`);
 }

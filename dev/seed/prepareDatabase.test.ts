@@ -9,7 +9,7 @@ import { waitUntil } from '../testing/waitUntil';
 
 const SEED_TIMEOUT_MS = 180_000;
 
-// A child process can be killed, and it can load pdfmake, which jest cannot.
+// Runs in a child process, so that a test can kill it.
 function startPreparation(storage: TestStorage, { shouldReset = false } = {}) {
   const databaseName = new URL(storage.databaseUrl).pathname.slice(1);
   const parameters = [{ ...storage, databaseName }, { shouldReset }];
