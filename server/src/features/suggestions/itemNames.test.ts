@@ -139,7 +139,7 @@ test('classifier labels use the language of the request', async () => {
 
 test('700 closer photos without a name do not hide a named photo', async () => {
   const borderedPhoto = await sharp(await createPhotoBytes({ color: 'red' }))
-    .extend({ left: 64, background: 'blue' })
+    .extend({ left: 160, background: 'blue' })
     .toBuffer();
   await createTestPurchase(server, {
     itemName: 'Velvet cape',
