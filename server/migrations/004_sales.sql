@@ -7,6 +7,21 @@ RETURNS bigint IMMUTABLE PARALLEL SAFE
 RETURN array_position('{Draft,QuoteSent,Approved,OnRent,Returned,Invoiced,Cancelled}'::sale_status[], status)
   * 1e15::bigint - (delivery_date - date '2000-01-01') * 1e10::bigint - sale_number;
 
+-- A word contains a term when one of its suffixes starts with the term. Unlike pg_trgm, an index of suffixes
+-- serves short terms and punctuation, and does not mistake parts of different words for a match.
+-- A tsvector holds 1 MB, so a very long text gets the single lexeme ' ', which every query matches.
+CREATE FUNCTION list_word_suffixes(source text) RETURNS tsvector
+IMMUTABLE
+RETURN array_to_tsvector(CASE WHEN octet_length(source) > 50000 THEN ARRAY[' '] ELSE ARRAY(
+  SELECT substr(word, generate_series(1, length(word)), 8)
+  FROM (SELECT DISTINCT string_to_table(source, ' ') AS word) AS words
+) END);
+
+-- The cast from tsvector quotes the term.
+CREATE FUNCTION build_suffix_query(term text) RETURNS tsquery
+IMMUTABLE
+RETURN (array_to_tsvector(ARRAY[left(term, 8)])::text || $$:* | ' '$$)::tsquery;
+
 CREATE TABLE sales (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sale_number integer GENERATED ALWAYS AS IDENTITY UNIQUE,
@@ -26,6 +41,8 @@ CREATE TABLE sales (
   line_count integer NOT NULL DEFAULT 0 CHECK (line_count BETWEEN 0 AND 2000),
   cover_photo_key uuid,
   quote_total money_amount NOT NULL DEFAULT 0,
+  word_suffixes tsvector NOT NULL
+    GENERATED ALWAYS AS (list_word_suffixes(search_text || ' #' || sale_number::text || ' ' || item_search_text)) STORED,
   approved_amount money_amount CHECK (approved_amount > 0),
   parent_sale_id uuid REFERENCES sales ON DELETE SET NULL,
   follow_up_kind text CHECK (follow_up_kind IN ('RentAgain', 'AddItems', 'DamageCharge')),
@@ -56,9 +73,7 @@ CREATE INDEX ON sales (delivery_date);
 CREATE INDEX ON sales (firm_id);
 CREATE INDEX ON sales (parent_sale_id) WHERE parent_sale_id IS NOT NULL;
 -- Every search reads the whole pending list, so it is limited to 256 kB instead of the default 4 MB.
-CREATE INDEX sales_search ON sales
-  USING gin ((search_text || ' #' || sale_number::text || ' ' || item_search_text) gin_trgm_ops)
-  WITH (gin_pending_list_limit = 256);
+CREATE INDEX sales_search ON sales USING gin (word_suffixes) WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE sale_lines (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,8 +1,10 @@
 import { splitSearchTerms } from '@kulis/domain';
 
-/** Returns one LIKE pattern per search term, with the wildcards % and _ escaped. */
+/** Returns a LIKE pattern for text that contains term, with the wildcards % and _ escaped. */
+export function buildLikePattern(term: string): string {
+  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
 export function buildLikePatterns(search: string | undefined): string[] {
-  return splitSearchTerms(search ?? '').map(
-    term => `%${term.replace(/[\\%_]/g, '\\$&')}%`,
-  );
+  return splitSearchTerms(search ?? '').map(buildLikePattern);
 }

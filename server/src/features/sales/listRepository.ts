@@ -9,20 +9,21 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
-import { buildLikePatterns } from '../../db/search';
 import { SALE_HEADER_COLUMNS } from './repository';
+import {
+  buildCandidateCondition,
+  buildMatchCondition,
+  resolveSearchTerms,
+  type ValueBinder,
+} from './searchConditions';
 
-// PostgreSQL uses the indexes sales_search and sales_active only for expressions that match their definitions.
-const SEARCH_TEXT =
-  "search_text || ' #' || sale_number::text || ' ' || item_search_text";
+// PostgreSQL uses the index sales_active only for expressions that match its definition.
 const IS_OUTSTANDING = 'dispatched_at IS NOT NULL AND returned_at IS NULL';
 const IS_ACTIVE = `
   status IN ('Draft', 'QuoteSent', 'Approved')
   OR (${IS_OUTSTANDING})
   OR (status = 'Invoiced' AND dispatched_at IS NULL AND follow_up_kind IS DISTINCT FROM 'DamageCharge')`;
 
-/** pg_trgm needs three letters or digits in a row, or the start of a word such as a sale number. */
-const HAS_TRIGRAM = /[\p{L}\d]{3}|#\d/u;
 const MAX_SCANNED_ROW_COUNT = 1000;
 
 export const saleSortKeySchema = z.object({
@@ -31,15 +32,6 @@ export const saleSortKeySchema = z.object({
   saleNumber: z.int32(),
 });
 type SaleSortKey = z.output<typeof saleSortKeySchema>;
-
-/** Adds a query parameter and returns its placeholder. */
-type ValueBinder = (value: unknown) => string;
-
-interface SearchTerm {
-  pattern: string;
-  /** The firms whose name matches pattern. */
-  firmIds: string[];
-}
 
 export function getSaleSortKey({
   status,
@@ -60,7 +52,9 @@ export async function selectSales(
   const values: unknown[] = [query.limit + 1];
   const bindValue: ValueBinder = value => `$${values.push(value)}`;
   const filter = buildFilterCondition(query, after, today, bindValue);
-  const search = buildSearchCondition(terms, bindValue);
+  const search = joinConditions(
+    terms.map(term => buildMatchCondition(term, bindValue)),
+  );
 
   async function selectHeaders(clauses: string): Promise<SaleHeader[]> {
     const { rows } = await database.query<SaleHeader>(
@@ -70,12 +64,9 @@ export async function selectSales(
     return rows;
   }
 
-  if (!terms.some(term => HAS_TRIGRAM.test(term.pattern))) {
-    return selectHeaders(
-      `FROM sales WHERE ${filter} AND ${search} ORDER BY sort_key`,
-    );
+  if (terms.length === 0) {
+    return selectHeaders(`FROM sales WHERE ${filter} ORDER BY sort_key`);
   }
-
   // A common term fills the page from the first rows in list order.
   const firstMatches = await selectHeaders(
     `FROM (SELECT * FROM sales WHERE ${filter} ORDER BY sort_key LIMIT ${MAX_SCANNED_ROW_COUNT}) AS sales
@@ -84,10 +75,13 @@ export async function selectSales(
   if (firstMatches.length > query.limit) {
     return firstMatches;
   }
-  // Other terms need the trigram index. Without "+ 0" the planner assumes that matches are spread evenly,
+  const candidates = joinConditions(
+    terms.map(term => buildCandidateCondition(term, bindValue)),
+  );
+  // Other terms need the search index. Without "+ 0" the planner assumes that matches are spread evenly,
   // and reads most of the table in list order to find an old project.
   return selectHeaders(
-    `FROM sales WHERE ${filter} AND ${search} ORDER BY sort_key + 0`,
+    `FROM sales WHERE ${filter} AND ${candidates} AND ${search} ORDER BY sort_key + 0`,
   );
 }
 
@@ -119,38 +113,6 @@ function buildFilterCondition(
   return joinConditions(conditions);
 }
 
-function buildSearchCondition(
-  terms: SearchTerm[],
-  bindValue: ValueBinder,
-): string {
-  return joinConditions(
-    terms.map(({ pattern, firmIds }) => {
-      const matchesText = `${SEARCH_TEXT} LIKE ${bindValue(pattern)}`;
-      return firmIds.length === 0
-        ? matchesText
-        : `firm_id = ANY (${bindValue(firmIds)}) OR ${matchesText}`;
-    }),
-  );
-}
-
 function joinConditions(conditions: string[]): string {
   return conditions.map(condition => `(${condition})`).join(' AND ') || 'true';
-}
-
-/** Firm names are matched apart from the sale's own text, so renaming a firm rewrites no sale. */
-async function resolveSearchTerms(
-  database: Database,
-  search: string | undefined,
-): Promise<SearchTerm[]> {
-  const patterns = buildLikePatterns(search);
-  if (patterns.length === 0) {
-    return [];
-  }
-  const { rows } = await database.query<SearchTerm>({
-    name: 'resolveSearchTerms',
-    text: `SELECT DISTINCT pattern, ARRAY(SELECT id FROM firms WHERE search_text LIKE pattern) AS "firmIds"
-           FROM unnest($1::text[]) AS pattern`,
-    values: [patterns],
-  });
-  return rows;
 }

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
@@ -44,7 +46,7 @@ test.each([
   expect(await searchSaleIds(search)).toEqual([sale.id]);
 });
 
-test.each(['%', '_', '\\', "'"])(
+test.each(['%', '_', '\\', "'", ':*', '&', '!'])(
   'the search %s is matched literally',
   async character => {
     const sale = await createTestSale(server, {
@@ -133,4 +135,21 @@ test('a sale is found behind more than a thousand newer ones', async () => {
   );
 
   expect(await searchSaleIds('velvet')).toEqual([newSale.id, oldSale.id]);
+});
+
+test('a long term must match beyond its indexed prefix', async () => {
+  await createTestSale(server, { projectName: 'Cumhuriyet' });
+
+  expect(await searchSaleIds('cumhuriyor')).toEqual([]);
+});
+
+test('a sale of 2,000 distinct 120-character names is found by an item', async () => {
+  const lines = Array.from({ length: 2000 }, (_, index) => ({
+    itemName: hash('sha512', String(index)).slice(0, 120),
+    quantity: 1,
+    unitPrice: '10',
+  }));
+  const sale = await createTestSale(server, { lines });
+
+  expect(await searchSaleIds(lines[1999].itemName)).toEqual([sale.id]);
 });
