@@ -6,8 +6,8 @@ export interface FontRun {
   font: FontName;
 }
 
-/** They choose between the colour and text forms of an emoji; the emoji font has one form. */
-const VARIATION_SELECTORS = /\p{Variation_Selector}/gu;
+/** Variation selectors, direction marks and the like. The zero-width joiner stays, because it composes emoji. */
+const INVISIBLE_CHARACTERS = /(?!\u200d)\p{Default_Ignorable_Code_Point}/gu;
 const REPLACEMENT_TEXT = '?';
 
 const graphemeSegmenter = new Intl.Segmenter();
@@ -23,7 +23,7 @@ export function splitFontRuns(text: string, font: FontName): FontRun[] {
   }
   const runs: FontRun[] = [];
   for (const grapheme of splitGraphemes(
-    text.replace(VARIATION_SELECTORS, ''),
+    text.replace(INVISIBLE_CHARACTERS, ''),
   )) {
     const run = resolveGrapheme(grapheme, font);
     const lastRun = runs.at(-1);

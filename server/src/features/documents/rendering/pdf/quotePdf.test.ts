@@ -201,3 +201,11 @@ test.each([
 
   expect(await readPdfText(pdf)).toContain(expectedText);
 });
+
+test('direction marks and line separators of a pasted address are not printed', async () => {
+  const pdf = await exportQuote({
+    deliveryAddress: 'Studio 3\u2028\u202a0212 555\u202c Beykoz',
+  });
+
+  expect(await readPdfText(pdf)).toContain('Studio 3 0212 555 Beykoz');
+});

@@ -83,7 +83,9 @@ export function buildText(text: string | null, style: TextStyle = {}): Block {
   } = style;
   const lineHeight = size * LINE_HEIGHT_RATIO;
   // The font has no glyph for a tab.
-  const paragraphs = text ? text.replaceAll('\t', ' ').split(/\r\n?|\n/) : [];
+  const paragraphs = text
+    ? text.replaceAll('\t', ' ').split(/[\n\u2028\u2029]/)
+    : [];
   return (pdf, width) => {
     const measureLine = (line: string): number =>
       splitFontRuns(line, font).reduce(
