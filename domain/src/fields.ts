@@ -19,7 +19,7 @@ const UNSTORABLE_CHARACTERS =
   /[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]/u;
 
 /** Returns zod parameters that report "required" for an absent value and errorCode otherwise. */
-function reportAs(errorCode: FieldErrorCode): {
+export function createErrorParameters(errorCode: FieldErrorCode): {
   error: (issue: { input?: unknown }) => FieldErrorCode;
 } {
   return {
@@ -38,13 +38,13 @@ function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-export const idSchema = z.uuid(reportAs('invalid')).toLowerCase();
+export const idSchema = z.uuid(createErrorParameters('invalid')).toLowerCase();
 
 export const languageSchema = z.enum(LANGUAGES);
 
 /** One line of up to 120 characters, possibly empty. */
 export const shortTextSchema = z
-  .string(reportAs('invalid'))
+  .string(createErrorParameters('invalid'))
   .overwrite(normalizeName)
   .refine(isStorable, 'invalid_characters')
   .refine(text => countCodePoints(text) <= MAX_NAME_LENGTH, 'name_too_long');
@@ -66,19 +66,21 @@ export const optionalNoteSchema = z
   .nullish();
 
 export const quantitySchema = z
-  .int(reportAs('invalid_quantity'))
+  .int(createErrorParameters('invalid_quantity'))
   .min(1)
   .max(MAX_QUANTITY);
 
-export const dateSchema = z.iso.date(reportAs('invalid_date')).startsWith('20');
+export const dateSchema = z.iso
+  .date(createErrorParameters('invalid_date'))
+  .startsWith('20');
 
 export const monthSchema = z
-  .string(reportAs('invalid_month'))
+  .string(createErrorParameters('invalid_month'))
   .regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
 /** A non-negative decimal string, rounded half-up to two places. */
 export const decimalSchema = z
-  .string(reportAs('invalid_amount'))
+  .string(createErrorParameters('invalid_amount'))
   .regex(/^-?\d{1,30}(\.\d{1,30})?$/, { abort: true })
   .refine(text => !text.startsWith('-'), {
     error: 'negative_amount',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, optionalNoteSchema } from './fields';
+import { createErrorParameters, idSchema, optionalNoteSchema } from './fields';
 import { MAX_LINES_PER_SALE, MAX_QUANTITY } from './limits';
 
 export const RETURN_CONDITIONS = ['ok', 'damaged', 'missing'] as const;
@@ -29,13 +29,20 @@ export const returnCheckSchema = z.object({
 });
 export type ReturnCheck = z.output<typeof returnCheckSchema>;
 
-const unitCountSchema = z.int().min(0).max(MAX_QUANTITY);
-
 export const returnLineInputSchema = z.object({
   saleLineId: idSchema,
-  returnedQty: unitCountSchema,
-  damagedQty: unitCountSchema.optional(),
-  condition: z.enum(RETURN_CONDITIONS).nullable(),
+  returnedQty: z
+    .int(createErrorParameters('invalid'))
+    .min(0)
+    .max(MAX_QUANTITY, 'returned_exceeds_sent'),
+  damagedQty: z
+    .int('invalid_damaged_quantity')
+    .min(0)
+    .max(MAX_QUANTITY)
+    .optional(),
+  condition: z
+    .enum(RETURN_CONDITIONS, createErrorParameters('invalid'))
+    .nullable(),
   note: optionalNoteSchema,
   photoKey: idSchema.nullish(),
   expectedVersion: z.int32().min(0).default(0),
