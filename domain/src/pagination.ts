@@ -16,4 +16,3 @@ export const pageQuerySchema = z.object({
     .max(MAX_PAGE_SIZE)
     .default(DEFAULT_PAGE_SIZE),
 });
-export type PageQuery = z.output<typeof pageQuerySchema>;
