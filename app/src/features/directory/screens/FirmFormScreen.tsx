@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Firm, firmFieldsSchema } from '@kulis/domain';
 import { ListSection } from '@kulis/app/src/components';
 import {
-  DeleteSection,
   type EditedRecord,
-  FormLayout,
   MissingRecordScreen,
   TextField,
   useEditedRecord,
@@ -15,6 +13,7 @@ import {
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
 
+import { DirectoryFormLayout } from '../components/DirectoryFormLayout';
 import { TaxFields } from '../components/TaxFields';
 import {
   buildFirmOperation,
@@ -77,16 +76,13 @@ function FirmForm({
   const { control } = form;
 
   return (
-    <FormLayout title={t(firm ? 'firm.edit' : 'firm.new')} {...layoutState}>
-      <ListSection>
-        <TextField
-          control={control}
-          name="name"
-          label={t('firm.name')}
-          autoCapitalize="words"
-          autoFocus={!firm}
-        />
-      </ListSection>
+    <DirectoryFormLayout
+      kind="firm"
+      record={firm}
+      control={control}
+      layoutState={layoutState}
+      submitDeletion={submitDeletion}
+    >
       <TaxFields control={control} officeName="taxOffice" numberName="taxNo" />
       <ListSection title={t('contact')}>
         <TextField
@@ -107,19 +103,6 @@ function FirmForm({
           isLastField
         />
       </ListSection>
-      {firm && (
-        <DeleteSection
-          label={t('firm.delete')}
-          confirmationTitle={t('deleteTitle', { name: firm.name })}
-          confirmationMessage={t('firm.deleteMessage')}
-          onDelete={() =>
-            submitDeletion({
-              subject: firm.name,
-              operation: { type: 'deleteFirm', firmId: firm.id },
-            })
-          }
-        />
-      )}
-    </FormLayout>
+    </DirectoryFormLayout>
   );
 }

@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Warehouse, warehouseFieldsSchema } from '@kulis/domain';
-import { ListSection } from '@kulis/app/src/components';
 import {
-  DeleteSection,
   type EditedRecord,
-  FormLayout,
   MissingRecordScreen,
-  TextField,
   useEditedRecord,
   useWriteForm,
 } from '@kulis/app/src/forms';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
+import { DirectoryFormLayout } from '../components/DirectoryFormLayout';
 import {
   buildWarehouseOperation,
   DUPLICATE_NAME_ISSUE,
@@ -43,7 +40,6 @@ function WarehouseForm({
   edited: EditedRecord<Warehouse>;
   warehouses: Warehouse[];
 }): ReactElement {
-  const { t } = useTranslation('directory');
   const { referenceData } = useReferenceData();
   const warehouse = edited.initialRecord;
   const knownNames = [...warehouses, ...(referenceData?.warehouses ?? [])];
@@ -62,33 +58,12 @@ function WarehouseForm({
   });
 
   return (
-    <FormLayout
-      title={t(warehouse ? 'warehouse.edit' : 'warehouse.new')}
-      {...layoutState}
-    >
-      <ListSection>
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('warehouse.name')}
-          autoCapitalize="words"
-          autoFocus={!warehouse}
-          isLastField
-        />
-      </ListSection>
-      {warehouse && (
-        <DeleteSection
-          label={t('warehouse.delete')}
-          confirmationTitle={t('deleteTitle', { name: warehouse.name })}
-          confirmationMessage={t('warehouse.deleteMessage')}
-          onDelete={() =>
-            submitDeletion({
-              subject: warehouse.name,
-              operation: { type: 'deleteWarehouse', warehouseId: warehouse.id },
-            })
-          }
-        />
-      )}
-    </FormLayout>
+    <DirectoryFormLayout
+      kind="warehouse"
+      record={warehouse}
+      control={form.control}
+      layoutState={layoutState}
+      submitDeletion={submitDeletion}
+    />
   );
 }
