@@ -1,4 +1,3 @@
-import { v4 as generateUuid } from 'uuid';
 import type { z } from 'zod';
 
 import {
@@ -12,6 +11,7 @@ import {
   hasFields,
   pickChangedFields,
 } from '@kulis/app/src/forms/changedFields';
+import type { EditedRecord } from '@kulis/app/src/forms/useEditedRecord';
 import type { PurchaseOperation } from '@kulis/app/src/sync/operations';
 
 export const purchaseFormSchema = purchaseFieldsSchema.extend({
@@ -53,21 +53,15 @@ export function createEmptyPurchaseValues(
   };
 }
 
-export function getPurchaseValues(
-  purchase: Purchase,
-  failedOperation: PurchaseOperation | undefined,
-): PurchaseFormValues {
-  const {
-    saleId,
-    projectName,
-    itemName,
-    quantity,
-    warehouseId,
-    photoKey,
-    note,
-  } = purchase;
-  const failedChanges =
-    failedOperation?.type === 'updatePurchase' ? failedOperation.body : {};
+export function getPurchaseValues({
+  saleId,
+  projectName,
+  itemName,
+  quantity,
+  warehouseId,
+  photoKey,
+  note,
+}: Purchase): PurchaseFormValues {
   return {
     saleId,
     projectName,
@@ -76,30 +70,19 @@ export function getPurchaseValues(
     warehouseId,
     photoKey,
     note,
-    ...failedChanges,
   };
 }
 
-interface PurchaseSubmission {
-  /** Null for a new purchase. */
-  purchase: Purchase | null;
-  values: PurchaseFormValues;
-  warehouseName: string;
-  failedOperation: PurchaseOperation | undefined;
-}
-
 /** Returns null when an edit changes nothing. */
-export function buildPurchaseOperation({
-  purchase,
-  values,
-  warehouseName,
-  failedOperation,
-}: PurchaseSubmission): PurchaseOperation | null {
-  const purchaseId = purchase?.id ?? generateUuid();
-  if (!purchase || failedOperation?.type === 'createPurchase') {
+export function buildPurchaseOperation(
+  values: PurchaseFormValues,
+  { id: purchaseId, baseRecord }: EditedRecord<Purchase>,
+  warehouseName: string,
+): PurchaseOperation | null {
+  if (!baseRecord) {
     return { type: 'createPurchase', purchaseId, body: values, warehouseName };
   }
-  const body = pickChangedFields(purchase, values);
+  const body = pickChangedFields(baseRecord, values);
   return hasFields(body)
     ? { type: 'updatePurchase', purchaseId, body, warehouseName }
     : null;

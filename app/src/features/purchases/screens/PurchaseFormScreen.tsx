@@ -12,14 +12,16 @@ import {
   getWarehouseName,
   listWarehouseOptions,
 } from '@kulis/app/src/features/directory/warehouseOptions';
-import { DeleteSection, FormLayout, useWriteForm } from '@kulis/app/src/forms';
+import {
+  DeleteSection,
+  type EditedRecord,
+  FormLayout,
+  useWriteForm,
+} from '@kulis/app/src/forms';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
-import type { PurchaseOperation } from '@kulis/app/src/sync/operations';
-import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
-import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { PurchaseFormFields } from '../components/PurchaseFormFields';
-import { useInitialPurchase } from '../hooks/useInitialPurchase';
+import { useEditedPurchase } from '../hooks/useEditedPurchase';
 import { useSaleProject } from '../hooks/useSaleProject';
 import {
   buildPurchaseOperation,
@@ -34,10 +36,10 @@ export function PurchaseFormScreen({
   const { purchaseId, saleId, failedWriteId } = route.params;
   const { t } = useTranslation(['purchases', 'common']);
   const { referenceData, query } = useReferenceData();
-  const purchase = useInitialPurchase(purchaseId);
+  const edited = useEditedPurchase(purchaseId, failedWriteId);
   const title = t(purchaseId ? 'editPurchase' : 'newPurchase');
 
-  if (purchaseId && !purchase) {
+  if (!edited) {
     return (
       <ScreenLayout title={title}>
         <EmptyState
@@ -59,9 +61,8 @@ export function PurchaseFormScreen({
   return (
     <PurchaseForm
       title={title}
-      purchase={purchase}
+      edited={edited}
       saleId={saleId}
-      requestedWriteId={failedWriteId}
       referenceData={referenceData}
     />
   );
@@ -69,40 +70,31 @@ export function PurchaseFormScreen({
 
 interface PurchaseFormProps {
   title: string;
-  purchase: Purchase | null;
+  edited: EditedRecord<Purchase>;
   saleId: string | undefined;
-  requestedWriteId: string | undefined;
   referenceData: ReferenceData;
 }
 
 function PurchaseForm({
   title,
-  purchase,
+  edited,
   saleId,
-  requestedWriteId,
   referenceData,
 }: PurchaseFormProps): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const saleProject = useSaleProject(saleId);
+  const purchase = edited.initialRecord;
   const warehouses = listWarehouseOptions(referenceData, purchase);
-  const failedWriteId = useFailedWrite(requestedWriteId, purchase?.id)?.id;
-  const failedOperation =
-    useFailedOperation<PurchaseOperation['type']>(failedWriteId);
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: `purchaseForm/${purchase?.id ?? saleId ?? 'new'}`,
-    failedWriteId,
+    failedWriteId: edited.failedWriteId,
     schema: purchaseFormSchema,
     initialValues: purchase
-      ? getPurchaseValues(purchase, failedOperation)
+      ? getPurchaseValues(purchase)
       : createEmptyPurchaseValues(saleProject, warehouses),
     buildWrite(values) {
       const warehouseName = getWarehouseName(warehouses, values.warehouseId);
-      const operation = buildPurchaseOperation({
-        purchase,
-        values,
-        warehouseName,
-        failedOperation,
-      });
+      const operation = buildPurchaseOperation(values, edited, warehouseName);
       return operation && { operation, subject: values.itemName };
     },
   });

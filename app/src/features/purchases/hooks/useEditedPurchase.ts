@@ -4,22 +4,24 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Purchase } from '@kulis/domain';
 import { getListItems, type PagedList } from '@kulis/app/src/api/pagedLists';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
+import { type EditedRecord, useEditedRecord } from '@kulis/app/src/forms';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import { applyPurchaseWrites } from '../pendingPurchases';
 
-/** Returns the purchase as it was when the screen opened; null when no list on this phone has it. */
-export function useInitialPurchase(
+/** Returns null when no list on this phone has the purchase. */
+export function useEditedPurchase(
   purchaseId: string | undefined,
-): Purchase | null {
+  failedWriteId: string | undefined,
+): EditedRecord<Purchase> | null {
   const { queryClient, writeQueue } = useUserServices();
-  const [purchase] = useState(() =>
+  const [purchases] = useState(() =>
     applyPurchaseWrites(
       getCachedPurchases(queryClient),
       writeQueue.getWrites(),
-    ).find(({ id }) => id === purchaseId),
+    ),
   );
-  return purchase ?? null;
+  return useEditedRecord(purchases, purchaseId, failedWriteId);
 }
 
 /** The copies from the most recently fetched list come last, so they replace older ones. */
