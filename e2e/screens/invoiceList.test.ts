@@ -20,6 +20,15 @@ async function openInvoicedSegment(username: string) {
   return device;
 }
 
+async function createAwaitingSales(saleCount: number) {
+  for (let index = 0; index < saleCount; index++) {
+    await createTestSale(server, {
+      status: 'Approved',
+      approvedAmount: '100.10',
+    });
+  }
+}
+
 test('a sale approved offline is listed under Awaiting as pending', async () => {
   await createTestSale(server, { status: 'QuoteSent' });
   const device = await launchSignedIn(server, 'manager');
@@ -33,6 +42,25 @@ test('a sale approved offline is listed under Awaiting as pending', async () => 
   expect(
     await screen.findByRole('button', { name: /^Winter Tale/ }),
   ).toHaveTextContent(/₺380\.00.*Approved.*Pending/);
+});
+
+test('Awaiting shows the sum of the approved amounts', async () => {
+  await createAwaitingSales(3);
+  await launchSignedIn(server, 'manager');
+
+  await openTab('Invoices');
+
+  expect(await screen.findByText('₺300.30')).toBeOnTheScreen();
+});
+
+test('Awaiting does not show the sum of its first page as the total', async () => {
+  await createAwaitingSales(51);
+  await launchSignedIn(server, 'manager');
+
+  await openTab('Invoices');
+
+  await screen.findByText('To invoice');
+  expect(screen.queryByText('₺5,005.00')).toBeNull();
 });
 
 test('an awaiting sale opens Sale detail for staff', async () => {
