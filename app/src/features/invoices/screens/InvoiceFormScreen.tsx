@@ -122,7 +122,7 @@ function InvoiceForm({
             onPress={() => openSaleFromModal(navigation, target.saleId)}
           />
           <ListRow
-            title={t('form.approvedAmount')}
+            title={addVatLabel(t('form.approvedAmount'))}
             value={formatMoney(approvedAmount)}
           />
         </ListSection>
