@@ -35,7 +35,7 @@ const en = {
 
 const tr: typeof en = {
   archived: 'Arşivlenenler',
-  restore: 'Geri getir',
+  restore: 'Geri yükle',
   deleteTitle: '{{name}} silinsin mi?',
   taxDetails: 'Vergi bilgileri',
   taxOffice: 'Vergi dairesi',
@@ -51,7 +51,7 @@ const tr: typeof en = {
     emptyHint: 'Her satış, alım ve gider bir depoya bağlıdır.',
     delete: 'Depoyu sil',
     deleteMessage:
-      'Bu depo bir satışta, alımda ya da giderde kullanılıyorsa silinmez, arşivlenir: o kayıtlarda kalır ve geri getirilebilir.',
+      'Bu depo bir satışta, alımda ya da giderde kullanılıyorsa silinmez, arşivlenir: o kayıtlarda kalır ve geri yüklenebilir.',
   },
   firm: {
     new: 'Yeni firma',
@@ -65,7 +65,7 @@ const tr: typeof en = {
       'Müşterilerinizi buradan ya da ilk kiralamalarını kaydederken ekleyin.',
     delete: 'Firmayı sil',
     deleteMessage:
-      'Bu firmanın satışı varsa silinmez, arşivlenir: o satışlarda kalır ve geri getirilebilir.',
+      'Bu firmanın satışı varsa silinmez, arşivlenir: o satışlarda kalır ve geri yüklenebilir.',
   },
 };
 

@@ -30,7 +30,7 @@ const tr: typeof en = {
   languageHint: 'Teklifler ve diğer belgeler de bu dilde hazırlanır.',
   account: 'Hesap',
   changePassword: 'Şifreyi değiştir',
-  currentPassword: 'Şimdiki şifre',
+  currentPassword: 'Mevcut şifre',
   passwordHint:
     'En az 8 karakter kullanın. Diğer telefonlardaki oturumlarınız kapanır.',
   passwordNeedsConnection: 'Şifrenizi değiştirmek için bağlantı gerekiyor.',

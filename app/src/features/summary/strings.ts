@@ -21,7 +21,7 @@ const tr: typeof en = {
   sales: 'Satışlar',
   expenses: 'Giderler',
   salesHint: 'Satışlar, teslim tarihine göre onaylanan tutarlardır.',
-  netPerWarehouse: 'Depo başına net',
+  netPerWarehouse: 'Depolara göre net',
   topFirms: 'En çok çalışılan firmalar',
   noSales: '{{month}} için onaylanan satış yok',
   unsentChanges:
