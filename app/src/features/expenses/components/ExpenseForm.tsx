@@ -51,7 +51,7 @@ export function ExpenseForm({
   const { t } = useTranslation(['expenses', 'common']);
   const language = useLanguage();
   const today = useToday();
-  const getVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel();
   const expense = edited.initialRecord;
   const warehouses = listWarehouseOptions(referenceData, edited.baseRecord);
   const { form, layoutState, submitDeletion } = useWriteForm({
@@ -82,7 +82,7 @@ export function ExpenseForm({
         <MoneyField
           control={control}
           name="amount"
-          label={getVatLabel(t('amount'))}
+          label={addVatLabel(t('amount'))}
           autoFocus={!expense}
         />
         <CategoryField control={control} categories={categories} />

@@ -74,11 +74,11 @@ function ExpenseTotal({
 }): ReactElement {
   const { t } = useTranslation('expenses');
   const { formatMoney } = useFormatters();
-  const getVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel();
   return (
     <ListSection>
       <ListRow
-        title={getVatLabel(t('total'))}
+        title={addVatLabel(t('total'))}
         subtitle={t('expenseCount', { count: expenses.length })}
         value={formatMoney(sumMoney(expenses.map(expense => expense.amount)))}
         isEmphasized

@@ -23,7 +23,7 @@ export function SummaryFigures({
   const { t } = useTranslation('summary');
   const language = useLanguage();
   const { formatMoney } = useFormatters();
-  const getVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel();
   const totals = [salesTotal, expenseTotal];
   const warehouseNets = warehouses.map(warehouse => warehouse.netAmount);
   const firmTotals = topFirms.map(firm => firm.salesTotal);
@@ -33,13 +33,13 @@ export function SummaryFigures({
       <ListSection footer={t('salesHint')}>
         <NetHeadline netAmount={netAmount} />
         <BarRow
-          label={getVatLabel(t('sales'))}
+          label={addVatLabel(t('sales'))}
           amount={salesTotal}
           chartAmounts={totals}
           tone="green"
         />
         <BarRow
-          label={getVatLabel(t('expenses'))}
+          label={addVatLabel(t('expenses'))}
           amount={expenseTotal}
           chartAmounts={totals}
           tone="amber"
@@ -47,7 +47,7 @@ export function SummaryFigures({
         />
       </ListSection>
       {warehouses.length > 0 && (
-        <ListSection title={getVatLabel(t('netPerWarehouse'))}>
+        <ListSection title={addVatLabel(t('netPerWarehouse'))}>
           {warehouses.map(warehouse => (
             <BarRow
               key={warehouse.id}
@@ -63,7 +63,7 @@ export function SummaryFigures({
           ))}
         </ListSection>
       )}
-      <ListSection title={getVatLabel(t('topFirms'))}>
+      <ListSection title={addVatLabel(t('topFirms'))}>
         {topFirms.map((firm, index) => (
           <BarRow
             key={firm.id}
