@@ -140,7 +140,7 @@ test('a charge created offline counts while it is pending', async () => {
   await pressButton('Save');
   await screen.findByText('Tea glass (damaged)');
   await restartApp(server, device);
-  await pressButton(/Returned/);
+  await pressButton(/#1 /);
   await chooseSaleAction('Return list');
 
   expect(await screen.findByText('Damage and loss charged')).toBeOnTheScreen();
