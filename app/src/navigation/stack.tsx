@@ -7,11 +7,6 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { FONTS, useColors } from '../theme';
 
-// React Navigation makes a header with a large title transparent. Before iOS 26 the system adds no blur,
-// so rows would scroll through the title. From iOS 26 a background colour hides the large title.
-const NEEDS_HEADER_BACKGROUND =
-  Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
-
 export const Stack = createNativeStackNavigator();
 
 export function renderScreens(
@@ -28,8 +23,12 @@ export function renderScreens(
 
 export function useHeaderOptions(): NativeStackNavigationOptions {
   const colors = useColors();
+  // React Navigation makes a header with a large title transparent. Before iOS 26 the system adds no blur,
+  // so rows would scroll through the title. From iOS 26 a background colour hides the large title.
+  const needsBackground =
+    Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
   return {
-    headerStyle: NEEDS_HEADER_BACKGROUND
+    headerStyle: needsBackground
       ? { backgroundColor: colors.background }
       : undefined,
     headerShadowVisible: false,
