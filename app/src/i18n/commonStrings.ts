@@ -1,6 +1,5 @@
 const en = {
   actionFailed: 'That did not work',
-  add: 'Add',
   cancel: 'Cancel',
   clear: 'Clear',
   clearField: 'Clear {{label}}',
@@ -13,7 +12,6 @@ const en = {
   ok: 'OK',
   retry: 'Retry',
   save: 'Save',
-  search: 'Search',
   undo: 'Undo',
   choose: 'Choose',
   optional: 'Optional',
@@ -87,7 +85,6 @@ const en = {
 
 const tr: typeof en = {
   actionFailed: 'İşlem yapılamadı',
-  add: 'Ekle',
   cancel: 'Vazgeç',
   clear: 'Temizle',
   clearField: '{{label}} alanını temizle',
@@ -100,7 +97,6 @@ const tr: typeof en = {
   ok: 'Tamam',
   retry: 'Tekrar dene',
   save: 'Kaydet',
-  search: 'Ara',
   undo: 'Geri al',
   choose: 'Seçin',
   optional: 'İsteğe bağlı',

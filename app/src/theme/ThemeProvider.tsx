@@ -23,10 +23,6 @@ export function useColors(): Colors {
   return useContext(ColorsContext);
 }
 
-export function useIsDarkTheme(): boolean {
-  return useColors() === DARK_COLORS;
-}
-
 export function ThemeProvider({
   children,
 }: {
