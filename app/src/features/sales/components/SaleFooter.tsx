@@ -41,6 +41,6 @@ export function SaleFooter({
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: SPACING.sm },
-  cameraButton: { width: 64, height: 'auto', borderRadius: RADIUS.card },
+  cameraButton: { width: 64, height: 'auto', borderRadius: RADIUS.button },
   nextAction: { flex: 1 },
 });
