@@ -19,10 +19,7 @@ function convertError(error: ThrownError): ApiError {
     return new ApiError('storage_full', 'The server has no free disk space');
   }
   if (isDatabaseUnavailableError(error)) {
-    return new ApiError(
-      'database_unavailable',
-      'The database is unreachable or timed out',
-    );
+    return new ApiError('database_unavailable', 'The database is unavailable');
   }
   if (error.status === 413) {
     return new ApiError(

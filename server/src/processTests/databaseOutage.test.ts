@@ -11,7 +11,7 @@ import { setUpTestDeployment } from '@kulis/dev/testing/testServerProcesses';
 const KEY = randomUUID();
 const UNAVAILABLE_BODY = {
   code: 'database_unavailable',
-  message: 'The database is unreachable',
+  message: 'The database is unavailable',
 };
 
 const deployment = setUpTestDeployment();

@@ -9,7 +9,7 @@ export function registerHealthRoutes(
 ): void {
   router.get('/health', async (_request, response) => {
     await context.pool.query('SELECT 1').catch(() => {
-      throw new ApiError('database_unavailable', 'The database is unreachable');
+      throw new ApiError('database_unavailable', 'The database is unavailable');
     });
     response.status(204).end();
   });
