@@ -18,11 +18,6 @@ import { launchOfflinePhone, type TestPhone } from './support/TestPhone';
 
 const server = setUpTestServer();
 
-async function importUnreadablePhoto({ device, services }: TestPhone) {
-  const uri = device.fileStore.createTemporaryFile(Buffer.from('not a photo'));
-  return services.localMedia.importPhoto(uri, { subject: 'Photo' });
-}
-
 async function discardFirstWrite(phone: TestPhone) {
   const plan = planDiscard(
     selectUserData(phone.getState()),
@@ -35,7 +30,7 @@ test('discarding an unreadable photo saves its line without it', async () => {
   const sale = await createTestSale(server, { lines: [] });
   const phone = await launchOfflinePhone(server);
   await phone.saveOperation(
-    buildLineAddition(sale.id, 'Top hat', await importUnreadablePhoto(phone)),
+    buildLineAddition(sale.id, 'Top hat', await phone.importUnreadablePhoto()),
   );
   await phone.sendQueue();
 
@@ -53,7 +48,7 @@ test('discarding the photo of a purchase keeps the purchase for editing', async 
     buildPurchaseCreation(
       randomUUID(),
       'Lantern',
-      await importUnreadablePhoto(phone),
+      await phone.importUnreadablePhoto(),
     ),
   );
   await phone.sendQueue();

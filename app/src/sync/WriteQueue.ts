@@ -18,7 +18,7 @@ import {
 import { collectUsedIds } from './unsentWork';
 import { type WriteChanges, writesChanged } from './writeQueueSlice';
 import { buildWriteRequest } from './writeRequest';
-import { getWriteTarget } from './writeTarget';
+import { getWriteTarget, requiresFile } from './writeTarget';
 
 /** Changes that are persisted atomically with a write, so that an app kill neither loses nor repeats it. */
 export interface EnqueueOptions {
@@ -51,22 +51,32 @@ export class WriteQueue {
       : undefined;
   }
 
-  /** Resolves once the write is persisted. */
+  /** Resolves once the write is persisted. Also retries the failed upload of a file that the write requires. */
   async enqueueWrite(
     newWrite: NewWrite,
     { replacedWriteId, ...changes }: EnqueueOptions = {},
   ): Promise<PendingWrite> {
     return this.mutex.runExclusive(async () => {
       const write = this.createWrite(newWrite);
+      const retriedUploads = requiresFile(write.operation)
+        ? this.buildRetries(write.referencedIds)
+        : [];
       const replacedWrite = this.findWrite(replacedWriteId);
       // Only a refusal proves that the server has not recorded the key.
       if (!replacedWrite?.failure) {
-        await this.commitChanges({ ...changes, appendedWrites: [write] });
+        await this.commitChanges({
+          ...changes,
+          editedWrites: retriedUploads,
+          appendedWrites: [write],
+        });
         return write;
       }
       const { id, sequenceNumber } = replacedWrite;
       const editedWrite = { ...write, id, sequenceNumber };
-      await this.commitChanges({ ...changes, editedWrites: [editedWrite] });
+      await this.commitChanges({
+        ...changes,
+        editedWrites: [...retriedUploads, editedWrite],
+      });
       return editedWrite;
     });
   }
@@ -106,28 +116,40 @@ export class WriteQueue {
     );
   }
 
-  /** Queues the failed writes again. */
+  /** Queues the failed writes again, with the failed uploads that they reference. */
   async retryWrites(writeIds: string[]): Promise<void> {
-    await this.changeWrites(() => ({
-      editedWrites: this.getWrites()
-        .filter(write => write.failure && writeIds.includes(write.id))
-        .map(write => ({ ...write, failure: null })),
-    }));
+    await this.changeWrites(() => {
+      const referencedIds = writeIds.flatMap(
+        writeId => this.findWrite(writeId)?.referencedIds ?? [],
+      );
+      return {
+        editedWrites: this.buildRetries([...writeIds, ...referencedIds]),
+      };
+    });
   }
 
-  /** Never rejects. */
+  /** An upload fails together with the writes that require its file, so that their forms can replace it. Never rejects. */
   setFailure(writeId: string, failure: WriteFailure): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const write = this.findWrite(writeId);
-      if (!write) {
-        return;
-      }
-      const changes = { editedWrites: [{ ...write, failure }] };
+      const failedWrites = this.getWrites().filter(
+        ({ id, operation, referencedIds }) =>
+          id === writeId ||
+          (requiresFile(operation) && referencedIds.includes(writeId)),
+      );
+      const changes = {
+        editedWrites: failedWrites.map(write => ({ ...write, failure })),
+      };
       // If this is not persisted, the write is sent once more after a restart.
       await this.commitChanges(changes).catch(() =>
         this.store.dispatch(writesChanged(changes)),
       );
     });
+  }
+
+  private buildRetries(writeIds: string[]): PendingWrite[] {
+    return this.getWrites()
+      .filter(write => write.failure && writeIds.includes(write.id))
+      .map(write => ({ ...write, failure: null }));
   }
 
   private createWrite({ operation, subject }: NewWrite): PendingWrite {

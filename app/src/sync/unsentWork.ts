@@ -35,6 +35,12 @@ export function findUnsentWrites(
   return writes.filter(write => !isUpload(write) || references.has(write.id));
 }
 
+/** On screen, a write also represents the uploads that it references. */
+export function omitAttachedUploads(writes: PendingWrite[]): PendingWrite[] {
+  const references = collectReferences(writes, {});
+  return writes.filter(write => !references.has(write.id));
+}
+
 /** Also finds the ids inside each draft's key and value, whose shape only its feature knows. */
 export function collectUsedIds({ writes, drafts }: UserData): Set<string> {
   return new Set([

@@ -29,6 +29,11 @@ export function isCreation(operation: Operation): boolean {
   return CREATION_TYPES.includes(operation.type);
 }
 
+/** A purchase cannot be saved without its photo, nor an invoice without its PDF. */
+export function requiresFile(operation: Operation): boolean {
+  return 'purchaseId' in operation || 'invoiceId' in operation;
+}
+
 export function getWriteTarget(operation: Operation): WriteTarget {
   const partitionKey = getPartitionKey(operation);
   const entityId =

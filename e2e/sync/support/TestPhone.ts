@@ -72,6 +72,14 @@ export class TestPhone {
     );
   }
 
+  /** Resolves to the key of a photo whose upload fails with photo_unreadable. */
+  importUnreadablePhoto() {
+    return this.services.localMedia.importPhoto(
+      this.device.fileStore.createTemporaryFile(Buffer.from('not a photo')),
+      { subject: 'Photo' },
+    );
+  }
+
   /** Returns whether only failed writes and their dependents are left. */
   isSettled() {
     return findBlockedWrites(this.getWrites()).size === this.getWrites().length;

@@ -7,12 +7,15 @@ import {
   getFailedWriteDraftKey,
 } from '@kulis/app/src/storage/draftsSlice';
 import type { UserData } from '@kulis/app/src/store/userData';
-import type { Operation } from '@kulis/app/src/sync/operations';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { collectReferences } from '@kulis/app/src/sync/unsentWork';
 import { findDependentWrites } from '@kulis/app/src/sync/writeOrder';
 import type { WriteChanges } from '@kulis/app/src/sync/writeQueueSlice';
-import { getWriteTarget, isCreation } from '@kulis/app/src/sync/writeTarget';
+import {
+  getWriteTarget,
+  isCreation,
+  requiresFile,
+} from '@kulis/app/src/sync/writeTarget';
 
 export interface DiscardPlan {
   changes: WriteChanges;
@@ -165,10 +168,6 @@ function revertExpectedVersions(
     );
     return { ...write, operation: { ...write.operation, body: { lines } } };
   });
-}
-
-function requiresFile(operation: Operation): boolean {
-  return 'purchaseId' in operation || 'invoiceId' in operation;
 }
 
 /** Replaces mediaKey at any depth. undefined removes the field, so that an update keeps the stored photo. */

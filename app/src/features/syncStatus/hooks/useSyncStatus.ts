@@ -6,7 +6,10 @@ import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector, usePendingWrites } from '@kulis/app/src/store/hooks';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
-import { selectUnsentWrites } from '@kulis/app/src/sync/unsentWork';
+import {
+  omitAttachedUploads,
+  selectUnsentWrites,
+} from '@kulis/app/src/sync/unsentWork';
 import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
 
 import {
@@ -15,7 +18,7 @@ import {
   type StrandedSale,
 } from '../strandedSales';
 
-/** Each unsent write is in strandedSales, failedWrites or waitingWrites. */
+/** Each unsent write is in strandedSales, failedWrites or waitingWrites, except the failed upload of a failed write. */
 export interface SyncStatus {
   strandedSales: StrandedSale[];
   failedWrites: PendingWrite[];
@@ -31,7 +34,7 @@ export function useSyncStatus(): SyncStatus {
     const writes = unsentWrites.filter(write => !strandedWrites.has(write));
     return {
       strandedSales,
-      failedWrites: writes.filter(write => write.failure),
+      failedWrites: omitAttachedUploads(writes.filter(write => write.failure)),
       waitingWrites: writes.filter(write => !write.failure),
       blockedWrites: findBlockedWrites(unsentWrites),
     };

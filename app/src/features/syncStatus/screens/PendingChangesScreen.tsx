@@ -15,8 +15,8 @@ import {
 import { useIsOnline } from '@kulis/app/src/store/hooks';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import {
-  collectReferences,
   countUnsentWrites,
+  omitAttachedUploads,
 } from '@kulis/app/src/sync/unsentWork';
 
 import { FailedWriteCard } from '../components/FailedWriteCard';
@@ -99,10 +99,4 @@ export function PendingChangesScreen(): ReactElement {
       />
     </ScreenLayout>
   );
-}
-
-/** The row of a write also stands for the uploads that it references. */
-function omitAttachedUploads(writes: PendingWrite[]): PendingWrite[] {
-  const references = collectReferences(writes, {});
-  return writes.filter(write => !references.has(write.id));
 }
