@@ -15,6 +15,8 @@ export interface Save {
 /** What the users did and what their phones told them. */
 export class SaveModel {
   readonly saves: Save[] = [];
+  /** The keys of all confirmed photos. */
+  readonly photoKeys: string[] = [];
   /** The keys of the confirmed photos that no save has used, with their phones. */
   readonly unnamedPhotos = new Map<string, TestPhone>();
 

@@ -53,10 +53,19 @@ export async function runSchedule(
       );
     }
     await Promise.all(participants.map(settlePhone));
-    return findViolations(model, await readEffectLog(server.context.pool));
+    return findViolations(
+      model,
+      await readEffectLog(server.context.pool),
+      await readMediaKeys(server),
+    );
   } finally {
     killPhones();
   }
+}
+
+async function readMediaKeys(server: TestServer): Promise<string[]> {
+  const { rows } = await server.context.pool.query('SELECT key FROM media');
+  return rows.map(row => row.key);
 }
 
 async function runStep(

@@ -68,7 +68,9 @@ async function takePhoto({ phone, model }: ActionContext) {
     },
   );
   if ((await waitForOutcome(phone, photoImport)) === 'confirmed') {
-    model.unnamedPhotos.set(await photoImport, phone);
+    const photoKey = await photoImport;
+    model.photoKeys.push(photoKey);
+    model.unnamedPhotos.set(photoKey, phone);
   }
 }
 

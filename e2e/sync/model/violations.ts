@@ -12,8 +12,12 @@ const EXPECTED_FAILURE_CODES = [
   'sale_not_found',
 ];
 
-/** Compares the model with the effect log and with the phones, once they have sent all that they can. */
-export function findViolations(model: SaveModel, effects: string[]) {
+/** Compares the model with the server and with the phones, once they have sent all that they can. */
+export function findViolations(
+  model: SaveModel,
+  effects: string[],
+  uploadedKeys: string[],
+) {
   return [
     ...model.saves.flatMap(save => {
       const violation =
@@ -23,6 +27,9 @@ export function findViolations(model: SaveModel, effects: string[]) {
         : [];
     }),
     ...findLostPhotos(model, effects).map(key => `photo ${key} was lost`),
+    ...model.photoKeys
+      .filter(key => !uploadedKeys.includes(key))
+      .map(key => `photo ${key} was not uploaded`),
   ];
 }
 

@@ -1,0 +1,64 @@
+import { setUpTestServer } from '@kulis/dev/testing/testServer';
+
+import type { TestPhone } from '../support/TestPhone';
+import { runSchedule } from './runSchedule';
+import type { UserActionName } from './userActions';
+
+// Each test gives the phones one defect, to prove that the model reports it.
+
+const server = setUpTestServer();
+
+/** Runs one action offline, kills the app and returns the violations. */
+function runOfflineAction(
+  actionName: UserActionName,
+  injectDefect: (phone: TestPhone) => void,
+) {
+  return runSchedule(
+    server,
+    [
+      { phoneIndex: 0, type: 'goOffline' },
+      { phoneIndex: 0, type: 'userAction', actionName, targetIndex: 0 },
+      { phoneIndex: 0, type: 'killApp', afterStepCount: 0 },
+    ],
+    injectDefect,
+  );
+}
+
+function dropStoredEntries({ device }: TestPhone, keyPrefix: string) {
+  const storage = device.keyValueStorage;
+  const setMany = storage.setMany.bind(storage);
+  storage.setMany = entries =>
+    setMany(
+      Object.fromEntries(
+        Object.entries(entries).filter(([key]) => !key.startsWith(keyPrefix)),
+      ),
+    );
+}
+
+test('a save that is confirmed but not stored is reported', async () => {
+  const violations = await runOfflineAction('addExpense', phone =>
+    dropStoredEntries(phone, 'writes.'),
+  );
+
+  expect(violations).toEqual(['confirmed createExpense marker-0 was lost']);
+});
+
+test('an unnamed photo whose draft is not stored is reported', async () => {
+  const violations = await runOfflineAction('takePhoto', phone =>
+    dropStoredEntries(phone, 'drafts.'),
+  );
+
+  expect(violations).toContainEqual(
+    expect.stringMatching(/^photo .+ was lost$/),
+  );
+});
+
+test('a photo whose file is not stored is reported', async () => {
+  const violations = await runOfflineAction('namePhoto', ({ device }) => {
+    device.fileStore.importFile = async () => undefined;
+  });
+
+  expect(violations).toEqual([
+    expect.stringMatching(/^photo .+ was not uploaded$/),
+  ]);
+});
