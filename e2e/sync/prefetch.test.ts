@@ -102,6 +102,15 @@ test.each(['connectivity', 'appLifecycle'])(
   },
 );
 
+test('prefetch repeats while the app stays open and online', async () => {
+  const phone = await launchPhone(server, 'staff', { prefetchIntervalMs: 50 });
+
+  const sale = await createTestSale(server);
+
+  await waitUntil(() => getSale(phone, sale.id) !== null);
+  expect(getSale(phone, sale.id).lines).toHaveLength(2);
+});
+
 test('prefetch sends nothing while a request of the user is active', async () => {
   const phone = await launchPhone(server);
   const { network } = phone.device;

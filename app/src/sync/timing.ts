@@ -4,10 +4,12 @@ export interface SyncTiming {
   retryDelayMs: number;
   /** How long a form's Save waits for the server's answer before it closes with the write pending. */
   firstAttemptTimeoutMs: number;
+  prefetchIntervalMs: number;
 }
 
 export const DEFAULT_SYNC_TIMING: SyncTiming = {
   requestTimeoutMs: 15_000,
   retryDelayMs: 1000,
   firstAttemptTimeoutMs: 3000,
+  prefetchIntervalMs: 5 * 60_000,
 };

@@ -97,8 +97,12 @@ export class TestPhone {
 }
 
 /** Resolves once the first prefetch has finished. */
-export async function launchPhone(server: { url: string }, username = 'staff') {
-  const phone = new TestPhone(server);
+export async function launchPhone(
+  server: { url: string },
+  username = 'staff',
+  timing: Partial<SyncTiming> = {},
+) {
+  const phone = new TestPhone(server, timing);
   await phone.restartApp();
   await phone.app.signIn(username);
   await phone.updateCache();

@@ -20,8 +20,6 @@ import { collectUsedIds } from '../unsentWork';
 import { listPrefetchedPhotoKeys } from './activeSales';
 import { PrefetchRun, type PrefetchServices } from './PrefetchRun';
 
-const UPDATE_INTERVAL_MS = 5 * 60_000;
-
 interface CacheMaintainerOptions extends PrefetchServices {
   appServices: AppServices;
   userId: string;
@@ -39,7 +37,8 @@ export class CacheMaintainer {
   constructor(private readonly options: CacheMaintainerOptions) {}
 
   start(): void {
-    this.timer = setInterval(() => this.updateCache(), UPDATE_INTERVAL_MS);
+    const { prefetchIntervalMs } = this.options.appServices.timing;
+    this.timer = setInterval(() => this.updateCache(), prefetchIntervalMs);
     void this.updateCache();
   }
 
