@@ -91,7 +91,7 @@ export async function startUserServices(
 
 /** Returns the function that stops it. */
 function startBackgroundWork(
-  { store, connectionMonitor }: AppServices,
+  { device, store, connectionMonitor }: AppServices,
   {
     queryClient,
     queueProcessor,
@@ -101,8 +101,16 @@ function startBackgroundWork(
 ): () => void {
   const subscriptions = [
     trackDeletedSales(queryClient),
+    // Only the system's events end a backoff, because the API can answer every probe while a proxy drops one write.
+    ...[device.connectivity, device.appLifecycle].map(source =>
+      source.subscribe(isActive => {
+        if (isActive) {
+          queueProcessor.retryNow();
+        }
+      }),
+    ),
     connectionMonitor.subscribeToResume(() => {
-      queueProcessor.retryNow();
+      queueProcessor.startAttempts();
       void queryClient.refetchQueries(
         { type: 'active', stale: true },
         { cancelRefetch: false },

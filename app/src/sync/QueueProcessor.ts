@@ -66,7 +66,8 @@ export class QueueProcessor {
     this.retryNow();
   }
 
-  private startAttempts(): void {
+  /** Sends the sendable writes that are not in backoff, up to the concurrency limits. */
+  startAttempts(): void {
     const { store, writeQueue } = this.options;
     if (
       !this.unsubscribe ||
@@ -146,7 +147,7 @@ export class QueueProcessor {
       return;
     }
     this.scheduleRetry(write);
-    const reason = getRetryReason(error);
+    const reason = getRetryReason(error, this.getAttemptCount(write));
     if (reason) {
       store.dispatch(retryScheduled({ writeId: write.id, reason }));
     }

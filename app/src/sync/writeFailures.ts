@@ -9,6 +9,9 @@ import type { PendingWrite, WriteFailure } from './pendingWrite';
 import type { RetryReason } from './writeQueueSlice';
 import { getWriteTarget } from './writeTarget';
 
+/** Attempts start only while the API answers, so this many network errors are specific to the write. */
+const MIN_REPORTED_ATTEMPT_COUNT = 3;
+
 /** Returns null for an error that a later attempt may not meet. */
 export function getPermanentFailure(error: unknown): WriteFailure | null {
   if (isRefusal(error)) {
@@ -21,7 +24,10 @@ export function getPermanentFailure(error: unknown): WriteFailure | null {
 }
 
 /** Returns null for an error that the Offline banner or Sign in already explains. */
-export function getRetryReason(error: unknown): RetryReason | null {
+export function getRetryReason(
+  error: unknown,
+  attemptCount: number,
+): RetryReason | null {
   if (error instanceof LocalError) {
     return error.code;
   }
@@ -29,7 +35,10 @@ export function getRetryReason(error: unknown): RetryReason | null {
     const { code } = error.body;
     return isSessionError(error) ? null : code;
   }
-  return error instanceof NetworkError ? null : 'unexpected';
+  if (error instanceof NetworkError) {
+    return attemptCount >= MIN_REPORTED_ATTEMPT_COUNT ? 'no_response' : null;
+  }
+  return 'unexpected';
 }
 
 /** A follow-up whose parent sale has been deleted is saved without the link. Returns null for any other refusal. */

@@ -10,14 +10,14 @@ import type { DraftChanges } from '../storage/draftsSlice';
 import { userDataLoaded } from '../store/userData';
 import type { PendingWrite, WriteFailure } from './pendingWrite';
 
-export type RetryReason = WriteFailure['code'] | 'unexpected';
+export type RetryReason = WriteFailure['code'] | 'no_response' | 'unexpected';
 
 interface WriteQueueState {
   /** Ordered by sequenceNumber. */
   writes: PendingWrite[];
   /** The sent fraction of each upload in progress, by write id. */
   uploadProgress: Record<string, number>;
-  /** Why a pending write is being retried, by write id. A network error leaves no entry. */
+  /** Why a pending write is being retried, by write id. An isolated network error leaves no entry. */
   retryReasons: Record<string, RetryReason | undefined>;
 }
 

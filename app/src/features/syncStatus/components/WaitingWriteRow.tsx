@@ -37,6 +37,9 @@ export function WaitingWriteRow({
     if (isBlocked) {
       return t('blocked');
     }
+    if (code === 'no_response') {
+      return t('retrying', { reason: t('noResponse') });
+    }
     if (code) {
       return t('retrying', { reason: getErrorMessage({ code }) });
     }

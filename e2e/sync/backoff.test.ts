@@ -1,0 +1,66 @@
+import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { waitUntil } from '@kulis/dev/testing/waitUntil';
+import { buildSaleCreation } from '@kulis/dev/testing/writeFactories';
+
+import { injectFaults } from './support/networkFaults';
+import { launchPhone } from './support/TestPhone';
+
+const server = setUpTestServer();
+const HOUR_MS = 60 * 60_000;
+
+/** The sale's backoff is longer than the test. */
+async function launchWithSaleInBackoff() {
+  const warehouseId = await getDefaultWarehouseId(server);
+  const phone = await launchPhone(server, 'staff', { retryDelayMs: HOUR_MS });
+  injectFaults(phone.device, [{ outcome: 'htmlPage', isDelivered: false }]);
+  await phone.saveOperation(buildSaleCreation(warehouseId));
+  await waitUntil(() => !phone.getState().connection.isOnline);
+  return phone;
+}
+
+test('a successful probe sends the other writes and keeps the backoff', async () => {
+  const phone = await launchWithSaleInBackoff();
+  const photoKey = await phone.takePhoto();
+
+  phone.app.appServices.connectionMonitor.probeApi();
+
+  await waitUntil(() => !phone.services.writeQueue.findWrite(photoKey));
+  expect(phone.countRequests('POST', '/sales')).toBe(1);
+});
+
+test('a reconnect ends the backoff', async () => {
+  const phone = await launchWithSaleInBackoff();
+  phone.setOnline(false);
+
+  phone.setOnline(true);
+
+  await waitUntil(() => phone.isSettled());
+  expect(phone.countRequests('POST', '/sales')).toBe(2);
+});
+
+test('a return to the foreground ends the backoff', async () => {
+  const phone = await launchWithSaleInBackoff();
+  phone.device.appLifecycle.setValue(false);
+
+  phone.device.appLifecycle.setValue(true);
+
+  await waitUntil(() => phone.isSettled());
+  expect(phone.countRequests('POST', '/sales')).toBe(2);
+});
+
+test('an upload that a proxy always rejects stays pending with a reason', async () => {
+  const phone = await launchPhone(server);
+  phone.device.network.interceptRequest = async ({ path }, forwardRequest) =>
+    path === '/media'
+      ? new Response('<html></html>', { status: 413 })
+      : forwardRequest();
+
+  const photoKey = await phone.takePhoto();
+  await waitUntil(() => phone.countRequests('POST', '/media') >= 4);
+
+  expect(phone.getState().writeQueue).toMatchObject({
+    writes: [{ failure: null }],
+    retryReasons: { [photoKey]: 'no_response' },
+  });
+});
