@@ -67,7 +67,6 @@ export type SaleChanges = z.output<typeof saleChangesSchema>;
 
 /** "active" is what a phone prefetches: Draft, QuoteSent, Approved, awaiting dispatch, or outstanding. */
 export const SALE_FILTERS = ['outstanding', 'overdue', 'active'] as const;
-export type SaleFilter = (typeof SALE_FILTERS)[number];
 
 export const saleListQuerySchema = pageQuerySchema.extend({
   search: shortTextSchema.optional(),
