@@ -1,4 +1,8 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+import { scheduleNotification } from './notificationScheduler';
+
+notifyManager.setScheduler(scheduleNotification);
 
 /** Spread into the options of a query that must not be persisted. */
 export const TRANSIENT_QUERY_OPTIONS = {
