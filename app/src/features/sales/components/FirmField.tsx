@@ -1,12 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   foldName,
-  matchesSearch,
+  foldSearchText,
   type NamedReference,
   normalizeName,
+  splitSearchTerms,
 } from '@kulis/domain';
 import {
   EmptyState,
@@ -73,13 +74,15 @@ function FirmPicker({
 }: FirmPickerProps): ReactElement {
   const { t } = useTranslation('sales');
   const [search, setSearch] = useState('');
-  const choices = [...listPendingFirms(usePendingWrites()), ...firms];
-  const choicesByFoldedName = new Map(
-    choices.map(firm => [foldName(firm.name), firm]),
+  const writes = usePendingWrites();
+  const itemsByFoldedName = useMemo(
+    () => indexFirms([...listPendingFirms(writes), ...firms]),
+    [writes, firms],
   );
-  const items = [...choicesByFoldedName]
-    .map(([id, firm]) => ({ id, firm }))
-    .filter(({ firm }) => matchesSearch(firm.name, search));
+  const terms = splitSearchTerms(search);
+  const items = [...itemsByFoldedName.values()].filter(({ searchText }) =>
+    terms.every(term => searchText.includes(term)),
+  );
   const typedName = normalizeName(search);
 
   return (
@@ -107,7 +110,7 @@ function FirmPicker({
         }
         footer={
           typedName !== '' &&
-          !choicesByFoldedName.has(foldName(typedName)) && (
+          !itemsByFoldedName.has(foldName(typedName)) && (
             <ListSection>
               <ListRow
                 titleColor="accent"
@@ -119,6 +122,22 @@ function FirmPicker({
         }
       />
     </>
+  );
+}
+
+interface FirmItem {
+  id: string;
+  searchText: string;
+  firm: FirmChoice;
+}
+
+/** The names are folded once, since folding thousands of them would delay every keystroke. */
+function indexFirms(firms: FirmChoice[]): Map<string, FirmItem> {
+  return new Map(
+    firms.map(firm => {
+      const id = foldName(firm.name);
+      return [id, { id, searchText: foldSearchText(firm.name), firm }];
+    }),
   );
 }
 
