@@ -8,8 +8,10 @@ import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { SPACING } from '@kulis/app/src/theme';
 
-/** Gives the size that the other amounts have with 200% text. A longer amount wraps, as they do. */
+/** Gives the size that the other amounts have with 200% text. */
 const MAX_AMOUNT_SCALE = 1.15;
+/** The number of characters that fit one line of a 320 pt screen at that size. */
+const MAX_DISPLAY_LENGTH = 13;
 
 export function NetHeadline({ netAmount }: { netAmount: Money }): ReactElement {
   const { t } = useTranslation('summary');
@@ -30,7 +32,7 @@ export function NetHeadline({ netAmount }: { netAmount: Money }): ReactElement {
         {sign < 0 && <Badge tone="red" label={t('loss')} />}
       </View>
       <Text
-        variant="display"
+        variant={amountText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
         color={sign < 0 ? 'danger' : 'text'}
         maxFontSizeMultiplier={MAX_AMOUNT_SCALE}
       >
