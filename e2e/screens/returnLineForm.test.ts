@@ -20,7 +20,7 @@ import {
   submitLineForm,
   toggleLine,
 } from './support/returns';
-import { openSaleAction } from './support/sales';
+import { openSale, openSaleAction } from './support/sales';
 
 const server = setUpTestServer();
 
@@ -115,6 +115,20 @@ test('Save leads to a form that was open when the app was killed', async () => {
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Chipped r');
   expect(await fetchReturnLines(server, sale.id)).toEqual({});
+});
+
+test('a form that was open when the app was killed counts as an unsaved change', async () => {
+  await createRental(server);
+  const device = await launchReturnCheck(server);
+  await pressLine('Tea glass');
+  await typeText('Note', 'Chipped r');
+  await restartApp(server, device);
+
+  await openSale('Winter Tale');
+
+  expect(
+    await screen.findByText('Return check: 1 change not saved yet'),
+  ).toBeOnTheScreen();
 });
 
 test('a missing item that turns up is corrected after completion', async () => {

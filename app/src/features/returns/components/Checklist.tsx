@@ -22,6 +22,7 @@ import type { ReturnSave } from '../hooks/useReturnSave';
 import {
   buildLineDraftDeletions,
   buildLineStates,
+  countChangedLines,
   findLineDrafts,
   getCurrentLine,
 } from '../returnDrafts';
@@ -42,7 +43,7 @@ export function Checklist({ sale, query, save }: ChecklistProps): ReactElement {
   const { confirmAction } = useAlerts();
   const editDrafts = useDraftEdit();
   const hasDrafts = useAppSelector(
-    state => findLineDrafts(state.drafts, sale.id).length > 0,
+    state => countChangedLines(state.drafts, sale.id) > 0,
   );
   const savedLines = useMemo(
     () => indexReturnLines(sale.returnCheck),

@@ -17,7 +17,11 @@ import { MIN_TARGET_SIZE, SPACING } from '@kulis/app/src/theme';
 
 import { buildUndo, findLastUndoableLine } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
-import { useLineStates, useUnsavedText } from '../hooks/useReturnDrafts';
+import {
+  useChangeCount,
+  useLineStates,
+  useUnsavedText,
+} from '../hooks/useReturnDrafts';
 import type { ReturnSave } from '../hooks/useReturnSave';
 import type { LineState } from '../returnDrafts';
 
@@ -35,11 +39,12 @@ export function ChecklistFooter({
   const { haptics } = useDevice();
   const { confirmAction } = useAlerts();
   const editDrafts = useDraftEdit();
-  const changedLines = useLineStates(sale).filter(({ draft }) => draft);
+  const lineStates = useLineStates(sale);
+  const changeCount = useChangeCount(sale.id);
   const unsavedText = useUnsavedText(sale.id);
   // Undo does not reach back into an earlier visit, whose taps the user no longer remembers.
   const [openedAtMs] = useState(Date.now);
-  const undoableLine = findLastUndoableLine(changedLines, openedAtMs);
+  const undoableLine = findLastUndoableLine(lineStates, openedAtMs);
 
   usePreventRemove(
     unsavedText !== '' && save.status !== 'saved',
@@ -105,7 +110,7 @@ export function ChecklistFooter({
             save.hasUnsettledConflict ? t('conflict.settle') : t('common:save')
           }
           isLoading={save.status !== 'editing'}
-          isDisabled={changedLines.length === 0 && !save.hasUnsettledConflict}
+          isDisabled={changeCount === 0 && !save.hasUnsettledConflict}
           style={styles.button}
           onPress={save.saveDrafts}
         />

@@ -7,6 +7,7 @@ import { useAppSelector } from '@kulis/app/src/store/hooks';
 
 import {
   buildLineStates,
+  countChangedLines,
   findLineDrafts,
   findUnlinkedPhotos,
   type LineDraft,
@@ -20,6 +21,10 @@ function useLineDrafts(saleId: string): LineDraft[] {
     state => findLineDrafts(state.drafts, saleId),
     shallowEqual,
   );
+}
+
+export function useChangeCount(saleId: string): number {
+  return useAppSelector(state => countChangedLines(state.drafts, saleId));
 }
 
 export function useUnlinkedPhotos(saleId: string): UnlinkedPhoto[] {
@@ -44,7 +49,7 @@ export function useLineStates({
 /** Returns a text such as "3 changes not saved yet · 1 photo to link"; an empty one when the return has no draft. */
 export function useUnsavedText(saleId: string): string {
   const { t } = useTranslation('returns');
-  const changeCount = useLineDrafts(saleId).length;
+  const changeCount = useChangeCount(saleId);
   const photoCount = useUnlinkedPhotos(saleId).length;
   return [
     ...(changeCount > 0 ? [t('unsaved', { count: changeCount })] : []),
