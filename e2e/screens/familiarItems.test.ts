@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { createPhotoBytes } from '@kulis/dev/testing/mediaFactories';
 import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import {
   createPhotoLine,
@@ -19,6 +20,8 @@ import {
 import { openSaleAction } from './support/sales';
 
 const server = setUpTestServer({ createSuggestionService });
+
+afterEach(() => jest.useRealTimers());
 
 /** Rents a red "Velvet cape" at 150.50. */
 async function createEarlierRental(options = {}) {
@@ -41,6 +44,27 @@ test('a familiar item is added in two taps, with its last price', async () => {
   await expectSavedLines(server, sale.id, [
     { itemName: 'Velvet cape', quantity: 1, unitPrice: '150.50' },
   ]);
+});
+
+test('a double tap on a suggestion does not name the next photo too', async () => {
+  await createEarlierRental();
+  const { device } = await launchPhotoSale(server);
+  device.gallerySelection = Array(2).fill(
+    await createPhotoBytes({ color: 'red' }),
+  );
+  await pressButton('Choose from gallery');
+  await screen.findByText('Velvet cape');
+  await pressButton('Next photo');
+  await screen.findByText('Velvet cape');
+  await setAirplaneMode(device, true);
+  jest.useFakeTimers();
+
+  await pressText('Velvet cape');
+  await screen.findByLabelText('1 photo to name');
+  await pressText('Price on this sale');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByLabelText('1 photo to name')).toBeOnTheScreen();
 });
 
 test('a suggestion says where its price came from', async () => {

@@ -21,6 +21,7 @@ interface ItemNameFieldProps<
   suggestions?: ItemOption[];
   /** Shown instead of an empty list of suggestions. */
   suggestionFallback?: ReactNode;
+  areOptionsDisabled?: boolean;
   placeholder?: string;
   autoFocus?: boolean;
   leading?: ReactNode;
@@ -35,6 +36,7 @@ export function ItemNameField<Values extends FieldValues, Output>({
   knownItems,
   suggestions = [],
   suggestionFallback,
+  areOptionsDisabled = false,
   leading,
   trailing,
   onChoose,
@@ -75,6 +77,7 @@ export function ItemNameField<Values extends FieldValues, Output>({
             key={option.itemName}
             option={option}
             isSelected={!isTyping && option.itemName === itemName}
+            isDisabled={areOptionsDisabled}
             onPress={() => chooseOption(option)}
           />
         ))}

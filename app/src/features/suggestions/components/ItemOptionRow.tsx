@@ -11,6 +11,7 @@ import type { ItemOption } from '../knownItems';
 interface ItemOptionRowProps {
   option: ItemOption;
   isSelected: boolean;
+  isDisabled: boolean;
   onPress(): void;
 }
 
@@ -18,6 +19,7 @@ interface ItemOptionRowProps {
 export function ItemOptionRow({
   option,
   isSelected,
+  isDisabled,
   onPress,
 }: ItemOptionRowProps): ReactElement {
   const { itemName, examplePhotoKey, lastPrice } = option;
@@ -27,6 +29,7 @@ export function ItemOptionRow({
   return (
     <Touchable
       aria-selected={isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}
     >
