@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { canEditLines } from '@kulis/domain';
 import { ViewfinderHeader } from '@kulis/app/src/camera/ViewfinderControls';
-import { Button, EmptyState, QueryFallback } from '@kulis/app/src/components';
+import { EmptyState, QueryFallback } from '@kulis/app/src/components';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import {
-  type ScreenProps,
-  useAppNavigation,
-} from '@kulis/app/src/navigation/routeParams';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
+import { PhotoDraftNotice } from '../components/PhotoDraftNotice';
 import { PhotoSale } from '../components/PhotoSale';
-import { usePhotoDrafts } from '../photoDrafts';
 
 export function PhotoSaleScreen({
   route,
@@ -39,25 +36,15 @@ export function PhotoSaleScreen({
 }
 
 function LockedSale({ sale }: { sale: LocalSale }): ReactElement {
-  const { t } = useTranslation(['photoSale', 'saleDetail', 'errors']);
-  const photoDrafts = usePhotoDrafts(sale.id);
-  const navigation = useAppNavigation();
-  const count = photoDrafts.length;
+  const { t } = useTranslation('errors');
   return (
-    <EmptyState
-      icon="lock-outline"
-      tone="neutral"
-      title={t('errors:lines_locked')}
-      message={
-        count > 0 ? t('saleDetail:photoDrafts.count', { count }) : undefined
-      }
-    >
-      {count > 0 && (
-        <Button
-          label={t('reviewPhotos')}
-          onPress={() => navigation.replace('PendingChanges')}
-        />
-      )}
-    </EmptyState>
+    <>
+      <EmptyState
+        icon="lock-outline"
+        tone="neutral"
+        title={t('lines_locked')}
+      />
+      <PhotoDraftNotice sale={sale} />
+    </>
   );
 }
