@@ -49,6 +49,21 @@ test('an export shows progress until the pending edit is sent, and includes it',
   expect(file.fileName).toMatch(/Summer-Tale/);
 });
 
+test('an export whose response is lost still shows the new status', async () => {
+  await createTestSale(server);
+  const device = await launchSignedIn(server);
+  device.network.interceptRequest = async (request, forwardRequest) => {
+    const response = await forwardRequest();
+    return request.path.endsWith('/quote')
+      ? new Response('Gateway Timeout', { status: 504 })
+      : response;
+  };
+
+  await openSaleAction('Winter Tale', 'Quote as PDF');
+
+  expect(await screen.findByText('Quote sent')).toBeOnTheScreen();
+});
+
 test('an earlier revision is shared again unchanged', async () => {
   const sale = await createTestSale(server);
   const quotePath = `/sales/${sale.id}/quote`;

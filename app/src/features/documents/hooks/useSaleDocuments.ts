@@ -38,10 +38,11 @@ export function useSaleDocuments(saleId: string): SaleDocuments {
     return { mediaKey: key, fileName, format: format ?? 'pdf' };
   }
 
-  async function exportQuote(format: DocumentFormat): Promise<DocumentSource> {
-    const source = await exportDocument('quote', format);
-    invalidateSale(services.queryClient, saleId);
-    return source;
+  /** A failure refetches too: after a lost response the status has changed all the same. */
+  function exportQuote(format: DocumentFormat): Promise<DocumentSource> {
+    return exportDocument('quote', format).finally(() =>
+      invalidateSale(services.queryClient, saleId),
+    );
   }
 
   return {
