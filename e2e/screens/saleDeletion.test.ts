@@ -4,8 +4,12 @@ import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
 import { pressAlertButton } from './support/actions';
-import { launchSignedIn, setAirplaneMode } from './support/app';
-import { chooseSaleAction, openSale, openSaleAction } from './support/sales';
+import { launchSignedIn } from './support/app';
+import {
+  chooseSaleAction,
+  launchSaleWithRefusedWrite,
+  openSaleAction,
+} from './support/sales';
 
 const server = setUpTestServer();
 
@@ -28,17 +32,7 @@ test('deleting a Draft returns to the list without it', async () => {
 });
 
 test('a Draft with a refused change can be deleted', async () => {
-  const sale = await createTestSale(server);
-  const device = await launchSignedIn(server);
-  await openSale('Winter Tale');
-  await setAirplaneMode(device, true);
-  await chooseSaleAction('Mark sent');
-  await screen.findByText('Quote sent');
-  await server.managerClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
-  );
-  await setAirplaneMode(device, false);
-  await screen.findByText('1 change was refused');
+  const device = await launchSaleWithRefusedWrite(server);
 
   await chooseSaleAction('Delete sale');
   await pressAlertButton(device, 'Delete');

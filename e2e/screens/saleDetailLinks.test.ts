@@ -4,8 +4,8 @@ import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
 import { pressText } from './support/actions';
-import { launchSignedIn, setAirplaneMode } from './support/app';
-import { chooseSaleAction, openSale } from './support/sales';
+import { launchSignedIn } from './support/app';
+import { launchSaleWithRefusedWrite, openSale } from './support/sales';
 
 const server = setUpTestServer();
 
@@ -34,16 +34,7 @@ test('the invoice row opens its form for a manager', async () => {
 });
 
 test('the notice of a refused change opens Pending changes', async () => {
-  const sale = await createTestSale(server);
-  const device = await launchSignedIn(server);
-  await openSale('Winter Tale');
-  await setAirplaneMode(device, true);
-  await chooseSaleAction('Mark sent');
-  await screen.findByText('Quote sent');
-  await server.managerClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
-  );
-  await setAirplaneMode(device, false);
+  await launchSaleWithRefusedWrite(server);
 
   await pressText('1 change was refused');
 

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/testServer';
+
 import { pressButton, pressText } from './actions';
+import { launchSignedIn, setAirplaneMode } from './app';
 import { chooseMenuAction, findMenuLabels } from './menus';
 
 /** Opens Sale detail from the sales list. */
@@ -26,4 +30,20 @@ export async function chooseSaleAction(label: string) {
 export async function openSaleAction(projectName: string, label: string) {
   await openSale(projectName);
   await chooseSaleAction(label);
+}
+
+/** Opens a Draft whose queued Mark sent is refused, because a colleague has changed its total. */
+export async function launchSaleWithRefusedWrite(server: TestServer) {
+  const sale = await createTestSale(server);
+  const device = await launchSignedIn(server);
+  await openSale(sale.projectName);
+  await setAirplaneMode(device, true);
+  await chooseSaleAction('Mark sent');
+  await screen.findByText('Quote sent');
+  await server.managerClient.delete(
+    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
+  );
+  await setAirplaneMode(device, false);
+  await screen.findByText('1 change was refused');
+  return device;
 }
