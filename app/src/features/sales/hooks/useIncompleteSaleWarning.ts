@@ -44,7 +44,7 @@ export function useIncompleteSaleWarning({
     }
     const hasPhotoDrafts = photoDraftCount > 0;
     const choice = await alerts.showAlert({
-      title: warnings.map(({ title }) => title).join(', '),
+      title: warnings.map(({ title }) => title).join('\n'),
       message: warnings.map(({ message }) => message).join(' '),
       buttons: [
         { choice: 'cancel', label: t('common:cancel'), style: 'cancel' },
