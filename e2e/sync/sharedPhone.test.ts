@@ -1,6 +1,7 @@
 import { readWaitingUsers } from '@kulis/app/src/features/session/waitingUsers';
 import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { waitUntil } from '@kulis/dev/testing/waitUntil';
 import {
   buildLineAddition,
   buildSaleCreation,
@@ -102,4 +103,15 @@ test('a user whose writes were all sent is not listed as waiting', async () => {
   await phone.app.appServices.sessionManager.signOut();
 
   expect(await readWaitingUsers(phone.app.appServices)).toEqual([]);
+});
+
+test('sign-out revokes the session even when its stored tokens cannot be deleted', async () => {
+  const phone = await launchPhone(server);
+  phone.device.secureStorage.removeItem = () =>
+    Promise.reject(new Error('Keychain is unavailable'));
+
+  await expect(phone.app.signOut()).rejects.toThrow('Keychain is unavailable');
+
+  await waitUntil(() => phone.countRequests('POST', '/auth/logout') > 0);
+  expect(phone.countRequests('POST', '/auth/logout')).toBe(1);
 });

@@ -68,12 +68,11 @@ export class SessionManager {
   }
 
   async signOut(): Promise<void> {
-    const { session } = this;
-    await this.endSession(null);
-    if (session) {
-      // Offline, the phone has forgotten the tokens and the server's copy expires by itself.
-      this.revokeSession(session).catch(() => undefined);
+    if (this.session) {
+      // Offline, only the phone's tokens are deleted and the server's session expires by itself.
+      this.revokeSession(this.session).catch(() => undefined);
     }
+    await this.endSession(null);
   }
 
   /** Calls send with userId's access token, and once more after a refresh if the token has expired. */
