@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpTestServer } from '@kulis/dev/testing/testServer';
 
 import { pressButton } from './support/actions';
+import { launchPhotoSale } from './support/photoSale';
 import {
   createRental,
   launchReturnCheck,
@@ -21,6 +22,23 @@ async function openFormAboveCamera() {
   return device;
 }
 
+/** Delays captures until the returned function is called. As on a phone, a capture fails once the camera has stopped. */
+function suspendCaptures({ camera }) {
+  const capturePhoto = camera.capturePhoto.bind(camera);
+  let resumeCaptures;
+  const resumption = new Promise(resolve => {
+    resumeCaptures = resolve;
+  });
+  camera.capturePhoto = async () => {
+    await resumption;
+    if (!camera.previewState?.isActive) {
+      throw new Error('The camera session is closed');
+    }
+    return capturePhoto();
+  };
+  return resumeCaptures;
+}
+
 test('a form that covers the camera releases its session', async () => {
   const device = await openFormAboveCamera();
 
@@ -34,3 +52,18 @@ test('the camera starts again when the form above it closes', async () => {
 
   await waitFor(() => expect(device.camera.previewState?.isActive).toBe(true));
 });
+
+test.each(['Close', 'Done'])(
+  '%s right after the shutter keeps the photo',
+  async buttonName => {
+    const { device } = await launchPhotoSale(server);
+    const resumeCaptures = suspendCaptures(device);
+    await pressButton('Take photo');
+
+    await pressButton(buttonName);
+    await act(() => resumeCaptures());
+
+    await waitFor(() => expect(device.camera.previewState).toBeNull());
+    expect(await screen.findByText('1 photo to name')).toBeOnTheScreen();
+  },
+);

@@ -16,6 +16,7 @@ import { useAppSelector } from '../store/hooks';
 import { SPACING, VIEWFINDER_COLORS } from '../theme';
 import { CameraUnavailable } from './CameraUnavailable';
 import { useCameraPermission } from './useCameraPermission';
+import { usePendingCaptures } from './usePendingCaptures';
 import {
   ShutterButton,
   ViewfinderButton,
@@ -66,9 +67,12 @@ export function CameraView({
   } | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const { hasPendingCaptures, trackCapture, runAfterCaptures } =
+    usePendingCaptures();
   const isUnavailable = permission === 'denied' || hasFailed;
   // On Android a camera on a later screen unbinds this one for good, so a covered screen unmounts its preview.
-  const hasPreview = permission === 'granted' && !hasFailed && isFocused;
+  const hasPreview =
+    permission === 'granted' && !hasFailed && (isFocused || hasPendingCaptures);
 
   useEffect(() => {
     if (!hasPreview) {
@@ -77,9 +81,13 @@ export function CameraView({
   }, [hasPreview]);
 
   function capturePhoto(): void {
+    if (!cameraRef.current) {
+      return;
+    }
     haptics.triggerFeedback('shutter');
-    cameraRef.current
-      ?.capturePhoto()
+    const capture = cameraRef.current.capturePhoto();
+    trackCapture(capture);
+    capture
       .then(temporaryUri => onPhoto(temporaryUri, 'camera'))
       .catch(showError);
   }
@@ -101,14 +109,17 @@ export function CameraView({
           <View style={StyleSheet.absoluteFill}>
             <camera.Preview
               ref={cameraRef}
-              isActive={isForeground && !isPaused}
+              isActive={isForeground && (!isPaused || hasPendingCaptures)}
               isTorchOn={isTorchOn}
               onReady={setCapabilities}
               onError={() => setHasFailed(true)}
             />
           </View>
         )}
-        <ViewfinderHeader title={title} onClose={onClose}>
+        <ViewfinderHeader
+          title={title}
+          onClose={() => runAfterCaptures(onClose)}
+        >
           {capabilities?.hasTorch && (
             <ViewfinderButton
               role="switch"
