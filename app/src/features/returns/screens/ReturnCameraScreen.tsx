@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -32,7 +32,9 @@ export function ReturnCameraScreen({
   if (!sale) {
     return (
       <SafeAreaView>
-        <DismissButton labelKey="close" />
+        <View style={styles.fallbackHeader}>
+          <DismissButton labelKey="close" />
+        </View>
         <QueryFallback query={query} />
       </SafeAreaView>
     );
@@ -109,3 +111,7 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fallbackHeader: { alignItems: 'flex-start' },
+});
