@@ -80,10 +80,11 @@ test('a deletion that was queued offline and is refused later keeps the photos',
 
 test('after approval the photos move to a linked Draft', async () => {
   const { sale, device } = await openSaleWithPhotoDrafts();
+  await chooseSaleAction('Mark sent');
   await advanceSale(server, sale, 'QuoteSent');
   await advanceSale(server, sale, 'Approved');
   // The response tells this phone about the approval.
-  await chooseSaleAction('Mark sent');
+  await pressAlertButton(device, 'Mark sent anyway');
 
   await pressText('Move or discard the photos');
   await pressButton('Move to a new draft');
