@@ -132,3 +132,17 @@ test('prefetch sends nothing while a request of the user is active', async () =>
 
   expect(concurrentRequests).toEqual([]);
 });
+
+test('a thumbnail that is already on the phone is not downloaded again', async () => {
+  const photoKey = await uploadTestPhoto(server);
+  const phone = await launchPhone(server);
+  await phone.services.photoLoader.loadPhotoUri(photoKey, 'thumbnail');
+
+  await phone.services.photoLoader.downloadPhoto(photoKey, 'thumbnail');
+
+  expect(
+    phone.device.network.requests.filter(
+      ({ path }) => path === `/media/${photoKey}`,
+    ),
+  ).toHaveLength(1);
+});

@@ -50,19 +50,23 @@ export class PhotoLoader {
     );
   }
 
+  /** Never replaces a downloaded file, which an Image may be reading. */
   downloadPhoto(photoKey: string, size: MediaSize): Promise<void> {
     const file = getDownloadedPhotoFile(photoKey, size);
     const download =
       this.activeDownloads.get(file.fileName) ??
       this.semaphore
-        .runExclusive(() =>
-          this.api.downloadFile({
-            method: 'GET',
-            path: `/media/${photoKey}`,
-            query: { size },
-            file,
-          }),
-        )
+        .runExclusive(async () => {
+          if (!(await this.fileStore.findFileUri(file))) {
+            const path = `/media/${photoKey}`;
+            await this.api.downloadFile({
+              method: 'GET',
+              path,
+              query: { size },
+              file,
+            });
+          }
+        })
         .finally(() => this.activeDownloads.delete(file.fileName));
     this.activeDownloads.set(file.fileName, download);
     return download;
