@@ -38,7 +38,9 @@ export function DeleteSection({
       <ListRow
         titleColor="danger"
         title={label}
-        onPress={() => void confirmDeletion()}
+        onPress={() => {
+          void confirmDeletion();
+        }}
       />
     </ListSection>
   );
