@@ -38,6 +38,16 @@ async function addExpense(amount, category) {
   await saveForm();
 }
 
+async function addRefusedExpense() {
+  const warehouse = await createTestWarehouse(server, 'North');
+  const device = await launchOnExpenses();
+  await setAirplaneMode(device, true);
+  await addExpense('75', 'Fuel');
+  await server.managerClient.delete(`/warehouses/${warehouse.id}`).expect(204);
+  await createTestWarehouse(server, 'South');
+  await setAirplaneMode(device, false);
+}
+
 async function fetchExpenses() {
   return (await server.managerClient.get('/expenses').expect(200)).body.items;
 }
@@ -153,13 +163,7 @@ test('an earlier category is one tap away after an offline start', async () => {
 });
 
 test('a refused expense opens from the list and is saved once corrected', async () => {
-  const warehouse = await createTestWarehouse(server, 'North');
-  const device = await launchOnExpenses();
-  await setAirplaneMode(device, true);
-  await addExpense('75', 'Fuel');
-  await server.managerClient.delete(`/warehouses/${warehouse.id}`).expect(204);
-  await createTestWarehouse(server, 'South');
-  await setAirplaneMode(device, false);
+  await addRefusedExpense();
 
   await pressText('Not saved');
   await pressButton('Warehouse');
@@ -171,4 +175,12 @@ test('a refused expense opens from the list and is saved once corrected', async 
       { amount: '75.00', warehouseName: 'South' },
     ]),
   );
+});
+
+test('a refused expense does not count in the total', async () => {
+  await addRefusedExpense();
+
+  await screen.findByText('Not saved');
+
+  expect(screen.getByText('₺0.00')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import {
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { usePendingWrites } from '@kulis/app/src/store/hooks';
 
 import { useExpenses } from '../hooks/useExpenses';
 import { type LocalExpense, selectMonthExpenses } from '../pendingExpenses';
@@ -75,12 +76,19 @@ function ExpenseTotal({
   const { t } = useTranslation('expenses');
   const { formatMoney } = useFormatters();
   const addVatLabel = useVatLabel();
+  // An expense whose creation was refused is listed, but does not exist.
+  const refusedIds = usePendingWrites()
+    .filter(write => write.failure && write.operation.type === 'createExpense')
+    .map(write => write.entityId);
+  const amounts = expenses
+    .filter(expense => !refusedIds.includes(expense.id))
+    .map(expense => expense.amount);
   return (
     <ListSection>
       <ListRow
         title={addVatLabel(t('total'))}
-        subtitle={t('expenseCount', { count: expenses.length })}
-        value={formatMoney(sumMoney(expenses.map(expense => expense.amount)))}
+        subtitle={t('expenseCount', { count: amounts.length })}
+        value={formatMoney(sumMoney(amounts))}
         isEmphasized
       />
     </ListSection>
