@@ -81,7 +81,6 @@ export function SaleFormScreen({
     );
   }
   if (followUp) {
-    const { parentSaleId, kind } = followUp;
     return (
       <SaleLoader
         saleId={followUp.parentSaleId}
