@@ -13,6 +13,7 @@ import { useLineFormOpener } from '@kulis/app/src/features/saleLines/hooks/useLi
 import { isUnpriced } from '@kulis/app/src/features/saleLines/lineRules';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { LineItem } from '@kulis/app/src/features/sales/pendingLines';
+import { useAnnouncement } from '@kulis/app/src/hooks/useAnnouncement';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
 import {
@@ -85,6 +86,7 @@ function AddedLineStatus({
     : formatMoney(line.unitPrice);
   const amounts =
     syncState === 'failed' ? t('common:failed') : `${line.quantity} × ${price}`;
+  useAnnouncement(`${line.itemName}, ${amounts}`);
   const textProps = {
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_FONT_SCALE,

@@ -8,6 +8,7 @@ import {
   Text,
   Touchable,
 } from '@kulis/app/src/components';
+import { useAnnouncement } from '@kulis/app/src/hooks/useAnnouncement';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
 import { countUnsentWrites } from '@kulis/app/src/sync/unsentWork';
@@ -53,7 +54,12 @@ export function SyncBanner(): ReactElement | null {
     sendableWrites.length > 0,
     SENDING_DELAY_MS,
   );
-  if (isOnline && !hasFailures && !hasBacklog) {
+  const problems = [
+    ...(isOnline ? [] : [t('common:offline')]),
+    ...(hasFailures ? [t('notSaved', { count: failedCount })] : []),
+  ];
+  useAnnouncement(problems.join(', '));
+  if (problems.length === 0 && !hasBacklog) {
     return null;
   }
 
@@ -65,11 +71,7 @@ export function SyncBanner(): ReactElement | null {
     hasBacklog || !isOnline
       ? summarizeUnsent(photoCount > 0 ? { photoCount } : { changeCount })
       : '';
-  const headings = [
-    ...(isOnline ? [] : [t('common:offline')]),
-    ...(hasFailures ? [t('notSaved', { count: failedCount })] : []),
-    ...(isOnline && !hasFailures ? [t('sending')] : []),
-  ];
+  const headings = problems.length > 0 ? problems : [t('sending')];
 
   return (
     <Touchable
