@@ -19,6 +19,8 @@ export class SaveModel {
   readonly photoKeys: string[] = [];
   /** The keys of the confirmed photos that no save has used, with their phones. */
   readonly unnamedPhotos = new Map<string, TestPhone>();
+  /** The entities that were queued on the shared sale when its refused lines were moved to a new Draft. */
+  readonly possiblyMovedIds = new Set<string>();
 
   createMarker() {
     return `marker-${this.saves.length}`;

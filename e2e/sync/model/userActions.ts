@@ -171,7 +171,11 @@ function retryFailedWrites({ phone }: ActionContext) {
   return waitForOutcome(phone, phone.services.writeQueue.retryWrites(writeIds));
 }
 
-function moveRefusedLines({ phone, sales: { draft } }: ActionContext) {
+function moveRefusedLines({ phone, model, sales: { draft } }: ActionContext) {
+  phone
+    .getWrites()
+    .filter(write => write.partitionKey === draft.id)
+    .forEach(write => model.possiblyMovedIds.add(write.entityId));
   return waitForOutcome(
     phone,
     moveStrandedSale(phone.services, draft.id, draft.deliveryDate),
@@ -218,8 +222,12 @@ function chooseSaleId({ phone, model, sales, targetIndex }: ActionContext) {
   );
 }
 
+/** No screen shows a moved line under its old sale. */
 function chooseLine({ phone, model, targetIndex }: ActionContext) {
-  return chooseItem(model.findOperations(phone, 'addSaleLine'), targetIndex);
+  const lines = model
+    .findOperations(phone, 'addSaleLine')
+    .filter(line => !model.possiblyMovedIds.has(line.saleLineId));
+  return chooseItem(lines, targetIndex);
 }
 
 function chooseItem<Item>(items: Item[], index: number): Item | undefined {
