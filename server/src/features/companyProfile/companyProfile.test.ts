@@ -74,12 +74,10 @@ test('a PDF cannot be the logo', async () => {
 test('staff read the VAT rate from the reference data', async () => {
   await patchProfile({ vatRate: '20' });
 
-  await server.staffClient
-    .get('/reference-data')
-    .expect({
-      firms: [],
-      warehouses: [],
-      vatRate: '20.00',
-      businessTimeZone: 'Europe/Istanbul',
-    });
+  await server.staffClient.get('/reference-data').expect({
+    firms: [],
+    warehouses: [],
+    vatRate: '20.00',
+    businessTimeZone: 'Europe/Istanbul',
+  });
 });

@@ -17,15 +17,13 @@ function createApprovedSale() {
 }
 
 function postInvoice(sale, fields = {}) {
-  return server.managerClient
-    .post(`/sales/${sale.id}/invoice`)
-    .send({
-      invoiceNo: '15',
-      invoiceDate: '2027-02-10',
-      amount: '340.00',
-      pdfKey,
-      ...fields,
-    });
+  return server.managerClient.post(`/sales/${sale.id}/invoice`).send({
+    invoiceNo: '15',
+    invoiceDate: '2027-02-10',
+    amount: '340.00',
+    pdfKey,
+    ...fields,
+  });
 }
 
 function patchInvoice(sale, changes) {

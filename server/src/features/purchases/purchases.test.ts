@@ -79,14 +79,12 @@ describe('a purchase linked to a sale', () => {
 });
 
 test('a purchase needs a sale or a project name', async () => {
-  const response = await server.staffClient
-    .post('/project-purchases')
-    .send({
-      itemName: 'Lantern',
-      quantity: 1,
-      warehouseId: randomUUID(),
-      photoKey: randomUUID(),
-    });
+  const response = await server.staffClient.post('/project-purchases').send({
+    itemName: 'Lantern',
+    quantity: 1,
+    warehouseId: randomUUID(),
+    photoKey: randomUUID(),
+  });
 
   expect(response.body.fieldErrors).toEqual({ projectName: 'required' });
 });
