@@ -9,10 +9,11 @@ RETURN array_position('{Draft,QuoteSent,Approved,OnRent,Returned,Invoiced,Cancel
 
 -- A word contains a term when one of its suffixes starts with the term. Unlike pg_trgm, an index of suffixes
 -- serves short terms and punctuation, and does not mistake parts of different words for a match.
--- A tsvector holds 1 MB, so a very long text gets the single lexeme ' ', which every query matches.
+-- Every line write indexes the whole text again. To bound that cost, a long text (about 200 distinct item
+-- names) gets the single lexeme ' ', which every query matches.
 CREATE FUNCTION list_word_suffixes(source text) RETURNS tsvector
 IMMUTABLE
-RETURN array_to_tsvector(CASE WHEN octet_length(source) > 50000 THEN ARRAY[' '] ELSE ARRAY(
+RETURN array_to_tsvector(CASE WHEN octet_length(source) > 4000 THEN ARRAY[' '] ELSE ARRAY(
   SELECT substr(word, generate_series(1, length(word)), 8)
   FROM (SELECT DISTINCT string_to_table(source, ' ') AS word) AS words
 ) END);
@@ -36,7 +37,7 @@ CREATE TABLE sales (
   delivery_date date NOT NULL,
   return_due_date date CHECK (return_due_date >= delivery_date),
   sort_key bigint NOT NULL GENERATED ALWAYS AS (calculate_sale_sort_key(status, delivery_date, sale_number)) STORED,
-  -- The next four columns are recalculated from sale_lines on every line write.
+  -- The next four columns derive from sale_lines and are updated by every line write.
   item_search_text text NOT NULL DEFAULT '',
   line_count integer NOT NULL DEFAULT 0 CHECK (line_count BETWEEN 0 AND 2000),
   cover_photo_key uuid,

@@ -18,6 +18,7 @@ import { lockSale } from '../sales/repository';
 import { recordSaleChange } from '../sales/saleChange';
 import { updateSaleStatus } from '../sales/statusRepository';
 import {
+  addLineToTotals,
   deleteSaleLineRow,
   findSaleLine,
   insertSaleLines,
@@ -42,6 +43,7 @@ export async function addSaleLine(
   }
   await assertMediaKind(write.client, 'photo', { photoKey: input.photoKey });
   const [line] = await insertSaleLines(write.client, saleId, [input]);
+  await addLineToTotals(write.client, line.id);
   const header = await recordLineChange(
     write,
     sale,
@@ -70,6 +72,7 @@ export async function updateSaleLine(
   }
   await assertMediaKind(write.client, 'photo', { photoKey: changes.photoKey });
   await updateSaleLineRow(write.client, line);
+  await updateLineTotals(write.client, saleId);
   const header = await recordLineChange(
     write,
     sale,
@@ -92,6 +95,7 @@ export async function deleteSaleLine(
   }
   assertLinesEditable(sale);
   await deleteSaleLineRow(write.client, saleLineId);
+  await updateLineTotals(write.client, saleId);
   const header = await recordLineChange(
     write,
     sale,
@@ -116,6 +120,7 @@ export async function reorderSaleLines(
     return sale;
   }
   await updateLinePositions(write.client, orderedLineIds);
+  await updateLineTotals(write.client, saleId);
   return recordLineChange(write, sale, 'LinesReordered', []);
 }
 
@@ -134,7 +139,6 @@ async function recordLineChange(
   type: SaleEventType,
   fieldChanges: FieldChange[],
 ): Promise<SaleHeader> {
-  await updateLineTotals(write.client, sale.id);
   if (sale.status === 'QuoteSent') {
     await updateSaleStatus(write.client, sale.id, 'Draft');
   }
