@@ -18,7 +18,7 @@ function openFont(fileName: string): Font {
   return create(readFileSync(path.join(FONT_DIRECTORY, fileName))) as Font;
 }
 
-// Parsed once per thread: decoding the kerning tables takes longer than drawing a short document.
+// Parsed once per thread, so that documents share the decoded glyph tables.
 export const FONTS = {
   regular: openFont('Roboto-Regular.ttf'),
   bold: openFont('Roboto-Medium.ttf'),

@@ -13,6 +13,13 @@ interface TextStyle {
   alignment?: Alignment;
 }
 
+type MeasuredRun = FontRun & { width: number };
+
+interface MeasuredLine {
+  runs: MeasuredRun[];
+  width: number;
+}
+
 export const TEXT_STYLES = {
   title: { font: 'bold', size: 22, color: COLORS.accent },
   total: { font: 'bold', size: 13 },
@@ -27,9 +34,6 @@ function wrapParagraph(
   paragraph: string,
   fitsOnLine: (text: string) => boolean,
 ): string[] {
-  if (fitsOnLine(paragraph)) {
-    return [paragraph];
-  }
   const fragments = paragraph
     .split(/(?<= )/)
     .flatMap(word =>
@@ -47,18 +51,23 @@ function wrapParagraph(
   return lines.map(line => line.trimEnd());
 }
 
-function measureRun(
+function measureLine(
   pdf: PDFKit.PDFDocument,
-  run: FontRun,
+  text: string,
+  font: FontName,
   size: number,
-): number {
-  return pdf.font(run.font, size).widthOfString(run.text);
+): MeasuredLine {
+  const runs = splitFontRuns(text, font).map(run => ({
+    ...run,
+    width: pdf.font(run.font, size).widthOfString(run.text),
+  }));
+  return { runs, width: runs.reduce((sum, run) => sum + run.width, 0) };
 }
 
 /** The fonts differ in ascent, so the runs are positioned by their common baseline. */
 function drawRuns(
   pdf: PDFKit.PDFDocument,
-  runs: FontRun[],
+  runs: MeasuredRun[],
   size: number,
   x: number,
   y: number,
@@ -69,7 +78,7 @@ function drawRuns(
       lineBreak: false,
       baseline: 'alphabetic',
     });
-    runX += measureRun(pdf, run, size);
+    runX += run.width;
   }
 }
 
@@ -87,22 +96,24 @@ export function buildText(text: string | null, style: TextStyle = {}): Block {
     ? text.replaceAll('\t', ' ').split(/[\n\u2028\u2029]/)
     : [];
   return (pdf, width) => {
-    const measureLine = (line: string): number =>
-      splitFontRuns(line, font).reduce(
-        (sum, run) => sum + measureRun(pdf, run, size),
-        0,
-      );
-    const lines = paragraphs.flatMap(paragraph =>
-      wrapParagraph(paragraph, line => measureLine(line) <= width),
-    );
+    const measureText = (line: string): MeasuredLine =>
+      measureLine(pdf, line, font, size);
+    const lines = paragraphs.flatMap(paragraph => {
+      const singleLine = measureText(paragraph);
+      return singleLine.width <= width
+        ? singleLine
+        : wrapParagraph(
+            paragraph,
+            line => measureText(line).width <= width,
+          ).map(measureText);
+    });
     return {
       height: lines.length * lineHeight,
       items: lines.map((line, index) => ({
-        x: getAlignmentOffset(alignment, width - measureLine(line)),
+        x: getAlignmentOffset(alignment, width - line.width),
         y: index * lineHeight,
         height: lineHeight,
-        draw: (x, y) =>
-          drawRuns(pdf.fillColor(color), splitFontRuns(line, font), size, x, y),
+        draw: (x, y) => drawRuns(pdf.fillColor(color), line.runs, size, x, y),
       })),
     };
   };
