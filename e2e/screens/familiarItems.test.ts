@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/features/photoSale/components/PhotoSale';
 import { createPhotoBytes } from '@kulis/dev/testing/mediaFactories';
 import { createTestSale } from '@kulis/dev/testing/saleFactories';
 import {
@@ -18,10 +19,9 @@ import {
   takePhoto,
 } from './support/photoSale';
 import { openSaleAction } from './support/sales';
+import { suspendTimers } from './support/timers';
 
 const server = setUpTestServer({ createSuggestionService });
-
-afterEach(() => jest.useRealTimers());
 
 /** Rents a red "Velvet cape" at 150.50. */
 async function createEarlierRental(options = {}) {
@@ -57,14 +57,17 @@ test('a double tap on a suggestion does not name the next photo too', async () =
   await pressButton('Next photo');
   await screen.findByText('Velvet cape');
   await setAirplaneMode(device, true);
-  jest.useFakeTimers();
+  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
 
   await pressText('Velvet cape');
   await screen.findByLabelText('1 photo to name');
   await pressText('Price on this sale');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  resumeTimers();
+  await pressButton('Close');
 
-  expect(screen.getByLabelText('1 photo to name')).toBeOnTheScreen();
+  expect(await screen.findByTestId('runningTotal')).toHaveTextContent(
+    '₺150.50',
+  );
 });
 
 test('a suggestion says where its price came from', async () => {

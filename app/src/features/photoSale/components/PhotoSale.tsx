@@ -30,7 +30,7 @@ import { StatusRow } from './StatusRow';
 /** From this scale on, the fields need all the height that the keyboard leaves. */
 const LARGE_FONT_SCALE = 1.3;
 /** The second half of a double tap on a suggestion would otherwise name the next photo. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface PhotoSaleProps {
   sale: LocalSale;
