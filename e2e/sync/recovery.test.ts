@@ -5,7 +5,7 @@ import {
   buildPhotoDraftUpserts,
   findPhotoDrafts,
 } from '@kulis/app/src/features/photoSale/photoDrafts';
-import { moveStrandedSale } from '@kulis/app/src/features/syncStatus/moveStrandedSale';
+import { moveWorkToNewDraft } from '@kulis/app/src/features/syncStatus/moveWorkToNewDraft';
 import { selectUserData } from '@kulis/app/src/store/userData';
 import {
   advanceSale,
@@ -36,7 +36,7 @@ const SALE_CLOSINGS = {
 };
 
 /** Adds a renamed line with a photo and an unnamed photo offline, while a colleague closes the sale. */
-async function strandWork(closing: string) {
+async function createOrphanedWork(closing: string) {
   const sale = await createTestSale(server);
   const phone = await launchOfflinePhone(server);
   const addition = buildLineAddition(sale.id, 'Hat', await phone.takePhoto());
@@ -56,10 +56,14 @@ async function strandWork(closing: string) {
 test.each(Object.keys(SALE_CLOSINGS))(
   'the lines and photos of a sale that was %s move to a new Draft after a restart',
   async closing => {
-    const { phone, saleId, photoKey } = await strandWork(closing);
+    const { phone, saleId, photoKey } = await createOrphanedWork(closing);
     await phone.restartApp();
 
-    const { entityId } = await moveStrandedSale(phone.services, saleId, TODAY);
+    const { entityId } = await moveWorkToNewDraft(
+      phone.services,
+      saleId,
+      TODAY,
+    );
     await phone.sendQueue();
 
     expect(await fetchSale(server, entityId)).toMatchObject({
@@ -74,11 +78,11 @@ test.each(Object.keys(SALE_CLOSINGS))(
 );
 
 test('moving twice at once creates one Draft', async () => {
-  const { phone, saleId } = await strandWork('deleted');
+  const { phone, saleId } = await createOrphanedWork('deleted');
 
   await Promise.all([
-    moveStrandedSale(phone.services, saleId, TODAY),
-    moveStrandedSale(phone.services, saleId, TODAY),
+    moveWorkToNewDraft(phone.services, saleId, TODAY),
+    moveWorkToNewDraft(phone.services, saleId, TODAY),
   ]);
   await phone.sendQueue();
 
@@ -86,12 +90,12 @@ test('moving twice at once creates one Draft', async () => {
 });
 
 test('a move that cannot be stored changes nothing', async () => {
-  const { phone, saleId } = await strandWork('cancelled');
+  const { phone, saleId } = await createOrphanedWork('cancelled');
   const userData = selectUserData(phone.getState());
   phone.device.keyValueStorage.isFull = true;
 
   await expect(
-    moveStrandedSale(phone.services, saleId, TODAY),
+    moveWorkToNewDraft(phone.services, saleId, TODAY),
   ).rejects.toMatchObject({ code: 'phone_storage_failed' });
 
   expect(selectUserData(phone.getState())).toEqual(userData);

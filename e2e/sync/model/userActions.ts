@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SaleDetail } from '@kulis/domain';
-import { moveStrandedSale } from '@kulis/app/src/features/syncStatus/moveStrandedSale';
+import { moveWorkToNewDraft } from '@kulis/app/src/features/syncStatus/moveWorkToNewDraft';
 import type { Operation } from '@kulis/app/src/sync/operations';
 import { createPdfBytes } from '@kulis/dev/testing/mediaFactories';
 import {
@@ -178,7 +178,7 @@ function moveRefusedLines({ phone, model, sales: { draft } }: ActionContext) {
     .forEach(write => model.possiblyMovedIds.add(write.entityId));
   return waitForOutcome(
     phone,
-    moveStrandedSale(phone.services, draft.id, draft.deliveryDate),
+    moveWorkToNewDraft(phone.services, draft.id, draft.deliveryDate),
   );
 }
 

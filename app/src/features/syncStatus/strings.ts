@@ -26,7 +26,7 @@ const en = {
   blocked: 'Waits for a change that was not saved.',
   retrying: '{{reason}} Kulis keeps trying.',
   noResponse: 'This change is not getting through. Try another network.',
-  stranded: '{{unsent}} could not be added.',
+  notAdded: '{{unsent}} could not be added.',
   moveToDraft: 'Move to a new draft',
   unknownSale: 'Sale',
   unknownReference:
@@ -34,7 +34,7 @@ const en = {
   discard: {
     label: 'Discard {{subject}}',
     title: 'Discard “{{subject}}”?',
-    strandedTitle: 'Discard {{unsent}}?',
+    unsentWorkTitle: 'Discard {{unsent}}?',
     returnLines:
       'The results of all {{count}} lines in this check are discarded.',
     irreversible: 'This cannot be undone.',
@@ -114,14 +114,14 @@ const tr: typeof en = {
   blocked: 'Kaydedilmeyen bir değişikliği bekliyor.',
   retrying: '{{reason}} Kulis denemeye devam ediyor.',
   noResponse: 'Bu değişiklik sunucuya ulaşmıyor. Başka bir ağ deneyin.',
-  stranded: '{{unsent}} eklenemedi.',
+  notAdded: '{{unsent}} eklenemedi.',
   moveToDraft: 'Yeni taslağa taşı',
   unknownSale: 'Satış',
   unknownReference: 'Kullandığı firma, depo, satış ya da dosya artık yok.',
   discard: {
     label: 'Sil: {{subject}}',
     title: '“{{subject}}” gönderilmeden silinsin mi?',
-    strandedTitle: '{{unsent}} silinsin mi?',
+    unsentWorkTitle: '{{unsent}} silinsin mi?',
     returnLines: 'Bu kontroldeki {{count}} kalemin hepsinin sonucu silinir.',
     irreversible: 'Bu işlem geri alınamaz.',
     maybeSent: 'Sunucuya zaten ulaştıysa orada kalır.',

@@ -18,7 +18,7 @@ export function PhotoDraftNotice({
   const { t } = useTranslation(['saleDetail', 'photoSale']);
   const navigation = useAppNavigation();
   const count = usePhotoDrafts(sale.id).length;
-  const { strandedSales } = useSyncStatus();
+  const { uneditableSales } = useSyncStatus();
   if (count === 0) {
     return null;
   }
@@ -36,7 +36,7 @@ export function PhotoDraftNotice({
       />
     );
   }
-  if (strandedSales.some(({ id }) => id === sale.id)) {
+  if (uneditableSales.some(({ id }) => id === sale.id)) {
     return (
       <Notice
         {...noticeProps}

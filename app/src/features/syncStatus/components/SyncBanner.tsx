@@ -40,9 +40,9 @@ export function SyncBanner(): ReactElement | null {
   const { tones } = useColors();
   const summarizeUnsent = useUnsentSummary();
   const isOnline = useIsOnline();
-  const { strandedSales, failedWrites, waitingWrites, blockedWrites } =
+  const { uneditableSales, failedWrites, waitingWrites, blockedWrites } =
     useSyncStatus();
-  const failedCount = strandedSales.reduce(
+  const failedCount = uneditableSales.reduce(
     (count, sale) => count + sale.lineCount + sale.photoDrafts.length,
     failedWrites.length,
   );

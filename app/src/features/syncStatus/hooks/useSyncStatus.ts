@@ -13,14 +13,14 @@ import {
 import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
 
 import {
-  findStrandedSale,
+  findUneditableSale,
   listCandidateSaleIds,
-  type StrandedSale,
-} from '../strandedSales';
+  type UneditableSale,
+} from '../uneditableSales';
 
-/** Each unsent write is in strandedSales, failedWrites or waitingWrites, except the failed upload of a failed write. */
+/** Each unsent write is in uneditableSales, failedWrites or waitingWrites, except the failed upload of a failed write. */
 export interface SyncStatus {
-  strandedSales: StrandedSale[];
+  uneditableSales: UneditableSale[];
   failedWrites: PendingWrite[];
   waitingWrites: PendingWrite[];
   blockedWrites: Set<PendingWrite>;
@@ -28,20 +28,22 @@ export interface SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   const unsentWrites = useAppSelector(selectUnsentWrites);
-  const strandedSales = useStrandedSales();
+  const uneditableSales = useUneditableSales();
   return useMemo(() => {
-    const strandedWrites = new Set(strandedSales.flatMap(sale => sale.writes));
-    const writes = unsentWrites.filter(write => !strandedWrites.has(write));
+    const orphanedWrites = new Set(
+      uneditableSales.flatMap(sale => sale.writes),
+    );
+    const writes = unsentWrites.filter(write => !orphanedWrites.has(write));
     return {
-      strandedSales,
+      uneditableSales,
       failedWrites: omitAttachedUploads(writes.filter(write => write.failure)),
       waitingWrites: writes.filter(write => !write.failure),
       blockedWrites: findBlockedWrites(unsentWrites),
     };
-  }, [unsentWrites, strandedSales]);
+  }, [unsentWrites, uneditableSales]);
 }
 
-function useStrandedSales(): StrandedSale[] {
+function useUneditableSales(): UneditableSale[] {
   const { api } = useUserServices();
   const writes = usePendingWrites();
   const drafts = useAppSelector(state => state.drafts);
@@ -60,7 +62,7 @@ function useStrandedSales(): StrandedSale[] {
     () =>
       saleIds.flatMap(
         (saleId, index) =>
-          findStrandedSale({ writes, drafts }, saleId, cachedSales[index]) ??
+          findUneditableSale({ writes, drafts }, saleId, cachedSales[index]) ??
           [],
       ),
     [saleIds, writes, drafts, cachedSales],

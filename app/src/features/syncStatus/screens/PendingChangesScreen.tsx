@@ -20,11 +20,11 @@ import {
 } from '@kulis/app/src/sync/unsentWork';
 
 import { FailedWriteCard } from '../components/FailedWriteCard';
-import { StrandedSaleCard } from '../components/StrandedSaleCard';
+import { UneditableSaleCard } from '../components/UneditableSaleCard';
 import { WaitingWriteRow } from '../components/WaitingWriteRow';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useUnsentSummary } from '../hooks/useUnsentSummary';
-import type { StrandedSale } from '../strandedSales';
+import type { UneditableSale } from '../uneditableSales';
 
 export function PendingChangesScreen(): ReactElement {
   const { t } = useTranslation('syncStatus');
@@ -32,7 +32,7 @@ export function PendingChangesScreen(): ReactElement {
   const { queueProcessor } = useUserServices();
   const summarizeUnsent = useUnsentSummary();
   const isOnline = useIsOnline();
-  const { strandedSales, failedWrites, waitingWrites, blockedWrites } =
+  const { uneditableSales, failedWrites, waitingWrites, blockedWrites } =
     useSyncStatus();
   const unsent = summarizeUnsent(
     countUnsentWrites(waitingWrites.filter(write => !blockedWrites.has(write))),
@@ -43,9 +43,9 @@ export function PendingChangesScreen(): ReactElement {
     queueProcessor.retryNow();
   }
 
-  function renderItem(item: StrandedSale | PendingWrite): ReactElement {
+  function renderItem(item: UneditableSale | PendingWrite): ReactElement {
     if ('photoDrafts' in item) {
-      return <StrandedSaleCard sale={item} />;
+      return <UneditableSaleCard sale={item} />;
     }
     return item.failure ? (
       <FailedWriteCard write={item} />
@@ -68,7 +68,7 @@ export function PendingChangesScreen(): ReactElement {
           {
             key: 'failed',
             title: t('failedHeading'),
-            items: [...strandedSales, ...failedWrites],
+            items: [...uneditableSales, ...failedWrites],
           },
           {
             key: 'waiting',

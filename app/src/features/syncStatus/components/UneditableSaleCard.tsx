@@ -12,15 +12,15 @@ import { selectUserData } from '@kulis/app/src/store/userData';
 
 import { getLastKnownSale } from '../deletedSales';
 import { useUnsentSummary } from '../hooks/useUnsentSummary';
-import { moveStrandedSale } from '../moveStrandedSale';
-import { planStrandedDiscard, type StrandedSale } from '../strandedSales';
+import { moveWorkToNewDraft } from '../moveWorkToNewDraft';
+import { planUnsentWorkDiscard, type UneditableSale } from '../uneditableSales';
 import { FailureDetails } from './FailureDetails';
 import { THUMBNAIL_SIZE } from './WriteRow';
 
-export function StrandedSaleCard({
+export function UneditableSaleCard({
   sale,
 }: {
-  sale: StrandedSale;
+  sale: UneditableSale;
 }): ReactElement {
   const { t } = useTranslation(['syncStatus', 'common']);
   const navigation = useAppNavigation();
@@ -35,7 +35,7 @@ export function StrandedSaleCard({
   });
 
   async function moveToDraft(): Promise<void> {
-    const creation = await moveStrandedSale(services, sale.id, today);
+    const creation = await moveWorkToNewDraft(services, sale.id, today);
     if (creation?.failure) {
       navigation.navigate('SaleForm', {
         saleId: creation.entityId,
@@ -48,14 +48,14 @@ export function StrandedSaleCard({
 
   async function discardAll(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('discard.strandedTitle', { unsent }),
+      title: t('discard.unsentWorkTitle', { unsent }),
       message: t('discard.irreversible'),
       confirmLabel: t('common:discard'),
       isDestructive: true,
     });
     if (isConfirmed) {
       await services.writeQueue.changeWrites(() =>
-        planStrandedDiscard(selectUserData(services.store.getState()), sale),
+        planUnsentWorkDiscard(selectUserData(services.store.getState()), sale),
       );
     }
   }
@@ -70,7 +70,7 @@ export function StrandedSaleCard({
           getLastKnownSale(services.queryClient, sale.id)?.projectName ??
           t('unknownSale')
         }
-        subtitle={t('stranded', { unsent })}
+        subtitle={t('notAdded', { unsent })}
       />
       <FailureDetails
         reason={getErrorMessage({ code: sale.reason })}
