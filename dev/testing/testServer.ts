@@ -30,11 +30,11 @@ interface TestServerOptions extends Partial<Omit<ServerDependencies, 'clock'>> {
   environment?: NodeJS.ProcessEnv;
 }
 
-/** Empties the database and starts a server with the accounts "staff" and "manager". */
-export async function startTestServer(
+/** Starts a server on whatever the storage holds. */
+export async function startServerOnStorage(
   storage: TestStorage,
   options: TestServerOptions = {},
-): Promise<TestServer> {
+): Promise<Omit<TestServer, keyof TestClients>> {
   const clock = new FakeClock();
   const config = readServerConfig({
     DATABASE_URL: storage.databaseUrl,
@@ -48,13 +48,18 @@ export async function startTestServer(
     createSuggestionService: ({ pool }) => new StubSuggestionService(pool),
     ...options,
   });
-  const server = {
-    ...runningServer,
-    url: `http://127.0.0.1:${runningServer.port}`,
-  };
+  const url = `http://127.0.0.1:${runningServer.port}`;
+  return { ...runningServer, url, storage, clock };
+}
 
+/** Empties the database and starts a server with the accounts "staff" and "manager". */
+export async function startTestServer(
+  storage: TestStorage,
+  options: TestServerOptions = {},
+): Promise<TestServer> {
+  const server = await startServerOnStorage(storage, options);
   await clearDatabase(server.context.pool);
-  return { ...server, ...(await createTestClients(server)), storage, clock };
+  return { ...server, ...(await createTestClients(server)) };
 }
 
 /** Registers jest hooks that give every test a new server. The result is filled in before each test. */

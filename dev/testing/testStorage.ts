@@ -18,9 +18,11 @@ export interface TestStorage {
   remove(): Promise<void>;
 }
 
-export async function createTestStorage(): Promise<TestStorage> {
+export async function createTestStorage(
+  templateName = process.env.TEMPLATE_DATABASE_NAME,
+): Promise<TestStorage> {
   const databaseName = `kulis_test_${randomUUID().slice(0, 8)}`;
-  await createDatabase(databaseName, process.env.TEMPLATE_DATABASE_NAME);
+  await createDatabase(databaseName, templateName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'kulis-media-'));
   return {
     databaseUrl: getDatabaseUrl(databaseName),

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import {
   findPhotoDrafts,
   getPhotoFormDraftKey,
@@ -14,6 +11,7 @@ import {
   createPdfBytes,
   createPhotoBytes,
 } from '@kulis/dev/testing/mediaFactories';
+import { readReleasedEntries } from '@kulis/dev/testing/releases/releasedData';
 import {
   createTestWarehouse,
   fetchSale,
@@ -33,14 +31,12 @@ const RAW_PHOTO_KEY = '00000000-0000-4000-8000-000000000003';
 const PDF_KEY = '00000000-0000-4000-8000-000000000004';
 const SALE_ID = '00000000-0000-4000-8000-000000000005';
 const SESSION = `{"accessToken":"access","refreshToken":"refresh","user":{"id":"${USER_ID}","username":"author","displayName":"Test Manager","isManager":true,"active":true,"mustChangePassword":false}}`;
-/** Each line is a storage key and its value. The writes include every operation type, and the last has failed. */
-const RECORDS_PATH = path.join(__dirname, 'fixtures/storedRecordsV1.tsv');
 
 async function createVersion1Phone() {
   const phone = new TestPhone(server);
   const { keyValueStorage, fileStore } = phone.device;
-  for (const line of readFileSync(RECORDS_PATH, 'utf8').trim().split('\n')) {
-    const [key, value] = line.split('\t');
+  // The writes include every operation type, and the last has failed.
+  for (const [key, value] of readReleasedEntries('operations.tsv')) {
     keyValueStorage.entries.set(key, value);
   }
   const files = {

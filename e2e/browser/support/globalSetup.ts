@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { buildPreview } from '@kulis/dev/preview/server/previewServer';
-import createTemplateDatabase from '@kulis/dev/testing/globalSetup';
+import createTemplateDatabases from '@kulis/dev/testing/globalSetup';
 
 export default async function prepareBrowserTests(): Promise<void> {
   const buildDirectory = path.join(tmpdir(), `kulis-preview-${randomUUID()}`);
   process.env.PREVIEW_BUILD_DIRECTORY = buildDirectory;
   await buildPreview(buildDirectory);
-  await createTemplateDatabase();
+  await createTemplateDatabases();
 }

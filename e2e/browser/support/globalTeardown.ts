@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 
-import dropTemplateDatabase from '@kulis/dev/testing/globalTeardown';
+import dropTemplateDatabases from '@kulis/dev/testing/globalTeardown';
 
 export default async function cleanUpBrowserTests(): Promise<void> {
-  await dropTemplateDatabase();
+  await dropTemplateDatabases();
   await rm(process.env.PREVIEW_BUILD_DIRECTORY!, { recursive: true });
 }
