@@ -1,21 +1,9 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 
+const importRestrictions = require('./eslint.imports');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**'];
-const DEVELOPMENT_WORKSPACES = ['dev', 'e2e', 'bench'];
-const DEVICE_LIBRARIES = [
-  '@bam.tech/react-native-image-resizer',
-  '@react-native-async-storage/*',
-  '@react-native-community/*',
-  '@react-native-documents/*',
-  'react-native-blob-util',
-  'react-native-haptic-feedback',
-  'react-native-image-picker',
-  'react-native-localize',
-  'react-native-sensitive-info',
-  'react-native-share',
-  'react-native-vision-camera',
-];
 
 // Node and Chromium have these, so no test fails on them, and a dependency's typings can declare them to tsc.
 const PROPERTIES_MISSING_IN_HERMES = [
@@ -34,20 +22,6 @@ const PROPERTIES_MISSING_IN_HERMES = [
   { object: 'crypto', property: 'randomUUID' },
   { object: 'crypto', property: 'subtle' },
 ];
-
-function restrictImports(workspaces, libraries = []) {
-  const patterns = [
-    {
-      regex: `^(@kulis/|(\\.\\./){2,})(${workspaces.join('|')})/`,
-      message: `This workspace must not import ${workspaces.join(', ')}.`,
-    },
-    ...libraries.map(library => ({
-      group: [library],
-      message: 'Only app/src/device imports device libraries.',
-    })),
-  ];
-  return { 'no-restricted-imports': ['error', { patterns }] };
-}
 
 module.exports = [
   { ignores: ['app/android/', 'app/ios/', '.data/', 'coverage/'] },
@@ -115,26 +89,5 @@ module.exports = [
       ],
     },
   },
-  {
-    files: ['domain/src/**'],
-    rules: restrictImports(['app', 'server', ...DEVELOPMENT_WORKSPACES]),
-  },
-  {
-    files: ['server/src/**'],
-    ignores: TEST_FILES,
-    rules: restrictImports(['app', ...DEVELOPMENT_WORKSPACES]),
-  },
-  {
-    files: ['app/index.js', 'app/src/**'],
-    ignores: TEST_FILES,
-    rules: restrictImports(
-      ['server', ...DEVELOPMENT_WORKSPACES],
-      DEVICE_LIBRARIES,
-    ),
-  },
-  {
-    files: ['app/src/device/**'],
-    ignores: TEST_FILES,
-    rules: restrictImports(['server', ...DEVELOPMENT_WORKSPACES]),
-  },
+  ...importRestrictions,
 ];

@@ -18,7 +18,7 @@ import {
 } from './seed/prepareDatabase';
 import { loadEnvironmentFile } from './server/databases';
 import { startServerProcess } from './server/serverProcess';
-import { TEST_PASSWORD } from './testing/testUsers';
+import { TEST_PASSWORD } from './testing/accounts/testUsers';
 
 const INFO_LOG_PREFIX = '{"level":30,';
 

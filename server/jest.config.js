@@ -1,6 +1,6 @@
 module.exports = {
   ...require('../jest.node'),
   displayName: 'server',
-  globalSetup: '@kulis/dev/testing/globalSetup.ts',
-  globalTeardown: '@kulis/dev/testing/globalTeardown.ts',
+  globalSetup: '@kulis/dev/testing/server/globalSetup.ts',
+  globalTeardown: '@kulis/dev/testing/server/globalTeardown.ts',
 };

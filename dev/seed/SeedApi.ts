@@ -8,8 +8,11 @@ import {
 } from '@kulis/domain';
 import type { RunningServer } from '@kulis/server/src/startServer';
 
-import type { FakeClock } from '../testing/FakeClock';
-import { createTestClient, type TestClient } from '../testing/testUsers';
+import {
+  createTestClient,
+  type TestClient,
+} from '../testing/accounts/testUsers';
+import type { FakeClock } from '../testing/server/FakeClock';
 
 type Role = 'manager' | 'staff';
 

@@ -4,7 +4,7 @@ import type { User } from '@kulis/domain';
 import { hashPassword } from '@kulis/server/src/features/accounts/passwords';
 import { insertUser } from '@kulis/server/src/features/accounts/userRepository';
 
-import { TEST_PASSWORD } from '../testing/testUsers';
+import { TEST_PASSWORD } from '../testing/accounts/testUsers';
 
 export const SEED_LOGINS = {
   manager: 'approves, invoices and sees the summary',

@@ -1,4 +1,4 @@
-import type { TestClient } from '../testing/testUsers';
+import type { TestClient } from '../testing/accounts/testUsers';
 
 export interface SeedDirectory {
   warehouseIds: string[];

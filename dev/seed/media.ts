@@ -11,7 +11,7 @@ import {
   type SaleHeader,
 } from '@kulis/domain';
 
-import type { TestClient } from '../testing/testUsers';
+import type { TestClient } from '../testing/accounts/testUsers';
 import type { CatalogItem } from './catalog';
 import { COMPANY_PROFILE } from './directory';
 import { DRAWING_CREDIT, drawScene } from './scenes';

@@ -4,7 +4,10 @@ import { promisify } from 'node:util';
 import { SALE_STATUSES } from '@kulis/domain';
 import { connectDatabase } from '@kulis/server/src/db/pool';
 
-import { createTestStorage, type TestStorage } from '../testing/testStorage';
+import {
+  createTestStorage,
+  type TestStorage,
+} from '../testing/server/testStorage';
 import { waitUntil } from '../testing/waitUntil';
 
 const SEED_TIMEOUT_MS = 180_000;

@@ -1,6 +1,6 @@
 import { roundMoney, type SaleDetail } from '@kulis/domain';
 
-import type { TestClient } from '../testing/testUsers';
+import type { TestClient } from '../testing/accounts/testUsers';
 import type { CatalogItem } from './catalog';
 import type { SeedDirectory } from './directory';
 import { uploadPhoto } from './media';

@@ -4,7 +4,7 @@ import { readServerConfig } from '@kulis/server/src/config';
 import { startServer } from '@kulis/server/src/startServer';
 
 import { StubSuggestionService } from '../server/StubSuggestionService';
-import { FakeClock } from '../testing/FakeClock';
+import { FakeClock } from '../testing/server/FakeClock';
 import { seedAccounts } from './accounts';
 import { seedDirectory } from './directory';
 import { seedExpenses } from './expenses';

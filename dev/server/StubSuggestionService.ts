@@ -6,12 +6,12 @@ import {
   type Language,
   MAX_SUGGESTION_COUNT,
   type PhotoSearchResult,
+  RequestError,
   type ReturnMatch,
   type ReturnMatchRequest,
 } from '@kulis/domain';
 import { selectSaleLines } from '@kulis/server/src/features/saleLines/repository';
 import type { SuggestionService } from '@kulis/server/src/features/suggestions/suggestionService';
-import { ApiError } from '@kulis/server/src/http/apiError';
 
 const FIXED_NAMES: Record<Language, string[]> = {
   en: ['Top hat', 'Brass candlestick', 'Leather suitcase'],
@@ -61,7 +61,7 @@ export class StubSuggestionService implements SuggestionService {
 
   private assertAvailable(): void {
     if (this.isFailing) {
-      throw new ApiError(
+      throw new RequestError(
         'suggestions_unavailable',
         'StubSuggestionService.isFailing is true',
       );

@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, typeText } from '../screens/support/actions';
 import { launchSignedIn } from '../screens/support/app';

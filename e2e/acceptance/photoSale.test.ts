@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import {
   setSuggestionsFailing,
   setUpTestServer,
-} from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, pressText, typeText } from '../screens/support/actions';
 import {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fetchPurchases } from '@kulis/dev/testing/officeFactories';
-import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { fetchPurchases } from '@kulis/dev/testing/purchases/purchaseFactories';
+import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { openTab, waitUntilTextDisappears } from '../screens/support/actions';
 import { launchSignedIn, setAirplaneMode } from '../screens/support/app';

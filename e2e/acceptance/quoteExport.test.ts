@@ -4,9 +4,12 @@ import {
   listRowValues,
   readPdfText,
   readWorkbook,
-} from '@kulis/dev/testing/documentReaders';
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/documents/documentReaders';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { launchSignedIn } from '../screens/support/app';
 import { chooseMenuAction } from '../screens/support/menus';

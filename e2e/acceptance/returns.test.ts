@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
   pressButton,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
   launchApp,

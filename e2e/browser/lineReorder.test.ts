@@ -1,5 +1,8 @@
 import { getVisibleText, pressButton } from '@kulis/dev/preview/driver/actions';
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
 
 import { setUpBrowserTest } from './support/browserTest';
 import { expect } from './support/expect';

@@ -5,8 +5,8 @@ import {
   pressButton,
 } from '@kulis/dev/preview/driver/actions';
 import { setAirplaneMode } from '@kulis/dev/preview/driver/appPage';
-import { fetchPurchases } from '@kulis/dev/testing/officeFactories';
-import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
+import { fetchPurchases } from '@kulis/dev/testing/purchases/purchaseFactories';
+import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
 
 import { setUpBrowserTest } from './support/browserTest';
 import { expect } from './support/expect';

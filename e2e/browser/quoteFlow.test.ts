@@ -6,14 +6,14 @@ import {
   pressButton,
 } from '@kulis/dev/preview/driver/actions';
 import { signIn } from '@kulis/dev/preview/driver/appPage';
+import { TEST_PASSWORD } from '@kulis/dev/testing/accounts/testUsers';
 import {
   listRowValues,
   readPdfText,
   readWorkbook,
-} from '@kulis/dev/testing/documentReaders';
-import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
-import { setSuggestionsFailing } from '@kulis/dev/testing/testServer';
-import { TEST_PASSWORD } from '@kulis/dev/testing/testUsers';
+} from '@kulis/dev/testing/documents/documentReaders';
+import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
+import { setSuggestionsFailing } from '@kulis/dev/testing/server/testServer';
 
 import { FLOW_TIMEOUT_MS, setUpBrowserTest } from './support/browserTest';
 import { expect } from './support/expect';

@@ -7,13 +7,13 @@ import {
   pressBack,
   pressButton,
 } from '@kulis/dev/preview/driver/actions';
-import { readPdfText } from '@kulis/dev/testing/documentReaders';
-import { createPdfBytes } from '@kulis/dev/testing/mediaFactories';
+import { readPdfText } from '@kulis/dev/testing/documents/documentReaders';
+import { createPdfBytes } from '@kulis/dev/testing/media/mediaFactories';
 import {
   createTestWarehouse,
   fetchSale,
-} from '@kulis/dev/testing/saleFactories';
-import { setServerTime } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setServerTime } from '@kulis/dev/testing/server/testServer';
 
 import { FLOW_TIMEOUT_MS, setUpBrowserTest } from './support/browserTest';
 import { expect } from './support/expect';

@@ -1,6 +1,6 @@
 import { setAirplaneMode, signIn } from '@kulis/dev/preview/driver/appPage';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { TEST_PASSWORD } from '@kulis/dev/testing/testUsers';
+import { TEST_PASSWORD } from '@kulis/dev/testing/accounts/testUsers';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 
 import { setUpBrowserTest } from './support/browserTest';
 import { expect } from './support/expect';
@@ -16,7 +16,7 @@ test('signing in opens the list of sales', async () => {
   await expect(page.getByText('Gece Treni')).toBeVisible();
 });
 
-test('a wrong password is refused in the language of the phone', async () => {
+test('a wrong password is rejected in the language of the phone', async () => {
   const page = await openApp({ language: 'tr' });
 
   await signIn(page, 'staff', 'wrong-password');

@@ -1,7 +1,7 @@
-import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { buildSaleCreation } from '@kulis/dev/testing/sync/writeFactories';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
-import { buildSaleCreation } from '@kulis/dev/testing/writeFactories';
 
 import { injectFaults } from './support/networkFaults';
 import { launchPhone } from './support/TestPhone';
@@ -35,7 +35,7 @@ test('a reconnect ends the backoff', async () => {
 
   phone.setOnline(true);
 
-  await waitUntil(() => phone.isSettled());
+  await waitUntil(() => phone.isQueueDrained());
   expect(phone.countRequests('POST', '/sales')).toBe(2);
 });
 
@@ -45,7 +45,7 @@ test('a return to the foreground ends the backoff', async () => {
 
   phone.device.appLifecycle.setValue(true);
 
-  await waitUntil(() => phone.isSettled());
+  await waitUntil(() => phone.isQueueDrained());
   expect(phone.countRequests('POST', '/sales')).toBe(2);
 });
 

@@ -6,9 +6,9 @@ import {
   getSaleDetailKey,
 } from '@kulis/app/src/features/sales/queries';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { buildLineAddition } from '@kulis/dev/testing/writeFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { buildLineAddition } from '@kulis/dev/testing/sync/writeFactories';
 
 import { createErrorResponse } from './support/networkFaults';
 import { launchPhone, type TestPhone } from './support/TestPhone';
@@ -112,7 +112,7 @@ test('a sale under a write or a draft is never evicted', async () => {
     method === 'GET' ? forwardRequest() : createErrorResponse('internal_error');
   await phone.saveOperation(buildLineAddition(writeSaleId));
   await phone.services.draftStore.changeDrafts({
-    [`form/${draftSaleId}`]: { value: {}, mediaKeys: [] },
+    [`saleForm/${draftSaleId}`]: { value: {}, mediaKeys: [] },
   });
 
   await phone.updateCache();

@@ -1,28 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
 import { planDiscard } from '@kulis/app/src/features/syncStatus/discardPlan';
-import { selectUserData } from '@kulis/app/src/store/userData';
 import {
   advanceSale,
   createTestSale,
   fetchSale,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   buildLineAddition,
   buildPurchaseCreation,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
 import { launchOfflinePhone, type TestPhone } from './support/TestPhone';
 
 const server = setUpTestServer();
 
 async function discardFirstWrite(phone: TestPhone) {
-  const plan = planDiscard(
-    selectUserData(phone.getState()),
-    phone.getWrites()[0],
-  );
+  const plan = planDiscard(phone.services, phone.getWrites()[0]);
   await phone.services.writeQueue.changeWrites(() => plan.changes);
 }
 

@@ -1,6 +1,6 @@
-import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { buildPurchaseCreation } from '@kulis/dev/testing/writeFactories';
+import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { buildPurchaseCreation } from '@kulis/dev/testing/sync/writeFactories';
 
 import { injectFaults } from './support/networkFaults';
 import { launchOfflinePhone, type TestPhone } from './support/TestPhone';

@@ -5,11 +5,11 @@ import {
   getDownloadedPhotoFile,
   getLocalFile,
 } from '@kulis/app/src/media/mediaFiles';
-import { selectUnsentCounts } from '@kulis/app/src/sync/unsentWork';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { buildLineAddition } from '@kulis/dev/testing/writeFactories';
+import { selectUnsentCounts } from '@kulis/app/src/sync/writeReferences';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { buildLineAddition } from '@kulis/dev/testing/sync/writeFactories';
 
 import {
   launchOfflinePhone,
@@ -46,7 +46,7 @@ test('an uploaded photo leaves documents and still shows offline', async () => {
   ).toContain('/downloads/');
 });
 
-test('the photo of a refused line stays in documents', async () => {
+test('the photo of a rejected line stays in documents', async () => {
   const phone = await launchPhone(server);
   await phone.saveOperation(
     buildLineAddition(randomUUID(), 'Top hat', await phone.takePhoto()),

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   buildLineAddition,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
 import { launchOfflinePhone, launchPhone } from './support/TestPhone';
 

@@ -1,9 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { advanceSale, createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import {
+  advanceSale,
+  createTestSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { launchPhone, type TestPhone } from './support/TestPhone';

@@ -5,14 +5,14 @@ import {
   createTestSale,
   fetchSale,
   getDefaultWarehouseId,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { waitUntil } from '@kulis/dev/testing/waitUntil';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   buildExpenseCreation,
   buildLineAddition,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
+import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { createErrorResponse, injectFaults } from './support/networkFaults';
 import { launchOfflinePhone, launchPhone } from './support/TestPhone';
@@ -137,7 +137,7 @@ test('an edited write keeps its position in the queue', async () => {
   expect((await fetchSale(server, creation.saleId)).lineCount).toBe(1);
 });
 
-test('a refusal that arrives during a discard does not restore the write', async () => {
+test('a rejection that arrives during a discard does not restore the write', async () => {
   const phone = await launchOfflinePhone(server);
   const write = await phone.saveOperation(buildLineAddition(randomUUID()));
   const { writeQueue } = phone.services;
@@ -151,7 +151,7 @@ test('a refusal that arrives during a discard does not restore the write', async
   expect(phone.getWrites()).toEqual([]);
 });
 
-test('a write above 1 MB is refused before it is queued', async () => {
+test('a write above 1 MB is rejected before it is queued', async () => {
   const phone = await launchOfflinePhone(server);
   const lines = Array.from({ length: 300 }, () => ({
     saleLineId: randomUUID(),

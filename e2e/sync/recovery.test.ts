@@ -4,21 +4,21 @@ import type { SaleDetail } from '@kulis/domain';
 import {
   buildPhotoDraftUpserts,
   findPhotoDrafts,
-} from '@kulis/app/src/features/photoSale/photoDrafts';
-import { moveWorkToNewDraft } from '@kulis/app/src/features/syncStatus/moveWorkToNewDraft';
+} from '@kulis/app/src/features/sales/photoDrafts';
+import { moveChangesToNewSale } from '@kulis/app/src/features/syncStatus/moveChangesToNewSale';
 import { selectUserData } from '@kulis/app/src/store/userData';
 import {
   advanceSale,
   createTestSale,
   fetchSale,
   getDefaultWarehouseId,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   buildLineAddition,
   buildLineRename,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
 import { launchOfflinePhone } from './support/TestPhone';
 
@@ -59,7 +59,7 @@ test.each(Object.keys(SALE_CLOSINGS))(
     const { phone, saleId, photoKey } = await createOrphanedWork(closing);
     await phone.restartApp();
 
-    const { entityId } = await moveWorkToNewDraft(
+    const { entityId } = await moveChangesToNewSale(
       phone.services,
       saleId,
       TODAY,
@@ -81,8 +81,8 @@ test('moving twice at once creates one Draft', async () => {
   const { phone, saleId } = await createOrphanedWork('deleted');
 
   await Promise.all([
-    moveWorkToNewDraft(phone.services, saleId, TODAY),
-    moveWorkToNewDraft(phone.services, saleId, TODAY),
+    moveChangesToNewSale(phone.services, saleId, TODAY),
+    moveChangesToNewSale(phone.services, saleId, TODAY),
   ]);
   await phone.sendQueue();
 
@@ -95,7 +95,7 @@ test('a move that cannot be stored changes nothing', async () => {
   phone.device.keyValueStorage.isFull = true;
 
   await expect(
-    moveWorkToNewDraft(phone.services, saleId, TODAY),
+    moveChangesToNewSale(phone.services, saleId, TODAY),
   ).rejects.toMatchObject({ code: 'phone_storage_failed' });
 
   expect(selectUserData(phone.getState())).toEqual(userData);

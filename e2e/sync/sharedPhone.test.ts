@@ -1,11 +1,11 @@
-import { readWaitingUsers } from '@kulis/app/src/features/session/waitingUsers';
-import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { waitUntil } from '@kulis/dev/testing/waitUntil';
+import { readUserQueueSummaries } from '@kulis/app/src/features/session/userQueueSummaries';
+import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   buildLineAddition,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
+import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import {
   launchOfflinePhone,
@@ -91,7 +91,7 @@ test('a save that finishes after the switch stays with its author', async () => 
   });
 
   expect(phone.getWrites()).toEqual([]);
-  expect(await readWaitingUsers(phone.app.appServices)).toMatchObject([
+  expect(await readUserQueueSummaries(phone.app.appServices)).toMatchObject([
     { displayName: 'Test Manager', changeCount: 2 },
   ]);
 });
@@ -102,7 +102,7 @@ test('a user whose writes were all sent is not listed as waiting', async () => {
 
   await phone.app.appServices.sessionManager.signOut();
 
-  expect(await readWaitingUsers(phone.app.appServices)).toEqual([]);
+  expect(await readUserQueueSummaries(phone.app.appServices)).toEqual([]);
 });
 
 test('sign-out revokes the session even when its stored tokens cannot be deleted', async () => {

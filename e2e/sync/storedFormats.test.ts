@@ -1,23 +1,23 @@
 import {
-  findPhotoDrafts,
-  getPhotoFormDraftKey,
-} from '@kulis/app/src/features/photoSale/photoDrafts';
-import {
   findLineDrafts,
   findUnlinkedPhotos,
 } from '@kulis/app/src/features/returns/returnDrafts';
-import { readWaitingUsers } from '@kulis/app/src/features/session/waitingUsers';
+import {
+  findPhotoDrafts,
+  getPhotoFormDraftKey,
+} from '@kulis/app/src/features/sales/photoDrafts';
+import { readUserQueueSummaries } from '@kulis/app/src/features/session/userQueueSummaries';
+import { createTestUser } from '@kulis/dev/testing/accounts/testUsers';
 import {
   createPdfBytes,
   createPhotoBytes,
-} from '@kulis/dev/testing/mediaFactories';
+} from '@kulis/dev/testing/media/mediaFactories';
 import { readReleasedEntries } from '@kulis/dev/testing/releases/releasedData';
 import {
   createTestWarehouse,
   fetchSale,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { createTestUser } from '@kulis/dev/testing/testUsers';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { TestPhone } from './support/TestPhone';
 
@@ -88,7 +88,7 @@ test('stored writes are counted under their author’s name', async () => {
 
   await phone.restartApp();
 
-  expect(await readWaitingUsers(phone.app.appServices)).toMatchObject([
+  expect(await readUserQueueSummaries(phone.app.appServices)).toMatchObject([
     {
       displayName: 'Test Manager',
       photoCount: 2,

@@ -1,7 +1,7 @@
-import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { buildSaleCreation } from '@kulis/dev/testing/sync/writeFactories';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
-import { buildSaleCreation } from '@kulis/dev/testing/writeFactories';
 
 import { injectFaults } from './support/networkFaults';
 import { launchOfflinePhone, launchPhone } from './support/TestPhone';

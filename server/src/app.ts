@@ -1,10 +1,9 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
-import { API_MARKER_HEADER } from '@kulis/domain';
+import { API_MARKER_HEADER, RequestError } from '@kulis/domain';
 
 import type { ServerContext } from './context';
-import { ApiError } from './http/apiError';
 import { createErrorHandler } from './http/errorHandler';
 import { parseJsonBody } from './http/jsonBody';
 import { createRequestLog } from './http/requestLog';
@@ -29,7 +28,7 @@ export function createApp(context: ServerContext): Express {
   registerRoutes(app.router, context);
 
   app.use(request => {
-    throw new ApiError(
+    throw new RequestError(
       'not_found',
       `No route matches ${request.method} ${request.path}`,
     );

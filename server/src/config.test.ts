@@ -39,7 +39,7 @@ test.each([
   ['BUSINESS_TIME_ZONE', '+03:00', 'must be an IANA time zone'],
   ['TRUSTED_PROXY_COUNT', 'true', 'must be a non-negative integer'],
   ['LOG_LEVEL', 'verbose', 'Invalid option'],
-])('%s=%s is refused', (name, value, message) => {
+])('%s=%s is rejected', (name, value, message) => {
   expect(() =>
     readServerConfig({ ...REQUIRED_VARIABLES, [name]: value }),
   ).toThrow(`${name}: ${message}`);

@@ -13,7 +13,8 @@ import { registerPurchaseRoutes } from './features/purchases/routes';
 import { registerReturnRoutes } from './features/returns/routes';
 import { registerSaleHistoryRoutes } from './features/saleHistory/routes';
 import { registerSaleLineRoutes } from './features/saleLines/routes';
-import { registerSaleRoutes } from './features/sales/routes';
+import { registerSaleListRoutes } from './features/sales/routes';
+import { registerSaleWorkflowRoutes } from './features/saleWorkflow/routes';
 import { registerSuggestionRoutes } from './features/suggestions/routes';
 import { registerSummaryRoutes } from './features/summary/routes';
 import {
@@ -28,7 +29,8 @@ export function registerRoutes(router: Router, context: ServerContext): void {
 
   router.use(requireAccessToken(context), requirePermanentPassword);
 
-  registerSaleRoutes(router, context);
+  registerSaleListRoutes(router, context);
+  registerSaleWorkflowRoutes(router, context);
   registerSaleLineRoutes(router, context);
   registerSaleHistoryRoutes(router, context);
   registerReturnRoutes(router, context);

@@ -1,5 +1,5 @@
-import type { SessionManager } from '../features/session/SessionManager';
 import type { ApiRequest, FileRequest, HttpClient } from './HttpClient';
+import type { SessionManager } from './SessionManager';
 
 /** Sends requests as one user. It rejects once another user, or nobody, is signed in. */
 export class ApiClient {

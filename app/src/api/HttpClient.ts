@@ -48,28 +48,34 @@ export class HttpClient {
   constructor(private readonly options: HttpClientOptions) {}
 
   async sendJson<Body>(request: ApiRequest): Promise<Body> {
-    const { status, bodyText } = await this.exchange(request, async signal => {
-      const response = await this.options.device.fetch(this.buildUrl(request), {
-        method: request.method,
-        headers: buildHeaders(request),
-        body: request.body && JSON.stringify(request.body),
-        signal,
-      });
-      return {
-        status: response.status,
-        headers: {
-          [API_MARKER_HEADER]: response.headers.get(API_MARKER_HEADER) ?? '',
-        },
-        bodyText: await response.text(),
-      };
-    });
+    const { status, bodyText } = await this.executeRequest(
+      request,
+      async signal => {
+        const response = await this.options.device.fetch(
+          this.buildUrl(request),
+          {
+            method: request.method,
+            headers: buildHeaders(request),
+            body: request.body && JSON.stringify(request.body),
+            signal,
+          },
+        );
+        return {
+          status: response.status,
+          headers: {
+            [API_MARKER_HEADER]: response.headers.get(API_MARKER_HEADER) ?? '',
+          },
+          bodyText: await response.text(),
+        };
+      },
+    );
     return status === 204 ? (null as Body) : parseBody(request, bodyText);
   }
 
   async uploadFile(
     request: FileRequest & { contentType: string },
   ): Promise<void> {
-    const { bodyText } = await this.exchange(
+    const { bodyText } = await this.executeRequest(
       request,
       (signal, restartTimeout) =>
         this.options.device.fileTransfer.uploadFile({
@@ -87,7 +93,7 @@ export class HttpClient {
       ...request.file,
       fileName: `${request.file.fileName}.unverified`,
     };
-    await this.exchange(request, (signal, restartTimeout) =>
+    await this.executeRequest(request, (signal, restartTimeout) =>
       fileTransfer.downloadFile(
         this.buildTransfer({ ...request, file }, signal, restartTimeout),
       ),
@@ -95,7 +101,7 @@ export class HttpClient {
     await fileStore.moveFile(file, request.file).catch(throwStorageError);
   }
 
-  private async exchange(
+  private async executeRequest(
     request: ApiRequest,
     transport: Transport,
   ): Promise<TransferResponse> {

@@ -53,8 +53,8 @@ export function isSessionError(error: unknown): error is ApiError {
   );
 }
 
-/** A refusal is an answer that sending the same request again would not change. */
-export function isRefusal(error: unknown): error is ApiError {
+/** A rejection is an answer that sending the same request again would not change. */
+export function isRejection(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status < 500 &&

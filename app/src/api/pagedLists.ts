@@ -1,8 +1,8 @@
-import {
-  type InfiniteData,
-  type QueryClient,
-  type QueryKey,
-  type UseInfiniteQueryOptions,
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+  UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 
 import type { Page } from '@kulis/domain';
@@ -111,4 +111,18 @@ export function removeListItem(
       };
     },
   );
+}
+
+/** item is null after a deletion. */
+export function storeListItem(
+  queryClient: QueryClient,
+  root: string,
+  itemId: string,
+  item: { id: string } | null,
+): void {
+  if (item) {
+    upsertListItem(queryClient, root, item);
+  } else {
+    removeListItem(queryClient, root, itemId);
+  }
 }

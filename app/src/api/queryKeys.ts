@@ -18,3 +18,8 @@ export const QUERY_ROOTS = {
   firmList: 'firmList',
   companyProfile: 'companyProfile',
 } as const;
+
+/** The names of firms and warehouses, and the VAT rate, appear in most responses. */
+export function listAllQueryKeys(): string[][] {
+  return Object.values(QUERY_ROOTS).map(root => [root]);
+}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SyncState } from '../sync/pendingWrite';
 import { SPACING, type Tone, useColors } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './iconName';
 import { Text } from './Text';
 
 export function Badge({

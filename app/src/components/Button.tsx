@@ -7,7 +7,8 @@ import {
 import type { ReactElement } from 'react';
 
 import { MIN_ROW_HEIGHT, RADIUS, SPACING, useColors } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './iconName';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

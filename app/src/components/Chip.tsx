@@ -2,7 +2,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './iconName';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { SPACING, type Tone } from '../theme';
-import { type IconName, IconTile } from './Icon';
+import { IconTile } from './Icon';
+import type { IconName } from './iconName';
 import { Text } from './Text';
 
 interface EmptyStateProps {

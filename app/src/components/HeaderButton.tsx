@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from '../theme';
-import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
+import type { IconName } from './iconName';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

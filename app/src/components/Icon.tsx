@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { type Tone, useColors } from '../theme';
-
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+import type { IconName } from './iconName';
 
 interface IconProps {
   name: IconName;

@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { MIN_TARGET_SIZE, RADIUS, useColors } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './iconName';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'onPress'> {

@@ -9,7 +9,8 @@ import {
   type Tone,
   useColors,
 } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './iconName';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

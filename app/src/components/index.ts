@@ -7,6 +7,7 @@ export * from './GroupedList';
 export * from './HeaderButton';
 export * from './Icon';
 export * from './IconButton';
+export * from './iconName';
 export * from './LaunchScreen';
 export * from './ListRow';
 export * from './ListSection';

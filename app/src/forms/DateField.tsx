@@ -4,7 +4,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 
 import { formatDate, type IsoDate } from '@kulis/domain';
 
-import { useToday } from '../features/directory/hooks/useReferenceData';
+import { useToday } from '../hooks/useToday';
 import { useLanguage } from '../i18n/useFormatters';
 import { useDevice } from '../services/contexts';
 import { useColors } from '../theme';

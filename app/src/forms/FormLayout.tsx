@@ -14,8 +14,8 @@ import {
 import { DismissButton, Notice, ScreenLayout } from '../components';
 import { useAlerts } from '../hooks/useAlerts';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useErrorMessage } from '../i18n/useErrorMessage';
 import { SPACING } from '../theme';
+import { SaveErrorNotice } from './SaveErrorNotice';
 import { FormScrollViewContext } from './useScrollTarget';
 
 /** Keeps the error or the completions below a focused field visible too. */
@@ -54,7 +54,7 @@ export function FormLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useAlerts();
-  const getErrorMessage = useErrorMessage();
+
   const paddingBottom = useBottomInset() + SPACING.xl;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -89,9 +89,7 @@ export function FormLayout({
         },
       ]}
     >
-      {saveError ? (
-        <Notice tone="red" message={getErrorMessage(saveError)} />
-      ) : null}
+      {saveError ? <SaveErrorNotice error={saveError} /> : null}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}

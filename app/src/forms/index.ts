@@ -1,4 +1,3 @@
-export * from './changedFields';
 export * from './DateField';
 export * from './DeleteSection';
 export * from './FieldFrame';

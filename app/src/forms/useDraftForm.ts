@@ -8,9 +8,10 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { hasFields, pickChangedFields, pickFields } from '@kulis/domain';
+
 import { useUserServices } from '../services/contexts';
 import type { Draft } from '../storage/draftsSlice';
-import { hasFields, pickChangedFields } from './changedFields';
 
 /** A form field with one of these names keeps its file on the phone while the draft exists. */
 const MEDIA_FIELDS = ['photoKey', 'pdfKey', 'logoKey'];
@@ -22,7 +23,9 @@ export interface DraftFormOptions<Values extends FieldValues, Output> {
   /** Read once, when the form mounts. Use null, not undefined, for an empty value. */
   initialValues: Values;
   /** Stored in the draft as its baseRecord. */
-  baseRecord?: unknown;
+  baseRecord?: object | null;
+  /** A field whose initial value is today's date. A draft keeps it even when it is untouched. */
+  defaultDateField?: keyof Values & string;
 }
 
 export interface DraftForm<Values extends FieldValues, Output> {
@@ -39,7 +42,7 @@ export interface DraftForm<Values extends FieldValues, Output> {
 export function useDraftForm<Values extends FieldValues, Output>(
   options: DraftFormOptions<Values, Output>,
 ): DraftForm<Values, Output> {
-  const { draftKey, schema, baseRecord } = options;
+  const { draftKey, schema, baseRecord, defaultDateField } = options;
   const { draftStore } = useUserServices();
   const [initialValues] = useState(options.initialValues);
   const [restoredValues] = useState(() =>
@@ -59,8 +62,13 @@ export function useDraftForm<Values extends FieldValues, Output>(
   const createDraft = useCallback((): Draft | null => {
     const value = pickChangedFields(initialValues, getValues());
     const mediaKeys = MEDIA_FIELDS.flatMap(field => value[field] || []);
-    return hasFields(value) ? { value, mediaKeys, baseRecord } : null;
-  }, [getValues, initialValues, baseRecord]);
+    const defaultDate = defaultDateField
+      ? pickFields(initialValues, [defaultDateField])
+      : {};
+    return hasFields(value)
+      ? { value: { ...defaultDate, ...value }, mediaKeys, baseRecord }
+      : null;
+  }, [getValues, initialValues, baseRecord, defaultDateField]);
 
   useEffect(
     () =>

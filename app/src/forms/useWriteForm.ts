@@ -2,25 +2,36 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import type { RecordValues } from '@kulis/domain';
+
 import { useAlerts } from '../hooks/useAlerts';
 import { useUserServices } from '../services/contexts';
+import type { JsonOperation } from '../services/writeHandlers';
 import { getFailedWriteDraftKey } from '../storage/draftsSlice';
-import type { NewWrite, WriteFailure } from '../sync/pendingWrite';
+import type {
+  NewWrite,
+  PendingWrite,
+  WriteFailure,
+} from '../sync/pendingWrite';
+import { getWriteHandler, getWriteTarget } from '../sync/writeHandler';
 import { findBlockedWrites } from '../sync/writeOrder';
-import { waitForRefusal } from '../sync/writeOutcome';
-import { getWriteTarget } from '../sync/writeTarget';
+import { waitForRejection } from '../sync/writeOutcome';
 import type { FormLayoutState } from './FormLayout';
 import { showFieldErrors } from './showFieldErrors';
 import { type DraftFormOptions, useDraftForm } from './useDraftForm';
+import { useSeenRecord } from './useSeenRecord';
 
 interface WriteFormOptions<
   Values extends FieldValues,
   Output,
 > extends DraftFormOptions<Values, Output> {
   /** The failed write that this form edits. Saving replaces it. */
-  failedWriteId?: string;
-  /** Returns null when nothing has changed. */
-  buildWrite(output: Output): NewWrite | null;
+  failedWrite?: PendingWrite;
+  /** Returns null when nothing has changed. currentValues replace those of baseRecord: a conflict has shown them. */
+  buildWrite(
+    output: Output,
+    currentValues: RecordValues,
+  ): NewWrite<JsonOperation> | null;
   /** Closes the form by default. */
   onSaved?(): void;
 }
@@ -29,30 +40,33 @@ interface WriteForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   layoutState: FormLayoutState;
   /** Queues the record's deletion instead of its values, drops the draft and closes the form. */
-  submitDeletion(deletion: NewWrite): Promise<void>;
+  submitDeletion(deletion: NewWrite<JsonOperation>): Promise<void>;
 }
 
-/** A draft form that saves through the write queue. A prompt refusal returns to the form with its values. */
+/** A draft form that saves through the write queue. A prompt rejection returns to the form with its values. */
 export function useWriteForm<Values extends FieldValues, Output>(
   options: WriteFormOptions<Values, Output>,
 ): WriteForm<Values, Output> {
   const navigation = useNavigation();
-  const { failedWriteId, buildWrite, onSaved = navigation.goBack } = options;
+  const { failedWrite, buildWrite, onSaved = navigation.goBack } = options;
+  const failedWriteId = failedWrite?.id;
+  const initialFailure = failedWrite?.failure;
   const services = useUserServices();
-  const { writeQueue, draftStore, device } = services;
+  const { writeQueue, writeHandlers, draftStore, device } = services;
   const { showError } = useAlerts();
   const draftKey = failedWriteId
     ? getFailedWriteDraftKey(failedWriteId)
     : options.draftKey;
+  const seenRecord = useSeenRecord({ ...options, draftKey }, failedWrite);
   const {
     form,
     hasChanges,
     isDraftRestored,
     createDraft,
     setPersistenceEnabled,
-  } = useDraftForm({ ...options, draftKey });
-  const [initialFailure] = useState(
-    () => writeQueue.findWrite(failedWriteId)?.failure,
+  } = useDraftForm({ ...options, draftKey, baseRecord: seenRecord });
+  const [currentValues, setCurrentValues] = useState(
+    initialFailure?.currentValues ?? {},
   );
   const [saveError, setSaveError] = useState<unknown>(initialFailure);
   const [isSaved, setIsSaved] = useState(false);
@@ -88,11 +102,11 @@ export function useWriteForm<Values extends FieldValues, Output>(
       drafts,
       replacedWriteId: failedWriteId,
     });
-    const refusal = await waitForRefusal(services, write.id);
-    if (refusal && !failedWriteId) {
+    const rejection = await waitForRejection(services, write.id);
+    if (rejection && !failedWriteId) {
       await writeQueue.discardWrites([write.id], { [draftKey]: createDraft() });
     }
-    return refusal;
+    return rejection;
   }
 
   function resumeEditing(error: unknown): void {
@@ -112,31 +126,49 @@ export function useWriteForm<Values extends FieldValues, Output>(
     setPersistenceEnabled(false);
     setSaveError(null);
     try {
-      const refusal = await submit();
-      if (refusal) {
-        showFieldErrors(form, refusal.fieldErrors);
-        resumeEditing(refusal);
+      const rejection = await submit();
+      if (rejection) {
+        showFieldErrors(form, rejection.fieldErrors);
+        setCurrentValues({ ...currentValues, ...rejection.currentValues });
+        resumeEditing(rejection);
       }
-      setIsSaved(!refusal);
+      setIsSaved(!rejection);
     } catch (error) {
       resumeEditing(error);
     }
   }
 
+  function addExpectations({
+    operation,
+    subject,
+  }: NewWrite<JsonOperation>): NewWrite {
+    const handler = getWriteHandler(writeHandlers, operation);
+    const expectingOperation =
+      seenRecord &&
+      handler.setExpectedValues?.(operation, {
+        ...seenRecord,
+        ...currentValues,
+      });
+    return { subject, operation: expectingOperation ?? operation };
+  }
+
   function saveOutput(output: Output): Promise<void> {
-    return runSave(() => submitWrite(buildWrite(output)));
+    return runSave(() => {
+      const newWrite = buildWrite(output, currentValues);
+      return submitWrite(newWrite && addExpectations(newWrite));
+    });
   }
 
   async function deleteRecord(
-    deletion: NewWrite,
+    deletion: NewWrite<JsonOperation>,
   ): Promise<WriteFailure | null> {
     // The deletion would wait behind the record's blocked writes.
-    const { entityId } = getWriteTarget(deletion.operation);
+    const { entityId } = getWriteTarget(writeHandlers, deletion.operation);
     const blockedWriteIds = [...findBlockedWrites(writeQueue.getWrites())]
       .filter(write => write.entityId === entityId)
       .map(write => write.id);
     await writeQueue.discardWrites(blockedWriteIds);
-    return submitWrite(deletion);
+    return submitWrite(addExpectations(deletion));
   }
 
   return {

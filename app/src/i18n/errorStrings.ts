@@ -25,10 +25,9 @@ const en: Record<ErrorStringKey, string> = {
   lines_locked:
     'The sale has been approved or cancelled, so its lines are locked.',
   no_lines: 'Add at least one line first.',
-  quote_changed:
-    'The quote has changed in the meantime. Check the new total and retry.',
+  quote_changed: 'The quote has changed in the meantime. Check the new total.',
   approved_amount_changed:
-    'Someone else has changed the approved amount. Check it and retry.',
+    'Someone else has changed the approved amount. Check the new amount.',
   not_dispatched: 'The items of this sale have not gone out yet.',
   no_goods: 'A charge for damage and loss has no items to hand over.',
   no_return_check: 'No return has been checked for this sale yet.',
@@ -61,6 +60,7 @@ const en: Record<ErrorStringKey, string> = {
     'The workbook would lack changes that have not reached the server. Settle them in Pending changes first.',
   no_connection: 'This needs a connection. Try again when you are online.',
   unexpected: 'Something went wrong. Try again.',
+  record_changed: 'Someone else changed this in the meantime.',
 };
 
 const tr: typeof en = {
@@ -82,10 +82,9 @@ const tr: typeof en = {
   lines_locked:
     'Satış onaylandığı ya da iptal edildiği için kalemleri kilitli.',
   no_lines: 'Önce en az bir kalem ekleyin.',
-  quote_changed:
-    'Teklif bu arada değişti. Yeni toplamı kontrol edip tekrar deneyin.',
+  quote_changed: 'Teklif bu arada değişti. Yeni toplamı kontrol edin.',
   approved_amount_changed:
-    'Onaylanan tutarı başka biri değiştirdi. Kontrol edip tekrar deneyin.',
+    'Onaylanan tutarı başka biri değiştirdi. Yeni tutarı kontrol edin.',
   not_dispatched: 'Bu satışın ürünleri henüz çıkmadı.',
   no_goods: 'Hasar ve kayıp bedelinde teslim edilecek ürün yoktur.',
   no_return_check: 'Bu satış için henüz iade kontrolü yapılmadı.',
@@ -120,6 +119,7 @@ const tr: typeof en = {
   no_connection:
     'Bunun için bağlantı gerekiyor. İnternete bağlanınca tekrar deneyin.',
   unexpected: 'Bir sorun oluştu. Tekrar deneyin.',
+  record_changed: 'Bunu bu arada başka biri değiştirdi.',
 };
 
 export const errorStrings = { en, tr };

@@ -8,9 +8,9 @@ export { photoSearchStrings as photoSearch } from '../features/photoSearch/strin
 export { photoViewerStrings as photoViewer } from '../features/photoViewer/strings';
 export { purchasesStrings as purchases } from '../features/purchases/strings';
 export { returnsStrings as returns } from '../features/returns/strings';
+export { saleDetailStrings as saleDetail } from '../features/saleDetail/strings';
 export { saleHistoryStrings as saleHistory } from '../features/saleHistory/strings';
 export { saleLinesStrings as saleLines } from '../features/saleLines/strings';
-export { saleDetailStrings as saleDetail } from '../features/sales/detailStrings';
 export { salesStrings as sales } from '../features/sales/strings';
 export { sessionStrings as session } from '../features/session/strings';
 export { settingsStrings as settings } from '../features/settings/strings';
@@ -20,3 +20,4 @@ export { syncStatusStrings as syncStatus } from '../features/syncStatus/strings'
 export { commonStrings as common } from './commonStrings';
 export { errorStrings as errors } from './errorStrings';
 export { fieldErrorStrings as fieldErrors } from './fieldErrorStrings';
+export { recordFieldStrings as recordFields } from './recordFieldStrings';

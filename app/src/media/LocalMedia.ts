@@ -11,7 +11,7 @@ import { LocalError, throwStorageError } from '../api/errors';
 import type { DeviceServices, PickedDocument } from '../device/deviceServices';
 import type { StoredFile } from '../device/fileServices';
 import type { DraftChanges } from '../storage/draftsSlice';
-import type { UploadOperation } from '../sync/operations';
+import type { UploadOperation } from '../sync/pendingWrite';
 import type { WriteQueue } from '../sync/WriteQueue';
 import { getLocalFile, type LocalFileType } from './mediaFiles';
 

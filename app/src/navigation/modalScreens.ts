@@ -12,8 +12,8 @@ export { PurchaseFormScreen as PurchaseForm } from '../features/purchases/screen
 export { ReturnCameraScreen as ReturnCamera } from '../features/returns/screens/ReturnCameraScreen';
 export { ReturnCheckScreen as ReturnCheck } from '../features/returns/screens/ReturnCheckScreen';
 export { ReturnLineFormScreen as ReturnLineForm } from '../features/returns/screens/ReturnLineFormScreen';
+export { ApprovalFormScreen as ApprovalForm } from '../features/saleDetail/screens/ApprovalFormScreen';
+export { SaleFormScreen as SaleForm } from '../features/saleForm/screens/SaleFormScreen';
 export { SaleLineFormScreen as SaleLineForm } from '../features/saleLines/screens/SaleLineFormScreen';
-export { ApprovalFormScreen as ApprovalForm } from '../features/sales/screens/ApprovalFormScreen';
-export { SaleFormScreen as SaleForm } from '../features/sales/screens/SaleFormScreen';
 export { PasswordFormScreen as PasswordForm } from '../features/settings/screens/PasswordFormScreen';
 export { PendingChangesScreen as PendingChanges } from '../features/syncStatus/screens/PendingChangesScreen';

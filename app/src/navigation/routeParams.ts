@@ -7,12 +7,9 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { FollowUpKind, IsoMonth } from '@kulis/domain';
+import type { IsoMonth } from '@kulis/domain';
 
-type SaleParams = { saleId: string };
-
-/** With failedWriteId, a form shows that write's values and saving replaces it. */
-type FormParams<Params = object> = Params & { failedWriteId?: string };
+import type { ModalParams, SaleParams } from './modalRoutes';
 
 /** The screens that can be pushed inside every tab. */
 export type TabStackParams = {
@@ -35,30 +32,6 @@ export type TabParams = Record<
   'SalesTab' | 'InvoicesTab' | 'PurchasesTab' | 'SummaryTab' | 'SettingsTab',
   NavigatorScreenParams<TabStackParams>
 >;
-
-/** The modals above the tabs. */
-export type ModalParams = {
-  SaleForm: FormParams<{
-    saleId?: string;
-    followUp?: { parentSaleId: string; kind: FollowUpKind };
-  }>;
-  SaleLineForm: FormParams<SaleParams & { saleLineId?: string }>;
-  ApprovalForm: FormParams<SaleParams>;
-  InvoiceForm: FormParams<SaleParams>;
-  ReturnCheck: FormParams<SaleParams>;
-  ReturnLineForm: SaleParams & { saleLineId: string };
-  ReturnCamera: SaleParams;
-  PurchaseForm: FormParams<{ purchaseId?: string; saleId?: string }>;
-  ExpenseForm: FormParams<{ expenseId?: string; month?: IsoMonth }>;
-  WarehouseForm: FormParams<{ warehouseId?: string }>;
-  FirmForm: FormParams<{ firmId?: string }>;
-  CompanyProfileForm: FormParams;
-  PasswordForm: undefined;
-  PendingChanges: undefined;
-  PhotoSale: SaleParams;
-  PhotoSearch: undefined;
-  PhotoViewer: { photoKey: string; caption: string };
-};
 
 export type RouteParams = TabStackParams &
   ModalParams & { Tabs: NavigatorScreenParams<TabParams> };

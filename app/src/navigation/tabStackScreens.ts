@@ -7,9 +7,9 @@ export { ExpenseListScreen as ExpenseList } from '../features/expenses/screens/E
 export { InvoiceListScreen as InvoiceList } from '../features/invoices/screens/InvoiceListScreen';
 export { PurchaseListScreen as PurchaseList } from '../features/purchases/screens/PurchaseListScreen';
 export { ReturnListScreen as ReturnList } from '../features/returns/screens/ReturnListScreen';
+export { SaleDetailScreen as SaleDetail } from '../features/saleDetail/screens/SaleDetailScreen';
 export { SaleHistoryScreen as SaleHistory } from '../features/saleHistory/screens/SaleHistoryScreen';
 export { SaleLinesScreen as SaleLines } from '../features/saleLines/screens/SaleLinesScreen';
-export { SaleDetailScreen as SaleDetail } from '../features/sales/screens/SaleDetailScreen';
-export { SaleListScreen as SaleList } from '../features/sales/screens/SaleListScreen';
+export { SaleListScreen as SaleList } from '../features/saleList/screens/SaleListScreen';
 export { SettingsScreen as Settings } from '../features/settings/screens/SettingsScreen';
 export { SummaryScreen as Summary } from '../features/summary/screens/SummaryScreen';

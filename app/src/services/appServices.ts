@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import { HttpClient } from '../api/HttpClient';
+import { SessionManager } from '../api/SessionManager';
 import type { DeviceServices } from '../device/deviceServices';
-import { SessionManager } from '../features/session/SessionManager';
 import { restorePreferences } from '../features/settings/preferences';
 import { UserStorage } from '../storage/UserStorage';
 import { type AppStore, createAppStore } from '../store/store';

@@ -2,18 +2,27 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiClient } from '../api/ApiClient';
 import { createQueryClient } from '../api/queryClient';
-import { storeAccountName } from '../features/session/waitingUsers';
-import { trackDeletedSales } from '../features/syncStatus/deletedSales';
+import {
+  trackDeletedSales,
+  trackUnlistedDrafts,
+} from '../features/sales/deletedSales';
+import { trackReferenceNames } from '../features/sales/referenceNames';
+import { storeAccountName } from '../features/session/userQueueSummaries';
 import { LocalMedia } from '../media/LocalMedia';
 import { PhotoLoader } from '../media/PhotoLoader';
 import { CachePersister } from '../storage/CachePersister';
+import type { DraftHandlers } from '../storage/draftHandler';
 import { DraftStore } from '../storage/DraftStore';
 import { openUserStore, type UserStore } from '../store/userStore';
 import { CacheMaintainer } from '../sync/prefetch/CacheMaintainer';
 import { QueueProcessor } from '../sync/QueueProcessor';
+import type { WriteHandlers } from '../sync/writeHandler';
 import { WriteQueue } from '../sync/WriteQueue';
 import { WriteSender } from '../sync/WriteSender';
 import type { AppServices } from './appServices';
+import { DRAFT_HANDLERS } from './draftHandlers';
+import { PREFETCH_PLAN } from './prefetchPlan';
+import { WRITE_HANDLERS } from './writeHandlers';
 
 /** The services of the signed-in user. Each user has a separate cache, queue and drafts. */
 export interface UserServices extends Pick<AppServices, 'device' | 'timing'> {
@@ -21,7 +30,9 @@ export interface UserServices extends Pick<AppServices, 'device' | 'timing'> {
   api: ApiClient;
   queryClient: QueryClient;
   writeQueue: WriteQueue;
+  writeHandlers: WriteHandlers;
   queueProcessor: QueueProcessor;
+  draftHandlers: DraftHandlers;
   draftStore: DraftStore;
   localMedia: LocalMedia;
   photoLoader: PhotoLoader;
@@ -39,8 +50,13 @@ export async function startUserServices(
   const queryClient = createQueryClient();
   const cachePersister = new CachePersister(queryClient, storage);
   await cachePersister.start();
-  const store = await openUserStore(appServices.store, storage, userId);
-  const writeQueue = new WriteQueue(store, storage, userId);
+  const store = await openUserStore(
+    appServices.store,
+    storage,
+    userId,
+    WRITE_HANDLERS,
+  );
+  const writeQueue = new WriteQueue(store, storage, userId, WRITE_HANDLERS);
   const { user } = store.getState().session;
   if (user?.id === userId) {
     await writeQueue.discardUnusedUploads();
@@ -57,17 +73,20 @@ export async function startUserServices(
     cachePersister,
     localMedia,
     photoLoader,
+    writeQueue,
+    writeHandlers: WRITE_HANDLERS,
     draftStore: new DraftStore(store, storage),
+    draftHandlers: DRAFT_HANDLERS,
   };
   const services = {
     ...dataServices,
     device,
     timing,
-    writeQueue,
     cacheMaintainer: new CacheMaintainer({
       ...dataServices,
       appServices,
       userId,
+      prefetchPlan: PREFETCH_PLAN,
     }),
     queueProcessor: new QueueProcessor({
       store,
@@ -93,6 +112,7 @@ export async function startUserServices(
 function startBackgroundWork(
   { device, store, connectionMonitor }: AppServices,
   {
+    api,
     queryClient,
     queueProcessor,
     cachePersister,
@@ -101,6 +121,8 @@ function startBackgroundWork(
 ): () => void {
   const subscriptions = [
     trackDeletedSales(queryClient),
+    trackUnlistedDrafts(queryClient, api),
+    trackReferenceNames(queryClient),
     // Only the system's events end a backoff, because the API can answer every probe while a proxy drops one write.
     ...[device.connectivity, device.appLifecycle].map(source =>
       source.subscribe(isActive => {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionEnded } from '../features/session/slice';
+import { sessionEnded } from '../store/sessionSlice';
 import { userDataLoaded } from '../store/userData';
 import { writesChanged } from '../sync/writeQueueSlice';
 
@@ -10,7 +10,7 @@ export interface Draft<Value = unknown> {
   /** The photos and PDFs that must stay on the phone while the draft exists. */
   mediaKeys: string[];
   /** The record that a form's changes were made to, where saving detects conflicts. */
-  baseRecord?: unknown;
+  baseRecord?: object | null;
 }
 
 /** New drafts by draft key. null deletes the draft. */

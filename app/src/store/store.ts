@@ -1,10 +1,10 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
-import { sessionSlice } from '../features/session/slice';
-import { preferencesSlice } from '../features/settings/slice';
 import { draftsSlice } from '../storage/draftsSlice';
 import { connectionSlice } from '../sync/connectionSlice';
 import { writeQueueSlice } from '../sync/writeQueueSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
 
 const rootReducer = combineSlices(
   sessionSlice,

@@ -1,6 +1,7 @@
 import type { Action } from '@reduxjs/toolkit';
 
 import type { UserStorage } from '../storage/UserStorage';
+import { getWriteTarget, type WriteHandlers } from '../sync/writeHandler';
 import type { AppStore } from './store';
 import { readUserData, userDataLoaded } from './userData';
 
@@ -18,6 +19,7 @@ export async function openUserStore(
   appStore: AppStore,
   storage: UserStorage,
   userId: string,
+  writeHandlers: WriteHandlers,
 ): Promise<UserStore> {
   let state = appStore.getState();
   let isOpen = state.session.user?.id === userId;
@@ -39,6 +41,16 @@ export async function openUserStore(
     },
   };
 
-  userStore.dispatch(userDataLoaded(await readUserData(storage)));
+  const { writes, drafts } = await readUserData(storage);
+  userStore.dispatch(
+    userDataLoaded({
+      // A stored target is that of the version which queued the write.
+      writes: writes.map(write => ({
+        ...write,
+        ...getWriteTarget(writeHandlers, write.operation),
+      })),
+      drafts,
+    }),
+  );
   return userStore;
 }

@@ -2,11 +2,7 @@ import type { Unsubscribe } from '../device/deviceServices';
 import type { UserStore } from '../store/userStore';
 import { getBackoffDelayMs } from '../utils/backoff';
 import { isUpload, type PendingWrite } from './pendingWrite';
-import {
-  getPermanentFailure,
-  getRetryReason,
-  repairRefusedWrite,
-} from './writeFailures';
+import { getPermanentFailure, getRetryReason } from './writeFailures';
 import { findSendableWrites } from './writeOrder';
 import type { WriteQueue } from './WriteQueue';
 import { retryScheduled } from './writeQueueSlice';
@@ -132,18 +128,10 @@ export class QueueProcessor {
       return;
     }
     const failure = getPermanentFailure(error);
-    const repairedWrite = failure && repairRefusedWrite(write, failure);
-    if (repairedWrite) {
-      await writeQueue
-        .changeWrites(() => ({
-          editedWrites: writeQueue.findWrite(write.id) && [repairedWrite],
-        }))
-        .catch(() => this.scheduleRetry(write));
-      return;
-    }
     if (failure) {
-      await writeQueue.setFailure(write.id, failure);
-      writeSender.refetchAfterRefusal(write, failure);
+      await writeSender
+        .handleRejection(write, failure)
+        .catch(() => this.scheduleRetry(write));
       return;
     }
     this.scheduleRetry(write);

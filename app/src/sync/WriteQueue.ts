@@ -4,21 +4,25 @@ import { v4 as generateUuid } from 'uuid';
 import { MAX_JSON_BYTES } from '@kulis/domain';
 
 import { LocalError } from '../api/errors';
+import type { ApiRequest } from '../api/HttpClient';
 import type { DraftChanges } from '../storage/draftsSlice';
 import type { UserStorage } from '../storage/UserStorage';
 import type { UserStore } from '../store/userStore';
 import { countJsonBytes } from '../utils/jsonSize';
-import type { Operation } from './operations';
 import {
   isUpload,
+  isUploadOperation,
   type NewWrite,
   type PendingWrite,
   type WriteFailure,
 } from './pendingWrite';
-import { collectUsedIds } from './unsentWork';
+import {
+  getWriteHandler,
+  getWriteTarget,
+  type WriteHandlers,
+} from './writeHandler';
 import { type WriteChanges, writesChanged } from './writeQueueSlice';
-import { buildWriteRequest } from './writeRequest';
-import { getWriteTarget, requiresFile } from './writeTarget';
+import { collectReferences } from './writeReferences';
 
 /** Changes that are persisted atomically with a write, so that an app kill neither loses nor repeats it. */
 export interface EnqueueOptions {
@@ -37,6 +41,7 @@ export class WriteQueue {
     private readonly store: UserStore,
     private readonly storage: UserStorage,
     private readonly userId: string,
+    private readonly handlers: WriteHandlers,
   ) {
     this.lastSequenceNumber = this.getWrites().at(-1)?.sequenceNumber ?? 0;
   }
@@ -58,11 +63,11 @@ export class WriteQueue {
   ): Promise<PendingWrite> {
     return this.mutex.runExclusive(async () => {
       const write = this.createWrite(newWrite);
-      const retriedUploads = requiresFile(write.operation)
+      const retriedUploads = write.requiresFile
         ? this.buildRetries(write.referencedIds)
         : [];
       const replacedWrite = this.findWrite(replacedWriteId);
-      // Only a refusal proves that the server has not recorded the key.
+      // Only a rejection proves that the server has not recorded the key.
       if (!replacedWrite?.failure) {
         await this.commitChanges({
           ...changes,
@@ -104,10 +109,7 @@ export class WriteQueue {
   /** Only for start-up, when no screen can hold a key that it is about to reference. Never rejects. */
   async discardUnusedUploads(): Promise<void> {
     const writes = this.getWrites();
-    const usedIds = collectUsedIds({
-      writes: writes.filter(write => !isUpload(write)),
-      drafts: this.store.getState().drafts,
-    });
+    const usedIds = collectReferences(writes, this.store.getState().drafts);
     const unusedUploads = writes.filter(
       write => isUpload(write) && !usedIds.has(write.id),
     );
@@ -132,9 +134,8 @@ export class WriteQueue {
   setFailure(writeId: string, failure: WriteFailure): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const failedWrites = this.getWrites().filter(
-        ({ id, operation, referencedIds }) =>
-          id === writeId ||
-          (requiresFile(operation) && referencedIds.includes(writeId)),
+        ({ id, requiresFile, referencedIds }) =>
+          id === writeId || (requiresFile && referencedIds.includes(writeId)),
       );
       const changes = {
         editedWrites: failedWrites.map(write => ({ ...write, failure })),
@@ -153,14 +154,18 @@ export class WriteQueue {
   }
 
   private createWrite({ operation, subject }: NewWrite): PendingWrite {
-    assertRequestSize(operation);
+    if (!isUploadOperation(operation)) {
+      assertRequestSize(
+        getWriteHandler(this.handlers, operation).buildRequest(operation),
+      );
+    }
     return {
       // The server uses the idempotency key of an upload as its media key.
-      id: 'mediaKey' in operation ? operation.mediaKey : generateUuid(),
+      id: isUploadOperation(operation) ? operation.mediaKey : generateUuid(),
       sequenceNumber: ++this.lastSequenceNumber,
       authorId: this.userId,
       createdAt: new Date().toISOString(),
-      ...getWriteTarget(operation),
+      ...getWriteTarget(this.handlers, operation),
       // Undefined fields are dropped here as they are in storage, so a restart changes nothing.
       operation: JSON.parse(JSON.stringify(operation)),
       subject,
@@ -169,30 +174,26 @@ export class WriteQueue {
   }
 
   private async commitChanges(changes: WriteChanges): Promise<void> {
-    const {
-      appendedWrites = [],
-      editedWrites = [],
-      removedWriteIds = [],
-      drafts = {},
-    } = changes;
+    const { appendedWrites = [], removedWriteIds = [], drafts = {} } = changes;
+    const editedWrites = (changes.editedWrites ?? []).map(write => ({
+      ...write,
+      ...getWriteTarget(this.handlers, write.operation),
+    }));
     const writes = Object.fromEntries([
       ...removedWriteIds.map(writeId => [writeId, null]),
       ...[...editedWrites, ...appendedWrites].map(write => [write.id, write]),
     ]);
     await this.storage.commitChanges({ writes, drafts });
-    this.store.dispatch(writesChanged(changes));
+    this.store.dispatch(writesChanged({ ...changes, editedWrites }));
   }
 }
 
-function assertRequestSize(operation: Operation): void {
-  if (!('body' in operation)) {
-    return;
-  }
-  const byteCount = countJsonBytes(buildWriteRequest(operation).body);
+function assertRequestSize({ method, path, body = {} }: ApiRequest): void {
+  const byteCount = countJsonBytes(body);
   if (byteCount > MAX_JSON_BYTES) {
     throw new LocalError(
       'request_too_large',
-      `The body of ${operation.type} has ${byteCount} bytes; the limit is ${MAX_JSON_BYTES}`,
+      `The body of ${method} ${path} has ${byteCount} bytes; the limit is ${MAX_JSON_BYTES}`,
     );
   }
 }

@@ -1,26 +1,35 @@
-import type { QueryClient } from '@tanstack/react-query';
+import {
+  partialMatchKey,
+  type QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/ApiClient';
 import { QUERY_ROOTS } from '../api/queryKeys';
-import {
-  buildPhotoDraftDeletions,
-  findPhotoDrafts,
-} from '../features/photoSale/photoDrafts';
 import type { LocalMedia } from '../media/LocalMedia';
+import type { JsonOperation } from '../services/writeHandlers';
 import type { CachePersister } from '../storage/CachePersister';
-import type { DraftStore } from '../storage/DraftStore';
+import { selectUserData, type UserData } from '../store/userData';
 import type { UserStore } from '../store/userStore';
-import { getAffectedQueryFilter } from './affectedQueries';
-import { storeResponse } from './cacheUpdates';
-import type { JsonOperation, UploadOperation } from './operations';
-import type { PendingWrite, WriteFailure } from './pendingWrite';
+import {
+  isJsonWrite,
+  type PendingWrite,
+  type UploadOperation,
+  type WriteFailure,
+} from './pendingWrite';
+import {
+  getWriteHandler,
+  type WriteHandler,
+  type WriteHandlers,
+} from './writeHandler';
 import { isPartitionDrained } from './writeOrder';
+import type { WriteQueue } from './WriteQueue';
 import {
   uploadEnded,
   uploadProgressed,
+  type WriteChanges,
   writesChanged,
 } from './writeQueueSlice';
-import { buildWriteRequest } from './writeRequest';
 
 interface WriteSenderOptions {
   api: ApiClient;
@@ -28,7 +37,8 @@ interface WriteSenderOptions {
   queryClient: QueryClient;
   cachePersister: CachePersister;
   localMedia: LocalMedia;
-  draftStore: DraftStore;
+  writeQueue: WriteQueue;
+  writeHandlers: WriteHandlers;
 }
 
 /**
@@ -40,22 +50,32 @@ export class WriteSender {
 
   async sendWrite(write: PendingWrite): Promise<void> {
     const { store, cachePersister } = this.options;
-    const { operation } = write;
-    await ('mediaKey' in operation
-      ? this.sendUpload(write.id, operation)
-      : this.sendJson(write.id, operation));
+    await (isJsonWrite(write)
+      ? this.sendJson(write)
+      : this.sendUpload(write.id, write.operation as UploadOperation));
 
     cachePersister.addSentWrite(write.id);
     store.dispatch(writesChanged({ removedWriteIds: [write.id] }));
     this.refetchIfDrained(write);
   }
 
-  /** After unknown_reference, the pickers must stop offering the deleted firm or warehouse. */
-  refetchAfterRefusal(
+  /** Repairs the write or marks it failed. Rejects when a repair cannot be stored. */
+  async handleRejection(
     write: PendingWrite,
-    { fieldErrors = {} }: WriteFailure,
-  ): void {
-    if (Object.values(fieldErrors).includes('unknown_reference')) {
+    failure: WriteFailure,
+  ): Promise<void> {
+    const isRepaired =
+      isJsonWrite(write) &&
+      (await this.applyPlan(userData =>
+        this.getHandler(write).planRepair?.(write, failure, userData),
+      ));
+    if (!isRepaired) {
+      await this.options.writeQueue.setFailure(write.id, failure);
+    }
+    // The pickers must stop offering a deleted record.
+    if (
+      Object.values(failure.fieldErrors ?? {}).includes('unknown_reference')
+    ) {
       void this.options.queryClient.invalidateQueries({
         queryKey: [QUERY_ROOTS.referenceData],
       });
@@ -63,50 +83,73 @@ export class WriteSender {
     this.refetchIfDrained(write);
   }
 
-  /** A replayed response can be old, and a refusal usually means that another user has changed the record. */
-  private refetchIfDrained({ operation, partitionKey }: PendingWrite): void {
-    const { store, queryClient } = this.options;
+  /** A replayed response can be old, and a rejection usually means that another user has changed the record. */
+  private refetchIfDrained(write: PendingWrite): void {
+    const { writeQueue, queryClient } = this.options;
     if (
-      !('mediaKey' in operation) &&
-      isPartitionDrained(store.getState().writeQueue.writes, partitionKey)
+      isJsonWrite(write) &&
+      isPartitionDrained(writeQueue.getWrites(), write.partitionKey)
     ) {
-      void queryClient.invalidateQueries(getAffectedQueryFilter(operation));
+      void queryClient.invalidateQueries(this.getAffectedQueryFilter(write));
     }
   }
 
-  private async sendJson(
-    writeId: string,
-    operation: JsonOperation,
-  ): Promise<void> {
+  private async sendJson(write: PendingWrite<JsonOperation>): Promise<void> {
     const { api, queryClient } = this.options;
+    const handler = this.getHandler(write);
     const response = await api.sendJson({
-      ...buildWriteRequest(operation),
-      idempotencyKey: writeId,
+      ...handler.buildRequest(write.operation),
+      idempotencyKey: write.id,
     });
-    if (operation.type === 'deleteSale') {
-      await this.deletePhotoDrafts(operation.saleId);
-    }
+    await this.applyPlan(userData =>
+      handler.planAfterResponse?.(write, response, userData),
+    );
 
     // A read that started before the write committed would overwrite the response with older data.
     const racingQueries = queryClient.getQueryCache().findAll({
-      ...getAffectedQueryFilter(operation),
+      ...this.getAffectedQueryFilter(write),
       fetchStatus: 'fetching',
     });
     await Promise.all(
       racingQueries.map(query => query.cancel({ revert: true })),
     );
-    storeResponse(queryClient, operation, response);
+    handler.storeResponse(queryClient, write.operation, response);
     // The others are refetched once, when the partition has drained.
     racingQueries
       .filter(query => query.state.data === undefined)
       .forEach(query => query.fetch().catch(() => undefined));
   }
 
-  /** A sale's photo drafts outlive its queued deletion, because the server can refuse it. */
-  private deletePhotoDrafts(saleId: string): Promise<void> {
-    const { store, draftStore } = this.options;
-    const photoDrafts = findPhotoDrafts(store.getState().drafts, saleId);
-    return draftStore.changeDrafts(buildPhotoDraftDeletions(photoDrafts));
+  /** Resolves to whether there were changes. They are planned again once earlier commits have taken effect. */
+  private async applyPlan(
+    planChanges: (userData: UserData) => WriteChanges | null | undefined,
+  ): Promise<boolean> {
+    const { store, writeQueue } = this.options;
+    if (!planChanges(selectUserData(store.getState()))) {
+      return false;
+    }
+    await writeQueue.changeWrites(
+      () => planChanges(selectUserData(store.getState())) ?? {},
+    );
+    return true;
+  }
+
+  private getHandler({
+    operation,
+  }: PendingWrite<JsonOperation>): WriteHandler<JsonOperation> {
+    return getWriteHandler(this.options.writeHandlers, operation);
+  }
+
+  private getAffectedQueryFilter(
+    write: PendingWrite<JsonOperation>,
+  ): QueryFilters {
+    const prefixes = this.getHandler(write).listAffectedQueryKeys(
+      write.operation,
+    );
+    return {
+      predicate: ({ queryKey }) =>
+        prefixes.some(prefix => partialMatchKey(queryKey, prefix)),
+    };
   }
 
   private async sendUpload(

@@ -4,7 +4,6 @@ import {
   type PendingWrite,
   type SyncState,
 } from './pendingWrite';
-import { isCreation } from './writeTarget';
 
 /** A record with its pending writes applied. */
 export type LocalRecord<Item> = Item & { syncState: SyncState };
@@ -33,7 +32,7 @@ export function applyRecordWrites<Item extends { id: string }>(
     const recordWrites = writesByRecordId.get(recordId) ?? [];
     let record = recordsById.get(recordId);
     for (const write of recordWrites) {
-      const hasEffect = isCreation(write.operation) ? !record : !write.failure;
+      const hasEffect = write.isCreation ? !record : !write.failure;
       record = hasEffect ? applyWrite(record, write) : record;
     }
     return record ? { ...record, syncState: getSyncState(recordWrites) } : [];

@@ -1,11 +1,23 @@
 import type { ErrorBody, ErrorCode, IsoTimestamp } from '@kulis/domain';
 
 import type { LocalErrorCode } from '../api/errors';
+import type { JsonOperation } from '../services/writeHandlers';
 import { groupItems } from '../utils/collections';
-import type { Operation } from './operations';
 
-export interface NewWrite {
-  operation: Operation;
+export interface UploadOperation {
+  type: 'uploadPhoto' | 'uploadPdf';
+  mediaKey: string;
+}
+
+/** Operations are persisted, so a new field must be optional and any other change needs a migration. */
+export type Operation = JsonOperation | UploadOperation;
+export type OperationOfType<Type extends JsonOperation['type']> = Extract<
+  JsonOperation,
+  { type: Type }
+>;
+
+export interface NewWrite<Op = Operation> {
+  operation: Op;
   /** What the write is about in the user's words, such as an item or project name. */
   subject: string;
 }
@@ -17,24 +29,44 @@ export interface WriteTarget {
   referencedIds: string[];
   /** The writes of one partition are sent in order. */
   partitionKey: string;
+  /** The kind of record that partitionKey identifies. A feature selects its writes by it. */
+  partitionType: string;
+  isCreation?: boolean;
+  /** The record cannot be saved without the file that it references. */
+  requiresFile?: boolean;
 }
 
 export interface WriteFailure extends Omit<ErrorBody, 'code'> {
   code: ErrorCode | LocalErrorCode;
+  /** By the phone's clock, like a query's dataUpdatedAt. */
+  rejectedAtMs?: number;
 }
 
-export interface PendingWrite extends NewWrite, WriteTarget {
+export interface PendingWrite<Op = Operation>
+  extends NewWrite<Op>, WriteTarget {
   /** Also the idempotency key. */
   id: string;
   sequenceNumber: number;
   authorId: string;
   createdAt: IsoTimestamp;
-  /** Set after a refusal. A failed write is not sent until the user edits or retries it. */
+  /** Set after a rejection. A failed write is not sent until the user edits or retries it. */
   failure: WriteFailure | null;
 }
 
+export function isUploadOperation(
+  operation: Operation,
+): operation is UploadOperation {
+  return operation.type === 'uploadPhoto' || operation.type === 'uploadPdf';
+}
+
 export function isUpload(write: PendingWrite): boolean {
-  return 'mediaKey' in write.operation;
+  return isUploadOperation(write.operation);
+}
+
+export function isJsonWrite(
+  write: PendingWrite,
+): write is PendingWrite<JsonOperation> {
+  return !isUpload(write);
 }
 
 /** How a row on screen relates to the server. */

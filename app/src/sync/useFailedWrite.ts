@@ -1,33 +1,41 @@
 import { useState } from 'react';
 
+import type { RecordValues } from '@kulis/domain';
+
 import { useUserServices } from '../services/contexts';
-import type { PendingWrite } from './pendingWrite';
+import type { JsonOperation } from '../services/writeHandlers';
+import type { OperationOfType, PendingWrite } from './pendingWrite';
 
 /**
- * Returns the failed write that a form replaces, as it was when the form opened. A form that opens from a list
- * finds it by entityId, because a new write to that record would be blocked by it.
+ * Returns the failed write that a form replaces, as it was when the form opened. A new write to the record would
+ * be blocked by it, so the form takes it up however it was opened. recordId is the write's entity or partition.
  */
-export function useFailedWrite(
-  failedWriteId: string | undefined,
-  entityId: string | undefined,
-): PendingWrite | undefined {
+export function useFailedWrite<Type extends JsonOperation['type']>(
+  recordId: string | undefined,
+  types: Type[],
+): PendingWrite<OperationOfType<Type>> | undefined {
   const { writeQueue } = useUserServices();
-  const [failedWrite] = useState(
-    () =>
-      writeQueue.findWrite(failedWriteId) ??
-      writeQueue
-        .getWrites()
-        .find(write => write.failure && write.entityId === entityId),
+  const [failedWrite] = useState(() =>
+    writeQueue
+      .getWrites()
+      .find(
+        ({ failure, entityId, partitionKey, operation }) =>
+          failure &&
+          (entityId === recordId || partitionKey === recordId) &&
+          types.some(type => type === operation.type),
+      ),
   );
-  return failedWrite;
+  return failedWrite as PendingWrite<OperationOfType<Type>> | undefined;
 }
 
-/** Returns the record with the values that failedWrite tried to save. */
-export function applyFailedValues<Item>(
-  record: Item,
-  failedWrite: PendingWrite | undefined,
-): Item {
-  return failedWrite && 'body' in failedWrite.operation
-    ? { ...record, ...failedWrite.operation.body }
-    : record;
+/** Returns the values that the write tried to save, apart from those that its author saw. */
+export function getWrittenValues(write: PendingWrite | undefined): {
+  values: RecordValues;
+  expectedValues: RecordValues;
+} {
+  const body = write && 'body' in write.operation ? write.operation.body : {};
+  const { expectedValues = {}, ...values } = body as {
+    expectedValues?: RecordValues;
+  };
+  return { values, expectedValues };
 }

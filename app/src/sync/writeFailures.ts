@@ -1,21 +1,20 @@
 import {
   ApiError,
-  isRefusal,
+  isRejection,
   isSessionError,
   LocalError,
   NetworkError,
 } from '../api/errors';
-import type { PendingWrite, WriteFailure } from './pendingWrite';
+import type { WriteFailure } from './pendingWrite';
 import type { RetryReason } from './writeQueueSlice';
-import { getWriteTarget } from './writeTarget';
 
 /** Attempts start only while the API answers, so this many network errors are specific to the write. */
 const MIN_REPORTED_ATTEMPT_COUNT = 3;
 
 /** Returns null for an error that a later attempt may not meet. */
 export function getPermanentFailure(error: unknown): WriteFailure | null {
-  if (isRefusal(error)) {
-    return error.body;
+  if (isRejection(error)) {
+    return { ...error.body, rejectedAtMs: Date.now() };
   }
   if (error instanceof LocalError && error.code !== 'phone_storage_failed') {
     return { code: error.code, message: error.message };
@@ -39,22 +38,4 @@ export function getRetryReason(
     return attemptCount >= MIN_REPORTED_ATTEMPT_COUNT ? 'no_response' : null;
   }
   return 'unexpected';
-}
-
-/** A follow-up whose parent sale has been deleted is saved without the link. Returns null for any other refusal. */
-export function repairRefusedWrite(
-  write: PendingWrite,
-  failure: WriteFailure,
-): PendingWrite | null {
-  if (
-    write.operation.type !== 'createSale' ||
-    failure.code !== 'sale_not_found'
-  ) {
-    return null;
-  }
-  const { followUp, ...body } = write.operation.body;
-  const operation = { ...write.operation, body };
-  return followUp
-    ? { ...write, ...getWriteTarget(operation), operation }
-    : null;
 }

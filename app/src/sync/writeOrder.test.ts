@@ -4,7 +4,7 @@ import {
   buildPendingWrite,
   buildPurchaseCreation,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
 import {
   findDependentWrites,

@@ -1,5 +1,4 @@
 import type { PendingWrite } from './pendingWrite';
-import { isCreation } from './writeTarget';
 
 /**
  * Returns the writes that cannot be sent before rootWrites, directly or through one another: later writes to
@@ -12,19 +11,19 @@ export function findDependentWrites(
   const rootIds = new Set(rootWrites.map(write => write.id));
   // An edited write keeps its position, so it can reference an upload that was queued after it.
   const uncreatedIds = getCreatedIds(rootWrites);
-  const heldEntityIds = new Set<string>();
+  const blockedEntityIds = new Set<string>();
   const dependentWrites: PendingWrite[] = [];
 
   for (const write of writes) {
     if (rootIds.has(write.id)) {
-      heldEntityIds.add(write.entityId);
+      blockedEntityIds.add(write.entityId);
     } else if (
-      heldEntityIds.has(write.entityId) ||
+      blockedEntityIds.has(write.entityId) ||
       write.referencedIds.some(id => uncreatedIds.has(id))
     ) {
       dependentWrites.push(write);
-      heldEntityIds.add(write.entityId);
-      if (isCreation(write.operation)) {
+      blockedEntityIds.add(write.entityId);
+      if (write.isCreation) {
         uncreatedIds.add(write.entityId);
       }
     }
@@ -76,8 +75,6 @@ export function isPartitionDrained(
 
 function getCreatedIds(writes: PendingWrite[]): Set<string> {
   return new Set(
-    writes
-      .filter(write => isCreation(write.operation))
-      .map(write => write.entityId),
+    writes.filter(write => write.isCreation).map(write => write.entityId),
   );
 }

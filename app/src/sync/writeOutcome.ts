@@ -5,16 +5,16 @@ import { waitForState } from '../store/waitForState';
 import type { WriteFailure } from './pendingWrite';
 import { findBlockedWrites } from './writeOrder';
 
-/** Waits briefly for the first attempt of a write. Resolves to null unless the server refused it in that time. */
-export async function waitForRefusal(
+/** Waits briefly for the first attempt of a write. Resolves to null unless the server rejected it in that time. */
+export async function waitForRejection(
   { store, writeQueue, timing }: UserServices,
   writeId: string,
 ): Promise<WriteFailure | null> {
-  const isSettled = (state: RootState): boolean =>
+  const hasAttemptEnded = (state: RootState): boolean =>
     !state.connection.isOnline ||
     writeId in state.writeQueue.retryReasons ||
     writeQueue.findWrite(writeId)?.failure !== null;
-  await waitForState(store, isSettled, timing.firstAttemptTimeoutMs);
+  await waitForState(store, hasAttemptEnded, timing.firstAttemptTimeoutMs);
   return writeQueue.findWrite(writeId)?.failure ?? null;
 }
 

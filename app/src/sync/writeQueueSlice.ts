@@ -5,8 +5,8 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import { sessionEnded } from '../features/session/slice';
 import type { DraftChanges } from '../storage/draftsSlice';
+import { sessionEnded } from '../store/sessionSlice';
 import { userDataLoaded } from '../store/userData';
 import type { PendingWrite, WriteFailure } from './pendingWrite';
 

@@ -9,16 +9,6 @@ export function upsertById<Item extends { id: string }>(
     : [...items, newItem];
 }
 
-export function updateById<Item extends { id: string }>(
-  items: Item[],
-  itemId: string,
-  changes: Partial<Item>,
-): Item[] {
-  return items.map(item =>
-    item.id === itemId ? { ...item, ...changes } : item,
-  );
-}
-
 export function removeById<Item extends { id: string }>(
   items: Item[],
   itemId: string,

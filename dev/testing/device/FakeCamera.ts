@@ -5,7 +5,7 @@ import type {
   CameraPreviewProps,
 } from '@kulis/app/src/device/deviceServices';
 
-import { createPhotoBytes } from '../mediaFactories';
+import { createPhotoBytes } from '../media/mediaFactories';
 import type { FakeFileStore } from './FakeFileStore';
 
 export class FakeCamera implements Camera {

@@ -12,7 +12,7 @@ import {
   type SyncTiming,
 } from '@kulis/app/src/sync/timing';
 
-import { TEST_PASSWORD } from '../testUsers';
+import { TEST_PASSWORD } from '../accounts/testUsers';
 import { AppProcess } from './AppProcess';
 
 /** One run of the app's real services, started and stopped as App does it, without screens. */

@@ -6,10 +6,10 @@ import supertest from 'supertest';
 
 import type { User } from '@kulis/domain';
 
+import { createTestClient, TEST_PASSWORD } from '../accounts/testUsers';
 import type { FakeDevice } from '../device/FakeDevice';
-import { startServerOnStorage, type TestServer } from '../testServer';
-import { createTestStorage } from '../testStorage';
-import { createTestClient, TEST_PASSWORD } from '../testUsers';
+import { startServerOnStorage, type TestServer } from '../server/testServer';
+import { createTestStorage } from '../server/testStorage';
 
 const RELEASE_DIRECTORY = path.join(__dirname, '1.0.0');
 

@@ -10,11 +10,11 @@ import {
   type PreviewServer,
   servePreviewBuild,
 } from '@kulis/dev/preview/server/previewServer';
+import { TEST_PASSWORD } from '@kulis/dev/testing/accounts/testUsers';
 import {
   setUpTestServer,
   type TestServer,
-} from '@kulis/dev/testing/testServer';
-import { TEST_PASSWORD } from '@kulis/dev/testing/testUsers';
+} from '@kulis/dev/testing/server/testServer';
 
 /** For a test that passes through many screens, on a loaded machine. */
 export const FLOW_TIMEOUT_MS = 240_000;

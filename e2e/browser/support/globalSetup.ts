@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { buildPreview } from '@kulis/dev/preview/server/previewServer';
-import createTemplateDatabases from '@kulis/dev/testing/globalSetup';
+import createTemplateDatabases from '@kulis/dev/testing/server/globalSetup';
 
 export default async function prepareBrowserTests(): Promise<void> {
   const buildDirectory = path.join(tmpdir(), `kulis-preview-${randomUUID()}`);

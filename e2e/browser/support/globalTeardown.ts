@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 
-import dropTemplateDatabases from '@kulis/dev/testing/globalTeardown';
+import dropTemplateDatabases from '@kulis/dev/testing/server/globalTeardown';
 
 export default async function cleanUpBrowserTests(): Promise<void> {
   await dropTemplateDatabases();

@@ -1,9 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@kulis/app/src/App';
+import { TEST_PASSWORD } from '@kulis/dev/testing/accounts/testUsers';
 import { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
-import type { TestServer } from '@kulis/dev/testing/testServer';
-import { TEST_PASSWORD } from '@kulis/dev/testing/testUsers';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, typeText } from './actions';
 

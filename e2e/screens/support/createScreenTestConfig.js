@@ -8,8 +8,8 @@ module.exports = function createScreenTestConfig(platform, directories) {
     testMatch: directories.map(
       directory => `<rootDir>/${directory}/**/*.test.{ts,tsx}`,
     ),
-    globalSetup: '@kulis/dev/testing/globalSetup.ts',
-    globalTeardown: '@kulis/dev/testing/globalTeardown.ts',
+    globalSetup: '@kulis/dev/testing/server/globalSetup.ts',
+    globalTeardown: '@kulis/dev/testing/server/globalTeardown.ts',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
-import { createPdfBytes } from '@kulis/dev/testing/mediaFactories';
+import { createPdfBytes } from '@kulis/dev/testing/media/mediaFactories';
 
 import { pressButton, typeText } from './actions';
 

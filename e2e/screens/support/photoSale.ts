@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
-import { createPhotoBytes } from '@kulis/dev/testing/mediaFactories';
+import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
 import {
   createTestSale,
   fetchSale,
   type TestSaleOptions,
-} from '@kulis/dev/testing/saleFactories';
-import type { TestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, typeText, waitUntilTextDisappears } from './actions';
 import { launchSignedIn } from './app';

@@ -1,4 +1,4 @@
-import type { TestServer } from '@kulis/dev/testing/testServer';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import type { TestPhone } from '../../sync/support/TestPhone';
 import { launchApp } from './app';

@@ -6,13 +6,13 @@ import {
 } from '@testing-library/react-native';
 
 import type { ReturnLineInput, SaleDetail } from '@kulis/domain';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
 import {
   createTestSale,
   fetchSale,
   type TestSaleOptions,
-} from '@kulis/dev/testing/saleFactories';
-import type { TestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, typeText, waitUntilTextDisappears } from './actions';
 import { launchSignedIn } from './app';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import type { TestServer } from '@kulis/dev/testing/testServer';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, pressText } from './actions';
 import { launchSignedIn, setAirplaneMode } from './app';
@@ -32,8 +32,8 @@ export async function openSaleAction(projectName: string, label: string) {
   await chooseSaleAction(label);
 }
 
-/** Opens a Draft whose queued Mark sent is refused, because a colleague has changed its total. */
-export async function launchSaleWithRefusedWrite(server: TestServer) {
+/** Opens a Draft whose queued Mark sent is rejected, because a colleague has changed its total. */
+export async function launchSaleWithRejectedWrite(server: TestServer) {
   const sale = await createTestSale(server);
   const device = await launchSignedIn(server);
   await openSale(sale.projectName);

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import type { TestServer } from '@kulis/dev/testing/testServer';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 /** Waits until the server's list at path matches expectedItems, since a form can close before its write is sent. */
 export async function expectServerItems(

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestExpense } from '@kulis/dev/testing/officeFactories';
+import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
 import {
   createTestSale,
   createTestWarehouse,
-} from '@kulis/dev/testing/saleFactories';
-import type { TestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import { openTab, pressButton } from './actions';
 

@@ -1,5 +1,5 @@
 import { LocalError } from '@kulis/app/src/api/errors';
-import type { Operation } from '@kulis/app/src/sync/operations';
+import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 
 import type { TestPhone } from '../support/TestPhone';
 
@@ -19,7 +19,7 @@ export class SaveModel {
   readonly photoKeys: string[] = [];
   /** The keys of the confirmed photos that no save has used, with their phones. */
   readonly unnamedPhotos = new Map<string, TestPhone>();
-  /** The entities that were queued on the shared sale when its refused lines were moved to a new Draft. */
+  /** The entities that were queued on the shared sale when its rejected lines were moved to a new Draft. */
   readonly possiblyMovedIds = new Set<string>();
 
   createMarker() {

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { startTestServer } from '@kulis/dev/testing/testServer';
+import { startTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   createTestStorage,
   type TestStorage,
-} from '@kulis/dev/testing/testStorage';
+} from '@kulis/dev/testing/server/testStorage';
 
 import type { TestPhone } from '../support/TestPhone';
 import { runSchedule } from './runSchedule';

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import type { TestServer } from '@kulis/dev/testing/testServer';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { injectFaults, type NetworkFault } from '../support/networkFaults';
@@ -52,7 +52,7 @@ export async function runSchedule(
         step,
       );
     }
-    await Promise.all(participants.map(settlePhone));
+    await Promise.all(participants.map(drainQueue));
     return findViolations(
       model,
       await readEffectLog(server.context.pool),
@@ -138,13 +138,13 @@ function recoverPhone(phone: TestPhone) {
 }
 
 /** The last kill proves that the failed writes and the drafts are in storage. */
-async function settlePhone(participant: Participant) {
+async function drainQueue(participant: Participant) {
   const { phone } = participant;
-  const isSettled = async () =>
-    (await openApp(participant)) && phone.isSettled();
+  const isDrained = async () =>
+    (await openApp(participant)) && phone.isQueueDrained();
   recoverPhone(phone);
-  await waitUntil(isSettled);
+  await waitUntil(isDrained);
   phone.app.process.kill();
-  await waitUntil(isSettled);
+  await waitUntil(isDrained);
   phone.app.process.kill();
 }

@@ -1,21 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SaleDetail } from '@kulis/domain';
-import { moveWorkToNewDraft } from '@kulis/app/src/features/syncStatus/moveWorkToNewDraft';
-import type { Operation } from '@kulis/app/src/sync/operations';
-import { createPdfBytes } from '@kulis/dev/testing/mediaFactories';
+import { moveChangesToNewSale } from '@kulis/app/src/features/syncStatus/moveChangesToNewSale';
+import type { Operation } from '@kulis/app/src/sync/pendingWrite';
+import { createPdfBytes } from '@kulis/dev/testing/media/mediaFactories';
 import {
   buildExpenseCreation,
   buildLineAddition,
   buildLineRename,
   buildPurchaseCreation,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
 import type { TestPhone } from '../support/TestPhone';
 import { type SaveModel, waitForOutcome } from './SaveModel';
 
-/** The sales that both phones write to, which causes refusals. */
+/** The sales that both phones write to, which causes rejections. */
 export type SharedSales = Record<'draft' | 'onRent' | 'returned', SaleDetail>;
 
 interface ActionContext {
@@ -41,7 +41,7 @@ export const USER_ACTIONS = {
   addPurchase,
   addExpense,
   retryFailedWrites,
-  moveRefusedLines,
+  moveRejectedLines,
 };
 export type UserActionName = keyof typeof USER_ACTIONS;
 
@@ -171,14 +171,14 @@ function retryFailedWrites({ phone }: ActionContext) {
   return waitForOutcome(phone, phone.services.writeQueue.retryWrites(writeIds));
 }
 
-function moveRefusedLines({ phone, model, sales: { draft } }: ActionContext) {
+function moveRejectedLines({ phone, model, sales: { draft } }: ActionContext) {
   phone
     .getWrites()
     .filter(write => write.partitionKey === draft.id)
     .forEach(write => model.possiblyMovedIds.add(write.entityId));
   return waitForOutcome(
     phone,
-    moveWorkToNewDraft(phone.services, draft.id, draft.deliveryDate),
+    moveChangesToNewSale(phone.services, draft.id, draft.deliveryDate),
   );
 }
 

@@ -1,4 +1,4 @@
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import type { TestPhone } from '../support/TestPhone';
 import { runSchedule } from './runSchedule';

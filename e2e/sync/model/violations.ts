@@ -1,8 +1,9 @@
-import { getWriteTarget } from '@kulis/app/src/sync/writeTarget';
+import { WRITE_HANDLERS } from '@kulis/app/src/services/writeHandlers';
+import { getWriteTarget } from '@kulis/app/src/sync/writeHandler';
 
 import type { Save, SaveModel } from './SaveModel';
 
-/** The refusals that the users' own actions can cause. A fault must never fail a write. */
+/** The rejections that the users' own actions can cause. A fault must never fail a write. */
 const EXPECTED_FAILURE_CODES = [
   'invalid_status',
   'lines_locked',
@@ -60,18 +61,19 @@ function checkSave(save: Save, effects: string[]) {
 
 function checkOrder(save: Save, saves: Save[], effects: string[]) {
   const position = effects.indexOf(save.marker);
-  const { entityId } = getWriteTarget(save.operation);
-  const overtakenSave = saves
+  const { entityId } = getWriteTarget(WRITE_HANDLERS, save.operation);
+  const reorderedSave = saves
     .slice(0, saves.indexOf(save))
     .find(
       earlierSave =>
         earlierSave.phone === save.phone &&
         earlierSave.marker.startsWith('marker-') &&
-        getWriteTarget(earlierSave.operation).entityId === entityId &&
+        getWriteTarget(WRITE_HANDLERS, earlierSave.operation).entityId ===
+          entityId &&
         effects.indexOf(earlierSave.marker) > position,
     );
-  return position >= 0 && overtakenSave
-    ? `was applied before ${overtakenSave.marker}`
+  return position >= 0 && reorderedSave
+    ? `was applied before ${reorderedSave.marker}`
     : undefined;
 }
 
@@ -81,7 +83,7 @@ function findLostPhotos(model: SaveModel, effects: string[]) {
     save => effects.includes(save.marker) || findQueuedWrite(save),
   );
   const usedIds = keptSaves.flatMap(
-    save => getWriteTarget(save.operation).referencedIds,
+    save => getWriteTarget(WRITE_HANDLERS, save.operation).referencedIds,
   );
   return [...model.unnamedPhotos]
     .filter(

@@ -1,4 +1,4 @@
-import type { Operation } from '@kulis/app/src/sync/operations';
+import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 import type { SyncTiming } from '@kulis/app/src/sync/timing';
 import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
 import { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
@@ -81,7 +81,7 @@ export class TestPhone {
   }
 
   /** Returns whether only failed writes and their dependents are left. */
-  isSettled() {
+  isQueueDrained() {
     return findBlockedWrites(this.getWrites()).size === this.getWrites().length;
   }
 
@@ -92,7 +92,7 @@ export class TestPhone {
 
   async sendQueue() {
     this.setOnline(true);
-    await waitUntil(() => this.isSettled());
+    await waitUntil(() => this.isQueueDrained());
   }
 }
 

@@ -8,8 +8,8 @@ import {
   dropDatabase,
   getDatabaseUrl,
 } from '@kulis/dev/server/databases';
-import { logIn } from '@kulis/dev/testing/accountRequests';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { logIn } from '@kulis/dev/testing/accounts/accountRequests';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

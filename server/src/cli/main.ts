@@ -88,7 +88,7 @@ program
 
 program
   .command('disable-user <username>')
-  .description('refuse every request of the account from now on')
+  .description('reject every request of the account from now on')
   .action(async (username: string) => {
     await runWithDatabase(pool => disableUser(pool, username));
     console.log(`Disabled ${username}.`);

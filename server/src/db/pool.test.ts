@@ -1,5 +1,5 @@
 import { getDatabaseUrl } from '@kulis/dev/server/databases';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { isDatabaseUnavailableError } from '../http/outageErrors';
 import { connectDatabase } from './pool';

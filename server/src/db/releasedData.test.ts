@@ -2,7 +2,7 @@ import {
   readReleasedEntries,
   setUpUpgradedServer,
 } from '@kulis/dev/testing/releases/releasedData';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 
 const server = setUpUpgradedServer();
 

@@ -1,5 +1,5 @@
-import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { readSnapshot, runTransaction } from './transaction';
 

@@ -1,10 +1,9 @@
 import type { NextFunction, Request, RequestHandler, Response } from 'express';
 
-import type { User } from '@kulis/domain';
+import { RequestError, type User } from '@kulis/domain';
 
 import type { ServerContext } from '../context';
 import { authenticateAccessToken } from '../features/accounts/sessionService';
-import { ApiError } from './apiError';
 
 declare module 'express-serve-static-core' {
   // eslint-disable-next-line @typescript-eslint/no-shadow -- declaration merging needs the same name
@@ -20,7 +19,7 @@ export function requireAccessToken(context: ServerContext): RequestHandler {
       request.headers.authorization ?? '',
     )?.[1];
     if (!accessToken) {
-      throw new ApiError(
+      throw new RequestError(
         'unauthenticated',
         'The Authorization header must hold a Bearer access token',
       );
@@ -36,7 +35,7 @@ export function requirePermanentPassword(
   next: NextFunction,
 ): void {
   if (request.user.mustChangePassword) {
-    throw new ApiError(
+    throw new RequestError(
       'password_change_required',
       'Replace the temporary password with POST /auth/change-password',
     );
@@ -50,7 +49,7 @@ export function requireManager(
   next: NextFunction,
 ): void {
   if (!request.user.isManager) {
-    throw new ApiError(
+    throw new RequestError(
       'manager_required',
       'This route requires a manager account',
     );

@@ -1,7 +1,10 @@
-import { sendExampleRequest } from '@kulis/dev/testing/exampleRequests';
-import { listRegisteredRoutes } from '@kulis/dev/testing/registeredRoutes';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
-import { createTestClient, createTestUser } from '@kulis/dev/testing/testUsers';
+import {
+  createTestClient,
+  createTestUser,
+} from '@kulis/dev/testing/accounts/testUsers';
+import { sendExampleRequest } from '@kulis/dev/testing/api/exampleRequests';
+import { listRegisteredRoutes } from '@kulis/dev/testing/api/registeredRoutes';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { disableUser } from '../features/accounts/administrationService';
 

@@ -1,6 +1,6 @@
 import type { DatabaseError } from 'pg';
 
-import { ApiError, createValidationError } from './apiError';
+import { createValidationError, RequestError } from '@kulis/domain';
 
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -19,7 +19,7 @@ export function convertConstraintError({
   code,
   constraint = '',
   table,
-}: DatabaseError): ApiError | undefined {
+}: DatabaseError): RequestError | undefined {
   if (code === FOREIGN_KEY_VIOLATION && constraint in FOREIGN_KEY_FIELDS) {
     return createValidationError({
       [FOREIGN_KEY_FIELDS[constraint]]: 'unknown_reference',
@@ -29,17 +29,21 @@ export function convertConstraintError({
     return undefined;
   }
   if (constraint === `${table}_pkey`) {
-    return new ApiError('duplicate_id', `id already exists in ${table}`, {
+    return new RequestError('duplicate_id', `id already exists in ${table}`, {
       fieldErrors: { id: 'duplicate' },
     });
   }
   if (constraint === `${table}_folded_name_key`) {
-    return new ApiError('duplicate_name', `name already exists in ${table}`, {
-      fieldErrors: { name: 'duplicate' },
-    });
+    return new RequestError(
+      'duplicate_name',
+      `name already exists in ${table}`,
+      {
+        fieldErrors: { name: 'duplicate' },
+      },
+    );
   }
   if (constraint === 'invoices_number_per_year') {
-    return new ApiError(
+    return new RequestError(
       'duplicate_invoice_number',
       'invoiceNo already exists in the year of invoiceDate',
       { fieldErrors: { invoiceNo: 'duplicate' } },

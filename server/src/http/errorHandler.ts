@@ -2,33 +2,38 @@ import type { ErrorRequestHandler } from 'express';
 import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
 
-import { MAX_JSON_BYTES } from '@kulis/domain';
+import { ERROR_STATUSES, MAX_JSON_BYTES, RequestError } from '@kulis/domain';
 
-import { ApiError } from './apiError';
 import { convertConstraintError } from './constraintErrors';
 import { isDatabaseUnavailableError, isDiskFullError } from './outageErrors';
 
 /** Express and body-parser set status; Node and pg set code. */
 type ThrownError = Error & { status?: number; code?: string };
 
-function convertError(error: ThrownError): ApiError {
-  if (error instanceof ApiError) {
+function convertError(error: ThrownError): RequestError {
+  if (error instanceof RequestError) {
     return error;
   }
   if (isDiskFullError(error)) {
-    return new ApiError('storage_full', 'The server has no free disk space');
+    return new RequestError(
+      'storage_full',
+      'The server has no free disk space',
+    );
   }
   if (isDatabaseUnavailableError(error)) {
-    return new ApiError('database_unavailable', 'The database is unavailable');
+    return new RequestError(
+      'database_unavailable',
+      'The database is unavailable',
+    );
   }
   if (error.status === 413) {
-    return new ApiError(
+    return new RequestError(
       'request_too_large',
       `The JSON body exceeds ${MAX_JSON_BYTES} bytes (1 MB)`,
     );
   }
   if (error.status !== undefined && error.status >= 400 && error.status < 500) {
-    return new ApiError(
+    return new RequestError(
       'malformed_request',
       `Malformed request: ${error.message}`,
     );
@@ -36,7 +41,8 @@ function convertError(error: ThrownError): ApiError {
   const constraintError =
     error instanceof DatabaseError ? convertConstraintError(error) : undefined;
   return (
-    constraintError ?? new ApiError('internal_error', 'Internal server error')
+    constraintError ??
+    new RequestError('internal_error', 'Internal server error')
   );
 }
 
@@ -46,8 +52,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       next(error);
       return;
     }
-    const { status, body } = convertError(error);
-    if (status >= 500 && !(error instanceof ApiError)) {
+    const { body } = convertError(error);
+    const status = ERROR_STATUSES[body.code];
+    if (status >= 500 && !(error instanceof RequestError)) {
       // The detail property of a pg error holds row values, so the error object is not logged.
       logger.error(
         {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestExpense } from '@kulis/dev/testing/officeFactories';
-import { getDefaultWarehouseId } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
+import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
   disableUser,
@@ -90,7 +90,7 @@ test('a repeated DELETE does not delete a record created since', async () => {
   expect(await fetchAmounts()).toEqual(['2.00']);
 });
 
-test('the same key with another payload is refused', async () => {
+test('the same key with another payload is rejected', async () => {
   await postExpense();
 
   const response = await postExpense({ amount: '200.00' });
@@ -98,7 +98,7 @@ test('the same key with another payload is refused', async () => {
   expect(response.body.code).toBe('idempotency_key_reused');
 });
 
-test('the same key and payload on another route is refused', async () => {
+test('the same key and payload on another route is rejected', async () => {
   const postName = path =>
     server.managerClient
       .post(path)
@@ -111,7 +111,7 @@ test('the same key and payload on another route is refused', async () => {
   expect(response.body.code).toBe('idempotency_key_reused');
 });
 
-test('a refusal does not use up the key', async () => {
+test('a rejection does not use up the key', async () => {
   await postExpense({ warehouseId: randomUUID() }).expect(422);
 
   await postExpense().expect(201);
@@ -144,6 +144,6 @@ test('a disabled account gets no replay', async () => {
   expect(response.body.code).toBe('disabled');
 });
 
-test('a key that is not a UUID is refused', async () => {
+test('a key that is not a UUID is rejected', async () => {
   await postExpense().set('Idempotency-Key', '42').expect(400);
 });

@@ -3,10 +3,9 @@ import { createHash } from 'node:crypto';
 import type { Request } from 'express';
 import type { PoolClient } from 'pg';
 
-import { idSchema } from '@kulis/domain';
+import { idSchema, RequestError } from '@kulis/domain';
 
 import type { Database } from '../db/pool';
-import { ApiError } from './apiError';
 
 const RECORD_LIFETIME = '90 days';
 
@@ -21,7 +20,7 @@ export function getIdempotencyKey(request: Request): string | undefined {
     .optional()
     .safeParse(request.headers['idempotency-key']);
   if (!result.success) {
-    throw new ApiError(
+    throw new RequestError(
       'malformed_request',
       'The Idempotency-Key header must be a UUID',
     );
@@ -82,7 +81,7 @@ export async function findRecordedResponse<Body>(
     [request.userId, request.key, request.requestHash],
   );
   if (rows[0]?.isSameRequest === false) {
-    throw new ApiError(
+    throw new RequestError(
       'idempotency_key_reused',
       `Idempotency-Key ${request.key} was used with another payload`,
     );

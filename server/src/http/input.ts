@@ -1,9 +1,12 @@
 import type { Request } from 'express';
 import type { z } from 'zod';
 
-import { collectFieldErrors, idSchema } from '@kulis/domain';
-
-import { ApiError, createValidationError } from './apiError';
+import {
+  collectFieldErrors,
+  createValidationError,
+  idSchema,
+  RequestError,
+} from '@kulis/domain';
 
 /** Parses a request body or query. An absent body counts as an empty object. */
 export function parseInput<Output>(
@@ -20,7 +23,7 @@ export function parseInput<Output>(
 export function getIdParameter(request: Request, name: string): string {
   const result = idSchema.safeParse(request.params[name]);
   if (!result.success) {
-    throw new ApiError('not_found', `Path parameter ${name} is not a UUID`);
+    throw new RequestError('not_found', `Path parameter ${name} is not a UUID`);
   }
   return result.data;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -26,7 +26,7 @@ test.each([
   expect(response.body.code).toBe('malformed_request');
 });
 
-test('a body over 1 MB is refused with the limit named', async () => {
+test('a body over 1 MB is rejected with the limit named', async () => {
   await patchProfile('json', { terms: 'x'.repeat(1024 * 1024) }).expect(413, {
     code: 'request_too_large',
     message: 'The JSON body exceeds 1048576 bytes (1 MB)',

@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import {
   prepareExampleRequest,
   sendExampleRequest,
-} from '@kulis/dev/testing/exampleRequests';
-import { listRegisteredRoutes } from '@kulis/dev/testing/registeredRoutes';
-import { ROUTE_EXAMPLES } from '@kulis/dev/testing/routeExamples';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/api/exampleRequests';
+import { listRegisteredRoutes } from '@kulis/dev/testing/api/registeredRoutes';
+import { ROUTE_EXAMPLES } from '@kulis/dev/testing/api/routeExamples';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const SEED = 20270201;
 
-// Values that a field can accept come last, because an accepted write can put the record in a state that refuses the rest.
+// Values that a field can accept come last, because an accepted write can put the record in a state that rejects the rest.
 const MALFORMED_VALUES = [
   'a\u0000b',
   '\ud800',

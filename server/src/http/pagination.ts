@@ -1,8 +1,6 @@
 import type { z } from 'zod';
 
-import type { Page } from '@kulis/domain';
-
-import { createValidationError } from './apiError';
+import { createValidationError, type Page } from '@kulis/domain';
 
 /** Returns the sort key of the previous page's last row, or undefined for the first page. */
 export function decodeCursor<SortKey>(

@@ -2,8 +2,11 @@ import {
   advanceSale,
   createTestSale,
   fetchSale,
-} from '@kulis/dev/testing/saleFactories';
-import { setServerTime, setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import {
+  setServerTime,
+  setUpTestServer,
+} from '@kulis/dev/testing/server/testServer';
 
 import { dispatchDueSales, startDispatchJob } from './dispatchJob';
 

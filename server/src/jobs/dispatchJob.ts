@@ -2,8 +2,8 @@ import { getBusinessDate } from '@kulis/domain';
 
 import type { ServerContext } from '../context';
 import { runTransaction } from '../db/transaction';
-import { lockSaleDueForDispatch } from '../features/sales/statusRepository';
-import { dispatchSale } from '../features/sales/statusService';
+import { lockSaleDueForDispatch } from '../features/saleWorkflow/dispatchRepository';
+import { dispatchSale } from '../features/saleWorkflow/statusService';
 import { type PeriodicJob, startPeriodicJob } from './periodicJob';
 
 const DISPATCH_INTERVAL_MS = 60_000;

@@ -3,8 +3,11 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { logIn, refreshTokens } from '@kulis/dev/testing/accountRequests';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import {
+  logIn,
+  refreshTokens,
+} from '@kulis/dev/testing/accounts/accountRequests';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { purgeExpiredData } from './purgeJob';
 

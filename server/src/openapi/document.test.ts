@@ -1,9 +1,9 @@
 import {
   prepareExampleRequest,
   sendExampleRequest,
-} from '@kulis/dev/testing/exampleRequests';
-import { listRegisteredRoutes } from '@kulis/dev/testing/registeredRoutes';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/api/exampleRequests';
+import { listRegisteredRoutes } from '@kulis/dev/testing/api/registeredRoutes';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import committedDocument from '../../../docs/openapi.json';
 import { buildOpenApiDocument } from './document';
@@ -20,7 +20,7 @@ const operationsByRoute = Object.fromEntries(
 
 const server = setUpTestServer();
 
-async function listRefusedRoutes(client, errorCode) {
+async function listRejectedRoutes(client, errorCode) {
   const routes = Object.keys(operationsByRoute);
   const responses = await Promise.all(
     routes.map(route =>
@@ -48,15 +48,15 @@ test('the document covers exactly the registered routes', () => {
   );
 });
 
-test('the routes documented for managers are those that refuse staff', async () => {
+test('the routes documented for managers are those that reject staff', async () => {
   expect(
-    await listRefusedRoutes(server.staffClient, 'manager_required'),
+    await listRejectedRoutes(server.staffClient, 'manager_required'),
   ).toEqual(listDocumentedRoutes(({ access }) => access === 'manager'));
 });
 
-test('the routes documented with a token are those that refuse anonymous callers', async () => {
+test('the routes documented with a token are those that reject anonymous callers', async () => {
   expect(
-    await listRefusedRoutes(server.anonymousClient, 'unauthenticated'),
+    await listRejectedRoutes(server.anonymousClient, 'unauthenticated'),
   ).toEqual(listDocumentedRoutes(({ access }) => access !== 'public'));
 });
 

@@ -5,8 +5,9 @@ import {
   MEDIA_OPERATIONS,
   SUGGESTION_OPERATIONS,
 } from './fileOperations';
-import { FINANCE_OPERATIONS, PURCHASE_OPERATIONS } from './officeOperations';
+import { FINANCE_OPERATIONS } from './financeOperations';
 import type { Operation } from './operation';
+import { PURCHASE_OPERATIONS } from './purchaseOperations';
 import { INVOICE_OPERATIONS, SALE_OPERATIONS } from './saleOperations';
 
 export const OPERATIONS_BY_TAG: Record<string, Operation[]> = {

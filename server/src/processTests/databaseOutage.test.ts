@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { logIn } from '@kulis/dev/testing/accountRequests';
+import { logIn } from '@kulis/dev/testing/accounts/accountRequests';
 import {
   interruptRequest,
   startDatabaseProxy,
   terminateServerConnections,
-} from '@kulis/dev/testing/databaseFaults';
-import { setUpTestDeployment } from '@kulis/dev/testing/testServerProcesses';
+} from '@kulis/dev/testing/server/databaseFaults';
+import { setUpTestDeployment } from '@kulis/dev/testing/server/testServerProcesses';
 
 const KEY = randomUUID();
 const UNAVAILABLE_BODY = {

@@ -1,12 +1,15 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
 import {
   interruptRequest,
   terminateServerConnections,
-} from '@kulis/dev/testing/databaseFaults';
-import { createPhotoBytes } from '@kulis/dev/testing/mediaFactories';
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestDeployment } from '@kulis/dev/testing/testServerProcesses';
+} from '@kulis/dev/testing/server/databaseFaults';
+import { setUpTestDeployment } from '@kulis/dev/testing/server/testServerProcesses';
 
 const PHONE_COUNT = 4;
 const ITEMS_PER_PHONE = 15;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createPdfBytes } from '@kulis/dev/testing/mediaFactories';
-import { setUpTestDeployment } from '@kulis/dev/testing/testServerProcesses';
+import { createPdfBytes } from '@kulis/dev/testing/media/mediaFactories';
+import { setUpTestDeployment } from '@kulis/dev/testing/server/testServerProcesses';
 
 const KEY = randomUUID();
 
@@ -14,7 +14,7 @@ let markerPath;
 beforeEach(async () => {
   markerPath = path.join(deployment.storage.mediaDirectory, 'full-disk');
   server = await deployment.startServer({
-    NODE_OPTIONS: `--require "${require.resolve('@kulis/dev/testing/fullDiskPreload.js')}"`,
+    NODE_OPTIONS: `--require "${require.resolve('@kulis/dev/testing/server/fullDiskPreload.js')}"`,
     FULL_DISK_MARKER: markerPath,
   });
   await writeFile(markerPath, '1000');

@@ -5,10 +5,10 @@ import {
   fetchSalesWithToken,
   logIn,
   refreshTokens,
-} from '@kulis/dev/testing/accountRequests';
-import { interruptRequest } from '@kulis/dev/testing/databaseFaults';
-import { setUpTestDeployment } from '@kulis/dev/testing/testServerProcesses';
-import { TEST_PASSWORD } from '@kulis/dev/testing/testUsers';
+} from '@kulis/dev/testing/accounts/accountRequests';
+import { TEST_PASSWORD } from '@kulis/dev/testing/accounts/testUsers';
+import { interruptRequest } from '@kulis/dev/testing/server/databaseFaults';
+import { setUpTestDeployment } from '@kulis/dev/testing/server/testServerProcesses';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 const deployment = setUpTestDeployment();

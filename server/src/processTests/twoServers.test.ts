@@ -4,14 +4,14 @@ import {
   fetchSalesWithToken,
   logIn,
   refreshTokens,
-} from '@kulis/dev/testing/accountRequests';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
+} from '@kulis/dev/testing/accounts/accountRequests';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
 import {
   advanceSale,
   createTestSale,
   fetchSale,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestDeployment } from '@kulis/dev/testing/testServerProcesses';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestDeployment } from '@kulis/dev/testing/server/testServerProcesses';
 
 const deployment = setUpTestDeployment();
 let firstServer;

@@ -6,7 +6,7 @@ import { fileStore } from './fileStore';
 jest.mock('react-native-blob-util', () => {
   const {
     FakeBlobFileSystem,
-  } = require('@kulis/dev/testing/FakeBlobFileSystem');
+  } = require('@kulis/dev/testing/device/FakeBlobFileSystem');
   return {
     fs: new FakeBlobFileSystem(),
     base64: { decode: atob },

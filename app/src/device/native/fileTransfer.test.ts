@@ -5,7 +5,7 @@ import { fileTransfer } from './fileTransfer';
 jest.mock('react-native-blob-util', () => {
   const {
     FakeBlobFileSystem,
-  } = require('@kulis/dev/testing/FakeBlobFileSystem');
+  } = require('@kulis/dev/testing/device/FakeBlobFileSystem');
   return {
     fs: new FakeBlobFileSystem(),
     config: jest.fn(),

@@ -20,7 +20,7 @@ test.each([
 });
 
 test.each(['101', '-1', '1.250', '2 0', 'KDV', '20 TL'])(
-  'the typed VAT rate "%s" is refused',
+  'the typed VAT rate "%s" is rejected',
   text => {
     expect(vatRate.safeParse(text).error.issues[0].message).toBe(
       'invalid_vat_rate',
@@ -29,7 +29,7 @@ test.each(['101', '-1', '1.250', '2 0', 'KDV', '20 TL'])(
 );
 
 test.each(['0', '366', '1,5', 'week'])(
-  'the typed validity "%s" is refused',
+  'the typed validity "%s" is rejected',
   text => {
     expect(quoteValidityDays.safeParse(text).error.issues[0].message).toBe(
       'invalid_validity_days',

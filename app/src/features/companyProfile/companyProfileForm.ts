@@ -3,7 +3,7 @@ import { z } from 'zod';
 import {
   type CompanyProfile,
   type CompanyProfileChanges,
-  companyProfileChangesSchema,
+  companyProfileFieldsSchema,
   formatIban,
   formatVatRate,
   type Language,
@@ -11,7 +11,7 @@ import {
 } from '@kulis/domain';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
-const fieldSchemas = companyProfileChangesSchema.shape;
+const fieldSchemas = companyProfileFieldsSchema.shape;
 
 /** Accepts a comma or a dot as the decimal separator, and a percent sign on either side. */
 const typedVatRateSchema = z
@@ -34,7 +34,7 @@ const typedValidityDaysSchema = z
   )
   .pipe(fieldSchemas.quoteValidityDays);
 
-export const companyProfileFormSchema = companyProfileChangesSchema.extend({
+export const companyProfileFormSchema = companyProfileFieldsSchema.extend({
   quoteValidityDays: typedValidityDaysSchema,
   vatRate: typedVatRateSchema,
 });

@@ -10,6 +10,9 @@ const en = {
   iban: 'IBAN',
   quoteValidityDays: 'Quote validity (days)',
   terms: 'Terms',
+  writes: {
+    updateCompanyProfile: 'Company details edited',
+  },
 };
 
 const tr: typeof en = {
@@ -25,6 +28,9 @@ const tr: typeof en = {
   iban: 'IBAN',
   quoteValidityDays: 'Teklif geçerliliği (gün)',
   terms: 'Koşullar',
+  writes: {
+    updateCompanyProfile: 'Şirket bilgileri düzenleme',
+  },
 };
 
 export const companyProfileStrings = { en, tr };

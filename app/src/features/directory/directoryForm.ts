@@ -2,19 +2,15 @@ import {
   type Firm,
   type FirmInput,
   foldName,
+  hasFields,
   type NamedReference,
+  pickChangedFields,
   type Warehouse,
   type WarehouseInput,
 } from '@kulis/domain';
-import {
-  hasFields,
-  pickChangedFields,
-} from '@kulis/app/src/forms/changedFields';
 import type { EditedRecord } from '@kulis/app/src/forms/useEditedRecord';
-import type {
-  FirmOperation,
-  WarehouseOperation,
-} from '@kulis/app/src/sync/operations';
+
+import type { FirmOperation, WarehouseOperation } from './writeHandlers';
 
 /** id is absent for a firm that an unsent sale will create. */
 interface KnownName {
@@ -44,7 +40,7 @@ export function isNameAvailable(
 
 /**
  * Returns null when nothing has changed. Creating an archived name becomes an update of that record: the server
- * would restore it under its old id, and refuse the queued writes that reference the generated one.
+ * would restore it under its old id, and reject the queued writes that reference the generated one.
  */
 export function buildWarehouseOperation(
   fields: WarehouseInput,

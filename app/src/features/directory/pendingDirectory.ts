@@ -7,12 +7,19 @@ import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
 import { sortByName } from './pendingReferenceData';
 
+export const BLANK_FIRM_DETAILS = {
+  taxOffice: null,
+  taxNo: null,
+  phone: null,
+  email: null,
+};
+
 export function applyWarehouseWrites(
   warehouses: Warehouse[],
   writes: PendingWrite[],
 ): LocalRecord<Warehouse>[] {
   const warehouseWrites = writes.filter(
-    write => 'warehouseId' in write.operation,
+    write => write.partitionType === 'warehouse',
   );
   return sortByName(
     applyRecordWrites(warehouses, warehouseWrites, applyWarehouseWrite),
@@ -23,7 +30,7 @@ export function applyFirmWrites(
   firms: Firm[],
   writes: PendingWrite[],
 ): LocalRecord<Firm>[] {
-  const firmWrites = writes.filter(write => 'firmId' in write.operation);
+  const firmWrites = writes.filter(write => write.partitionType === 'firm');
   return sortByName(applyRecordWrites(firms, firmWrites, applyFirmWrite));
 }
 
@@ -31,7 +38,9 @@ export function applyFirmWrites(
 export function listPendingFirmNames(writes: PendingWrite[]): string[] {
   return writes.flatMap(
     ({ operation }) =>
-      ('firmName' in operation && operation.body.newFirmName) || [],
+      ((operation.type === 'createSale' || operation.type === 'updateSale') &&
+        operation.body.newFirmName) ||
+      [],
   );
 }
 
@@ -53,10 +62,7 @@ function applyFirmWrite(
 ): Firm | undefined {
   if (operation.type === 'createFirm') {
     return {
-      taxOffice: null,
-      taxNo: null,
-      phone: null,
-      email: null,
+      ...BLANK_FIRM_DETAILS,
       ...operation.body,
       id: operation.firmId,
       isArchived: false,

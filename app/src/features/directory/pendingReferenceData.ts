@@ -13,23 +13,27 @@ export function applyReferenceWrites(
 ): ReferenceData {
   let { firms, warehouses, vatRate } = referenceData;
   for (const { operation } of writes.filter(write => !write.failure)) {
-    if ('firmId' in operation) {
-      firms = applyChange(
-        firms,
-        operation.firmId,
-        'body' in operation ? operation.body : null,
-      );
-    } else if ('warehouseId' in operation) {
-      warehouses = applyChange(
-        warehouses,
-        operation.warehouseId,
-        'body' in operation ? operation.body : null,
-      );
-    } else if (
-      operation.type === 'updateCompanyProfile' &&
-      operation.body.vatRate !== undefined
-    ) {
-      vatRate = operation.body.vatRate;
+    switch (operation.type) {
+      case 'createFirm':
+      case 'updateFirm':
+        firms = applyChange(firms, operation.firmId, operation.body);
+        break;
+      case 'deleteFirm':
+        firms = removeById(firms, operation.firmId);
+        break;
+      case 'createWarehouse':
+      case 'updateWarehouse':
+        warehouses = applyChange(
+          warehouses,
+          operation.warehouseId,
+          operation.body,
+        );
+        break;
+      case 'deleteWarehouse':
+        warehouses = removeById(warehouses, operation.warehouseId);
+        break;
+      case 'updateCompanyProfile':
+        vatRate = { vatRate, ...operation.body }.vatRate;
     }
   }
   return {
@@ -40,21 +44,16 @@ export function applyReferenceWrites(
   };
 }
 
-export function isReferenceWrite({ operation }: PendingWrite): boolean {
-  return (
-    'firmId' in operation ||
-    'warehouseId' in operation ||
-    operation.type === 'updateCompanyProfile'
-  );
+export function isReferenceWrite({ partitionType }: PendingWrite): boolean {
+  return ['firm', 'warehouse', 'companyProfile'].includes(partitionType);
 }
 
-/** changes is null for a deletion. */
 function applyChange(
   references: NamedReference[],
   id: string,
-  changes: WarehouseChanges | null,
+  changes: WarehouseChanges,
 ): NamedReference[] {
-  if (!changes || changes.isArchived) {
+  if (changes.isArchived) {
     return removeById(references, id);
   }
   return changes.name

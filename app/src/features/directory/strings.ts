@@ -31,6 +31,14 @@ const en = {
     deleteMessage:
       'If this firm has sales, it is archived instead: those sales keep it, and you can restore it.',
   },
+  writes: {
+    createWarehouse: 'New warehouse',
+    updateWarehouse: 'Warehouse edited',
+    deleteWarehouse: 'Warehouse deleted',
+    createFirm: 'New firm',
+    updateFirm: 'Firm edited',
+    deleteFirm: 'Firm deleted',
+  },
 };
 
 const tr: typeof en = {
@@ -66,6 +74,14 @@ const tr: typeof en = {
     delete: 'Firmayı sil',
     deleteMessage:
       'Bu firmanın satışı varsa silinmez, arşivlenir: o satışlarda kalır ve geri yüklenebilir.',
+  },
+  writes: {
+    createWarehouse: 'Yeni depo',
+    updateWarehouse: 'Depo düzenleme',
+    deleteWarehouse: 'Depo silme',
+    createFirm: 'Yeni firma',
+    updateFirm: 'Firma düzenleme',
+    deleteFirm: 'Firma silme',
   },
 };
 

@@ -7,17 +7,16 @@ import {
   foldName,
   formatAmount,
   getMonth,
+  hasFields,
   type IsoDate,
   type IsoMonth,
   type Language,
   matchesSearch,
-} from '@kulis/domain';
-import {
-  hasFields,
   pickChangedFields,
-} from '@kulis/app/src/forms/changedFields';
+} from '@kulis/domain';
 import type { EditedRecord } from '@kulis/app/src/forms/useEditedRecord';
-import type { ExpenseOperation } from '@kulis/app/src/sync/operations';
+
+import type { ExpenseOperation } from './writeHandlers';
 
 /** amount is the typed text in the form, and Money once parsed. */
 export type ExpenseFormValues = z.output<typeof expenseFieldsSchema>;

@@ -1,7 +1,7 @@
 import {
   buildExpenseCreation,
   buildPendingWrite,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
 import { applyExpenseWrites } from './pendingExpenses';
 

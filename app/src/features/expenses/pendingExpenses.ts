@@ -11,7 +11,9 @@ export function applyExpenseWrites(
   expenses: Expense[],
   writes: PendingWrite[],
 ): LocalExpense[] {
-  const expenseWrites = writes.filter(write => 'expenseId' in write.operation);
+  const expenseWrites = writes.filter(
+    write => write.partitionType === 'expense',
+  );
   return applyRecordWrites(expenses, expenseWrites, applyExpenseWrite);
 }
 

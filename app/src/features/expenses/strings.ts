@@ -15,6 +15,11 @@ const en = {
   note: 'Note',
   delete: 'Delete expense',
   deleteTitle: 'Delete this expense?',
+  writes: {
+    createExpense: 'New expense',
+    updateExpense: 'Expense edited',
+    deleteExpense: 'Expense deleted',
+  },
 };
 
 const tr: typeof en = {
@@ -35,6 +40,11 @@ const tr: typeof en = {
   note: 'Not',
   delete: 'Gideri sil',
   deleteTitle: 'Bu gider silinsin mi?',
+  writes: {
+    createExpense: 'Yeni gider',
+    updateExpense: 'Gider düzenleme',
+    deleteExpense: 'Gider silme',
+  },
 };
 
 export const expensesStrings = { en, tr };

@@ -1,4 +1,4 @@
-import { buildInvoice } from '@kulis/dev/testing/officeFixtures';
+import { buildInvoice } from '@kulis/dev/testing/invoices/invoiceFixtures';
 
 import { buildInvoiceOperation, getInvoiceValues } from './invoiceForm';
 

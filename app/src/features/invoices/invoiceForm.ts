@@ -4,23 +4,17 @@ import { z } from 'zod';
 import {
   createTypedAmountSchema,
   formatAmount,
+  hasFields,
   type Invoice,
   type InvoiceChanges,
   invoiceFieldsSchema,
   type IsoDate,
   type Language,
-} from '@kulis/domain';
-import {
-  hasFields,
   pickChangedFields,
-} from '@kulis/app/src/forms/changedFields';
-import type { OperationOfType } from '@kulis/app/src/sync/operations';
+} from '@kulis/domain';
+import type { InvoiceOperation } from '@kulis/app/src/features/sales/operations';
 
 import type { InvoiceSaleFields } from './pendingInvoices';
-
-export type InvoiceOperation = OperationOfType<
-  'createInvoice' | 'updateInvoice'
->;
 
 /** amount is the typed text in the form, and Money after parsing. */
 export type InvoiceFormValues = z.output<typeof invoiceFieldsSchema> & {

@@ -1,6 +1,6 @@
 import { SALE_STATUSES } from '@kulis/domain';
-import { buildInvoice } from '@kulis/dev/testing/officeFixtures';
-import { buildSaleHeader } from '@kulis/dev/testing/saleFixtures';
+import { buildInvoice } from '@kulis/dev/testing/invoices/invoiceFixtures';
+import { buildSaleHeader } from '@kulis/dev/testing/sales/saleFixtures';
 
 import {
   countWaitingDays,

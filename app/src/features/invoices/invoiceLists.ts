@@ -7,11 +7,9 @@ import {
   getMonth,
   type IsoDate,
   type IsoMonth,
+  type SaleState,
 } from '@kulis/domain';
-import type {
-  LocalSaleHeader,
-  SaleListItem,
-} from '@kulis/app/src/features/sales/localSale';
+import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
 import { groupItems } from '@kulis/app/src/utils/collections';
 
 import type { LocalInvoice } from './pendingInvoices';
@@ -29,7 +27,7 @@ export function selectAwaitingSales(sales: SaleListItem[]): SaleListItem[] {
 
 /** Returns 0 when the phone's clock is behind the server's. */
 export function countWaitingDays(
-  sale: LocalSaleHeader,
+  sale: SaleState,
   today: IsoDate,
   timeZone: string,
 ): number {

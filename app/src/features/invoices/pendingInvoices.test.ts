@@ -1,6 +1,6 @@
-import { buildInvoice } from '@kulis/dev/testing/officeFixtures';
-import { buildSaleHeader } from '@kulis/dev/testing/saleFixtures';
-import { buildPendingWrite } from '@kulis/dev/testing/writeFactories';
+import { buildInvoice } from '@kulis/dev/testing/invoices/invoiceFixtures';
+import { buildSaleHeader } from '@kulis/dev/testing/sales/saleFixtures';
+import { buildPendingWrite } from '@kulis/dev/testing/sync/writeFactories';
 
 import { applyInvoiceWrites } from './pendingInvoices';
 

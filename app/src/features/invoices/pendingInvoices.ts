@@ -2,9 +2,9 @@ import {
   type Invoice,
   type InvoiceListItem,
   type Money,
+  type SaleState,
   ZERO_MONEY,
 } from '@kulis/domain';
-import type { LocalSaleHeader } from '@kulis/app/src/features/sales/localSale';
 import {
   getSyncState,
   groupWrites,
@@ -14,7 +14,7 @@ import {
 
 /** What the invoice screens show of a sale. */
 export interface InvoiceSaleFields extends Pick<
-  LocalSaleHeader,
+  SaleState,
   'saleNumber' | 'firmName' | 'projectName'
 > {
   approvedAmount: Money;
@@ -25,7 +25,7 @@ export type LocalInvoice = Invoice &
   InvoiceSaleFields & { syncState: SyncState };
 
 export function getInvoiceSaleFields(
-  sale: Pick<LocalSaleHeader, keyof InvoiceSaleFields>,
+  sale: Pick<SaleState, keyof InvoiceSaleFields>,
 ): InvoiceSaleFields {
   const { saleNumber, firmName, projectName, approvedAmount } = sale;
   return {
@@ -43,7 +43,7 @@ export function getInvoiceSaleFields(
 export function applyInvoiceWrites(
   serverInvoices: InvoiceListItem[],
   writes: PendingWrite[],
-  pendingSales: LocalSaleHeader[],
+  pendingSales: SaleState[],
 ): LocalInvoice[] {
   const saleFieldsById = new Map(
     pendingSales.map(sale => [sale.id, getInvoiceSaleFields(sale)]),

@@ -30,7 +30,11 @@ const en = {
     attachPdf: 'Attach PDF',
     replacePdf: 'Replace PDF',
     pdfHint: 'A PDF file of up to 10 MB.',
-    pdfRefused: '“{{fileName}}” was not attached. {{reason}}',
+    pdfRejected: '“{{fileName}}” was not attached. {{reason}}',
+  },
+  writes: {
+    createInvoice: 'New invoice',
+    updateInvoice: 'Invoice edited',
   },
 };
 
@@ -67,7 +71,11 @@ const tr: typeof en = {
     attachPdf: 'PDF ekle',
     replacePdf: 'PDF’yi değiştir',
     pdfHint: 'En fazla 10 MB boyutunda bir PDF dosyası.',
-    pdfRefused: '“{{fileName}}” eklenmedi. {{reason}}',
+    pdfRejected: '“{{fileName}}” eklenmedi. {{reason}}',
+  },
+  writes: {
+    createInvoice: 'Yeni fatura',
+    updateInvoice: 'Fatura düzenleme',
   },
 };
 

@@ -1,8 +1,8 @@
-import { buildPurchase } from '@kulis/dev/testing/officeFixtures';
+import { buildPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
 import {
   buildPendingWrite,
   buildPurchaseCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
 import { applyPurchaseWrites } from './pendingPurchases';
 

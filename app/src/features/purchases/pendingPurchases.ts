@@ -12,7 +12,7 @@ export function applyPurchaseWrites(
   writes: PendingWrite[],
 ): LocalPurchase[] {
   const purchaseWrites = writes.filter(
-    write => 'purchaseId' in write.operation,
+    write => write.partitionType === 'purchase',
   );
   const projectNamesBySaleId = getRenamedProjects(writes);
   return applyRecordWrites(serverPurchases, purchaseWrites, applyWrite).map(

@@ -1,18 +1,17 @@
 import type { z } from 'zod';
 
 import {
+  hasFields,
   type NamedReference,
   nameSchema,
+  pickChangedFields,
   type Purchase,
   purchaseFieldsSchema,
 } from '@kulis/domain';
 import { getDefaultWarehouseId } from '@kulis/app/src/features/directory/warehouseOptions';
-import {
-  hasFields,
-  pickChangedFields,
-} from '@kulis/app/src/forms/changedFields';
 import type { EditedRecord } from '@kulis/app/src/forms/useEditedRecord';
-import type { PurchaseOperation } from '@kulis/app/src/sync/operations';
+
+import type { PurchaseOperation } from './writeHandlers';
 
 export const purchaseFormSchema = purchaseFieldsSchema.extend({
   projectName: nameSchema,

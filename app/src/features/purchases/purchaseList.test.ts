@@ -1,4 +1,4 @@
-import { buildPurchase } from '@kulis/dev/testing/officeFixtures';
+import { buildPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
 
 import {
   groupPurchasesByProject,

@@ -30,6 +30,11 @@ const en = {
     withoutSale: 'Without a sale',
     empty: 'Type the name of the project',
   },
+  writes: {
+    createPurchase: 'New purchase',
+    updatePurchase: 'Purchase edited',
+    deletePurchase: 'Purchase deleted',
+  },
 };
 
 const tr: typeof en = {
@@ -63,6 +68,11 @@ const tr: typeof en = {
     sales: 'Satışlar',
     withoutSale: 'Satışa bağlı değil',
     empty: 'Projenin adını yazın',
+  },
+  writes: {
+    createPurchase: 'Yeni proje alımı',
+    updatePurchase: 'Proje alımı düzenleme',
+    deletePurchase: 'Proje alımı silme',
   },
 };
 

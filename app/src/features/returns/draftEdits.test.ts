@@ -1,7 +1,7 @@
 import {
   buildReturnCheck,
   buildSaleLine,
-} from '@kulis/dev/testing/saleFixtures';
+} from '@kulis/dev/testing/sales/saleFixtures';
 
 import {
   buildCheckIn,

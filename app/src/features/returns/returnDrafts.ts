@@ -1,18 +1,14 @@
 import {
+  hasFields,
   type ReturnLine,
+  type ReturnLineIndex,
   type ReturnLineInput,
   type SaleLine,
   validateReturnLine,
 } from '@kulis/domain';
-import { hasFields } from '@kulis/app/src/forms/changedFields';
 import type { Draft, DraftChanges } from '@kulis/app/src/storage/draftsSlice';
 
-import {
-  hasSameResult,
-  isChecked,
-  type ReturnLineIndex,
-  toReturnLineInput,
-} from './returnLines';
+import { hasSameResult, isChecked, toReturnLineInput } from './returnLines';
 
 type Drafts = Record<string, Draft>;
 

@@ -1,5 +1,5 @@
 import { collectFieldErrors } from '@kulis/domain';
-import { buildSaleLine } from '@kulis/dev/testing/saleFixtures';
+import { buildSaleLine } from '@kulis/dev/testing/sales/saleFixtures';
 
 import {
   appendPhrase,
@@ -84,11 +84,11 @@ test.each([
     { condition: 'damaged', returnedQty: 0, remainder: 'missing' },
     { returnedQty: 'returned_required' },
   ],
-])('%j is refused with %j', (values, expectedErrors) => {
+])('%j is rejected with %j', (values, expectedErrors) => {
   expect(collectFieldErrors(parseValues(values).error)).toEqual(expectedErrors);
 });
 
-test('a note of 2,001 characters is refused', () => {
+test('a note of 2,001 characters is rejected', () => {
   expect(
     collectFieldErrors(parseValues({ note: 'a'.repeat(2001) }).error),
   ).toEqual({ note: 'note_too_long' });

@@ -13,7 +13,7 @@ import {
 
 export const REMAINDER_STATES = ['outstanding', 'missing'] as const;
 
-// Text that is not a number gives NaN, which is refused later and only while its field is shown.
+// Text that is not a number gives NaN, which is rejected later and only while its field is shown.
 const countSchema = z.number().catch(NaN);
 
 const valuesSchema = z.object({

@@ -1,23 +1,11 @@
 import {
+  hasFields,
+  pickChangedFields,
   resolveReturnLine,
-  type ReturnCheck,
   type ReturnLine,
   type ReturnLineInput,
   type SaleLine,
 } from '@kulis/domain';
-import {
-  hasFields,
-  pickChangedFields,
-} from '@kulis/app/src/forms/changedFields';
-
-/** Return lines by saleLineId. */
-export type ReturnLineIndex = Map<string, ReturnLine>;
-
-export function indexReturnLines(
-  returnCheck: ReturnCheck | null | undefined,
-): ReturnLineIndex {
-  return new Map(returnCheck?.lines.map(line => [line.saleLineId, line]));
-}
 
 /** Returns whether every unit of the line is accounted for. */
 export function isChecked(line: ReturnLine | null | undefined): boolean {

@@ -83,7 +83,7 @@ const en = {
     remote: 'Already saved',
     openCount: '{{count}} left to choose',
     status: 'Your last save needs a decision',
-    settle: 'Settle',
+    resolve: 'Settle',
   },
   list: {
     title: 'Return list',
@@ -103,6 +103,9 @@ const en = {
     notCharged: 'Damage and loss not charged yet',
     unchargedUnits_one: '{{count}} unit not charged yet',
     unchargedUnits_other: '{{count}} units not charged yet',
+  },
+  writes: {
+    saveReturnCheck: 'Return check',
   },
 };
 
@@ -191,7 +194,7 @@ const tr: typeof en = {
     remote: 'Kayıtlı olan',
     openCount: '{{count}} seçim kaldı',
     status: 'Son kaydınız karar bekliyor',
-    settle: 'Karar ver',
+    resolve: 'Karar ver',
   },
   list: {
     title: 'İade listesi',
@@ -211,6 +214,9 @@ const tr: typeof en = {
     notCharged: 'Hasar ve kayıp bedeli henüz oluşturulmadı',
     unchargedUnits_one: '{{count}} adet için henüz bedel oluşturulmadı',
     unchargedUnits_other: '{{count}} adet için henüz bedel oluşturulmadı',
+  },
+  writes: {
+    saveReturnCheck: 'İade kontrolü',
   },
 };
 

@@ -36,7 +36,7 @@ describe.each(['en', 'tr'])('in %s', language => {
   );
 });
 
-test('a price above 1,000,000 is refused', () => {
+test('a price above 1,000,000 is rejected', () => {
   expect(parsePrice('1000000.01', 'en').error.issues).toMatchObject([
     { message: 'unit_price_too_large' },
   ]);

@@ -4,17 +4,12 @@ import {
   createTypedAmountSchema,
   formatAmount,
   type Language,
-  type SaleLine,
   saleLineFieldsSchema,
   unitPriceSchema,
 } from '@kulis/domain';
+import type { LineFields } from '@kulis/app/src/features/sales/operations';
 
 import { isUnpriced } from './lineRules';
-
-export type LineFields = Pick<
-  SaleLine,
-  'itemName' | 'quantity' | 'unitPrice' | 'photoKey'
->;
 
 export interface LineFormValues extends LineFields {
   /** The typed text. A blank price is saved as 0, to be entered later. */

@@ -8,7 +8,7 @@ import {
   ZERO_MONEY,
 } from '@kulis/domain';
 
-type Refusal = Pick<ErrorBody, 'code'>;
+type Rejection = Pick<ErrorBody, 'code'>;
 
 export function isUnpriced(line: Pick<SaleLine, 'unitPrice'>): boolean {
   return line.unitPrice === ZERO_MONEY;
@@ -21,17 +21,17 @@ export function listLinesToPrice(
   return canEditLines(sale.status) ? sale.lines.filter(isUnpriced) : [];
 }
 
-/** Returns the error with which the server would refuse any change to the lines; null if it would accept one. */
-export function getEditRefusal(
+/** Returns the error with which the server would reject any change to the lines; null if it would accept one. */
+export function getEditRejection(
   sale: Pick<SaleHeader, 'status'>,
-): Refusal | null {
+): Rejection | null {
   return canEditLines(sale.status) ? null : { code: 'lines_locked' };
 }
 
-/** Returns the error with which the server would refuse one more line; null if it would accept it. */
-export function getAdditionRefusal(
+/** Returns the error with which the server would reject one more line; null if it would accept it. */
+export function getAdditionRejection(
   sale: Pick<SaleHeader, 'status' | 'lineCount'>,
-): Refusal | null {
+): Rejection | null {
   const isFull = sale.lineCount >= MAX_LINES_PER_SALE;
-  return getEditRefusal(sale) ?? (isFull ? { code: 'too_many_lines' } : null);
+  return getEditRejection(sale) ?? (isFull ? { code: 'too_many_lines' } : null);
 }

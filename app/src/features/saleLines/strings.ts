@@ -27,6 +27,17 @@ const en = {
     moveToTop: 'Move to top',
     moveToBottom: 'Move to bottom',
   },
+  writes: {
+    addSaleLine: 'New line',
+    updateSaleLine: 'Line edited',
+    deleteSaleLine: 'Line deleted',
+    reorderSaleLines: 'Lines reordered',
+  },
+  unnamedPhotos: 'Photos to name',
+  deletedLine: 'Save adds the line again.',
+  unsavedLines_one: '{{count}} line is not saved yet',
+  unsavedLines_other: '{{count}} lines are not saved yet',
+  openUnsavedLine: 'Open',
 };
 
 const tr: typeof en = {
@@ -59,6 +70,17 @@ const tr: typeof en = {
     moveToTop: 'En üste taşı',
     moveToBottom: 'En alta taşı',
   },
+  writes: {
+    addSaleLine: 'Yeni kalem',
+    updateSaleLine: 'Kalem düzenleme',
+    deleteSaleLine: 'Kalem silme',
+    reorderSaleLines: 'Kalem sıralama',
+  },
+  unnamedPhotos: 'Adı bekleyen fotoğraflar',
+  deletedLine: 'Kaydederseniz kalem yeniden eklenir.',
+  unsavedLines_one: '{{count}} kalem henüz kaydedilmedi',
+  unsavedLines_other: '{{count}} kalem henüz kaydedilmedi',
+  openUnsavedLine: 'Aç',
 };
 
 export const saleLinesStrings = { en, tr };

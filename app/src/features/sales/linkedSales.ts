@@ -1,14 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { LinkedSale, User } from '@kulis/domain';
+import type { LinkedSale, SaleState, User } from '@kulis/domain';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { upsertById } from '@kulis/app/src/utils/collections';
 
-import type { LocalSale, LocalSaleHeader } from './localSale';
+import type { LocalSale } from './localSale';
 import { getCachedSale } from './saleCache';
 import { buildSaleListItems } from './saleListItems';
 
-export type LocalLinkedSale = Pick<LocalSaleHeader, keyof LinkedSale>;
+export type LocalLinkedSale = Pick<SaleState, keyof LinkedSale>;
 
 export interface LinkedSales {
   parentSale: LocalLinkedSale | null;

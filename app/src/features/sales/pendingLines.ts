@@ -1,59 +1,78 @@
-import { applyLineOrder, type SaleLine } from '@kulis/domain';
 import {
-  hasFields,
-  pickChangedFields,
-} from '@kulis/app/src/forms/changedFields';
-import type {
-  NewSaleLine,
-  SaleOperation,
-} from '@kulis/app/src/sync/operations';
+  applyLineChange,
+  applyLineOrder,
+  applyRecordChanges,
+  assertExpectedValues,
+  type LineChange,
+  type SaleLine,
+  ZERO_MONEY,
+} from '@kulis/domain';
 import {
   getSyncState,
   groupWrites,
+  type OperationOfType,
   type PendingWrite,
   type SyncState,
 } from '@kulis/app/src/sync/pendingWrite';
-import { removeById, updateById } from '@kulis/app/src/utils/collections';
+import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 
-/** Returns `lines` itself when the operation changes no line. */
+import type { LocalSale } from './localSale';
+import type { LineFields, LineOperation, NewSaleLine } from './operations';
+
+/** Returns `sale` itself when the operation changes no line. */
 export function applyLineOperation(
+  sale: LocalSale,
+  operation: LineOperation,
+): LocalSale {
+  const { lines, ...change } = planLineChange(sale.lines, operation);
+  return lines === sale.lines
+    ? sale
+    : { ...applyLineChange(sale, change), lines };
+}
+
+function planLineChange(
   lines: SaleLine[],
-  operation: SaleOperation,
-): SaleLine[] {
-  switch (operation.type) {
-    case 'createSale':
-      return lines.length > 0
-        ? lines
-        : (operation.body.lines ?? []).map((line, index) =>
-            createLine(operation.saleId, line, index),
-          );
-    case 'addSaleLine': {
-      const line = createLine(
-        operation.saleId,
-        { ...operation.body, id: operation.saleLineId },
-        lines.length,
-      );
-      return lines.some(({ id }) => id === line.id) ? lines : [...lines, line];
-    }
-    case 'updateSaleLine': {
-      const line = lines.find(({ id }) => id === operation.saleLineId);
-      return line && hasFields(pickChangedFields(line, operation.body))
-        ? updateById(lines, line.id, operation.body)
-        : lines;
-    }
-    case 'deleteSaleLine': {
-      const remainingLines = removeById(lines, operation.saleLineId);
-      return remainingLines.length < lines.length ? remainingLines : lines;
-    }
-    case 'reorderSaleLines': {
-      const orderedLines = applyLineOrder(lines, operation.body.saleLineIds);
-      return orderedLines.some((line, index) => line !== lines[index])
+  operation: LineOperation,
+): LineChange & { lines: SaleLine[] } {
+  if (operation.type === 'reorderSaleLines') {
+    const orderedLines = applyLineOrder(lines, operation.body.saleLineIds);
+    return {
+      lines: orderedLines.some((line, index) => line !== lines[index])
         ? orderedLines
-        : lines;
-    }
-    default:
-      return lines;
+        : lines,
+    };
   }
+  const oldLine = lines.find(({ id }) => id === operation.saleLineId);
+  if (operation.type === 'addSaleLine') {
+    const line = createAddedLine(operation, lines.length);
+    return oldLine
+      ? { lines }
+      : { lines: [...lines, line], addedLines: [line] };
+  }
+  if (!oldLine) {
+    return { lines };
+  }
+  if (operation.type === 'deleteSaleLine') {
+    assertExpectedValues(oldLine, operation.expectedValues);
+    return { lines: removeById(lines, oldLine.id), removedLines: [oldLine] };
+  }
+  const line = applyRecordChanges(oldLine, operation.body);
+  return line === oldLine
+    ? { lines }
+    : {
+        lines: upsertById(lines, line),
+        removedLines: [oldLine],
+        addedLines: [line],
+      };
+}
+
+export function createInitialLines({
+  saleId,
+  body,
+}: OperationOfType<'createSale'>): SaleLine[] {
+  return (body.lines ?? []).map((line, index) =>
+    createLine(saleId, line, index),
+  );
 }
 
 export interface LineItem {
@@ -68,14 +87,25 @@ export function buildLineItems(
   writes: PendingWrite[],
 ): LineItem[] {
   const writesByEntity = groupWrites(writes, 'entityId');
-  const failedAdditions = writes.flatMap(({ operation, failure }) =>
-    failure && operation.type === 'addSaleLine' ? operation : [],
+  const failedLines = writes.flatMap(({ operation, failure, entityId }) =>
+    failure &&
+    operation.type === 'addSaleLine' &&
+    !lines.some(({ id }) => id === entityId)
+      ? createAddedLine(operation, lines.length)
+      : [],
   );
-  return failedAdditions.reduce(applyLineOperation, lines).map(line => ({
+  return [...lines, ...failedLines].map(line => ({
     id: line.id,
     line,
     syncState: getSyncState(writesByEntity.get(line.id) ?? []),
   }));
+}
+
+function createAddedLine(
+  { saleId, saleLineId, body }: OperationOfType<'addSaleLine'>,
+  position: number,
+): SaleLine {
+  return createLine(saleId, { ...body, id: saleLineId }, position);
 }
 
 function createLine(
@@ -90,4 +120,33 @@ function createLine(
     photoKey: line.photoKey ?? null,
     suggestedNames: line.suggestedNames ?? [],
   };
+}
+
+export type LineFormWrite = PendingWrite<
+  OperationOfType<'addSaleLine' | 'updateSaleLine'>
+>;
+
+/** Returns the whole line that the write's author saved. knownLine completes an update that lacks `fields`. */
+export function getWrittenLine(
+  { operation, subject }: LineFormWrite,
+  knownLine?: LineFields,
+): LineFields {
+  const {
+    itemName = subject,
+    quantity = 1,
+    unitPrice = ZERO_MONEY,
+    photoKey = null,
+  } = {
+    ...knownLine,
+    ...(operation.type === 'updateSaleLine' && operation.fields),
+    ...operation.body,
+  };
+  return { itemName, quantity, unitPrice, photoKey };
+}
+
+export function isLineFormWrite(write: PendingWrite): write is LineFormWrite {
+  return (
+    write.operation.type === 'addSaleLine' ||
+    write.operation.type === 'updateSaleLine'
+  );
 }

@@ -1,16 +1,16 @@
 import type { SaleDetail } from '@kulis/domain';
-import type { SaleOperation } from '@kulis/app/src/sync/operations';
 import {
   buildReturnCheck,
   buildSale,
   STAFF_USER,
   TIMESTAMP,
-} from '@kulis/dev/testing/saleFixtures';
+} from '@kulis/dev/testing/sales/saleFixtures';
 import {
   buildPendingWrite,
   buildSaleCreation,
-} from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sync/writeFactories';
 
+import type { SaleOperation } from './operations';
 import { applySaleWrites } from './pendingSale';
 
 const saleId = 'sale-1';

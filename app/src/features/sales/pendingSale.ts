@@ -1,215 +1,167 @@
 import {
-  calculateQuoteTotal,
-  canDispatch,
-  canEditLines,
-  canTransition,
+  applyApproval,
+  applyCancellation,
+  applyDispatch,
+  applyInvoice,
+  applyInvoiceChanges,
+  applyLineChange,
+  applyMarkSent,
+  applyReturnCheck,
+  applySaleChanges,
+  assertSaleDeletable,
+  createDraftSale,
   foldName,
-  isReturnCheckComplete,
-  resolveReturnLine,
+  indexReturnLines,
+  RequestError,
   type ReturnCheckInput,
-  type SaleStatus,
   type User,
-  ZERO_MONEY,
+  type WriteOrigin,
 } from '@kulis/domain';
-import {
-  hasFields,
-  pickChangedFields,
-} from '@kulis/app/src/forms/changedFields';
 import type {
   OperationOfType,
-  SaleOperation,
-} from '@kulis/app/src/sync/operations';
-import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+  PendingWrite,
+} from '@kulis/app/src/sync/pendingWrite';
 
 import { EMPTY_SALE_PARTS, type LocalSale } from './localSale';
-import { applyLineOperation } from './pendingLines';
-
-interface WriteOrigin {
-  author: User;
-  createdAt: string;
-}
+import { isSaleWrite, type SaleOperation } from './operations';
+import { applyLineOperation, createInitialLines } from './pendingLines';
 
 /**
  * Returns the sale as it will be once `writes`, the sale's partition, are sent; null if it will not exist.
- * A write that serverSale already contains has no second effect. A failed write has no effect, except that
- * a sale whose creation failed stays visible.
+ * A write that serverSale already contains has no second effect. A write that has failed or will be rejected has
+ * no effect, except that a sale whose creation failed stays visible.
  */
 export function applySaleWrites(
   serverSale: LocalSale | null,
   writes: PendingWrite[],
-  author: User,
+  user: User,
 ): LocalSale | null {
   let sale = serverSale;
-  for (const { operation, failure, createdAt } of writes) {
+  for (const { operation, failure, createdAt } of writes.filter(isSaleWrite)) {
+    const origin = { user, now: new Date(createdAt) };
     if (operation.type === 'createSale') {
-      sale ??= createLocalSale(operation, { author, createdAt });
-    } else if (sale && !failure && 'saleId' in operation) {
-      sale = applyOperation(sale, operation, { author, createdAt });
+      sale ??= createLocalSale(operation, origin);
+    } else if (sale && !failure) {
+      sale = predictOperation(sale, operation, origin).sale;
     }
   }
-  if (!sale || sale.lines === serverSale?.lines) {
+  if (
+    !sale ||
+    sale.lines === serverSale?.lines ||
+    sale.lines.length < sale.lineCount
+  ) {
     return sale;
   }
   return {
     ...sale,
-    lineCount: sale.lines.length,
-    quoteTotal: calculateQuoteTotal(sale.lines),
     coverPhotoKey: sale.lines.find(line => line.photoKey)?.photoKey ?? null,
   };
 }
 
+/** Returns the outcome of the operation on a server that has this copy of the sale. */
+export function predictOperation(
+  sale: LocalSale,
+  operation: SaleOperation,
+  origin: WriteOrigin,
+): { sale: LocalSale | null; isAccepted: boolean } {
+  try {
+    return {
+      sale: applySaleOperation(sale, operation, origin),
+      isAccepted: true,
+    };
+  } catch (error) {
+    if (error instanceof RequestError) {
+      return { sale, isAccepted: false };
+    }
+    throw error;
+  }
+}
+
 function createLocalSale(
   operation: OperationOfType<'createSale'>,
-  { author, createdAt }: WriteOrigin,
+  origin: WriteOrigin,
 ): LocalSale {
-  const { body } = operation;
+  const { saleId, body, firmName, warehouseName } = operation;
+  const draft = createDraftSale(
+    saleId,
+    body,
+    { firmId: body.firmId ?? null, firmName, warehouseName },
+    origin,
+  );
+  const lines = createInitialLines(operation);
   return {
+    ...applyLineChange(draft, { addedLines: lines }),
     ...EMPTY_SALE_PARTS,
-    id: operation.saleId,
-    saleNumber: null,
-    version: 0,
-    status: 'Draft',
-    firmId: body.firmId ?? null,
-    firmName: operation.firmName,
-    warehouseId: body.warehouseId,
-    warehouseName: operation.warehouseName,
-    projectName: body.projectName,
-    contactName: body.contactName ?? null,
-    deliveryAddress: body.deliveryAddress ?? null,
-    deliveryDate: body.deliveryDate,
-    returnDueDate: body.returnDueDate ?? null,
-    lines: applyLineOperation([], operation),
-    lineCount: 0,
-    coverPhotoKey: null,
-    quoteTotal: ZERO_MONEY,
-    approvedAmount: null,
-    currency: 'TRY',
-    parentSaleId: body.followUp?.parentSaleId ?? null,
-    followUpKind: body.followUp?.kind ?? null,
-    approvedAt: null,
-    dispatchedAt: null,
-    returnedAt: null,
-    createdBy: author.id,
-    createdAt,
-    updatedAt: createdAt,
+    lines,
   };
 }
 
-function applyOperation(
+function applySaleOperation(
   sale: LocalSale,
   operation: SaleOperation,
   origin: WriteOrigin,
 ): LocalSale | null {
   switch (operation.type) {
+    case 'createSale':
+      return sale;
     case 'updateSale':
-      return applySaleChanges(sale, operation);
+      return applyHeaderUpdate(sale, operation, origin);
     case 'deleteSale':
+      assertSaleDeletable(sale, operation.expectedValues);
       return null;
     case 'markSent':
-      return applyStatus(sale, 'QuoteSent');
+      return applyMarkSent(sale, operation.body, origin);
     case 'saveApproval':
-      return {
-        ...applyStatus(sale, 'Approved'),
-        approvedAmount: operation.body.approvedAmount,
-        approvedAt: sale.approvedAt ?? origin.createdAt,
-      };
+      return applyApproval(sale, operation.body, origin);
     case 'dispatchSale':
-      return canDispatch(sale)
-        ? { ...applyStatus(sale, 'OnRent'), dispatchedAt: origin.createdAt }
-        : sale;
-    case 'cancelSale': {
-      const hasNeverLeft =
-        operation.body.wasDispatched === false && !sale.returnCheck;
-      return {
-        ...applyStatus(sale, 'Cancelled'),
-        dispatchedAt: hasNeverLeft ? null : sale.dispatchedAt,
-      };
-    }
+      return applyDispatch(sale, operation.body ?? {}, origin);
+    case 'cancelSale':
+      return applyCancellation(sale, operation.body, origin);
     case 'saveReturnCheck':
-      return applyReturnCheck(sale, operation.body, origin);
+      return containsReturnSave(sale, operation.body, origin.user)
+        ? sale
+        : applyReturnCheck(sale, operation.body, origin);
     case 'createInvoice':
-      return {
-        ...applyStatus(sale, 'Invoiced'),
-        invoice: {
-          ...operation.body,
-          id: operation.invoiceId,
-          saleId: sale.id,
-        },
-      };
+      return applyInvoice(sale, { ...operation.body, id: operation.invoiceId });
     case 'updateInvoice':
-      return {
-        ...sale,
-        invoice: sale.invoice && { ...sale.invoice, ...operation.body },
-      };
-    default: {
-      const lines = applyLineOperation(sale.lines, operation);
-      return lines !== sale.lines && canEditLines(sale.status)
-        ? { ...sale, lines, status: 'Draft' }
-        : sale;
-    }
+      return { ...sale, invoice: applyInvoiceChanges(sale, operation.body) };
+    default:
+      return applyLineOperation(sale, operation);
   }
 }
 
-function applySaleChanges(
+function applyHeaderUpdate(
   sale: LocalSale,
   { body, firmName, warehouseName }: OperationOfType<'updateSale'>,
+  origin: WriteOrigin,
 ): LocalSale {
-  const { firmId, newFirmName, ...fields } = body;
+  const { firmId, newFirmName, ...changes } = body;
   const changesFirm = newFirmName
     ? foldName(newFirmName) !== foldName(sale.firmName)
     : firmId !== undefined;
-  return {
-    ...sale,
-    ...fields,
-    ...(changesFirm && { firmId: firmId ?? null, firmName }),
-    ...(fields.warehouseId && { warehouseName }),
-  };
-}
-
-function applyStatus(sale: LocalSale, status: SaleStatus): LocalSale {
-  return canTransition(sale.status, status) ? { ...sale, status } : sale;
-}
-
-function applyReturnCheck(
-  sale: LocalSale,
-  input: ReturnCheckInput,
-  { author, createdAt }: WriteOrigin,
-): LocalSale {
-  const storedLines = new Map(
-    sale.returnCheck?.lines.map(line => [line.saleLineId, line]),
+  return applySaleChanges(
+    sale,
+    {
+      ...changes,
+      ...(changesFirm && { firmId: firmId ?? null, firmName }),
+      ...(changes.warehouseId && { warehouseName }),
+    },
+    origin,
   );
-  const inputLines = new Map(input.lines.map(line => [line.saleLineId, line]));
-  const lines = sale.lines.flatMap(({ id, quantity }) => {
-    const inputLine = inputLines.get(id);
-    return inputLine
-      ? resolveReturnLine(inputLine, quantity)
-      : (storedLines.get(id) ?? []);
-  });
-  const isAlreadySaved =
-    sale.returnCheck !== null &&
-    lines.every(
+}
+
+/** After a lost response, applying the save again would raise its lines' versions twice. */
+function containsReturnSave(
+  { returnCheck }: LocalSale,
+  input: ReturnCheckInput,
+  user: User,
+): boolean {
+  const storedLines = indexReturnLines(returnCheck);
+  return (
+    returnCheck?.checkedBy === user.id &&
+    input.lines.every(
       line =>
-        !hasFields(
-          pickChangedFields(storedLines.get(line.saleLineId) ?? {}, line),
-        ),
-    );
-  if (isAlreadySaved) {
-    return sale;
-  }
-  const complete =
-    lines.length > 0 && isReturnCheckComplete(lines, sale.lines.length);
-  const returnCheck = {
-    complete,
-    lines,
-    checkedBy: author.id,
-    checkedByName: author.displayName,
-    checkedAt: createdAt,
-  };
-  return complete
-    ? {
-        ...applyStatus(sale, 'Returned'),
-        returnCheck,
-        returnedAt: sale.returnedAt ?? createdAt,
-      }
-    : { ...sale, returnCheck };
+        (storedLines.get(line.saleLineId)?.version ?? 0) > line.expectedVersion,
+    )
+  );
 }

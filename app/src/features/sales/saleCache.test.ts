@@ -6,8 +6,8 @@ import {
   buildSaleHeader,
   buildSaleLine,
   createSaleCache,
-} from '@kulis/dev/testing/saleFixtures';
-import { buildSaleCreation } from '@kulis/dev/testing/writeFactories';
+} from '@kulis/dev/testing/sales/saleFixtures';
+import { buildSaleCreation } from '@kulis/dev/testing/sync/writeFactories';
 
 import { getCachedSale, storeSaleResponse } from './saleCache';
 

@@ -1,22 +1,24 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import {
+  applyLineOrder,
   canTransition,
   type InvoiceListItem,
   type LinkedSale,
   type SaleDetail,
   type SaleHeader,
+  type SaleLine,
   type SaleWriteResponse,
   ZERO_MONEY,
 } from '@kulis/domain';
 import { removeListItem, upsertListItem } from '@kulis/app/src/api/pagedLists';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import { storeReference } from '@kulis/app/src/features/directory/referenceDataCache';
-import type { SaleOperation } from '@kulis/app/src/sync/operations';
 import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 
 import { EMPTY_SALE_PARTS } from './localSale';
-import { applyLineOperation } from './pendingLines';
+import type { SaleOperation } from './operations';
+import { createInitialLines } from './pendingLines';
 import { getSaleDetailKey } from './queries';
 
 export function getCachedSale(
@@ -29,14 +31,27 @@ export function getCachedSale(
   );
 }
 
-/** For a change that does not pass through the write queue, such as a quote export. */
-export function invalidateSale(queryClient: QueryClient, saleId: string): void {
-  const queryKeys = [
+export function getCachedSaleDetails(queryClient: QueryClient): SaleDetail[] {
+  return queryClient
+    .getQueriesData<SaleDetail | null>({ queryKey: [QUERY_ROOTS.saleDetail] })
+    .flatMap(([, sale]) => sale ?? []);
+}
+
+export function listSaleQueryKeys({ saleId }: { saleId: string }): QueryKey[] {
+  return [
     getSaleDetailKey(saleId),
     [QUERY_ROOTS.saleHistory, saleId],
     [QUERY_ROOTS.saleList],
+    [QUERY_ROOTS.awaitingInvoiceList],
+    [QUERY_ROOTS.invoiceList],
+    [QUERY_ROOTS.purchaseList],
+    [QUERY_ROOTS.summary],
   ];
-  for (const queryKey of queryKeys) {
+}
+
+/** For a change that does not pass through the write queue, such as a quote export. */
+export function invalidateSale(queryClient: QueryClient, saleId: string): void {
+  for (const queryKey of listSaleQueryKeys({ saleId })) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }
@@ -69,7 +84,6 @@ export function storeSaleResponse(
       ? { ...header, ...EMPTY_SALE_PARTS }
       : null);
   if (baseSale) {
-    const lines = applyLineOperation(baseSale.lines, operation);
     queryClient.setQueryData<SaleDetail>(getSaleDetailKey(header.id), {
       ...baseSale,
       ...header,
@@ -78,10 +92,7 @@ export function storeSaleResponse(
         header.version > baseSale.version + 1
           ? baseSale.version
           : header.version,
-      lines:
-        line && operation.type !== 'deleteSaleLine'
-          ? upsertById(lines, line)
-          : lines,
+      lines: getAcceptedLines(baseSale.lines, operation, line),
       returnCheck: returnCheck ?? baseSale.returnCheck,
       invoice: invoice ?? baseSale.invoice,
     });
@@ -97,11 +108,32 @@ export function storeSaleResponse(
       approvedAmount: approvedAmount ?? ZERO_MONEY,
     });
   }
-  if ('firmName' in operation && operation.body.newFirmName) {
+  if (
+    (operation.type === 'createSale' || operation.type === 'updateSale') &&
+    operation.body.newFirmName
+  ) {
     storeReference(queryClient, 'firms', header.firmId, {
       id: header.firmId,
       name: header.firmName,
     });
+  }
+}
+
+/** The server has accepted the operation, so no rule is checked against the cached lines. */
+function getAcceptedLines(
+  lines: SaleLine[],
+  operation: SaleOperation,
+  responseLine: SaleLine | undefined,
+): SaleLine[] {
+  switch (operation.type) {
+    case 'createSale':
+      return lines.length > 0 ? lines : createInitialLines(operation);
+    case 'deleteSaleLine':
+      return removeById(lines, operation.saleLineId);
+    case 'reorderSaleLines':
+      return applyLineOrder(lines, operation.body.saleLineIds);
+    default:
+      return responseLine ? upsertById(lines, responseLine) : lines;
   }
 }
 

@@ -1,8 +1,8 @@
-import type { LocalSaleHeader } from './localSale';
+import type { SaleState } from '@kulis/domain';
 
 export function formatSaleCaption({
   saleNumber,
   firmName,
-}: Pick<LocalSaleHeader, 'saleNumber' | 'firmName'>): string {
+}: Pick<SaleState, 'saleNumber' | 'firmName'>): string {
   return saleNumber ? `#${saleNumber} · ${firmName}` : firmName;
 }

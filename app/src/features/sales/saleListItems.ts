@@ -6,8 +6,8 @@ import {
   isOverdue,
   matchesSearch,
   SALE_STATUSES,
-  type SaleDetail,
   type SaleHeader,
+  type SaleState,
   type User,
 } from '@kulis/domain';
 import { getCachedListItems } from '@kulis/app/src/api/pagedLists';
@@ -21,21 +21,19 @@ import {
 import {
   EMPTY_SALE_PARTS,
   type LocalSale,
-  type LocalSaleHeader,
   type SaleListItem,
 } from './localSale';
+import { isSaleWrite } from './operations';
 import { applySaleWrites } from './pendingSale';
 import type { SaleListFilters } from './queries';
-import { getCachedSale } from './saleCache';
+import { getCachedSale, getCachedSaleDetails } from './saleCache';
 
 /** Returns the newest cached copy of every sale on this phone, with its lines where they are cached. */
 export function getAllCachedSales(
   queryClient: QueryClient,
 ): Map<string, SaleHeader> {
   const copies: SaleHeader[] = [
-    ...queryClient
-      .getQueriesData<SaleDetail | null>({ queryKey: [QUERY_ROOTS.saleDetail] })
-      .flatMap(([, sale]) => sale ?? []),
+    ...getCachedSaleDetails(queryClient),
     ...getCachedListItems<SaleHeader>(queryClient, QUERY_ROOTS.saleList),
     ...getCachedListItems<SaleHeader>(
       queryClient,
@@ -65,40 +63,37 @@ export function buildSaleListItems(
   const items = new Map<string, SaleListItem>(
     listedSales.map(sale => [sale.id, { ...sale, syncState: 'synced' }]),
   );
-  const writesBySale = groupWrites(
-    writes.filter(write => 'saleId' in write.operation),
-    'partitionKey',
-  );
+  const writesBySale = groupWrites(writes.filter(isSaleWrite), 'partitionKey');
   const cachedSales =
     writesBySale.size > 0 ? getAllCachedSales(queryClient) : undefined;
 
   for (const [saleId, saleWrites] of writesBySale) {
+    // A newer header may count a pending line already; only the detail's totals agree with its lines.
+    const { lineCount, quoteTotal } = getCachedSale(queryClient, saleId) ?? {};
     const header = cachedSales?.get(saleId);
     const sale = applySaleWrites(
-      header ? { ...EMPTY_SALE_PARTS, ...header } : null,
+      header
+        ? {
+            ...EMPTY_SALE_PARTS,
+            ...header,
+            lineCount: lineCount ?? header.lineCount,
+            quoteTotal: quoteTotal ?? header.quoteTotal,
+          }
+        : null,
       saleWrites,
       author,
     );
-    if (!sale) {
+    if (sale) {
+      items.set(saleId, { ...sale, syncState: getSyncState(saleWrites) });
+    } else {
       items.delete(saleId);
-      continue;
     }
-    // Without the cached lines the totals cannot be recalculated, so the server's stay.
-    const { lineCount, quoteTotal, coverPhotoKey } =
-      header && !getCachedSale(queryClient, saleId) ? header : sale;
-    items.set(saleId, {
-      ...sale,
-      lineCount,
-      quoteTotal,
-      coverPhotoKey,
-      syncState: getSyncState(saleWrites),
-    });
   }
   return [...items.values()];
 }
 
 export function matchesSaleSearch(
-  sale: LocalSaleHeader & Partial<LocalSale>,
+  sale: SaleState & Partial<LocalSale>,
   search: string,
 ): boolean {
   const itemNames = sale.lines?.map(line => line.itemName) ?? [];
@@ -116,7 +111,7 @@ export function matchesSaleSearch(
 }
 
 export function matchesSaleFilters(
-  sale: LocalSaleHeader,
+  sale: SaleState,
   { warehouseId, filter }: SaleListFilters,
   today: IsoDate,
 ): boolean {
@@ -130,10 +125,7 @@ export function matchesSaleFilters(
 }
 
 /** The server's order. A sale without a number is the newest. */
-export function compareSales(
-  left: LocalSaleHeader,
-  right: LocalSaleHeader,
-): number {
+export function compareSales(left: SaleState, right: SaleState): number {
   return (
     SALE_STATUSES.indexOf(left.status) - SALE_STATUSES.indexOf(right.status) ||
     Date.parse(right.deliveryDate) - Date.parse(left.deliveryDate) ||

@@ -67,6 +67,19 @@ const en = {
         'A new draft with {{count}} damaged or missing lines, for you to price.',
     },
   },
+  writes: {
+    createSale: 'New sale',
+    updateSale: 'Sale edited',
+    deleteSale: 'Sale deleted',
+    markSent: 'Marked sent',
+    saveApproval: 'Approval',
+    dispatchSale: 'Marked on rent',
+    cancelSale: 'Sale cancelled',
+  },
+  sendAgain: 'Send again',
+  unfinished: 'Unfinished',
+  unfinishedNewSale: 'A new sale is not saved yet',
+  continueNewSale: 'Continue',
 };
 
 const tr: typeof en = {
@@ -140,6 +153,19 @@ const tr: typeof en = {
         'Hasarlı veya kayıp {{count}} kalemle yeni bir taslak oluşturulur; fiyatları siz girersiniz.',
     },
   },
+  writes: {
+    createSale: 'Yeni satış',
+    updateSale: 'Satış düzenleme',
+    deleteSale: 'Satış silme',
+    markSent: 'Gönderildi işareti',
+    saveApproval: 'Onay',
+    dispatchSale: 'Kirada işareti',
+    cancelSale: 'Satış iptali',
+  },
+  sendAgain: 'Yeniden gönderin',
+  unfinished: 'Yarım kaldı',
+  unfinishedNewSale: 'Yeni bir satış henüz kaydedilmedi',
+  continueNewSale: 'Devam et',
 };
 
 export const salesStrings = { en, tr };

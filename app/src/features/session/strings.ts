@@ -16,6 +16,10 @@ const en = {
   signOutOffline: 'You are offline. Signing in again needs a connection.',
   waitingForUser:
     '{{name}} has {{unsent}} waiting on this phone. Sending resumes when they sign in.',
+  signOutUnfinished_one:
+    '{{count}} unfinished entry is not saved. It stays only on this phone, under Pending changes.',
+  signOutUnfinished_other:
+    '{{count}} unfinished entries are not saved. They stay only on this phone, under Pending changes.',
 };
 
 const tr: typeof en = {
@@ -37,6 +41,10 @@ const tr: typeof en = {
     'Çevrimdışısınız. Yeniden giriş yapmak için bağlantı gerekiyor.',
   waitingForUser:
     '{{name}} adına {{unsent}} bu telefonda bekliyor. Kendisi giriş yapınca gönderilecek.',
+  signOutUnfinished_one:
+    'Yarım kalan {{count}} iş kaydedilmedi. Yalnızca bu telefonda, Bekleyen değişiklikler’de kalır.',
+  signOutUnfinished_other:
+    'Yarım kalan {{count}} iş kaydedilmedi. Yalnızca bu telefonda, Bekleyen değişiklikler’de kalır.',
 };
 
 export const sessionStrings = { en, tr };

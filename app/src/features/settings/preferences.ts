@@ -1,7 +1,9 @@
 import { throwStorageError } from '@kulis/app/src/api/errors';
 import type { AppServices } from '@kulis/app/src/services/appServices';
-
-import { type Preferences, preferencesChanged } from './slice';
+import {
+  type Preferences,
+  preferencesChanged,
+} from '@kulis/app/src/store/preferencesSlice';
 
 const PREFERENCES_KEY = 'preferences.v1';
 

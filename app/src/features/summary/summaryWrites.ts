@@ -1,5 +1,5 @@
 import { getMonth, type IsoMonth, SUMMARY_FIELDS } from '@kulis/domain';
-import type { Operation } from '@kulis/app/src/sync/operations';
+import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 
 /** Only a new expense is known to belong to one month. Any other match can change every month. */
 export function canChangeSummary(
@@ -28,5 +28,9 @@ export function canChangeWorkbook(
   operation: Operation,
   month: IsoMonth,
 ): boolean {
-  return 'invoiceId' in operation || canChangeSummary(operation, month);
+  return (
+    operation.type === 'createInvoice' ||
+    operation.type === 'updateInvoice' ||
+    canChangeSummary(operation, month)
+  );
 }

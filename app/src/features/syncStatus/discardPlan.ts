@@ -1,21 +1,16 @@
+import { buildSaleDraftDeletions } from '@kulis/app/src/features/sales/saleDrafts';
+import type { UserServices } from '@kulis/app/src/services/userServices';
+import type { DraftChanges } from '@kulis/app/src/storage/draftsSlice';
+import { selectUserData, type UserData } from '@kulis/app/src/store/userData';
+import { replaceId } from '@kulis/app/src/sync/idReplacement';
 import {
-  buildPhotoDraftDeletions,
-  findPhotoDrafts,
-} from '@kulis/app/src/features/photoSale/photoDrafts';
-import {
-  type DraftChanges,
-  getFailedWriteDraftKey,
-} from '@kulis/app/src/storage/draftsSlice';
-import type { UserData } from '@kulis/app/src/store/userData';
-import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
-import { collectReferences } from '@kulis/app/src/sync/unsentWork';
+  isJsonWrite,
+  type PendingWrite,
+} from '@kulis/app/src/sync/pendingWrite';
+import { getWriteHandler } from '@kulis/app/src/sync/writeHandler';
 import { findDependentWrites } from '@kulis/app/src/sync/writeOrder';
 import type { WriteChanges } from '@kulis/app/src/sync/writeQueueSlice';
-import {
-  getWriteTarget,
-  isCreation,
-  requiresFile,
-} from '@kulis/app/src/sync/writeTarget';
+import { planRemoval } from '@kulis/app/src/sync/writeRemoval';
 
 export interface DiscardPlan {
   changes: WriteChanges;
@@ -29,31 +24,34 @@ export interface DiscardPlan {
 
 /** Discards as little as possible: with a creation, only the later writes to that record and its parts. */
 export function planDiscard(
-  userData: UserData,
+  services: UserServices,
   write: PendingWrite,
 ): DiscardPlan {
-  if ('mediaKey' in write.operation) {
-    return planUploadDiscard(userData, write.operation.mediaKey);
+  const userData = selectUserData(services.store.getState());
+  if (!isJsonWrite(write)) {
+    return planUploadDiscard(userData, write.id);
   }
-  const dependentWrites = isCreation(write.operation)
+  const dependentWrites = write.isCreation
     ? findDependentWrites(userData.writes, [write])
     : [];
   const isInPartition = (other: PendingWrite): boolean =>
     other.partitionKey === write.partitionKey;
-  const photoDrafts =
-    write.operation.type === 'createSale'
-      ? findPhotoDrafts(userData.drafts, write.entityId)
-      : [];
+
   const changes = planRemoval(
     userData,
     [write, ...dependentWrites.filter(isInPartition)],
-    buildPhotoDraftDeletions(photoDrafts),
+    write.operation.type === 'createSale'
+      ? buildSaleDraftDeletions(userData.drafts, write.entityId)
+      : {},
   );
   const removedIds = new Set(changes.removedWriteIds);
   return {
     changes: {
       ...changes,
-      editedWrites: revertExpectedVersions(userData.writes, write),
+      editedWrites: getWriteHandler(
+        services.writeHandlers,
+        write.operation,
+      ).listEditsAfterDiscard?.(write, userData.writes),
     },
     discardedWrites: userData.writes.filter(
       ({ id }) => id !== write.id && removedIds.has(id),
@@ -66,39 +64,6 @@ export function planDiscard(
   };
 }
 
-/** Also removes the uploads that only removedWrites and the deleted drafts reference. */
-export function planRemoval(
-  { writes, drafts }: UserData,
-  removedWrites: PendingWrite[],
-  draftDeletions: DraftChanges,
-): WriteChanges {
-  const removedIds = new Set(removedWrites.map(write => write.id));
-  const editDraftKeys = [...removedIds]
-    .map(getFailedWriteDraftKey)
-    .filter(key => key in drafts);
-  const deletions = {
-    ...draftDeletions,
-    ...Object.fromEntries(editDraftKeys.map(key => [key, null])),
-  };
-  const oldReferences = collectReferences(writes, drafts);
-  const newReferences = collectReferences(
-    writes.filter(write => !removedIds.has(write.id)),
-    Object.fromEntries(
-      Object.entries(drafts).filter(([key]) => !(key in deletions)),
-    ),
-  );
-  const unusedUploads = writes.filter(
-    ({ id, operation }) =>
-      'mediaKey' in operation &&
-      oldReferences.has(id) &&
-      !newReferences.has(id),
-  );
-  return {
-    removedWriteIds: [...removedIds, ...unusedUploads.map(({ id }) => id)],
-    drafts: deletions,
-  };
-}
-
 function planUploadDiscard(
   { writes, drafts }: UserData,
   mediaKey: string,
@@ -106,14 +71,15 @@ function planUploadDiscard(
   const referencingWrites = writes.filter(write =>
     write.referencedIds.includes(mediaKey),
   );
+  // The field is removed, not cleared, so that an update keeps the stored photo.
   const detachedWrites = referencingWrites
-    .filter(write => !requiresFile(write.operation))
-    .map(write => {
-      const operation = replaceKey(write.operation, mediaKey, undefined);
-      return { ...write, ...getWriteTarget(operation), operation };
-    });
+    .filter(write => !write.requiresFile)
+    .map(write => ({
+      ...write,
+      operation: replaceId(write.operation, mediaKey, undefined),
+    }));
   const invalidatedWrites = referencingWrites
-    .filter(write => requiresFile(write.operation))
+    .filter(write => write.requiresFile)
     .map((write): PendingWrite => ({
       ...write,
       failure: {
@@ -123,14 +89,15 @@ function planUploadDiscard(
     }));
 
   const draftChanges: DraftChanges = {};
-  for (const [draftKey, { value, mediaKeys }] of Object.entries(drafts)) {
-    if (mediaKeys.includes(mediaKey)) {
+  for (const [draftKey, draft] of Object.entries(drafts)) {
+    if (draft.mediaKeys.includes(mediaKey)) {
       // A draft that is keyed by its photo has no meaning without it.
       draftChanges[draftKey] = draftKey.endsWith(mediaKey)
         ? null
         : {
-            value: replaceKey(value, mediaKey, null),
-            mediaKeys: mediaKeys.filter(key => key !== mediaKey),
+            ...draft,
+            value: replaceId(draft.value, mediaKey, null),
+            mediaKeys: draft.mediaKeys.filter(key => key !== mediaKey),
           };
     }
   }
@@ -144,41 +111,4 @@ function planUploadDiscard(
     detachedWrites,
     invalidatedWrites,
   };
-}
-
-/** Later saves of a return line count on the discarded one, and would otherwise overwrite a colleague's result. */
-function revertExpectedVersions(
-  writes: PendingWrite[],
-  discardedWrite: PendingWrite,
-): PendingWrite[] {
-  if (discardedWrite.operation.type !== 'saveReturnCheck') {
-    return [];
-  }
-  const lineIds = new Set(
-    discardedWrite.operation.body.lines.map(line => line.saleLineId),
-  );
-  return findDependentWrites(writes, [discardedWrite]).map(write => {
-    if (write.operation.type !== 'saveReturnCheck') {
-      return write;
-    }
-    const lines = write.operation.body.lines.map(line =>
-      lineIds.has(line.saleLineId)
-        ? { ...line, expectedVersion: Math.max(line.expectedVersion - 1, 0) }
-        : line,
-    );
-    return { ...write, operation: { ...write.operation, body: { lines } } };
-  });
-}
-
-/** Replaces mediaKey at any depth. undefined removes the field, so that an update keeps the stored photo. */
-function replaceKey<Value>(
-  value: Value,
-  mediaKey: string,
-  replacement: null | undefined,
-): Value {
-  return JSON.parse(
-    JSON.stringify(value, (_field, fieldValue) =>
-      fieldValue === mediaKey ? replacement : fieldValue,
-    ),
-  );
 }

@@ -1,5 +1,3 @@
-import type { OperationType } from '@kulis/app/src/sync/operations';
-
 const en = {
   title: 'Pending changes',
   photos_one: '{{count}} photo',
@@ -34,7 +32,7 @@ const en = {
   discard: {
     label: 'Discard {{subject}}',
     title: 'Discard “{{subject}}”?',
-    unsentWorkTitle: 'Discard {{unsent}}?',
+    orphansTitle: 'Discard {{unsent}}?',
     returnLines:
       'The results of all {{count}} lines in this check are discarded.',
     irreversible: 'This cannot be undone.',
@@ -55,37 +53,16 @@ const en = {
     unknownLine: 'Line',
     review: 'Review',
   },
-  operations: {
-    uploadPhoto: 'Photo',
-    uploadPdf: 'PDF',
-    createSale: 'New sale',
-    updateSale: 'Sale edited',
-    deleteSale: 'Sale deleted',
-    addSaleLine: 'New line',
-    updateSaleLine: 'Line edited',
-    deleteSaleLine: 'Line deleted',
-    reorderSaleLines: 'Lines reordered',
-    markSent: 'Marked sent',
-    saveApproval: 'Approval',
-    dispatchSale: 'Marked on rent',
-    cancelSale: 'Sale cancelled',
-    saveReturnCheck: 'Return check',
-    createInvoice: 'New invoice',
-    updateInvoice: 'Invoice edited',
-    createPurchase: 'New purchase',
-    updatePurchase: 'Purchase edited',
-    deletePurchase: 'Purchase deleted',
-    createExpense: 'New expense',
-    updateExpense: 'Expense edited',
-    deleteExpense: 'Expense deleted',
-    createWarehouse: 'New warehouse',
-    updateWarehouse: 'Warehouse edited',
-    deleteWarehouse: 'Warehouse deleted',
-    createFirm: 'New firm',
-    updateFirm: 'Firm edited',
-    deleteFirm: 'Firm deleted',
-    updateCompanyProfile: 'Company details edited',
-  } satisfies Record<OperationType, string>,
+  uploadPhoto: 'Photo',
+  uploadPdf: 'PDF',
+  confirmation: {
+    action: 'Apply anyway',
+    message:
+      'This is saved now:\n\n{{values}}\n\nApply your change all the same?',
+  },
+  unfinishedHeading: 'Not finished',
+
+  headerNotSaved: 'Your changes to the sale could not be saved.',
 };
 
 const tr: typeof en = {
@@ -121,7 +98,7 @@ const tr: typeof en = {
   discard: {
     label: 'Sil: {{subject}}',
     title: '“{{subject}}” gönderilmeden silinsin mi?',
-    unsentWorkTitle: '{{unsent}} silinsin mi?',
+    orphansTitle: '{{unsent}} silinsin mi?',
     returnLines: 'Bu kontroldeki {{count}} kalemin hepsinin sonucu silinir.',
     irreversible: 'Bu işlem geri alınamaz.',
     maybeSent: 'Sunucuya zaten ulaştıysa orada kalır.',
@@ -142,37 +119,16 @@ const tr: typeof en = {
     unknownLine: 'Kalem',
     review: 'İncele',
   },
-  operations: {
-    uploadPhoto: 'Fotoğraf',
-    uploadPdf: 'PDF',
-    createSale: 'Yeni satış',
-    updateSale: 'Satış düzenleme',
-    deleteSale: 'Satış silme',
-    addSaleLine: 'Yeni kalem',
-    updateSaleLine: 'Kalem düzenleme',
-    deleteSaleLine: 'Kalem silme',
-    reorderSaleLines: 'Kalem sıralama',
-    markSent: 'Gönderildi işareti',
-    saveApproval: 'Onay',
-    dispatchSale: 'Kirada işareti',
-    cancelSale: 'Satış iptali',
-    saveReturnCheck: 'İade kontrolü',
-    createInvoice: 'Yeni fatura',
-    updateInvoice: 'Fatura düzenleme',
-    createPurchase: 'Yeni proje alımı',
-    updatePurchase: 'Proje alımı düzenleme',
-    deletePurchase: 'Proje alımı silme',
-    createExpense: 'Yeni gider',
-    updateExpense: 'Gider düzenleme',
-    deleteExpense: 'Gider silme',
-    createWarehouse: 'Yeni depo',
-    updateWarehouse: 'Depo düzenleme',
-    deleteWarehouse: 'Depo silme',
-    createFirm: 'Yeni firma',
-    updateFirm: 'Firma düzenleme',
-    deleteFirm: 'Firma silme',
-    updateCompanyProfile: 'Şirket bilgileri düzenleme',
+  uploadPhoto: 'Fotoğraf',
+  uploadPdf: 'PDF',
+  confirmation: {
+    action: 'Yine de uygula',
+    message:
+      'Şu an kayıtlı olan:\n\n{{values}}\n\nDeğişikliğiniz yine de uygulansın mı?',
   },
+  unfinishedHeading: 'Yarım kalanlar',
+
+  headerNotSaved: 'Satışta yaptığınız değişiklikler kaydedilemedi.',
 };
 
 export const syncStatusStrings = { en, tr };

@@ -14,17 +14,27 @@ import {
 import type { AppServices } from '../../services/appServices';
 import { evictQueries } from '../../storage/cacheEviction';
 import type { CachePersister } from '../../storage/CachePersister';
+import { describeDrafts, type DraftHandlers } from '../../storage/draftHandler';
 import { listStoredUserIds } from '../../storage/UserStorage';
-import { readUserData, selectUserData } from '../../store/userData';
-import { collectUsedIds } from '../unsentWork';
-import { listPrefetchedPhotoKeys } from './activeSales';
-import { PrefetchRun, type PrefetchServices } from './PrefetchRun';
+import {
+  readUserData,
+  selectUserData,
+  type UserData,
+} from '../../store/userData';
+import { collectReferences } from '../writeReferences';
+import {
+  type PrefetchPlan,
+  PrefetchRun,
+  type PrefetchServices,
+} from './PrefetchRun';
 
 interface CacheMaintainerOptions extends PrefetchServices {
   appServices: AppServices;
   userId: string;
   cachePersister: CachePersister;
   localMedia: LocalMedia;
+  prefetchPlan: PrefetchPlan;
+  draftHandlers: DraftHandlers;
 }
 
 /** Prefetches what the user needs offline, and keeps the cache and the files within their limits. */
@@ -60,12 +70,12 @@ export class CacheMaintainer {
   }
 
   private async prefetchData(): Promise<void> {
-    const { store, queryClient, cachePersister } = this.options;
+    const { store, queryClient, cachePersister, prefetchPlan } = this.options;
     const run = new PrefetchRun(this.options, () => this.isStopped);
-    await run.fetchQueries();
+    await prefetchPlan.fetchQueries(run);
     await cachePersister.flush();
-    const usedIds: Set<unknown> = collectUsedIds(
-      selectUserData(store.getState()),
+    const usedIds = new Set<unknown>(
+      this.listUsedIds(selectUserData(store.getState())),
     );
     evictQueries(
       queryClient,
@@ -73,17 +83,18 @@ export class CacheMaintainer {
       ({ queryHash, queryKey: [, recordId] }) =>
         run.queryHashes.has(queryHash) || usedIds.has(recordId),
     );
-    await run.downloadThumbnails();
+    await run.downloadThumbnails(prefetchPlan.listPhotoKeys(queryClient));
   }
 
   private async cleanUpFiles(): Promise<void> {
-    const { appServices, userId, queryClient, localMedia } = this.options;
+    const { appServices, userId, queryClient, localMedia, prefetchPlan } =
+      this.options;
     const { fileStore } = appServices.device;
     const usedIds = await this.readUsedIds();
     const thumbnailNames = new Set(
-      listPrefetchedPhotoKeys(queryClient).map(
-        key => getDownloadedPhotoFile(key, 'thumbnail').fileName,
-      ),
+      prefetchPlan
+        .listPhotoKeys(queryClient)
+        .map(key => getDownloadedPhotoFile(key, 'thumbnail').fileName),
     );
 
     // After a stop, the user's next session may be importing files that usedIds lacks.
@@ -115,9 +126,19 @@ export class CacheMaintainer {
       userIds.map(userId => readUserData(appServices.openUserStorage(userId))),
     );
     return new Set(
-      [...storedData, selectUserData(store.getState())].flatMap(userData => [
-        ...collectUsedIds(userData),
-      ]),
+      [...storedData, selectUserData(store.getState())].flatMap(userData =>
+        this.listUsedIds(userData),
+      ),
     );
+  }
+
+  /** Returns the records and files that a write or a draft belongs to or references. */
+  private listUsedIds({ writes, drafts }: UserData): string[] {
+    return [
+      ...[...writes, ...describeDrafts(this.options, drafts)].flatMap(
+        ({ partitionKey }) => partitionKey ?? [],
+      ),
+      ...collectReferences(writes, drafts),
+    ];
   }
 }

@@ -1,10 +1,13 @@
-import { fetchSalesWithToken, logIn } from '@kulis/dev/testing/accountRequests';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import {
+  fetchSalesWithToken,
+  logIn,
+} from '@kulis/dev/testing/accounts/accountRequests';
 import {
   createTestClient,
   createTestUser,
   TEST_PASSWORD,
-} from '@kulis/dev/testing/testUsers';
+} from '@kulis/dev/testing/accounts/testUsers';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { disableUser } from './administrationService';
 
@@ -124,7 +127,7 @@ test.each([
   [{ newPassword: 'password_unchanged' }, TEST_PASSWORD, TEST_PASSWORD],
   [{ currentPassword: 'wrong_password' }, 'new-password', 'wrong-password'],
 ])(
-  'a password change is refused with %j',
+  'a password change is rejected with %j',
   async (fieldErrors, newPassword, currentPassword) => {
     const response = await changePassword(
       server.staffClient,

@@ -1,15 +1,16 @@
 import type { PoolClient } from 'pg';
 
-import type {
-  LoginInput,
-  PasswordChangeInput,
-  Session,
-  User,
+import {
+  createValidationError,
+  type LoginInput,
+  type PasswordChangeInput,
+  RequestError,
+  type Session,
+  type User,
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/transaction';
-import { ApiError, createValidationError } from '../../http/apiError';
 import { hashPassword, verifyPassword } from './passwords';
 import { deleteUserSessions } from './sessionRepository';
 import { startSession } from './sessionService';
@@ -30,7 +31,10 @@ export async function logIn(
     input.password,
   );
   if (!credentials) {
-    throw new ApiError('invalid_credentials', 'username or password is wrong');
+    throw new RequestError(
+      'invalid_credentials',
+      'username or password is wrong',
+    );
   }
   return runTransaction(context.pool, async client =>
     startSession(
@@ -84,7 +88,7 @@ async function lockUser(
 ): Promise<User> {
   const user = await lockUserByCredentials(client, credentials);
   if (!user) {
-    throw new ApiError(
+    throw new RequestError(
       'invalid_credentials',
       'password changed during the request',
     );

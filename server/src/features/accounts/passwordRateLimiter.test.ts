@@ -1,5 +1,5 @@
-import { logIn } from '@kulis/dev/testing/accountRequests';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { logIn } from '@kulis/dev/testing/accounts/accountRequests';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { resetPassword } from './administrationService';
 

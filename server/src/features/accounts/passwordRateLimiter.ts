@@ -4,10 +4,9 @@ import type { Request } from 'express';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { foldName } from '@kulis/domain';
+import { foldName, RequestError } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
-import { ApiError } from '../../http/apiError';
 
 const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS = 10;
@@ -58,7 +57,7 @@ export class PasswordRateLimiter {
       }
       const retrySeconds = Math.ceil(rejection.msBeforeNext / 1000);
       request.res?.setHeader('Retry-After', retrySeconds);
-      throw new ApiError(
+      throw new RequestError(
         'rate_limited',
         `Too many failed password attempts; retry in ${retrySeconds} seconds`,
       );

@@ -2,11 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import type { PoolClient } from 'pg';
 
-import type { Session, User } from '@kulis/domain';
+import { RequestError, type Session, type User } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/transaction';
-import { ApiError } from '../../http/apiError';
 import {
   deleteEarlierTokenPairs,
   findUserByAccessToken,
@@ -34,7 +33,7 @@ export function refreshSession(
   return runTransaction(context.pool, async client => {
     const session = await lockSessionByRefreshToken(client, refreshToken, now);
     if (!session) {
-      throw new ApiError(
+      throw new RequestError(
         'unauthenticated',
         'refreshToken is unknown or expired',
       );
@@ -56,7 +55,7 @@ export async function authenticateAccessToken(
     context.clock.getNow(),
   );
   if (!user) {
-    throw new ApiError(
+    throw new RequestError(
       'unauthenticated',
       'The access token is unknown or expired',
     );
@@ -67,7 +66,7 @@ export async function authenticateAccessToken(
 
 function assertActive(user: User): void {
   if (!user.active) {
-    throw new ApiError('disabled', `Account ${user.username} is disabled`);
+    throw new RequestError('disabled', `Account ${user.username} is disabled`);
   }
 }
 

@@ -2,8 +2,8 @@ import {
   fetchSalesWithToken,
   logIn,
   refreshTokens,
-} from '@kulis/dev/testing/accountRequests';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/accounts/accountRequests';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
   disableUser,

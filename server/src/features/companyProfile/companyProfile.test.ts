@@ -1,8 +1,8 @@
 import {
   uploadTestPdf,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/media/mediaFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -59,7 +59,7 @@ test.each([
   ['vatRate', 'twenty', 'invalid_amount'],
   ['quoteValidityDays', 0, 'invalid_validity_days'],
   ['quoteValidityDays', 366, 'invalid_validity_days'],
-])('%s %j is refused as %s', async (field, value, code) => {
+])('%s %j is rejected as %s', async (field, value, code) => {
   const response = await patchProfile({ [field]: value });
 
   expect(response.body.fieldErrors).toEqual({ [field]: code });

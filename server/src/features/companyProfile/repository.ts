@@ -1,6 +1,10 @@
 import type { PoolClient } from 'pg';
 
-import type { CompanyProfile, CompanyProfileChanges } from '@kulis/domain';
+import {
+  applyRecordChanges,
+  type CompanyProfile,
+  type CompanyProfileChanges,
+} from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 
@@ -24,7 +28,7 @@ export async function updateCompanyProfile(
   const { rows } = await client.query<CompanyProfile>(
     `SELECT ${PROFILE_COLUMNS} FROM company_profile FOR UPDATE`,
   );
-  const profile = { ...rows[0], ...changes };
+  const profile = applyRecordChanges(rows[0], changes);
   await client.query(
     `UPDATE company_profile
      SET legal_name = $1, logo_key = $2, address = $3, phone = $4, tax_office = $5, tax_no = $6, iban = $7,

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { fetchAllPages } from '@kulis/dev/testing/fetchAllPages';
-import {
-  createTestExpense,
-  createTestFirm,
-  createTestPurchase,
-} from '@kulis/dev/testing/officeFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { fetchAllPages } from '@kulis/dev/testing/api/fetchAllPages';
+import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
+import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
+import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -182,7 +180,7 @@ test('a PATCH changes only the fields of the firm that it names', async () => {
   ]);
 });
 
-test('a malformed email address is refused', async () => {
+test('a malformed email address is rejected', async () => {
   const response = await server.managerClient
     .post('/firms')
     .send({ name: 'Işık Film', email: 'muhasebe' });

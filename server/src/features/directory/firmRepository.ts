@@ -3,17 +3,19 @@ import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 
 import {
+  applyRecordChanges,
   type Firm,
   type FirmChanges,
   type FirmInput,
   type FirmListQuery,
   foldName,
   foldSearchText,
+  RequestError,
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 import { buildLikePatterns } from '../../db/search';
-import { ApiError } from '../../http/apiError';
+import { createDuplicateNameError } from './duplicateName';
 
 const FIRM_COLUMNS =
   'id, name, tax_office AS "taxOffice", tax_no AS "taxNo", phone, email, is_archived AS "isArchived"';
@@ -92,10 +94,18 @@ export async function createFirm(
   const { rows } = await client.query<Firm>(
     `INSERT INTO firms (name, folded_name, search_text, tax_office, tax_no, phone, email, id)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (folded_name) DO NOTHING
      RETURNING ${FIRM_COLUMNS}`,
     [...listFieldValues(input), input.id ?? randomUUID()],
   );
-  return rows[0];
+  if (rows.length > 0) {
+    return rows[0];
+  }
+  const { rows: existingRows } = await client.query<{ id: string }>(
+    'SELECT id FROM firms WHERE folded_name = $1',
+    [foldName(input.name)],
+  );
+  throw createDuplicateNameError(existingRows[0]?.id);
 }
 
 export async function updateFirm(
@@ -108,9 +118,9 @@ export async function updateFirm(
     [firmId],
   );
   if (rows.length === 0) {
-    throw new ApiError('not_found', `Firm ${firmId} does not exist`);
+    throw new RequestError('not_found', `Firm ${firmId} does not exist`);
   }
-  const firm = { ...rows[0], ...changes };
+  const firm = applyRecordChanges(rows[0], changes);
   await client.query(
     `UPDATE firms
      SET name = $1, folded_name = $2, search_text = $3, tax_office = $4, tax_no = $5, phone = $6, email = $7,

@@ -1,17 +1,17 @@
 import type { PoolClient } from 'pg';
 
 import {
+  assertHasLines,
   getBusinessDate,
   hasGoods,
   type Language,
+  RequestError,
   type SaleHeader,
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
 import { readSnapshot } from '../../db/transaction';
-import { ApiError } from '../../http/apiError';
 import { findReturnCheck } from '../returns/repository';
-import { assertHasLines } from '../sales/statusService';
 import type { ReturnReportData } from './rendering/documentData';
 import { buildHeading } from './rendering/documentText';
 import { LABELS } from './rendering/labels';
@@ -24,7 +24,7 @@ import {
 
 function assertHasGoods(sale: SaleHeader): void {
   if (!hasGoods(sale)) {
-    throw new ApiError(
+    throw new RequestError(
       'no_goods',
       `Sale ${sale.id} is a DamageCharge and has no goods`,
     );
@@ -62,7 +62,10 @@ async function readReturnReportData(
   assertHasGoods(data.sale);
   const returnCheck = await findReturnCheck(client, saleId);
   if (!returnCheck) {
-    throw new ApiError('no_return_check', `Sale ${saleId} has no return check`);
+    throw new RequestError(
+      'no_return_check',
+      `Sale ${saleId} has no return check`,
+    );
   }
   return {
     ...data,

@@ -2,13 +2,16 @@ import {
   exportSaleDocument,
   readPdfImages,
   readPdfText,
-} from '@kulis/dev/testing/documentReaders';
+} from '@kulis/dev/testing/documents/documentReaders';
 import {
   createPhotoBytes,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/media/mediaFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

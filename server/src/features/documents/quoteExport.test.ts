@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -84,7 +87,7 @@ test('a sale without lines cannot be exported', async () => {
   expect(response.body.code).toBe('no_lines');
 });
 
-test('an unknown format is refused with the field named', async () => {
+test('an unknown format is rejected with the field named', async () => {
   const sale = await createTestSale(server);
 
   const response = await exportQuote(sale, { format: 'docx' }).expect(422);
@@ -92,7 +95,7 @@ test('an unknown format is refused with the field named', async () => {
   expect(Object.keys(response.body.fieldErrors)).toEqual(['format']);
 });
 
-test('an export whose lines change while it renders is refused', async () => {
+test('an export whose lines change while it renders is rejected', async () => {
   const sale = await createTestSale(server);
   jest
     .spyOn(server.context.documentRenderer, 'render')

@@ -2,17 +2,21 @@ import { hash } from 'node:crypto';
 
 import type { PoolClient } from 'pg';
 
-import type { ExportedFile, Language, QuoteQuery } from '@kulis/domain';
+import {
+  applyQuoteSending,
+  assertHasLines,
+  type ExportedFile,
+  type Language,
+  type QuoteQuery,
+  RequestError,
+} from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
 import { readSnapshot } from '../../db/transaction';
-import { ApiError } from '../../http/apiError';
 import type { WriteContext } from '../../http/write';
-import { listFieldChanges } from '../saleHistory/fieldChanges';
+import { listFieldChanges } from '../sales/fieldChanges';
 import { lockSale } from '../sales/repository';
-import { recordSaleChange } from '../sales/saleChange';
-import { updateSaleStatus } from '../sales/statusRepository';
-import { assertHasLines } from '../sales/statusService';
+import { saveSaleChange } from '../sales/saleChange';
 import { findLatestRevision, insertQuoteFile } from './quoteFileRepository';
 import type { QuoteData, SaleDocumentData } from './rendering/documentData';
 import { buildQuoteHeading } from './rendering/quoteText';
@@ -106,7 +110,7 @@ async function assertQuoteUnchanged(
     currentQuote.contentHash !== quote.contentHash ||
     currentQuote.revision !== quote.revision
   ) {
-    throw new ApiError(
+    throw new RequestError(
       'quote_changed',
       `Sale ${quote.sale.id} changed while its quote was rendered`,
     );
@@ -123,14 +127,14 @@ export async function saveQuote(
     await assertQuoteUnchanged(context, write.client, quote);
   }
   const exportedFile = await storeRenderedFile(context, write, file);
-  if (lockedSale.status === 'Draft') {
-    await updateSaleStatus(write.client, lockedSale.id, 'QuoteSent');
-  }
-  const sale = await recordSaleChange(
+  const sale = await saveSaleChange(
     write,
     lockedSale,
-    'QuoteExported',
-    listFieldChanges({}, { revision: quote.revision }),
+    applyQuoteSending(lockedSale, write.now.toISOString()),
+    {
+      type: 'QuoteExported',
+      partChanges: listFieldChanges({}, { revision: quote.revision }),
+    },
   );
   await insertQuoteFile(write, {
     saleId: sale.id,

@@ -33,7 +33,7 @@ function getSaleId(request: Request): string {
   return getIdParameter(request, 'saleId');
 }
 
-/** Rendering precedes runWrite, so a repeat is answered here, before it could render again or be refused. */
+/** Rendering precedes runWrite, so a repeat is answered here, before it could render again or be rejected. */
 function replayRecordedExport(context: ServerContext): RequestHandler {
   return async (request, response, next) => {
     const idempotentRequest = getIdempotentRequest(request);

@@ -3,12 +3,12 @@ import { readdir } from 'node:fs/promises';
 import {
   listRowValues,
   readWorkbook,
-} from '@kulis/dev/testing/documentReaders';
+} from '@kulis/dev/testing/documents/documentReaders';
 import {
   createTestSale,
   createTestWarehouse,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -197,7 +197,7 @@ test('staff cannot download the workbook', async () => {
   expect(response.body.code).toBe('manager_required');
 });
 
-test('an impossible month is refused with the field named', async () => {
+test('an impossible month is rejected with the field named', async () => {
   const response = await requestWorkbook({ month: '2027-13' }).expect(422);
 
   expect(Object.keys(response.body.fieldErrors)).toEqual(['month']);

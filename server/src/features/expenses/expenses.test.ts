@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { fetchAllPages } from '@kulis/dev/testing/fetchAllPages';
-import { createTestExpense } from '@kulis/dev/testing/officeFactories';
-import { createTestWarehouse } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { fetchAllPages } from '@kulis/dev/testing/api/fetchAllPages';
+import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
+import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -38,7 +38,7 @@ test.each([
   ['date', '2027-02-29', 'invalid_date'],
   ['category', ' ', 'required'],
   ['warehouseId', '00000000-0000-4000-8000-000000000000', 'unknown_reference'],
-])('%s %j is refused as %s', async (field, value, code) => {
+])('%s %j is rejected as %s', async (field, value, code) => {
   const response = await patchExpense(await createTestExpense(server), {
     [field]: value,
   });
@@ -46,7 +46,7 @@ test.each([
   expect(response.body.fieldErrors).toEqual({ [field]: code });
 });
 
-test('a second expense with the same id is refused', async () => {
+test('a second expense with the same id is rejected', async () => {
   const expense = await createTestExpense(server);
 
   const response = await server.managerClient.post('/expenses').send(expense);

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import {
+  deletionQuerySchema,
   expenseChangesSchema,
   expenseInputSchema,
   expenseListQuerySchema,
@@ -68,8 +69,9 @@ export function registerExpenseRoutes(
     requireManager,
     async (request, response) => {
       const expenseId = getIdParameter(request, 'expenseId');
+      const { expectedValues } = parseInput(deletionQuerySchema, request.query);
       await runWrite(context, request, ({ client }) =>
-        deleteExpense(client, expenseId),
+        deleteExpense(client, expenseId, expectedValues),
       );
       response.status(204).end();
     },

@@ -1,4 +1,4 @@
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

@@ -1,7 +1,8 @@
 import type { Router } from 'express';
 
+import { RequestError } from '@kulis/domain';
+
 import type { ServerContext } from '../../context';
-import { ApiError } from '../../http/apiError';
 
 export function registerHealthRoutes(
   router: Router,
@@ -9,7 +10,10 @@ export function registerHealthRoutes(
 ): void {
   router.get('/health', async (_request, response) => {
     await context.pool.query('SELECT 1').catch(() => {
-      throw new ApiError('database_unavailable', 'The database is unavailable');
+      throw new RequestError(
+        'database_unavailable',
+        'The database is unavailable',
+      );
     });
     response.status(204).end();
   });

@@ -1,7 +1,13 @@
 import { SALE_STATUSES } from '@kulis/domain';
-import { fetchAllPages } from '@kulis/dev/testing/fetchAllPages';
-import { advanceSale, createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setServerTime, setUpTestServer } from '@kulis/dev/testing/testServer';
+import { fetchAllPages } from '@kulis/dev/testing/api/fetchAllPages';
+import {
+  advanceSale,
+  createTestSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import {
+  setServerTime,
+  setUpTestServer,
+} from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

@@ -1,9 +1,12 @@
 import {
   uploadTestPdf,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/media/mediaFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 let pdfKey;
@@ -52,7 +55,7 @@ test.each(['Approved', 'Returned'])(
 );
 
 test.each(['Draft', 'QuoteSent', 'OnRent', 'Invoiced', 'Cancelled'])(
-  'a sale with status %s refuses an invoice',
+  'a sale with status %s rejects an invoice',
   async status => {
     const response = await postInvoice(
       await createTestSale(server, { status }),
@@ -93,7 +96,7 @@ test('another spelling of a number is a duplicate', async () => {
   });
 });
 
-test('a refused invoice leaves the sale unchanged', async () => {
+test('a rejected invoice leaves the sale unchanged', async () => {
   await postInvoice(await createApprovedSale());
   const sale = await createApprovedSale();
 

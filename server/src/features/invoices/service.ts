@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import type {
-  InvoiceChanges,
-  InvoiceInput,
-  SaleWriteResponse,
+import {
+  applyInvoice,
+  applyInvoiceChanges,
+  type InvoiceChanges,
+  type InvoiceInput,
+  type SaleWriteResponse,
 } from '@kulis/domain';
 
-import { ApiError } from '../../http/apiError';
 import type { WriteContext } from '../../http/write';
 import { assertMediaKind } from '../media/service';
-import { listFieldChanges } from '../saleHistory/fieldChanges';
+import { listFieldChanges } from '../sales/fieldChanges';
 import { lockSale } from '../sales/repository';
-import { recordSaleChange } from '../sales/saleChange';
-import { updateSaleStatus } from '../sales/statusRepository';
-import { assertStatusTransition } from '../sales/statusService';
+import { saveSaleChange } from '../sales/saleChange';
 import { findInvoice, insertInvoice, updateInvoice } from './repository';
 
 export async function createInvoice(
@@ -22,17 +21,16 @@ export async function createInvoice(
   input: InvoiceInput,
 ): Promise<SaleWriteResponse> {
   const sale = await lockSale(write.client, saleId);
-  assertStatusTransition(sale.status, 'Invoiced');
+  const { invoice, ...invoicedSale } = applyInvoice(sale, {
+    ...input,
+    id: input.id ?? randomUUID(),
+  });
   await assertMediaKind(write.client, 'pdf', { pdfKey: input.pdfKey });
-  const invoice = { ...input, id: input.id ?? randomUUID(), saleId };
   await insertInvoice(write.client, invoice);
-  await updateSaleStatus(write.client, saleId, 'Invoiced');
-  const header = await recordSaleChange(
-    write,
-    sale,
-    'InvoiceCreated',
-    listFieldChanges({}, invoice),
-  );
+  const header = await saveSaleChange(write, sale, invoicedSale, {
+    type: 'InvoiceCreated',
+    partChanges: listFieldChanges({}, invoice),
+  });
   return { ...header, invoice };
 }
 
@@ -43,21 +41,18 @@ export async function correctInvoice(
 ): Promise<SaleWriteResponse> {
   const sale = await lockSale(write.client, saleId);
   const storedInvoice = await findInvoice(write.client, saleId);
-  if (!storedInvoice) {
-    throw new ApiError('not_found', `Sale ${saleId} has no invoice`);
-  }
-  const invoice = { ...storedInvoice, ...changes };
-  const fieldChanges = listFieldChanges(storedInvoice, invoice);
-  if (fieldChanges.length === 0) {
+  const invoice = applyInvoiceChanges(
+    { id: saleId, invoice: storedInvoice },
+    changes,
+  );
+  if (invoice === storedInvoice) {
     return { ...sale, invoice };
   }
   await assertMediaKind(write.client, 'pdf', { pdfKey: changes.pdfKey });
   await updateInvoice(write.client, invoice);
-  const header = await recordSaleChange(
-    write,
-    sale,
-    'InvoiceCorrected',
-    fieldChanges,
-  );
+  const header = await saveSaleChange(write, sale, sale, {
+    type: 'InvoiceCorrected',
+    partChanges: listFieldChanges(storedInvoice ?? {}, invoice),
+  });
   return { ...header, invoice };
 }

@@ -1,9 +1,7 @@
 import type { NextFunction, Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 
-import { MAX_UPLOAD_BYTES } from '@kulis/domain';
-
-import { ApiError } from '../../http/apiError';
+import { MAX_UPLOAD_BYTES, RequestError } from '@kulis/domain';
 
 const readFileField = multer({
   defParamCharset: 'utf8',
@@ -19,14 +17,14 @@ export function parseMultipartFile(
   readFileField(request, response, (error: unknown) => {
     if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
       next(
-        new ApiError(
+        new RequestError(
           'file_too_large',
           `file exceeds ${MAX_UPLOAD_BYTES} bytes (10 MB)`,
         ),
       );
     } else if (error) {
       next(
-        new ApiError(
+        new RequestError(
           'malformed_request',
           `The body must be multipart with one field named file: ${String(error)}`,
         ),

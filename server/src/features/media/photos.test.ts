@@ -5,8 +5,8 @@ import sharp from 'sharp';
 import {
   createPhotoBytes,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/media/mediaFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -109,9 +109,9 @@ test('a PNG named .jpg is served as a PNG', async () => {
     .expect('Content-Type', 'image/png');
 });
 
-test('a HEIC named .jpg is refused with its format named', async () => {
+test('a HEIC named .jpg is rejected with its format named', async () => {
   const content = await readFile(
-    require.resolve('@kulis/dev/testing/fixtures/red.heic'),
+    require.resolve('@kulis/dev/testing/media/red.heic'),
   );
 
   await uploadPhoto(content).expect(415, {
@@ -124,13 +124,13 @@ test('a HEIC named .jpg is refused with its format named', async () => {
 test.each([
   ['text', 'not a photo'],
   ['an SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'],
-])('%s named .jpg is refused', async (_title, text) => {
+])('%s named .jpg is rejected', async (_title, text) => {
   const response = await uploadPhoto(Buffer.from(text));
 
   expect(response.body.code).toBe('unsupported_file');
 });
 
-test('a truncated JPEG is refused', async () => {
+test('a truncated JPEG is rejected', async () => {
   const content = await createPhotoBytes({ width: 1600, height: 1200 });
 
   const response = await uploadPhoto(content.subarray(0, content.length / 2));
@@ -144,7 +144,7 @@ test('a photo of exactly 50 megapixels is accepted', async () => {
   ).expect(201);
 });
 
-test('a photo over 50 megapixels is refused with the limit named', async () => {
+test('a photo over 50 megapixels is rejected with the limit named', async () => {
   await uploadPhoto(
     await createPhotoBytes({ width: 10_000, height: 5001 }),
   ).expect(413, {

@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Router } from 'express';
 
-import { mediaQuerySchema } from '@kulis/domain';
+import {
+  createValidationError,
+  mediaQuerySchema,
+  RequestError,
+} from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
-import { ApiError, createValidationError } from '../../http/apiError';
 import { getIdempotencyKey } from '../../http/idempotency';
 import { getIdParameter, parseInput } from '../../http/input';
 import { runWrite } from '../../http/write';
@@ -38,7 +41,7 @@ export function registerMediaRoutes(
     const { size } = parseInput(mediaQuerySchema, request.query);
     const media = await findMedia(context.pool, key);
     if (!media || (size === 'thumbnail' && media.kind !== 'photo')) {
-      throw new ApiError('not_found', `Media ${key} has no ${size} file`);
+      throw new RequestError('not_found', `Media ${key} has no ${size} file`);
     }
     const content = await context.mediaStore.readFile(key, size);
     response

@@ -1,9 +1,12 @@
 import { hash } from 'node:crypto';
 
-import type { FieldErrors } from '@kulis/domain';
+import {
+  createValidationError,
+  type FieldErrors,
+  RequestError,
+} from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
-import { ApiError, createValidationError } from '../../http/apiError';
 import type { WriteContext } from '../../http/write';
 import type { MediaContent, MediaStore } from './mediaStore';
 import {
@@ -37,7 +40,7 @@ export async function storeMedia(
   if (!isInserted) {
     const existingMedia = await findMedia(write.client, key);
     if (!existingMedia?.contentHash.equals(contentHash)) {
-      throw new ApiError(
+      throw new RequestError(
         'duplicate_id',
         `Media key ${key} already holds another file`,
       );

@@ -1,8 +1,8 @@
+import type { Express } from 'express';
 import sharp from 'sharp';
 
-import { hasPdfSignature, MAX_PHOTO_PIXELS } from '@kulis/domain';
+import { hasPdfSignature, MAX_PHOTO_PIXELS, RequestError } from '@kulis/domain';
 
-import { ApiError } from '../../http/apiError';
 import type { MediaFile } from './service';
 
 const THUMBNAIL_EDGE_PIXELS = 320;
@@ -15,7 +15,7 @@ export async function inspectUpload(
 ): Promise<MediaFile> {
   const content = file.buffer;
   if (content.length === 0) {
-    throw new ApiError('empty_file', 'file is empty');
+    throw new RequestError('empty_file', 'file is empty');
   }
   if (hasPdfSignature(content)) {
     return { kind: 'pdf', contentType: 'application/pdf', content };
@@ -24,7 +24,7 @@ export async function inspectUpload(
     file.mimetype === 'application/pdf' ||
     /\.pdf$/i.test(file.originalname)
   ) {
-    throw new ApiError(
+    throw new RequestError(
       'not_a_pdf',
       'file is declared as a PDF, but its content is not a PDF',
     );
@@ -39,13 +39,13 @@ async function inspectPhoto(content: Buffer): Promise<MediaFile> {
     .metadata()
     .catch(rejectUndecodableFile);
   if (!PHOTO_FORMATS.includes(format)) {
-    throw new ApiError(
+    throw new RequestError(
       'unsupported_file',
       `file has format ${format}; supported formats are JPEG, PNG, WebP and PDF`,
     );
   }
   if (width * height > MAX_PHOTO_PIXELS) {
-    throw new ApiError(
+    throw new RequestError(
       'photo_too_large',
       `file has ${width} × ${height} pixels; the limit is 50 megapixels`,
     );
@@ -67,7 +67,7 @@ async function inspectPhoto(content: Buffer): Promise<MediaFile> {
 }
 
 function rejectUndecodableFile(): never {
-  throw new ApiError(
+  throw new RequestError(
     'unsupported_file',
     'file is not a PDF or a decodable JPEG, PNG or WebP image',
   );

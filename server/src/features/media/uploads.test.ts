@@ -5,8 +5,8 @@ import {
   createPhotoBytes,
   uploadTestPdf,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/media/mediaFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
 const KEY = randomUUID();
@@ -92,14 +92,14 @@ test('a PDF of exactly 10 MB is stored whole', async () => {
     .expect('Content-Length', '10485760');
 });
 
-test('a PDF of one byte more is refused with the limit named', async () => {
+test('a PDF of one byte more is rejected with the limit named', async () => {
   await uploadFile(createPdfBytes(TEN_MEGABYTES + 1), 'invoice.pdf').expect(
     413,
     { code: 'file_too_large', message: 'file exceeds 10485760 bytes (10 MB)' },
   );
 });
 
-test('a photo renamed .pdf is refused', async () => {
+test('a photo renamed .pdf is rejected', async () => {
   const response = await uploadFile(
     await createPhotoBytes(),
     'Şubat Faturası.PDF',
@@ -108,7 +108,7 @@ test('a photo renamed .pdf is refused', async () => {
   expect(response.body.code).toBe('not_a_pdf');
 });
 
-test('a ZIP archive that holds a PDF is refused', async () => {
+test('a ZIP archive that holds a PDF is rejected', async () => {
   const zipHeader = Buffer.from('PK\x03\x04\x0a\x00\x00\x00invoice.pdf');
 
   const response = await uploadFile(
@@ -119,7 +119,7 @@ test('a ZIP archive that holds a PDF is refused', async () => {
   expect(response.body.code).toBe('not_a_pdf');
 });
 
-test('an empty file is refused', async () => {
+test('an empty file is rejected', async () => {
   const response = await uploadFile(Buffer.alloc(0), 'invoice.pdf');
 
   expect(response.body.code).toBe('empty_file');

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { fetchAllPages } from '@kulis/dev/testing/fetchAllPages';
-import { uploadTestPdf } from '@kulis/dev/testing/mediaFactories';
-import { createTestPurchase } from '@kulis/dev/testing/officeFactories';
+import { fetchAllPages } from '@kulis/dev/testing/api/fetchAllPages';
+import { uploadTestPdf } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
 import {
   createTestSale,
   createTestWarehouse,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import {
+  deletionQuerySchema,
   purchaseChangesSchema,
   purchaseInputSchema,
   purchaseListQuerySchema,
@@ -45,8 +46,9 @@ export function registerPurchaseRoutes(
 
   router.delete('/project-purchases/:purchaseId', async (request, response) => {
     const purchaseId = getIdParameter(request, 'purchaseId');
+    const { expectedValues } = parseInput(deletionQuerySchema, request.query);
     await runWrite(context, request, ({ client }) =>
-      deletePurchase(client, purchaseId),
+      deletePurchase(client, purchaseId, expectedValues),
     );
     response.status(204).end();
   });

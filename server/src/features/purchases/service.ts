@@ -2,9 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { PoolClient } from 'pg';
 
-import type { Purchase, PurchaseChanges, PurchaseInput } from '@kulis/domain';
+import {
+  applyRecordChanges,
+  createValidationError,
+  type Purchase,
+  type PurchaseChanges,
+  type PurchaseInput,
+} from '@kulis/domain';
 
-import { createValidationError } from '../../http/apiError';
 import type { WriteContext } from '../../http/write';
 import { assertMediaKind } from '../media/service';
 import {
@@ -44,7 +49,7 @@ export async function updatePurchase(
   const storedPurchase = await lockPurchase(client, purchaseId);
   await assertMediaKind(client, 'photo', { photoKey: changes.photoKey });
 
-  const purchase = { ...storedPurchase, ...changes };
+  const purchase = applyRecordChanges(storedPurchase, changes);
   if (purchase.saleId) {
     purchase.projectName = newSaleProjectName ?? storedPurchase.projectName;
   }

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
 import {
   advanceSale,
   createTestSale,
   fetchSale,
-} from '@kulis/dev/testing/saleFactories';
-import { setServerTime, setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import {
+  setServerTime,
+  setUpTestServer,
+} from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -178,7 +181,7 @@ test.each([
   ['saleLineId', 'unknown_reference', { saleLineId: randomUUID() }],
   ['photoKey', 'unknown_reference', { photoKey: randomUUID() }],
 ])(
-  'a bad %s refuses the whole save with %s',
+  'a bad %s rejects the whole save with %s',
   async (field, expectedCode, fields) => {
     const sale = await createRental();
 
@@ -192,7 +195,7 @@ test.each([
   },
 );
 
-test('a refusal names every invalid line', async () => {
+test('a rejection names every invalid line', async () => {
   const sale = await createRental();
 
   const body = await saveCheck(sale, [
@@ -211,7 +214,7 @@ test.each([
   [2, 'duplicate'],
   [2001, 'too_many_lines'],
 ])(
-  'a save with %i copies of one line is refused with %s',
+  'a save with %i copies of one line is rejected with %s',
   async (lineCount, expectedCode) => {
     const sale = await createRental();
 

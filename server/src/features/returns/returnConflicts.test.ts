@@ -1,6 +1,9 @@
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -46,7 +49,7 @@ test('a stale "fully back" merges with a stored one and keeps its note and photo
   ]);
 });
 
-test('a stale line that disagrees is refused with the stored value', async () => {
+test('a stale line that disagrees is rejected with the stored value', async () => {
   await saveLines(server.managerClient, [capeMissing]);
 
   const response = await saveLines(server.staffClient, [capeOk, lampOk]);
@@ -68,7 +71,7 @@ test('a save with a conflict stores none of its lines', async () => {
   ]);
 });
 
-test('a conflict is settled by resending with the stored version', async () => {
+test('a conflict is resolved by resending with the stored version', async () => {
   await saveLines(server.managerClient, [capeMissing]);
   const { body: conflict } = await saveLines(server.staffClient, [capeOk]);
 
@@ -81,7 +84,7 @@ test('a conflict is settled by resending with the stored version', async () => {
   ]);
 });
 
-test('of two concurrent saves that disagree, one is refused', async () => {
+test('of two concurrent saves that disagree, one is rejected', async () => {
   const responses = await Promise.all([
     saveLines(server.staffClient, [capeOk]),
     saveLines(server.managerClient, [capeMissing]),

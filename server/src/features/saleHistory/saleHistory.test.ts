@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setServerTime, setUpTestServer } from '@kulis/dev/testing/testServer';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import {
+  setServerTime,
+  setUpTestServer,
+} from '@kulis/dev/testing/server/testServer';
 
 import { runTransaction } from '../../db/transaction';
-import { updateSale } from '../sales/service';
+import { updateSale } from '../saleWorkflow/service';
 
 const server = setUpTestServer();
 

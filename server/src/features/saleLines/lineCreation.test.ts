@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 import {
   uploadTestPdf,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { createTestSale, fetchSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/media/mediaFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -81,19 +84,19 @@ test.each([
   ['unitPrice', 'invalid_amount', '1.250,50'],
   ['photoKey', 'unknown_reference', randomUUID()],
   ['suggestedNames', 'invalid', ['a', 'b', 'c', 'd']],
-])('a bad %s is refused with %s', async (field, expectedCode, value) => {
+])('a bad %s is rejected with %s', async (field, expectedCode, value) => {
   const response = await postLine({ [field]: value });
 
   expect(response.body.fieldErrors).toEqual({ [field]: expectedCode });
 });
 
-test('a PDF is refused as the photo of a line', async () => {
+test('a PDF is rejected as the photo of a line', async () => {
   const response = await postLine({ photoKey: await uploadTestPdf(server) });
 
   expect(response.body.fieldErrors).toEqual({ photoKey: 'unknown_reference' });
 });
 
-test('a line for a deleted sale is refused', async () => {
+test('a line for a deleted sale is rejected', async () => {
   await server.staffClient.delete(`/sales/${sale.id}`);
 
   const response = await postLine();
@@ -101,7 +104,7 @@ test('a line for a deleted sale is refused', async () => {
   expect(response.body.code).toBe('sale_not_found');
 });
 
-test('a line id that is in use is refused', async () => {
+test('a line id that is in use is rejected', async () => {
   const { body } = await postLine();
 
   const response = await postLine({ id: body.line.id });

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { calculateQuoteTotal } from '@kulis/domain';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
 import {
   advanceSale,
   createTestSale,
   fetchSale,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -82,7 +82,7 @@ describe('editing', () => {
     });
   });
 
-  test('an unknown photo is refused', async () => {
+  test('an unknown photo is rejected', async () => {
     const response = await patchLine(cape, { photoKey: randomUUID() });
 
     expect(response.body.fieldErrors).toEqual({
@@ -147,7 +147,7 @@ describe('order', () => {
     expect(response.body.status).toBe('QuoteSent');
   });
 
-  test('a repeated id is refused', async () => {
+  test('a repeated id is rejected', async () => {
     const response = await putOrder([cape.id, cape.id.toUpperCase()]);
 
     expect(response.body.fieldErrors).toEqual({ saleLineIds: 'duplicate' });

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import {
+  deletionQuerySchema,
   lineOrderInputSchema,
   saleLineChangesSchema,
   saleLineInputSchema,
@@ -51,9 +52,10 @@ export function registerSaleLineRoutes(
     async (request, response) => {
       const saleId = getIdParameter(request, 'saleId');
       const saleLineId = getIdParameter(request, 'saleLineId');
+      const { expectedValues } = parseInput(deletionQuerySchema, request.query);
       response.json(
         await runWrite(context, request, write =>
-          deleteSaleLine(write, saleId, saleLineId),
+          deleteSaleLine(write, saleId, saleLineId, expectedValues),
         ),
       );
     },

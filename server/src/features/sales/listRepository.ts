@@ -17,6 +17,7 @@ import {
   type ValueBinder,
 } from './searchConditions';
 
+// The SQL forms of isOutstanding and isActiveSale.
 // PostgreSQL uses the index sales_active only for expressions that match its definition.
 const IS_OUTSTANDING = 'dispatched_at IS NOT NULL AND returned_at IS NULL';
 const IS_ACTIVE = `

@@ -1,35 +1,17 @@
 import type { Router } from 'express';
 
-import {
-  approvalInputSchema,
-  cancelInputSchema,
-  markSentInputSchema,
-  saleChangesSchema,
-  saleInputSchema,
-  saleListQuerySchema,
-} from '@kulis/domain';
+import { saleListQuerySchema } from '@kulis/domain';
 
 import { getToday, type ServerContext } from '../../context';
-import { readSnapshot } from '../../db/transaction';
-import { requireManager } from '../../http/authentication';
-import { getIdParameter, parseInput } from '../../http/input';
+import { parseInput } from '../../http/input';
 import { buildPage, decodeCursor } from '../../http/pagination';
-import { runWrite } from '../../http/write';
 import {
   getSaleSortKey,
   saleSortKeySchema,
   selectSales,
 } from './listRepository';
-import { getSaleDetail } from './saleDetail';
-import { createSale, deleteSale, updateSale } from './service';
-import {
-  cancelSale,
-  dispatchSale,
-  markQuoteSent,
-  saveApproval,
-} from './statusService';
 
-export function registerSaleRoutes(
+export function registerSaleListRoutes(
   router: Router,
   context: ServerContext,
 ): void {
@@ -43,78 +25,5 @@ export function registerSaleRoutes(
       getToday(context),
     );
     response.json(buildPage(sales, query.limit, getSaleSortKey));
-  });
-
-  router.post('/sales', async (request, response) => {
-    const input = parseInput(saleInputSchema, request.body);
-    response
-      .status(201)
-      .json(
-        await runWrite(context, request, write => createSale(write, input)),
-      );
-  });
-
-  router.get('/sales/:saleId', async (request, response) => {
-    const saleId = getIdParameter(request, 'saleId');
-    response.json(
-      await readSnapshot(context.pool, client => getSaleDetail(client, saleId)),
-    );
-  });
-
-  router.patch('/sales/:saleId', async (request, response) => {
-    const saleId = getIdParameter(request, 'saleId');
-    const changes = parseInput(saleChangesSchema, request.body);
-    response.json(
-      await runWrite(context, request, write =>
-        updateSale(write, saleId, changes),
-      ),
-    );
-  });
-
-  router.delete('/sales/:saleId', async (request, response) => {
-    const saleId = getIdParameter(request, 'saleId');
-    await runWrite(context, request, write => deleteSale(write, saleId));
-    response.status(204).end();
-  });
-
-  router.post('/sales/:saleId/mark-sent', async (request, response) => {
-    const saleId = getIdParameter(request, 'saleId');
-    const input = parseInput(markSentInputSchema, request.body);
-    response.json(
-      await runWrite(context, request, write =>
-        markQuoteSent(write, saleId, input),
-      ),
-    );
-  });
-
-  router.put(
-    '/sales/:saleId/approval',
-    requireManager,
-    async (request, response) => {
-      const saleId = getIdParameter(request, 'saleId');
-      const input = parseInput(approvalInputSchema, request.body);
-      response.json(
-        await runWrite(context, request, write =>
-          saveApproval(write, saleId, input),
-        ),
-      );
-    },
-  );
-
-  router.post('/sales/:saleId/dispatch', async (request, response) => {
-    const saleId = getIdParameter(request, 'saleId');
-    response.json(
-      await runWrite(context, request, write => dispatchSale(write, saleId)),
-    );
-  });
-
-  router.post('/sales/:saleId/cancel', async (request, response) => {
-    const saleId = getIdParameter(request, 'saleId');
-    const input = parseInput(cancelInputSchema, request.body);
-    response.json(
-      await runWrite(context, request, write =>
-        cancelSale(write, saleId, input),
-      ),
-    );
   });
 }

@@ -1,36 +1,45 @@
 import type {
   FieldChange,
+  IsoTimestamp,
   SaleEventType,
   SaleHeader,
   User,
 } from '@kulis/domain';
 
 import type { WriteContext } from '../../http/write';
-import { listFieldChanges } from '../saleHistory/fieldChanges';
-import { insertSaleEvent } from '../saleHistory/repository';
-import { incrementSaleVersion } from './repository';
+import { insertSaleEvent } from './eventRepository';
+import { listFieldChanges } from './fieldChanges';
+import { incrementSaleVersion, updateSaleRow } from './repository';
 
 /** user is null for the scheduled dispatch job. */
 export type SaleChangeContext = Omit<WriteContext, 'user'> & {
   user: User | null;
 };
 
+interface SaleChangeEvent {
+  type: SaleEventType;
+  /** Defaults to now. */
+  occurredAt?: IsoTimestamp | null;
+  /** The changes to lines, the return check or the invoice. */
+  partChanges?: FieldChange[];
+}
+
 /**
- * Ends every write that changed a sale: increments its version, appends the history event and returns the
- * new header. The event holds partChanges and each header field that differs from lockedSale.
+ * Ends every write that changed a sale: stores changedSale, increments its version, appends the history event
+ * and returns the new header. The event holds partChanges and each header field that differs from lockedSale.
  */
-export async function recordSaleChange(
+export async function saveSaleChange(
   { client, user, now }: SaleChangeContext,
   lockedSale: SaleHeader,
-  type: SaleEventType,
-  partChanges: FieldChange[] = [],
+  changedSale: SaleHeader,
+  { type, occurredAt, partChanges = [] }: SaleChangeEvent,
 ): Promise<SaleHeader> {
-  const sale = await incrementSaleVersion(client, lockedSale.id, now);
+  const sale = await updateSaleRow(client, changedSale, now);
   await insertSaleEvent(client, {
     saleId: sale.id,
     type,
     actorId: user?.id ?? null,
-    occurredAt: now,
+    occurredAt: occurredAt ?? now.toISOString(),
     changes: [...partChanges, ...listFieldChanges(lockedSale, sale)],
   });
   // The parent's detail lists both fields, and phones refetch a sale only when its version changes.

@@ -3,8 +3,11 @@ import {
   advanceSale,
   createTestSale,
   createTestWarehouse,
-} from '@kulis/dev/testing/saleFactories';
-import { setServerTime, setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import {
+  setServerTime,
+  setUpTestServer,
+} from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -222,7 +225,7 @@ test.each([
   ['warehouseId=1', { warehouseId: 'invalid' }],
   ['search=a%00', { search: 'invalid_characters' }],
   ['search=a&search=b', { search: 'invalid' }],
-])('the query %s is refused with %j', async (query, expectedErrors) => {
+])('the query %s is rejected with %j', async (query, expectedErrors) => {
   const response = await server.staffClient.get(`/sales?${query}`);
 
   expect(response.status).toBe(422);

@@ -3,12 +3,12 @@ import {
   type ItemSuggestion,
   MAX_SUGGESTION_COUNT,
   type PhotoSearchResult,
+  RequestError,
   type ReturnMatch,
   type ReturnMatchRequest,
 } from '@kulis/domain';
 
 import { readSnapshot } from '../../db/transaction';
-import { ApiError } from '../../http/apiError';
 import { EmbeddingStore } from './embeddings/EmbeddingStore';
 import type { PhotoEmbedder } from './embeddings/photoEmbedder';
 import type { PhotoEmbedding } from './embeddings/repository';
@@ -159,7 +159,7 @@ export class PhotoSuggestionService implements SuggestionService {
         { photoKey, stack: (error as Error).stack },
         'Suggestion failed',
       );
-      throw new ApiError(
+      throw new RequestError(
         'suggestions_unavailable',
         `Suggestions for photo ${photoKey} are unavailable`,
       );

@@ -1,20 +1,20 @@
 import sharp from 'sharp';
 
-import { FakePhotoEmbedder } from '@kulis/dev/testing/FakePhotoEmbedder';
 import {
   createPhotoBytes,
   uploadTestPdf,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { createTestPurchase } from '@kulis/dev/testing/officeFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
+} from '@kulis/dev/testing/media/mediaFactories';
+import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { FakePhotoEmbedder } from '@kulis/dev/testing/suggestions/FakePhotoEmbedder';
 import {
   createPhotoLine,
   insertPhotoCopies,
   uploadEmbeddedPhoto,
-} from '@kulis/dev/testing/suggestionFactories';
-import { fetchSuggestedNames } from '@kulis/dev/testing/suggestionQueries';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/suggestions/suggestionFactories';
+import { fetchSuggestedNames } from '@kulis/dev/testing/suggestions/suggestionQueries';
 
 import { PhotoSuggestionService } from './PhotoSuggestionService';
 

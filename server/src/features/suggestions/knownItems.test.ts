@@ -1,7 +1,7 @@
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { createTestPurchase } from '@kulis/dev/testing/officeFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 const CAPE = { itemName: 'Velvet cape', quantity: 1, unitPrice: '100.00' };

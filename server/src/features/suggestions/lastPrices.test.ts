@@ -1,11 +1,11 @@
-import { createTestFirm } from '@kulis/dev/testing/officeFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   createPhotoLine,
   createSuggestionService,
   uploadEmbeddedPhoto,
-} from '@kulis/dev/testing/suggestionFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/suggestions/suggestionFactories';
 
 const server = setUpTestServer({ createSuggestionService });
 

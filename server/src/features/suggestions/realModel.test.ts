@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 
 import { drawScene } from '@kulis/dev/seed/scenes';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   fetchSuggestedNames,
   waitForEmbedding,
-} from '@kulis/dev/testing/suggestionQueries';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/suggestions/suggestionQueries';
 
 import { ResNetEmbedder } from './embeddings/ResNetEmbedder';
 import { PhotoSuggestionService } from './PhotoSuggestionService';

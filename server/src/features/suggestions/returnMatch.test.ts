@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   createPhotoLine,
   createSuggestionService,
   uploadEmbeddedPhoto,
-} from '@kulis/dev/testing/suggestionFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/suggestions/suggestionFactories';
 
 const server = setUpTestServer({ createSuggestionService });
 

@@ -1,12 +1,12 @@
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   createPhotoLine,
   createSuggestionService,
   uploadEmbeddedPhoto,
-} from '@kulis/dev/testing/suggestionFactories';
-import { waitForEmbedding } from '@kulis/dev/testing/suggestionQueries';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/suggestions/suggestionFactories';
+import { waitForEmbedding } from '@kulis/dev/testing/suggestions/suggestionQueries';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { runTransaction } from '../../db/transaction';

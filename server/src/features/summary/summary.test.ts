@@ -1,10 +1,10 @@
-import { createTestExpense } from '@kulis/dev/testing/officeFactories';
+import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
 import {
   advanceSale,
   createTestSale,
   createTestWarehouse,
-} from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -162,7 +162,7 @@ test('totals beyond the precision of a float are exact', async () => {
 test.each([
   ['/summary', 'required'],
   ['/summary?month=2027-13', 'invalid_month'],
-])('%s is refused as %s', async (url, code) => {
+])('%s is rejected as %s', async (url, code) => {
   const response = await server.managerClient.get(url);
 
   expect(response.body.fieldErrors).toEqual({ month: code });

@@ -1,22 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CompanyProfile } from '@kulis/domain';
-import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
-import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import {
-  FormLayout,
+  type CompanyProfile,
   hasFields,
   pickChangedFields,
-  useWriteForm,
-} from '@kulis/app/src/forms';
+} from '@kulis/domain';
+import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
+import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
+import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
-import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
-import {
-  applyFailedValues,
-  useFailedWrite,
-} from '@kulis/app/src/sync/useFailedWrite';
+import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import {
   applyCompanyProfileWrites,
@@ -25,10 +20,9 @@ import {
 } from '../companyProfileForm';
 import { CompanyProfileFields } from '../components/CompanyProfileFields';
 import { createCompanyProfileQuery } from '../queries';
+import { COMPANY_PROFILE_ID } from '../writeHandlers';
 
-export function CompanyProfileFormScreen({
-  route,
-}: ScreenProps<'CompanyProfileForm'>): ReactElement {
+export function CompanyProfileFormScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const query = useScreenQuery(
     createCompanyProfileQuery(useUserServices().api),
@@ -40,40 +34,37 @@ export function CompanyProfileFormScreen({
       </ScreenLayout>
     );
   }
-  return (
-    <CompanyProfileForm
-      serverProfile={query.data}
-      failedWriteId={route.params.failedWriteId}
-    />
-  );
-}
-
-interface CompanyProfileFormProps {
-  serverProfile: CompanyProfile;
-  failedWriteId: string | undefined;
+  return <CompanyProfileForm serverProfile={query.data} />;
 }
 
 function CompanyProfileForm({
   serverProfile,
-  failedWriteId,
-}: CompanyProfileFormProps): ReactElement {
+}: {
+  serverProfile: CompanyProfile;
+}): ReactElement {
   const { t } = useTranslation('settings');
   const { writeQueue } = useUserServices();
   const language = useLanguage();
-  const failedWrite = useFailedWrite(failedWriteId, 'companyProfile');
+  const failedWrite = useFailedWrite(COMPANY_PROFILE_ID, [
+    'updateCompanyProfile',
+  ]);
   const [baseProfile] = useState(() =>
     applyCompanyProfileWrites(serverProfile, writeQueue.getWrites()),
   );
   const { form, layoutState } = useWriteForm({
     draftKey: 'companyProfileForm',
-    failedWriteId: failedWrite?.id,
+    failedWrite,
+    baseRecord: baseProfile,
     schema: companyProfileFormSchema,
     initialValues: getCompanyProfileValues(
-      applyFailedValues(baseProfile, failedWrite),
+      { ...baseProfile, ...failedWrite?.operation.body },
       language,
     ),
-    buildWrite(fields) {
-      const body = pickChangedFields(baseProfile, fields);
+    buildWrite(fields, currentValues) {
+      const body = pickChangedFields(
+        { ...baseProfile, ...currentValues },
+        fields,
+      );
       return hasFields(body)
         ? {
             subject: t('companyProfile'),

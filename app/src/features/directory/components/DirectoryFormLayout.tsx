@@ -10,6 +10,7 @@ import {
   type FormLayoutState,
   TextField,
 } from '@kulis/app/src/forms';
+import type { JsonOperation } from '@kulis/app/src/services/writeHandlers';
 import type { NewWrite } from '@kulis/app/src/sync/pendingWrite';
 
 interface DirectoryFormLayoutProps<Values extends FieldValues, Output> {
@@ -20,7 +21,7 @@ interface DirectoryFormLayoutProps<Values extends FieldValues, Output> {
   layoutState: FormLayoutState;
   /** The fields after the name. */
   children?: ReactNode;
-  submitDeletion(deletion: NewWrite): Promise<void>;
+  submitDeletion(deletion: NewWrite<JsonOperation>): Promise<void>;
 }
 
 /** The title, name field and deletion of a warehouse's or a firm's form. */

@@ -9,8 +9,8 @@ import {
   ListRow,
   SyncBadge,
 } from '@kulis/app/src/components';
-import type { Operation } from '@kulis/app/src/sync/operations';
 import type { LocalRecord } from '@kulis/app/src/sync/pendingRecords';
+import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
 
 interface DirectoryListProps<Item> {

@@ -1,16 +1,12 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import {
-  DEFAULT_BUSINESS_TIME_ZONE,
-  getBusinessDate,
-  type IsoDate,
-  type ReferenceData,
-} from '@kulis/domain';
+import type { ReferenceData } from '@kulis/domain';
 import {
   type QueryStatus,
   useScreenQuery,
 } from '@kulis/app/src/api/queryHooks';
+import { createReferenceDataQuery } from '@kulis/app/src/api/referenceDataQuery';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
@@ -18,7 +14,6 @@ import {
   applyReferenceWrites,
   isReferenceWrite,
 } from '../pendingReferenceData';
-import { createReferenceDataQuery } from '../queries';
 
 export function useReferenceData(): {
   referenceData: ReferenceData | undefined;
@@ -34,15 +29,4 @@ export function useReferenceData(): {
     [query.data, writes],
   );
   return { referenceData, query };
-}
-
-export function useBusinessTimeZone(): string {
-  const { data } = useScreenQuery(
-    createReferenceDataQuery(useUserServices().api),
-  );
-  return data?.businessTimeZone ?? DEFAULT_BUSINESS_TIME_ZONE;
-}
-
-export function useToday(): IsoDate {
-  return getBusinessDate(new Date(), useBusinessTimeZone());
 }

@@ -6,6 +6,7 @@ import { ListSection } from '@kulis/app/src/components';
 import {
   type EditedRecord,
   MissingRecordScreen,
+  rebaseRecord,
   TextField,
   useEditedRecord,
   useWriteForm,
@@ -27,10 +28,10 @@ import { listPendingFirmNames } from '../pendingDirectory';
 export function FirmFormScreen({
   route,
 }: ScreenProps<'FirmForm'>): ReactElement {
-  const { firmId, failedWriteId } = route.params;
+  const { firmId } = route.params;
   const { t } = useTranslation('directory');
   const { firms, query } = useFirms();
-  const edited = useEditedRecord(firms, firmId, failedWriteId);
+  const edited = useEditedRecord(firms, firmId, ['createFirm', 'updateFirm']);
   return edited ? (
     <FirmForm edited={edited} firms={firms} />
   ) : (
@@ -56,7 +57,8 @@ function FirmForm({
   ];
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: `firmForm/${firm?.id ?? 'new'}`,
-    failedWriteId: edited.failedWriteId,
+    failedWrite: edited.failedWrite,
+    baseRecord: edited.baseRecord,
     schema: firmFieldsSchema.refine(
       ({ name }) => isNameAvailable(name, edited, knownNames),
       DUPLICATE_NAME_ISSUE,
@@ -68,8 +70,12 @@ function FirmForm({
       phone: firm?.phone ?? '',
       email: firm?.email ?? '',
     },
-    buildWrite(fields) {
-      const operation = buildFirmOperation(fields, edited, firms);
+    buildWrite(fields, currentValues) {
+      const operation = buildFirmOperation(
+        fields,
+        rebaseRecord(edited, currentValues),
+        firms,
+      );
       return operation && { operation, subject: fields.name };
     },
   });

@@ -5,6 +5,7 @@ import { type Warehouse, warehouseFieldsSchema } from '@kulis/domain';
 import {
   type EditedRecord,
   MissingRecordScreen,
+  rebaseRecord,
   useEditedRecord,
   useWriteForm,
 } from '@kulis/app/src/forms';
@@ -22,10 +23,13 @@ import { useReferenceData } from '../hooks/useReferenceData';
 export function WarehouseFormScreen({
   route,
 }: ScreenProps<'WarehouseForm'>): ReactElement {
-  const { warehouseId, failedWriteId } = route.params;
+  const { warehouseId } = route.params;
   const { t } = useTranslation('directory');
   const { warehouses, query } = useWarehouses();
-  const edited = useEditedRecord(warehouses, warehouseId, failedWriteId);
+  const edited = useEditedRecord(warehouses, warehouseId, [
+    'createWarehouse',
+    'updateWarehouse',
+  ]);
   return edited ? (
     <WarehouseForm edited={edited} warehouses={warehouses} />
   ) : (
@@ -45,14 +49,19 @@ function WarehouseForm({
   const knownNames = [...warehouses, ...(referenceData?.warehouses ?? [])];
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: `warehouseForm/${warehouse?.id ?? 'new'}`,
-    failedWriteId: edited.failedWriteId,
+    failedWrite: edited.failedWrite,
+    baseRecord: edited.baseRecord,
     schema: warehouseFieldsSchema.refine(
       ({ name }) => isNameAvailable(name, edited, knownNames),
       DUPLICATE_NAME_ISSUE,
     ),
     initialValues: { name: warehouse?.name ?? '' },
-    buildWrite(fields) {
-      const operation = buildWarehouseOperation(fields, edited, warehouses);
+    buildWrite(fields, currentValues) {
+      const operation = buildWarehouseOperation(
+        fields,
+        rebaseRecord(edited, currentValues),
+        warehouses,
+      );
       return operation && { operation, subject: fields.name };
     },
   });

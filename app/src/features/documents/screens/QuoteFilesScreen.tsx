@@ -10,9 +10,9 @@ import {
   ListRow,
   ScreenLayout,
 } from '@kulis/app/src/components';
-import { useBusinessTimeZone } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { useSaleLog } from '@kulis/app/src/features/saleHistory/hooks/useSaleLog';
+import { useBusinessTimeZone } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 

@@ -5,11 +5,11 @@ import {
   type Expense,
   formatMoney,
   type IsoMonth,
+  pickFields,
   type ReferenceData,
 } from '@kulis/domain';
 import { ListSection } from '@kulis/app/src/components';
 import { WarehouseField } from '@kulis/app/src/features/directory/components/WarehouseField';
-import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import {
   getDefaultWarehouseId,
@@ -22,9 +22,11 @@ import {
   type EditedRecord,
   FormLayout,
   MoneyField,
+  rebaseRecord,
   TextField,
   useWriteForm,
 } from '@kulis/app/src/forms';
+import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import {
@@ -56,7 +58,9 @@ export function ExpenseForm({
   const warehouses = listWarehouseOptions(referenceData, edited.baseRecord);
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: `expenseForm/${expense?.id ?? month}`,
-    failedWriteId: edited.failedWriteId,
+    failedWrite: edited.failedWrite,
+    baseRecord: edited.baseRecord,
+    defaultDateField: expense ? undefined : 'date',
     schema: createExpenseFormSchema(language),
     initialValues: expense
       ? getExpenseValues(expense, language)
@@ -65,9 +69,13 @@ export function ExpenseForm({
           today,
           getDefaultWarehouseId(warehouses),
         ),
-    buildWrite(fields) {
+    buildWrite(fields, currentValues) {
       const warehouseName = getWarehouseName(warehouses, fields.warehouseId);
-      const operation = buildExpenseOperation(fields, edited, warehouseName);
+      const operation = buildExpenseOperation(
+        fields,
+        rebaseRecord(edited, currentValues),
+        warehouseName,
+      );
       return operation && { operation, subject: fields.category };
     },
   });
@@ -110,7 +118,16 @@ export function ExpenseForm({
           onDelete={() =>
             submitDeletion({
               subject: expense.category,
-              operation: { type: 'deleteExpense', expenseId: expense.id },
+              operation: {
+                type: 'deleteExpense',
+                expenseId: expense.id,
+                expectedValues: pickFields(edited.baseRecord ?? {}, [
+                  'date',
+                  'category',
+                  'amount',
+                  'warehouseId',
+                ]),
+              },
             })
           }
         />

@@ -76,12 +76,12 @@ function ExpenseTotal({
   const { t } = useTranslation('expenses');
   const { formatMoney } = useFormatters();
   const addVatLabel = useVatLabel();
-  // An expense whose creation was refused is listed, but does not exist.
-  const refusedIds = usePendingWrites()
+  // An expense whose creation was rejected is listed, but does not exist.
+  const rejectedIds = usePendingWrites()
     .filter(write => write.failure && write.operation.type === 'createExpense')
     .map(write => write.entityId);
   const amounts = expenses
-    .filter(expense => !refusedIds.includes(expense.id))
+    .filter(expense => !rejectedIds.includes(expense.id))
     .map(expense => expense.amount);
   return (
     <ListSection>

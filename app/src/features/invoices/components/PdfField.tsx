@@ -24,7 +24,7 @@ interface PdfFieldProps {
   onOpen(): void;
 }
 
-/** A refused file leaves the attached one in place. */
+/** A rejected file leaves the attached one in place. */
 export function PdfField({ control, onOpen }: PdfFieldProps): ReactElement {
   const { t } = useTranslation('invoices');
   const { device, localMedia } = useUserServices();
@@ -46,7 +46,7 @@ export function PdfField({ control, onOpen }: PdfFieldProps): ReactElement {
     } catch (error) {
       device.haptics.triggerFeedback('error');
       setErrorMessage(
-        t('form.pdfRefused', {
+        t('form.pdfRejected', {
           fileName: document.name,
           reason: getErrorMessage(error),
         }),

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Money } from '@kulis/domain';
@@ -8,7 +8,6 @@ import {
   QueryFallback,
   ScreenLayout,
 } from '@kulis/app/src/components';
-import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import { formatSaleCaption } from '@kulis/app/src/features/sales/saleCaption';
@@ -20,15 +19,14 @@ import {
   useWriteForm,
 } from '@kulis/app/src/forms';
 import { useFirstLoadedValue } from '@kulis/app/src/hooks/useFirstLoadedValue';
+import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { openSaleFromModal } from '@kulis/app/src/navigation/openSale';
 import {
   type ScreenProps,
   useAppNavigation,
 } from '@kulis/app/src/navigation/routeParams';
-import { useUserServices } from '@kulis/app/src/services/contexts';
-import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
-import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
+import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { AmountNotice } from '../components/AmountNotice';
 import { PdfField } from '../components/PdfField';
@@ -38,7 +36,6 @@ import {
   buildInvoiceOperation,
   createInvoiceFormSchema,
   getInvoiceValues,
-  type InvoiceOperation,
   type InvoiceTarget,
 } from '../invoiceForm';
 
@@ -59,7 +56,6 @@ export function InvoiceFormScreen({
     <InvoiceForm
       target={initialTarget}
       approvedAmount={(target ?? initialTarget).approvedAmount}
-      requestedWriteId={route.params.failedWriteId}
     />
   );
 }
@@ -69,31 +65,30 @@ interface InvoiceFormProps {
   target: InvoiceTarget;
   /** The latest known value. */
   approvedAmount: Money;
-  requestedWriteId: string | undefined;
 }
 
 function InvoiceForm({
   target,
   approvedAmount,
-  requestedWriteId,
 }: InvoiceFormProps): ReactElement {
   const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();
-  const { writeQueue } = useUserServices();
+
   const language = useLanguage();
   const today = useToday();
   const { formatMoney } = useFormatters();
   const addVatLabel = useVatLabel();
   const { progress, openPdf } = useInvoicePdf();
-  const [failedWriteId] = useState(
-    () =>
-      requestedWriteId ?? findFailedWrite(writeQueue.getWrites(), target)?.id,
-  );
-  const failedOperation =
-    useFailedOperation<InvoiceOperation['type']>(failedWriteId);
+  const failedWrite = useFailedWrite(target.invoice?.id ?? target.saleId, [
+    'createInvoice',
+    'updateInvoice',
+  ]);
+  const failedOperation = failedWrite?.operation;
   const { form, layoutState } = useWriteForm({
     draftKey: `invoiceForm/${target.invoice?.id ?? target.saleId}`,
-    failedWriteId,
+    failedWrite,
+    baseRecord: target.invoice,
+    defaultDateField: target.invoice ? undefined : 'invoiceDate',
     schema: createInvoiceFormSchema(language),
     initialValues: getInvoiceValues(
       target,
@@ -101,8 +96,13 @@ function InvoiceForm({
       today,
       language,
     ),
-    buildWrite(values) {
-      const operation = buildInvoiceOperation(target, values, failedOperation);
+    buildWrite(values, currentValues) {
+      const invoice = target.invoice && { ...target.invoice, ...currentValues };
+      const operation = buildInvoiceOperation(
+        { ...target, invoice },
+        values,
+        failedOperation,
+      );
       return operation && { operation, subject: target.projectName };
     },
   });
@@ -156,18 +156,4 @@ function InvoiceForm({
       <DocumentProgressOverlay progress={progress} />
     </>
   );
-}
-
-/** The form edits a failed write however it was opened, because a new write would be blocked by it or duplicate it. */
-function findFailedWrite(
-  writes: PendingWrite[],
-  { saleId, invoice }: InvoiceTarget,
-): PendingWrite | undefined {
-  return writes
-    .filter(write => write.failure && write.partitionKey === saleId)
-    .find(write =>
-      invoice
-        ? write.entityId === invoice.id
-        : write.operation.type === 'createInvoice',
-    );
 }

@@ -10,13 +10,10 @@ import {
   ScreenLayout,
   SegmentedControl,
 } from '@kulis/app/src/components';
-import {
-  useBusinessTimeZone,
-  useToday,
-} from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
+import { useBusinessTimeZone, useToday } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import { AwaitingSaleRow } from '../components/AwaitingSaleRow';

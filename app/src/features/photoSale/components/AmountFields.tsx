@@ -9,10 +9,8 @@ import { type Control, useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, QuantityStepper } from '@kulis/app/src/components';
-import type {
-  LineFields,
-  LineFormValues,
-} from '@kulis/app/src/features/saleLines/lineForm';
+import type { LineFormValues } from '@kulis/app/src/features/saleLines/lineForm';
+import type { LineFields } from '@kulis/app/src/features/sales/operations';
 import { FieldErrorText, MoneyField } from '@kulis/app/src/forms';
 import {
   MIN_ROW_HEIGHT,

@@ -7,9 +7,9 @@ import {
   ViewfinderHeader,
   ViewfinderTextButton,
 } from '@kulis/app/src/camera/ViewfinderControls';
+import type { PhotoDraft } from '@kulis/app/src/features/sales/photoDrafts';
 import { SPACING } from '@kulis/app/src/theme';
 
-import type { PhotoDraft } from '../photoDrafts';
 import { CapturedPhoto } from './CapturedPhoto';
 
 interface PhotoReviewProps {

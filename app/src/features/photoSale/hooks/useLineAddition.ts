@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import type { SaleLineInput } from '@kulis/domain';
-import { getAdditionRefusal } from '@kulis/app/src/features/saleLines/lineRules';
+import { getAdditionRejection } from '@kulis/app/src/features/saleLines/lineRules';
 import {
   buildLineAddition,
   enqueueLineDeletion,
@@ -12,15 +12,14 @@ import {
   buildLineItems,
   type LineItem,
 } from '@kulis/app/src/features/sales/pendingLines';
-import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
-import { useUserServices } from '@kulis/app/src/services/contexts';
-import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
-
 import {
   buildPhotoDraftDeletions,
   buildPhotoDraftUpserts,
   type PhotoDraft,
-} from '../photoDrafts';
+} from '@kulis/app/src/features/sales/photoDrafts';
+import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useUserServices } from '@kulis/app/src/services/contexts';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
 interface LineAddition {
   /** The line that was added last, unless it has been deleted. */
@@ -50,9 +49,9 @@ export function useLineAddition(
     photoDraft: PhotoDraft,
     input: SaleLineInput,
   ): Promise<boolean> {
-    const refusal = getAdditionRefusal(sale);
-    if (refusal) {
-      showError(refusal);
+    const rejection = getAdditionRejection(sale);
+    if (rejection) {
+      showError(rejection);
       return false;
     }
     const saleLineId = generateUuid();

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import {
+  buildPhotoDraftDeletions,
+  type PhotoDraft,
+} from '@kulis/app/src/features/sales/photoDrafts';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useUserServices } from '@kulis/app/src/services/contexts';
-
-import { buildPhotoDraftDeletions, type PhotoDraft } from '../photoDrafts';
 
 /** Returns a function that deletes a photo draft after a confirmation. */
 export function usePhotoDraftDiscard(): (

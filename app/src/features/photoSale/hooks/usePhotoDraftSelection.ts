@@ -2,13 +2,12 @@ import { useRef, useState } from 'react';
 
 import type { PhotoSource } from '@kulis/app/src/camera/CameraView';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { useUserServices } from '@kulis/app/src/services/contexts';
-
 import {
   buildPhotoDraftUpserts,
   type PhotoDraft,
   usePhotoDrafts,
-} from '../photoDrafts';
+} from '@kulis/app/src/features/sales/photoDrafts';
+import { useUserServices } from '@kulis/app/src/services/contexts';
 
 interface PhotoDraftSelection {
   photoDrafts: PhotoDraft[];

@@ -5,15 +5,14 @@ import { formatAmount, type SaleLineInput } from '@kulis/domain';
 import {
   createLineFormSchema,
   EMPTY_LINE_VALUES,
-  type LineFields,
   type LineFormValues,
 } from '@kulis/app/src/features/saleLines/lineForm';
+import type { LineFields } from '@kulis/app/src/features/sales/operations';
+import { getPhotoFormDraftKey } from '@kulis/app/src/features/sales/photoDrafts';
 import type { ItemOption } from '@kulis/app/src/features/suggestions/knownItems';
 import { useDraftForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useDevice } from '@kulis/app/src/services/contexts';
-
-import { getPhotoFormDraftKey } from '../photoDrafts';
 
 interface PhotoForm {
   form: UseFormReturn<LineFormValues, unknown, LineFields>;

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { canEditLines } from '@kulis/domain';
 import { ViewfinderHeader } from '@kulis/app/src/camera/ViewfinderControls';
 import { EmptyState, QueryFallback } from '@kulis/app/src/components';
+import { PhotoDraftNotice } from '@kulis/app/src/features/saleLines/components/PhotoDraftNotice';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
-import { PhotoDraftNotice } from '../components/PhotoDraftNotice';
 import { PhotoSale } from '../components/PhotoSale';
 
 export function PhotoSaleScreen({

@@ -8,8 +8,8 @@ import {
   GroupedList,
   QueryFallback,
 } from '@kulis/app/src/components';
-import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useUploadFailure } from '@kulis/app/src/features/suggestions/hooks/useUploadFailure';
+import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useIsOnline } from '@kulis/app/src/store/hooks';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Purchase, ReferenceData } from '@kulis/domain';
+import { pickFields, type Purchase, type ReferenceData } from '@kulis/domain';
 import {
   EmptyState,
   QueryFallback,
@@ -16,6 +16,7 @@ import {
   DeleteSection,
   type EditedRecord,
   FormLayout,
+  rebaseRecord,
   useWriteForm,
 } from '@kulis/app/src/forms';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
@@ -33,10 +34,10 @@ import {
 export function PurchaseFormScreen({
   route,
 }: ScreenProps<'PurchaseForm'>): ReactElement {
-  const { purchaseId, saleId, failedWriteId } = route.params;
+  const { purchaseId, saleId } = route.params;
   const { t } = useTranslation(['purchases', 'common']);
   const { referenceData, query } = useReferenceData();
-  const edited = useEditedPurchase(purchaseId, failedWriteId);
+  const edited = useEditedPurchase(purchaseId);
   const title = t(purchaseId ? 'editPurchase' : 'newPurchase');
 
   if (!edited) {
@@ -87,14 +88,19 @@ function PurchaseForm({
   const warehouses = listWarehouseOptions(referenceData, purchase);
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: `purchaseForm/${purchase?.id ?? saleId ?? 'new'}`,
-    failedWriteId: edited.failedWriteId,
+    failedWrite: edited.failedWrite,
+    baseRecord: edited.baseRecord,
     schema: purchaseFormSchema,
     initialValues: purchase
       ? getPurchaseValues(purchase)
       : createEmptyPurchaseValues(saleProject, warehouses),
-    buildWrite(values) {
+    buildWrite(values, currentValues) {
       const warehouseName = getWarehouseName(warehouses, values.warehouseId);
-      const operation = buildPurchaseOperation(values, edited, warehouseName);
+      const operation = buildPurchaseOperation(
+        values,
+        rebaseRecord(edited, currentValues),
+        warehouseName,
+      );
       return operation && { operation, subject: values.itemName };
     },
   });
@@ -112,7 +118,16 @@ function PurchaseForm({
           onDelete={() =>
             submitDeletion({
               subject: purchase.itemName,
-              operation: { type: 'deletePurchase', purchaseId: purchase.id },
+              operation: {
+                type: 'deletePurchase',
+                purchaseId: purchase.id,
+                expectedValues: pickFields(edited.baseRecord ?? {}, [
+                  'itemName',
+                  'quantity',
+                  'photoKey',
+                  'warehouseId',
+                ]),
+              },
             })
           }
         />

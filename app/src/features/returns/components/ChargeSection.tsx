@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SaleLineInput } from '@kulis/domain';
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
-import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/SaleLinks';
+import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/LinkedSaleRow';
 import type { LocalLinkedSale } from '@kulis/app/src/features/sales/linkedSales';
 
 interface ChargeSectionProps {

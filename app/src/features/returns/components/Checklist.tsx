@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { matchesSearch, type SaleLine } from '@kulis/domain';
+import { indexReturnLines, matchesSearch, type SaleLine } from '@kulis/domain';
 import type { QueryStatus } from '@kulis/app/src/api/queryHooks';
 import {
   Chip,
@@ -26,7 +26,7 @@ import {
   findLineDrafts,
   getCurrentLine,
 } from '../returnDrafts';
-import { indexReturnLines, isChecked } from '../returnLines';
+import { isChecked } from '../returnLines';
 import { ChecklistFooter } from './ChecklistFooter';
 import { ChecklistHint, ChecklistProgress } from './ChecklistProgress';
 import { ChecklistRow } from './ChecklistRow';

@@ -67,7 +67,7 @@ export function ChecklistFooter({
   }
 
   function getStatus(): { text: string; color: TextColor } {
-    if (save.hasUnsettledConflict) {
+    if (save.hasUnresolvedConflict) {
       return { text: t('conflict.status'), color: 'danger' };
     }
     return unsavedText
@@ -107,10 +107,12 @@ export function ChecklistFooter({
         />
         <Button
           label={
-            save.hasUnsettledConflict ? t('conflict.settle') : t('common:save')
+            save.hasUnresolvedConflict
+              ? t('conflict.resolve')
+              : t('common:save')
           }
           isLoading={save.status !== 'editing'}
-          isDisabled={changeCount === 0 && !save.hasUnsettledConflict}
+          isDisabled={changeCount === 0 && !save.hasUnresolvedConflict}
           style={styles.button}
           onPress={save.saveDrafts}
         />

@@ -13,7 +13,7 @@ import {
 import { SPACING, useColors } from '@kulis/app/src/theme';
 
 import { useLineResult } from '../hooks/useLineResult';
-import type { ConflictSide, ReturnConflict } from '../refusedSaves';
+import type { ConflictSide, ReturnConflict } from '../rejectedSaves';
 import { isChecked } from '../returnLines';
 
 interface ConflictCardProps {

@@ -12,10 +12,10 @@ import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import type { ReturnSave } from '../hooks/useReturnSave';
-import type { ConflictChoices } from '../refusedSaves';
+import type { ConflictChoices } from '../rejectedSaves';
 import { ConflictCard } from './ConflictCard';
 
-/** The refused save stays in the queue until every line is settled, so leaving loses nothing. */
+/** The rejected save stays in the queue until every line is resolved, so leaving loses nothing. */
 export function ConflictForm({
   saleId,
   save,
@@ -47,7 +47,7 @@ export function ConflictForm({
           }
           isDisabled={openCount > 0}
           isLoading={save.status !== 'editing'}
-          onPress={() => save.settleConflicts(choices)}
+          onPress={() => save.resolveConflicts(choices)}
         />
       }
     >

@@ -10,9 +10,9 @@ import {
   SyncBadge,
   Text,
 } from '@kulis/app/src/components';
-import { useBusinessTimeZone } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { StatusBadge } from '@kulis/app/src/features/sales/components/StatusBadge';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useBusinessTimeZone } from '@kulis/app/src/hooks/useToday';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { SyncState } from '@kulis/app/src/sync/pendingWrite';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
+import { indexReturnLines } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
@@ -14,7 +15,6 @@ import {
   type LineState,
   type UnlinkedPhoto,
 } from '../returnDrafts';
-import { indexReturnLines } from '../returnLines';
 
 function useLineDrafts(saleId: string): LineDraft[] {
   return useAppSelector(

@@ -1,24 +1,24 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
-import type { ReturnLineInput } from '@kulis/domain';
+import { indexReturnLines, type ReturnCheckInput } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
-import { waitForRefusal } from '@kulis/app/src/sync/writeOutcome';
+import { waitForRejection } from '@kulis/app/src/sync/writeOutcome';
 import type { EnqueueOptions } from '@kulis/app/src/sync/WriteQueue';
 
 import {
   applyConflictChoices,
   buildRestoredDrafts,
   type ConflictChoices,
-  findRefusedSave,
+  findRejectedSave,
   listConflicts,
-  type RefusedSave,
+  type RejectedSave,
   type ReturnConflict,
-} from '../refusedSaves';
+} from '../rejectedSaves';
 import {
   buildLineDraftDeletions,
   buildLineStates,
@@ -27,15 +27,14 @@ import {
   type LineState,
   listChangedLines,
 } from '../returnDrafts';
-import { indexReturnLines } from '../returnLines';
 
 export interface ReturnSave {
   status: 'editing' | 'saving' | 'saved';
   /** The conflicts on screen. One that arrives in the background waits for Save, so that no row moves. */
   conflicts: ReturnConflict[];
-  hasUnsettledConflict: boolean;
+  hasUnresolvedConflict: boolean;
   saveDrafts(): void;
-  settleConflicts(choices: ConflictChoices): void;
+  resolveConflicts(choices: ConflictChoices): void;
 }
 
 /** Reads the drafts only when it saves, so a tap does not render the caller. */
@@ -47,13 +46,13 @@ export function useReturnSave(
   const { store, writeQueue, queryClient, device } = services;
   const navigation = useAppNavigation();
   const { showError } = useAlerts();
-  const refusedSave = useMemo(
-    () => findRefusedSave(saleWrites, sale.id),
+  const rejectedSave = useMemo(
+    () => findRejectedSave(saleWrites, sale.id),
     [saleWrites, sale.id],
   );
   const [status, setStatus] = useState<ReturnSave['status']>('editing');
   const [conflicts, setConflicts] = useState(() =>
-    listConflicts(refusedSave, sale.lines),
+    listConflicts(rejectedSave, sale.lines),
   );
   // A ref, because a second tap on Save can arrive before the next render.
   const isBusy = useRef(false);
@@ -67,8 +66,8 @@ export function useReturnSave(
     );
   }
 
-  const restoreRefusedSave = useEffectEvent(() => {
-    if (!refusedSave || refusedSave.failure.code === 'return_conflict') {
+  const restoreRejectedSave = useEffectEvent(() => {
+    if (!rejectedSave || rejectedSave.failure.code === 'return_conflict') {
       return;
     }
     const serverLines = indexReturnLines(
@@ -76,16 +75,16 @@ export function useReturnSave(
     );
     writeQueue
       .discardWrites(
-        refusedSave.writeIds,
-        buildRestoredDrafts(refusedSave, readLineStates(), serverLines),
+        rejectedSave.writeIds,
+        buildRestoredDrafts(rejectedSave, readLineStates(), serverLines),
       )
-      .then(() => showError(refusedSave.failure), showError);
+      .then(() => showError(rejectedSave.failure), showError);
   });
-  useEffect(() => restoreRefusedSave(), [refusedSave?.failure]);
+  useEffect(() => restoreRejectedSave(), [rejectedSave?.failure]);
 
-  /** Resolves to whether the server has not refused the lines. */
+  /** Resolves to whether the server has not rejected the lines. */
   async function sendLines(
-    lines: ReturnLineInput[],
+    body: ReturnCheckInput,
     options: EnqueueOptions,
   ): Promise<boolean> {
     const write = await writeQueue.enqueueWrite(
@@ -94,14 +93,14 @@ export function useReturnSave(
         operation: {
           type: 'saveReturnCheck',
           saleId: sale.id,
-          body: { lines },
+          body,
         },
       },
       options,
     );
     return (
-      !findRefusedSave(writeQueue.getWrites(), sale.id) &&
-      !(await waitForRefusal(services, write.id))
+      !findRejectedSave(writeQueue.getWrites(), sale.id) &&
+      !(await waitForRejection(services, write.id))
     );
   }
 
@@ -120,15 +119,16 @@ export function useReturnSave(
     }
     const lines = listChangedLines(lineStates);
     if (lines.length === 0) {
-      return !refusedSave;
+      return !rejectedSave;
     }
-    return sendLines(lines, {
-      drafts: buildLineDraftDeletions(store.getState().drafts, sale.id),
-    });
+    return sendLines(
+      { lines, occurredAt: new Date().toISOString() },
+      { drafts: buildLineDraftDeletions(store.getState().drafts, sale.id) },
+    );
   }
 
   async function sendChoices(
-    save: RefusedSave,
+    save: RejectedSave,
     choices: ConflictChoices,
   ): Promise<boolean> {
     const lines = applyConflictChoices(save, conflicts, choices);
@@ -137,7 +137,10 @@ export function useReturnSave(
       return true;
     }
     const [replacedWriteId, ...removedWriteIds] = save.writeIds;
-    return sendLines(lines, { replacedWriteId, removedWriteIds });
+    return sendLines(
+      { lines, occurredAt: save.occurredAt },
+      { replacedWriteId, removedWriteIds },
+    );
   }
 
   async function runSave(send: () => Promise<boolean>): Promise<void> {
@@ -155,7 +158,7 @@ export function useReturnSave(
       }
       setConflicts(
         listConflicts(
-          findRefusedSave(writeQueue.getWrites(), sale.id),
+          findRejectedSave(writeQueue.getWrites(), sale.id),
           sale.lines,
         ),
       );
@@ -169,9 +172,9 @@ export function useReturnSave(
   return {
     status,
     conflicts,
-    hasUnsettledConflict: refusedSave?.failure.code === 'return_conflict',
+    hasUnresolvedConflict: rejectedSave?.failure.code === 'return_conflict',
     saveDrafts: () => runSave(sendDrafts),
-    settleConflicts: choices =>
-      refusedSave && runSave(() => sendChoices(refusedSave, choices)),
+    resolveConflicts: choices =>
+      rejectedSave && runSave(() => sendChoices(rejectedSave, choices)),
   };
 }

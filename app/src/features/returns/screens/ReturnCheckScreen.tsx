@@ -15,7 +15,7 @@ import { Checklist } from '../components/Checklist';
 import { ConflictForm } from '../components/ConflictForm';
 import { useReturnSave } from '../hooks/useReturnSave';
 
-/** Takes up the sale's refused save whether or not failedWriteId names it, because it blocks every later one. */
+/** Takes up the sale's rejected save, because it blocks every later one. */
 export function ReturnCheckScreen({
   route,
 }: ScreenProps<'ReturnCheck'>): ReactElement {

@@ -1,11 +1,16 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReturnLine, SaleLine } from '@kulis/domain';
+import {
+  hasFields,
+  indexReturnLines,
+  type ReturnLine,
+  type SaleLine,
+} from '@kulis/domain';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { FormLayout, hasFields, useDraftForm } from '@kulis/app/src/forms';
+import { FormLayout, useDraftForm } from '@kulis/app/src/forms';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -22,7 +27,6 @@ import {
   hasInvalidDraft,
 } from '../returnDrafts';
 import { createReturnLineSchema, getReturnLineValues } from '../returnLineForm';
-import { indexReturnLines } from '../returnLines';
 
 export function ReturnLineFormScreen({
   route,

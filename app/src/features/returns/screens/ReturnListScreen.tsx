@@ -30,7 +30,7 @@ import {
 } from '../components/ReturnListRow';
 import { UnsavedReturnNotice } from '../components/UnsavedReturnNotice';
 import { useCharges } from '../hooks/useCharges';
-import { findRefusedSave } from '../refusedSaves';
+import { findRejectedSave } from '../rejectedSaves';
 import { listLineGroups, RETURN_GROUP_NAMES } from '../returnGroups';
 
 export function ReturnListScreen({
@@ -77,7 +77,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
       }),
     [summary, t],
   );
-  const refusedSave = findRefusedSave(writes, sale.id);
+  const rejectedSave = findRejectedSave(writes, sale.id);
   const hasDamageOrLoss =
     summary.damaged.lineCount + summary.missing.lineCount > 0;
   const unchargedLines = isEveryChargeLoaded
@@ -124,12 +124,12 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
         renderItem={renderRow}
         header={
           <>
-            {refusedSave && (
+            {rejectedSave && (
               <Notice
                 tone="red"
                 icon="cloud-alert-outline"
-                message={getErrorMessage(refusedSave.failure)}
-                actionLabel={t('conflict.settle')}
+                message={getErrorMessage(rejectedSave.failure)}
+                actionLabel={t('conflict.resolve')}
                 onPress={openCheck}
               />
             )}

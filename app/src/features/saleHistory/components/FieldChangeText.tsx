@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldChange, FollowUpKind, SaleStatus } from '@kulis/domain';
+import type { FieldChange } from '@kulis/domain';
 import { Text } from '@kulis/app/src/components';
-import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { useFieldText } from '@kulis/app/src/hooks/useFieldText';
 
 export function FieldChangeText({
   field,
@@ -11,47 +11,25 @@ export function FieldChangeText({
   newValue,
   itemName,
 }: FieldChange): ReactElement {
-  const { t } = useTranslation(['saleHistory', 'sales']);
-  const { formatMoney, formatDate } = useFormatters();
-
-  function formatValue(value: string): string {
-    switch (field) {
-      case 'quoteTotal':
-      case 'approvedAmount':
-      case 'unitPrice':
-      case 'amount':
-        return formatMoney(value);
-      case 'deliveryDate':
-      case 'returnDueDate':
-      case 'invoiceDate':
-        return formatDate(value);
-      case 'status':
-        return t(`sales:status.${value as SaleStatus}`);
-      case 'followUpKind':
-        return t(`sales:followUpKind.${value as FollowUpKind}`);
-      case 'saleNumber':
-        return `#${value}`;
-      default:
-        return value;
-    }
-  }
+  const { t } = useTranslation(['saleHistory', 'recordFields']);
+  const { formatValue } = useFieldText();
 
   function describeChange(): string {
     const isFile = field === 'photoKey' || field === 'pdfKey';
     if (newValue === null) {
       return isFile || oldValue === null
         ? t('removed')
-        : `${formatValue(oldValue)} → ${t('removed')}`;
+        : `${formatValue(field, oldValue)} → ${t('removed')}`;
     }
     if (oldValue === null) {
-      return isFile ? t('added') : formatValue(newValue);
+      return isFile ? t('added') : formatValue(field, newValue);
     }
     return isFile
       ? t('replaced')
-      : `${formatValue(oldValue)} → ${formatValue(newValue)}`;
+      : `${formatValue(field, oldValue)} → ${formatValue(field, newValue)}`;
   }
 
-  const label = t(`fields.${field}`);
+  const label = t(`recordFields:labels.${field}`);
   return (
     <Text variant="detail" color="secondaryText">
       {itemName ? `${itemName} · ${label}` : label}:{' '}

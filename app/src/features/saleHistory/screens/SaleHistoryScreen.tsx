@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SaleEvent } from '@kulis/domain';
 import { GroupedList, Notice, ScreenLayout } from '@kulis/app/src/components';
-import { useBusinessTimeZone } from '@kulis/app/src/features/directory/hooks/useReferenceData';
+import { useBusinessTimeZone } from '@kulis/app/src/hooks/useToday';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
 import { SaleEventRow } from '../components/SaleEventRow';

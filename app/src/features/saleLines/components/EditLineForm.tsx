@@ -4,44 +4,43 @@ import { useTranslation } from 'react-i18next';
 import type { SaleLine } from '@kulis/domain';
 import { ListRow, ListSection } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import type { LineFormWrite } from '@kulis/app/src/features/sales/pendingLines';
+import { getLineFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
-import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 
 import { useLineDeletionConfirmation } from '../hooks/useLineDeletionConfirmation';
 import { createLineFormSchema, getLineValues } from '../lineForm';
-import {
-  buildLineDeletion,
-  buildLineUpdate,
-  getLineFormDraftKey,
-} from '../lineWrites';
+import { buildLineDeletion, buildLineUpdate } from '../lineWrites';
 import { LineFormFields } from './LineFormFields';
 import { QuoteSentNotice } from './LineNotices';
 
 interface EditLineFormProps {
   sale: LocalSale;
   line: SaleLine;
-  failedWriteId: string | undefined;
+  failedWrite: LineFormWrite | undefined;
 }
 
 export function EditLineForm({
   sale,
   line,
-  failedWriteId,
+  failedWrite,
 }: EditLineFormProps): ReactElement {
   const { t } = useTranslation('saleLines');
   const language = useLanguage();
   const confirmDeletion = useLineDeletionConfirmation();
-  const failedOperation = useFailedOperation<'updateSaleLine'>(failedWriteId);
+
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: getLineFormDraftKey(sale.id, line.id),
-    failedWriteId,
+    failedWrite,
+    baseRecord: line,
     schema: createLineFormSchema(language),
     initialValues: getLineValues(
-      { ...line, ...failedOperation?.body },
+      { ...line, ...failedWrite?.operation.body },
       language,
     ),
-    buildWrite: fields => buildLineUpdate(line, fields),
+    buildWrite: (fields, currentValues) =>
+      buildLineUpdate({ ...line, ...currentValues }, fields),
   });
 
   async function deleteLine(): Promise<void> {

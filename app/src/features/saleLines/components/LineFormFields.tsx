@@ -7,6 +7,7 @@ import { formatAmount } from '@kulis/domain';
 import { ListSection } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import type { LineFields } from '@kulis/app/src/features/sales/operations';
 import { ItemNameField } from '@kulis/app/src/features/suggestions/components/ItemNameField';
 import { useKnownItems } from '@kulis/app/src/features/suggestions/hooks/useKnownItems';
 import { usePriceSource } from '@kulis/app/src/features/suggestions/hooks/usePriceSource';
@@ -17,7 +18,7 @@ import type {
 import { MoneyField, PhotoField, QuantityField } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
-import type { LineFields, LineFormValues } from '../lineForm';
+import type { LineFormValues } from '../lineForm';
 
 interface LineFormFieldsProps {
   sale: LocalSale;

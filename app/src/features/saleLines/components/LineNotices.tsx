@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { canEditLines } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
-import { PhotoDraftNotice } from '@kulis/app/src/features/photoSale/components/PhotoDraftNotice';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 
 import { useLineFormOpener } from '../hooks/useLineFormOpener';
 import { listLinesToPrice } from '../lineRules';
+import { PhotoDraftNotice } from './PhotoDraftNotice';
 
 export function LineNotices({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation('errors');

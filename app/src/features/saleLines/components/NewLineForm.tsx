@@ -2,51 +2,64 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
+import { Notice } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import {
+  getWrittenLine,
+  type LineFormWrite,
+} from '@kulis/app/src/features/sales/pendingLines';
+import { getLineFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
-import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
 
 import {
   createLineFormSchema,
   EMPTY_LINE_VALUES,
   getLineValues,
 } from '../lineForm';
-import { buildLineAddition, getLineFormDraftKey } from '../lineWrites';
+import { buildLineAddition } from '../lineWrites';
 import { LineFormFields } from './LineFormFields';
 import { QuoteSentNotice } from './LineNotices';
 
 interface NewLineFormProps {
   sale: LocalSale;
-  failedWriteId: string | undefined;
+  /** An addition, or the update of a line that has been deleted. */
+  failedWrite: LineFormWrite | undefined;
 }
 
 export function NewLineForm({
   sale,
-  failedWriteId,
+  failedWrite,
 }: NewLineFormProps): ReactElement {
   const { t } = useTranslation('saleLines');
   const language = useLanguage();
-  const failedOperation = useFailedOperation<'addSaleLine'>(failedWriteId);
+  const failedOperation = failedWrite?.operation;
   const [saleLineId] = useState(
     () => failedOperation?.saleLineId ?? generateUuid(),
   );
   const { form, layoutState } = useWriteForm({
     draftKey: getLineFormDraftKey(sale.id),
-    failedWriteId,
+    failedWrite,
     schema: createLineFormSchema(language),
-    initialValues: failedOperation
-      ? getLineValues({ photoKey: null, ...failedOperation.body }, language)
+    initialValues: failedWrite
+      ? getLineValues(getWrittenLine(failedWrite), language)
       : EMPTY_LINE_VALUES,
     buildWrite: fields =>
       buildLineAddition(sale.id, saleLineId, {
-        ...failedOperation?.body,
+        ...(failedOperation?.type === 'addSaleLine' && failedOperation.body),
         ...fields,
       }),
   });
 
   return (
     <FormLayout title={t('newLine')} {...layoutState}>
+      {failedOperation?.type === 'updateSaleLine' && (
+        <Notice
+          tone="blue"
+          icon="information-outline"
+          message={t('deletedLine')}
+        />
+      )}
       <QuoteSentNotice sale={sale} />
       <LineFormFields sale={sale} form={form} />
     </FormLayout>

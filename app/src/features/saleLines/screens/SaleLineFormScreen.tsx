@@ -10,15 +10,13 @@ import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useFirstLoadedValue } from '@kulis/app/src/hooks/useFirstLoadedValue';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
-import type {
-  ModalParams,
-  ScreenProps,
-} from '@kulis/app/src/navigation/routeParams';
-import { useFailedOperation } from '@kulis/app/src/sync/useFailedOperation';
+import type { ModalParams } from '@kulis/app/src/navigation/modalRoutes';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { EditLineForm } from '../components/EditLineForm';
 import { NewLineForm } from '../components/NewLineForm';
-import { getAdditionRefusal, getEditRefusal } from '../lineRules';
+import { getAdditionRejection, getEditRejection } from '../lineRules';
 
 export function SaleLineFormScreen({
   route,
@@ -40,30 +38,34 @@ export function SaleLineFormScreen({
 function LineForm({
   sale,
   saleLineId,
-  failedWriteId,
 }: ModalParams['SaleLineForm'] & { sale: LocalSale }): ReactElement {
-  const failedOperation = useFailedOperation<'addSaleLine' | 'updateSaleLine'>(
-    failedWriteId,
-  );
-  const lineId = failedOperation?.saleLineId ?? saleLineId;
-  const isNewLine = !lineId || failedOperation?.type === 'addSaleLine';
-  const refusal = isNewLine ? getAdditionRefusal(sale) : getEditRefusal(sale);
-  const line = sale.lines.find(({ id }) => id === lineId);
+  const failedWrite = useFailedWrite(saleLineId, [
+    'addSaleLine',
+    'updateSaleLine',
+  ]);
+  const isNewLine =
+    !saleLineId ||
+    failedWrite?.isCreation ||
+    failedWrite?.failure?.code === 'not_found';
+  const rejection = isNewLine
+    ? getAdditionRejection(sale)
+    : getEditRejection(sale);
+  const line = sale.lines.find(({ id }) => id === saleLineId);
 
-  // The values of a refused write stay readable even when they cannot be saved.
-  if (refusal && !failedOperation) {
-    return <FormRefusal error={refusal} />;
+  // The values of a rejected write stay readable even when they cannot be saved.
+  if (rejection && !failedWrite) {
+    return <FormRejection error={rejection} />;
   }
   if (isNewLine) {
-    return <NewLineForm sale={sale} failedWriteId={failedWriteId} />;
+    return <NewLineForm sale={sale} failedWrite={failedWrite} />;
   }
   if (!line) {
-    return <FormRefusal error={{ code: 'not_found' }} />;
+    return <FormRejection error={{ code: 'not_found' }} />;
   }
-  return <EditLineForm sale={sale} line={line} failedWriteId={failedWriteId} />;
+  return <EditLineForm sale={sale} line={line} failedWrite={failedWrite} />;
 }
 
-function FormRefusal({ error }: { error: unknown }): ReactElement {
+function FormRejection({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation('saleLines');
   const getErrorMessage = useErrorMessage();
   return (

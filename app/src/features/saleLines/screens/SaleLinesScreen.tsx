@@ -25,7 +25,7 @@ import { SPACING } from '@kulis/app/src/theme';
 import { LineList } from '../components/LineList';
 import { SortableLineList } from '../components/SortableLineList';
 import { useLineActions } from '../hooks/useLineActions';
-import { getAdditionRefusal } from '../lineRules';
+import { getAdditionRejection } from '../lineRules';
 
 export function SaleLinesScreen({
   route,
@@ -49,9 +49,9 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
   const isEditable = canEditLines(sale.status);
 
   function openNewLineForm(): void {
-    const refusal = getAdditionRefusal(sale);
-    if (refusal) {
-      showError(refusal);
+    const rejection = getAdditionRejection(sale);
+    if (rejection) {
+      showError(rejection);
     } else {
       navigation.navigate('SaleLineForm', { saleId: sale.id });
     }

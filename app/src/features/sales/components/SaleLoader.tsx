@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 
-import { type SaleState, useSale } from '../hooks/useSale';
+import { type SaleQueryState, useSale } from '../hooks/useSale';
 import type { LocalSale } from '../localSale';
 
-export type LoadedSaleState = SaleState & { sale: LocalSale };
+export type LoadedSaleState = SaleQueryState & { sale: LocalSale };
 
 interface SaleLoaderProps {
   saleId: string;

@@ -6,12 +6,11 @@ import {
   type IsoDate,
   isOutstanding,
   isOverdue,
+  type SaleState,
   type SaleStatus,
 } from '@kulis/domain';
 import { Badge } from '@kulis/app/src/components';
 import type { Tone } from '@kulis/app/src/theme';
-
-import type { LocalSaleHeader } from '../localSale';
 
 const STATUS_TONES: Record<SaleStatus, Tone> = {
   Draft: 'neutral',
@@ -51,7 +50,7 @@ export function OutstandingBadge({
   sale,
   today,
 }: {
-  sale: LocalSaleHeader;
+  sale: SaleState;
   today: IsoDate;
 }): ReactElement | null {
   const { t } = useTranslation('sales');

@@ -16,7 +16,7 @@ import type { LocalSale } from '../localSale';
 import { applySaleWrites } from '../pendingSale';
 import { createSaleDetailQuery } from '../queries';
 
-export interface SaleState {
+export interface SaleQueryState {
   /** Null while the sale is not loaded, and when it does not exist. QueryFallback shows which. */
   sale: LocalSale | null;
   /** The sale's unsent writes. */
@@ -24,7 +24,7 @@ export interface SaleState {
   query: QueryStatus;
 }
 
-export function useSale(saleId: string): SaleState {
+export function useSale(saleId: string): SaleQueryState {
   const { api } = useUserServices();
   const user = useCurrentUser();
   const writes = useAppSelector(

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { normalizeName } from '@kulis/domain';
 import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
-import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
+import { useToday } from '@kulis/app/src/hooks/useToday';
 import {
   useCurrentUser,
   useUserServices,

@@ -9,7 +9,7 @@ import { useAppServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
 import { SignedOutLayout } from '../components/SignedOutLayout';
-import { WaitingUserNotices } from '../components/WaitingUserNotices';
+import { UserQueueNotices } from '../components/UserQueueNotices';
 import { NewPasswordScreen } from './NewPasswordScreen';
 
 export function SignInScreen(): ReactElement {
@@ -53,7 +53,7 @@ export function SignInScreen(): ReactElement {
         </>
       }
     >
-      <WaitingUserNotices />
+      <UserQueueNotices />
       <ListSection>
         <TextField
           control={form.control}

@@ -52,7 +52,7 @@ export function SettingsScreen({
                 <IconTile name="card-account-details-outline" tone="violet" />
               }
               title={t('companyProfile')}
-              onPress={() => navigation.navigate('CompanyProfileForm', {})}
+              onPress={() => navigation.navigate('CompanyProfileForm')}
             />
           </ListSection>
         )}

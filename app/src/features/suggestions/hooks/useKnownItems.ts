@@ -4,6 +4,7 @@ import { canEditLines, type User } from '@kulis/domain';
 import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { isSaleWrite } from '@kulis/app/src/features/sales/operations';
 import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import {
@@ -81,7 +82,7 @@ function listEditableSales(
   user: User,
 ): LocalSale[] {
   const writesBySaleId = groupWrites(
-    writeQueue.getWrites().filter(write => 'saleId' in write.operation),
+    writeQueue.getWrites().filter(isSaleWrite),
     'partitionKey',
   );
   const cachedSaleIds = queryClient

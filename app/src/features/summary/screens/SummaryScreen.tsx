@@ -13,8 +13,8 @@ import {
   ScreenLayout,
   ScrollContent,
 } from '@kulis/app/src/components';
-import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
+import { useToday } from '@kulis/app/src/hooks/useToday';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector } from '@kulis/app/src/store/hooks';

@@ -6,62 +6,91 @@ import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
-import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import type {
+  PendingWrite,
+  WriteFailure,
+} from '@kulis/app/src/sync/pendingWrite';
+import { getWrittenValues } from '@kulis/app/src/sync/useFailedWrite';
 
-import { findEditRoute } from '../editRoutes';
 import { useDiscardWrite } from '../hooks/useDiscardWrite';
-import { FailureDetails } from './FailureDetails';
+import { useFailureActions } from '../hooks/useFailureActions';
+import { useWriteConfirmation } from '../hooks/useWriteConfirmation';
+import { type FailureAction, FailureDetails } from './FailureDetails';
 import { ReturnConflicts } from './ReturnConflicts';
+import { ValueList } from './ValueList';
 import { WriteRow } from './WriteRow';
+
+interface FailedWriteCardProps {
+  write: PendingWrite;
+  storedFailure: WriteFailure;
+}
 
 export function FailedWriteCard({
   write,
-}: {
-  write: PendingWrite;
-}): ReactElement {
-  const { t } = useTranslation(['common', 'syncStatus']);
+  storedFailure,
+}: FailedWriteCardProps): ReactElement {
+  const { t } = useTranslation(['common', 'syncStatus', 'recordFields']);
   const navigation = useAppNavigation();
   const { writeQueue } = useUserServices();
   const { showError } = useAlerts();
   const getErrorMessage = useErrorMessage();
   const discardWrite = useDiscardWrite();
-  const { operation, failure } = write;
-  const storedLines = failure?.conflictingLines;
-  const editRoute = findEditRoute(write);
+  const confirmWrite = useWriteConfirmation();
+  const { failure, confirmedOperation, editRoute, canRetry } =
+    useFailureActions(write, storedFailure);
+  const { conflictingLines, currentValues = {}, fieldErrors = {} } = failure;
+  const { operation } = write;
 
-  const editActions = editRoute
-    ? [
-        {
-          label: storedLines ? t('syncStatus:conflict.review') : t('edit'),
-          onPress: () =>
-            navigation.dispatch(
-              CommonActions.navigate(editRoute.name, editRoute.params),
-            ),
-        },
-      ]
-    : [];
+  const actions: FailureAction[] = [];
+  if (editRoute) {
+    actions.push({
+      label: conflictingLines ? t('syncStatus:conflict.review') : t('edit'),
+      onPress: () =>
+        navigation.dispatch(
+          CommonActions.navigate(editRoute.name, editRoute.params),
+        ),
+    });
+  }
+  if (confirmedOperation) {
+    actions.push({
+      label: t('syncStatus:confirmation.action'),
+      onPress: () => confirmWrite(write, confirmedOperation, currentValues),
+    });
+  }
+  if (canRetry) {
+    actions.push({
+      label: t('retry'),
+      onPress: () => writeQueue.retryWrites([write.id]).catch(showError),
+    });
+  }
+  actions.push({ label: t('discard'), onPress: () => discardWrite(write) });
+
   return (
     <>
       <WriteRow write={write} />
       <FailureDetails
         reason={
-          Object.values(failure?.fieldErrors ?? {}).includes(
-            'unknown_reference',
-          )
+          Object.values(fieldErrors).includes('unknown_reference')
             ? t('syncStatus:unknownReference')
             : getErrorMessage(failure)
         }
-        actions={[
-          ...editActions,
-          {
-            label: t('retry'),
-            onPress: () => writeQueue.retryWrites([write.id]).catch(showError),
-          },
-          { label: t('discard'), onPress: () => discardWrite(write) },
-        ]}
+        actions={actions}
       >
-        {storedLines && operation.type === 'saveReturnCheck' && (
-          <ReturnConflicts operation={operation} storedLines={storedLines} />
+        {!(write.isCreation && editRoute) && (
+          <ValueList
+            title={t('recordFields:enteredValues')}
+            values={getWrittenValues(write).values}
+          />
+        )}
+        <ValueList
+          title={t('recordFields:currentValues')}
+          values={currentValues}
+        />
+        {conflictingLines && operation.type === 'saveReturnCheck' && (
+          <ReturnConflicts
+            operation={operation}
+            storedLines={conflictingLines}
+          />
         )}
       </FailureDetails>
     </>

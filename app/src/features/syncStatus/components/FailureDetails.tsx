@@ -4,10 +4,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button, Text } from '@kulis/app/src/components';
 import { SPACING } from '@kulis/app/src/theme';
 
+export interface FailureAction {
+  label: string;
+  onPress(): void;
+}
+
 interface FailureDetailsProps {
   reason: string;
   /** The first is the recommended one. */
-  actions: { label: string; onPress(): void }[];
+  actions: FailureAction[];
   children?: ReactNode;
 }
 

@@ -6,7 +6,7 @@ import { resolveReturnLine, type ReturnLine } from '@kulis/domain';
 import { Text } from '@kulis/app/src/components';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import { useUserServices } from '@kulis/app/src/services/contexts';
-import type { OperationOfType } from '@kulis/app/src/sync/operations';
+import type { OperationOfType } from '@kulis/app/src/sync/pendingWrite';
 
 /** The return check shows the rest. */
 const MAX_SHOWN_LINE_COUNT = 5;

@@ -11,7 +11,7 @@ import {
 import { useAnnouncement } from '@kulis/app/src/hooks/useAnnouncement';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
-import { countUnsentWrites } from '@kulis/app/src/sync/unsentWork';
+import { countUnsentWrites } from '@kulis/app/src/sync/writeReferences';
 import {
   MIN_TARGET_SIZE,
   SPACING,
@@ -22,9 +22,10 @@ import {
 import { useIsSustained } from '../hooks/useIsSustained';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useUnsentSummary } from '../hooks/useUnsentSummary';
+import { countOrphanedChanges } from '../uneditableSales';
 import { SendProgressBar } from './SendProgressBar';
 
-/** A save that is sent, or refused back into its form, within these times never shows the banner. */
+/** A save that is sent, or rejected back into its form, within these times never shows the banner. */
 const SENDING_DELAY_MS = 2500;
 const FAILURE_DELAY_MS = 500;
 
@@ -40,13 +41,13 @@ export function SyncBanner(): ReactElement | null {
   const { tones } = useColors();
   const summarizeUnsent = useUnsentSummary();
   const isOnline = useIsOnline();
-  const { uneditableSales, failedWrites, waitingWrites, blockedWrites } =
+  const { uneditableSales, failedWrites, queuedWrites, blockedWrites } =
     useSyncStatus();
   const failedCount = uneditableSales.reduce(
-    (count, sale) => count + sale.lineCount + sale.photoDrafts.length,
+    (count, sale) => count + countOrphanedChanges(sale),
     failedWrites.length,
   );
-  const sendableWrites = waitingWrites.filter(
+  const sendableWrites = queuedWrites.filter(
     write => !blockedWrites.has(write),
   );
   const hasFailures = useIsSustained(failedCount > 0, FAILURE_DELAY_MS);
@@ -66,10 +67,10 @@ export function SyncBanner(): ReactElement | null {
   const connectionState = isOnline ? 'sending' : 'offline';
   const { tone, icon } = APPEARANCES[hasFailures ? 'failed' : connectionState];
   const { foreground: color, background: backgroundColor } = tones[tone];
-  const { photoCount, changeCount } = countUnsentWrites(sendableWrites);
+
   const unsent =
     hasBacklog || !isOnline
-      ? summarizeUnsent(photoCount > 0 ? { photoCount } : { changeCount })
+      ? summarizeUnsent(countUnsentWrites(sendableWrites))
       : '';
   const headings = problems.length > 0 ? problems : [t('sending')];
 

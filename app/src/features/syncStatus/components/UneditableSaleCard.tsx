@@ -1,21 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasFields } from '@kulis/domain';
+import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
 import { IconTile, ListRow } from '@kulis/app/src/components';
-import { useToday } from '@kulis/app/src/features/directory/hooks/useReferenceData';
+import { getLastKnownSale } from '@kulis/app/src/features/sales/deletedSales';
+import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { openSaleFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { selectUserData } from '@kulis/app/src/store/userData';
+import { getWrittenValues } from '@kulis/app/src/sync/useFailedWrite';
 
-import { getLastKnownSale } from '../deletedSales';
 import { useUnsentSummary } from '../hooks/useUnsentSummary';
-import { moveWorkToNewDraft } from '../moveWorkToNewDraft';
-import { planUnsentWorkDiscard, type UneditableSale } from '../uneditableSales';
+import { moveChangesToNewSale } from '../moveChangesToNewSale';
+import { planOrphanDiscard, type UneditableSale } from '../uneditableSales';
 import { FailureDetails } from './FailureDetails';
+import { ValueList } from './ValueList';
 import { THUMBNAIL_SIZE } from './WriteRow';
+
+/** The new Draft shows the rest. */
+const MAX_SHOWN_EDIT_COUNT = 5;
 
 export function UneditableSaleCard({
   sale,
@@ -29,17 +37,23 @@ export function UneditableSaleCard({
   const getErrorMessage = useErrorMessage();
   const summarizeUnsent = useUnsentSummary();
   const today = useToday();
+  // The new Draft is linked to the sale only if the phone knows that it was approved.
+  useScreenQuery(createSaleDetailQuery(services.api, sale.id));
+  const edits = sale.writes
+    .filter(
+      write => !write.isCreation && hasFields(getWrittenValues(write).values),
+    )
+    .slice(0, MAX_SHOWN_EDIT_COUNT);
   const unsent = summarizeUnsent({
-    lineCount: sale.lineCount,
+    lineCount: sale.lineIds.length,
     unnamedPhotoCount: sale.photoDrafts.length,
   });
 
   async function moveToDraft(): Promise<void> {
-    const creation = await moveWorkToNewDraft(services, sale.id, today);
+    const creation = await moveChangesToNewSale(services, sale.id, today);
     if (creation?.failure) {
       navigation.navigate('SaleForm', {
         saleId: creation.entityId,
-        failedWriteId: creation.id,
       });
     } else if (creation) {
       openSaleFromModal(navigation, creation.entityId);
@@ -48,14 +62,16 @@ export function UneditableSaleCard({
 
   async function discardAll(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('discard.unsentWorkTitle', { unsent }),
+      title: t('discard.orphansTitle', {
+        unsent: unsent || summarizeUnsent({ changeCount: 1 }),
+      }),
       message: t('discard.irreversible'),
       confirmLabel: t('common:discard'),
       isDestructive: true,
     });
     if (isConfirmed) {
       await services.writeQueue.changeWrites(() =>
-        planUnsentWorkDiscard(selectUserData(services.store.getState()), sale),
+        planOrphanDiscard(selectUserData(services.store.getState()), sale),
       );
     }
   }
@@ -70,7 +86,12 @@ export function UneditableSaleCard({
           getLastKnownSale(services.queryClient, sale.id)?.projectName ??
           t('unknownSale')
         }
-        subtitle={t('notAdded', { unsent })}
+        subtitle={[
+          unsent && t('notAdded', { unsent }),
+          sale.hasHeaderChanges && t('headerNotSaved'),
+        ]
+          .filter(Boolean)
+          .join(' ')}
       />
       <FailureDetails
         reason={getErrorMessage({ code: sale.reason })}
@@ -86,7 +107,15 @@ export function UneditableSaleCard({
             },
           },
         ]}
-      />
+      >
+        {edits.map(write => (
+          <ValueList
+            key={write.id}
+            title={write.subject}
+            values={getWrittenValues(write).values}
+          />
+        ))}
+      </FailureDetails>
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { findPhotoDrafts } from '@kulis/app/src/features/photoSale/photoDrafts';
+import { findPhotoDrafts } from '@kulis/app/src/features/sales/photoDrafts';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { selectUserData } from '@kulis/app/src/store/userData';
 import { isUpload, type PendingWrite } from '@kulis/app/src/sync/pendingWrite';
-import { countUnsentWrites } from '@kulis/app/src/sync/unsentWork';
+import { countUnsentWrites } from '@kulis/app/src/sync/writeReferences';
 
 import { planDiscard } from '../discardPlan';
+import { useWriteDescription } from './useWriteDescription';
 
 const MAX_LISTED_SUBJECT_COUNT = 5;
 const CONSEQUENCES = [
@@ -19,7 +20,9 @@ const CONSEQUENCES = [
 /** Returns a function that discards a write after a confirmation that names what depends on it. */
 export function useDiscardWrite(): (write: PendingWrite) => void {
   const { t } = useTranslation(['syncStatus', 'common']);
-  const { store, writeQueue } = useUserServices();
+  const services = useUserServices();
+  const { store, writeQueue } = services;
+  const describeWrite = useWriteDescription();
   const { confirmAction, showError } = useAlerts();
 
   function listSubjects(writes: PendingWrite[]): string {
@@ -39,7 +42,7 @@ export function useDiscardWrite(): (write: PendingWrite) => void {
 
   function describeConsequences(write: PendingWrite): string {
     const userData = selectUserData(store.getState());
-    const plan = planDiscard(userData, write);
+    const plan = planDiscard(services, write);
     const hasUnnamedPhotos =
       write.operation.type === 'createSale' &&
       findPhotoDrafts(userData.drafts, write.entityId).length > 0;
@@ -63,7 +66,7 @@ export function useDiscardWrite(): (write: PendingWrite) => void {
   async function confirmAndDiscard(write: PendingWrite): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('discard.title', {
-        subject: write.subject || t(`operations.${write.operation.type}`),
+        subject: write.subject || describeWrite(write).label,
       }),
       message: describeConsequences(write),
       confirmLabel: t('common:discard'),
@@ -75,7 +78,7 @@ export function useDiscardWrite(): (write: PendingWrite) => void {
     // The write may have been sent while the confirmation was open.
     await writeQueue.changeWrites(() =>
       writeQueue.findWrite(write.id)
-        ? planDiscard(selectUserData(store.getState()), write).changes
+        ? planDiscard(services, write).changes
         : {},
     );
   }

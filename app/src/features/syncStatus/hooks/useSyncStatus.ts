@@ -4,13 +4,14 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import type { SaleDetail } from '@kulis/domain';
 import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import { useUserServices } from '@kulis/app/src/services/contexts';
+import { describeDrafts } from '@kulis/app/src/storage/draftHandler';
 import { useAppSelector, usePendingWrites } from '@kulis/app/src/store/hooks';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
 import {
   omitAttachedUploads,
   selectUnsentWrites,
-} from '@kulis/app/src/sync/unsentWork';
-import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
+} from '@kulis/app/src/sync/writeReferences';
 
 import {
   findUneditableSale,
@@ -18,11 +19,11 @@ import {
   type UneditableSale,
 } from '../uneditableSales';
 
-/** Each unsent write is in uneditableSales, failedWrites or waitingWrites, except the failed upload of a failed write. */
+/** Each unsent write is in uneditableSales, failedWrites or queuedWrites, except the failed upload of a failed write. */
 export interface SyncStatus {
   uneditableSales: UneditableSale[];
   failedWrites: PendingWrite[];
-  waitingWrites: PendingWrite[];
+  queuedWrites: PendingWrite[];
   blockedWrites: Set<PendingWrite>;
 }
 
@@ -30,30 +31,30 @@ export function useSyncStatus(): SyncStatus {
   const unsentWrites = useAppSelector(selectUnsentWrites);
   const uneditableSales = useUneditableSales();
   return useMemo(() => {
-    const orphanedWrites = new Set(
+    const orphanedWrites = new Set<PendingWrite>(
       uneditableSales.flatMap(sale => sale.writes),
     );
     const writes = unsentWrites.filter(write => !orphanedWrites.has(write));
     return {
       uneditableSales,
       failedWrites: omitAttachedUploads(writes.filter(write => write.failure)),
-      waitingWrites: writes.filter(write => !write.failure),
+      queuedWrites: writes.filter(write => !write.failure),
       blockedWrites: findBlockedWrites(unsentWrites),
     };
   }, [unsentWrites, uneditableSales]);
 }
 
 function useUneditableSales(): UneditableSale[] {
-  const { api } = useUserServices();
+  const services = useUserServices();
   const writes = usePendingWrites();
   const drafts = useAppSelector(state => state.drafts);
   const saleIds = useMemo(
-    () => listCandidateSaleIds({ writes, drafts }),
-    [writes, drafts],
+    () => listCandidateSaleIds(writes, describeDrafts(services, drafts)),
+    [services, writes, drafts],
   );
   const cachedSales = useQueries({
     queries: saleIds.map(saleId => ({
-      ...createSaleDetailQuery(api, saleId),
+      ...createSaleDetailQuery(services.api, saleId),
       enabled: false,
     })),
     combine: listQueryData,

@@ -8,20 +8,26 @@ import {
   Notice,
   ScreenLayout,
 } from '@kulis/app/src/components';
+import { useDescribedDrafts } from '@kulis/app/src/hooks/useDescribedDrafts';
 import {
   useAppServices,
   useUserServices,
 } from '@kulis/app/src/services/contexts';
+import {
+  type DraftGroup,
+  groupDrafts,
+} from '@kulis/app/src/storage/draftHandler';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import {
   countUnsentWrites,
   omitAttachedUploads,
-} from '@kulis/app/src/sync/unsentWork';
+} from '@kulis/app/src/sync/writeReferences';
 
+import { DraftGroupRow } from '../components/DraftGroupRow';
 import { FailedWriteCard } from '../components/FailedWriteCard';
+import { QueuedWriteRow } from '../components/QueuedWriteRow';
 import { UneditableSaleCard } from '../components/UneditableSaleCard';
-import { WaitingWriteRow } from '../components/WaitingWriteRow';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useUnsentSummary } from '../hooks/useUnsentSummary';
 import type { UneditableSale } from '../uneditableSales';
@@ -32,10 +38,18 @@ export function PendingChangesScreen(): ReactElement {
   const { queueProcessor } = useUserServices();
   const summarizeUnsent = useUnsentSummary();
   const isOnline = useIsOnline();
-  const { uneditableSales, failedWrites, waitingWrites, blockedWrites } =
+  const { uneditableSales, failedWrites, queuedWrites, blockedWrites } =
     useSyncStatus();
+  const orphanedDraftKeys = new Set(
+    uneditableSales.flatMap(sale => sale.draftKeys),
+  );
+  const draftGroups = groupDrafts(
+    useDescribedDrafts().filter(
+      draft => !orphanedDraftKeys.has(draft.draftKey),
+    ),
+  );
   const unsent = summarizeUnsent(
-    countUnsentWrites(waitingWrites.filter(write => !blockedWrites.has(write))),
+    countUnsentWrites(queuedWrites.filter(write => !blockedWrites.has(write))),
   );
 
   function sendNow(): void {
@@ -43,14 +57,19 @@ export function PendingChangesScreen(): ReactElement {
     queueProcessor.retryNow();
   }
 
-  function renderItem(item: UneditableSale | PendingWrite): ReactElement {
+  function renderItem(
+    item: UneditableSale | DraftGroup | PendingWrite,
+  ): ReactElement {
+    if ('route' in item) {
+      return <DraftGroupRow group={item} />;
+    }
     if ('photoDrafts' in item) {
       return <UneditableSaleCard sale={item} />;
     }
     return item.failure ? (
-      <FailedWriteCard write={item} />
+      <FailedWriteCard write={item} storedFailure={item.failure} />
     ) : (
-      <WaitingWriteRow write={item} isBlocked={blockedWrites.has(item)} />
+      <QueuedWriteRow write={item} isBlocked={blockedWrites.has(item)} />
     );
   }
 
@@ -63,7 +82,7 @@ export function PendingChangesScreen(): ReactElement {
         ) : null
       }
     >
-      <GroupedList
+      <GroupedList<UneditableSale | DraftGroup | PendingWrite>
         groups={[
           {
             key: 'failed',
@@ -71,9 +90,14 @@ export function PendingChangesScreen(): ReactElement {
             items: [...uneditableSales, ...failedWrites],
           },
           {
-            key: 'waiting',
+            key: 'unfinished',
+            title: t('unfinishedHeading'),
+            items: draftGroups,
+          },
+          {
+            key: 'queued',
             title: t('waitingHeading'),
-            items: omitAttachedUploads(waitingWrites),
+            items: omitAttachedUploads(queuedWrites),
           },
         ]}
         renderItem={renderItem}

@@ -1,6 +1,6 @@
-import { FakePhotoEmbedder } from '@kulis/dev/testing/FakePhotoEmbedder';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { FakePhotoEmbedder } from '@kulis/dev/testing/suggestions/FakePhotoEmbedder';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { PhotoSuggestionService } from '../PhotoSuggestionService';

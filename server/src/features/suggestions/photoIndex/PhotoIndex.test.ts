@@ -1,9 +1,9 @@
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   createSuggestionService,
   insertPhotoCopies,
   uploadEmbeddedPhoto,
-} from '@kulis/dev/testing/suggestionFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/suggestions/suggestionFactories';
 
 import { PhotoIndex } from './PhotoIndex';
 

@@ -3,13 +3,13 @@ import sharp from 'sharp';
 import {
   exportSaleDocument,
   readPdfImages,
-} from '@kulis/dev/testing/documentReaders';
+} from '@kulis/dev/testing/documents/documentReaders';
 import {
   createPhotoBytes,
   uploadTestPhoto,
-} from '@kulis/dev/testing/mediaFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

@@ -2,9 +2,12 @@ import {
   exportSaleDocument,
   readPdfPages,
   readPdfText,
-} from '@kulis/dev/testing/documentReaders';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setServerTime, setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/documents/documentReaders';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import {
+  setServerTime,
+  setUpTestServer,
+} from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

@@ -4,10 +4,10 @@ import {
   exportSaleDocument,
   listRowValues,
   readWorkbook,
-} from '@kulis/dev/testing/documentReaders';
-import { uploadTestPhoto } from '@kulis/dev/testing/mediaFactories';
-import { createTestSale } from '@kulis/dev/testing/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/testServer';
+} from '@kulis/dev/testing/documents/documentReaders';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 

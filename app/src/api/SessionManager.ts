@@ -1,0 +1,180 @@
+import type {
+  ErrorCode,
+  LoginInput,
+  PasswordChangeInput,
+  Session,
+  User,
+} from '@kulis/domain';
+
+import type { SecureStorage } from '../device/deviceServices';
+import { sessionEnded, sessionStarted } from '../store/sessionSlice';
+import type { AppStore } from '../store/store';
+import { ApiError, isSessionError } from './errors';
+import type { HttpClient } from './HttpClient';
+
+const SESSION_KEY = 'session.v1';
+
+/** Owns the tokens. They stay out of the Redux store, which holds only the user. */
+export class SessionManager {
+  private session: Session | null = null;
+  private readonly refreshes = new Map<Session, Promise<void>>();
+
+  constructor(
+    private readonly http: HttpClient,
+    private readonly secureStorage: SecureStorage,
+    private readonly store: AppStore,
+  ) {}
+
+  async restoreSession(): Promise<void> {
+    // The system can invalidate the key of the secure storage; the user then signs in again.
+    const storedSession = await this.secureStorage
+      .getItem(SESSION_KEY)
+      .catch(() => null);
+    if (storedSession) {
+      this.activateSession(JSON.parse(storedSession));
+    }
+  }
+
+  /** Starts no session for a user who must first call replaceTemporaryPassword. */
+  async signIn(credentials: LoginInput): Promise<User> {
+    const session = await this.postAuth('login', credentials);
+    if (!session.user.mustChangePassword) {
+      await this.saveSession(session);
+    }
+    return session.user;
+  }
+
+  async replaceTemporaryPassword(
+    credentials: LoginInput,
+    newPassword: string,
+  ): Promise<void> {
+    const { accessToken } = await this.postAuth('login', credentials);
+    const input = { currentPassword: credentials.password, newPassword };
+    await this.saveSession(
+      await this.postAuth('change-password', input, accessToken),
+    );
+  }
+
+  async changePassword(
+    userId: string,
+    input: PasswordChangeInput,
+  ): Promise<void> {
+    const session = await this.runAuthorized(userId, accessToken =>
+      this.postAuth('change-password', input, accessToken),
+    );
+    if (this.session?.user.id === userId) {
+      await this.saveSession(session);
+    }
+  }
+
+  async signOut(): Promise<void> {
+    if (this.session) {
+      // Offline, only the phone's tokens are deleted and the server's session expires by itself.
+      this.revokeSession(this.session).catch(() => undefined);
+    }
+    await this.endSession(null);
+  }
+
+  /** Calls send with userId's access token, and once more after a refresh if the token has expired. */
+  async runAuthorized<Result>(
+    userId: string,
+    send: (accessToken: string) => Promise<Result>,
+  ): Promise<Result> {
+    const session = this.getSession(userId);
+    try {
+      return await send(session.accessToken);
+    } catch (error) {
+      if (!isSessionError(error)) {
+        throw error;
+      }
+      if (error.status !== 401) {
+        return this.endSessionIfRejected(session, error);
+      }
+    }
+    await this.refreshSession(session).catch(error =>
+      this.endSessionIfRejected(session, error),
+    );
+    // A second 401 ends nothing: the new access token may have expired too, while the app was suspended.
+    return send(this.getSession(userId).accessToken);
+  }
+
+  /** Rethrows error. */
+  private async endSessionIfRejected(
+    session: Session,
+    error: unknown,
+  ): Promise<never> {
+    if (isSessionError(error) && this.session === session) {
+      await this.endSession(error.body.code);
+    }
+    throw error;
+  }
+
+  private getSession(userId: string): Session {
+    if (this.session?.user.id !== userId) {
+      throw new ApiError(401, {
+        code: 'unauthenticated',
+        message: `User ${userId} is not signed in`,
+      });
+    }
+    return this.session;
+  }
+
+  /** Concurrent callers share one request. Does nothing when expiredSession has already been replaced. */
+  private async refreshSession(expiredSession: Session): Promise<void> {
+    if (
+      this.session === expiredSession &&
+      !this.refreshes.has(expiredSession)
+    ) {
+      const refresh = this.postAuth('refresh', {
+        refreshToken: expiredSession.refreshToken,
+      })
+        .then(session =>
+          this.session === expiredSession
+            ? this.saveSession(session)
+            : undefined,
+        )
+        .finally(() => this.refreshes.delete(expiredSession));
+      this.refreshes.set(expiredSession, refresh);
+    }
+    await this.refreshes.get(expiredSession);
+  }
+
+  private async revokeSession(session: Session): Promise<void> {
+    const { accessToken, refreshToken } = await this.postAuth('refresh', {
+      refreshToken: session.refreshToken,
+    });
+    await this.postAuth('logout', { refreshToken }, accessToken);
+  }
+
+  private activateSession(session: Session): void {
+    this.session = session;
+    this.store.dispatch(sessionStarted(session.user));
+  }
+
+  private async saveSession(session: Session): Promise<void> {
+    this.activateSession(session);
+    // On a full disk the session lasts until the app closes, which lets the user send the queue.
+    await this.secureStorage
+      .setItem(SESSION_KEY, JSON.stringify(session))
+      .catch(() => undefined);
+  }
+
+  private async endSession(reason: ErrorCode | null): Promise<void> {
+    this.session = null;
+    this.store.dispatch(sessionEnded(reason));
+    await this.secureStorage.removeItem(SESSION_KEY);
+  }
+
+  private postAuth(
+    route: string,
+    body: object,
+    accessToken?: string,
+  ): Promise<Session> {
+    return this.http.sendJson({
+      method: 'POST',
+      path: `/auth/${route}`,
+      body,
+      accessToken,
+    });
+  }
+}

@@ -1,0 +1,40 @@
+import type { CompanyProfile, CompanyProfileChanges } from '@kulis/domain';
+import { listAllQueryKeys, QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
+import { storeVatRate } from '@kulis/app/src/features/directory/referenceDataCache';
+import {
+  createRecordTarget,
+  setUpdateExpectations,
+  type WriteHandlers,
+} from '@kulis/app/src/sync/writeHandler';
+
+export interface CompanyProfileOperation {
+  type: 'updateCompanyProfile';
+  body: CompanyProfileChanges;
+}
+
+/** The profile is a single record without an id. */
+export const COMPANY_PROFILE_ID = 'companyProfile';
+
+export const companyProfileWriteHandlers: WriteHandlers<CompanyProfileOperation> =
+  {
+    updateCompanyProfile: {
+      labelKey: 'companyProfile:writes.updateCompanyProfile',
+      icon: 'domain',
+      getTarget: ({ body }) =>
+        createRecordTarget('companyProfile', COMPANY_PROFILE_ID, [
+          body.logoKey,
+        ]),
+      buildRequest: ({ body }) => ({
+        method: 'PATCH',
+        path: '/company-profile',
+        body,
+      }),
+      storeResponse(queryClient, _operation, profile: CompanyProfile) {
+        queryClient.setQueryData([QUERY_ROOTS.companyProfile], profile);
+        storeVatRate(queryClient, profile.vatRate);
+      },
+      listAffectedQueryKeys: listAllQueryKeys,
+      getEditRoute: () => ({ name: 'CompanyProfileForm', params: undefined }),
+      setExpectedValues: setUpdateExpectations,
+    },
+  };

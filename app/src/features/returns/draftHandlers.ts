@@ -1,0 +1,18 @@
+import type {
+  DraftDescription,
+  DraftHandlers,
+} from '@kulis/app/src/storage/draftHandler';
+
+export const returnDraftHandlers: DraftHandlers = {
+  returnLine: describeReturnDraft,
+  returnLineForm: describeReturnDraft,
+  returnPhoto: describeReturnDraft,
+};
+
+function describeReturnDraft([saleId]: string[]): DraftDescription {
+  return {
+    labelKey: 'returns:writes.saveReturnCheck',
+    route: { name: 'ReturnCheck', params: { saleId } },
+    partitionKey: saleId,
+  };
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildFileName, type Invoice } from '@kulis/domain';
+import { ListRow, ListSection } from '@kulis/app/src/components';
+import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import type { DocumentOpener } from '@kulis/app/src/features/documents/hooks/useDocumentOpener';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
+
+import { useQuoteDifference } from '../hooks/useQuoteDifference';
+
+interface SaleAmountsProps extends Pick<DocumentOpener, 'openDocument'> {
+  sale: LocalSale;
+}
+
+export function SaleAmounts({
+  sale,
+  openDocument,
+}: SaleAmountsProps): ReactElement {
+  const { quoteTotal, approvedAmount, invoice } = sale;
+  const { t } = useTranslation(['sales', 'saleDetail']);
+  const { formatMoney, formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const { isManager } = useCurrentUser();
+  const addVatLabel = useVatLabel();
+  const quoteDifference = useQuoteDifference(approvedAmount, quoteTotal);
+
+  function openInvoice({ invoiceNo, pdfKey }: Invoice): void {
+    if (isManager) {
+      navigation.navigate('InvoiceForm', { saleId: sale.id });
+      return;
+    }
+    const fileName = buildFileName([t('saleDetail:invoice'), invoiceNo], 'pdf');
+    void openDocument('view', () => ({
+      mediaKey: pdfKey,
+      fileName,
+      format: 'pdf',
+    }));
+  }
+
+  return (
+    <ListSection title={addVatLabel(t('saleDetail:amounts'))}>
+      <ListRow
+        isEmphasized={approvedAmount === null}
+        title={t('quoteTotal')}
+        value={formatMoney(quoteTotal)}
+      />
+      {approvedAmount !== null && (
+        <ListRow
+          isEmphasized
+          title={t('approvedAmount')}
+          subtitle={quoteDifference}
+          value={formatMoney(approvedAmount)}
+        />
+      )}
+      {invoice && (
+        <ListRow
+          title={t('saleDetail:invoice')}
+          subtitle={`${invoice.invoiceNo} · ${formatDate(invoice.invoiceDate)}`}
+          value={formatMoney(invoice.amount)}
+          onPress={() => openInvoice(invoice)}
+        />
+      )}
+    </ListSection>
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import type { SaleState } from '@kulis/domain';
+import { SyncBadge, Text } from '@kulis/app/src/components';
+import {
+  FollowUpBadge,
+  OutstandingBadge,
+  StatusBadge,
+} from '@kulis/app/src/features/sales/components/StatusBadge';
+import { useToday } from '@kulis/app/src/hooks/useToday';
+import type { SyncState } from '@kulis/app/src/sync/pendingWrite';
+import { SPACING } from '@kulis/app/src/theme';
+
+interface SaleHeadingProps {
+  sale: SaleState;
+  syncState: SyncState;
+}
+
+export function SaleHeading({
+  sale,
+  syncState,
+}: SaleHeadingProps): ReactElement {
+  const today = useToday();
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="title">
+        {sale.projectName}
+      </Text>
+      <Text color="secondaryText">{sale.firmName}</Text>
+      <View style={styles.badges}>
+        <StatusBadge status={sale.status} />
+        <OutstandingBadge sale={sale} today={today} />
+        <FollowUpBadge kind={sale.followUpKind} />
+        <SyncBadge syncState={syncState} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, marginTop: SPACING.sm, marginHorizontal: SPACING.lg },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
+import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/LinkedSaleRow';
+import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+
+import { ReturnProgressRow } from './ReturnProgressRow';
+
+/** The sale's return check, its parent and its follow-ups. */
+export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement | null {
+  const { t } = useTranslation(['saleDetail', 'sales']);
+  const { parentSale, followUpSales } = useLinkedSales(sale);
+  if (!sale.returnCheck && !parentSale && followUpSales.length === 0) {
+    return null;
+  }
+  return (
+    <ListSection>
+      {sale.returnCheck && <ReturnProgressRow sale={sale} />}
+      {parentSale && (
+        <LinkedSaleRow sale={parentSale} label={t('parentSale')} />
+      )}
+      {followUpSales.map(
+        followUp =>
+          followUp.followUpKind && (
+            <LinkedSaleRow
+              key={followUp.id}
+              sale={followUp}
+              label={t(`sales:followUpKind.${followUp.followUpKind}`)}
+            />
+          ),
+      )}
+    </ListSection>
+  );
+}
+
+export function PurchasesLink({ saleId }: { saleId: string }): ReactElement {
+  const { t } = useTranslation('sales');
+  const navigation = useAppNavigation();
+  return (
+    <ListSection>
+      <ListRow
+        leading={<IconTile name="package-variant-closed" tone="amber" />}
+        title={t('projectPurchases')}
+        onPress={() => navigation.push('PurchaseList', { saleId })}
+      />
+    </ListSection>
+  );
+}

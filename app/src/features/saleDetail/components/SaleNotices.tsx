@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canEditLines } from '@kulis/domain';
+import { Notice } from '@kulis/app/src/components';
+import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/UnsavedReturnNotice';
+import { LineDraftNotice } from '@kulis/app/src/features/saleLines/components/LineDraftNotice';
+import { UnpricedLineNotice } from '@kulis/app/src/features/saleLines/components/LineNotices';
+import { PhotoDraftNotice } from '@kulis/app/src/features/saleLines/components/PhotoDraftNotice';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
+import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+
+interface SaleNoticesProps {
+  sale: LocalSale;
+  writes: PendingWrite[];
+}
+
+export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
+  const { t } = useTranslation('saleDetail');
+  const navigation = useAppNavigation();
+  const { isManager } = useCurrentUser();
+  const failedWriteCount = writes.filter(write => write.failure).length;
+  return (
+    <>
+      {failedWriteCount > 0 && (
+        <Notice
+          tone="red"
+          icon="cloud-alert-outline"
+          message={t('failedWrites.count', { count: failedWriteCount })}
+          actionLabel={t('failedWrites.review')}
+          onPress={() => navigation.navigate('PendingChanges')}
+        />
+      )}
+      {sale.isQuoteOutdated && canEditLines(sale.status) && (
+        <Notice
+          tone="amber"
+          icon="email-alert-outline"
+          message={t('quoteOutdated')}
+        />
+      )}
+      <PhotoDraftNotice sale={sale} />
+      <LineDraftNotice sale={sale} />
+      <UnpricedLineNotice sale={sale} />
+      <UnsavedReturnNotice saleId={sale.id} />
+      {sale.status === 'QuoteSent' && !isManager && (
+        <Notice
+          tone="blue"
+          icon="information-outline"
+          message={t('awaitingApproval')}
+        />
+      )}
+    </>
+  );
+}

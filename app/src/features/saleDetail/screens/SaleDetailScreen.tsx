@@ -1,0 +1,129 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canEditLines } from '@kulis/domain';
+import {
+  EmptyState,
+  GroupedList,
+  ScreenLayout,
+} from '@kulis/app/src/components';
+import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
+import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
+import { SaleLineRow } from '@kulis/app/src/features/saleLines/components/SaleLineRow';
+import {
+  type LoadedSaleState,
+  SaleLoader,
+} from '@kulis/app/src/features/sales/components/SaleLoader';
+import { buildLineItems } from '@kulis/app/src/features/sales/pendingLines';
+import { usePhotoDrafts } from '@kulis/app/src/features/sales/photoDrafts';
+import {
+  type ScreenProps,
+  useAppNavigation,
+} from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
+import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
+
+import { DeliverySection } from '../components/DeliverySection';
+import { SaleAmounts } from '../components/SaleAmounts';
+import { SaleFooter } from '../components/SaleFooter';
+import { SaleHeading } from '../components/SaleHeading';
+import { PurchasesLink, SaleLinks } from '../components/SaleLinks';
+import { SaleNotices } from '../components/SaleNotices';
+import { useSaleActions } from '../hooks/useSaleActions';
+import { getNextAction, hasCameraShortcut } from '../saleActions';
+
+export function SaleDetailScreen({
+  route,
+}: ScreenProps<'SaleDetail'>): ReactElement {
+  const { t } = useTranslation('saleDetail');
+  return (
+    <SaleLoader saleId={route.params.saleId} title={t('unnumberedTitle')}>
+      {saleState => <SaleDetail key={saleState.sale.id} {...saleState} />}
+    </SaleLoader>
+  );
+}
+
+function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
+  const { t } = useTranslation(['saleDetail', 'sales', 'common']);
+  const navigation = useAppNavigation();
+  const { isManager } = useCurrentUser();
+  const photoDraftCount = usePhotoDrafts(sale.id).length;
+  const context = { sale, isManager, photoDraftCount };
+  const nextAction = getNextAction(context);
+  const documents = useSaleDocuments(sale.id);
+  const { runAction, openMenu } = useSaleActions(context, documents);
+  const groups = useMemo(() => {
+    const unitCount = sale.lines.reduce((sum, line) => sum + line.quantity, 0);
+    return [
+      {
+        key: 'lines',
+        title: t('lineCount', { count: sale.lines.length }),
+        detail: t('unitCount', { count: unitCount }),
+        items: buildLineItems(sale.lines, writes),
+      },
+    ];
+  }, [sale.lines, writes, t]);
+
+  return (
+    <ScreenLayout
+      title={
+        sale.saleNumber
+          ? t('title', { saleNumber: sale.saleNumber })
+          : t('unnumberedTitle')
+      }
+      actions={[
+        {
+          icon: 'pencil-outline',
+          label: t('sales:editSale'),
+          onPress: () => navigation.navigate('SaleForm', { saleId: sale.id }),
+        },
+        {
+          icon: 'dots-horizontal',
+          label: t('common:moreActions'),
+          onPress: openMenu,
+        },
+      ]}
+      footer={
+        nextAction && (
+          <SaleFooter
+            hasCameraShortcut={hasCameraShortcut(context)}
+            action={nextAction}
+            isDisabled={documents.progress !== null}
+            onPress={runAction}
+          />
+        )
+      }
+    >
+      <GroupedList
+        groups={groups}
+        // The server does not have an unnumbered sale, so there is nothing to refresh.
+        query={sale.saleNumber ? query : undefined}
+        header={
+          <>
+            <SaleHeading sale={sale} syncState={getSyncState(writes)} />
+            <SaleNotices sale={sale} writes={writes} />
+            <DeliverySection sale={sale} />
+            <SaleAmounts sale={sale} openDocument={documents.openDocument} />
+            <SaleLinks sale={sale} />
+          </>
+        }
+        footer={<PurchasesLink saleId={sale.id} />}
+        renderItem={({ line, syncState }) => (
+          <SaleLineRow
+            line={line}
+            syncState={syncState}
+            isEditable={canEditLines(sale.status)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="camera-outline"
+            title={t('noLines')}
+            message={nextAction === 'photoSale' ? t('noLinesHint') : undefined}
+          />
+        }
+      />
+      <DocumentProgressOverlay progress={documents.progress} />
+    </ScreenLayout>
+  );
+}

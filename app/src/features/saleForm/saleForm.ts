@@ -1,0 +1,129 @@
+import { z } from 'zod';
+
+import {
+  type FollowUpKind,
+  hasValidRentalPeriod,
+  type IsoDate,
+  nameSchema,
+  type SaleFields,
+  saleFieldsSchema,
+  type SaleState,
+} from '@kulis/domain';
+import type { OperationOfType } from '@kulis/app/src/sync/pendingWrite';
+
+/** id is null for a firm that the sale creates by name. */
+export interface FirmChoice {
+  id: string | null;
+  name: string;
+}
+
+export const saleFormSchema = saleFieldsSchema
+  .omit({ firmId: true, newFirmName: true })
+  .extend({
+    firm: z
+      .custom<FirmChoice>()
+      .refine(firm => nameSchema.safeParse(firm.name).success, 'required'),
+  })
+  .refine(hasValidRentalPeriod, {
+    path: ['returnDueDate'],
+    error: 'return_before_delivery',
+  });
+
+export type SaleFormValues = z.output<typeof saleFormSchema>;
+
+export type SaleFormOperation = OperationOfType<'createSale' | 'updateSale'>;
+
+export function createEmptySaleValues(
+  today: IsoDate,
+  warehouseId: string,
+): SaleFormValues {
+  return {
+    firm: { id: null, name: '' },
+    projectName: '',
+    contactName: '',
+    deliveryAddress: '',
+    deliveryDate: today,
+    returnDueDate: null,
+    warehouseId,
+  };
+}
+
+export function getSaleValues(sale: SaleState): SaleFormValues {
+  const {
+    projectName,
+    contactName,
+    deliveryAddress,
+    deliveryDate,
+    returnDueDate,
+    warehouseId,
+  } = sale;
+  return {
+    firm: { id: sale.firmId, name: sale.firmName },
+    projectName,
+    contactName,
+    deliveryAddress,
+    deliveryDate,
+    returnDueDate,
+    warehouseId,
+  };
+}
+
+/** Added items share what remains of the parent's rental period; the other kinds start today. */
+export function createFollowUpValues(
+  parentSale: SaleState,
+  kind: FollowUpKind,
+  today: IsoDate,
+): SaleFormValues {
+  const values = getSaleValues(parentSale);
+  const { deliveryDate, returnDueDate } = parentSale;
+  switch (kind) {
+    case 'RentAgain':
+      return { ...values, deliveryDate: today, returnDueDate: null };
+    case 'DamageCharge':
+      return {
+        ...values,
+        deliveryDate: today,
+        returnDueDate: null,
+        deliveryAddress: null,
+      };
+    case 'AddItems':
+      return {
+        ...values,
+        deliveryDate: deliveryDate > today ? deliveryDate : today,
+        returnDueDate:
+          returnDueDate && returnDueDate >= today ? returnDueDate : null,
+      };
+  }
+}
+
+/** Returns values with the fields that the operation sends. */
+export function applyOperationValues(
+  values: SaleFormValues,
+  { body, firmName }: SaleFormOperation,
+): SaleFormValues {
+  const { firmId, newFirmName } = body;
+  // A rejected body may be invalid, so it is filtered and not parsed.
+  const fields = Object.fromEntries(
+    Object.entries(body).filter(([field]) => field in values),
+  );
+  const firm =
+    firmId || newFirmName
+      ? { id: firmId ?? null, name: firmName }
+      : values.firm;
+  return { ...values, ...fields, firm };
+}
+
+/** Returns values with the sale's own SUMMARY_FIELDS. */
+export function restoreSummaryValues(
+  values: SaleFormValues,
+  sale: SaleState,
+): SaleFormValues {
+  const { firm, warehouseId, deliveryDate } = getSaleValues(sale);
+  return { ...values, firm, warehouseId, deliveryDate };
+}
+
+export function toSaleFields({ firm, ...fields }: SaleFormValues): SaleFields {
+  return firm.id
+    ? { ...fields, firmId: firm.id }
+    : { ...fields, newFirmName: firm.name };
+}

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canEditLines, type IsoDate } from '@kulis/domain';
+import {
+  Badge,
+  Photo,
+  SyncBadge,
+  Text,
+  Touchable,
+} from '@kulis/app/src/components';
+import {
+  FollowUpBadge,
+  OutstandingBadge,
+} from '@kulis/app/src/features/sales/components/StatusBadge';
+import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { SPACING } from '@kulis/app/src/theme';
+
+interface SaleRowProps {
+  sale: SaleListItem;
+  today: IsoDate;
+  hasDrafts: boolean;
+  onPress(): void;
+}
+
+/** The group's heading names the status. Long names are truncated; Sale detail shows them whole. */
+export function SaleRow({
+  sale,
+  today,
+  hasDrafts,
+  onPress,
+}: SaleRowProps): ReactElement {
+  const { t } = useTranslation('sales');
+  const { formatMoney, formatDate } = useFormatters();
+  const numberPrefix = sale.saleNumber ? `#${sale.saleNumber} · ` : '';
+  return (
+    <Touchable style={styles.row} onPress={() => onPress()}>
+      <Photo photoKey={sale.coverPhotoKey} size={60} />
+      <View style={styles.texts}>
+        <Text variant="headline" numberOfLines={2}>
+          {sale.projectName}
+        </Text>
+        <Text variant="detail" color="secondaryText" numberOfLines={1}>
+          {sale.firmName}
+        </Text>
+        <View style={styles.figures}>
+          <Text variant="detail" color="secondaryText" style={styles.figure}>
+            {numberPrefix + formatDate(sale.deliveryDate)}
+          </Text>
+          <Text variant="detailStrong" style={styles.figure}>
+            {formatMoney(sale.approvedAmount ?? sale.quoteTotal)}
+          </Text>
+        </View>
+        <View style={styles.badges}>
+          <OutstandingBadge sale={sale} today={today} />
+          <FollowUpBadge kind={sale.followUpKind} />
+          {sale.isQuoteOutdated && canEditLines(sale.status) && (
+            <Badge
+              tone="amber"
+              icon="email-alert-outline"
+              label={t('sendAgain')}
+            />
+          )}
+          {hasDrafts && (
+            <Badge tone="amber" icon="pencil-outline" label={t('unfinished')} />
+          )}
+          <SyncBadge syncState={sale.syncState} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  figure: { maxWidth: '100%' },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: 2,
+  },
+});

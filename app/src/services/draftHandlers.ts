@@ -1,0 +1,20 @@
+import { companyProfileDraftHandlers } from '../features/companyProfile/draftHandlers';
+import { directoryDraftHandlers } from '../features/directory/draftHandlers';
+import { expenseDraftHandlers } from '../features/expenses/draftHandlers';
+import { invoiceDraftHandlers } from '../features/invoices/draftHandlers';
+import { purchaseDraftHandlers } from '../features/purchases/draftHandlers';
+import { returnDraftHandlers } from '../features/returns/draftHandlers';
+import { lineDraftHandlers } from '../features/saleLines/draftHandlers';
+import { saleDraftHandlers } from '../features/sales/draftHandlers';
+import type { DraftHandlers } from '../storage/draftHandler';
+
+export const DRAFT_HANDLERS: DraftHandlers = {
+  ...saleDraftHandlers,
+  ...lineDraftHandlers,
+  ...returnDraftHandlers,
+  ...invoiceDraftHandlers,
+  ...purchaseDraftHandlers,
+  ...expenseDraftHandlers,
+  ...directoryDraftHandlers,
+  ...companyProfileDraftHandlers,
+};

@@ -1,0 +1,86 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import {
+  DEFAULT_BUSINESS_TIME_ZONE,
+  getBusinessDate,
+  getMonth,
+  type ReferenceData,
+} from '@kulis/domain';
+
+import { QUERY_ROOTS } from '../api/queryKeys';
+import { createReferenceDataQuery } from '../api/referenceDataQuery';
+import { createCompanyProfileQuery } from '../features/companyProfile/queries';
+import {
+  createFirmListQuery,
+  createWarehouseListQuery,
+} from '../features/directory/queries';
+import {
+  createExpenseCategoriesQuery,
+  createExpenseListQuery,
+} from '../features/expenses/queries';
+import {
+  createAwaitingInvoiceListQuery,
+  createInvoiceListQuery,
+} from '../features/invoices/queries';
+import {
+  createPurchaseListQuery,
+  getCachedPurchases,
+} from '../features/purchases/queries';
+import {
+  listActiveSalePhotoKeys,
+  prefetchActiveSales,
+  selectFirmIdsToPrefetch,
+} from '../features/sales/prefetch';
+import { createSaleListQuery } from '../features/sales/queries';
+import { createKnownItemsQuery } from '../features/suggestions/queries';
+import { createSummaryQuery } from '../features/summary/queries';
+import type { PrefetchPlan, PrefetchRun } from '../sync/prefetch/PrefetchRun';
+
+const KNOWN_ITEMS_MAX_AGE_MS = 60 * 60_000;
+
+export const PREFETCH_PLAN: PrefetchPlan = { fetchQueries, listPhotoKeys };
+
+async function fetchQueries(run: PrefetchRun): Promise<void> {
+  const { api, store } = run.services;
+  await run.fetchIfOlder(createReferenceDataQuery(api));
+  await run.fetchIfOlder(createSaleListQuery(api, {}));
+  await run.fetchIfOlder(createAwaitingInvoiceListQuery(api));
+  await run.fetchIfOlder(createInvoiceListQuery(api));
+  await run.fetchIfOlder(createPurchaseListQuery(api));
+  const activeSales = await prefetchActiveSales(run);
+  if (store.getState().session.user?.isManager) {
+    await fetchManagerQueries(run);
+  }
+  for (const firmId of [undefined, ...selectFirmIdsToPrefetch(activeSales)]) {
+    await run.fetchIfOlder(
+      createKnownItemsQuery(api, firmId),
+      KNOWN_ITEMS_MAX_AGE_MS,
+    );
+  }
+}
+
+async function fetchManagerQueries(run: PrefetchRun): Promise<void> {
+  const { api, queryClient } = run.services;
+  const referenceData = queryClient.getQueryData<ReferenceData>([
+    QUERY_ROOTS.referenceData,
+  ]);
+  const month = getMonth(
+    getBusinessDate(
+      new Date(),
+      referenceData?.businessTimeZone ?? DEFAULT_BUSINESS_TIME_ZONE,
+    ),
+  );
+  await run.fetchIfOlder(createSummaryQuery(api, month));
+  await run.fetchIfOlder(createExpenseListQuery(api, month));
+  await run.fetchIfOlder(createExpenseCategoriesQuery(api));
+  await run.fetchIfOlder(createWarehouseListQuery(api));
+  await run.fetchIfOlder(createFirmListQuery(api));
+  await run.fetchIfOlder(createCompanyProfileQuery(api));
+}
+
+function listPhotoKeys(queryClient: QueryClient): string[] {
+  return [
+    ...listActiveSalePhotoKeys(queryClient),
+    ...getCachedPurchases(queryClient).map(purchase => purchase.photoKey),
+  ];
+}

@@ -1,0 +1,43 @@
+import {
+  type CompanyProfileOperation,
+  companyProfileWriteHandlers,
+} from '../features/companyProfile/writeHandlers';
+import {
+  directoryWriteHandlers,
+  type FirmOperation,
+  type WarehouseOperation,
+} from '../features/directory/writeHandlers';
+import {
+  type ExpenseOperation,
+  expenseWriteHandlers,
+} from '../features/expenses/writeHandlers';
+import { invoiceWriteHandlers } from '../features/invoices/writeHandlers';
+import {
+  type PurchaseOperation,
+  purchaseWriteHandlers,
+} from '../features/purchases/writeHandlers';
+import { returnWriteHandlers } from '../features/returns/writeHandlers';
+import { lineWriteHandlers } from '../features/saleLines/writeHandlers';
+import type { SaleOperation } from '../features/sales/operations';
+import { saleWriteHandlers } from '../features/sales/writeHandlers';
+import type { WriteHandlers } from '../sync/writeHandler';
+
+export type JsonOperation =
+  | SaleOperation
+  | PurchaseOperation
+  | ExpenseOperation
+  | WarehouseOperation
+  | FirmOperation
+  | CompanyProfileOperation;
+
+/** An operation type without a handler fails tsc here. */
+export const WRITE_HANDLERS: WriteHandlers = {
+  ...saleWriteHandlers,
+  ...lineWriteHandlers,
+  ...returnWriteHandlers,
+  ...invoiceWriteHandlers,
+  ...purchaseWriteHandlers,
+  ...expenseWriteHandlers,
+  ...directoryWriteHandlers,
+  ...companyProfileWriteHandlers,
+};

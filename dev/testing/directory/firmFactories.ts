@@ -1,0 +1,14 @@
+import type { Firm, FirmInput } from '@kulis/domain';
+
+import type { TestClients } from '../accounts/testUsers';
+
+export async function createTestFirm(
+  server: TestClients,
+  input: FirmInput,
+): Promise<Firm> {
+  const response = await server.managerClient
+    .post('/firms')
+    .send(input)
+    .expect(201);
+  return response.body;
+}

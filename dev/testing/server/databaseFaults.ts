@@ -1,0 +1,83 @@
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+
+import type { Pool, PoolClient } from 'pg';
+import type { Response, Test } from 'supertest';
+
+import { runTransaction } from '@kulis/server/src/db/transaction';
+
+import { waitUntil } from '../waitUntil';
+import { SERVER_APPLICATION_NAME } from './testServerProcesses';
+
+const DEFAULT_POSTGRES_PORT = 5432;
+
+export interface DatabaseProxy {
+  databaseUrl: string;
+  /** Drops every connection and rejects new ones. */
+  stop(): Promise<void>;
+  restart(): Promise<void>;
+}
+
+/** Starts a TCP proxy on loopback, so that a test can cause an outage without stopping PostgreSQL. */
+export async function startDatabaseProxy(
+  databaseUrl: string,
+): Promise<DatabaseProxy> {
+  const { hostname, port } = new URL(databaseUrl);
+  const sockets = new Set<Socket>();
+  const proxy = createServer(socket => {
+    sockets.add(socket);
+    const upstream = connect(Number(port || DEFAULT_POSTGRES_PORT), hostname);
+    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  const proxyPort = (proxy.address() as AddressInfo).port;
+  const proxyUrl = new URL(databaseUrl);
+  proxyUrl.host = `127.0.0.1:${proxyPort}`;
+  return {
+    databaseUrl: proxyUrl.toString(),
+    async stop() {
+      sockets.forEach(socket => socket.destroy());
+      await once(proxy.close(), 'close');
+    },
+    async restart() {
+      await once(proxy.listen(proxyPort, '127.0.0.1'), 'listening');
+    },
+  };
+}
+
+/** Terminates the backends that the server processes hold in the database of this pool. */
+export async function terminateServerConnections(pool: Pool): Promise<void> {
+  await pool.query(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',
+    [SERVER_APPLICATION_NAME],
+  );
+}
+
+/**
+ * Sends a request that writes to the table, and calls interrupt while a lock holds that write inside its
+ * transaction. Resolves with the response after the lock is released.
+ */
+export async function interruptRequest(
+  pool: Pool,
+  table: string,
+  request: Test,
+  interrupt: () => Promise<unknown>,
+): Promise<Response> {
+  await runTransaction(pool, async client => {
+    await client.query(`LOCK TABLE ${table} IN SHARE MODE`);
+    // Starts the request. Its failure is reported when it is awaited below.
+    request.catch(() => undefined);
+    await waitUntil(() => isBlockingAnotherBackend(client));
+    await interrupt();
+  });
+  return request;
+}
+
+async function isBlockingAnotherBackend(client: PoolClient): Promise<boolean> {
+  const { rowCount } = await client.query(
+    'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+  );
+  return rowCount !== 0;
+}

@@ -1,0 +1,59 @@
+import type { ReturnLine } from '../returns/returns';
+import type { FieldErrors } from './fieldErrors';
+import type { RecordValues } from './recordChanges';
+
+/** The HTTP status of every error code that the API returns. */
+export const ERROR_STATUSES = {
+  malformed_request: 400,
+  invalid_credentials: 401,
+  unauthenticated: 401,
+  disabled: 403,
+  password_change_required: 403,
+  manager_required: 403,
+  not_found: 404,
+  sale_not_found: 404,
+  duplicate_id: 409,
+  duplicate_name: 409,
+  duplicate_invoice_number: 409,
+  invalid_status: 409,
+  lines_locked: 409,
+  no_lines: 409,
+  quote_changed: 409,
+  record_changed: 409,
+  approved_amount_changed: 409,
+  not_dispatched: 409,
+  no_goods: 409,
+  no_return_check: 409,
+  return_conflict: 409,
+  request_too_large: 413,
+  file_too_large: 413,
+  photo_too_large: 413,
+  unsupported_file: 415,
+  not_a_pdf: 415,
+  empty_file: 422,
+  validation_failed: 422,
+  too_many_lines: 422,
+  idempotency_key_reused: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  database_unavailable: 503,
+  suggestions_unavailable: 503,
+  storage_full: 507,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  fieldErrors?: FieldErrors;
+  /** With return_conflict: the stored value of each stale line. */
+  conflictingLines?: ReturnLine[];
+  /** With record_changed, quote_changed and approved_amount_changed: the stored value of each field that differs from the expected one. */
+  currentValues?: RecordValues;
+  /** With duplicate_name, for a creation: the record that has the name. */
+  existingId?: string;
+}
+
+/** Every API response has this header, which tells it from the answer of a proxy or a Wi-Fi sign-in page. */
+export const API_MARKER_HEADER = 'kulis-api';

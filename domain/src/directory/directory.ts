@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import {
+  idSchema,
+  nameSchema,
+  optionalNameSchema,
+  shortTextSchema,
+} from '../common/fields';
+import { pageQuerySchema } from '../common/pagination';
+import { expectedValuesSchema } from '../common/recordChanges';
+
+export const warehouseSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  isArchived: z.boolean(),
+});
+export type Warehouse = z.output<typeof warehouseSchema>;
+
+export const warehouseFieldsSchema = z.object({ name: nameSchema });
+
+export const warehouseInputSchema = warehouseFieldsSchema.extend({
+  id: idSchema.optional(),
+});
+export type WarehouseInput = z.output<typeof warehouseInputSchema>;
+
+export const warehouseChangesSchema = warehouseFieldsSchema
+  .extend({ isArchived: z.boolean() })
+  .partial()
+  .extend({ expectedValues: expectedValuesSchema });
+export type WarehouseChanges = z.output<typeof warehouseChangesSchema>;
+
+export const firmSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  taxOffice: z.string().nullable(),
+  taxNo: z.string().nullable(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  isArchived: z.boolean(),
+});
+export type Firm = z.output<typeof firmSchema>;
+
+export const firmFieldsSchema = z.object({
+  name: nameSchema,
+  taxOffice: optionalNameSchema,
+  taxNo: optionalNameSchema,
+  phone: optionalNameSchema,
+  email: optionalNameSchema.refine(
+    email => !email || z.regexes.unicodeEmail.test(email),
+    'invalid_email',
+  ),
+});
+
+export const firmInputSchema = firmFieldsSchema.extend({
+  id: idSchema.optional(),
+});
+export type FirmInput = z.output<typeof firmInputSchema>;
+
+export const firmChangesSchema = firmFieldsSchema
+  .extend({ isArchived: z.boolean() })
+  .partial()
+  .extend({ expectedValues: expectedValuesSchema });
+export type FirmChanges = z.output<typeof firmChangesSchema>;
+
+export const firmListQuerySchema = pageQuerySchema.extend({
+  search: shortTextSchema.optional(),
+});
+export type FirmListQuery = z.output<typeof firmListQuerySchema>;
+
+const namedReferenceSchema = z.object({ id: z.uuid(), name: z.string() });
+export type NamedReference = z.output<typeof namedReferenceSchema>;
+
+/** What every user's pickers need. Archived firms and warehouses are left out. */
+export const referenceDataSchema = z.object({
+  firms: z.array(namedReferenceSchema),
+  warehouses: z.array(namedReferenceSchema),
+  businessTimeZone: z.string(),
+  /** The company profile's VAT percentage. While it is set, amount labels say that they exclude VAT. */
+  vatRate: z.string().nullable(),
+});
+export type ReferenceData = z.output<typeof referenceDataSchema>;

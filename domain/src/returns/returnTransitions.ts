@@ -1,0 +1,147 @@
+import type { FieldErrors } from '../common/fieldErrors';
+import { createValidationError, RequestError } from '../common/requestError';
+import type { SaleLine } from '../sales/saleLines';
+import type { SaleDetail, SaleState } from '../sales/sales';
+import { canTransition } from '../sales/saleStatus';
+import type { WriteOrigin } from '../sales/saleTransitions';
+import { getStepTime } from '../sales/stepTime';
+import {
+  isReturnCheckComplete,
+  isReturnConflict,
+  mergeReturnLine,
+  resolveReturnLine,
+  validateReturnLine,
+} from './returnRules';
+import type {
+  ReturnCheck,
+  ReturnCheckInput,
+  ReturnLine,
+  ReturnLineInput,
+} from './returns';
+
+/** Return lines by saleLineId. */
+export type ReturnLineIndex = Map<string, ReturnLine>;
+
+export function indexReturnLines(
+  returnCheck: ReturnCheck | null | undefined,
+): ReturnLineIndex {
+  return new Map(returnCheck?.lines.map(line => [line.saleLineId, line]));
+}
+
+export function applyReturnCheck<
+  Sale extends SaleState & Pick<SaleDetail, 'lines' | 'returnCheck'>,
+>(
+  sale: Sale,
+  input: ReturnCheckInput,
+  { user, now }: WriteOrigin,
+): Sale & { returnCheck: ReturnCheck } {
+  if (!sale.dispatchedAt) {
+    throw new RequestError(
+      'not_dispatched',
+      `Sale ${sale.id} has not been dispatched`,
+    );
+  }
+  const lines = mergeReturnLines(sale, input.lines);
+  const complete = isReturnCheckComplete(lines, sale.lines.length);
+  const checkedAt = getStepTime(sale, input.occurredAt, now);
+  return {
+    ...sale,
+    status:
+      complete && canTransition(sale.status, 'Returned')
+        ? 'Returned'
+        : sale.status,
+    returnedAt: complete ? (sale.returnedAt ?? checkedAt) : null,
+    returnCheck: {
+      complete,
+      checkedBy: user.id,
+      checkedByName: user.displayName,
+      checkedAt,
+      lines,
+    },
+  };
+}
+
+/** Returns every line of the check after the save, in the order of the sale. */
+function mergeReturnLines(
+  sale: Pick<SaleDetail, 'lines' | 'returnCheck'>,
+  inputs: ReturnLineInput[],
+): ReturnLine[] {
+  const lines = indexReturnLines(sale.returnCheck);
+  const incomingLines = resolveIncomingLines(
+    new Map(sale.lines.map(line => [line.id, line])),
+    inputs.map(input => fillOmittedFields(input, lines.get(input.saleLineId))),
+  );
+  assertNoConflicts(incomingLines, lines);
+  if (sale.returnCheck?.complete) {
+    assertNoLineErrors(
+      incomingLines.map((line): FieldErrors =>
+        line.condition === null ? { condition: 'condition_required' } : {},
+      ),
+    );
+  }
+  for (const line of incomingLines) {
+    lines.set(
+      line.saleLineId,
+      mergeReturnLine(line, lines.get(line.saleLineId)),
+    );
+  }
+  return sale.lines.flatMap(({ id }) => lines.get(id) ?? []);
+}
+
+/** As in every PATCH, an omitted note or photoKey stays unchanged and null clears it. */
+function fillOmittedFields(
+  input: ReturnLineInput,
+  storedLine: ReturnLine | undefined,
+): ReturnLineInput {
+  return { note: storedLine?.note, photoKey: storedLine?.photoKey, ...input };
+}
+
+function resolveIncomingLines(
+  saleLines: Map<string, SaleLine>,
+  inputs: ReturnLineInput[],
+): ReturnLine[] {
+  const lines: ReturnLine[] = [];
+  const errorsByLine: FieldErrors[] = [];
+  for (const input of inputs) {
+    const saleLine = saleLines.get(input.saleLineId);
+    if (saleLine) {
+      const line = resolveReturnLine(input, saleLine.quantity);
+      lines.push(line);
+      errorsByLine.push(validateReturnLine(line, saleLine.quantity));
+    } else {
+      errorsByLine.push({ saleLineId: 'unknown_reference' });
+    }
+  }
+  assertNoLineErrors(errorsByLine);
+  return lines;
+}
+
+/** errorsByLine has one entry per line of the request. */
+function assertNoLineErrors(errorsByLine: FieldErrors[]): void {
+  const entries = errorsByLine.flatMap((fieldErrors, index) =>
+    Object.entries(fieldErrors).map(([field, code]) => [
+      `lines.${index}.${field}`,
+      code,
+    ]),
+  );
+  if (entries.length > 0) {
+    throw createValidationError(Object.fromEntries(entries));
+  }
+}
+
+function assertNoConflicts(
+  incomingLines: ReturnLine[],
+  storedLines: Map<string, ReturnLine>,
+): void {
+  const conflictingLines = incomingLines.flatMap(line => {
+    const storedLine = storedLines.get(line.saleLineId);
+    return storedLine && isReturnConflict(line, storedLine) ? [storedLine] : [];
+  });
+  if (conflictingLines.length > 0) {
+    throw new RequestError(
+      'return_conflict',
+      `expectedVersion is stale for ${conflictingLines.length} return line(s)`,
+      { conflictingLines },
+    );
+  }
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import {
+  idSchema,
+  nameSchema,
+  quantitySchema,
+  unitPriceSchema,
+} from '../common/fields';
+import { MAX_LINES_PER_SALE, MAX_SUGGESTION_COUNT } from '../common/limits';
+import { expectedValuesSchema } from '../common/recordChanges';
+
+export const saleLineSchema = z.object({
+  id: z.uuid(),
+  saleId: z.uuid(),
+  position: z.int(),
+  itemName: z.string(),
+  quantity: z.int(),
+  unitPrice: z.string(),
+  photoKey: z.uuid().nullable(),
+  suggestedNames: z.array(z.string()),
+});
+export type SaleLine = z.output<typeof saleLineSchema>;
+
+export const saleLineFieldsSchema = z.object({
+  itemName: nameSchema,
+  quantity: quantitySchema,
+  unitPrice: unitPriceSchema,
+  photoKey: idSchema.nullish(),
+});
+
+export const saleLineInputSchema = saleLineFieldsSchema.extend({
+  id: idSchema.optional(),
+  suggestedNames: z.array(nameSchema).max(MAX_SUGGESTION_COUNT).optional(),
+});
+export type SaleLineInput = z.output<typeof saleLineInputSchema>;
+
+export const saleLineChangesSchema = saleLineFieldsSchema
+  .partial()
+  .extend({ expectedValues: expectedValuesSchema });
+export type SaleLineChanges = z.output<typeof saleLineChangesSchema>;
+
+export const lineOrderInputSchema = z.object({
+  saleLineIds: z
+    .array(idSchema)
+    .max(MAX_LINES_PER_SALE, 'too_many_lines')
+    .refine(ids => new Set(ids).size === ids.length, 'duplicate'),
+});
+export type LineOrderInput = z.output<typeof lineOrderInputSchema>;
+
+/** Sorts lines by saleLineIds. Unlisted lines keep their order at the end; unknown ids are ignored. */
+export function applyLineOrder<Line extends { id: string }>(
+  lines: Line[],
+  saleLineIds: string[],
+): Line[] {
+  const linesById = new Map(lines.map(line => [line.id, line]));
+  const listedIds = new Set(saleLineIds);
+  return [
+    ...saleLineIds.flatMap(id => linesById.get(id) ?? []),
+    ...lines.filter(line => !listedIds.has(line.id)),
+  ];
+}

@@ -1,0 +1,99 @@
+import type { IsoDate } from '../common/dates';
+import type { SaleHeader } from './sales';
+
+/** In the order of the sales list. */
+export const SALE_STATUSES = [
+  'Draft',
+  'QuoteSent',
+  'Approved',
+  'OnRent',
+  'Returned',
+  'Invoiced',
+  'Cancelled',
+] as const;
+export type SaleStatus = (typeof SALE_STATUSES)[number];
+
+const NEXT_STATUSES: Record<SaleStatus, SaleStatus[]> = {
+  Draft: ['QuoteSent', 'Cancelled'],
+  QuoteSent: ['Draft', 'Approved', 'Cancelled'],
+  Approved: ['OnRent', 'Invoiced', 'Cancelled'],
+  OnRent: ['Returned', 'Cancelled'],
+  Returned: ['Invoiced', 'Cancelled'],
+  Invoiced: [],
+  Cancelled: [],
+};
+
+/** The statuses whose approved amount counts in the summary. */
+export const APPROVED_STATUSES: SaleStatus[] = [
+  'Approved',
+  'OnRent',
+  'Returned',
+  'Invoiced',
+];
+
+export function canTransition(
+  currentStatus: SaleStatus,
+  nextStatus: SaleStatus,
+): boolean {
+  return NEXT_STATUSES[currentStatus].includes(nextStatus);
+}
+
+export function canEditLines(status: SaleStatus): boolean {
+  return status === 'Draft' || status === 'QuoteSent';
+}
+
+export function canDeleteSale(status: SaleStatus): boolean {
+  return status === 'Draft';
+}
+
+export function isApprovedStatus(status: SaleStatus): boolean {
+  return APPROVED_STATUSES.includes(status);
+}
+
+/** A charge for damage and loss bills goods of another sale, so nothing leaves the warehouse. */
+export function hasGoods(sale: Pick<SaleHeader, 'followUpKind'>): boolean {
+  return sale.followUpKind !== 'DamageCharge';
+}
+
+/** A sale invoiced straight from Approved is dispatched without a change of status. */
+export function canDispatch(
+  sale: Pick<SaleHeader, 'status' | 'dispatchedAt' | 'followUpKind'>,
+): boolean {
+  return (
+    hasGoods(sale) &&
+    sale.dispatchedAt === null &&
+    (sale.status === 'Approved' || sale.status === 'Invoiced')
+  );
+}
+
+export function isOutstanding(
+  sale: Pick<SaleHeader, 'dispatchedAt' | 'returnedAt'>,
+): boolean {
+  return sale.dispatchedAt !== null && sale.returnedAt === null;
+}
+
+/** Whether staff still have work to do on the sale. Phones prefetch these. */
+export function isActiveSale(
+  sale: Pick<
+    SaleHeader,
+    'status' | 'dispatchedAt' | 'returnedAt' | 'followUpKind'
+  >,
+): boolean {
+  return (
+    canEditLines(sale.status) ||
+    sale.status === 'Approved' ||
+    canDispatch(sale) ||
+    isOutstanding(sale)
+  );
+}
+
+export function isOverdue(
+  sale: Pick<SaleHeader, 'dispatchedAt' | 'returnedAt' | 'returnDueDate'>,
+  today: IsoDate,
+): boolean {
+  return (
+    isOutstanding(sale) &&
+    sale.returnDueDate !== null &&
+    sale.returnDueDate < today
+  );
+}

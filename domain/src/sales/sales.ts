@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { invoiceSchema } from '../invoices/invoices';
+import { returnCheckSchema } from '../returns/returns';
+import { saleLineSchema } from './saleLines';
+import { SALE_STATUSES } from './saleStatus';
+
+export const FOLLOW_UP_KINDS = [
+  'RentAgain',
+  'AddItems',
+  'DamageCharge',
+] as const;
+export type FollowUpKind = (typeof FOLLOW_UP_KINDS)[number];
+
+export const saleHeaderSchema = z.object({
+  id: z.uuid(),
+  saleNumber: z.int(),
+  /** Grows with every write to the sale, its lines, return check or invoice, and every change to followUpSales. */
+  version: z.int(),
+  status: z.enum(SALE_STATUSES),
+  firmId: z.uuid(),
+  firmName: z.string(),
+  warehouseId: z.uuid(),
+  warehouseName: z.string(),
+  projectName: z.string(),
+  contactName: z.string().nullable(),
+  deliveryAddress: z.string().nullable(),
+  deliveryDate: z.iso.date(),
+  returnDueDate: z.iso.date().nullable(),
+  lineCount: z.int(),
+  /** The photo of the first line that has one. */
+  coverPhotoKey: z.uuid().nullable(),
+  quoteTotal: z.string(),
+  approvedAmount: z.string().nullable(),
+  currency: z.literal('TRY'),
+  parentSaleId: z.uuid().nullable(),
+  followUpKind: z.enum(FOLLOW_UP_KINDS).nullable(),
+  /** When the quote was last exported or marked sent before approval. */
+  quoteSentAt: z.iso.datetime().nullable(),
+  /** Whether the lines, or a field that the quote prints, changed after quoteSentAt and before approval. */
+  isQuoteOutdated: z.boolean(),
+  approvedAt: z.iso.datetime().nullable(),
+  dispatchedAt: z.iso.datetime().nullable(),
+  /** When the return check became complete. */
+  returnedAt: z.iso.datetime().nullable(),
+  createdBy: z.uuid(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+export type SaleHeader = z.output<typeof saleHeaderSchema>;
+
+/** A header as the rules see it. Both fields are null while a new sale or a new firm is only on a phone. */
+export type SaleState = Omit<SaleHeader, 'saleNumber' | 'firmId'> & {
+  saleNumber: number | null;
+  firmId: string | null;
+};
+
+const linkedSaleSchema = saleHeaderSchema.pick({
+  id: true,
+  saleNumber: true,
+  status: true,
+  followUpKind: true,
+  quoteTotal: true,
+});
+export type LinkedSale = z.output<typeof linkedSaleSchema>;
+
+export const saleDetailSchema = saleHeaderSchema.extend({
+  lines: z.array(saleLineSchema),
+  returnCheck: returnCheckSchema.nullable(),
+  invoice: invoiceSchema.nullable(),
+  parentSale: linkedSaleSchema.nullable(),
+  followUpSales: z.array(linkedSaleSchema),
+});
+export type SaleDetail = z.output<typeof saleDetailSchema>;
+
+/** The header after a write, with the part that the write changed. */
+export const saleWriteResponseSchema = saleHeaderSchema.extend({
+  line: saleLineSchema.optional(),
+  returnCheck: returnCheckSchema.optional(),
+  invoice: invoiceSchema.optional(),
+});
+export type SaleWriteResponse = z.output<typeof saleWriteResponseSchema>;

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { idSchema, languageSchema } from '../common/fields';
+import { saleLineSchema } from '../sales/saleLines';
+import { saleHeaderSchema } from '../sales/sales';
+
+/** The last unit price of an item, with the sale that it came from. */
+const lastPriceSchema = z.object({
+  unitPrice: z.string(),
+  firmId: z.uuid(),
+  firmName: z.string(),
+  saleNumber: z.int(),
+  deliveryDate: z.iso.date(),
+});
+export type LastPrice = z.output<typeof lastPriceSchema>;
+
+const itemSuggestionSchema = z.object({
+  itemName: z.string(),
+  /** An earlier photo with this name; null for a classifier label. */
+  examplePhotoKey: z.uuid().nullable(),
+  lastPrice: lastPriceSchema.nullable(),
+});
+export type ItemSuggestion = z.output<typeof itemSuggestionSchema>;
+
+export const itemNameRequestSchema = z.object({
+  photoKey: idSchema,
+  language: languageSchema.default('en'),
+  /** The firm whose last price is preferred. */
+  firmId: idSchema.optional(),
+});
+export type ItemNameRequest = z.output<typeof itemNameRequestSchema>;
+
+export const itemNameResponseSchema = z.object({
+  suggestedNames: z.array(z.string()),
+  /** The same names in the same order, with their photos and prices. */
+  suggestions: z.array(itemSuggestionSchema),
+});
+export type ItemNameResponse = z.output<typeof itemNameResponseSchema>;
+
+export const knownItemsQuerySchema = z.object({ firmId: idSchema.optional() });
+
+/** Earlier item names for completion on the phone, most recently used first. */
+export const knownItemsSchema = z.object({
+  items: z.array(itemSuggestionSchema),
+});
+export type KnownItems = z.output<typeof knownItemsSchema>;
+
+export const returnMatchRequestSchema = z.object({
+  photoKey: idSchema,
+  saleId: idSchema,
+  /** Lines that the phone has checked in but not yet saved; they rank after the lines still out. */
+  checkedSaleLineIds: z.array(idSchema).optional(),
+});
+export type ReturnMatchRequest = z.output<typeof returnMatchRequestSchema>;
+
+export const returnMatchSchema = z.object({
+  saleLineId: z.uuid().nullable(),
+  candidateSaleLineIds: z.array(z.uuid()),
+  isConfidentMatch: z.boolean(),
+});
+export type ReturnMatch = z.output<typeof returnMatchSchema>;
+
+export const photoSearchRequestSchema = z.object({ photoKey: idSchema });
+
+export const photoSearchResultSchema = z.object({
+  /** Lines that are still out come first. */
+  matches: z.array(
+    z.object({
+      sale: saleHeaderSchema,
+      line: saleLineSchema,
+      isOutstanding: z.boolean(),
+    }),
+  ),
+});
+export type PhotoSearchResult = z.output<typeof photoSearchResultSchema>;

@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createPdfBytes,
+  createPhotoBytes,
+} from '@kulis/dev/testing/media/mediaFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+
+import { openTab, pressText } from '../support/actions';
+import { launchSignedIn, restartApp } from '../support/app';
+import { saveForm } from '../support/forms';
+import { fillInvoiceForm, pickPdf } from '../support/invoices';
+
+const TEN_MEGABYTES = 10_485_760;
+
+const server = setUpTestServer();
+
+async function openFilledForm() {
+  const sale = await createTestSale(server, { status: 'Returned' });
+  const device = await launchSignedIn(server, 'manager');
+  await openTab('Invoices');
+  await pressText('Winter Tale');
+  await fillInvoiceForm(device, 'KLS-15');
+  return { sale, device };
+}
+
+test.each([
+  ['a photo renamed .pdf', () => createPhotoBytes(), 'The file is not a PDF.'],
+  ['an empty file', () => Buffer.alloc(0), 'The file is empty.'],
+  [
+    'a PDF one byte over 10 MB',
+    () => createPdfBytes(TEN_MEGABYTES + 1),
+    'The file is larger than 10 MB.',
+  ],
+])(
+  '%s is rejected with its cause and keeps the form',
+  async (_, createContent, expectedCause) => {
+    const { device } = await openFilledForm();
+
+    await pickPdf(device, 'scan.pdf', await createContent());
+
+    expect(
+      await screen.findByText(`“scan.pdf” was not attached. ${expectedCause}`),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Invoice number')).toHaveDisplayValue(
+      'KLS-15',
+    );
+    expect(screen.getByText('invoice.pdf')).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ['Şubat Faturası.PDF', 100],
+  ['limit.pdf', TEN_MEGABYTES],
+])('%s of %d bytes is stored with the invoice', async (fileName, byteCount) => {
+  const { sale, device } = await openFilledForm();
+  await pickPdf(device, fileName, createPdfBytes(byteCount));
+  await screen.findByText(fileName);
+
+  await saveForm();
+
+  const pdfKey = await waitFor(
+    async () => (await fetchSale(server, sale.id)).invoice.pdfKey,
+  );
+  const response = await server.staffClient.head(`/media/${pdfKey}`);
+  expect(response.headers['content-length']).toBe(String(byteCount));
+});
+
+test('the attached PDF survives a restart', async () => {
+  const { device } = await openFilledForm();
+
+  await restartApp(server, device);
+  await openTab('Invoices');
+  await pressText('Winter Tale');
+  await pressText('invoice.pdf');
+
+  await waitFor(() =>
+    expect(device.viewedFiles).toMatchObject([{ content: createPdfBytes() }]),
+  );
+});

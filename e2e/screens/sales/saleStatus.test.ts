@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+
+import {
+  findAlert,
+  pressAlertButton,
+  pressButton,
+  waitUntilTextDisappears,
+} from '../support/actions';
+import { launchSignedIn, setAirplaneMode } from '../support/app';
+import { findMenuLabels } from '../support/menus';
+import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
+
+const server = setUpTestServer();
+
+test('Mark sent moves a Draft to Quote sent', async () => {
+  const sale = await createTestSale(server);
+  await launchSignedIn(server);
+
+  await openSaleAction('Winter Tale', 'Mark sent');
+
+  expect(await screen.findByText('Quote sent')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await fetchSale(server, sale.id)).toMatchObject({
+      status: 'QuoteSent',
+    }),
+  );
+});
+
+test('Mark sent is rejected and shows the new total when someone changed the quote', async () => {
+  const sale = await createTestSale(server);
+  const device = await launchSignedIn(server);
+  await openSale('Winter Tale');
+  await server.managerClient.delete(
+    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
+  );
+
+  await chooseSaleAction('Mark sent');
+
+  expect((await findAlert(device)).message).toMatch(/The quote has changed/);
+  await waitUntilTextDisappears('₺400.99');
+});
+
+test('a double tap on Mark on rent does not start the return', async () => {
+  await createTestSale(server, { status: 'Approved' });
+  const device = await launchSignedIn(server);
+  await openSale('Winter Tale');
+  await setAirplaneMode(device, true);
+  const footerButton = screen.getByRole('button', { name: 'Mark on rent' });
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+
+  await fireEvent.press(footerButton);
+  await act(() => jest.advanceTimersByTimeAsync(300));
+  await fireEvent.press(footerButton);
+  jest.useRealTimers();
+
+  expect(screen.getByRole('button', { name: 'Start return' })).toBeDisabled();
+});
+
+test('Start return on an Approved sale dispatches it after a confirmation', async () => {
+  const sale = await createTestSale(server, { status: 'Approved' });
+  const device = await launchSignedIn(server);
+  await openSaleAction('Winter Tale', 'Start return');
+
+  await pressAlertButton(device, 'Start return');
+
+  await waitFor(async () =>
+    expect(await fetchSale(server, sale.id)).toMatchObject({
+      status: 'OnRent',
+    }),
+  );
+});
+
+test('staff cancel a sale that is not approved', async () => {
+  const sale = await createTestSale(server, { status: 'QuoteSent' });
+  const device = await launchSignedIn(server);
+  await openSaleAction('Winter Tale', 'Cancel sale');
+
+  await pressAlertButton(device, 'Cancel sale');
+
+  await waitFor(async () =>
+    expect(await fetchSale(server, sale.id)).toMatchObject({
+      status: 'Cancelled',
+    }),
+  );
+});
+
+test.each([
+  ['They never left', null],
+  ['They are out', expect.any(String)],
+])(
+  'cancelling a sale on rent records the answer "%s"',
+  async (answer, dispatchedAt) => {
+    const sale = await createTestSale(server, { status: 'OnRent' });
+    const device = await launchSignedIn(server, 'manager');
+    await openSaleAction('Winter Tale', 'Cancel sale');
+
+    await pressAlertButton(device, answer);
+
+    await waitFor(async () =>
+      expect(await fetchSale(server, sale.id)).toMatchObject({
+        status: 'Cancelled',
+        dispatchedAt,
+      }),
+    );
+  },
+);
+
+test('the menu of an Approved sale hides the actions of managers from staff', async () => {
+  await createTestSale(server, { status: 'Approved' });
+  await launchSignedIn(server);
+  await openSale('Winter Tale');
+
+  await pressButton('More actions');
+
+  expect(await findMenuLabels()).toEqual([
+    'Start return',
+    'Add items',
+    'Rent again',
+    'Documents…',
+    'History',
+  ]);
+});

@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+
+import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/features/photoSale/components/PhotoSale';
+import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import {
+  createPhotoLine,
+  createSuggestionService,
+} from '@kulis/dev/testing/suggestions/suggestionFactories';
+
+import { pressButton, pressText, typeText } from '../support/actions';
+import { restartApp, setAirplaneMode } from '../support/app';
+import {
+  addLine,
+  expectSavedLines,
+  launchEditLines,
+  launchPhotoSale,
+  takePhoto,
+} from '../support/photoSale';
+import { openSaleAction } from '../support/sales';
+import { suspendTimers } from '../support/timers';
+
+const server = setUpTestServer({ createSuggestionService });
+
+/** Rents a red "Velvet cape" at 150.50. */
+async function createEarlierRental(options = {}) {
+  const lines = [await createPhotoLine(server, 'Velvet cape', 'red')];
+  await createTestSale(server, {
+    projectName: 'Last Season',
+    status: 'Returned',
+    lines,
+    ...options,
+  });
+}
+
+test('a known item is added in two taps, with its last price', async () => {
+  await createEarlierRental();
+  const { sale, device } = await launchPhotoSale(server);
+
+  await takePhoto(device, 'red');
+  await pressText('Velvet cape');
+
+  await expectSavedLines(server, sale.id, [
+    { itemName: 'Velvet cape', quantity: 1, unitPrice: '150.50' },
+  ]);
+});
+
+test('a double tap on a suggestion does not name the next photo too', async () => {
+  await createEarlierRental();
+  const { device } = await launchPhotoSale(server);
+  device.gallerySelection = Array(2).fill(
+    await createPhotoBytes({ color: 'red' }),
+  );
+  await pressButton('Choose from gallery');
+  await screen.findByText('Velvet cape');
+  await pressButton('Next photo');
+  await screen.findByText('Velvet cape');
+  await setAirplaneMode(device, true);
+  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+
+  await pressText('Velvet cape');
+  await screen.findByLabelText('1 photo to name');
+  await pressText('Price on this sale');
+  resumeTimers();
+  await pressButton('Close');
+
+  expect(await screen.findByTestId('runningTotal')).toHaveTextContent(
+    '₺150.50',
+  );
+});
+
+test('a suggestion says where its price came from', async () => {
+  await createEarlierRental({ newFirmName: 'Perde Yapım' });
+  const { device } = await launchPhotoSale(server);
+
+  await takePhoto(device, 'red');
+
+  expect(
+    await screen.findByText('Last price: Perde Yapım, 1 Feb 2027'),
+  ).toBeOnTheScreen();
+});
+
+test('a remembered price does not replace a typed one', async () => {
+  await createEarlierRental();
+  const { device } = await launchPhotoSale(server);
+  await takePhoto(device, 'red');
+  await typeText('Unit price', '90');
+
+  await pressText('Velvet cape');
+
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('90');
+});
+
+test('an unknown item asks for a name', async () => {
+  const { device } = await launchPhotoSale(server);
+
+  await takePhoto(device, 'blue');
+
+  expect(
+    await screen.findByText('No suggestion – type a name'),
+  ).toBeOnTheScreen();
+});
+
+test('a completed name adds the photo as a line with its last price', async () => {
+  await createEarlierRental();
+  const { sale, device } = await launchPhotoSale(server);
+  await takePhoto(device, 'blue');
+
+  await typeText('Item name', 'cap');
+  await pressText('Velvet cape');
+
+  await expectSavedLines(server, sale.id, [
+    { itemName: 'Velvet cape', unitPrice: '150.50' },
+  ]);
+});
+
+test('the line form fills in this firm’s price rather than a newer one', async () => {
+  await createEarlierRental();
+  await createEarlierRental({
+    newFirmName: 'Perde Yapım',
+    lines: [{ itemName: 'Velvet cape', quantity: 1, unitPrice: '900.00' }],
+  });
+  await launchEditLines(server, { lines: [] });
+  await pressButton('Add line');
+
+  await typeText('Item name', 'vel');
+  await pressText('Last price: Işık Film, 1 Feb 2027');
+
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('150.50');
+});
+
+test('names are completed offline after a restart', async () => {
+  await createEarlierRental();
+  const { device } = await launchEditLines(server, { lines: [] });
+  await pressButton('Add line');
+  await typeText('Item name', 'vel');
+  await screen.findByText('Velvet cape');
+  await setAirplaneMode(device, true);
+  await restartApp(server, device);
+  await openSaleAction('Winter Tale', 'Photo sale');
+  await takePhoto(device);
+
+  await typeText('Item name', 'cape');
+
+  expect(await screen.findByText('Velvet cape')).toBeOnTheScreen();
+});
+
+test('a name that is only in another sale’s pending write is completed', async () => {
+  await createTestSale(server, { projectName: 'Spring Fair', lines: [] });
+  const { device } = await launchEditLines(server, { lines: [] });
+  await restartApp(server, device);
+  await openSaleAction('Spring Fair', 'Edit lines');
+  await setAirplaneMode(device, true);
+  await addLine('Şamdan', '1', '75');
+  await restartApp(server, device);
+  await openSaleAction('Winter Tale', 'Edit lines');
+  await pressButton('Add line');
+
+  await typeText('Item name', 'sam');
+  await pressText('Şamdan');
+
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('75.00');
+});

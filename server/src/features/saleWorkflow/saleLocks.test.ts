@@ -1,0 +1,53 @@
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { interruptRequest } from '@kulis/dev/testing/server/databaseFaults';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { waitUntil } from '@kulis/dev/testing/waitUntil';
+
+const server = setUpTestServer();
+
+async function countBlockedBackends() {
+  const { rowCount } = await server.context.pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
+/** Holds firstRequest at its write to the table until secondRequest waits for a lock too. */
+async function overlapRequests(table, firstRequest, secondRequest) {
+  await interruptRequest(server.context.pool, table, firstRequest, () => {
+    secondRequest.catch(() => undefined);
+    return waitUntil(async () => (await countBlockedBackends()) === 2);
+  });
+  return Promise.all([firstRequest, secondRequest]);
+}
+
+test('a write that waited for the lock of a sale reads the firm created meanwhile', async () => {
+  const sale = await createTestSale(server);
+  const patchSale = changes =>
+    server.staffClient.patch(`/sales/${sale.id}`).send(changes);
+
+  const [, response] = await overlapRequests(
+    'sale_events',
+    patchSale({ newFirmName: 'Ay Yapım' }),
+    patchSale({}),
+  );
+
+  expect(response.body.firmName).toBe('Ay Yapım');
+});
+
+test('pricing a follow-up while its parent is deleted does not deadlock', async () => {
+  const parent = await createTestSale(server);
+  const followUp = await createTestSale(server, {
+    followUp: { parentSaleId: parent.id, kind: 'RentAgain' },
+  });
+
+  const responses = await overlapRequests(
+    'sale_lines',
+    server.staffClient
+      .patch(`/sales/${followUp.id}/lines/${followUp.lines[0].id}`)
+      .send({ unitPrice: '200' }),
+    server.staffClient.delete(`/sales/${parent.id}`),
+  );
+
+  expect(responses.map(response => response.status)).toEqual([200, 204]);
+});
