@@ -46,6 +46,7 @@ const en: Record<ErrorStringKey, string> = {
   rate_limited: 'Too many attempts. Try again in 15 minutes.',
   internal_error: 'The server had a problem. Try again in a moment.',
   database_unavailable: 'The server is not available. Try again in a moment.',
+  server_busy: 'The server is busy. Try again in a moment.',
   suggestions_unavailable:
     'Photo recognition is not available. Try again in a moment.',
   storage_full: 'The server’s storage is full. Tell your administrator.',
@@ -103,6 +104,7 @@ const tr: typeof en = {
   internal_error: 'Sunucuda bir sorun oluştu. Biraz sonra tekrar deneyin.',
   database_unavailable:
     'Sunucu şu anda hizmet veremiyor. Biraz sonra tekrar deneyin.',
+  server_busy: 'Sunucu şu anda yoğun. Biraz sonra tekrar deneyin.',
   suggestions_unavailable:
     'Fotoğraf tanıma şu anda çalışmıyor. Biraz sonra tekrar deneyin.',
   storage_full:

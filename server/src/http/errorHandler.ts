@@ -52,6 +52,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       next(error);
       return;
     }
+    // Work that a disconnect signal stopped has not failed, and no client reads the response.
+    if (error.name === 'AbortError' && response.closed) {
+      return;
+    }
     const { body } = convertError(error);
     const status = ERROR_STATUSES[body.code];
     if (status >= 500 && !(error instanceof RequestError)) {
