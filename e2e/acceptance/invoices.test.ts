@@ -12,8 +12,11 @@ import {
   waitUntilTextDisappears,
 } from '../screens/support/actions';
 import { launchSignedIn } from '../screens/support/app';
-import { saveForm } from '../screens/support/forms';
-import { fillInvoiceForm, selectSegment } from '../screens/support/invoices';
+import {
+  fillInvoiceForm,
+  saveInvoice,
+  selectSegment,
+} from '../screens/support/invoices';
 
 const server = setUpTestServer();
 
@@ -34,7 +37,7 @@ test('check 9: saving an invoice number with a PDF moves the sale to Invoiced', 
   await pressText('Winter Tale');
 
   await fillInvoiceForm(device, 'KLS-15');
-  await saveForm();
+  await saveInvoice(device);
 
   await screen.findByText('Nothing is waiting for an invoice');
   await selectSegment('Invoiced');

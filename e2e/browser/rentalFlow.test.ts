@@ -4,6 +4,7 @@ import {
   getVisibleText,
   openTab,
   pickFile,
+  pressAlertButton,
   pressBack,
   pressButton,
 } from '@kulis/dev/preview/driver/actions';
@@ -99,6 +100,7 @@ async function recordApproval(page) {
 
 async function markOnRent(page) {
   await pressButton(page, 'Mark on rent');
+  await pressAlertButton(page, 'Mark on rent');
   await expect(getVisibleText(page, 'On rent')).toBeVisible();
 }
 
@@ -128,6 +130,7 @@ async function saveInvoice(page) {
   });
   await expect(getVisibleText(page, 'fatura.pdf')).toBeVisible();
   await pressButton(page, 'Save');
+  await pressAlertButton(page, 'Save invoice');
   await expect(getVisibleText(page, 'Invoiced')).toBeVisible();
 }
 

@@ -32,6 +32,8 @@ interface WriteFormOptions<
     output: Output,
     currentValues: RecordValues,
   ): NewWrite<JsonOperation> | null;
+  /** Runs after validation. Resolving to false keeps the form open and saves nothing. */
+  confirmSave?(output: Output): Promise<boolean>;
   /** Closes the form by default. */
   onSaved?(): void;
 }
@@ -118,11 +120,16 @@ export function useWriteForm<Values extends FieldValues, Output>(
 
   async function runSave(
     submit: () => Promise<WriteFailure | null>,
+    confirmSubmission?: () => Promise<boolean> | undefined,
   ): Promise<void> {
     if (hasStartedSave.current) {
       return;
     }
     hasStartedSave.current = true;
+    if ((await confirmSubmission?.()) === false) {
+      hasStartedSave.current = false;
+      return;
+    }
     setPersistenceEnabled(false);
     setSaveError(null);
     try {
@@ -153,10 +160,13 @@ export function useWriteForm<Values extends FieldValues, Output>(
   }
 
   function saveOutput(output: Output): Promise<void> {
-    return runSave(() => {
-      const newWrite = buildWrite(output, currentValues);
-      return submitWrite(newWrite && addExpectations(newWrite));
-    });
+    return runSave(
+      () => {
+        const newWrite = buildWrite(output, currentValues);
+        return submitWrite(newWrite && addExpectations(newWrite));
+      },
+      () => options.confirmSave?.(output),
+    );
   }
 
   async function deleteRecord(

@@ -19,6 +19,13 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return getButton(page, name).click();
 }
 
+export function pressAlertButton(page: Page, name: string): Promise<void> {
+  return page
+    .getByRole('alertdialog')
+    .getByRole('button', { name, exact: true })
+    .click();
+}
+
 export function pressBack(page: Page): Promise<void> {
   return page
     .getByLabel(/(^Go|,) back$/)

@@ -12,6 +12,7 @@ import {
   positiveAmountSchema,
 } from '../common/fields';
 import { expectedValuesSchema } from '../common/recordChanges';
+import { foldName } from '../common/text';
 import type { SaleHeader } from '../sales/sales';
 
 export const invoiceSchema = z.object({
@@ -65,4 +66,17 @@ export function getAwaitingSinceDate(
   timeZone: string,
 ): IsoDate {
   return getBusinessDate(new Date(getAwaitingSinceTimestamp(sale)), timeZone);
+}
+
+type InvoiceNumber = Pick<Invoice, 'invoiceNo' | 'invoiceDate'>;
+
+/** The rule of the unique index invoices_number_per_year. */
+export function hasSameInvoiceNumber(
+  first: InvoiceNumber,
+  second: InvoiceNumber,
+): boolean {
+  return (
+    first.invoiceDate.slice(0, 4) === second.invoiceDate.slice(0, 4) &&
+    foldName(first.invoiceNo) === foldName(second.invoiceNo)
+  );
 }

@@ -10,7 +10,11 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { openTab, pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
-import { fillInvoiceForm, selectSegment } from '../support/invoices';
+import {
+  fillInvoiceForm,
+  saveInvoice,
+  selectSegment,
+} from '../support/invoices';
 import { chooseMenuAction, findMenuLabels } from '../support/menus';
 import { openSaleAction } from '../support/sales';
 
@@ -129,7 +133,7 @@ test('the PDF of a pending invoice opens offline after a restart', async () => {
   await openSaleAction('Winter Tale', 'Mark invoiced');
   await setAirplaneMode(device, true);
   await fillInvoiceForm(device, '2027/15');
-  await saveForm();
+  await saveInvoice(device);
   await restartApp(server, device);
   await openTab('Invoices');
   await selectSegment('Invoiced');

@@ -12,8 +12,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { openTab, pressText } from '../support/actions';
 import { launchSignedIn, restartApp } from '../support/app';
-import { saveForm } from '../support/forms';
-import { fillInvoiceForm, pickPdf } from '../support/invoices';
+import { fillInvoiceForm, pickPdf, saveInvoice } from '../support/invoices';
 
 const TEN_MEGABYTES = 10_485_760;
 
@@ -61,7 +60,7 @@ test.each([
   await pickPdf(device, fileName, createPdfBytes(byteCount));
   await screen.findByText(fileName);
 
-  await saveForm();
+  await saveInvoice(device);
 
   const pdfKey = await waitFor(
     async () => (await fetchSale(server, sale.id)).invoice.pdfKey,

@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {
   createTestSale,
@@ -10,6 +16,7 @@ import {
   findAlert,
   pressAlertButton,
   pressButton,
+  pressButtonWithoutWaiting,
   waitUntilTextDisappears,
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
@@ -46,17 +53,60 @@ test('Mark sent is rejected and shows the new total when someone changed the quo
   await waitUntilTextDisappears('₺400.99');
 });
 
-test('a double tap on Mark on rent does not start the return', async () => {
+test('Mark on rent names the sale and a delivery date that is still ahead', async () => {
+  await createTestSale(server, {
+    status: 'Approved',
+    deliveryDate: '2072-03-01',
+  });
+  const device = await launchSignedIn(server);
+  await openSale('Winter Tale');
+
+  await pressButtonWithoutWaiting('Mark on rent');
+
+  expect((await findAlert(device)).message.split('\n\n')).toEqual([
+    'Winter Tale (#1 · Işık Film)',
+    'Its items are recorded as out. This cannot be undone.',
+    expect.stringMatching(/^Delivery is not until 1 Mar 2072, in \d+ days/),
+  ]);
+});
+
+test('declining Mark on rent leaves the sale Approved', async () => {
+  const sale = await createTestSale(server, { status: 'Approved' });
+  const device = await launchSignedIn(server);
+  await openSale('Winter Tale');
+  await pressButtonWithoutWaiting('Mark on rent');
+
+  await pressAlertButton(device, 'Cancel');
+
+  await screen.findByRole('button', { name: 'Mark on rent', disabled: false });
+  expect((await fetchSale(server, sale.id)).status).toBe('Approved');
+});
+
+test('a double tap on Mark on rent asks once', async () => {
+  await createTestSale(server, { status: 'Approved' });
+  const device = await launchSignedIn(server);
+  await openSale('Winter Tale');
+  const footerButton = screen.getByRole('button', { name: 'Mark on rent' });
+
+  await userEvent.press(footerButton);
+  await userEvent.press(footerButton);
+
+  expect(device.alerts.openAlerts).toHaveLength(1);
+});
+
+test('a tap just after confirming Mark on rent does not start the return', async () => {
   await createTestSale(server, { status: 'Approved' });
   const device = await launchSignedIn(server);
   await openSale('Winter Tale');
   await setAirplaneMode(device, true);
   const footerButton = screen.getByRole('button', { name: 'Mark on rent' });
+  await userEvent.press(footerButton);
+  const alert = await findAlert(device);
   jest.useFakeTimers({
     doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
   });
 
-  await fireEvent.press(footerButton);
+  await act(() => alert.pressButton('Mark on rent'));
   await act(() => jest.advanceTimersByTimeAsync(300));
   await fireEvent.press(footerButton);
   jest.useRealTimers();

@@ -1,10 +1,23 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 
 /** name matches the button's label or any one text inside it. Waits until the button is enabled. */
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
+}
+
+/** For a button whose handler waits for an alert; pressButton would wait for that handler. */
+export async function pressButtonWithoutWaiting(name: string) {
+  await userEvent.press(
     await screen.findByRole('button', { name, disabled: false }),
   );
 }

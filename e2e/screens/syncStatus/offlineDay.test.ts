@@ -16,7 +16,7 @@ import {
 } from '../../sync/support/TestPhone';
 import { openTab, pressButton, pressText, typeText } from '../support/actions';
 import { saveForm } from '../support/forms';
-import { fillInvoiceForm } from '../support/invoices';
+import { fillInvoiceForm, saveInvoice } from '../support/invoices';
 import { saveLineForm, takePhoto } from '../support/photoSale';
 import { launchOnPreparedPhone } from '../support/preparedPhone';
 import { startPurchase, typeProjectName } from '../support/purchases';
@@ -123,7 +123,7 @@ test('an invoice is saved once with its PDF', async () => {
   await openTab('Invoices');
   await pressText('Winter Tale');
   await fillInvoiceForm(phone.device, 'KLS-15');
-  await saveForm();
+  await saveInvoice(phone.device);
   await restartAndReconnect(phone);
 
   const { items } = (await server.staffClient.get('/invoices')).body;

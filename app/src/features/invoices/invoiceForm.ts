@@ -5,6 +5,7 @@ import {
   createTypedAmountSchema,
   formatAmount,
   hasFields,
+  hasSameInvoiceNumber,
   type Invoice,
   type InvoiceChanges,
   invoiceFieldsSchema,
@@ -28,15 +29,23 @@ export interface InvoiceTarget extends InvoiceSaleFields {
   invoice: Invoice | null;
 }
 
+/** otherInvoices are the ones that the phone holds; the server checks the number against the rest. */
 export function createInvoiceFormSchema(
   language: Language,
+  otherInvoices: Invoice[],
 ): z.ZodType<InvoiceFormValues, InvoiceFormValues> {
-  return invoiceFieldsSchema.extend({
-    amount: createTypedAmountSchema(language).pipe(
-      invoiceFieldsSchema.shape.amount,
-    ),
-    pdfName: z.string().nullable(),
-  });
+  return invoiceFieldsSchema
+    .extend({
+      amount: createTypedAmountSchema(language).pipe(
+        invoiceFieldsSchema.shape.amount,
+      ),
+      pdfName: z.string().nullable(),
+    })
+    .refine(
+      values =>
+        !otherInvoices.some(invoice => hasSameInvoiceNumber(invoice, values)),
+      { path: ['invoiceNo'], error: 'duplicate' },
+    );
 }
 
 export function getInvoiceValues(

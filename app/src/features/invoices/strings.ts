@@ -32,6 +32,14 @@ const en = {
     pdfHint: 'A PDF file of up to 10 MB.',
     pdfRejected: '“{{fileName}}” was not attached. {{reason}}',
   },
+  confirmation: {
+    creationTitle: 'Invoice this sale?',
+    creation:
+      'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but not removed or moved to another sale.',
+    dateTitle: 'Is the invoice date right?',
+    futureDate: 'Its date, {{date}}, is {{daysAhead}} days from today.',
+    save: 'Save invoice',
+  },
   writes: {
     createInvoice: 'New invoice',
     updateInvoice: 'Invoice edited',
@@ -72,6 +80,14 @@ const tr: typeof en = {
     replacePdf: 'PDF’yi değiştir',
     pdfHint: 'En fazla 10 MB boyutunda bir PDF dosyası.',
     pdfRejected: '“{{fileName}}” eklenmedi. {{reason}}',
+  },
+  confirmation: {
+    creationTitle: 'Fatura bu satışa kaydedilsin mi?',
+    creation:
+      '{{amount}} tutarındaki {{invoiceNo}} numaralı fatura sonradan düzeltilebilir, ancak silinemez ve başka bir satışa taşınamaz.',
+    dateTitle: 'Fatura tarihi doğru mu?',
+    futureDate: 'Fatura tarihi ({{date}}) bugünden {{daysAhead}} gün sonra.',
+    save: 'Faturayı kaydet',
   },
   writes: {
     createInvoice: 'Yeni fatura',

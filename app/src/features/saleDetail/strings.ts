@@ -62,9 +62,14 @@ const en = {
     damaged: '{{count}} damaged',
     missing: '{{count}} missing',
   },
-  haveItemsLeft: 'Have the items gone out?',
-  startReturnMessage:
-    'This sale is not marked on rent yet. Starting the return records its items as out.',
+  dispatch: {
+    title: 'Have the items gone out?',
+    markOnRent: 'Its items are recorded as out. This cannot be undone.',
+    startReturn:
+      'This sale is not marked on rent yet. Starting the return records its items as out.',
+    early_one: 'Delivery is not until tomorrow, {{date}}.',
+    early_other: 'Delivery is not until {{date}}, in {{count}} days.',
+  },
   keepSale: 'Keep sale',
   cancellation: {
     title: 'Cancel this sale?',
@@ -148,9 +153,14 @@ const tr: typeof en = {
     damaged: '{{count}} hasarlı',
     missing: '{{count}} kayıp',
   },
-  haveItemsLeft: 'Ürünler depodan çıktı mı?',
-  startReturnMessage:
-    'Bu satış henüz kirada görünmüyor. İadeyi başlatırsanız ürünler çıkmış olarak kaydedilir.',
+  dispatch: {
+    title: 'Ürünler depodan çıktı mı?',
+    markOnRent: 'Ürünler çıkmış olarak kaydedilir. Bu işlem geri alınamaz.',
+    startReturn:
+      'Bu satış henüz kirada görünmüyor. İadeyi başlatırsanız ürünler çıkmış olarak kaydedilir.',
+    early_one: 'Teslim tarihi yarın ({{date}}).',
+    early_other: 'Teslim tarihine ({{date}}) daha {{count}} gün var.',
+  },
   keepSale: 'Vazgeç',
   cancellation: {
     title: 'Satış iptal edilsin mi?',

@@ -6,3 +6,10 @@ export function formatSaleCaption({
 }: Pick<SaleState, 'saleNumber' | 'firmName'>): string {
   return saleNumber ? `#${saleNumber} · ${firmName}` : firmName;
 }
+
+/** Names a sale in a confirmation, such as "Winter Tale (#12 · Işık Film)". */
+export function formatSaleName(
+  sale: Pick<SaleState, 'projectName' | 'saleNumber' | 'firmName'>,
+): string {
+  return `${sale.projectName} (${formatSaleCaption(sale)})`;
+}

@@ -30,6 +30,8 @@ import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { AmountNotice } from '../components/AmountNotice';
 import { PdfField } from '../components/PdfField';
+import { useInvoiceConfirmation } from '../hooks/useInvoiceConfirmation';
+import { useInvoices } from '../hooks/useInvoiceLists';
 import { useInvoicePdf } from '../hooks/useInvoicePdf';
 import { useInvoiceTarget } from '../hooks/useInvoiceTarget';
 import {
@@ -84,12 +86,19 @@ function InvoiceForm({
     'updateInvoice',
   ]);
   const failedOperation = failedWrite?.operation;
+  // The server may not have the number of an invoice whose write failed.
+  const otherInvoices = useInvoices().invoices.filter(
+    ({ saleId, syncState }) =>
+      saleId !== target.saleId && syncState !== 'failed',
+  );
+  const confirmSave = useInvoiceConfirmation(target);
   const { form, layoutState } = useWriteForm({
     draftKey: `invoiceForm/${target.invoice?.id ?? target.saleId}`,
     failedWrite,
     baseRecord: target.invoice,
     defaultDateField: target.invoice ? undefined : 'invoiceDate',
-    schema: createInvoiceFormSchema(language),
+    schema: createInvoiceFormSchema(language, otherInvoices),
+    confirmSave,
     initialValues: getInvoiceValues(
       target,
       failedOperation?.body,

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { CancelInput } from '@kulis/domain';
+import { type CancelInput, countDaysBetween } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { SaleOperation } from '@kulis/app/src/features/sales/operations';
 import { invalidateSale } from '@kulis/app/src/features/sales/saleCache';
+import { formatSaleName } from '@kulis/app/src/features/sales/saleCaption';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useToday } from '@kulis/app/src/hooks/useToday';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useDevice, useUserServices } from '@kulis/app/src/services/contexts';
 import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
@@ -24,6 +27,8 @@ export function useSaleCommands(sale: LocalSale): SaleCommands {
   const { queryClient } = useUserServices();
   const { confirmAction } = useAlerts();
   const submitWrite = useWriteAction();
+  const today = useToday();
+  const { formatDate } = useFormatters();
   const saleId = sale.id;
 
   async function submitOperation(operation: SaleOperation): Promise<boolean> {
@@ -40,7 +45,7 @@ export function useSaleCommands(sale: LocalSale): SaleCommands {
     return isAccepted;
   }
 
-  function markOnRent(): Promise<boolean> {
+  function dispatchSale(): Promise<boolean> {
     return submitOperation({
       type: 'dispatchSale',
       saleId,
@@ -48,13 +53,25 @@ export function useSaleCommands(sale: LocalSale): SaleCommands {
     });
   }
 
-  async function confirmDispatch(): Promise<boolean> {
+  async function confirmAndDispatch(
+    action: 'markOnRent' | 'startReturn',
+  ): Promise<boolean> {
+    const paragraphs = [formatSaleName(sale), t(`dispatch.${action}`)];
+    const daysUntilDelivery = countDaysBetween(today, sale.deliveryDate);
+    if (daysUntilDelivery > 0) {
+      paragraphs.push(
+        t('dispatch.early', {
+          count: daysUntilDelivery,
+          date: formatDate(sale.deliveryDate),
+        }),
+      );
+    }
     const isConfirmed = await confirmAction({
-      title: t('haveItemsLeft'),
-      message: t('startReturnMessage'),
-      confirmLabel: t('actions.startReturn'),
+      title: t('dispatch.title'),
+      message: paragraphs.join('\n\n'),
+      confirmLabel: t(`actions.${action}`),
     });
-    return isConfirmed && markOnRent();
+    return isConfirmed && dispatchSale();
   }
 
   /** Resolves to null when the user keeps the sale. */
@@ -97,7 +114,7 @@ export function useSaleCommands(sale: LocalSale): SaleCommands {
   }
 
   return {
-    markOnRent,
+    markOnRent: () => confirmAndDispatch('markOnRent'),
     markSent: () =>
       submitOperation({
         type: 'markSent',
@@ -108,7 +125,7 @@ export function useSaleCommands(sale: LocalSale): SaleCommands {
         },
       }),
     async startReturn() {
-      if (sale.dispatchedAt || (await confirmDispatch())) {
+      if (sale.dispatchedAt || (await confirmAndDispatch('startReturn'))) {
         navigation.navigate('ReturnCheck', { saleId });
       }
     },

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+
+import {
+  findAlert,
+  openTab,
+  pickDate,
+  pressAlertButton,
+  pressButton,
+  pressButtonWithoutWaiting,
+  pressText,
+} from '../support/actions';
+import { launchSignedIn } from '../support/app';
+import { fillInvoiceForm, selectSegment } from '../support/invoices';
+import { chooseMenuAction } from '../support/menus';
+
+const server = setUpTestServer();
+
+async function openFilledForm() {
+  const sale = await createTestSale(server, { status: 'Returned' });
+  const device = await launchSignedIn(server, 'manager');
+  await openTab('Invoices');
+  await pressText('Winter Tale');
+  await fillInvoiceForm(device, 'KLS-15');
+  return { sale, device };
+}
+
+test('a new invoice asks first and names its sale', async () => {
+  const { device } = await openFilledForm();
+
+  await pressButtonWithoutWaiting('Save');
+
+  expect(await findAlert(device)).toMatchObject({
+    title: 'Invoice this sale?',
+    message:
+      'Winter Tale (#1 · Işık Film)\n\nInvoice KLS-15 for ₺350.00 can be corrected later, but not removed or moved to another sale.',
+  });
+});
+
+test('declining keeps the form and leaves the sale without an invoice', async () => {
+  const { sale, device } = await openFilledForm();
+  await pressButtonWithoutWaiting('Save');
+
+  await pressAlertButton(device, 'Cancel');
+
+  await screen.findByRole('button', { name: 'Save', disabled: false });
+  expect(screen.getByLabelText('Invoice number')).toHaveDisplayValue('KLS-15');
+  expect((await fetchSale(server, sale.id)).invoice).toBeNull();
+});
+
+test('a date far in the future is questioned in the same confirmation', async () => {
+  const { device } = await openFilledForm();
+  await pickDate(device, 'Invoice date', '2072-03-01');
+
+  await pressButtonWithoutWaiting('Save');
+
+  expect(await findAlert(device)).toMatchObject({
+    title: 'Invoice this sale?',
+    message: expect.stringMatching(
+      /Its date, 1 Mar 2072, is \d+ days from today/,
+    ),
+  });
+});
+
+test('a correction to a date far in the future is questioned', async () => {
+  await createTestSale(server, { status: 'Invoiced' });
+  const device = await launchSignedIn(server, 'manager');
+  await openTab('Invoices');
+  await selectSegment('Invoiced');
+  await pressButton('Actions for invoice INV-1');
+  await chooseMenuAction('Correct invoice');
+  await pickDate(device, 'Invoice date', '2072-03-01');
+
+  await pressButtonWithoutWaiting('Save');
+
+  expect((await findAlert(device)).title).toBe('Is the invoice date right?');
+});
