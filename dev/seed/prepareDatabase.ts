@@ -1,11 +1,12 @@
-import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 
 import type { Pool } from 'pg';
 import { pino } from 'pino';
 
+import { findTableWithData } from '@kulis/server/src/db/dataTables';
 import { migrateDatabase } from '@kulis/server/src/db/migrate';
 import { createPool } from '@kulis/server/src/db/pool';
+import { openMediaStore } from '@kulis/server/src/features/media/mediaDirectory';
 
 import { createDatabase, runMaintenanceStatement } from '../server/databases';
 import { seedDatabase } from './seedDatabase';
@@ -18,19 +19,6 @@ export interface DevelopmentStorage {
 
 type SeedState = 'unseeded' | 'seeding' | 'seeded';
 
-/** Ignores the two tables that the migrations fill. */
-async function hasData(pool: Pool): Promise<boolean> {
-  const { rows } = await pool.query<{ statement: string }>(
-    `SELECT format('SELECT FROM %I', tablename) AS statement FROM pg_tables
-     WHERE schemaname = 'public' AND tablename NOT IN ('migrations', 'company_profile')`,
-  );
-  const statements = rows.map(row => row.statement);
-  const { rowCount } = await pool.query(
-    `${statements.join(' UNION ALL ')} LIMIT 1`,
-  );
-  return rowCount === 1;
-}
-
 // The seed spans many transactions, so it records its state as the comment of the users table.
 async function getSeedState(pool: Pool): Promise<SeedState> {
   const { rows } = await pool.query<{ comment: string | null }>(
@@ -41,25 +29,23 @@ async function getSeedState(pool: Pool): Promise<SeedState> {
 }
 
 /** Drops the schema too, so that edited migrations run again. */
-async function discardSeed(
-  pool: Pool,
-  storage: DevelopmentStorage,
-): Promise<void> {
+async function discardSeed(pool: Pool): Promise<void> {
   await pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
-  await rm(storage.mediaDirectory, { recursive: true, force: true });
 }
 
 async function seedIfEmpty(
   pool: Pool,
   storage: DevelopmentStorage,
 ): Promise<void> {
-  if (await hasData(pool)) {
+  if (await findTableWithData(pool)) {
     console.log(
       `${storage.databaseName} holds other data, so it gets neither seed data nor test logins.`,
     );
     return;
   }
   console.log(`Seeding ${storage.databaseName}…`);
+  // The server rejects the media directory of a discarded or dropped database.
+  await rm(storage.mediaDirectory, { recursive: true, force: true });
   await pool.query("COMMENT ON TABLE users IS 'seeding'");
   await seedDatabase(storage.databaseUrl, storage.mediaDirectory);
   await pool.query("COMMENT ON TABLE users IS 'seeded'");
@@ -68,13 +54,17 @@ async function seedIfEmpty(
   );
 }
 
-function assertMediaExists(storage: DevelopmentStorage): void {
-  if (!existsSync(storage.mediaDirectory)) {
+async function assertMediaExists(
+  pool: Pool,
+  storage: DevelopmentStorage,
+): Promise<void> {
+  await openMediaStore(pool, storage.mediaDirectory).catch(cause => {
     throw new Error(
       `${storage.databaseName} is seeded, but its photos are not in ${storage.mediaDirectory}. ` +
         'Run "npm run dev -- --reset" to replace its data, or set DATABASE_URL to another database.',
+      { cause },
     );
-  }
+  });
 }
 
 async function createDatabaseIfMissing(databaseName: string): Promise<void> {
@@ -98,12 +88,12 @@ export async function prepareDatabase(
   try {
     let state = await getSeedState(pool);
     if (state === 'seeding' || (state === 'seeded' && shouldReset)) {
-      await discardSeed(pool, storage);
+      await discardSeed(pool);
       state = 'unseeded';
     }
     await migrateDatabase(storage.databaseUrl, logger);
     if (state === 'seeded') {
-      assertMediaExists(storage);
+      await assertMediaExists(pool, storage);
     } else {
       await seedIfEmpty(pool, storage);
     }

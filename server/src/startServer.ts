@@ -6,10 +6,10 @@ import type { Logger } from 'pino';
 
 import { createApp } from './app';
 import type { ServerConfig } from './config';
-import { type Clock, type ServerContext } from './context';
+import type { Clock, ServerContext } from './context';
 import { createPool } from './db/pool';
 import { createDocumentRenderer } from './features/documents/documentRenderer';
-import { createMediaStore } from './features/media/mediaStore';
+import { openMediaStore } from './features/media/mediaDirectory';
 import type { SuggestionService } from './features/suggestions/suggestionService';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -35,8 +35,8 @@ export async function startServer(
   config: ServerConfig,
   { clock, logger, createSuggestionService }: ServerDependencies,
 ): Promise<RunningServer> {
-  const mediaStore = await createMediaStore(config.MEDIA_DIRECTORY);
   const pool = createPool(config.DATABASE_URL, logger);
+  const mediaStore = await openMediaStore(pool, config.MEDIA_DIRECTORY);
   const context: ServerContext = {
     pool,
     mediaStore,

@@ -46,6 +46,8 @@ const en: Record<ErrorStringKey, string> = {
   rate_limited: 'Too many attempts. Try again in 15 minutes.',
   internal_error: 'The server had a problem. Try again in a moment.',
   database_unavailable: 'The server is not available. Try again in a moment.',
+  media_unavailable:
+    'The server cannot reach its photos and files. Tell your administrator.',
   server_busy: 'The server is busy. Try again in a moment.',
   suggestions_unavailable:
     'Photo recognition is not available. Try again in a moment.',
@@ -104,6 +106,8 @@ const tr: typeof en = {
   internal_error: 'Sunucuda bir sorun oluştu. Biraz sonra tekrar deneyin.',
   database_unavailable:
     'Sunucu şu anda hizmet veremiyor. Biraz sonra tekrar deneyin.',
+  media_unavailable:
+    'Sunucu, fotoğraf ve dosyalara erişemiyor. Sistem yöneticinize haber verin.',
   server_busy: 'Sunucu şu anda yoğun. Biraz sonra tekrar deneyin.',
   suggestions_unavailable:
     'Fotoğraf tanıma şu anda çalışmıyor. Biraz sonra tekrar deneyin.',

@@ -34,10 +34,10 @@ export async function createTestStorage(
   };
 }
 
-/** Restores the freshly migrated state. */
+/** Restores the freshly migrated state. The database keeps its media directory. */
 export async function clearDatabase(pool: Pool): Promise<void> {
   const { rows } = await pool.query<{ tablename: string }>(
-    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'",
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename NOT IN ('migrations', 'installation')",
   );
   // Foreign keys are checked at the end of a statement, so one statement can empty the tables in any order.
   const deletions = rows.map(

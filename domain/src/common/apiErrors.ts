@@ -37,6 +37,7 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
   internal_error: 500,
   database_unavailable: 503,
+  media_unavailable: 503,
   server_busy: 503,
   suggestions_unavailable: 503,
   storage_full: 507,

@@ -43,7 +43,7 @@ test('an upload to a full disk leaves no partial file', async () => {
     (
       await readdir(deployment.storage.mediaDirectory, { recursive: true })
     ).sort(),
-  ).toEqual(['full-disk', 'tmp']);
+  ).toEqual(['full-disk', 'installation-id', 'tmp']);
 });
 
 test('the same upload succeeds once there is space', async () => {

@@ -11,6 +11,8 @@ import { interruptRequest } from '@kulis/dev/testing/server/databaseFaults';
 import { setUpTestDeployment } from '@kulis/dev/testing/server/testServerProcesses';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
+import { openMediaStore } from '../features/media/mediaDirectory';
+
 const deployment = setUpTestDeployment();
 
 function runServerUntilExit(environment) {
@@ -57,6 +59,29 @@ describe('start-up', () => {
     ).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining(message),
+    });
+  });
+
+  test('fails on a schema that a newer version has migrated', async () => {
+    await deployment.pool.query(
+      "INSERT INTO migrations (name, run_on) VALUES ('999_future', now())",
+    );
+
+    await expect(runServerUntilExit({})).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(
+        'newer than this version of Kulis, which lacks the migrations 999_future',
+      ),
+    });
+  });
+
+  test("fails on a media directory that is not the database's", async () => {
+    const { mediaDirectory } = deployment.storage;
+    await openMediaStore(deployment.pool, `${mediaDirectory}/volume`);
+
+    await expect(runServerUntilExit({})).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Mount the media volume'),
     });
   });
 

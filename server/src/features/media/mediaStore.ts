@@ -1,108 +1,107 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import type { MediaSize } from '@kulis/domain';
+import { type MediaSize, RequestError } from '@kulis/domain';
 
+import { ignoreMissingPath, writeFilesDurably } from './durableFiles';
+
+/** Holds the installation id of the database that the directory belongs to. */
+export const MARKER_FILE_NAME = 'installation-id';
+const SHARD_NAME_PATTERN = /^[0-9a-f]{2}$/;
 /** Far longer than any write, because another server may be writing to the same directory. */
 const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
-export interface MediaContent {
-  content: Buffer;
-  thumbnail?: Buffer;
-}
+/** The media files of one installation, in MEDIA_DIRECTORY or in a backup. */
+export class MediaStore {
+  readonly directory: string;
+  private readonly temporaryDirectory: string;
 
-export interface MediaStore {
+  constructor(
+    directory: string,
+    readonly installationId: string,
+  ) {
+    this.directory = path.resolve(directory);
+    this.temporaryDirectory = path.join(this.directory, 'tmp');
+  }
+
   /** For worker threads, which read files themselves. */
-  getFilePath(key: string, size: MediaSize): string;
-  readFile(key: string, size: MediaSize): Promise<Buffer>;
-  /** Resolves once the files and their directory entries are flushed to disk. A failed write leaves no partial file. */
-  writeFiles(key: string, media: MediaContent): Promise<void>;
-  /** Deletes what a killed process was writing. */
-  deleteStaleTemporaryFiles(now: Date): Promise<void>;
-}
-
-export async function createMediaStore(
-  mediaDirectory: string,
-): Promise<MediaStore> {
-  const temporaryDirectory = path.resolve(mediaDirectory, 'tmp');
-  try {
-    await fs.mkdir(temporaryDirectory, { recursive: true });
-    await fs.access(mediaDirectory, fs.constants.W_OK);
-  } catch (error) {
-    throw new Error(`MEDIA_DIRECTORY is not writable: ${mediaDirectory}`, {
-      cause: error,
-    });
+  getFilePath(key: string, size: MediaSize): string {
+    return path.join(this.getShardDirectory(key), `${key}.${size}`);
   }
 
-  function getShardDirectory(key: string): string {
-    return path.resolve(mediaDirectory, key.slice(0, 2));
+  /** Resolves to undefined when the file does not exist. */
+  readFile(key: string, size: MediaSize): Promise<Buffer | undefined> {
+    return fs.readFile(this.getFilePath(key, size)).catch(ignoreMissingPath);
   }
 
-  function getFilePath(key: string, size: MediaSize): string {
-    return path.join(getShardDirectory(key), `${key}.${size}`);
-  }
-
-  async function writeFiles(
+  /** Resolves once the files are flushed to disk. A failed write leaves no partial file. */
+  async writeFiles(
     key: string,
-    { content, thumbnail }: MediaContent,
+    contentsBySize: Partial<Record<MediaSize, Buffer>>,
   ): Promise<void> {
-    const originalPath = path.join(temporaryDirectory, randomUUID());
-    const thumbnailPath = path.join(temporaryDirectory, randomUUID());
-    try {
-      await fs.writeFile(originalPath, content, { flush: true });
-      await createDirectory(getShardDirectory(key));
-      if (thumbnail) {
-        await fs.writeFile(thumbnailPath, thumbnail, { flush: true });
-        await fs.rename(thumbnailPath, getFilePath(key, 'thumbnail'));
+    const entries = Object.entries(contentsBySize)
+      .filter(([, content]) => content)
+      .map(([size, content]) => [`${key}.${size}`, content]);
+    await this.assertAvailable();
+    await writeFilesDurably(
+      this.getShardDirectory(key),
+      Object.fromEntries(entries),
+      this.temporaryDirectory,
+    );
+    // After an unmount during the write, the files are in the mount point, where the next mount hides them.
+    await this.assertAvailable();
+  }
+
+  /** Rejects while the volume is unmounted, or another one is mounted in its place. */
+  async assertAvailable(): Promise<void> {
+    if ((await this.readMarker()) !== this.installationId) {
+      throw new RequestError(
+        'media_unavailable',
+        'MEDIA_DIRECTORY is unmounted or belongs to another database',
+      );
+    }
+  }
+
+  /** Resolves to the id of the installation that the directory belongs to, if any. */
+  async readMarker(): Promise<string | undefined> {
+    const markerText = await fs
+      .readFile(path.join(this.directory, MARKER_FILE_NAME), 'utf8')
+      .catch(ignoreMissingPath);
+    return markerText?.trim();
+  }
+
+  /** Creates the directory if it is missing, and marks it as this installation's. */
+  async initializeDirectory(): Promise<void> {
+    await fs.mkdir(this.temporaryDirectory, { recursive: true });
+    await fs.access(this.directory, fs.constants.W_OK);
+    // Rewriting the marker would keep the server from starting on a full disk.
+    if ((await this.readMarker()) !== this.installationId) {
+      await writeFilesDurably(
+        this.directory,
+        { [MARKER_FILE_NAME]: `${this.installationId}\n` },
+        this.temporaryDirectory,
+      );
+    }
+  }
+
+  async hasMediaFiles(): Promise<boolean> {
+    const names = await fs.readdir(this.directory).catch(ignoreMissingPath);
+    return (names ?? []).some(name => SHARD_NAME_PATTERN.test(name));
+  }
+
+  /** Deletes what a killed process was writing. */
+  async deleteStaleTemporaryFiles(now: Date): Promise<void> {
+    for (const fileName of await fs.readdir(this.temporaryDirectory)) {
+      const filePath = path.join(this.temporaryDirectory, fileName);
+      // A write in progress can rename its file after readdir.
+      const stats = await fs.stat(filePath).catch(ignoreMissingPath);
+      if (stats && now.getTime() - stats.mtimeMs > TEMPORARY_FILE_LIFETIME_MS) {
+        await fs.rm(filePath, { force: true });
       }
-      await fs.rename(originalPath, getFilePath(key, 'original'));
-    } catch (error) {
-      await fs.rm(originalPath, { force: true });
-      await fs.rm(thumbnailPath, { force: true });
-      throw error;
     }
-    await syncDirectory(getShardDirectory(key));
   }
 
-  return {
-    getFilePath,
-    readFile: (key, size) => fs.readFile(getFilePath(key, size)),
-    writeFiles,
-    deleteStaleTemporaryFiles: now =>
-      deleteFilesModifiedBefore(
-        temporaryDirectory,
-        now.getTime() - TEMPORARY_FILE_LIFETIME_MS,
-      ),
-  };
-}
-
-async function createDirectory(directory: string): Promise<void> {
-  const createdDirectory = await fs.mkdir(directory, { recursive: true });
-  if (createdDirectory) {
-    await syncDirectory(path.dirname(directory));
-  }
-}
-
-async function syncDirectory(directory: string): Promise<void> {
-  const handle = await fs.open(directory, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
-
-async function deleteFilesModifiedBefore(
-  directory: string,
-  timeMs: number,
-): Promise<void> {
-  for (const fileName of await fs.readdir(directory)) {
-    const filePath = path.join(directory, fileName);
-    // A write in progress can rename its file after readdir.
-    const stats = await fs.stat(filePath).catch(() => undefined);
-    if (stats && stats.mtimeMs < timeMs) {
-      await fs.rm(filePath, { force: true });
-    }
+  private getShardDirectory(key: string): string {
+    return path.join(this.directory, key.slice(0, 2));
   }
 }

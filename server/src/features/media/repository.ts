@@ -56,3 +56,14 @@ export async function selectKeysOfKind(
   );
   return new Set(rows.map(row => row.key));
 }
+
+export async function selectRandomKeys(
+  database: Database,
+  maxKeyCount: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ key: string }>(
+    'SELECT key FROM media ORDER BY random() LIMIT $1',
+    [maxKeyCount],
+  );
+  return rows.map(row => row.key);
+}

@@ -12,9 +12,10 @@ import type { ServerContext } from '../../context';
 import { getIdempotencyKey } from '../../http/idempotency';
 import { getIdParameter, parseInput } from '../../http/input';
 import { runWrite } from '../../http/write';
+import { readIntactFile } from './integrity';
 import { parseMultipartFile } from './multipart';
 import { findMedia } from './repository';
-import { storeMedia } from './service';
+import { repairMedia, storeMedia } from './service';
 import { inspectUpload } from './uploadInspection';
 
 export function registerMediaRoutes(
@@ -27,6 +28,8 @@ export function registerMediaRoutes(
     }
     const key = getIdempotencyKey(request) ?? randomUUID();
     const file = await inspectUpload(request.file);
+    // runWrite answers a repeated upload from its idempotency record, without calling storeMedia.
+    await repairMedia(context.pool, context.mediaStore, key, file);
     await runWrite(context, request, write =>
       storeMedia(write, context.mediaStore, key, file),
     );
@@ -43,7 +46,10 @@ export function registerMediaRoutes(
     if (!media || (size === 'thumbnail' && media.kind !== 'photo')) {
       throw new RequestError('not_found', `Media ${key} has no ${size} file`);
     }
-    const content = await context.mediaStore.readFile(key, size);
+    const content = await readIntactFile(context.mediaStore, media, size);
+    if (!content) {
+      throw new Error(`The ${size} file of media ${key} is missing or damaged`);
+    }
     response
       .type(size === 'thumbnail' ? 'image/jpeg' : media.contentType)
       .send(content);

@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 import {
   createValidationError,
   type FieldErrors,
@@ -8,7 +6,8 @@ import {
 
 import type { Database } from '../../db/pool';
 import type { WriteContext } from '../../http/write';
-import type { MediaContent, MediaStore } from './mediaStore';
+import { hashContent, readIntactFile } from './integrity';
+import type { MediaStore } from './mediaStore';
 import {
   findMedia,
   insertMedia,
@@ -16,9 +15,11 @@ import {
   selectKeysOfKind,
 } from './repository';
 
-export interface MediaFile extends MediaContent {
+export interface MediaFile {
   kind: MediaKind;
   contentType: string;
+  content: Buffer;
+  thumbnail?: Buffer;
 }
 
 /** Flushes the files before the row commits, so no row lacks its file. An existing key is never overwritten. */
@@ -28,8 +29,8 @@ export async function storeMedia(
   key: string,
   file: MediaFile,
 ): Promise<void> {
-  const { kind, contentType, content } = file;
-  const contentHash = hash('sha256', content, 'buffer');
+  const { kind, contentType, content, thumbnail } = file;
+  const contentHash = await hashContent(content);
   const isInserted = await insertMedia(write, {
     key,
     kind,
@@ -47,7 +48,26 @@ export async function storeMedia(
     }
     return;
   }
-  await mediaStore.writeFiles(key, file);
+  await mediaStore.writeFiles(key, { original: content, thumbnail });
+}
+
+/** Writes the files of an existing key again when one is missing or damaged and content is the recorded one. */
+export async function repairMedia(
+  database: Database,
+  mediaStore: MediaStore,
+  key: string,
+  { content, thumbnail }: MediaFile,
+): Promise<void> {
+  const media = await findMedia(database, key);
+  if (!media || !media.contentHash.equals(await hashContent(content))) {
+    return;
+  }
+  const isIntact =
+    (await readIntactFile(mediaStore, media, 'original')) &&
+    (!thumbnail || (await readIntactFile(mediaStore, media, 'thumbnail')));
+  if (!isIntact) {
+    await mediaStore.writeFiles(key, { original: content, thumbnail });
+  }
 }
 
 /** keysByField maps a request field to its media key. Absent keys are skipped. */
