@@ -10,13 +10,11 @@ import {
   MAX_UNIT_PRICE,
 } from './limits';
 import { compareMoney, type Money, roundMoney, ZERO_MONEY } from './money';
-import { normalizeName } from './text';
+import { normalizeName, normalizeNote } from './text';
 import { parseTypedAmount } from './typedAmount';
 
-// PostgreSQL rejects NUL, and XML (xlsx) rejects the other control characters and unpaired surrogates.
-const UNSTORABLE_CHARACTERS =
-  // eslint-disable-next-line no-control-regex
-  /[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]/u;
+// UTF-8 cannot encode an unpaired surrogate.
+const UNPAIRED_SURROGATE = /[\ud800-\udfff]/u;
 
 /** Returns zod parameters that report "required" for an absent value and errorCode otherwise. */
 export function createErrorParameters(errorCode: FieldErrorCode): {
@@ -31,7 +29,7 @@ export function createErrorParameters(errorCode: FieldErrorCode): {
 }
 
 function isStorable(text: string): boolean {
-  return !UNSTORABLE_CHARACTERS.test(text);
+  return !UNPAIRED_SURROGATE.test(text);
 }
 
 function countCodePoints(text: string): number {
@@ -59,7 +57,7 @@ export const optionalNameSchema = shortTextSchema
 /** Multi-line text of up to 2,000 characters. Blank text becomes null. */
 export const optionalNoteSchema = z
   .string()
-  .overwrite(text => text.normalize('NFC').replace(/\r\n?/g, '\n').trim())
+  .overwrite(normalizeNote)
   .refine(isStorable, 'invalid_characters')
   .refine(text => countCodePoints(text) <= MAX_NOTE_LENGTH, 'note_too_long')
   .transform(text => text || null)

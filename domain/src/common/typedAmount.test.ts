@@ -23,6 +23,14 @@ describe.each(LANGUAGES)('in language %s', language => {
     ['1\u202f250,50\u00a0₺', '1250.50'],
     ['\u200e150,50\r\n', '150.50'],
     ['\u2066150,50\u2069', '150.50'],
+    ['150,50\ufe0d', '150.50'],
+    ['\u061c150\u200c,50 TL\u001f', '150.50'],
+    ['350,-', '350.00'],
+    ['1.250,50.-TL', '1250.50'],
+    ['#1.250,50# TL', '1250.50'],
+    ['350 T.L.', '350.00'],
+    ['350 lira', '350.00'],
+    ['350 TÜRK LİRASI', '350.00'],
   ])('%j is read as %s', (text, amount) => {
     expect(parseTypedAmount(text, language)).toEqual({ isValid: true, amount });
   });
@@ -42,6 +50,12 @@ describe.each(LANGUAGES)('in language %s', language => {
     ['1.250.50', 'invalid_amount'],
     ['1.250,500', 'invalid_amount'],
     ['12.34,50', 'invalid_amount'],
+    ['–5', 'negative_amount'],
+    ['-5,-', 'negative_amount'],
+    ['150-', 'invalid_amount'],
+    ['150,-50', 'invalid_amount'],
+    ['100-150 TL', 'invalid_amount'],
+    ['150,- USD', 'invalid_amount'],
     ['5 bin', 'invalid_amount'],
   ])('%j is rejected with %s', (text, errorCode) => {
     expect(parseTypedAmount(text, language)).toEqual({
@@ -60,9 +74,22 @@ test.each([
 
 test.each([
   ['1.250', 'en'],
+  ['1.250.-TL', 'en'],
   ['1,250', 'tr'],
 ])('%s is ambiguous in language %s', (text, language) => {
   expect(parseTypedAmount(text, language).errorCode).toBe('ambiguous_amount');
+});
+
+test.each([
+  '1.250,-',
+  '1.250.-TL',
+  '1.250,-- TL',
+  '1.250,– ₺',
+  '₺1.250.-',
+  '1.250-TL',
+  '1.250 TL.-',
+])('%s is 1250 in Turkish', text => {
+  expect(parseTypedAmount(text, 'tr').amount).toBe('1250.00');
 });
 
 describe('properties', () => {

@@ -1,13 +1,19 @@
 import type { FieldErrorCode } from './fieldErrors';
 import type { Language } from './language';
 import { type Money, NUMBER_SEPARATORS, roundMoney } from './money';
-import { normalizeName } from './text';
+import { foldName } from './text';
 
 export type TypedAmountResult =
   | { isValid: true; amount: Money }
   | { isValid: false; errorCode: FieldErrorCode };
 
-const CURRENCY_AFFIX = /^(₺|TRY|TL)|(₺|TRY|TL\.?)$/gi;
+const CURRENCY_PREFIX = /^(₺|try|tl) ?/;
+/** "1.250 TL" or "1.250-TL". */
+const CURRENCY_SUFFIX = /(?: ?-)? ?(₺|try|t\.?l\.?|lira|türk lirasi)$/;
+/** Dashes in place of the kuruş, as in "1.250,-". A dash without the separator could be a trailing minus sign. */
+const DASH_SUFFIX = /[.,] ?-{1,2}(?= ?[₺a-z]|$)/;
+/** Cheques and receipts enclose an amount in number signs: "#1.250,00# TL". */
+const ENCLOSED_AMOUNT = /^#([^#]+)#(?=\D*$)/;
 /** "1.250" or "1,250": one separator followed by exactly three digits. */
 const SINGLE_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const THREE_DECIMALS = /^\d*[.,]\d{3}$/;
@@ -19,14 +25,19 @@ export function parseTypedAmount(
   text: string,
   language: Language,
 ): TypedAmountResult {
-  const digits = normalizeName(text).replace(CURRENCY_AFFIX, '').trim();
+  const digits = foldName(text)
+    .replace(ENCLOSED_AMOUNT, '$1')
+    .replace(DASH_SUFFIX, '')
+    .replace(CURRENCY_PREFIX, '')
+    .replace(CURRENCY_SUFFIX, '')
+    .trim();
   if (digits === '') {
     return rejectAmount('required');
   }
   if (!/\d/.test(digits)) {
     return rejectAmount('invalid_amount');
   }
-  if (/^[-−]/.test(digits)) {
+  if (digits.startsWith('-')) {
     return rejectAmount('negative_amount');
   }
   if (

@@ -8,7 +8,7 @@ import {
 } from '../common/fields';
 import { compareMoney } from '../common/money';
 import { expectedValuesSchema } from '../common/recordChanges';
-import { normalizeName } from '../common/text';
+import { optionalIbanSchema } from './iban';
 
 export const companyProfileSchema = z.object({
   legalName: z.string().nullable(),
@@ -24,21 +24,6 @@ export const companyProfileSchema = z.object({
 });
 export type CompanyProfile = z.output<typeof companyProfileSchema>;
 
-/** Verifies the ISO 13616 mod-97 check digits of an IBAN in upper case without spaces. */
-function isValidIban(iban: string): boolean {
-  if (!/^[A-Z]{2}\d{2}[A-Z\d]{11,30}$/.test(iban)) {
-    return false;
-  }
-  const digits = (iban.slice(4) + iban.slice(0, 4)).replace(/[A-Z]/g, letter =>
-    String(parseInt(letter, 36)),
-  );
-  return BigInt(digits) % BigInt(97) === BigInt(1);
-}
-
-export function formatIban(iban: string): string {
-  return iban.replace(/(.{4})(?=.)/g, '$1 ');
-}
-
 export const companyProfileFieldsSchema = z.object({
   legalName: optionalNameSchema,
   logoKey: idSchema.nullish(),
@@ -46,13 +31,7 @@ export const companyProfileFieldsSchema = z.object({
   phone: optionalNameSchema,
   taxOffice: optionalNameSchema,
   taxNo: optionalNameSchema,
-  iban: z
-    .string()
-    .transform(
-      text => normalizeName(text).replace(/[ -]/g, '').toUpperCase() || null,
-    )
-    .refine(iban => iban === null || isValidIban(iban), 'invalid_iban')
-    .nullish(),
+  iban: optionalIbanSchema,
   quoteValidityDays: z.int('invalid_validity_days').min(1).max(365).nullish(),
   terms: optionalNoteSchema,
   vatRate: decimalSchema

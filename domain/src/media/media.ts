@@ -3,12 +3,27 @@ import { z } from 'zod';
 /** PDF readers accept the signature anywhere in the first 1,024 bytes. */
 export const PDF_HEADER_BYTE_COUNT = 1024;
 
+/** Formats that can hold an uncompressed PDF, or its signature, near their start. */
+const CONTAINER_SIGNATURES = [
+  { format: 'ZIP', offset: 0, bytes: 'PK\x03\x04' },
+  { format: 'RAR', offset: 0, bytes: 'Rar!' },
+  { format: '7z', offset: 0, bytes: '7z\xbc\xaf' },
+  { format: 'gzip', offset: 0, bytes: '\x1f\x8b' },
+  { format: 'tar', offset: 257, bytes: 'ustar' },
+  { format: 'Office 97', offset: 0, bytes: '\xd0\xcf\x11\xe0' },
+  { format: 'JPEG', offset: 0, bytes: '\xff\xd8\xff' },
+  { format: 'PNG', offset: 0, bytes: '\x89PNG' },
+  { format: 'WebP', offset: 0, bytes: 'RIFF' },
+];
+
 export function hasPdfSignature(fileBytes: Uint8Array): boolean {
   const header = String.fromCharCode(
     ...fileBytes.subarray(0, PDF_HEADER_BYTE_COUNT),
   );
-  // A signature after a NUL byte belongs to another format, such as a ZIP archive that holds a PDF.
-  return header.split('\0')[0].includes('%PDF-');
+  const isContainer = CONTAINER_SIGNATURES.some(({ offset, bytes }) =>
+    header.startsWith(bytes, offset),
+  );
+  return header.includes('%PDF-') && !isContainer;
 }
 
 export const uploadResponseSchema = z.object({ key: z.uuid() });

@@ -1,3 +1,4 @@
+import { parseSaleSearch } from '@kulis/domain';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import {
   buildSale,
@@ -13,7 +14,9 @@ import {
 
 import {
   buildSaleListItems,
+  buildSaleSearchText,
   compareSales,
+  compareSearchResults,
   getAllCachedSales,
   matchesSaleFilters,
   matchesSaleSearch,
@@ -99,10 +102,33 @@ test.each([
   ['winter', true],
   ['#1', true],
   ['oil lamp', true],
+  ['oil-lamp', true],
+  ['ış', true],
+  ['amp', true],
+  ['mp', false],
+  ['#2', false],
   ['%', false],
   ['summer', false],
 ])('matchesSaleSearch for %s is %s', (search, expectedMatch) => {
-  expect(matchesSaleSearch(buildSale(), search)).toBe(expectedMatch);
+  const sale = buildSale();
+
+  expect(
+    matchesSaleSearch(sale, buildSaleSearchText(sale), parseSaleSearch(search)),
+  ).toBe(expectedMatch);
+});
+
+test('the sale whose number was searched sorts first', () => {
+  const sales = [
+    buildSaleHeader({ saleNumber: 30 }),
+    buildSaleHeader({ saleNumber: 3, status: 'Invoiced' }),
+    buildSaleHeader({ saleNumber: 31 }),
+  ];
+
+  sales.sort((left, right) =>
+    compareSearchResults(left, right, parseSaleSearch('3')),
+  );
+
+  expect(sales.map(sale => sale.saleNumber)).toEqual([3, 31, 30]);
 });
 
 test.each([

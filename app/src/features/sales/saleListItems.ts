@@ -1,12 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
+  foldSearchText,
   type IsoDate,
   isOutstanding,
   isOverdue,
-  matchesSearch,
   SALE_STATUSES,
   type SaleHeader,
+  type SaleSearch,
   type SaleState,
   type User,
 } from '@kulis/domain';
@@ -92,21 +93,29 @@ export function buildSaleListItems(
   return [...items.values()];
 }
 
-export function matchesSaleSearch(
+/** Returns the text that a SaleSearch is matched against. Every word follows a space. */
+export function buildSaleSearchText(
   sale: SaleState & Partial<LocalSale>,
-  search: string,
+): string {
+  const texts = [
+    sale.firmName,
+    sale.projectName,
+    sale.contactName,
+    sale.saleNumber,
+    ...(sale.lines?.map(line => line.itemName) ?? []),
+  ];
+  return texts.map(text => ` ${foldSearchText(String(text ?? ''))}`).join('');
+}
+
+/** searchText is the result of buildSaleSearchText for the sale. */
+export function matchesSaleSearch(
+  sale: SaleState,
+  searchText: string,
+  { saleNumber, substrings }: SaleSearch,
 ): boolean {
-  const itemNames = sale.lines?.map(line => line.itemName) ?? [];
-  const saleNumber = sale.saleNumber && `#${sale.saleNumber}`;
-  return matchesSearch(
-    [
-      sale.firmName,
-      sale.projectName,
-      sale.contactName,
-      saleNumber,
-      ...itemNames,
-    ].join(' '),
-    search,
+  return (
+    sale.saleNumber === saleNumber ||
+    (substrings?.every(substring => searchText.includes(substring)) ?? false)
   );
 }
 
@@ -131,5 +140,17 @@ export function compareSales(left: SaleState, right: SaleState): number {
     Date.parse(right.deliveryDate) - Date.parse(left.deliveryDate) ||
     (right.saleNumber ?? Number.MAX_SAFE_INTEGER) -
       (left.saleNumber ?? Number.MAX_SAFE_INTEGER)
+  );
+}
+
+/** Like compareSales, with the sale whose number was searched first. */
+export function compareSearchResults(
+  left: SaleState,
+  right: SaleState,
+  { saleNumber }: SaleSearch,
+): number {
+  return (
+    Number(right.saleNumber === saleNumber) -
+      Number(left.saleNumber === saleNumber) || compareSales(left, right)
   );
 }

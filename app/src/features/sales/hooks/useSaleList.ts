@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { normalizeName } from '@kulis/domain';
+import { normalizeName, parseSaleSearch } from '@kulis/domain';
 import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
 import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
 import { useToday } from '@kulis/app/src/hooks/useToday';
@@ -14,7 +14,8 @@ import type { SaleListItem } from '../localSale';
 import { createSaleListQuery, type SaleListFilters } from '../queries';
 import {
   buildSaleListItems,
-  compareSales,
+  buildSaleSearchText,
+  compareSearchResults,
   getAllCachedSales,
   matchesSaleFilters,
   matchesSaleSearch,
@@ -40,6 +41,7 @@ export function useSaleList({
     const listedSales = hasServerResult
       ? items
       : [...getAllCachedSales(queryClient).values()];
+    const saleSearch = parseSaleSearch(search ?? '');
     const serverMatchIds = new Set(items.map(sale => sale.id));
     return buildSaleListItems(listedSales, writes, queryClient, user)
       .filter(sale => matchesSaleFilters(sale, { warehouseId, filter }, today))
@@ -47,9 +49,9 @@ export function useSaleList({
         sale =>
           !search ||
           serverMatchIds.has(sale.id) ||
-          matchesSaleSearch(sale, search),
+          matchesSaleSearch(sale, buildSaleSearchText(sale), saleSearch),
       )
-      .sort(compareSales);
+      .sort((left, right) => compareSearchResults(left, right, saleSearch));
   }, [
     items,
     hasServerResult,
