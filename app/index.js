@@ -8,6 +8,9 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { getApiBaseUrl } from './src/device/native/apiBaseUrl';
 import { nativeDeviceServices } from './src/device/native/nativeDeviceServices';
+import { logUncaughtErrors } from './src/device/native/uncaughtErrors';
+
+logUncaughtErrors(nativeDeviceServices.logger);
 
 // babel.config.js inlines this variable at bundle time.
 const apiBaseUrl = getApiBaseUrl(process.env.KULIS_API_URL);

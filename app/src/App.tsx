@@ -1,4 +1,5 @@
 import {
+  type ErrorInfo,
   type ReactElement,
   useCallback,
   useLayoutEffect,
@@ -19,10 +20,12 @@ import { CrashScreen, LaunchScreen } from './components';
 import type { DeviceServices } from './device/deviceServices';
 import { SignInScreen } from './features/session/screens/SignInScreen';
 import { createI18n } from './i18n/createI18n';
+import { listStackFrames } from './logging/describeError';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startAppServices } from './services/appServices';
 import {
   AppServicesContext,
+  DeviceContext,
   useAppServices,
   useDevice,
   UserContext,
@@ -38,19 +41,33 @@ export interface AppProps {
   apiBaseUrl: string;
 }
 
-export function App(props: AppProps): ReactElement {
+export function App({ deviceServices, apiBaseUrl }: AppProps): ReactElement {
   const [i18n] = useState(() =>
-    createI18n(props.deviceServices.locale.getPreferredLanguage()),
+    createI18n(deviceServices.locale.getPreferredLanguage()),
   );
+
+  function logCrash(error: unknown, { componentStack }: ErrorInfo): void {
+    const components = listStackFrames(componentStack ?? '').join('\n');
+    deviceServices.logger.error(
+      `The crash screen opened\n${components}`,
+      error,
+    );
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <AppServicesLoader {...props} />
-              </ErrorBoundary>
+              <DeviceContext value={deviceServices}>
+                <ErrorBoundary
+                  FallbackComponent={CrashScreen}
+                  onError={logCrash}
+                >
+                  <AppServicesLoader apiBaseUrl={apiBaseUrl} />
+                </ErrorBoundary>
+              </DeviceContext>
             </ThemeProvider>
           </I18nextProvider>
         </KeyboardProvider>
@@ -60,9 +77,11 @@ export function App(props: AppProps): ReactElement {
 }
 
 function AppServicesLoader({
-  deviceServices,
   apiBaseUrl,
-}: AppProps): ReactElement {
+}: {
+  apiBaseUrl: string;
+}): ReactElement {
+  const deviceServices = useDevice();
   const services = useStartedServices(
     useCallback(
       () => startAppServices(deviceServices, apiBaseUrl),

@@ -6,7 +6,7 @@ import type {
   User,
 } from '@kulis/domain';
 
-import type { SecureStorage } from '../device/deviceServices';
+import type { DeviceServices } from '../device/deviceServices';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
 import type { AppStore } from '../store/store';
 import { ApiError, isSessionError } from './errors';
@@ -21,15 +21,17 @@ export class SessionManager {
 
   constructor(
     private readonly http: HttpClient,
-    private readonly secureStorage: SecureStorage,
+    private readonly device: Pick<DeviceServices, 'secureStorage' | 'logger'>,
     private readonly store: AppStore,
   ) {}
 
   async restoreSession(): Promise<void> {
     // The system can invalidate the key of the secure storage; the user then signs in again.
-    const storedSession = await this.secureStorage
+    const storedSession = await this.device.secureStorage
       .getItem(SESSION_KEY)
-      .catch(() => null);
+      .catch(error =>
+        this.device.logger.error('Reading the session failed', error),
+      );
     if (storedSession) {
       this.activateSession(JSON.parse(storedSession));
     }
@@ -70,7 +72,9 @@ export class SessionManager {
   async signOut(): Promise<void> {
     if (this.session) {
       // Offline, only the phone's tokens are deleted and the server's session expires by itself.
-      this.revokeSession(this.session).catch(() => undefined);
+      this.revokeSession(this.session).catch(error =>
+        this.device.logger.warn('Revoking the session failed', error),
+      );
     }
     await this.endSession(null);
   }
@@ -154,15 +158,18 @@ export class SessionManager {
   private async saveSession(session: Session): Promise<void> {
     this.activateSession(session);
     // On a full disk the session lasts until the app closes, which lets the user send the queue.
-    await this.secureStorage
+    await this.device.secureStorage
       .setItem(SESSION_KEY, JSON.stringify(session))
-      .catch(() => undefined);
+      .catch(error =>
+        this.device.logger.error('Storing the session failed', error),
+      );
   }
 
   private async endSession(reason: ErrorCode | null): Promise<void> {
+    this.device.logger.info(`The session ended: ${reason ?? 'sign-out'}`);
     this.session = null;
     this.store.dispatch(sessionEnded(reason));
-    await this.secureStorage.removeItem(SESSION_KEY);
+    await this.device.secureStorage.removeItem(SESSION_KEY);
   }
 
   private postAuth(

@@ -1,5 +1,7 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 
+import type { Unsubscribe } from '../device/deviceServices';
+import type { Logger } from '../logging/Logger';
 import { scheduleNotification } from './notificationScheduler';
 
 notifyManager.setScheduler(scheduleNotification);
@@ -21,6 +23,19 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
       },
     },
+  });
+}
+
+export function logQueryErrors(
+  queryClient: QueryClient,
+  logger: Logger,
+): Unsubscribe {
+  return queryClient.getQueryCache().subscribe(event => {
+    if (event.type === 'updated' && event.action.type === 'error') {
+      // The rest of the key can hold search text.
+      const [queryRoot] = event.query.queryKey;
+      logger.warn(`Query ${queryRoot} failed`, event.action.error);
+    }
   });
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
+import { useDiagnosticsSharing } from '../logging/useDiagnosticsSharing';
 import { useColors } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -12,6 +13,7 @@ export function CrashScreen({
 }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const shareDiagnostics = useDiagnosticsSharing();
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <EmptyState
@@ -21,6 +23,11 @@ export function CrashScreen({
         message={t('crash.message')}
       >
         <Button label={t('crash.restart')} onPress={resetErrorBoundary} />
+        <Button
+          label={t('shareDiagnostics')}
+          variant="plain"
+          onPress={shareDiagnostics}
+        />
       </EmptyState>
     </View>
   );

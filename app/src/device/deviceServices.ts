@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { IsoDate, Language } from '@kulis/domain';
 
+import type { Logger } from '../logging/Logger';
 import type { FileStore, FileTransfer, StoredFile } from './fileServices';
 
 export type Unsubscribe = () => void;
@@ -139,4 +140,5 @@ export interface DeviceServices {
   alerts: Alerts;
   haptics: Haptics;
   locale: Locale;
+  logger: Logger;
 }

@@ -24,6 +24,8 @@ export interface FileStore {
   moveFile(source: StoredFile, destination: StoredFile): Promise<void>;
   /** Replaces destination. */
   copyFile(source: StoredFile, destination: StoredFile): Promise<void>;
+  /** Replaces file. The encoding is UTF-8. */
+  writeTextFile(file: StoredFile, text: string): Promise<void>;
   /** Resolves to a URI for an Image source; to null when the file does not exist. */
   findFileUri(file: StoredFile): Promise<string | null>;
   getByteCount(file: StoredFile): Promise<number>;

@@ -9,6 +9,7 @@ import {
 import type { z } from 'zod';
 
 import { ApiError } from '../api/errors';
+import { useDevice } from '../services/contexts';
 import { showFieldErrors } from './showFieldErrors';
 
 interface RequestFormOptions<Values extends FieldValues, Output> {
@@ -33,6 +34,7 @@ export function useRequestForm<Values extends FieldValues, Output>({
     resolver: zodResolver(schema),
     defaultValues: initialValues,
   });
+  const { logger } = useDevice();
   const [requestError, setRequestError] = useState<unknown>(null);
 
   async function submitOutput(output: Output): Promise<void> {
@@ -40,6 +42,7 @@ export function useRequestForm<Values extends FieldValues, Output>({
     try {
       await sendRequest(output);
     } catch (error) {
+      logger.error('Submitting a form failed', error);
       setRequestError(error);
       showFieldErrors(
         form,

@@ -18,7 +18,7 @@ export interface AlertFunctions {
 }
 
 export function useAlerts(): AlertFunctions {
-  const { alerts, haptics } = useDevice();
+  const { alerts, haptics, logger } = useDevice();
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return useMemo(
@@ -45,6 +45,7 @@ export function useAlerts(): AlertFunctions {
         return choice === 'confirm';
       },
       showError(error) {
+        logger.error('An action failed', error);
         haptics.triggerFeedback('error');
         void alerts.showAlert({
           title: t('actionFailed'),
@@ -53,6 +54,6 @@ export function useAlerts(): AlertFunctions {
         });
       },
     }),
-    [alerts, haptics, t, getErrorMessage],
+    [alerts, haptics, logger, t, getErrorMessage],
   );
 }

@@ -62,6 +62,7 @@ const en = {
     message: 'Your saved changes and photos are safe.',
     restart: 'Restart Kulis',
   },
+  shareDiagnostics: 'Share diagnostics',
   transfer: { preparing: 'Preparing the file…', downloading: 'Downloading…' },
   photoField: {
     camera: 'Camera',
@@ -147,6 +148,7 @@ const tr: typeof en = {
     message: 'Kaydettiğiniz değişiklikler ve fotoğraflar güvende.',
     restart: 'Kulis’i yeniden başlat',
   },
+  shareDiagnostics: 'Hata kayıtlarını paylaş',
   transfer: { preparing: 'Dosya hazırlanıyor…', downloading: 'İndiriliyor…' },
   photoField: {
     camera: 'Kamera',

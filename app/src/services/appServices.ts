@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { version } from '@kulis/app/package.json';
+
 import { HttpClient } from '../api/HttpClient';
 import { SessionManager } from '../api/SessionManager';
 import type { DeviceServices } from '../device/deviceServices';
@@ -26,6 +28,7 @@ export async function startAppServices(
   apiBaseUrl: string,
   timing = DEFAULT_SYNC_TIMING,
 ): Promise<AppServices> {
+  device.logger.info(`Kulis ${version} started`);
   const store = createAppStore();
   const http: HttpClient = new HttpClient({
     device,
@@ -39,7 +42,7 @@ export async function startAppServices(
     retryDelayMs: timing.retryDelayMs,
     sendProbe: () => http.sendJson({ method: 'GET', path: '/health' }),
   });
-  const sessionManager = new SessionManager(http, device.secureStorage, store);
+  const sessionManager = new SessionManager(http, device, store);
   const storageMutex = new Mutex();
 
   await Promise.all([
@@ -55,8 +58,7 @@ export async function startAppServices(
     http,
     connectionMonitor,
     sessionManager,
-    openUserStorage: userId =>
-      new UserStorage(device.keyValueStorage, storageMutex, userId),
+    openUserStorage: userId => new UserStorage(device, storageMutex, userId),
     stop: () => connectionMonitor.stop(),
   };
 }

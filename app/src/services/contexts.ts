@@ -6,6 +6,7 @@ import type { DeviceServices } from '../device/deviceServices';
 import type { AppServices } from './appServices';
 import type { UserServices } from './userServices';
 
+export const DeviceContext = createContext<DeviceServices | null>(null);
 export const AppServicesContext = createContext<AppServices | null>(null);
 export const UserServicesContext = createContext<UserServices | null>(null);
 export const UserContext = createContext<User | null>(null);
@@ -26,7 +27,7 @@ export function useAppServices(): AppServices {
 }
 
 export function useDevice(): DeviceServices {
-  return useAppServices().device;
+  return useRequiredContext(DeviceContext, 'DeviceContext');
 }
 
 export function useUserServices(): UserServices {

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiClient } from '../api/ApiClient';
-import { createQueryClient } from '../api/queryClient';
+import { createQueryClient, logQueryErrors } from '../api/queryClient';
 import {
   trackDeletedSales,
   trackUnlistedDrafts,
@@ -67,6 +67,7 @@ export async function startUserServices(
   const localMedia = new LocalMedia(device, writeQueue, userId);
   const photoLoader = new PhotoLoader(device.fileStore, api, localMedia);
   const dataServices = {
+    logger: device.logger,
     api,
     store,
     queryClient,
@@ -92,6 +93,7 @@ export async function startUserServices(
       store,
       writeQueue,
       writeSender: new WriteSender(dataServices),
+      logger: device.logger,
       retryDelayMs: timing.retryDelayMs,
     }),
   };
@@ -120,6 +122,7 @@ function startBackgroundWork(
   }: Omit<UserServices, 'stop'>,
 ): () => void {
   const subscriptions = [
+    logQueryErrors(queryClient, device.logger),
     trackDeletedSales(queryClient),
     trackUnlistedDrafts(queryClient, api),
     trackReferenceNames(queryClient),

@@ -1,7 +1,7 @@
 import type { Mutex } from 'async-mutex';
 
 import { throwStorageError } from '../api/errors';
-import type { KeyValueStorage } from '../device/deviceServices';
+import type { DeviceServices, KeyValueStorage } from '../device/deviceServices';
 
 /** The suffix is the format version. A new version of writes or drafts needs a migration; cache can start empty. */
 const COLLECTION_PREFIXES = {
@@ -32,30 +32,35 @@ export async function listStoredUserIds(
   return [...new Set(userIds)];
 }
 
-/** One user's JSON records, each under its own key: "<collection>/<userId>/<recordId>". */
+/** One user's JSON records, each under its own key: "<collection>/<userId>/<recordId>". Logs every failure. */
 export class UserStorage {
   constructor(
-    private readonly keyValueStorage: KeyValueStorage,
+    private readonly device: Pick<DeviceServices, 'keyValueStorage' | 'logger'>,
     private readonly mutex: Mutex,
     private readonly userId: string,
   ) {}
 
   readRecords<Value>(collection: Collection): Promise<Record<string, Value>> {
     const prefix = this.getKeyPrefix(collection);
-    return this.mutex.runExclusive(async () => {
-      const keys = (await this.keyValueStorage.getAllKeys()).filter(key =>
-        key.startsWith(prefix),
-      );
-      const records: Record<string, Value> = {};
-      for (const [key, text] of Object.entries(
-        await this.keyValueStorage.getMany(keys),
-      )) {
-        if (text !== null && text !== TOMBSTONE) {
-          records[key.slice(prefix.length)] = JSON.parse(text);
+    return this.mutex
+      .runExclusive(async () => {
+        const keys = (await this.device.keyValueStorage.getAllKeys()).filter(
+          key => key.startsWith(prefix),
+        );
+        const records: Record<string, Value> = {};
+        for (const [key, text] of Object.entries(
+          await this.device.keyValueStorage.getMany(keys),
+        )) {
+          if (text !== null && text !== TOMBSTONE) {
+            records[key.slice(prefix.length)] = JSON.parse(text);
+          }
         }
-      }
-      return records;
-    });
+        return records;
+      })
+      .catch(error => {
+        this.device.logger.warn(`Reading ${collection} failed`, error);
+        throw error;
+      });
   }
 
   /** Applies all changes or none. Calls take effect in order. */
@@ -69,7 +74,13 @@ export class UserStorage {
     }
     return this.mutex
       .runExclusive(() => this.writeEntries(entries))
-      .catch(throwStorageError);
+      .catch(error => {
+        this.device.logger.warn(
+          `Storing ${Object.keys(changes).join(' and ')} failed`,
+          error,
+        );
+        throwStorageError(error);
+      });
   }
 
   private async writeEntries(entries: Record<string, string>): Promise<void> {
@@ -79,13 +90,17 @@ export class UserStorage {
     }
     const deletedKeys = keys.filter(key => entries[key] === TOMBSTONE);
     if (deletedKeys.length === keys.length) {
-      await this.keyValueStorage.removeMany(deletedKeys);
+      await this.device.keyValueStorage.removeMany(deletedKeys);
       return;
     }
     // Only a single call is atomic, so deletions are written as tombstones. One left behind is harmless.
-    await this.keyValueStorage.setMany(entries);
+    await this.device.keyValueStorage.setMany(entries);
     if (deletedKeys.length > 0) {
-      await this.keyValueStorage.removeMany(deletedKeys).catch(() => undefined);
+      await this.device.keyValueStorage
+        .removeMany(deletedKeys)
+        .catch(error =>
+          this.device.logger.warn('Deleting tombstones failed', error),
+        );
     }
   }
 

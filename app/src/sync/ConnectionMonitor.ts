@@ -4,7 +4,7 @@ import { getBackoffDelayMs } from '../utils/backoff';
 import { foregroundChanged, onlineChanged } from './connectionSlice';
 
 interface ConnectionMonitorOptions {
-  device: Pick<DeviceServices, 'connectivity' | 'appLifecycle'>;
+  device: Pick<DeviceServices, 'connectivity' | 'appLifecycle' | 'logger'>;
   store: AppStore;
   retryDelayMs: number;
   /** Sends a request whose outcome is reported to setOnline. */
@@ -63,9 +63,10 @@ export class ConnectionMonitor {
   }
 
   probeApi(): void {
+    const { device, sendProbe } = this.options;
     this.cancelProbe();
     this.probeCount += 1;
-    this.options.sendProbe().catch(() => undefined);
+    sendProbe().catch(error => device.logger.warn('The probe failed', error));
   }
 
   private setForeground(isForeground: boolean): void {

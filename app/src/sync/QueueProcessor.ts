@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../device/deviceServices';
+import type { Logger } from '../logging/Logger';
 import type { UserStore } from '../store/userStore';
 import { getBackoffDelayMs } from '../utils/backoff';
 import { isUpload, type PendingWrite } from './pendingWrite';
@@ -16,6 +17,7 @@ interface QueueProcessorOptions {
   store: UserStore;
   writeQueue: WriteQueue;
   writeSender: WriteSender;
+  logger: Logger;
   retryDelayMs: number;
 }
 
@@ -112,6 +114,7 @@ export class QueueProcessor {
       await this.options.writeSender.sendWrite(write);
       this.attemptCounts.delete(write.id);
     } catch (error) {
+      this.options.logger.warn(`Sending ${write.operation.type} failed`, error);
       await this.handleFailedAttempt(write, error);
     }
     this.activeWrites.delete(write.partitionKey);

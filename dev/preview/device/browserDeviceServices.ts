@@ -2,6 +2,7 @@ import type {
   AppLifecycle,
   DeviceServices,
 } from '@kulis/app/src/device/deviceServices';
+import { createLogger } from '@kulis/app/src/logging/Logger';
 
 import { alerts } from './alerts';
 import { CalendarDatePicker } from './CalendarDatePicker';
@@ -12,7 +13,7 @@ import { fileTransfer } from './fileTransfer';
 import { imageResizer } from './imageResizer';
 import { connectivity, fetchUnlessOffline } from './network';
 import { shareSheet } from './shareSheet';
-import { keyValueStorage, secureStorage } from './storage';
+import { openKeyValueStorage, secureStorage } from './storage';
 
 const appLifecycle: AppLifecycle = {
   subscribe(listener) {
@@ -33,7 +34,8 @@ export const browserDeviceServices: DeviceServices = {
   fetch: fetchUnlessOffline,
   shareSheet,
   secureStorage,
-  keyValueStorage,
+  keyValueStorage: openKeyValueStorage('keyValueStorage'),
+  logger: createLogger(openKeyValueStorage('log')),
   connectivity,
   appLifecycle,
   DatePicker: CalendarDatePicker,

@@ -63,6 +63,8 @@ async function deleteFile(file: StoredFile): Promise<void> {
 export const fileStore: FileStore = {
   copyFile,
   deleteFile,
+  writeTextFile: (file, text) =>
+    writeFile(file, new Blob([text], { type: 'text/plain' })),
   async importFile(temporaryUri, destination) {
     const content = temporaryFilesByUri.get(temporaryUri);
     if (!content) {

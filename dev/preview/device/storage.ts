@@ -14,20 +14,22 @@ import type {
   SecureStorage,
 } from '@kulis/app/src/device/deviceServices';
 
-const valueStore = createStore('keyValueStorage', 'values');
 const secretStore = createStore('secureStorage', 'values');
 
-export const keyValueStorage: KeyValueStorage = {
-  getAllKeys: () => keys<string>(valueStore),
-  async getMany(storageKeys) {
-    const values = await getMany<string | undefined>(storageKeys, valueStore);
-    return Object.fromEntries(
-      storageKeys.map((key, index) => [key, values[index] ?? null]),
-    );
-  },
-  setMany: entries => setMany(Object.entries(entries), valueStore),
-  removeMany: storageKeys => delMany(storageKeys, valueStore),
-};
+export function openKeyValueStorage(databaseName: string): KeyValueStorage {
+  const valueStore = createStore(databaseName, 'values');
+  return {
+    getAllKeys: () => keys<string>(valueStore),
+    async getMany(storageKeys) {
+      const values = await getMany<string | undefined>(storageKeys, valueStore);
+      return Object.fromEntries(
+        storageKeys.map((key, index) => [key, values[index] ?? null]),
+      );
+    },
+    setMany: entries => setMany(Object.entries(entries), valueStore),
+    removeMany: storageKeys => delMany(storageKeys, valueStore),
+  };
+}
 
 export const secureStorage: SecureStorage = {
   getItem: async key => (await get<string>(key, secretStore)) ?? null,

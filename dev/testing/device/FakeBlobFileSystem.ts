@@ -57,6 +57,13 @@ export class FakeBlobFileSystem {
     );
   }
 
+  async writeFile(filePath: string, content: string): Promise<void> {
+    if (!this.directories.has(path.dirname(filePath))) {
+      throw new Error(`ENOENT: ${path.dirname(filePath)}`);
+    }
+    this.files.set(filePath, content);
+  }
+
   async readFile(
     filePath: string,
     encoding: 'utf8' | 'base64',

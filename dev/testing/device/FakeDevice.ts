@@ -17,6 +17,7 @@ import type {
   ShareSheet,
 } from '@kulis/app/src/device/deviceServices';
 import type { StoredFile } from '@kulis/app/src/device/fileServices';
+import { createLogger } from '@kulis/app/src/logging/Logger';
 
 import { FakeAlerts } from './FakeAlerts';
 import { FakeCamera } from './FakeCamera';
@@ -46,6 +47,7 @@ export class FakeDevice implements DeviceServices {
   readonly fileStore = new FakeFileStore();
   readonly keyValueStorage = new FakeKeyValueStorage();
   readonly secureStorage = new FakeSecureStorage();
+  readonly logger = createLogger(new FakeKeyValueStorage());
   readonly connectivity = new FakeStateSource();
   readonly appLifecycle = new FakeStateSource();
   readonly alerts = new FakeAlerts();

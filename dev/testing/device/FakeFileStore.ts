@@ -57,6 +57,10 @@ export class FakeFileStore implements FileStore {
     this.writeFile(destination, this.readFile(source));
   }
 
+  async writeTextFile(file: StoredFile, text: string): Promise<void> {
+    this.writeFile(file, Buffer.from(text));
+  }
+
   async findFileUri(file: StoredFile): Promise<string | null> {
     return this.files.has(getPath(file))
       ? `file://${this.containerPath}/${getPath(file)}`

@@ -6,6 +6,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, typeText } from '../support/actions';
 import { launchApp, launchSignedIn } from '../support/app';
+import { findSharedFiles } from '../support/sharedFiles';
 
 const server = setUpTestServer();
 
@@ -29,12 +30,25 @@ async function crashSaleForm() {
   await pressButton('New sale');
   await typeText('Project name', 'Winter Tale');
   await pressButton('Delivery date');
+  return device;
 }
 
 test('a render error shows the crash screen', async () => {
   await crashSaleForm();
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});
+
+test('the crash screen shares the error and its component, without typed text', async () => {
+  const device = await crashSaleForm();
+
+  await pressButton('Share diagnostics');
+
+  const [{ content }] = await findSharedFiles(device);
+  expect(content.toString()).toMatch(
+    /The crash screen opened\n +at FailingDatePicker[^]*Error: DatePicker failed to render/,
+  );
+  expect(content.toString()).not.toContain('Winter Tale');
 });
 
 test('typed values survive a restart from the crash screen', async () => {

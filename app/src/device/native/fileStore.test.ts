@@ -34,6 +34,15 @@ test('importFile moves the file that a percent-encoded URI names', async () => {
   expect([...files]).toEqual([[PHOTO_PATH, 'photo']]);
 });
 
+test('writeTextFile creates the directory of its file', async () => {
+  await fileStore.writeTextFile(
+    { directory: 'exports', fileName: 'a.txt' },
+    'log',
+  );
+
+  expect([...files]).toEqual([['/Caches/exports/a.txt', 'log']]);
+});
+
 test('importFile rejects a URI of another scheme', async () => {
   await expect(
     fileStore.importFile('content://media/1', PHOTO),

@@ -61,6 +61,13 @@ export function replaceFile(
   });
 }
 
+function writeTextFile(file: StoredFile, text: string): Promise<void> {
+  return directoryMutex.runExclusive(async () => {
+    await ensureDirectory(file.directory);
+    await fs.writeFile(getFilePath(file), text, 'utf8');
+  });
+}
+
 async function findFileUri(file: StoredFile): Promise<string | null> {
   return (await fs.exists(getFilePath(file))) ? getFileUri(file) : null;
 }
@@ -107,6 +114,7 @@ export const fileStore: FileStore = {
     replaceFile('mv', getFilePath(source), destination),
   copyFile: (source, destination) =>
     replaceFile('cp', getFilePath(source), destination),
+  writeTextFile,
   findFileUri,
   getByteCount,
   readFirstBytes,

@@ -12,6 +12,7 @@ import { haptics } from './haptics';
 import { imageResizer } from './imageResizer';
 import { keyValueStorage } from './keyValueStorage';
 import { locale } from './locale';
+import { logger } from './logger';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 
@@ -32,4 +33,5 @@ export const nativeDeviceServices: DeviceServices = {
   alerts,
   haptics,
   locale,
+  logger,
 };

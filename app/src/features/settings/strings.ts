@@ -8,6 +8,8 @@ const en = {
   language: 'Language',
   systemLanguage: 'Phone’s language',
   languageHint: 'Quotes and other documents are written in this language too.',
+  diagnosticsHint:
+    'Diagnostics list recent errors, without passwords or anything you typed.',
   account: 'Account',
   changePassword: 'Change password',
   currentPassword: 'Current password',
@@ -28,6 +30,7 @@ const tr: typeof en = {
   language: 'Dil',
   systemLanguage: 'Telefonun dili',
   languageHint: 'Teklifler ve diğer belgeler de bu dilde hazırlanır.',
+  diagnosticsHint: 'Hata kayıtlarında şifreniz ve yazdıklarınız yer almaz.',
   account: 'Hesap',
   changePassword: 'Şifreyi değiştir',
   currentPassword: 'Mevcut şifre',

@@ -59,11 +59,16 @@ export class CacheMaintainer {
 
   /** Calls during an update share one further update. Never rejects: the next update repeats what failed. */
   updateCache(): Promise<void> {
+    const { logger } = this.options;
     this.nextUpdate ??= this.mutex.runExclusive(async () => {
       this.nextUpdate = undefined;
-      await this.prefetchData().catch(() => undefined);
+      await this.prefetchData().catch(error =>
+        logger.warn('Prefetch failed', error),
+      );
       if (!this.isStopped) {
-        await this.cleanUpFiles().catch(() => undefined);
+        await this.cleanUpFiles().catch(error =>
+          logger.warn('File cleanup failed', error),
+        );
       }
     });
     return this.nextUpdate;

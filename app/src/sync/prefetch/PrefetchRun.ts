@@ -4,6 +4,7 @@ import type { ApiClient } from '../../api/ApiClient';
 import { ApiError, NetworkError } from '../../api/errors';
 import type { ListQuery } from '../../api/pagedLists';
 import type { RecordQuery } from '../../api/queryClient';
+import type { Logger } from '../../logging/Logger';
 import type { PhotoLoader } from '../../media/PhotoLoader';
 import type { UserStore } from '../../store/userStore';
 
@@ -16,6 +17,7 @@ export interface PrefetchServices {
   store: UserStore;
   queryClient: QueryClient;
   photoLoader: PhotoLoader;
+  logger: Logger;
 }
 
 /** What the features need offline. */
@@ -38,7 +40,7 @@ export class PrefetchRun {
 
   /** Rejects when the connection is lost or the phone's storage is full. */
   async downloadThumbnails(photoKeys: string[]): Promise<void> {
-    const { photoLoader } = this.services;
+    const { photoLoader, logger } = this.services;
     for (const photoKey of await photoLoader.findMissingThumbnails(photoKeys)) {
       await this.waitForIdleConnection();
       await photoLoader.downloadPhoto(photoKey, 'thumbnail').catch(error => {
@@ -46,6 +48,7 @@ export class PrefetchRun {
         if (!(error instanceof ApiError)) {
           throw error;
         }
+        logger.warn(`Downloading thumbnail ${photoKey} failed`, error);
       });
     }
   }

@@ -44,6 +44,7 @@ export function PdfField({ control, onOpen }: PdfFieldProps): ReactElement {
       keyField.onChange(await localMedia.importPdf(document));
       nameField.onChange(document.name);
     } catch (error) {
+      device.logger.error('Importing a PDF failed', error);
       device.haptics.triggerFeedback('error');
       setErrorMessage(
         t('form.pdfRejected', {
@@ -64,6 +65,7 @@ export function PdfField({ control, onOpen }: PdfFieldProps): ReactElement {
         await attachDocument(document);
       }
     } catch (error) {
+      device.logger.error('Picking a PDF failed', error);
       setErrorMessage(getErrorMessage(error));
     }
     setIsPicking(false);

@@ -10,6 +10,7 @@ import {
   ScrollContent,
 } from '@kulis/app/src/components';
 import { useSignOut } from '@kulis/app/src/features/session/hooks/useSignOut';
+import { useDiagnosticsSharing } from '@kulis/app/src/logging/useDiagnosticsSharing';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 
@@ -22,6 +23,7 @@ export function SettingsScreen({
   const { t } = useTranslation(['settings', 'common', 'session']);
   const { displayName, username, isManager } = useCurrentUser();
   const signOut = useSignOut();
+  const shareDiagnostics = useDiagnosticsSharing();
   const role = t(isManager ? 'role.manager' : 'role.staff');
 
   return (
@@ -56,9 +58,14 @@ export function SettingsScreen({
             />
           </ListSection>
         )}
-        <ListSection title={t('thisPhone')}>
+        <ListSection title={t('thisPhone')} footer={t('diagnosticsHint')}>
           <LanguageRow />
           <PendingChangesRow />
+          <ListRow
+            leading={<IconTile name="lifebuoy" tone="neutral" />}
+            title={t('common:shareDiagnostics')}
+            onPress={shareDiagnostics}
+          />
         </ListSection>
         <ListSection title={t('account')} footer={t('version', { version })}>
           <ListRow
