@@ -63,6 +63,7 @@ export function buildSaleHeader(fields: Partial<SaleHeader> = {}): SaleHeader {
     quoteSentAt: null,
     isQuoteOutdated: false,
     approvedAt: null,
+    vatRate: null,
     dispatchedAt: null,
     returnedAt: null,
     createdBy: STAFF_USER.id,

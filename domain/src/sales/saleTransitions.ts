@@ -63,6 +63,7 @@ export function createDraftSale(
     coverPhotoKey: null,
     quoteTotal: ZERO_MONEY,
     approvedAmount: null,
+    vatRate: null,
     currency: 'TRY',
     parentSaleId: input.followUp?.parentSaleId ?? null,
     followUpKind: input.followUp?.kind ?? null,
@@ -158,10 +159,10 @@ export function applyQuoteSending<Sale extends SaleState>(
     : sale;
 }
 
-/** Approves a QuoteSent sale, or corrects the amount of an approved one. */
+/** Approves a QuoteSent sale, or corrects the amount of an approved one. The server adds the company's vatRate to input. */
 export function applyApproval<Sale extends SaleState>(
   sale: Sale,
-  input: ApprovalInput,
+  input: ApprovalInput & Pick<SaleState, 'vatRate'>,
   { now }: WriteOrigin,
 ): Sale {
   const { approvedAmount, expectedApprovedAmount } = input;
@@ -170,6 +171,7 @@ export function applyApproval<Sale extends SaleState>(
     return {
       ...applyStatus(sale, 'Approved'),
       approvedAmount,
+      vatRate: input.vatRate,
       approvedAt: getStepTime(sale, input.occurredAt, now),
     };
   }

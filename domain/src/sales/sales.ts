@@ -32,6 +32,8 @@ export const saleHeaderSchema = z.object({
   coverPhotoKey: z.uuid().nullable(),
   quoteTotal: z.string(),
   approvedAmount: z.string().nullable(),
+  /** The company's VAT rate at approval. Null before approval, and when the company had no rate. */
+  vatRate: z.string().nullable(),
   currency: z.literal('TRY'),
   parentSaleId: z.uuid().nullable(),
   followUpKind: z.enum(FOLLOW_UP_KINDS).nullable(),
@@ -49,11 +51,24 @@ export const saleHeaderSchema = z.object({
 });
 export type SaleHeader = z.output<typeof saleHeaderSchema>;
 
-/** A header as the rules see it. Both fields are null while a new sale or a new firm is only on a phone. */
-export type SaleState = Omit<SaleHeader, 'saleNumber' | 'firmId'> & {
+/** A header as the rules see it. saleNumber and firmId are null while a new sale or a new firm is only on a phone. */
+export type SaleState = Omit<
+  SaleHeader,
+  'saleNumber' | 'firmId' | 'vatRate'
+> & {
   saleNumber: number | null;
   firmId: string | null;
+  /** Undefined on a phone while the approval is pending, and in a copy that release 1.0.0 cached. */
+  vatRate?: string | null;
 };
+
+/** A sale follows companyVatRate until its approval fixes the rate. */
+export function getSaleVatRate(
+  { approvedAt, vatRate }: Pick<SaleState, 'approvedAt' | 'vatRate'>,
+  companyVatRate: string | null,
+): string | null {
+  return approvedAt && vatRate !== undefined ? vatRate : companyVatRate;
+}
 
 const linkedSaleSchema = saleHeaderSchema.pick({
   id: true,

@@ -7,6 +7,7 @@ import {
   DOCUMENT_CONTENT_TYPES,
   type DocumentFormat,
   type ExportedFile,
+  getSaleVatRate,
   type Language,
   type SaleHeader,
 } from '@kulis/domain';
@@ -58,8 +59,14 @@ export async function readSaleDocumentData(
 ): Promise<SaleDocumentData> {
   const sale = await getSaleHeader(client, saleId);
   const lines = await selectSaleLines(client, saleId);
+  const { company, ...data } = await readDocumentData(
+    context,
+    client,
+    language,
+  );
   return {
-    ...(await readDocumentData(context, client, language)),
+    ...data,
+    company: { ...company, vatRate: getSaleVatRate(sale, company.vatRate) },
     sale,
     firm: await getFirm(client, sale.firmId),
     lines: lines.map((line, index) => ({

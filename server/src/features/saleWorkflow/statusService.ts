@@ -12,6 +12,7 @@ import {
 } from '@kulis/domain';
 
 import type { WriteContext } from '../../http/write';
+import { getCompanyProfile } from '../companyProfile/repository';
 import { findReturnCheck } from '../returns/repository';
 import { lockSale } from '../sales/repository';
 import { type SaleChangeContext, saveSaleChange } from '../sales/saleChange';
@@ -38,7 +39,8 @@ export async function saveApproval(
   input: ApprovalInput,
 ): Promise<SaleHeader> {
   const sale = await lockSale(write.client, saleId);
-  const approvedSale = applyApproval(sale, input, write);
+  const { vatRate } = await getCompanyProfile(write.client);
+  const approvedSale = applyApproval(sale, { ...input, vatRate }, write);
   if (approvedSale === sale) {
     return sale;
   }

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useReferenceData } from './useReferenceData';
+import type { SaleState } from '@kulis/domain';
 
-/** Returns a function that adds "excl. VAT" to the label of an amount while the company has a VAT rate. */
-export function useVatLabel(): (label: string) => string {
+import { useVatRate } from './useVatRate';
+
+/** Returns a function that adds "excl. VAT" to the label of an amount when sale, or else the company, has a VAT rate. */
+export function useVatLabel(
+  sale?: SaleState | null,
+): (label: string) => string {
   const { t } = useTranslation();
-  const { referenceData } = useReferenceData();
-  return label =>
-    referenceData?.vatRate ? t('excludingVat', { label }) : label;
+  const vatRate = useVatRate(sale);
+  return label => (vatRate ? t('excludingVat', { label }) : label);
 }

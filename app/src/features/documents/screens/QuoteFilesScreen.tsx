@@ -12,6 +12,7 @@ import {
 } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { useSaleLog } from '@kulis/app/src/features/saleHistory/hooks/useSaleLog';
+import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import { useBusinessTimeZone } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
@@ -31,7 +32,7 @@ export function QuoteFilesScreen({
   const language = useLanguage();
   const timeZone = useBusinessTimeZone();
   const { formatMoney } = useFormatters();
-  const addVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel(useSale(route.params.saleId).sale);
   const { progress, openDocument } = useDocumentOpener();
   const { items: files, query } = useSaleLog<QuoteFile>(
     route.params.saleId,

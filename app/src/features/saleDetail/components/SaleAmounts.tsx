@@ -25,7 +25,7 @@ export function SaleAmounts({
   const { formatMoney, formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { isManager } = useCurrentUser();
-  const addVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel(sale);
   const quoteDifference = useQuoteDifference(approvedAmount, quoteTotal);
 
   function openInvoice({ invoiceNo, pdfKey }: Invoice): void {

@@ -41,7 +41,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   const { queryClient } = useUserServices();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
-  const addVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel(sale);
   const failedWrite = useFailedWrite(sale.id, ['saveApproval']);
   const initialAmount =
     failedWrite?.operation.body.approvedAmount ?? sale.approvedAmount;

@@ -43,7 +43,7 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const { showError } = useAlerts();
-  const addVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel(sale);
   const actions = useLineActions(sale);
   const [isReordering, setIsReordering] = useState(false);
   const isEditable = canEditLines(sale.status);
