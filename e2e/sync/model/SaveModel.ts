@@ -8,8 +8,10 @@ export interface Save {
   operation: Operation;
   /** What the effect log records each time that the server applies the operation. */
   marker: string;
-  /** What the user saw. "interrupted" means that the app was killed before it answered. */
-  outcome: 'confirmed' | 'rejected' | 'interrupted';
+  /** The column values that the user saw when saving, and at each confirmation of a conflict. */
+  seenRows: object[];
+  /** What the phone answered. "interrupted" means that the app was killed before it answered. */
+  outcome: 'confirmed' | 'storageFailed' | 'interrupted';
 }
 
 /** What the users did and what their phones told them. */
@@ -56,7 +58,7 @@ export async function waitForOutcome(
     ]);
   } catch (error) {
     if (error instanceof LocalError && error.code === 'phone_storage_failed') {
-      return 'rejected';
+      return 'storageFailed';
     }
     throw error;
   }

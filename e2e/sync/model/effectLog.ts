@@ -13,12 +13,12 @@ const MARKER_COLUMNS = [
 /** Logs every committed change of a marker column, independently of the server's idempotency records. */
 export async function installEffectLog(pool: Pool) {
   await pool.query(`
-    CREATE TABLE IF NOT EXISTS effect_log (position serial, marker text);
+    CREATE TABLE IF NOT EXISTS effect_log (position serial, marker text, old_row jsonb);
     CREATE OR REPLACE FUNCTION log_effect() RETURNS trigger AS $$
     BEGIN
       IF to_jsonb(NEW) ->> TG_ARGV[0] IS DISTINCT FROM to_jsonb(OLD) ->> TG_ARGV[0] THEN
-        INSERT INTO effect_log (marker)
-        VALUES (coalesce(to_jsonb(NEW) ->> TG_ARGV[0], 'deleted-' || (to_jsonb(OLD) ->> 'id')));
+        INSERT INTO effect_log (marker, old_row)
+        VALUES (coalesce(to_jsonb(NEW) ->> TG_ARGV[0], 'deleted-' || (to_jsonb(OLD) ->> 'id')), to_jsonb(OLD));
       END IF;
       RETURN NULL;
     END $$ LANGUAGE plpgsql`);
@@ -32,10 +32,16 @@ export async function installEffectLog(pool: Pool) {
     FOR EACH ROW EXECUTE FUNCTION log_effect('status')`);
 }
 
-/** Returns the markers in the order of their effects. */
-export async function readEffectLog(pool: Pool): Promise<string[]> {
+export interface Effect {
+  marker: string;
+  /** Null for an insertion. */
+  oldRow: Record<string, unknown> | null;
+}
+
+/** Returns the effects in the order of their commits. */
+export async function readEffectLog(pool: Pool): Promise<Effect[]> {
   const { rows } = await pool.query(
-    'SELECT marker FROM effect_log ORDER BY position',
+    'SELECT marker, old_row AS "oldRow" FROM effect_log ORDER BY position',
   );
-  return rows.map(row => row.marker);
+  return rows;
 }

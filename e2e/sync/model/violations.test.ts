@@ -35,6 +35,17 @@ function dropStoredEntries({ device }: TestPhone, keyPrefix: string) {
     );
 }
 
+function dropStoredExpectations({ device }: TestPhone) {
+  const storage = device.keyValueStorage;
+  const setMany = storage.setMany.bind(storage);
+  storage.setMany = entries =>
+    setMany(
+      JSON.parse(
+        JSON.stringify(entries).replaceAll('expectedValues', 'ignoredValues'),
+      ),
+    );
+}
+
 test('a save that is confirmed but not stored is reported', async () => {
   const violations = await runOfflineAction('addExpense', phone =>
     dropStoredEntries(phone, 'writes.'),
@@ -60,5 +71,27 @@ test('a photo whose file is not stored is reported', async () => {
 
   expect(violations).toEqual([
     expect.stringMatching(/^photo .+ was not uploaded$/),
+  ]);
+});
+
+test('a late write that overrides an unseen value is reported', async () => {
+  const rename = {
+    type: 'userAction',
+    actionName: 'renameSharedLine',
+    targetIndex: 0,
+  };
+
+  const violations = await runSchedule(
+    server,
+    [0, 1].flatMap(phoneIndex => [
+      { phoneIndex, type: 'goOffline' },
+      { ...rename, phoneIndex },
+      { phoneIndex, type: 'killApp', afterStepCount: 0 },
+    ]),
+    dropStoredExpectations,
+  );
+
+  expect(violations).toEqual([
+    expect.stringMatching(/overrode values that its author never saw$/),
   ]);
 });

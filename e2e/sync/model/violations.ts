@@ -1,6 +1,8 @@
+import { hasFields, pickChangedFields } from '@kulis/domain';
 import { WRITE_HANDLERS } from '@kulis/app/src/services/writeHandlers';
 import { getWriteTarget } from '@kulis/app/src/sync/writeHandler';
 
+import type { Effect } from './effectLog';
 import type { Save, SaveModel } from './SaveModel';
 
 /** The rejections that the users' own actions can cause. A fault must never fail a write. */
@@ -9,6 +11,7 @@ const EXPECTED_FAILURE_CODES = [
   'lines_locked',
   'manager_required',
   'not_found',
+  'record_changed',
   'return_conflict',
   'sale_not_found',
 ];
@@ -16,13 +19,16 @@ const EXPECTED_FAILURE_CODES = [
 /** Compares the model with the server and with the phones, once they have sent all that they can. */
 export function findViolations(
   model: SaveModel,
-  effects: string[],
+  effectLog: Effect[],
   uploadedKeys: string[],
 ) {
+  const effects = effectLog.map(effect => effect.marker);
   return [
     ...model.saves.flatMap(save => {
       const violation =
-        checkSave(save, effects) ?? checkOrder(save, model.saves, effects);
+        checkSave(save, model, effects) ??
+        checkOrder(save, model.saves, effects) ??
+        checkSeenValues(save, model.saves, effectLog);
       return violation
         ? `${save.outcome} ${save.operation.type} ${save.marker} ${violation}`
         : [];
@@ -38,7 +44,7 @@ function findQueuedWrite({ phone, marker }: Save) {
   return phone.getWrites().find(write => write.subject === marker);
 }
 
-function checkSave(save: Save, effects: string[]) {
+function checkSave(save: Save, model: SaveModel, effects: string[]) {
   const effectCount = effects.filter(marker => marker === save.marker).length;
   const queuedWrite = findQueuedWrite(save);
   const failureCode = queuedWrite?.failure?.code;
@@ -47,16 +53,75 @@ function checkSave(save: Save, effects: string[]) {
   if (effectCount > 1) {
     return `was applied ${effectCount} times`;
   }
-  if (hasOwnEffect && (queuedWrite || save.outcome === 'rejected')) {
+  if (hasOwnEffect && (queuedWrite || save.outcome === 'storageFailed')) {
     return `was applied but is shown as failed (${failureCode})`;
   }
   if (failureCode && !EXPECTED_FAILURE_CODES.includes(failureCode)) {
     return `failed with ${failureCode}`;
   }
-  if (save.outcome === 'confirmed' && effectCount === 0 && !queuedWrite) {
+  if (
+    save.outcome === 'confirmed' &&
+    effectCount === 0 &&
+    !queuedWrite &&
+    !isSuperseded(save, model, effects)
+  ) {
     return 'was lost';
   }
-  return undefined;
+  return queuedWrite && save.operation.type === 'createSale'
+    ? 'is blocked'
+    : undefined;
+}
+
+/** A rejected write is dropped when its author deletes its line or its sale. A move keeps a line's last values. */
+function isSuperseded(save: Save, model: SaveModel, effects: string[]) {
+  const { entityId, partitionKey } = getWriteTarget(
+    WRITE_HANDLERS,
+    save.operation,
+  );
+  const laterSaves = model.saves
+    .slice(model.saves.indexOf(save) + 1)
+    .filter(
+      ({ phone, outcome }) =>
+        phone === save.phone && outcome !== 'storageFailed',
+    );
+  const isMoved = model.possiblyMovedIds.has(entityId);
+  const addition = model.saves.find(
+    ({ operation }) =>
+      operation.type === 'addSaleLine' && operation.saleLineId === entityId,
+  );
+  const isLineAbsent = addition && !effects.includes(addition.marker);
+  return (
+    (save.operation.type === 'deleteSaleLine' && (isLineAbsent || isMoved)) ||
+    laterSaves.some(({ operation, marker }) =>
+      operation.type === 'deleteSale'
+        ? operation.saleId === partitionKey && effects.includes(marker)
+        : operation.saleLineId === entityId &&
+          (isMoved || (isLineAbsent && operation.type === 'deleteSaleLine')),
+    )
+  );
+}
+
+/** No save may change or delete a row whose values neither its author nor the author of an equal save saw. */
+function checkSeenValues(save: Save, saves: Save[], effectLog: Effect[]) {
+  const oldRow = effectLog.find(
+    effect => effect.marker === save.marker,
+  )?.oldRow;
+  const isCascade =
+    save.operation.type === 'deleteSaleLine' &&
+    effectLog.some(
+      effect => effect.marker === `deleted-${save.operation.saleId}`,
+    );
+  if (!oldRow || isCascade) {
+    return undefined;
+  }
+  const seenRows = saves
+    .filter(({ marker }) => marker === save.marker)
+    .flatMap(equalSave => equalSave.seenRows);
+  return seenRows.every(seenRow =>
+    hasFields(pickChangedFields(oldRow, seenRow)),
+  )
+    ? 'overrode values that its author never saw'
+    : undefined;
 }
 
 function checkOrder(save: Save, saves: Save[], effects: string[]) {
