@@ -26,10 +26,9 @@ export async function prefetchActiveSales(
   const { api, queryClient } = run.services;
   const activeSales = await fetchActiveHeaders(run);
   const selectedSales = selectSalesToPrefetch(activeSales);
-  for (const { id, version } of selectedSales) {
-    await run.fetchUnlessCurrent(
-      createSaleDetailQuery(api, id),
-      () => (getCachedSale(queryClient, id)?.version ?? -1) >= version,
+  for (const header of selectedSales) {
+    await run.fetchUnlessCurrent(createSaleDetailQuery(api, header.id), () =>
+      isCopyCurrent(getCachedSale(queryClient, header.id), header),
     );
   }
   // A sale that has been returned, cancelled or deleted must not stay open in the offline list.
@@ -46,6 +45,16 @@ export async function prefetchActiveSales(
     }
   }
   return selectedSales;
+}
+
+/** A rename of the firm or the warehouse does not raise the version. */
+function isCopyCurrent(copy: SaleDetail | null, header: SaleHeader): boolean {
+  return (
+    copy !== null &&
+    copy.version >= header.version &&
+    copy.firmName === header.firmName &&
+    copy.warehouseName === header.warehouseName
+  );
 }
 
 async function fetchActiveHeaders(run: PrefetchRun): Promise<SaleHeader[]> {

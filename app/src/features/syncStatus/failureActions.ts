@@ -1,5 +1,7 @@
 import {
+  canTransition,
   getDeletionValues,
+  isApprovedStatus,
   pickFields,
   type RecordValues,
   type User,
@@ -91,6 +93,12 @@ export function listFailureActions(
   const isEditable =
     !UNEDITABLE_CODES.includes(code) ||
     handler.editableCodes?.some(editableCode => editableCode === code);
+  // The form takes the present amounts, but it cannot approve a sale that has left QuoteSent.
+  const isApprovalImpossible =
+    write.operation.type === 'saveApproval' &&
+    sale &&
+    !canTransition(sale.status, 'Approved') &&
+    !isApprovedStatus(sale.status);
   const confirmedOperation =
     currentValues &&
     handler.setExpectedValues?.(write.operation, currentValues);
@@ -100,7 +108,11 @@ export function listFailureActions(
       confirmedOperation && isAccepted(confirmedOperation)
         ? confirmedOperation
         : null,
-    editRoute: (isEditable && handler.getEditRoute?.(write.operation)) || null,
+    editRoute:
+      (isEditable &&
+        !isApprovalImpossible &&
+        handler.getEditRoute?.(write.operation)) ||
+      null,
     canRetry:
       PHONE_STATE_CODES.includes(code) ||
       (code === 'manager_required' && user.isManager) ||

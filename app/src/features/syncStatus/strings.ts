@@ -63,6 +63,8 @@ const en = {
   unfinishedHeading: 'Not finished',
 
   headerNotSaved: 'Your changes to the sale could not be saved.',
+  movableLine: 'This line can move to a new draft.',
+  keepLine: 'Keep it',
 };
 
 const tr: typeof en = {
@@ -129,6 +131,8 @@ const tr: typeof en = {
   unfinishedHeading: 'Yarım kalanlar',
 
   headerNotSaved: 'Satışta yaptığınız değişiklikler kaydedilemedi.',
+  movableLine: 'Bu kalem yeni bir taslağa taşınabilir.',
+  keepLine: 'Sakla',
 };
 
 export const syncStatusStrings = { en, tr };

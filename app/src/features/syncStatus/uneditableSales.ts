@@ -18,6 +18,7 @@ import {
 import type { DescribedDraft } from '@kulis/app/src/storage/draftHandler';
 import type { UserData } from '@kulis/app/src/store/userData';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
 import type { WriteChanges } from '@kulis/app/src/sync/writeQueueSlice';
 import { planRemoval } from '@kulis/app/src/sync/writeRemoval';
 
@@ -72,14 +73,16 @@ export function findUneditableSale(
     return null;
   }
 
-  // Until one has failed, a pending write may be on the server already, with only its response lost.
-  const orphanedWrites = failureCodes.some(Boolean)
-    ? saleWrites.filter(
-        write =>
-          isLineWrite(write) ||
-          (isDeleted && write.operation.type === 'updateSale'),
-      )
-    : [];
+  // Before a rejection for this reason, a sendable write may be on the server already, with only its response lost.
+  const blockedWrites = findBlockedWrites(writes);
+  const unappliedWrites = saleWrites.some(isClosedSaleRejection)
+    ? saleWrites
+    : saleWrites.filter(write => blockedWrites.has(write));
+  const orphanedWrites = unappliedWrites.filter(
+    write =>
+      isLineWrite(write) ||
+      (isDeleted && write.operation.type === 'updateSale'),
+  );
   const draftDeletions = isDeleted
     ? buildSaleDraftDeletions(drafts, saleId)
     : buildLineInputDeletions(drafts, saleId);

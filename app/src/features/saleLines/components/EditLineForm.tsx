@@ -6,13 +6,14 @@ import { ListRow, ListSection } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { LineFormWrite } from '@kulis/app/src/features/sales/pendingLines';
 import { getLineFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
-import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
+import { useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import { useLineDeletionConfirmation } from '../hooks/useLineDeletionConfirmation';
 import { createLineFormSchema, getLineValues } from '../lineForm';
 import { buildLineDeletion, buildLineUpdate } from '../lineWrites';
 import { LineFormFields } from './LineFormFields';
+import { LineFormLayout } from './LineFormLayout';
 import { QuoteSentNotice } from './LineNotices';
 
 interface EditLineFormProps {
@@ -50,7 +51,7 @@ export function EditLineForm({
   }
 
   return (
-    <FormLayout title={t('editLine')} {...layoutState}>
+    <LineFormLayout title={t('editLine')} {...layoutState}>
       <QuoteSentNotice sale={sale} />
       <LineFormFields sale={sale} form={form} />
       <ListSection>
@@ -62,6 +63,6 @@ export function EditLineForm({
           }}
         />
       </ListSection>
-    </FormLayout>
+    </LineFormLayout>
   );
 }

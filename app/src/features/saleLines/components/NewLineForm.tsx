@@ -9,7 +9,7 @@ import {
   type LineFormWrite,
 } from '@kulis/app/src/features/sales/pendingLines';
 import { getLineFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
-import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
+import { useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import {
@@ -19,6 +19,7 @@ import {
 } from '../lineForm';
 import { buildLineAddition } from '../lineWrites';
 import { LineFormFields } from './LineFormFields';
+import { LineFormLayout } from './LineFormLayout';
 import { QuoteSentNotice } from './LineNotices';
 
 interface NewLineFormProps {
@@ -52,7 +53,7 @@ export function NewLineForm({
   });
 
   return (
-    <FormLayout title={t('newLine')} {...layoutState}>
+    <LineFormLayout title={t('newLine')} {...layoutState}>
       {failedOperation?.type === 'updateSaleLine' && (
         <Notice
           tone="blue"
@@ -62,6 +63,6 @@ export function NewLineForm({
       )}
       <QuoteSentNotice sale={sale} />
       <LineFormFields sale={sale} form={form} />
-    </FormLayout>
+    </LineFormLayout>
   );
 }
