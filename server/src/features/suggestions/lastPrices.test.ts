@@ -89,3 +89,10 @@ test('a damage charge does not replace the last price', async () => {
     unitPrice: '100.00',
   });
 });
+
+test('a cancelled sale does not replace the last price', async () => {
+  await rentCape('100.00');
+  await rentCape('900.00', { status: 'Cancelled' });
+
+  expect(await fetchCapePrice()).toMatchObject({ unitPrice: '100.00' });
+});

@@ -8,6 +8,9 @@ const MAX_RENTED_ITEM_COUNT = 2000;
 /** Bounds the work of selectRentedItems, whatever the size of sale_lines. */
 const RECENT_LINE_COUNT = 20_000;
 
+/** The customer of a cancelled sale may have rejected its prices. */
+const HAS_REUSABLE_PRICE = "unit_price > 0 AND status <> 'Cancelled'";
+
 const LAST_PRICE_OBJECT = `json_build_object(
   'unitPrice', unit_price::text, 'firmId', firm_id, 'firmName', (SELECT name FROM firms WHERE firms.id = firm_id),
   'saleNumber', sale_number, 'deliveryDate', delivery_date
@@ -23,7 +26,7 @@ export async function findLastPrice(
     `SELECT ${LAST_PRICE_OBJECT} AS "lastPrice"
      FROM sale_lines
      JOIN sales ON sales.id = sale_id
-     WHERE folded_item_name = $1 AND unit_price > 0 AND ${IS_RENTAL} AND ($2::uuid IS NULL OR firm_id = $2)
+     WHERE folded_item_name = $1 AND ${HAS_REUSABLE_PRICE} AND ${IS_RENTAL} AND ($2::uuid IS NULL OR firm_id = $2)
      ORDER BY sale_number DESC, position DESC
      LIMIT 1`,
     [foldName(itemName), firmId],
@@ -41,9 +44,9 @@ export async function selectRentedItems(
 ): Promise<ItemSuggestion[]> {
   const { rows } = await pool.query<ItemSuggestion>(
     `WITH recent_lines AS (
-       SELECT line.*, sale_number
+       SELECT line.*, sale_number, status
        FROM (
-         SELECT id, sale_number FROM sales
+         SELECT id, sale_number, status FROM sales
          WHERE ${IS_RENTAL} AND ($1::uuid IS NULL OR firm_id = $1)
          ORDER BY sale_number DESC
        ) AS sale
@@ -54,7 +57,7 @@ export async function selectRentedItems(
        SELECT max(ARRAY[sale_number, position]) AS last_use,
          (array_agg(item_name ORDER BY sale_number DESC, position DESC))[1] AS item_name,
          (array_agg(photo_key ORDER BY sale_number DESC, position DESC) FILTER (WHERE photo_key IS NOT NULL))[1] AS photo_key,
-         (array_agg(id ORDER BY sale_number DESC, position DESC) FILTER (WHERE unit_price > 0))[1] AS priced_line_id
+         (array_agg(id ORDER BY sale_number DESC, position DESC) FILTER (WHERE ${HAS_REUSABLE_PRICE}))[1] AS priced_line_id
        FROM recent_lines
        GROUP BY folded_item_name COLLATE "C"
        ORDER BY last_use DESC
