@@ -62,14 +62,24 @@ export type ReturnMatch = z.output<typeof returnMatchSchema>;
 
 export const photoSearchRequestSchema = z.object({ photoKey: idSchema });
 
+/**
+ * From the strongest evidence to the weakest: the line's photo was recognised; the line has the name of a
+ * recognised photo; the line's photo is only similar.
+ */
+export const MATCH_KINDS = ['bestMatch', 'sameName', 'lookAlike'] as const;
+export type MatchKind = (typeof MATCH_KINDS)[number];
+
+const rentalMatchSchema = z.object({
+  sale: saleHeaderSchema,
+  line: saleLineSchema,
+  matchKind: z.enum(MATCH_KINDS),
+  isOutstanding: z.boolean(),
+  missingQty: z.int(),
+});
+export type RentalMatch = z.output<typeof rentalMatchSchema>;
+
 export const photoSearchResultSchema = z.object({
-  /** Lines that are still out come first. */
-  matches: z.array(
-    z.object({
-      sale: saleHeaderSchema,
-      line: saleLineSchema,
-      isOutstanding: z.boolean(),
-    }),
-  ),
+  /** In the order of MATCH_KINDS. */
+  matches: z.array(rentalMatchSchema),
 });
 export type PhotoSearchResult = z.output<typeof photoSearchResultSchema>;

@@ -9,8 +9,14 @@ const en = {
   noMatchMessage:
     'Photograph it alone against a plain background, or search the sales by its name.',
   outstanding: 'Still out',
-  otherRentals: 'Other rentals',
-  rentals: 'Rentals with this item',
+  missing: 'Missing here',
+  partlyMissing: 'Missing here: {{missingQty}} of {{quantity}}',
+  matchKind: {
+    bestMatch: 'Best match',
+    sameName: 'Same name',
+    lookAlike: 'Look-alikes',
+  },
+  uncertainMatch: 'May be another item',
   retake: 'Take another photo',
 };
 
@@ -25,8 +31,14 @@ const tr: typeof en = {
   noMatchMessage:
     'Ürünü düz bir zeminde tek başına çekin ya da satışlarda adıyla arayın.',
   outstanding: 'Hâlâ dışarıda',
-  otherRentals: 'Diğer kiralamalar',
-  rentals: 'Bu ürünün olduğu kiralamalar',
+  missing: 'Burada eksik',
+  partlyMissing: 'Burada eksik: {{missingQty}} / {{quantity}}',
+  matchKind: {
+    bestMatch: 'En iyi eşleşme',
+    sameName: 'Aynı adlı ürünler',
+    lookAlike: 'Benzer ürünler',
+  },
+  uncertainMatch: 'Başka ürün olabilir',
   retake: 'Yeni fotoğraf çek',
 };
 

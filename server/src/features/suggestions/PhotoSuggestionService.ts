@@ -13,7 +13,6 @@ import { EmbeddingStore } from './embeddings/EmbeddingStore';
 import type { PhotoEmbedder } from './embeddings/photoEmbedder';
 import type { PhotoEmbedding } from './embeddings/repository';
 import {
-  findSameObjectPhotoKeys,
   rankExampleNames,
   type ScoredExample,
   scoreExamples,
@@ -21,12 +20,11 @@ import {
 import { selectExamples } from './exampleRepository';
 import { removeDuplicateNames } from './knownItems';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
+import { listRentalMatches } from './photoSearch';
 import { findLastPrice } from './priceRepository';
-import {
-  selectPhotographedLines,
-  selectRentalsByPhoto,
-} from './rentalRepository';
+import { selectPhotographedLines } from './rentalRepository';
 import { getMatchScore, rankReturnLines } from './returnRanking';
+import { findSearchCandidates } from './searchRanking';
 import type { SuggestionContext, SuggestionService } from './suggestionService';
 import { getLabelNames } from './vocabulary/labelNames';
 
@@ -110,12 +108,12 @@ export class PhotoSuggestionService implements SuggestionService {
       if (!(await this.index.loadNewEntries())) {
         throw new Error('The photo index is being rebuilt');
       }
-      const photoKeys = findSameObjectPhotoKeys(
+      const candidates = findSearchCandidates(
         await this.findNearestExamples(photo, SEARCH_EXAMPLE_COUNT),
       );
       return {
         matches: await readSnapshot(this.context.pool, client =>
-          selectRentalsByPhoto(client, photoKeys),
+          listRentalMatches(client, candidates),
         ),
       };
     });

@@ -1,8 +1,4 @@
-import {
-  findSameObjectPhotoKeys,
-  rankExampleNames,
-  scoreExamples,
-} from './exampleRanking';
+import { rankExampleNames, scoreExamples } from './exampleRanking';
 
 function createExamples(rows) {
   return rows.map(([itemName, similarity, labelOverlap = 0], index) => ({
@@ -76,18 +72,12 @@ test('a name far behind a close match is not suggested', () => {
   ).toEqual(['Teapot']);
 });
 
-test('a copy of the query photo does not hide other photos of the object', () => {
-  const examples = createExamples([
-    ['Teapot', 1],
-    ['Teapot', 0.78],
-    ['Crown', 0.7],
-  ]);
-
-  expect(findSameObjectPhotoKeys(examples)).toEqual(['photo-0', 'photo-1']);
-});
-
-test('an object of the same kind is not taken for the same object', () => {
+test('a copy of the query photo does not hide the names of other close photos', () => {
   expect(
-    findSameObjectPhotoKeys(createExamples([['Dress', 0.62, 0.9]])),
-  ).toEqual([]);
+    rankNames([
+      ['Teapot', 1],
+      ['Kettle', 0.78],
+      ['Crown', 0.7],
+    ]),
+  ).toEqual(['Teapot', 'Kettle']);
 });

@@ -8,7 +8,6 @@ import { getCosineSimilarity } from './embeddings/vectors';
 import type { Example } from './exampleRepository';
 
 // With ResNet-50, two photos of one object have a similarity of about 0.78, and unrelated objects about 0.43.
-const SAME_OBJECT_SIMILARITY = 0.65;
 const SAME_KIND_SIMILARITY = 0.6;
 const WEAK_SIMILARITY = 0.5;
 const MIN_LABEL_OVERLAP = 0.05;
@@ -60,17 +59,6 @@ export function rankExampleNames(examples: ScoredExample[]): ScoredExample[] {
     .map(group => group[0]);
 }
 
-/** Returns the keys of the photos that probably show the photographed object itself. */
-export function findSameObjectPhotoKeys(examples: ScoredExample[]): string[] {
-  return examples
-    .filter(
-      example =>
-        example.similarity >= SAME_OBJECT_SIMILARITY &&
-        isNearBestMatch(example, examples[0]),
-    )
-    .map(example => example.photoKey);
-}
-
 function getLabelOverlap(
   left: LabelProbabilities,
   right: LabelProbabilities,
@@ -82,7 +70,7 @@ function getLabelOverlap(
   );
 }
 
-function isNearBestMatch(
+export function isNearBestMatch(
   example: ScoredExample,
   bestMatch: ScoredExample,
 ): boolean {

@@ -84,3 +84,47 @@ test('an item that was never rented finds nothing', async () => {
 
   expect(await findRentals('green')).toEqual([]);
 });
+
+test('a line that reported units missing has their count', async () => {
+  const sale = await createRental('Winter Tale', { status: 'OnRent' });
+  await saveCapeReturn(sale, { returnedQty: 1, condition: 'ok' });
+
+  expect(await findRentals('red')).toMatchObject([{ missingQty: 1 }]);
+});
+
+test('the recognised name finds a line whose photo does not match', async () => {
+  await createRental('Draft', { status: 'Draft' });
+  await createRental('On rent', {
+    status: 'OnRent',
+    lines: [await createPhotoLine(server, 'VELVET CAPE', 'green')],
+  });
+
+  expect(await findRentals('red')).toMatchObject([
+    { sale: { projectName: 'Draft' }, matchKind: 'bestMatch' },
+    { sale: { projectName: 'On rent' }, matchKind: 'sameName' },
+  ]);
+});
+
+test.each([
+  ['OnRent', 8],
+  ['Returned', 5],
+])(
+  'of 8 typed lines with the recognised name on a sale that is %s, %d are listed',
+  async (status, expectedCount) => {
+    await createRental('Draft', { status: 'Draft' });
+    await createRental('Typed', {
+      status,
+      lines: Array(8).fill({
+        itemName: 'Velvet cape',
+        quantity: 1,
+        unitPrice: '0',
+      }),
+    });
+
+    const matches = await findRentals('red');
+
+    expect(
+      matches.filter(match => match.matchKind === 'sameName'),
+    ).toHaveLength(expectedCount);
+  },
+);

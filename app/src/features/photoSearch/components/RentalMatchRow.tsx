@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import type { IsoDate, PhotoSearchResult } from '@kulis/domain';
-import { PhotoRow } from '@kulis/app/src/components';
+import { type IsoDate, isOverdue, type RentalMatch } from '@kulis/domain';
+import { Badge, PhotoRow } from '@kulis/app/src/components';
 import {
   OutstandingBadge,
   StatusBadge,
@@ -11,7 +12,7 @@ import { openSaleFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 interface RentalMatchRowProps {
-  match: PhotoSearchResult['matches'][number];
+  match: RentalMatch;
   today: IsoDate;
 }
 
@@ -19,7 +20,8 @@ export function RentalMatchRow({
   match,
   today,
 }: RentalMatchRowProps): ReactElement {
-  const { sale, line, isOutstanding } = match;
+  const { sale, line, isOutstanding, missingQty } = match;
+  const { t } = useTranslation('photoSearch');
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
   const details = [
@@ -36,7 +38,23 @@ export function RentalMatchRow({
       onPress={() => openSaleFromModal(navigation, sale.id)}
     >
       <StatusBadge status={sale.status} />
-      {isOutstanding && <OutstandingBadge sale={sale} today={today} />}
+      {isOutstanding && (
+        <Badge tone="amber" icon="truck-outline" label={t('outstanding')} />
+      )}
+      {isOutstanding && isOverdue(sale, today) && (
+        <OutstandingBadge sale={sale} today={today} />
+      )}
+      {missingQty > 0 && (
+        <Badge
+          tone="red"
+          icon="help-circle-outline"
+          label={
+            missingQty === line.quantity
+              ? t('missing')
+              : t('partlyMissing', { missingQty, quantity: line.quantity })
+          }
+        />
+      )}
     </PhotoRow>
   );
 }

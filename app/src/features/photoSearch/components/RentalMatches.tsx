@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MATCH_KINDS } from '@kulis/domain';
 import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
 import {
   Button,
@@ -34,7 +35,6 @@ export function RentalMatches({
     ...match,
     id: match.line.id,
   }));
-  const outstandingMatches = matches.filter(match => match.isOutstanding);
 
   function renderEmptyState(): ReactElement {
     if (query.data) {
@@ -80,18 +80,12 @@ export function RentalMatches({
 
   return (
     <GroupedList
-      groups={[
-        {
-          key: 'outstanding',
-          title: t('outstanding'),
-          items: outstandingMatches,
-        },
-        {
-          key: 'other',
-          title: t(outstandingMatches.length > 0 ? 'otherRentals' : 'rentals'),
-          items: matches.filter(match => !match.isOutstanding),
-        },
-      ]}
+      groups={MATCH_KINDS.map(matchKind => ({
+        key: matchKind,
+        title: t(`matchKind.${matchKind}`),
+        detail: matchKind === 'bestMatch' ? undefined : t('uncertainMatch'),
+        items: matches.filter(match => match.matchKind === matchKind),
+      }))}
       renderItem={match => <RentalMatchRow match={match} today={today} />}
       emptyState={renderEmptyState()}
     />
