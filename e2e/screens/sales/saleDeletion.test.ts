@@ -1,9 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { pressAlertButton, waitUntilTextDisappears } from '../support/actions';
+import {
+  findAlert,
+  pressAlertButton,
+  waitUntilTextDisappears,
+} from '../support/actions';
 import { launchSignedIn } from '../support/app';
 import {
   chooseSaleAction,
@@ -36,6 +43,52 @@ test('a Draft with a rejected change can be deleted', async () => {
   await waitUntilTextDisappears('Velvet cape');
 
   await chooseSaleAction('Delete sale');
+  await pressAlertButton(device, 'Delete');
+
+  expect(await screen.findByText(/No sales yet/)).toBeOnTheScreen();
+  await waitUntilServerHasNoSales();
+});
+
+async function createDraftWithSentQuote() {
+  const sale = await createTestSale(server, { status: 'QuoteSent' });
+  await server.staffClient.delete(
+    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
+  );
+  return sale;
+}
+
+test('deleting a Draft whose quote was sent says so and offers Cancel sale first', async () => {
+  await createDraftWithSentQuote();
+  const device = await launchSignedIn(server);
+
+  await openSaleAction('Winter Tale', 'Delete sale');
+
+  const { message, buttons } = await findAlert(device);
+  expect(message).toContain('Its quote has been sent to the customer.');
+  expect(buttons.map(button => button.label)).toEqual([
+    'Keep sale',
+    'Cancel sale',
+    'Delete',
+  ]);
+});
+
+test('choosing Cancel sale instead of Delete keeps the sale as cancelled', async () => {
+  const sale = await createDraftWithSentQuote();
+  const device = await launchSignedIn(server);
+  await openSaleAction('Winter Tale', 'Delete sale');
+
+  await pressAlertButton(device, 'Cancel sale');
+
+  await waitFor(async () =>
+    expect((await fetchSale(server, sale.id)).status).toBe('Cancelled'),
+  );
+});
+
+test('a Draft whose quote was sent can still be deleted', async () => {
+  await createDraftWithSentQuote();
+  const device = await launchSignedIn(server);
+  await openSaleAction('Winter Tale', 'Delete sale');
+
   await pressAlertButton(device, 'Delete');
 
   expect(await screen.findByText(/No sales yet/)).toBeOnTheScreen();

@@ -74,15 +74,18 @@ const en = {
   cancellation: {
     title: 'Cancel this sale?',
     message: 'It stays in the records as cancelled and cannot be reopened.',
-    dispatchedTitle: 'Cancel this sale: did the items leave?',
+    addedSales: 'It has added items, which you can cancel next:',
+    addedSaleTitle: 'Cancel these added items too?',
     dispatchedMessage:
-      'Items that left stay listed as out until their return is checked. A cancelled sale cannot be reopened.',
+      'Did the items leave? Items that left stay listed as out until their return is checked. A cancelled sale cannot be reopened.',
     notDispatched: 'They never left',
     dispatched: 'They are out',
   },
   deletion: {
     title: 'Delete this sale?',
-    message: 'The sale and its lines are deleted for everyone.',
+    quoteSent:
+      'Its quote has been sent to the customer. Cancel the sale instead to keep its quote files and history.',
+    message: 'Deleting removes the sale and its lines for everyone.',
     photoDrafts_one: 'Its {{count}} photo without a name is deleted too.',
     photoDrafts_other: 'Its {{count}} photos without a name are deleted too.',
   },
@@ -165,15 +168,19 @@ const tr: typeof en = {
   cancellation: {
     title: 'Satış iptal edilsin mi?',
     message: 'Kayıtlarda iptal edilmiş olarak kalır ve yeniden açılamaz.',
-    dispatchedTitle: 'Satış iptal edilecek. Ürünler depodan çıktı mı?',
+    addedSales:
+      'Bu satışın ek ürünleri var; ardından onları da iptal edebilirsiniz:',
+    addedSaleTitle: 'Bu ek ürünler de iptal edilsin mi?',
     dispatchedMessage:
-      'Çıkan ürünler, iadesi alınana kadar dışarıda görünür. İptal edilen satış yeniden açılamaz.',
+      'Ürünler depodan çıktı mı? Çıkan ürünler, iadesi alınana kadar dışarıda görünür. İptal edilen satış yeniden açılamaz.',
     notDispatched: 'Hiç çıkmadı',
     dispatched: 'Çıktı, dışarıda',
   },
   deletion: {
     title: 'Satış silinsin mi?',
-    message: 'Satış ve kalemleri herkes için silinir.',
+    quoteSent:
+      'Bu satışın teklifi müşteriye gönderildi. Teklif dosyaları ve geçmişi kalsın istiyorsanız silmek yerine iptal edin.',
+    message: 'Silerseniz satış ve kalemleri herkes için kaldırılır.',
     photoDrafts_one: 'Adı olmayan {{count}} fotoğrafı da silinir.',
     photoDrafts_other: 'Adı olmayan {{count}} fotoğrafı da silinir.',
   },

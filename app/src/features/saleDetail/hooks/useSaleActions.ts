@@ -12,6 +12,7 @@ import {
   type SaleActionContext,
 } from '../saleActions';
 import { useIncompleteSaleWarning } from './useIncompleteSaleWarning';
+import { useSaleCancellation } from './useSaleCancellation';
 import { useSaleCommands } from './useSaleCommands';
 import { useSaleDeletion } from './useSaleDeletion';
 
@@ -29,7 +30,8 @@ export function useSaleActions(
   const navigation = useAppNavigation();
   const showActionMenu = useActionMenu();
   const commands = useSaleCommands(sale);
-  const deleteSale = useSaleDeletion(sale);
+  const { cancelSale, cancelConfirmedSale } = useSaleCancellation(sale);
+  const deleteSale = useSaleDeletion(sale, cancelConfirmedSale);
   const confirmIfIncomplete = useIncompleteSaleWarning(context);
   const saleId = sale.id;
 
@@ -51,6 +53,7 @@ export function useSaleActions(
 
   const handlers: Record<SaleAction, () => unknown> = {
     ...commands,
+    cancelSale,
     deleteSale,
     photoSale: () => navigation.navigate('PhotoSale', { saleId }),
     editLines: () => navigation.navigate('SaleLines', { saleId }),

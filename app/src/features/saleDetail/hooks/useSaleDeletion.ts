@@ -4,6 +4,7 @@ import { getDeletionValues } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { usePhotoDrafts } from '@kulis/app/src/features/sales/photoDrafts';
 import { invalidateSale } from '@kulis/app/src/features/sales/saleCache';
+import { formatSaleName } from '@kulis/app/src/features/sales/saleCaption';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
@@ -12,25 +13,39 @@ import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
 
 import { planUnsentSaleDeletion } from '../unsentSaleDeletion';
 
-/** Returns a function that deletes the sale after a confirmation. */
-export function useSaleDeletion(sale: LocalSale): () => Promise<void> {
+/** Returns a function that deletes the sale after a confirmation, which offers cancelSale once the quote was sent. */
+export function useSaleDeletion(
+  sale: LocalSale,
+  cancelSale: () => Promise<unknown>,
+): () => Promise<void> {
   const { t } = useTranslation(['saleDetail', 'common']);
   const navigation = useAppNavigation();
-  const { store, writeQueue, queryClient } = useUserServices();
-  const { confirmAction, showError } = useAlerts();
+  const { device, store, writeQueue, queryClient } = useUserServices();
+  const { showError } = useAlerts();
   const submitWrite = useWriteAction();
   const photoDrafts = usePhotoDrafts(sale.id);
 
-  function confirmDeletion(): Promise<boolean> {
+  function confirmDeletion(): Promise<'keep' | 'cancelSale' | 'delete' | null> {
     const count = photoDrafts.length;
-    const photoWarning =
-      count > 0 ? ` ${t('deletion.photoDrafts', { count })}` : '';
-    return confirmAction({
+    const cancellationButton = {
+      choice: 'cancelSale',
+      label: t('actions.cancelSale'),
+    } as const;
+    return device.alerts.showAlert({
       title: t('deletion.title'),
-      message: t('deletion.message') + photoWarning,
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('keepSale'),
-      isDestructive: true,
+      message: [
+        formatSaleName(sale),
+        sale.quoteSentAt && t('deletion.quoteSent'),
+        t('deletion.message'),
+        count > 0 && t('deletion.photoDrafts', { count }),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
+      buttons: [
+        { choice: 'keep', label: t('keepSale'), style: 'cancel' },
+        ...(sale.quoteSentAt ? [cancellationButton] : []),
+        { choice: 'delete', label: t('common:delete'), style: 'destructive' },
+      ],
     });
   }
 
@@ -59,7 +74,10 @@ export function useSaleDeletion(sale: LocalSale): () => Promise<void> {
   }
 
   return async () => {
-    if (await confirmDeletion()) {
+    const choice = await confirmDeletion();
+    if (choice === 'cancelSale') {
+      await cancelSale();
+    } else if (choice === 'delete') {
       navigation.goBack();
       await deleteSale().catch(showError);
     }
