@@ -42,6 +42,12 @@ export function canEditLines(status: SaleStatus): boolean {
   return status === 'Draft' || status === 'QuoteSent';
 }
 
+export function needsQuoteResending(
+  sale: Pick<SaleHeader, 'status' | 'isQuoteOutdated'>,
+): boolean {
+  return sale.isQuoteOutdated && canEditLines(sale.status);
+}
+
 export function canDeleteSale(status: SaleStatus): boolean {
   return status === 'Draft';
 }

@@ -7,6 +7,7 @@ import {
   hasGoods,
   isApprovedStatus,
   isOutstanding,
+  needsQuoteResending,
   ZERO_MONEY,
 } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -123,7 +124,9 @@ function getActionAvailability({
     photoSale: canEditLines(status),
     editLines: canEditLines(status),
     exportQuote: canEditLines(status) && hasLines,
-    markSent: canTransition(status, 'QuoteSent') && hasLines,
+    markSent:
+      (canTransition(status, 'QuoteSent') || needsQuoteResending(sale)) &&
+      hasLines,
     recordApproval: isManager && canTransition(status, 'Approved'),
     markOnRent: canDispatch(sale),
     startReturn: isRentalOpen && returnCheck === null,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canEditLines } from '@kulis/domain';
+import { needsQuoteResending } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
 import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/UnsavedReturnNotice';
 import { LineDraftNotice } from '@kulis/app/src/features/saleLines/components/LineDraftNotice';
@@ -33,7 +33,7 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
           onPress={() => navigation.navigate('PendingChanges')}
         />
       )}
-      {sale.isQuoteOutdated && canEditLines(sale.status) && (
+      {needsQuoteResending(sale) && (
         <Notice
           tone="amber"
           icon="email-alert-outline"

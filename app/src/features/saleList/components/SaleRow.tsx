@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canEditLines, type IsoDate } from '@kulis/domain';
+import { type IsoDate, needsQuoteResending } from '@kulis/domain';
 import {
   Badge,
   Photo,
@@ -56,7 +56,7 @@ export function SaleRow({
         <View style={styles.badges}>
           <OutstandingBadge sale={sale} today={today} />
           <FollowUpBadge kind={sale.followUpKind} />
-          {sale.isQuoteOutdated && canEditLines(sale.status) && (
+          {needsQuoteResending(sale) && (
             <Badge
               tone="amber"
               icon="email-alert-outline"
