@@ -72,6 +72,8 @@ export function useFieldText(): FieldText {
         return t('newValue');
       case 'isQuoteSent':
         return t(value ? 'yes' : 'no');
+      case 'wasDispatched':
+        return t(text === 'true' ? 'dispatched' : 'notDispatched');
       default:
         return text;
     }

@@ -6,6 +6,8 @@ const en = {
   newValue: 'new',
   yes: 'yes',
   no: 'no',
+  dispatched: 'went out',
+  notDispatched: 'never left',
   labels: {
     status: 'Status',
     firmName: 'Firm',
@@ -32,6 +34,7 @@ const en = {
     pdfKey: 'PDF',
     followUpKind: 'Type',
     saleNumber: 'Sale',
+    wasDispatched: 'Items',
     firmId: 'Firm',
     newFirmName: 'Firm',
     warehouseId: 'Warehouse',
@@ -62,6 +65,8 @@ const tr: typeof en = {
   newValue: 'yeni',
   yes: 'evet',
   no: 'hayır',
+  dispatched: 'depodan çıktı',
+  notDispatched: 'depodan hiç çıkmadı',
   labels: {
     status: 'Durum',
     firmName: 'Firma',
@@ -88,6 +93,7 @@ const tr: typeof en = {
     pdfKey: 'PDF',
     followUpKind: 'Tür',
     saleNumber: 'Satış',
+    wasDispatched: 'Ürünler',
     firmId: 'Firma',
     newFirmName: 'Firma',
     warehouseId: 'Depo',

@@ -4,6 +4,7 @@ import { invoiceFieldsSchema } from '../invoices/invoices';
 import { saleFieldsSchema } from './saleInputs';
 import { saleLineFieldsSchema } from './saleLines';
 
+/** App 1.0.0 crashes on any other type, so a deleted follow-up is a SaleUpdated event that removes a saleNumber. */
 export const SALE_EVENT_TYPES = [
   'SaleCreated',
   'SaleUpdated',
@@ -42,6 +43,7 @@ export const HISTORY_FIELDS = [
   ...invoiceFieldsSchema.keyof().options,
   'followUpKind',
   'saleNumber',
+  'wasDispatched',
 ] as const;
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 

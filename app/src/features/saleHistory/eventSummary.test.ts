@@ -1,6 +1,6 @@
 import type { FieldChange, SaleEvent } from '@kulis/domain';
 
-import { summarizeEvent } from './eventSummary';
+import { getDisplayedType, summarizeEvent } from './eventSummary';
 
 function buildEvent(
   type: SaleEvent['type'],
@@ -67,4 +67,10 @@ test('a short return check lists every change', () => {
   const event = buildEvent('ReturnChecked', buildLineChanges('returnedQty', 4));
 
   expect(summarizeEvent(event, false).changes).toHaveLength(4);
+});
+
+test('an event type from a newer server is shown as an edit', () => {
+  expect(getDisplayedType({ type: 'DepositReturned', changes: [] })).toBe(
+    'SaleUpdated',
+  );
 });

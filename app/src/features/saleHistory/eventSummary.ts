@@ -1,7 +1,15 @@
-import type { FieldChange, HistoryField, SaleEvent } from '@kulis/domain';
+import {
+  type FieldChange,
+  type HistoryField,
+  SALE_EVENT_TYPES,
+  type SaleEvent,
+  type SaleEventType,
+} from '@kulis/domain';
 
 const MAX_COLLAPSED_CHANGE_COUNT = 4;
 const DAMAGE_FIELDS: HistoryField[] = ['damagedQty', 'missingQty'];
+
+export type DisplayedEventType = SaleEventType | 'FollowUpDeleted';
 
 export interface EventSummary {
   /** The line that the event is about, when there is exactly one. */
@@ -11,6 +19,21 @@ export interface EventSummary {
   omittedChangeCount: number;
   /** The units that a return check took back; 0 for other events. */
   returnedUnitCount: number;
+}
+
+/** A type that a newer server has added is shown as an edit. */
+export function getDisplayedType({
+  type,
+  changes,
+}: SaleEvent): DisplayedEventType {
+  if (
+    changes.some(
+      ({ field, newValue }) => field === 'saleNumber' && newValue === null,
+    )
+  ) {
+    return 'FollowUpDeleted';
+  }
+  return SALE_EVENT_TYPES.includes(type) ? type : 'SaleUpdated';
 }
 
 export function summarizeEvent(

@@ -25,6 +25,7 @@ const en = {
     InvoiceCreated: 'Invoice entered',
     InvoiceCorrected: 'Invoice corrected',
     FollowUpCreated: 'Follow-up sale created',
+    FollowUpDeleted: 'Follow-up sale deleted',
     Cancelled: 'Sale cancelled',
   },
 };
@@ -56,6 +57,7 @@ const tr: typeof en = {
     InvoiceCreated: 'Fatura girildi',
     InvoiceCorrected: 'Fatura düzeltildi',
     FollowUpCreated: 'Bağlı satış oluşturuldu',
+    FollowUpDeleted: 'Bağlı satış silindi',
     Cancelled: 'Satış iptal edildi',
   },
 };

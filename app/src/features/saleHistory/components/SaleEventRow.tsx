@@ -2,11 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  formatTimestamp,
-  type SaleEvent,
-  type SaleEventType,
-} from '@kulis/domain';
+import { formatTimestamp, type SaleEvent } from '@kulis/domain';
 import {
   type IconName,
   IconTile,
@@ -16,28 +12,34 @@ import {
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { MIN_TARGET_SIZE, SPACING, type Tone } from '@kulis/app/src/theme';
 
-import { summarizeEvent } from '../eventSummary';
+import {
+  type DisplayedEventType,
+  getDisplayedType,
+  summarizeEvent,
+} from '../eventSummary';
 import { FieldChangeText } from './FieldChangeText';
 
 /** An event that leads to a status has that status's tone. */
-const EVENT_ICONS: Record<SaleEventType, { name: IconName; tone: Tone }> = {
-  SaleCreated: { name: 'file-plus-outline', tone: 'neutral' },
-  SaleUpdated: { name: 'pencil-outline', tone: 'neutral' },
-  LineAdded: { name: 'playlist-plus', tone: 'neutral' },
-  LineUpdated: { name: 'playlist-edit', tone: 'neutral' },
-  LineDeleted: { name: 'playlist-remove', tone: 'neutral' },
-  LinesReordered: { name: 'swap-vertical', tone: 'neutral' },
-  QuoteExported: { name: 'export-variant', tone: 'blue' },
-  MarkedSent: { name: 'send-outline', tone: 'blue' },
-  Approved: { name: 'check-decagram-outline', tone: 'green' },
-  ApprovalCorrected: { name: 'pencil-outline', tone: 'green' },
-  Dispatched: { name: 'truck-outline', tone: 'amber' },
-  ReturnChecked: { name: 'clipboard-check-outline', tone: 'teal' },
-  InvoiceCreated: { name: 'receipt-text-outline', tone: 'violet' },
-  InvoiceCorrected: { name: 'pencil-outline', tone: 'violet' },
-  FollowUpCreated: { name: 'link-variant', tone: 'blue' },
-  Cancelled: { name: 'cancel', tone: 'accent' },
-};
+const EVENT_ICONS: Record<DisplayedEventType, { name: IconName; tone: Tone }> =
+  {
+    SaleCreated: { name: 'file-plus-outline', tone: 'neutral' },
+    SaleUpdated: { name: 'pencil-outline', tone: 'neutral' },
+    LineAdded: { name: 'playlist-plus', tone: 'neutral' },
+    LineUpdated: { name: 'playlist-edit', tone: 'neutral' },
+    LineDeleted: { name: 'playlist-remove', tone: 'neutral' },
+    LinesReordered: { name: 'swap-vertical', tone: 'neutral' },
+    QuoteExported: { name: 'export-variant', tone: 'blue' },
+    MarkedSent: { name: 'send-outline', tone: 'blue' },
+    Approved: { name: 'check-decagram-outline', tone: 'green' },
+    ApprovalCorrected: { name: 'pencil-outline', tone: 'green' },
+    Dispatched: { name: 'truck-outline', tone: 'amber' },
+    ReturnChecked: { name: 'clipboard-check-outline', tone: 'teal' },
+    InvoiceCreated: { name: 'receipt-text-outline', tone: 'violet' },
+    InvoiceCorrected: { name: 'pencil-outline', tone: 'violet' },
+    FollowUpCreated: { name: 'link-variant', tone: 'blue' },
+    FollowUpDeleted: { name: 'link-variant-off', tone: 'neutral' },
+    Cancelled: { name: 'cancel', tone: 'accent' },
+  };
 
 interface SaleEventRowProps {
   event: SaleEvent;
@@ -56,14 +58,15 @@ export function SaleEventRow({
   const timestamp = formatTimestamp(event.occurredAt, useLanguage(), timeZone);
   const { itemName, changes, omittedChangeCount, returnedUnitCount } =
     summarizeEvent(event, isExpanded);
-  const title = t(`events.${event.type}`);
+  const type = getDisplayedType(event);
+  const title = t(`events.${type}`);
   const subject =
     returnedUnitCount > 0
       ? t('returnedUnits', { count: returnedUnitCount })
       : itemName;
   return (
     <View style={styles.row}>
-      <IconTile {...EVENT_ICONS[event.type]} />
+      <IconTile {...EVENT_ICONS[type]} />
       <View style={styles.content}>
         <View accessible style={styles.texts}>
           <Text variant="detailStrong">
