@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { useColors } from '../theme';
+import { useIsTapGuarded } from './TapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -20,6 +21,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const colors = useColors();
+  const isGuarded = useIsTapGuarded();
   return (
     <Pressable
       role="button"
@@ -31,6 +33,7 @@ export function Touchable({
         pressableProps.disabled && styles.disabled,
       ]}
       {...pressableProps}
+      disabled={pressableProps.disabled || isGuarded}
     />
   );
 }

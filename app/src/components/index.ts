@@ -23,6 +23,7 @@ export * from './ScreenLayout';
 export * from './ScrollContent';
 export * from './SearchField';
 export * from './SegmentedControl';
+export * from './TapGuard';
 export * from './Text';
 export * from './TextInput';
 export * from './Touchable';

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components/TapGuard';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
@@ -21,6 +22,7 @@ import {
   sendReturn,
 } from '../support/returns';
 import { openSaleAction } from '../support/sales';
+import { suspendTimers } from '../support/timers';
 
 const server = setUpTestServer();
 
@@ -190,4 +192,22 @@ test('the last link can be marked damaged while another photo waits', async () =
   await pressButton('Damaged');
 
   expect(await screen.findByRole('radio', { name: /Damaged/ })).toBeChecked();
+});
+
+test('a double tap on a proposal does not link the next photo too', async () => {
+  await openCamera();
+  await pressButton('Take photo');
+  await screen.findByRole('button', { name: /^Velvet cape/ });
+  await pressButton('Take photo');
+  await screen.findByText('2 photos to link');
+  await screen.findByRole('button', { name: /^Oil lamp/, disabled: false });
+  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+
+  await pressLine('Oil lamp');
+  await fireEvent.press(
+    await screen.findByRole('button', { name: /^Velvet cape/ }),
+  );
+  resumeTimers();
+
+  expect(screen.getByText('1 of 3 back')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components/TapGuard';
 import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -23,6 +24,7 @@ import {
   toggleLine,
 } from '../support/returns';
 import { openSaleAction } from '../support/sales';
+import { suspendTimers } from '../support/timers';
 
 const server = setUpTestServer();
 
@@ -213,4 +215,22 @@ test('a cancelled rental is checked in without a change of status', async () => 
     status: 'Cancelled',
     returnCheck: { complete: true },
   });
+});
+
+test('a double tap on Undo reverts one line', async () => {
+  await createRental(server);
+  await launchReturnCheck(server);
+  await toggleLine('Velvet cape');
+  await toggleLine('Oil lamp');
+  const undoButton = await screen.findByRole('button', {
+    name: 'Undo',
+    disabled: false,
+  });
+  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+
+  await fireEvent.press(undoButton);
+  await fireEvent.press(undoButton);
+  resumeTimers();
+
+  expect(screen.getByText('1 of 3 back')).toBeOnTheScreen();
 });

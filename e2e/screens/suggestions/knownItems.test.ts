@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/features/photoSale/components/PhotoSale';
+import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components';
 import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
@@ -61,7 +61,7 @@ test('a double tap on a suggestion does not name the next photo too', async () =
 
   await pressText('Velvet cape');
   await screen.findByLabelText('1 photo to name');
-  await pressText('Price on this sale');
+  await fireEvent.press(await screen.findByText('Price on this sale'));
   resumeTimers();
   await pressButton('Close');
 

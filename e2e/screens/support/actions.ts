@@ -22,8 +22,9 @@ export async function pressButtonWithoutWaiting(name: string) {
   );
 }
 
-/** Presses the row or choice that shows the text. */
+/** Presses the row or choice that shows the text. Waits until it is enabled. */
 export async function pressText(text: string | RegExp) {
+  await waitFor(() => expect(screen.getByText(text)).toBeEnabled());
   await fireEvent.press(await screen.findByText(text));
 }
 

@@ -22,7 +22,6 @@ interface PhotoFormProps {
   nextPhotoKey: string | undefined;
   firmId: string | undefined;
   knownItems: KnownItem[];
-  areOptionsDisabled: boolean;
   thumbnail: ReactNode;
   onSubmit(input: SaleLineInput): Promise<boolean>;
   onDiscard(): void;
@@ -34,7 +33,6 @@ export function PhotoForm({
   nextPhotoKey,
   firmId,
   knownItems,
-  areOptionsDisabled,
   thumbnail,
   onSubmit,
   onDiscard,
@@ -66,7 +64,6 @@ export function PhotoForm({
           placeholder={t('namePlaceholder')}
           autoFocus={wasKeyboardVisible}
           knownItems={knownItems}
-          areOptionsDisabled={areOptionsDisabled}
           suggestions={suggestions.map(suggestion =>
             applyOpenSalePrice(suggestion, knownItems),
           )}

@@ -9,9 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraView, type PhotoSource } from '@kulis/app/src/camera/CameraView';
 import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
+import { TapGuard, useHasJustChanged } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useKnownItems } from '@kulis/app/src/features/suggestions/hooks/useKnownItems';
-import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
@@ -29,8 +29,6 @@ import { StatusRow } from './StatusRow';
 
 /** From this scale on, the fields need all the height that the keyboard leaves. */
 const LARGE_FONT_SCALE = 1.3;
-/** The second half of a double tap on a suggestion would otherwise name the next photo. */
-export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface PhotoSaleProps {
   sale: LocalSale;
@@ -52,8 +50,7 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
     writes,
     selectDraft,
   );
-  const isJustAdded =
-    useDebouncedValue(addedItem?.id, DOUBLE_TAP_INTERVAL_MS) !== addedItem?.id;
+  const isJustAdded = useHasJustChanged(addedItem?.id);
   const discardDraft = usePhotoDraftDiscard();
   const [prefersReview, setPrefersReview] = useState(photoDrafts.length > 0);
   const photoDraft = photoDrafts.at(selectedIndex);
@@ -84,32 +81,33 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
     <StatusRow sale={sale} addedItem={addedItem} onUndo={undoAddition} />
   );
   const panel = (
-    <NamingPanel>
-      {hasRoomForStatus && statusRow}
-      {photoDraft ? (
-        <PhotoForm
-          key={photoDraft.photoKey}
-          photoKey={photoDraft.photoKey}
-          nextPhotoKey={nextDraft?.photoKey}
-          firmId={sale.firmId ?? undefined}
-          knownItems={knownItems}
-          areOptionsDisabled={isJustAdded}
-          thumbnail={
-            <PhotoDraftThumbnail
-              photoKey={photoDraft.photoKey}
-              draftCount={photoDrafts.length}
-              onPress={toggleReview}
-            />
-          }
-          onSubmit={input => addLine(photoDraft, input)}
-          onDiscard={() => {
-            void discardDraft(photoDraft);
-          }}
-        />
-      ) : (
-        <NamingHint />
-      )}
-    </NamingPanel>
+    <TapGuard isActive={isJustAdded}>
+      <NamingPanel>
+        {hasRoomForStatus && statusRow}
+        {photoDraft ? (
+          <PhotoForm
+            key={photoDraft.photoKey}
+            photoKey={photoDraft.photoKey}
+            nextPhotoKey={nextDraft?.photoKey}
+            firmId={sale.firmId ?? undefined}
+            knownItems={knownItems}
+            thumbnail={
+              <PhotoDraftThumbnail
+                photoKey={photoDraft.photoKey}
+                draftCount={photoDrafts.length}
+                onPress={toggleReview}
+              />
+            }
+            onSubmit={input => addLine(photoDraft, input)}
+            onDiscard={() => {
+              void discardDraft(photoDraft);
+            }}
+          />
+        ) : (
+          <NamingHint />
+        )}
+      </NamingPanel>
+    </TapGuard>
   );
 
   return (

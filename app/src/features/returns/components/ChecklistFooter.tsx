@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   HeaderButton,
+  TapGuard,
   Text,
   type TextColor,
+  useHasJustChanged,
 } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
@@ -45,6 +47,9 @@ export function ChecklistFooter({
   // Undo does not reach back into an earlier visit, whose taps the user no longer remembers.
   const [openedAtMs] = useState(Date.now);
   const undoableLine = findLastUndoableLine(lineStates, openedAtMs);
+  const hasUndoJustChanged = useHasJustChanged(
+    undoableLine?.draft?.undo?.editedAtMs.toString(),
+  );
 
   usePreventRemove(
     unsavedText !== '' && save.status !== 'saved',
@@ -89,10 +94,12 @@ export function ChecklistFooter({
           {status.text}
         </Text>
         {undoableLine && (
-          <HeaderButton
-            label={t('common:undo')}
-            onPress={() => undoEdit(undoableLine)}
-          />
+          <TapGuard isActive={hasUndoJustChanged}>
+            <HeaderButton
+              label={t('common:undo')}
+              onPress={() => undoEdit(undoableLine)}
+            />
+          </TapGuard>
         )}
       </View>
       <View style={styles.buttons}>

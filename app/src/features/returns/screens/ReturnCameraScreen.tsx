@@ -5,7 +5,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CameraView } from '@kulis/app/src/camera/CameraView';
 import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
-import { DismissButton, QueryFallback } from '@kulis/app/src/components';
+import {
+  DismissButton,
+  QueryFallback,
+  TapGuard,
+  useHasJustChanged,
+} from '@kulis/app/src/components';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useBottomInset } from '@kulis/app/src/hooks/useBottomInset';
@@ -55,6 +60,7 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
     ({ saleLine, draft }) =>
       saleLine.id === lastLinkedLineId && draft?.line.photoKey,
   );
+  const hasPhotoJustChanged = useHasJustChanged(photos.at(0)?.photoKey);
 
   function importPhoto(temporaryUri: string): Promise<string> {
     setLastLinkedLineId(undefined);
@@ -72,18 +78,20 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
         backgroundColor: colors.card,
       }}
     >
-      {photos.length > 0 ? (
-        <PhotoLinkPanel
-          key={photos[0].photoKey}
-          saleId={sale.id}
-          photoKey={photos[0].photoKey}
-          photoCount={photos.length}
-          lineStates={lineStates}
-          onLinked={setLastLinkedLineId}
-        />
-      ) : (
-        <LastLinkPanel lineState={lastLinkedLine} />
-      )}
+      <TapGuard isActive={hasPhotoJustChanged}>
+        {photos.length > 0 ? (
+          <PhotoLinkPanel
+            key={photos[0].photoKey}
+            saleId={sale.id}
+            photoKey={photos[0].photoKey}
+            photoCount={photos.length}
+            lineStates={lineStates}
+            onLinked={setLastLinkedLineId}
+          />
+        ) : (
+          <LastLinkPanel lineState={lastLinkedLine} />
+        )}
+      </TapGuard>
     </View>
   );
   // With only the hint, the panel is the camera's footer, which gives way when the permission is denied.

@@ -1,12 +1,9 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type IconName } from '@kulis/app/src/components';
 
 import type { SaleAction } from '../saleActions';
-
-/** Longer than the gap of a double tap, whose second half would otherwise press the next status's action. */
-const ACTION_CHANGE_DELAY_MS = 600;
 
 const ACTION_ICONS: Partial<Record<SaleAction, IconName>> = {
   photoSale: 'camera-outline',
@@ -33,18 +30,9 @@ export function NextActionButton({
   onPress,
 }: NextActionButtonProps): ReactElement {
   const { t } = useTranslation('saleDetail');
-  const [enabledAction, setEnabledAction] = useState(action);
   const [isRunning, setIsRunning] = useState(false);
   // A ref, because the second tap can arrive before the next render.
   const hasStarted = useRef(false);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setEnabledAction(action),
-      ACTION_CHANGE_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [action]);
 
   async function runAction(): Promise<void> {
     if (hasStarted.current) {
@@ -65,7 +53,7 @@ export function NextActionButton({
       icon={ACTION_ICONS[action]}
       label={t(`actions.${action}`)}
       variant={action === 'rentAgain' ? 'secondary' : 'primary'}
-      isDisabled={isDisabled || isRunning || action !== enabledAction}
+      isDisabled={isDisabled || isRunning}
       onPress={runAction}
     />
   );

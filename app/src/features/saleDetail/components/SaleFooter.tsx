@@ -2,7 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@kulis/app/src/components';
+import {
+  IconButton,
+  TapGuard,
+  useHasJustChanged,
+} from '@kulis/app/src/components';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
 import {
@@ -20,22 +24,25 @@ export function SaleFooter({
 }: SaleFooterProps): ReactElement {
   const { t } = useTranslation('saleDetail');
   const { foreground, background } = useColors().tones.accent;
+  const hasActionJustChanged = useHasJustChanged(buttonProps.action);
   return (
-    <View style={styles.footer}>
-      {hasCameraShortcut && (
-        <IconButton
-          icon="camera-plus-outline"
-          label={t('actions.photoSale')}
-          color={foreground}
-          disabled={buttonProps.isDisabled}
-          style={[styles.cameraButton, { backgroundColor: background }]}
-          onPress={() => buttonProps.onPress('photoSale')}
-        />
-      )}
-      <View style={styles.nextAction}>
-        <NextActionButton {...buttonProps} />
+    <TapGuard isActive={hasActionJustChanged}>
+      <View style={styles.footer}>
+        {hasCameraShortcut && (
+          <IconButton
+            icon="camera-plus-outline"
+            label={t('actions.photoSale')}
+            color={foreground}
+            disabled={buttonProps.isDisabled}
+            style={[styles.cameraButton, { backgroundColor: background }]}
+            onPress={() => buttonProps.onPress('photoSale')}
+          />
+        )}
+        <View style={styles.nextAction}>
+          <NextActionButton {...buttonProps} />
+        </View>
       </View>
-    </View>
+    </TapGuard>
   );
 }
 

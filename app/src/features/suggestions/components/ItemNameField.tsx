@@ -21,7 +21,6 @@ interface ItemNameFieldProps<
   suggestions?: ItemOption[];
   /** Shown instead of an empty list of suggestions. */
   suggestionFallback?: ReactNode;
-  areOptionsDisabled?: boolean;
   placeholder?: string;
   autoFocus?: boolean;
   leading?: ReactNode;
@@ -36,7 +35,6 @@ export function ItemNameField<Values extends FieldValues, Output>({
   knownItems,
   suggestions = [],
   suggestionFallback,
-  areOptionsDisabled = false,
   leading,
   trailing,
   onChoose,
@@ -77,7 +75,6 @@ export function ItemNameField<Values extends FieldValues, Output>({
             key={option.itemName}
             option={option}
             isSelected={!isTyping && option.itemName === itemName}
-            isDisabled={areOptionsDisabled}
             onPress={() => chooseOption(option)}
           />
         ))}

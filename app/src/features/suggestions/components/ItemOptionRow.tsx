@@ -11,7 +11,6 @@ import type { ItemOption } from '../knownItems';
 interface ItemOptionRowProps {
   option: ItemOption;
   isSelected: boolean;
-  isDisabled: boolean;
   onPress(): void;
 }
 
@@ -19,7 +18,6 @@ interface ItemOptionRowProps {
 export function ItemOptionRow({
   option,
   isSelected,
-  isDisabled,
   onPress,
 }: ItemOptionRowProps): ReactElement {
   const { itemName, examplePhotoKey, lastPrice } = option;
@@ -29,7 +27,6 @@ export function ItemOptionRow({
   return (
     <Touchable
       aria-selected={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -7,6 +7,8 @@ import {
   GroupedList,
   Notice,
   ScreenLayout,
+  TapGuard,
+  useHasJustChanged,
 } from '@kulis/app/src/components';
 import { useDescribedDrafts } from '@kulis/app/src/hooks/useDescribedDrafts';
 import {
@@ -51,6 +53,10 @@ export function PendingChangesScreen(): ReactElement {
   const unsent = summarizeUnsent(
     countUnsentWrites(queuedWrites.filter(write => !blockedWrites.has(write))),
   );
+  const failedItems = [...uneditableSales, ...failedWrites];
+  const haveCardsJustMoved = useHasJustChanged(
+    failedItems.map(item => item.id).join(),
+  );
 
   function sendNow(): void {
     connectionMonitor.probeApi();
@@ -82,45 +88,47 @@ export function PendingChangesScreen(): ReactElement {
         ) : null
       }
     >
-      <GroupedList<UneditableSale | DraftGroup | PendingWrite>
-        groups={[
-          {
-            key: 'failed',
-            title: t('failedHeading'),
-            items: [...uneditableSales, ...failedWrites],
-          },
-          {
-            key: 'unfinished',
-            title: t('unfinishedHeading'),
-            items: draftGroups,
-          },
-          {
-            key: 'queued',
-            title: t('waitingHeading'),
-            items: omitAttachedUploads(queuedWrites),
-          },
-        ]}
-        renderItem={renderItem}
-        header={
-          unsent ? (
-            <Notice
-              tone={isOnline ? 'blue' : 'amber'}
-              icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
-              message={t(isOnline ? 'sendingMessage' : 'offlineMessage', {
-                unsent,
-              })}
+      <TapGuard isActive={haveCardsJustMoved}>
+        <GroupedList<UneditableSale | DraftGroup | PendingWrite>
+          groups={[
+            {
+              key: 'failed',
+              title: t('failedHeading'),
+              items: failedItems,
+            },
+            {
+              key: 'unfinished',
+              title: t('unfinishedHeading'),
+              items: draftGroups,
+            },
+            {
+              key: 'queued',
+              title: t('waitingHeading'),
+              items: omitAttachedUploads(queuedWrites),
+            },
+          ]}
+          renderItem={renderItem}
+          header={
+            unsent ? (
+              <Notice
+                tone={isOnline ? 'blue' : 'amber'}
+                icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
+                message={t(isOnline ? 'sendingMessage' : 'offlineMessage', {
+                  unsent,
+                })}
+              />
+            ) : null
+          }
+          emptyState={
+            <EmptyState
+              icon="cloud-check-outline"
+              tone="green"
+              title={t('allSent')}
+              message={t('allSentMessage')}
             />
-          ) : null
-        }
-        emptyState={
-          <EmptyState
-            icon="cloud-check-outline"
-            tone="green"
-            title={t('allSent')}
-            message={t('allSentMessage')}
-          />
-        }
-      />
+          }
+        />
+      </TapGuard>
     </ScreenLayout>
   );
 }
