@@ -1,4 +1,5 @@
 import type { User } from '../accounts/accounts';
+import { RequestError } from '../common/requestError';
 import type { SaleHeader } from './sales';
 
 /** Changing one of these fields of an approved sale moves its amount in the summary. */
@@ -14,4 +15,14 @@ export function canAffectSummary(
   sale: Pick<SaleHeader, 'approvedAmount'>,
 ): boolean {
   return user.isManager || sale.approvedAmount === null;
+}
+
+/** On a phone it applies to a write queued before its author lost the role. */
+export function assertManager(user: Pick<User, 'isManager'>): void {
+  if (!user.isManager) {
+    throw new RequestError(
+      'manager_required',
+      'This route requires a manager account',
+    );
+  }
 }

@@ -15,7 +15,11 @@ import {
   type SaleChanges,
   type SaleInput,
 } from './saleInputs';
-import { canAffectSummary, SUMMARY_FIELDS } from './salePermissions';
+import {
+  assertManager,
+  canAffectSummary,
+  SUMMARY_FIELDS,
+} from './salePermissions';
 import type { SaleDetail, SaleState } from './sales';
 import {
   canDeleteSale,
@@ -163,9 +167,10 @@ export function applyQuoteSending<Sale extends SaleState>(
 export function applyApproval<Sale extends SaleState>(
   sale: Sale,
   input: ApprovalInput & Pick<SaleState, 'vatRate'>,
-  { now }: WriteOrigin,
+  { user, now }: WriteOrigin,
 ): Sale {
   const { approvedAmount, expectedApprovedAmount } = input;
+  assertManager(user);
   assertQuoteTotal(sale, input.expectedQuoteTotal);
   if (!isApprovedStatus(sale.status)) {
     return {

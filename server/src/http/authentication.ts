@@ -1,6 +1,6 @@
 import type { NextFunction, Request, RequestHandler, Response } from 'express';
 
-import { RequestError, type User } from '@kulis/domain';
+import { assertManager, RequestError, type User } from '@kulis/domain';
 
 import type { ServerContext } from '../context';
 import { authenticateAccessToken } from '../features/accounts/sessionService';
@@ -48,11 +48,6 @@ export function requireManager(
   _response: Response,
   next: NextFunction,
 ): void {
-  if (!request.user.isManager) {
-    throw new RequestError(
-      'manager_required',
-      'This route requires a manager account',
-    );
-  }
+  assertManager(request.user);
   next();
 }

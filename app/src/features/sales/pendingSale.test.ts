@@ -49,7 +49,7 @@ function applyOperations(
   return applySaleWrites(
     sale,
     operations.map(operation => buildPendingWrite(operation)),
-    STAFF_USER,
+    { ...STAFF_USER, isManager: true },
   );
 }
 

@@ -122,9 +122,16 @@ function applySaleOperation(
         ? sale
         : applyReturnCheck(sale, operation.body, origin);
     case 'createInvoice':
-      return applyInvoice(sale, { ...operation.body, id: operation.invoiceId });
+      return applyInvoice(
+        sale,
+        { ...operation.body, id: operation.invoiceId },
+        origin,
+      );
     case 'updateInvoice':
-      return { ...sale, invoice: applyInvoiceChanges(sale, operation.body) };
+      return {
+        ...sale,
+        invoice: applyInvoiceChanges(sale, operation.body, origin),
+      };
     default:
       return applyLineOperation(sale, operation);
   }

@@ -21,10 +21,14 @@ export async function createInvoice(
   input: InvoiceInput,
 ): Promise<SaleWriteResponse> {
   const sale = await lockSale(write.client, saleId);
-  const { invoice, ...invoicedSale } = applyInvoice(sale, {
-    ...input,
-    id: input.id ?? randomUUID(),
-  });
+  const { invoice, ...invoicedSale } = applyInvoice(
+    sale,
+    {
+      ...input,
+      id: input.id ?? randomUUID(),
+    },
+    write,
+  );
   await assertMediaKind(write.client, 'pdf', { pdfKey: input.pdfKey });
   await insertInvoice(write.client, invoice);
   const header = await saveSaleChange(write, sale, invoicedSale, {
@@ -44,6 +48,7 @@ export async function correctInvoice(
   const invoice = applyInvoiceChanges(
     { id: saleId, invoice: storedInvoice },
     changes,
+    write,
   );
   if (invoice === storedInvoice) {
     return { ...sale, invoice };

@@ -11,22 +11,6 @@ import {
 
 import type { Database } from '../../db/pool';
 
-/** Selects a SaleHeader from a relation named sales. */
-export const SALE_HEADER_COLUMNS = `
-  sales.id, sales.sale_number AS "saleNumber", sales.version, sales.status,
-  sales.firm_id AS "firmId", (SELECT name FROM firms WHERE firms.id = sales.firm_id) AS "firmName",
-  sales.warehouse_id AS "warehouseId",
-  (SELECT name FROM warehouses WHERE warehouses.id = sales.warehouse_id) AS "warehouseName",
-  sales.project_name AS "projectName", sales.contact_name AS "contactName",
-  sales.delivery_address AS "deliveryAddress", sales.delivery_date AS "deliveryDate",
-  sales.return_due_date AS "returnDueDate", sales.line_count AS "lineCount",
-  sales.cover_photo_key AS "coverPhotoKey", sales.quote_total AS "quoteTotal",
-  sales.approved_amount AS "approvedAmount", sales.vat_rate AS "vatRate", 'TRY' AS currency,
-  sales.parent_sale_id AS "parentSaleId", sales.follow_up_kind AS "followUpKind",
-  sales.quote_sent_at AS "quoteSentAt", sales.is_quote_outdated AS "isQuoteOutdated",
-  sales.approved_at AS "approvedAt", sales.dispatched_at AS "dispatchedAt", sales.returned_at AS "returnedAt",
-  sales.created_by AS "createdBy", sales.created_at AS "createdAt", sales.updated_at AS "updatedAt"`;
-
 /** These are set at creation, joined, or maintained by SQL. */
 type ReadOnlyField =
   | 'id'
@@ -69,6 +53,18 @@ const COLUMNS_BY_FIELD: Record<WritableField, string> = {
 };
 const WRITABLE_FIELDS = Object.keys(COLUMNS_BY_FIELD) as WritableField[];
 const WRITABLE_COLUMNS = Object.values(COLUMNS_BY_FIELD).join(', ');
+const WRITABLE_SELECTIONS = WRITABLE_FIELDS.map(
+  field => `sales.${COLUMNS_BY_FIELD[field]} AS "${field}"`,
+).join(', ');
+
+/** Selects a SaleHeader from a relation named sales. */
+export const SALE_HEADER_COLUMNS = `
+  sales.id, sales.sale_number AS "saleNumber", sales.version, ${WRITABLE_SELECTIONS},
+  (SELECT name FROM firms WHERE firms.id = sales.firm_id) AS "firmName",
+  (SELECT name FROM warehouses WHERE warehouses.id = sales.warehouse_id) AS "warehouseName",
+  sales.cover_photo_key AS "coverPhotoKey", 'TRY' AS currency,
+  sales.parent_sale_id AS "parentSaleId", sales.follow_up_kind AS "followUpKind",
+  sales.created_by AS "createdBy", sales.created_at AS "createdAt", sales.updated_at AS "updatedAt"`;
 
 /** Returns "$3, $4, …" for WRITABLE_COLUMNS when firstNumber is 3. */
 function listWritableParameters(firstNumber: number): string {
