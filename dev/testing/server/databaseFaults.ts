@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
 import type { Pool, PoolClient } from 'pg';
 import type { Response, Test } from 'supertest';
@@ -17,6 +17,8 @@ export interface DatabaseProxy {
   /** Drops every connection and rejects new ones. */
   stop(): Promise<void>;
   restart(): Promise<void>;
+  /** Keeps accepting connections, and forwards nothing more to PostgreSQL. */
+  freeze(): void;
 }
 
 /** Starts a TCP proxy on loopback, so that a test can cause an outage without stopping PostgreSQL. */
@@ -25,10 +27,15 @@ export async function startDatabaseProxy(
 ): Promise<DatabaseProxy> {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set<Socket>();
+  let isFrozen = false;
   const proxy = createServer(socket => {
     sockets.add(socket);
     const upstream = connect(Number(port || DEFAULT_POSTGRES_PORT), hostname);
-    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+    const filter = new Transform({
+      transform: (chunk, _encoding, callback) =>
+        callback(null, isFrozen ? undefined : chunk),
+    });
+    pipeline(socket, filter, upstream, socket, () => sockets.delete(socket));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
@@ -43,6 +50,9 @@ export async function startDatabaseProxy(
     },
     async restart() {
       await once(proxy.listen(proxyPort, '127.0.0.1'), 'listening');
+    },
+    freeze() {
+      isFrozen = true;
     },
   };
 }

@@ -7,9 +7,12 @@ import type { Logger } from 'pino';
  */
 export type Database = Pool | PoolClient;
 
+export const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** The app's request timeout: no phone waits for a later result. Includes the time spent waiting for locks. */
 const STATEMENT_TIMEOUT_MS = 15_000;
+/** Enforced by pg: a frozen PostgreSQL never reports its statement timeout. */
+const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2000;
 /** Releases the locks of a server that lost power or its network inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -27,8 +30,10 @@ function createTypeParsers(): TypeOverrides {
 export function createPool(databaseUrl: string, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
+    max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Without TCP keep-alive, a query to a host that lost power would hold its connection forever.
     keepAlive: true,

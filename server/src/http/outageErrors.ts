@@ -22,9 +22,9 @@ const UNAVAILABLE_SQLSTATE_PREFIXES = [
   '57P', // Shutdown, crash or start-up
 ];
 
-// pg reports a lost connection and a pool timeout with a message and no code.
+// pg reports a lost connection and its own timeouts with a message and no code.
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|timeout expired)/;
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|timeout expired|Query read timeout)/;
 
 export function isDiskFullError({ code = '' }: NodeJS.ErrnoException): boolean {
   return DISK_FULL_CODES.includes(code);

@@ -65,3 +65,16 @@ test('after the outage the same process accepts the interrupted write', async ()
 
   await postFirm().expect(201);
 });
+
+test('/health gets 503 while PostgreSQL is frozen', async () => {
+  proxy.freeze();
+
+  await server.anonymousClient.get('/health').expect(503, UNAVAILABLE_BODY);
+});
+
+test('a query on an open connection gets 503 while PostgreSQL is frozen', async () => {
+  await server.staffClient.get('/sales');
+  proxy.freeze();
+
+  await server.staffClient.get('/sales').expect(503, UNAVAILABLE_BODY);
+});

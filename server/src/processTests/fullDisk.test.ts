@@ -56,3 +56,14 @@ test('the same upload succeeds once there is space', async () => {
     .get(`/media/${KEY}`)
     .expect('Content-Length', '2000');
 });
+
+test('/health reports a full disk', async () => {
+  await server.anonymousClient.get('/health').expect(507);
+});
+
+test('/health recovers once there is space', async () => {
+  await server.anonymousClient.get('/health');
+  await rm(markerPath);
+
+  await server.anonymousClient.get('/health').expect(204);
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -10,6 +11,8 @@ export const MARKER_FILE_NAME = 'installation-id';
 const SHARD_NAME_PATTERN = /^[0-9a-f]{2}$/;
 /** Far longer than any write, because another server may be writing to the same directory. */
 const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+/** About the size of a photo from the app. */
+const PROBE_CONTENT = Buffer.alloc(256 * 1024);
 
 /** The media files of one installation, in MEDIA_DIRECTORY or in a backup. */
 export class MediaStore {
@@ -59,6 +62,17 @@ export class MediaStore {
         'media_unavailable',
         'MEDIA_DIRECTORY is unmounted or belongs to another database',
       );
+    }
+  }
+
+  /** Writes and deletes a file, because the free space alone reveals neither a quota nor a read-only mount. */
+  async assertWritable(): Promise<void> {
+    await this.assertAvailable();
+    const probePath = path.join(this.temporaryDirectory, randomUUID());
+    try {
+      await fs.writeFile(probePath, PROBE_CONTENT);
+    } finally {
+      await fs.rm(probePath, { force: true });
     }
   }
 
