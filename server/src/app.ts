@@ -6,6 +6,7 @@ import { API_MARKER_HEADER, RequestError } from '@kulis/domain';
 import type { ServerContext } from './context';
 import { createErrorHandler } from './http/errorHandler';
 import { parseJsonBody } from './http/jsonBody';
+import { limitPoolBacklog } from './http/poolBacklog';
 import { createRequestLog } from './http/requestLog';
 import { registerRoutes } from './routes';
 
@@ -23,6 +24,7 @@ export function createApp(context: ServerContext): Express {
     response.setHeader(API_MARKER_HEADER, '1');
     next();
   });
+  app.use(limitPoolBacklog(context.pool));
   app.use(parseJsonBody);
 
   registerRoutes(app.router, context);

@@ -6,6 +6,7 @@ import { getBusinessDate, type IsoDate } from '@kulis/domain';
 import type { DocumentRenderer } from './features/documents/documentRenderer';
 import type { MediaStore } from './features/media/mediaStore';
 import type { SuggestionService } from './features/suggestions/suggestionService';
+import type { RequestQueues } from './http/requestQueues';
 
 export interface Clock {
   getNow(): Date;
@@ -19,6 +20,7 @@ export interface ServerContext {
   mediaStore: MediaStore;
   suggestionService: SuggestionService;
   documentRenderer: DocumentRenderer;
+  queues: RequestQueues;
   clock: Clock;
   logger: Logger;
   businessTimeZone: string;

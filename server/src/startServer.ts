@@ -11,6 +11,7 @@ import { createPool } from './db/pool';
 import { createDocumentRenderer } from './features/documents/documentRenderer';
 import { openMediaStore } from './features/media/mediaDirectory';
 import type { SuggestionService } from './features/suggestions/suggestionService';
+import { createRequestQueues } from './http/requestQueues';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CONNECTION_POLL_MS = 50;
@@ -42,6 +43,7 @@ export async function startServer(
     mediaStore,
     suggestionService: createSuggestionService({ pool, mediaStore, logger }),
     documentRenderer: createDocumentRenderer(logger),
+    queues: createRequestQueues(),
     clock,
     logger,
     businessTimeZone: config.BUSINESS_TIME_ZONE,

@@ -9,8 +9,10 @@ import {
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
+import { createDisconnectSignal } from '../../http/disconnectSignal';
 import { getIdempotencyKey } from '../../http/idempotency';
 import { getIdParameter, parseInput } from '../../http/input';
+import { acquireTransferSlot } from '../../http/transferSlot';
 import { runWrite } from '../../http/write';
 import { readIntactFile } from './integrity';
 import { parseMultipartFile } from './multipart';
@@ -22,12 +24,18 @@ export function registerMediaRoutes(
   router: Router,
   context: ServerContext,
 ): void {
-  router.post('/media', parseMultipartFile, async (request, response) => {
+  router.post('/media', async (request, response) => {
+    await acquireTransferSlot(context.queues.uploads, response);
+    await parseMultipartFile(request, response);
     if (!request.file) {
       throw createValidationError({ file: 'required' });
     }
     const key = getIdempotencyKey(request) ?? randomUUID();
-    const file = await inspectUpload(request.file);
+    const file = await inspectUpload(
+      request.file,
+      context.queues,
+      createDisconnectSignal(response),
+    );
     // runWrite answers a repeated upload from its idempotency record, without calling storeMedia.
     await repairMedia(context.pool, context.mediaStore, key, file);
     await runWrite(context, request, write =>
@@ -45,6 +53,9 @@ export function registerMediaRoutes(
     const media = await findMedia(context.pool, key);
     if (!media || (size === 'thumbnail' && media.kind !== 'photo')) {
       throw new RequestError('not_found', `Media ${key} has no ${size} file`);
+    }
+    if (size === 'original') {
+      await acquireTransferSlot(context.queues.downloads, response);
     }
     const content = await readIntactFile(context.mediaStore, media, size);
     if (!content) {

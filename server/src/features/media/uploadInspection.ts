@@ -1,17 +1,27 @@
 import type { Express } from 'express';
 import sharp from 'sharp';
 
-import { hasPdfSignature, MAX_PHOTO_PIXELS, RequestError } from '@kulis/domain';
+import {
+  hasPdfSignature,
+  MAX_PHOTO_PIXELS,
+  PHOTO_LONG_EDGE_PIXELS,
+  RequestError,
+} from '@kulis/domain';
 
+import type { RequestQueues } from '../../http/requestQueues';
 import type { MediaFile } from './service';
 
 const THUMBNAIL_EDGE_PIXELS = 320;
 const THUMBNAIL_QUALITY = 72;
+/** The app's photos are smaller, so they never wait for a large one. */
+const LARGE_PHOTO_PIXELS = 2 * PHOTO_LONG_EDGE_PIXELS ** 2;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 
 /** Identifies an upload by its content. The file name and declared type only select the error message. */
 export async function inspectUpload(
   file: Express.Multer.File,
+  queues: RequestQueues,
+  signal: AbortSignal,
 ): Promise<MediaFile> {
   const content = file.buffer;
   if (content.length === 0) {
@@ -29,10 +39,14 @@ export async function inspectUpload(
       'file is declared as a PDF, but its content is not a PDF',
     );
   }
-  return inspectPhoto(content);
+  return inspectPhoto(content, queues, signal);
 }
 
-async function inspectPhoto(content: Buffer): Promise<MediaFile> {
+async function inspectPhoto(
+  content: Buffer,
+  queues: RequestQueues,
+  signal: AbortSignal,
+): Promise<MediaFile> {
   const { format, width, height } = await sharp(content, {
     limitInputPixels: false,
   })
@@ -50,11 +64,17 @@ async function inspectPhoto(content: Buffer): Promise<MediaFile> {
       `file has ${width} × ${height} pixels; the limit is 50 megapixels`,
     );
   }
+  const queue =
+    width * height > LARGE_PHOTO_PIXELS
+      ? queues.largePhotoDecodes
+      : queues.photoDecodes;
   // Metadata alone does not prove that the pixels decode; creating the thumbnail does.
-  const thumbnail = await sharp(content, {
-    autoOrient: true,
-    failOn: 'truncated',
-  })
+  const thumbnail = await queue.runTask(signal, () => createThumbnail(content));
+  return { kind: 'photo', contentType: `image/${format}`, content, thumbnail };
+}
+
+function createThumbnail(content: Buffer): Promise<Buffer> {
+  return sharp(content, { autoOrient: true, failOn: 'truncated' })
     .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
@@ -63,7 +83,6 @@ async function inspectPhoto(content: Buffer): Promise<MediaFile> {
     .jpeg({ quality: THUMBNAIL_QUALITY })
     .toBuffer()
     .catch(rejectUndecodableFile);
-  return { kind: 'photo', contentType: `image/${format}`, content, thumbnail };
 }
 
 function rejectUndecodableFile(): never {

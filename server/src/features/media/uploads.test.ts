@@ -133,6 +133,18 @@ test('a request without a file names the field', async () => {
   expect(response.body.fieldErrors).toEqual({ file: 'required' });
 });
 
+test('a text field beside the file is ignored', async () => {
+  await uploadFile(createPdfBytes(), 'invoice.pdf')
+    .field('note', 'none')
+    .expect(201);
+});
+
+test('text fields with nested names are malformed', async () => {
+  await uploadFile(createPdfBytes(), 'invoice.pdf')
+    .field({ 'a[4294967294]': '1', 'a[b]': '1' })
+    .expect(400);
+});
+
 test('a file in another field is malformed', async () => {
   await server.staffClient
     .post('/media')

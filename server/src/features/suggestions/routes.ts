@@ -1,4 +1,4 @@
-import type { Router } from 'express';
+import type { Response, Router } from 'express';
 
 import {
   itemNameRequestSchema,
@@ -8,6 +8,7 @@ import {
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
+import { createDisconnectSignal } from '../../http/disconnectSignal';
 import { parseInput } from '../../http/input';
 import { assertMediaKind } from '../media/service';
 import { getSaleHeader } from '../sales/repository';
@@ -15,8 +16,15 @@ import { listKnownItems } from './knownItems';
 
 export function registerSuggestionRoutes(
   router: Router,
-  { pool, suggestionService }: ServerContext,
+  { pool, queues, suggestionService }: ServerContext,
 ): void {
+  function runLookup<Result>(
+    response: Response,
+    lookup: () => Promise<Result>,
+  ): Promise<Result> {
+    return queues.suggestions.runTask(createDisconnectSignal(response), lookup);
+  }
+
   router.get('/known-items', async (request, response) => {
     const { firmId } = parseInput(knownItemsQuerySchema, request.query);
     response.json({ items: await listKnownItems(pool, firmId) });
@@ -25,7 +33,9 @@ export function registerSuggestionRoutes(
   router.post('/suggest/item-name', async (request, response) => {
     const input = parseInput(itemNameRequestSchema, request.body);
     await assertMediaKind(pool, 'photo', { photoKey: input.photoKey });
-    const suggestions = await suggestionService.suggestItems(input);
+    const suggestions = await runLookup(response, () =>
+      suggestionService.suggestItems(input),
+    );
     response.json({
       suggestedNames: suggestions.map(suggestion => suggestion.itemName),
       suggestions,
@@ -36,12 +46,20 @@ export function registerSuggestionRoutes(
     const input = parseInput(returnMatchRequestSchema, request.body);
     await assertMediaKind(pool, 'photo', { photoKey: input.photoKey });
     await getSaleHeader(pool, input.saleId);
-    response.json(await suggestionService.matchReturnPhoto(input));
+    response.json(
+      await runLookup(response, () =>
+        suggestionService.matchReturnPhoto(input),
+      ),
+    );
   });
 
   router.post('/suggest/sales-by-photo', async (request, response) => {
     const { photoKey } = parseInput(photoSearchRequestSchema, request.body);
     await assertMediaKind(pool, 'photo', { photoKey });
-    response.json(await suggestionService.findSalesByPhoto(photoKey));
+    response.json(
+      await runLookup(response, () =>
+        suggestionService.findSalesByPhoto(photoKey),
+      ),
+    );
   });
 }

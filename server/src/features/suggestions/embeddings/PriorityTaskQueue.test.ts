@@ -55,3 +55,22 @@ test('a key whose task failed can run again', async () => {
 
   expect(await queue.enqueueTask('a', 'request')).toBe('done');
 });
+
+test.each([
+  ['upload', 'rejected'],
+  ['request', 'fulfilled'],
+] as const)(
+  'behind 1,000 tasks, one of priority %s is %s',
+  async (priority, status) => {
+    const queue = new PriorityTaskQueue(async key => key);
+    for (let index = 0; index < 1000; index++) {
+      void queue.enqueueTask(String(index), 'upload');
+    }
+
+    const [outcome] = await Promise.allSettled([
+      queue.enqueueTask('a', priority),
+    ]);
+
+    expect(outcome.status).toBe(status);
+  },
+);

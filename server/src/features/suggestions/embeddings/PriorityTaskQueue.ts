@@ -2,6 +2,9 @@
 const PRIORITIES = ['request', 'upload', 'backlog'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
+/** Limits only uploads: requests have their own queue, and the backlog job adds one task at a time. */
+const MAX_TASK_COUNT = 1000;
+
 interface Task<Result> {
   key: string;
   priorities: Set<Priority>;
@@ -16,6 +19,11 @@ export class PriorityTaskQueue<Result> {
   constructor(private readonly runTask: (key: string) => Promise<Result>) {}
 
   enqueueTask(key: string, priority: Priority): Promise<Result> {
+    if (priority === 'upload' && this.tasks.size >= MAX_TASK_COUNT) {
+      return Promise.reject(
+        new Error(`The task queue is full at ${MAX_TASK_COUNT} tasks`),
+      );
+    }
     return new Promise((resolve, reject) => {
       const task: Task<Result> = this.tasks.get(key) ?? {
         key,

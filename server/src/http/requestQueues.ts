@@ -1,0 +1,65 @@
+import { POOL_SIZE } from '../db/pool';
+import { KeyedRequestQueue, RequestQueue } from './RequestQueue';
+
+/** The limits on one server's concurrent work. Documents have theirs in documentRenderer. */
+export interface RequestQueues {
+  /** Writes can wait for locks, so they get only half of the database connections. */
+  writes: RequestQueue;
+  /** Writes to one record: one holds its lock, one waits for it, and the rest wait without a connection. */
+  recordWrites: KeyedRequestQueue;
+  /** Each upload holds its file in memory. */
+  uploads: RequestQueue;
+  /** Each download holds its file in memory. Thumbnails are too small to count. */
+  downloads: RequestQueue;
+  /** Decoding shares libuv's four threads with file access and password hashing. */
+  photoDecodes: RequestQueue;
+  /** Decoding one progressive 50-megapixel JPEG takes up to 400 MB. */
+  largePhotoDecodes: RequestQueue;
+  passwordChecks: RequestQueue;
+  suggestions: RequestQueue;
+}
+
+export function createRequestQueues(): RequestQueues {
+  return {
+    writes: new RequestQueue({
+      name: 'write',
+      concurrency: POOL_SIZE / 2,
+      maxWaitingCount: 256,
+    }),
+    recordWrites: new KeyedRequestQueue({
+      name: 'record write',
+      concurrency: 2,
+      maxWaitingCount: 128,
+    }),
+    uploads: new RequestQueue({
+      name: 'upload',
+      concurrency: 16,
+      maxWaitingCount: 128,
+    }),
+    downloads: new RequestQueue({
+      name: 'download',
+      concurrency: 16,
+      maxWaitingCount: 128,
+    }),
+    photoDecodes: new RequestQueue({
+      name: 'photo',
+      concurrency: 2,
+      maxWaitingCount: 16,
+    }),
+    largePhotoDecodes: new RequestQueue({
+      name: 'large photo',
+      concurrency: 1,
+      maxWaitingCount: 7,
+    }),
+    passwordChecks: new RequestQueue({
+      name: 'password',
+      concurrency: 2,
+      maxWaitingCount: 128,
+    }),
+    suggestions: new RequestQueue({
+      name: 'suggestion',
+      concurrency: 4,
+      maxWaitingCount: 32,
+    }),
+  };
+}
