@@ -1,4 +1,7 @@
-import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
 import { interruptRequest } from '@kulis/dev/testing/server/databaseFaults';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
@@ -19,6 +22,22 @@ async function overlapRequests(table, firstRequest, secondRequest) {
     return waitUntil(async () => (await countBlockedBackends()) === 2);
   });
   return Promise.all([firstRequest, secondRequest]);
+}
+
+function createFollowUp({
+  id,
+  firmId,
+  warehouseId,
+  projectName,
+  deliveryDate,
+}) {
+  return server.staffClient.post('/sales').send({
+    firmId,
+    warehouseId,
+    projectName,
+    deliveryDate,
+    followUp: { parentSaleId: id, kind: 'RentAgain' },
+  });
 }
 
 test('a write that waited for the lock of a sale reads the firm created meanwhile', async () => {
@@ -50,4 +69,19 @@ test('pricing a follow-up while its parent is deleted does not deadlock', async 
   );
 
   expect(responses.map(response => response.status)).toEqual([200, 204]);
+});
+
+test('a deletion that waited for a new follow-up updates that follow-up too', async () => {
+  const parent = await createTestSale(server);
+
+  const [creation] = await overlapRequests(
+    'sale_events',
+    createFollowUp(parent),
+    server.staffClient.delete(`/sales/${parent.id}`),
+  );
+
+  expect(await fetchSale(server, creation.body.id)).toMatchObject({
+    parentSaleId: null,
+    version: 2,
+  });
 });
