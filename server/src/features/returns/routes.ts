@@ -5,6 +5,7 @@ import { returnCheckInputSchema } from '@kulis/domain';
 import type { ServerContext } from '../../context';
 import { getIdParameter, parseInput } from '../../http/input';
 import { runWrite } from '../../http/write';
+import { createReturnResponseCodec } from './idempotencyRecord';
 import { saveReturnCheck } from './service';
 
 export function registerReturnRoutes(
@@ -15,8 +16,11 @@ export function registerReturnRoutes(
     const saleId = getIdParameter(request, 'saleId');
     const input = parseInput(returnCheckInputSchema, request.body);
     response.json(
-      await runWrite(context, request, write =>
-        saveReturnCheck(write, saleId, input),
+      await runWrite(
+        context,
+        request,
+        write => saveReturnCheck(write, saleId, input),
+        createReturnResponseCodec(input),
       ),
     );
   });
