@@ -14,6 +14,8 @@ const en: Record<ErrorStringKey, string> = {
   disabled: 'Account disabled, contact your manager',
   password_change_required:
     'Your password was reset. Sign in with the temporary password.',
+  temporary_password_expired:
+    'Your temporary password has expired after 7 days. Ask your manager for a new one.',
   manager_required: 'Only a manager can do this.',
   not_found: 'This record has been deleted.',
   sale_not_found: 'This sale has been deleted.',
@@ -74,6 +76,8 @@ const tr: typeof en = {
     'Oturumunuzun süresi doldu. Yeniden giriş yapın; girdikleriniz kaybolmadı.',
   disabled: 'Hesap kapatılmış, yöneticinize başvurun',
   password_change_required: 'Şifreniz sıfırlandı. Geçici şifreyle giriş yapın.',
+  temporary_password_expired:
+    'Geçici şifrenizin 7 günlük süresi doldu. Yöneticinizden yeni bir şifre isteyin.',
   manager_required: 'Bunu yalnızca bir yönetici yapabilir.',
   not_found: 'Bu kayıt silinmiş.',
   sale_not_found: 'Bu satış silinmiş.',

@@ -9,6 +9,7 @@ export const ERROR_STATUSES = {
   unauthenticated: 401,
   disabled: 403,
   password_change_required: 403,
+  temporary_password_expired: 403,
   manager_required: 403,
   not_found: 404,
   sale_not_found: 404,

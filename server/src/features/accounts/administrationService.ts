@@ -11,10 +11,13 @@ import { deleteUserSessions } from './sessionRepository';
 import {
   findCredentials,
   insertUser,
+  type StoredPassword,
   updateActiveFlag,
   updateManagerFlag,
   updatePassword,
 } from './userRepository';
+
+const TEMPORARY_PASSWORD_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 const userInputSchema = z.object({
   username: nameSchema,
@@ -26,17 +29,14 @@ const userInputSchema = z.object({
 export async function createUser(
   pool: Pool,
   input: z.input<typeof userInputSchema>,
+  now = new Date(),
 ): Promise<string> {
   const user = parseInput(userInputSchema, input);
   if (await findCredentials(pool, user.username)) {
     throw new Error(`Account ${user.username} already exists`);
   }
-  const password = generateTemporaryPassword();
-  await insertUser(pool, {
-    ...user,
-    passwordHash: await hashPassword(password),
-    mustChangePassword: true,
-  });
+  const { password, storedPassword } = await createTemporaryPassword(now);
+  await insertUser(pool, { ...user, ...storedPassword });
   return password;
 }
 
@@ -44,15 +44,12 @@ export async function createUser(
 export async function resetPassword(
   pool: Pool,
   username: string,
+  now = new Date(),
 ): Promise<string> {
   const userId = await getUserId(pool, username);
-  const password = generateTemporaryPassword();
-  const passwordHash = await hashPassword(password);
+  const { password, storedPassword } = await createTemporaryPassword(now);
   await runTransaction(pool, async client => {
-    await updatePassword(client, userId, {
-      passwordHash,
-      mustChangePassword: true,
-    });
+    await updatePassword(client, userId, storedPassword);
     await deleteUserSessions(client, userId);
     await clearAccountRateLimits(client, username);
   });
@@ -81,6 +78,22 @@ export async function setManagerFlag(
   isManager: boolean,
 ): Promise<void> {
   await updateManagerFlag(pool, await getUserId(pool, username), isManager);
+}
+
+async function createTemporaryPassword(
+  now: Date,
+): Promise<{ password: string; storedPassword: StoredPassword }> {
+  const password = generateTemporaryPassword();
+  return {
+    password,
+    storedPassword: {
+      passwordHash: await hashPassword(password),
+      mustChangePassword: true,
+      temporaryPasswordExpiresAt: new Date(
+        now.getTime() + TEMPORARY_PASSWORD_LIFETIME_MS,
+      ),
+    },
+  };
 }
 
 async function getUserId(pool: Pool, username: string): Promise<string> {

@@ -122,3 +122,46 @@ describe('behind one proxy', () => {
       .expect(429);
   });
 });
+
+describe('after a password reset, at a blocked address', () => {
+  const server = setUpTestServer();
+  let password;
+
+  async function replacePassword() {
+    const { body } = await logIn(server, 'staff', password);
+    return server.anonymousClient
+      .post('/auth/change-password')
+      .auth(body.accessToken, { type: 'bearer' })
+      .send({ currentPassword: password, newPassword: 'my own password' });
+  }
+
+  beforeEach(async () => {
+    await failLogins(server, 1, 'manager');
+    await server.context.pool.query(
+      "UPDATE rate_limits SET points = 100 WHERE starts_with(key, 'address')",
+    );
+    password = await resetPassword(server.context.pool, 'staff');
+  });
+
+  test('the user can replace the temporary password', async () => {
+    expect((await replacePassword()).status).toBe(200);
+  });
+
+  test('the user can sign in with the new password', async () => {
+    await replacePassword();
+
+    await logIn(server, 'staff', 'my own password').expect(200);
+  });
+
+  test('ten failures still block the account', async () => {
+    await failLogins(server, 10);
+
+    await logIn(server, 'staff', password).expect(429);
+  });
+
+  test('other accounts stay blocked', async () => {
+    await replacePassword();
+
+    await logIn(server, 'manager').expect(429);
+  });
+});

@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 
 import type { Request } from 'express';
-import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { foldName, RequestError } from '@kulis/domain';
 
+import type { ServerContext } from '../../context';
 import type { Database } from '../../db/pool';
+import { findCredentials } from './userRepository';
 
 const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS = 10;
@@ -18,9 +19,9 @@ export class PasswordRateLimiter {
   private readonly accountLimiter: RateLimiterPostgres;
   private readonly addressLimiter: RateLimiterPostgres;
 
-  constructor(pool: Pool) {
+  constructor(private readonly context: ServerContext) {
     const options = {
-      storeClient: pool,
+      storeClient: context.pool,
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
@@ -48,9 +49,13 @@ export class PasswordRateLimiter {
     // The store rejects keys over 255 characters.
     const addressKey = hash('sha256', request.ip ?? '');
     const accountKey = `${hashUsername(username)}:${addressKey}`;
+    const isAddressLimited = !(await this.isRecentlyReset(username));
     try {
       await this.accountLimiter.consume(accountKey);
-      await this.addressLimiter.consume(addressKey);
+      // penalty counts like consume, but never rejects.
+      await (isAddressLimited
+        ? this.addressLimiter.consume(addressKey)
+        : this.addressLimiter.penalty(addressKey));
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;
@@ -69,6 +74,17 @@ export class PasswordRateLimiter {
       this.addressLimiter.reward(addressKey),
     ]);
     return result;
+  }
+
+  /**
+   * All staff share the warehouse's address, and a reset must let its user in whatever colleagues have typed.
+   * Only the account's own limit applies for the lifetime of its temporary password.
+   */
+  private async isRecentlyReset(username: string): Promise<boolean> {
+    const { pool, clock } = this.context;
+    const expiresAt = (await findCredentials(pool, username))
+      ?.temporaryPasswordExpiresAt;
+    return expiresAt ? clock.getNow() < new Date(expiresAt) : false;
   }
 }
 

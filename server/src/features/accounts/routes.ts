@@ -1,13 +1,15 @@
-import type { Router } from 'express';
+import type { Response, Router } from 'express';
 
 import {
   loginInputSchema,
   passwordChangeInputSchema,
   refreshTokenInputSchema,
+  type Session,
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
 import { requireAccessToken } from '../../http/authentication';
+import { createDisconnectSignal } from '../../http/disconnectSignal';
 import { parseInput } from '../../http/input';
 import { changePassword, logIn } from './loginService';
 import { PasswordRateLimiter } from './passwordRateLimiter';
@@ -18,12 +20,24 @@ export function registerAccountRoutes(
   router: Router,
   context: ServerContext,
 ): void {
-  const rateLimiter = new PasswordRateLimiter(context.pool);
+  const rateLimiter = new PasswordRateLimiter(context);
+
+  /** Queues first, so that server_busy does not count as a failed attempt. */
+  async function runPasswordAttempt(
+    response: Response,
+    username: string,
+    attempt: () => Promise<Session>,
+  ): Promise<Session> {
+    return context.queues.passwordChecks.runTask(
+      createDisconnectSignal(response),
+      () => rateLimiter.runAttempt(response.req, username, attempt),
+    );
+  }
 
   router.post('/auth/login', async (request, response) => {
     const input = parseInput(loginInputSchema, request.body);
     response.json(
-      await rateLimiter.runAttempt(request, input.username, () =>
+      await runPasswordAttempt(response, input.username, () =>
         logIn(context, input),
       ),
     );
@@ -41,7 +55,7 @@ export function registerAccountRoutes(
       const { user } = request;
       const input = parseInput(passwordChangeInputSchema, request.body);
       response.json(
-        await rateLimiter.runAttempt(request, user.username, () =>
+        await runPasswordAttempt(response, user.username, () =>
           changePassword(context, user, input),
         ),
       );

@@ -54,6 +54,53 @@ test('a refresh token stops working once its successor is used', async () => {
   await refreshTokens(server, session.refreshToken).expect(401);
 });
 
+test('replaying a refresh token whose successor was used ends the session', async () => {
+  const session = await startStaffSession();
+  const latestSession = await rotateTokens(await rotateTokens(session));
+
+  await refreshTokens(server, session.refreshToken);
+
+  await fetchSalesWithToken(server, latestSession.accessToken).expect(401);
+  await refreshTokens(server, latestSession.refreshToken).expect(401);
+});
+
+test('a replay leaves the other sessions of the user open', async () => {
+  const session = await startStaffSession();
+  await rotateTokens(await rotateTokens(session));
+
+  await refreshTokens(server, session.refreshToken);
+
+  await server.staffClient.get('/sales').expect(200);
+});
+
+test('two clients that both continue from one refresh token end the session', async () => {
+  const session = await startStaffSession();
+  const firstSuccessor = await rotateTokens(session);
+  const secondSuccessor = await rotateTokens(session);
+  const latestSession = await rotateTokens(firstSuccessor);
+
+  await refreshTokens(server, secondSuccessor.refreshToken).expect(401);
+
+  await refreshTokens(server, latestSession.refreshToken).expect(401);
+});
+
+test('an access token stops working once its successor is used', async () => {
+  const session = await startStaffSession();
+
+  await rotateTokens(await rotateTokens(session));
+
+  await fetchSalesWithToken(server, session.accessToken).expect(401);
+});
+
+test('a timed-out refresh that arrives after its retry signs nobody out', async () => {
+  const session = await startStaffSession();
+  const retriedSession = await rotateTokens(session);
+
+  await rotateTokens(session);
+
+  await refreshTokens(server, retriedSession.refreshToken).expect(200);
+});
+
 test('a refresh whose response was lost can be retried after 15 seconds', async () => {
   const session = await startStaffSession();
   await rotateTokens(session);
