@@ -44,6 +44,7 @@ const APP_FEATURES = [
 const SERVER_FEATURES = [
   'accounts',
   'media',
+  'backups',
   'health',
   'directory',
   'companyProfile',

@@ -1,4 +1,5 @@
 export * from './accounts/accounts';
+export * from './backups/backups';
 export * from './common/apiErrors';
 export * from './common/dates';
 export * from './common/fieldErrors';
