@@ -76,11 +76,10 @@ export class PhotoSuggestionService implements SuggestionService {
     });
   }
 
-  matchReturnPhoto({
-    photoKey,
-    saleId,
-    checkedSaleLineIds = [],
-  }: ReturnMatchRequest): Promise<ReturnMatch> {
+  matchReturnPhoto(
+    { photoKey, saleId, checkedSaleLineIds = [] }: ReturnMatchRequest,
+    signal?: AbortSignal,
+  ): Promise<ReturnMatch> {
     return this.runLookup(photoKey, async photo => {
       const lines = await selectPhotographedLines(
         this.context.pool,
@@ -89,6 +88,7 @@ export class PhotoSuggestionService implements SuggestionService {
       );
       const linePhotos = await this.embeddings.getEmbeddings(
         lines.map(line => line.photoKey),
+        signal,
       );
       return rankReturnLines(
         lines.map(line => {

@@ -20,9 +20,10 @@ export function registerSuggestionRoutes(
 ): void {
   function runLookup<Result>(
     response: Response,
-    lookup: () => Promise<Result>,
+    lookup: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
-    return queues.suggestions.runTask(createDisconnectSignal(response), lookup);
+    const signal = createDisconnectSignal(response);
+    return queues.suggestions.runTask(signal, () => lookup(signal));
   }
 
   router.get('/known-items', async (request, response) => {
@@ -47,8 +48,8 @@ export function registerSuggestionRoutes(
     await assertMediaKind(pool, 'photo', { photoKey: input.photoKey });
     await getSaleHeader(pool, input.saleId);
     response.json(
-      await runLookup(response, () =>
-        suggestionService.matchReturnPhoto(input),
+      await runLookup(response, signal =>
+        suggestionService.matchReturnPhoto(input, signal),
       ),
     );
   });

@@ -17,7 +17,11 @@ export interface SuggestionService {
   /** Starts background work on a new photo and returns at once. */
   notifyPhotoStored(photoKey: string): void;
   suggestItems(request: ItemNameRequest): Promise<ItemSuggestion[]>;
-  matchReturnPhoto(request: ReturnMatchRequest): Promise<ReturnMatch>;
+  /** Can embed every photo of the sale first; signal stops that. */
+  matchReturnPhoto(
+    request: ReturnMatchRequest,
+    signal?: AbortSignal,
+  ): Promise<ReturnMatch>;
   findSalesByPhoto(photoKey: string): Promise<PhotoSearchResult>;
   close(): Promise<void>;
 }

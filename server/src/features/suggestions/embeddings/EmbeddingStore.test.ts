@@ -1,6 +1,8 @@
 import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { FakePhotoEmbedder } from '@kulis/dev/testing/suggestions/FakePhotoEmbedder';
+import { waitForEmbedding } from '@kulis/dev/testing/suggestions/suggestionQueries';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { PhotoSuggestionService } from '../PhotoSuggestionService';
@@ -37,4 +39,31 @@ test('photos uploaded during a slow inference are all embedded afterwards, in or
   await waitUntil(async () => (await selectEmbeddedPhotoKeys()).length === 10);
 
   expect(await selectEmbeddedPhotoKeys()).toEqual(photoKeys);
+});
+
+test('an abandoned return match does not embed the photos of its sale', async () => {
+  const photoKey = await uploadTestPhoto(server);
+  const linePhotoKey = await uploadTestPhoto(server);
+  const sale = await createTestSale(server, {
+    lines: [
+      {
+        itemName: 'Cape',
+        quantity: 1,
+        unitPrice: '10',
+        photoKey: linePhotoKey,
+      },
+    ],
+  });
+  resumeInference();
+  await waitForEmbedding(server.context.pool, linePhotoKey);
+  await server.context.pool.query(
+    'DELETE FROM photo_embeddings WHERE photo_key = $1',
+    [linePhotoKey],
+  );
+
+  await server.context.suggestionService
+    .matchReturnPhoto({ photoKey, saleId: sale.id }, AbortSignal.abort())
+    .catch(() => undefined);
+
+  expect(await selectEmbeddedPhotoKeys()).toEqual([photoKey]);
 });

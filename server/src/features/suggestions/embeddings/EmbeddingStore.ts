@@ -42,6 +42,7 @@ export class EmbeddingStore {
   /** Like getEmbedding, by photo key. A photo that cannot be embedded maps to undefined. */
   async getEmbeddings(
     photoKeys: string[],
+    signal?: AbortSignal,
   ): Promise<Map<string, PhotoEmbedding | undefined>> {
     const embeddings = new Map<string, PhotoEmbedding | undefined>();
     for (const embedding of await this.getStoredEmbeddings(photoKeys)) {
@@ -49,6 +50,7 @@ export class EmbeddingStore {
     }
     // One at a time, so that another user's request does not wait for all of them.
     for (const photoKey of photoKeys.filter(key => !embeddings.has(key))) {
+      signal?.throwIfAborted();
       embeddings.set(photoKey, await this.tryEmbedPhoto(photoKey, 'request'));
     }
     return embeddings;
