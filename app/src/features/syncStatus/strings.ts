@@ -30,6 +30,7 @@ const en = {
   unknownReference:
     'The firm, warehouse, sale or file that it uses no longer exists.',
   discard: {
+    action: 'Discard',
     label: 'Discard {{subject}}',
     title: 'Discard “{{subject}}”?',
     orphansTitle: 'Discard {{unsent}}?',
@@ -98,8 +99,9 @@ const tr: typeof en = {
   unknownSale: 'Satış',
   unknownReference: 'Kullandığı firma, depo, satış ya da dosya artık yok.',
   discard: {
+    action: 'Değişikliği sil',
     label: 'Sil: {{subject}}',
-    title: '“{{subject}}” gönderilmeden silinsin mi?',
+    title: '“{{subject}}” değişikliği gönderilmeden silinsin mi?',
     orphansTitle: '{{unsent}} silinsin mi?',
     returnLines: 'Bu kontroldeki {{count}} kalemin hepsinin sonucu silinir.',
     irreversible: 'Bu işlem geri alınamaz.',

@@ -51,19 +51,23 @@ export function FailedWriteCard({
         ),
     });
   }
-  if (confirmedOperation) {
-    actions.push({
-      label: t('syncStatus:confirmation.action'),
-      onPress: () => confirmWrite(write, confirmedOperation, currentValues),
-    });
-  }
   if (canRetry) {
     actions.push({
       label: t('retry'),
       onPress: () => writeQueue.retryWrites([write.id]).catch(showError),
     });
   }
-  actions.push({ label: t('discard'), onPress: () => discardWrite(write) });
+  actions.push({
+    label: t('syncStatus:discard.action'),
+    onPress: () => discardWrite(write),
+  });
+  // Last, because overriding a colleague is never the recommended action.
+  if (confirmedOperation) {
+    actions.push({
+      label: t('syncStatus:confirmation.action'),
+      onPress: () => confirmWrite(write, confirmedOperation, currentValues),
+    });
+  }
 
   return (
     <>
