@@ -73,11 +73,14 @@ export function findUneditableSale(
     return null;
   }
 
-  // Before a rejection for this reason, a sendable write may be on the server already, with only its response lost.
+  // A sendable write that precedes the first such rejection may be on the server already, and is only replayed.
+  const rejectionIndex = saleWrites.findIndex(isClosedSaleRejection);
   const blockedWrites = findBlockedWrites(writes);
-  const unappliedWrites = saleWrites.some(isClosedSaleRejection)
-    ? saleWrites
-    : saleWrites.filter(write => blockedWrites.has(write));
+  const unappliedWrites = saleWrites.filter(
+    (write, index) =>
+      blockedWrites.has(write) ||
+      (rejectionIndex >= 0 && index > rejectionIndex),
+  );
   const orphanedWrites = unappliedWrites.filter(
     write =>
       isLineWrite(write) ||
