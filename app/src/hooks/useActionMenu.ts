@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,5 +62,9 @@ export function useActionMenu(): (
     }
   }, [requestedMenu]);
 
-  return (actions, title) => setRequestedMenu({ actions, title });
+  return (actions, title) => {
+    // Android's sheet is a plain view at the bottom of the window, which the keyboard would cover.
+    Keyboard.dismiss();
+    setRequestedMenu({ actions, title });
+  };
 }

@@ -8,6 +8,8 @@ import {
 
 import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 
+import { fakeKeyboard } from './keyboard';
+
 /** name matches the button's label or any one text inside it. Waits until the button is enabled. */
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(
@@ -36,6 +38,7 @@ export async function openTab(
 
 export async function typeText(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+  fakeKeyboard.isVisible = true;
 }
 
 export async function pickDate(

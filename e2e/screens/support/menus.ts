@@ -1,6 +1,8 @@
 import { ActionSheetIOS, Platform } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fakeKeyboard } from './keyboard';
+
 // iOS draws its action sheet outside React, so the call is recorded instead.
 let openIosSheet: { labels: string[]; onSelect(index: number): void } | null;
 
@@ -23,6 +25,8 @@ export async function findMenuLabels() {
             .getAllByRole('button')
             .map(button => button.props.accessibilityLabel);
     expect(labels.at(-1)).toMatch(/^(Close|Kapat)$/);
+    // Android draws the menu behind an open keyboard.
+    expect(fakeKeyboard.isVisible).toBe(false);
     return labels.slice(0, -1);
   });
 }
