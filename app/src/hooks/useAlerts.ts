@@ -14,7 +14,7 @@ export interface Confirmation {
 
 export interface AlertFunctions {
   confirmAction(confirmation: Confirmation): Promise<boolean>;
-  showError(error: unknown): void;
+  showError(error: unknown, title?: string): void;
 }
 
 export function useAlerts(): AlertFunctions {
@@ -44,11 +44,11 @@ export function useAlerts(): AlertFunctions {
         });
         return choice === 'confirm';
       },
-      showError(error) {
+      showError(error, title = t('actionFailed')) {
         logger.error('An action failed', error);
         haptics.triggerFeedback('error');
         void alerts.showAlert({
-          title: t('actionFailed'),
+          title,
           message: getErrorMessage(error),
           buttons: [{ choice: 'ok', label: t('ok') }],
         });

@@ -70,6 +70,12 @@ const en = {
     gallery: 'Gallery',
     remove: 'Remove photo',
   },
+  gallery: {
+    loading: 'Loading photos',
+    progress: 'Adding photo {{position}} of {{photoCount}}',
+    notAdded_one: '{{count}} photo was not added',
+    notAdded_other: '{{count}} photos were not added',
+  },
   camera: {
     takePhoto: 'Take photo',
     chooseFromGallery: 'Choose from gallery',
@@ -155,6 +161,12 @@ const tr: typeof en = {
     retake: 'Tekrar çek',
     gallery: 'Galeri',
     remove: 'Fotoğrafı kaldır',
+  },
+  gallery: {
+    loading: 'Fotoğraflar alınıyor',
+    progress: 'Ekleniyor: {{position}} / {{photoCount}}',
+    notAdded_one: '{{count}} fotoğraf eklenemedi',
+    notAdded_other: '{{count}} fotoğraf eklenemedi',
   },
   camera: {
     takePhoto: 'Fotoğraf çek',
