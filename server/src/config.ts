@@ -24,8 +24,11 @@ const databaseEnvironmentSchema = z.object({
     ),
 });
 
-const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+const storageEnvironmentSchema = databaseEnvironmentSchema.extend({
   MEDIA_DIRECTORY: z.string('is required'),
+});
+
+const serverEnvironmentSchema = storageEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number('must be an integer from 0 to 65535')
@@ -47,10 +50,17 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     .default('info'),
 });
 
+export type StorageConfig = z.output<typeof storageEnvironmentSchema>;
 export type ServerConfig = z.output<typeof serverEnvironmentSchema>;
 
 export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   return parseEnvironment(serverEnvironmentSchema, environment);
+}
+
+export function readStorageConfig(
+  environment: NodeJS.ProcessEnv,
+): StorageConfig {
+  return parseEnvironment(storageEnvironmentSchema, environment);
 }
 
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
-import { getBusinessDate, type IsoDate } from '@kulis/domain';
+import { getBusinessDate, type IsoDate, type Restore } from '@kulis/domain';
 
 import type { DocumentRenderer } from './features/documents/documentRenderer';
 import type { MediaStore } from './features/media/mediaStore';
@@ -25,6 +25,8 @@ export interface ServerContext {
   logger: Logger;
   businessTimeZone: string;
   trustedProxyCount: number;
+  /** As of the server's start. */
+  lastRestore: Restore | undefined;
 }
 
 export function getToday(context: ServerContext): IsoDate {

@@ -2,6 +2,10 @@ import type { Router } from 'express';
 
 import type { ServerContext } from './context';
 import { registerAccountRoutes } from './features/accounts/routes';
+import {
+  registerBackupRoutes,
+  setRestoreHeader,
+} from './features/backups/routes';
 import { registerCompanyProfileRoutes } from './features/companyProfile/routes';
 import { registerDirectoryRoutes } from './features/directory/routes';
 import { registerDocumentRoutes } from './features/documents/routes';
@@ -28,6 +32,7 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerAccountRoutes(router, context);
 
   router.use(requireAccessToken(context), requirePermanentPassword);
+  router.use(setRestoreHeader(context));
 
   registerSaleListRoutes(router, context);
   registerSaleWorkflowRoutes(router, context);
@@ -43,4 +48,5 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerExpenseRoutes(router, context);
   registerSummaryRoutes(router, context);
   registerCompanyProfileRoutes(router, context);
+  registerBackupRoutes(router, context);
 }

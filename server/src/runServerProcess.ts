@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { pino } from 'pino';
 
 import { readServerConfig } from './config';
@@ -5,9 +7,10 @@ import { systemClock } from './context';
 import { migrateDatabase } from './db/migrate';
 import { startDispatchJob } from './jobs/dispatchJob';
 import { startPurgeJob } from './jobs/purgeJob';
+import { startRestoreCheckJob } from './jobs/restoreCheckJob';
 import { type ServerDependencies, startServer } from './startServer';
 
-/** Reads the configuration, migrates the database, then serves and runs the jobs until SIGINT or SIGTERM. */
+/** Reads the configuration, migrates the database, then serves and runs the jobs until SIGINT, SIGTERM or a restore. */
 export async function runServerProcess(
   createSuggestionService: ServerDependencies['createSuggestionService'],
 ): Promise<void> {
@@ -20,17 +23,23 @@ export async function runServerProcess(
       logger,
       createSuggestionService,
     });
+    const shutdown = new AbortController();
+    const shutdownRequest = once(shutdown.signal, 'abort');
+    const requestShutdown = (reason: string): void => shutdown.abort(reason);
     const jobs = [
       startDispatchJob(server.context),
       startPurgeJob(server.context),
+      startRestoreCheckJob(server.context, () => {
+        process.exitCode = 1;
+        requestShutdown('database restored');
+      }),
     ];
     // The listeners stay registered: npm forwards a signal that the process group has already received.
-    const shutdownSignal = new Promise(resolve =>
-      process.on('SIGINT', resolve).on('SIGTERM', resolve),
-    );
+    process.on('SIGINT', requestShutdown).on('SIGTERM', requestShutdown);
     logger.info({ host: config.HOST, port: server.port }, 'Server listening');
 
-    logger.info({ signal: await shutdownSignal }, 'Server stopping');
+    await shutdownRequest;
+    logger.info({ reason: shutdown.signal.reason }, 'Server stopping');
     await Promise.all(jobs.map(job => job.stop()));
     await server.close();
     logger.info('Server stopped');

@@ -8,6 +8,7 @@ import { createApp } from './app';
 import type { ServerConfig } from './config';
 import type { Clock, ServerContext } from './context';
 import { createPool } from './db/pool';
+import { findLastRestore } from './features/backups/repository';
 import { createDocumentRenderer } from './features/documents/documentRenderer';
 import { openMediaStore } from './features/media/mediaDirectory';
 import type { SuggestionService } from './features/suggestions/suggestionService';
@@ -48,6 +49,7 @@ export async function startServer(
     logger,
     businessTimeZone: config.BUSINESS_TIME_ZONE,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    lastRestore: await findLastRestore(pool),
   };
 
   const httpServer = createApp(context).listen(config.PORT, config.HOST);

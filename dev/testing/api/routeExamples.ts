@@ -200,4 +200,5 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'DELETE /firms/{firmId}': {},
   'GET /company-profile': {},
   'PATCH /company-profile': { body: companyProfile },
+  'GET /backup-status': {},
 };

@@ -1,7 +1,4 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
-import { promisify } from 'node:util';
 
 import {
   createDatabase,
@@ -9,22 +6,13 @@ import {
   getDatabaseUrl,
 } from '@kulis/dev/server/databases';
 import { logIn } from '@kulis/dev/testing/accounts/accountRequests';
+import { runAdminCommand } from '@kulis/dev/testing/server/adminCommand';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
-async function runCli(args, databaseUrl = server.storage.databaseUrl) {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [
-      '--require',
-      require.resolve('tsx/cjs'),
-      path.join(__dirname, 'main.ts'),
-      ...args,
-    ],
-    { env: { ...process.env, DATABASE_URL: databaseUrl } },
-  );
-  return stdout.trimEnd().split('\n');
+function runCli(args, databaseUrl = server.storage.databaseUrl) {
+  return runAdminCommand(args, { DATABASE_URL: databaseUrl });
 }
 
 test('create-user prints a temporary password alone on the last line', async () => {

@@ -15,6 +15,7 @@ import {
   setManagerFlag,
 } from '../features/accounts/administrationService';
 import { selectUsers } from '../features/accounts/userRepository';
+import { registerBackupCommands } from './backupCommands';
 
 /** Migrates first, so that the first account can be created before the server has ever started. */
 async function runWithDatabase<Result>(
@@ -53,7 +54,7 @@ function describeUser(user: User): string {
 program
   .name('npm run admin --')
   .description(
-    'Administers the Kulis accounts in the database at DATABASE_URL.',
+    'Administers the accounts and backups of the Kulis database at DATABASE_URL.',
   );
 
 program
@@ -126,6 +127,8 @@ program
       console.log(describeUser(user));
     }
   });
+
+registerBackupCommands(program);
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);

@@ -104,6 +104,7 @@ const ACCESS_LEVELS = [
       'DELETE /firms/{firmId}',
       'GET /company-profile',
       'PATCH /company-profile',
+      'GET /backup-status',
     ],
   },
 ];

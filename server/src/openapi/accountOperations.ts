@@ -1,4 +1,5 @@
 import {
+  backupStatusSchema,
   loginInputSchema,
   passwordChangeInputSchema,
   refreshTokenInputSchema,
@@ -14,6 +15,14 @@ export const ACCOUNT_OPERATIONS: Operation[] = [
     summary: 'Check that the server reaches its database',
     access: 'public',
     status: 204,
+  },
+  {
+    method: 'get',
+    path: '/backup-status',
+    summary: 'Get the time of the last good backup',
+    access: 'manager',
+    status: 200,
+    response: backupStatusSchema,
   },
   {
     method: 'post',

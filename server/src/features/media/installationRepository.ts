@@ -1,3 +1,5 @@
+import type { Client } from 'pg';
+
 import type { Database } from '../../db/pool';
 
 export interface Installation {
@@ -7,7 +9,7 @@ export interface Installation {
 }
 
 export async function selectInstallation(
-  database: Database,
+  database: Database | Client,
 ): Promise<Installation> {
   const { rows } = await database.query<Installation>(
     'SELECT id, has_media_directory AS "hasMediaDirectory" FROM installation',
@@ -15,7 +17,9 @@ export async function selectInstallation(
   return rows[0];
 }
 
-export async function recordMediaDirectory(database: Database): Promise<void> {
+export async function recordMediaDirectory(
+  database: Database | Client,
+): Promise<void> {
   await database.query(
     'UPDATE installation SET has_media_directory = true WHERE NOT has_media_directory',
   );

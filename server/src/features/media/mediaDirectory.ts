@@ -1,4 +1,7 @@
 import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Client } from 'pg';
 
 import type { Database } from '../../db/pool';
 import {
@@ -12,11 +15,16 @@ const ADOPTION_SAMPLE_SIZE = 200;
 
 /** Rejects unless mediaDirectory is this database's. A database without a media directory adopts it. */
 export async function openMediaStore(
-  database: Database,
+  database: Database | Client,
   mediaDirectory: string,
 ): Promise<MediaStore> {
   const { id, hasMediaDirectory } = await selectInstallation(database);
   const mediaStore = new MediaStore(mediaDirectory, id);
+  if (existsSync(getRestoreFlagPath(mediaStore))) {
+    throw new Error(
+      `restore-backup has not finished: ${getRestoreFlagPath(mediaStore)} exists. If it was interrupted, repeat it with an empty database.`,
+    );
+  }
   const markedId = await mediaStore.readMarker();
   if (markedId === undefined && !hasMediaDirectory) {
     await assertAdoptable(database, mediaStore);
@@ -35,12 +43,17 @@ export async function openMediaStore(
   return mediaStore;
 }
 
+/** The file exists from the start of a restore until its last step. */
+export function getRestoreFlagPath({ directory }: MediaStore): string {
+  return path.join(directory, 'restore-in-progress');
+}
+
 /**
  * Release 1.0.0 wrote no marker, so its directory is identified by its files. A majority decides, because that
  * release stored files in the mount point while the volume was unmounted.
  */
 async function assertAdoptable(
-  database: Database,
+  database: Database | Client,
   mediaStore: MediaStore,
 ): Promise<void> {
   const keys = await selectRandomKeys(database, ADOPTION_SAMPLE_SIZE);

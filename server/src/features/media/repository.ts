@@ -1,3 +1,5 @@
+import type { Client } from 'pg';
+
 import type { Database } from '../../db/pool';
 import type { WriteContext } from '../../http/write';
 
@@ -58,7 +60,7 @@ export async function selectKeysOfKind(
 }
 
 export async function selectRandomKeys(
-  database: Database,
+  database: Database | Client,
   maxKeyCount: number,
 ): Promise<string[]> {
   const { rows } = await database.query<{ key: string }>(
