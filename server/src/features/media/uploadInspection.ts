@@ -9,6 +9,7 @@ import {
 } from '@kulis/domain';
 
 import type { RequestQueues } from '../../http/requestQueues';
+import { openPhoto } from './photoDecoder';
 import type { MediaFile } from './service';
 
 const THUMBNAIL_EDGE_PIXELS = 320;
@@ -74,7 +75,7 @@ async function inspectPhoto(
 }
 
 function createThumbnail(content: Buffer): Promise<Buffer> {
-  return sharp(content, { autoOrient: true, failOn: 'truncated' })
+  return openPhoto(content)
     .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,

@@ -1,11 +1,13 @@
 import sharp from 'sharp';
 
+import { openPhoto } from '../../media/photoDecoder';
+
 export const INPUT_EDGE_PIXELS = 224;
 const CENTER_SIGMA = 0.2;
 
 /** Returns the upright photo as a square of INPUT_EDGE_PIXELS, in RGB order with one byte per channel. */
 export function readPhotoPixels(photo: string | Buffer): Promise<Buffer> {
-  return sharp(photo, { autoOrient: true, failOn: 'truncated' })
+  return openPhoto(photo)
     .resize(INPUT_EDGE_PIXELS, INPUT_EDGE_PIXELS, { fit: 'fill' })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
