@@ -1,4 +1,4 @@
-import { API_MARKER_HEADER } from '@kulis/domain';
+import { API_MARKER_HEADER, ROLE_HEADER } from '@kulis/domain';
 
 import type { DeviceServices } from '../device/deviceServices';
 import type {
@@ -36,6 +36,8 @@ export interface HttpClientOptions {
   timeoutMs: number;
   /** Called after every request with whether the API answered it. */
   onReachability(isReachable: boolean): void;
+  /** Called after every authenticated request with the present role of the token's user. */
+  onRole(accessToken: string, isManager: boolean): void;
 }
 
 type Transport = (
@@ -64,6 +66,7 @@ export class HttpClient {
           status: response.status,
           headers: {
             [API_MARKER_HEADER]: response.headers.get(API_MARKER_HEADER) ?? '',
+            [ROLE_HEADER]: response.headers.get(ROLE_HEADER) ?? '',
           },
           bodyText: await response.text(),
         };
@@ -123,6 +126,10 @@ export class HttpClient {
       throw new NetworkError(
         `${description} got status ${response.status} without the ${API_MARKER_HEADER} header`,
       );
+    }
+    const role = response.headers[ROLE_HEADER];
+    if (role && request.accessToken) {
+      this.options.onRole(request.accessToken, role === 'manager');
     }
     if (response.status >= 400) {
       throw new ApiError(

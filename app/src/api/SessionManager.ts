@@ -79,6 +79,19 @@ export class SessionManager {
     await this.endSession(null);
   }
 
+  /** Applies a role that an operator has changed since accessToken was issued. */
+  applyRole(accessToken: string, isManager: boolean): void {
+    const { session } = this;
+    if (
+      session?.accessToken === accessToken &&
+      session.user.isManager !== isManager
+    ) {
+      // The session object keeps its identity, by which a refresh in progress recognises it.
+      session.user = { ...session.user, isManager };
+      void this.saveSession(session);
+    }
+  }
+
   /** Calls send with userId's access token, and once more after a refresh if the token has expired. */
   async runAuthorized<Result>(
     userId: string,

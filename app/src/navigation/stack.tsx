@@ -6,8 +6,29 @@ import {
 import type { ComponentType, ReactElement } from 'react';
 
 import { FONTS, useColors } from '../theme';
+import { ManagerGuard } from './ManagerGuard';
+import type { RouteParams } from './routeParams';
 
 export const Stack = createNativeStackNavigator();
+
+const MANAGER_ROUTES: string[] = [
+  'ApprovalForm',
+  'CompanyProfileForm',
+  'ExpenseForm',
+  'ExpenseList',
+  'FirmForm',
+  'FirmList',
+  'InvoiceForm',
+  'Summary',
+  'WarehouseForm',
+  'WarehouseList',
+] satisfies (keyof RouteParams)[];
+
+// Without a title, the header of a replaced screen would show its route name.
+const MANAGER_SCREEN_PROPS = {
+  layout: renderManagerGuard,
+  options: { title: '' },
+};
 
 export function renderScreens(
   screensByRouteName: Record<string, ComponentType<never>>,
@@ -17,8 +38,17 @@ export function renderScreens(
       key={name}
       name={name}
       component={component as ComponentType}
+      {...(MANAGER_ROUTES.includes(name) && MANAGER_SCREEN_PROPS)}
     />
   ));
+}
+
+function renderManagerGuard({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <ManagerGuard>{children}</ManagerGuard>;
 }
 
 export function useHeaderOptions(): NativeStackNavigationOptions {

@@ -35,6 +35,8 @@ export async function startAppServices(
     apiBaseUrl,
     timeoutMs: timing.requestTimeoutMs,
     onReachability: isReachable => connectionMonitor.setOnline(isReachable),
+    onRole: (accessToken, isManager) =>
+      sessionManager.applyRole(accessToken, isManager),
   });
   const connectionMonitor = new ConnectionMonitor({
     device,

@@ -22,6 +22,7 @@ import { WriteSender } from '../sync/WriteSender';
 import type { AppServices } from './appServices';
 import { DRAFT_HANDLERS } from './draftHandlers';
 import { PREFETCH_PLAN } from './prefetchPlan';
+import { trackRole } from './roleTracking';
 import { WRITE_HANDLERS } from './writeHandlers';
 
 /** The services of the signed-in user. Each user has a separate cache, queue and drafts. */
@@ -126,6 +127,7 @@ function startBackgroundWork(
     trackDeletedSales(queryClient),
     trackUnlistedDrafts(queryClient, api),
     trackReferenceNames(queryClient),
+    trackRole(store, queryClient, cacheMaintainer),
     // Only the system's events end a backoff, because the API can answer every probe while a proxy drops one write.
     ...[device.connectivity, device.appLifecycle].map(source =>
       source.subscribe(isActive => {

@@ -13,6 +13,9 @@ export const userSchema = z.object({
 });
 export type User = z.output<typeof userSchema>;
 
+/** Every response to an authenticated request has this header, with the value "manager" or "staff". */
+export const ROLE_HEADER = 'kulis-role';
+
 export const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),

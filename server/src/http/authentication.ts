@@ -1,6 +1,11 @@
 import type { NextFunction, Request, RequestHandler, Response } from 'express';
 
-import { assertManager, RequestError, type User } from '@kulis/domain';
+import {
+  assertManager,
+  RequestError,
+  ROLE_HEADER,
+  type User,
+} from '@kulis/domain';
 
 import type { ServerContext } from '../context';
 import { authenticateAccessToken } from '../features/accounts/sessionService';
@@ -14,7 +19,7 @@ declare module 'express-serve-static-core' {
 }
 
 export function requireAccessToken(context: ServerContext): RequestHandler {
-  return async (request, _response, next) => {
+  return async (request, response, next) => {
     const accessToken = /^Bearer (\S+)$/i.exec(
       request.headers.authorization ?? '',
     )?.[1];
@@ -25,6 +30,10 @@ export function requireAccessToken(context: ServerContext): RequestHandler {
       );
     }
     request.user = await authenticateAccessToken(context, accessToken);
+    response.setHeader(
+      ROLE_HEADER,
+      request.user.isManager ? 'manager' : 'staff',
+    );
     next();
   };
 }
