@@ -35,6 +35,17 @@ import { getStepTime } from './stepTime';
 // The server stores the result of a transition, and the phone shows it while the write is pending.
 // A transition returns its argument when the write changes nothing, and throws a RequestError when it is rejected.
 
+/** The editable fields that a quote prints. */
+const QUOTED_FIELDS = [
+  'firmId',
+  'firmName',
+  'projectName',
+  'contactName',
+  'deliveryAddress',
+  'deliveryDate',
+  'returnDueDate',
+] as const;
+
 export interface WriteOrigin {
   user: User;
   now: Date;
@@ -105,7 +116,10 @@ export function applySaleChanges<Sale extends SaleState>(
   if (!hasValidRentalPeriod(changedSale)) {
     throw createValidationError({ returnDueDate: 'return_before_delivery' });
   }
-  return markQuoteOutdated(changedSale);
+  const affectsQuote = QUOTED_FIELDS.some(
+    field => changedSale[field] !== sale[field],
+  );
+  return affectsQuote ? markQuoteOutdated(changedSale) : changedSale;
 }
 
 /** Has no effect before the quote is sent or after it is approved. */
