@@ -14,6 +14,7 @@ import {
 import type { WriteContext } from '../../http/write';
 import { getCompanyProfile } from '../companyProfile/repository';
 import { findReturnCheck } from '../returns/repository';
+import { listFieldChanges } from '../sales/fieldChanges';
 import { lockSale } from '../sales/repository';
 import { type SaleChangeContext, saveSaleChange } from '../sales/saleChange';
 
@@ -80,8 +81,12 @@ export async function cancelSale(
   if (cancelledSale === sale) {
     return header;
   }
+  const isDispatchReverted = cancelledSale.dispatchedAt !== sale.dispatchedAt;
   return saveSaleChange(write, sale, cancelledSale, {
     type: 'Cancelled',
+    partChanges: isDispatchReverted
+      ? listFieldChanges({}, { wasDispatched: 'false' })
+      : [],
     occurredAt: getStepTime(sale, input.occurredAt, write.now),
   });
 }
