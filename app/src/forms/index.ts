@@ -14,4 +14,5 @@ export * from './useDraftForm';
 export * from './useEditedRecord';
 export * from './useRequestForm';
 export * from './useScrollTarget';
+export type { PickChanges } from './useSeenRecord';
 export * from './useWriteForm';

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type DefaultValues,
   type FieldValues,
+  type Path,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
@@ -20,12 +21,14 @@ export interface DraftFormOptions<Values extends FieldValues, Output> {
   /** Identifies the form and its record, such as "saleForm/new". */
   draftKey: string;
   schema: z.ZodType<Output, Values>;
-  /** Read once, when the form mounts. Use null, not undefined, for an empty value. */
+  /** Read when the form mounts and by refreshValues. Use null, not undefined, for an empty value. */
   initialValues: Values;
   /** Stored in the draft as its baseRecord. */
   baseRecord?: object | null;
   /** A field whose initial value is today's date. A draft keeps it even when it is untouched. */
   defaultDateField?: keyof Values & string;
+  /** Called on the first edit of each field that no draft restored. */
+  onFieldEdited?(field: string): void;
 }
 
 export interface DraftForm<Values extends FieldValues, Output> {
@@ -34,6 +37,8 @@ export interface DraftForm<Values extends FieldValues, Output> {
   isDraftRestored: boolean;
   /** Returns the draft of the current values; null when nothing has changed. */
   createDraft(): Draft | null;
+  /** Gives the fields that have not been edited their latest initialValues. */
+  refreshValues(): void;
   /** Disable it once the values are queued, so that a late change, such as formatting on blur, leaves no draft. */
   setPersistenceEnabled(isEnabled: boolean): void;
 }
@@ -44,7 +49,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
 ): DraftForm<Values, Output> {
   const { draftKey, schema, baseRecord, defaultDateField } = options;
   const { draftStore } = useUserServices();
-  const [initialValues] = useState(options.initialValues);
+  const initialValues = useRef(options.initialValues);
   const [restoredValues] = useState(() =>
     draftStore.getDraftValue<Partial<Values>>(draftKey),
   );
@@ -52,39 +57,64 @@ export function useDraftForm<Values extends FieldValues, Output>(
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: {
-      ...initialValues,
+      ...options.initialValues,
       ...restoredValues,
     } as DefaultValues<Values>,
   });
   const { getValues, subscribe } = form;
   const isPersistenceEnabled = useRef(true);
+  const editedFields = useRef(new Set(Object.keys(restoredValues ?? {})));
+  const isRefreshing = useRef(false);
 
-  const createDraft = useCallback((): Draft | null => {
-    const value = pickChangedFields(initialValues, getValues());
+  function createDraft(): Draft | null {
+    const value = pickChangedFields(initialValues.current, getValues());
     const mediaKeys = MEDIA_FIELDS.flatMap(field => value[field] || []);
     const defaultDate = defaultDateField
-      ? pickFields(initialValues, [defaultDateField])
+      ? pickFields(initialValues.current, [defaultDateField])
       : {};
     return hasFields(value)
       ? { value: { ...defaultDate, ...value }, mediaKeys, baseRecord }
       : null;
-  }, [getValues, initialValues, baseRecord, defaultDateField]);
+  }
+
+  function refreshValues(): void {
+    const changes = pickChangedFields(
+      initialValues.current,
+      options.initialValues,
+    );
+    isRefreshing.current = true;
+    for (const [field, value] of Object.entries(changes)) {
+      if (!editedFields.current.has(field) && field !== defaultDateField) {
+        initialValues.current = { ...initialValues.current, [field]: value };
+        form.setValue(field as Path<Values>, value);
+      }
+    }
+    isRefreshing.current = false;
+  }
+
+  const handleChange = useEffectEvent((field: string | undefined) => {
+    if (isRefreshing.current) {
+      return;
+    }
+    if (field && !editedFields.current.has(field)) {
+      editedFields.current.add(field);
+      options.onFieldEdited?.(field);
+    }
+    if (isPersistenceEnabled.current) {
+      const draft = createDraft();
+      setHasChanges(draft !== null);
+      // The values stay on screen when storage is full, and Save reports it.
+      draftStore.changeDrafts({ [draftKey]: draft }).catch(() => undefined);
+    }
+  });
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback() {
-          if (!isPersistenceEnabled.current) {
-            return;
-          }
-          const draft = createDraft();
-          setHasChanges(draft !== null);
-          // The values stay on screen when storage is full, and Save reports it.
-          draftStore.changeDrafts({ [draftKey]: draft }).catch(() => undefined);
-        },
+        callback: ({ name }) => handleChange(name),
       }),
-    [subscribe, createDraft, draftKey, draftStore],
+    [subscribe],
   );
 
   return {
@@ -92,6 +122,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
     hasChanges,
     isDraftRestored: restoredValues !== undefined,
     createDraft,
+    refreshValues,
     setPersistenceEnabled(isEnabled) {
       isPersistenceEnabled.current = isEnabled;
     },

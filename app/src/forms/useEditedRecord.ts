@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import type { RecordValues } from '@kulis/domain';
-
 import { useFirstLoadedValue } from '../hooks/useFirstLoadedValue';
 import type { JsonOperation } from '../services/writeHandlers';
 import type { PendingWrite } from '../sync/pendingWrite';
@@ -11,14 +9,14 @@ import { getWrittenValues, useFailedWrite } from '../sync/useFailedWrite';
 export interface EditedRecord<Item> {
   /** Generated for a new record. */
   id: string;
-  /** What the form opens with; null for a new record. */
+  /** What the form shows until it is edited; null for a new record. */
   initialRecord: Item | null;
   /** What changes are taken against; null when saving creates the record, as it does after a failed creation. */
   baseRecord: Item | null;
   failedWrite: PendingWrite | undefined;
 }
 
-/** Resolves a form's route params to its record, as it was when the form opened. Null while records lacks it. */
+/** Resolves a form's route params to its latest known record. Null until records has had it. */
 export function useEditedRecord<Item extends { id: string }>(
   records: Item[],
   recordId: string | undefined,
@@ -26,9 +24,9 @@ export function useEditedRecord<Item extends { id: string }>(
 ): EditedRecord<Item> | null {
   const failedWrite = useFailedWrite(recordId, writeTypes);
   const [id] = useState(() => recordId ?? generateUuid());
-  const record = useFirstLoadedValue(
-    records.find(item => item.id === recordId) ?? null,
-  );
+  const listedRecord = records.find(item => item.id === recordId) ?? null;
+  const openedRecord = useFirstLoadedValue(listedRecord);
+  const record = listedRecord ?? openedRecord;
 
   if (recordId && !record) {
     return null;
@@ -41,16 +39,5 @@ export function useEditedRecord<Item extends { id: string }>(
     },
     baseRecord: failedWrite?.isCreation ? null : record,
     failedWrite,
-  };
-}
-
-/** After a conflict, changes are taken against the values that it showed. */
-export function rebaseRecord<Item>(
-  edited: EditedRecord<Item>,
-  currentValues: RecordValues,
-): EditedRecord<Item> {
-  return {
-    ...edited,
-    baseRecord: edited.baseRecord && { ...edited.baseRecord, ...currentValues },
   };
 }

@@ -1,38 +1,83 @@
 import { useState } from 'react';
 
-import type { RecordValues } from '@kulis/domain';
+import {
+  pickChangedFields,
+  pickFields,
+  type RecordValues,
+} from '@kulis/domain';
 
 import { useUserServices } from '../services/contexts';
 import type { Draft } from '../storage/draftsSlice';
 import type { PendingWrite } from '../sync/pendingWrite';
 import { getWrittenValues } from '../sync/useFailedWrite';
 
-/**
- * Returns the edited record as the user saw it when each field was changed. A restored draft or a failed write
- * covers the present values of its fields, so for those the earlier ones count.
- */
+/** Returns the fields that an update must send. */
+export type PickChanges = <Fields extends object>(
+  fields: Fields,
+) => Partial<Fields>;
+
+export interface SeenRecordOptions {
+  draftKey: string;
+  /** The latest known values of the edited record. */
+  baseRecord?: object | null;
+  /** The record's name of each form field that is named differently. */
+  recordFieldNames?: Record<string, string>;
+}
+
+interface SeenRecord {
+  /** The edited fields as the user saw them before editing, and the others as they are now. */
+  seenRecord: RecordValues | undefined;
+  pickChanges: PickChanges;
+  markFieldEdited(formField: string): void;
+  /** For the values that a conflict has shown. */
+  markValuesSeen(values: RecordValues | undefined): void;
+}
+
+/** Tracks which values of the record the user's edits replace, so that the server can reject the loss of any other. */
 export function useSeenRecord(
-  {
-    draftKey,
-    baseRecord,
-    initialValues,
-  }: { draftKey: string; baseRecord?: object | null; initialValues: object },
+  { draftKey, baseRecord, recordFieldNames = {} }: SeenRecordOptions,
   failedWrite: PendingWrite | undefined,
-): RecordValues | undefined {
+): SeenRecord {
   const { store } = useUserServices();
-  const [seenRecord] = useState(() => {
+
+  function pickRecordValues(
+    record: object | null | undefined,
+    formFields: string[],
+  ): RecordValues {
+    return pickFields(
+      record ?? {},
+      formFields.map(field => recordFieldNames[field] ?? field),
+    );
+  }
+
+  const [replacedValues, setReplacedValues] = useState<RecordValues>(() => {
     const draft = store.getState().drafts[draftKey] as
       Draft<object> | undefined;
-    const coveredEntries = Object.entries(draft?.baseRecord ?? {}).filter(
-      ([field]) => !(field in initialValues) || field in (draft?.value ?? {}),
-    );
-    return baseRecord
-      ? {
-          ...baseRecord,
-          ...getWrittenValues(failedWrite).expectedValues,
-          ...Object.fromEntries(coveredEntries),
-        }
-      : undefined;
+    const draftFields = Object.keys(draft?.value ?? {});
+    return {
+      ...pickRecordValues(baseRecord, draftFields),
+      ...getWrittenValues(failedWrite).expectedValues,
+      ...pickRecordValues(draft?.baseRecord, draftFields),
+      ...failedWrite?.failure?.currentValues,
+    };
   });
-  return seenRecord;
+  const seenRecord = baseRecord
+    ? { ...baseRecord, ...replacedValues }
+    : undefined;
+
+  return {
+    seenRecord,
+    // A field that was edited back to the value shown is sent too, because the server may hold another one.
+    pickChanges: fields => ({
+      ...pickChangedFields(seenRecord ?? {}, fields),
+      ...pickFields(fields, Object.keys(replacedValues)),
+    }),
+    markFieldEdited: formField =>
+      setReplacedValues(values => ({
+        ...pickRecordValues(baseRecord, [formField]),
+        ...values,
+      })),
+    markValuesSeen: seenValues =>
+      setReplacedValues(values => ({ ...values, ...seenValues })),
+  };
 }

@@ -1,8 +1,12 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-
-import type { RecordValues } from '@kulis/domain';
 
 import { useAlerts } from '../hooks/useAlerts';
 import { useUserServices } from '../services/contexts';
@@ -19,18 +23,22 @@ import { waitForRejection } from '../sync/writeOutcome';
 import type { FormLayoutState } from './FormLayout';
 import { showFieldErrors } from './showFieldErrors';
 import { type DraftFormOptions, useDraftForm } from './useDraftForm';
-import { useSeenRecord } from './useSeenRecord';
+import {
+  type PickChanges,
+  type SeenRecordOptions,
+  useSeenRecord,
+} from './useSeenRecord';
 
-interface WriteFormOptions<
-  Values extends FieldValues,
-  Output,
-> extends DraftFormOptions<Values, Output> {
+interface WriteFormOptions<Values extends FieldValues, Output>
+  extends
+    Omit<DraftFormOptions<Values, Output>, 'onFieldEdited'>,
+    SeenRecordOptions {
   /** The failed write that this form edits. Saving replaces it. */
   failedWrite?: PendingWrite;
-  /** Returns null when nothing has changed. currentValues replace those of baseRecord: a conflict has shown them. */
+  /** Returns null when there is nothing to send. */
   buildWrite(
     output: Output,
-    currentValues: RecordValues,
+    pickChanges: PickChanges,
   ): NewWrite<JsonOperation> | null;
   /** Runs after validation. Resolving to false keeps the form open and saves nothing. */
   confirmSave?(output: Output): Promise<boolean>;
@@ -45,7 +53,10 @@ interface WriteForm<Values extends FieldValues, Output> {
   submitDeletion(deletion: NewWrite<JsonOperation>): Promise<void>;
 }
 
-/** A draft form that saves through the write queue. A prompt rejection returns to the form with its values. */
+/**
+ * A draft form that saves through the write queue. Each field follows initialValues until it is edited, because the
+ * form opens from the cache. A prompt rejection returns to the form with its values.
+ */
 export function useWriteForm<Values extends FieldValues, Output>(
   options: WriteFormOptions<Values, Output>,
 ): WriteForm<Values, Output> {
@@ -59,21 +70,27 @@ export function useWriteForm<Values extends FieldValues, Output>(
   const draftKey = failedWriteId
     ? getFailedWriteDraftKey(failedWriteId)
     : options.draftKey;
-  const seenRecord = useSeenRecord({ ...options, draftKey }, failedWrite);
+  const { seenRecord, pickChanges, markFieldEdited, markValuesSeen } =
+    useSeenRecord({ ...options, draftKey }, failedWrite);
   const {
     form,
     hasChanges,
     isDraftRestored,
     createDraft,
+    refreshValues,
     setPersistenceEnabled,
-  } = useDraftForm({ ...options, draftKey, baseRecord: seenRecord });
-  const [currentValues, setCurrentValues] = useState(
-    initialFailure?.currentValues ?? {},
-  );
+  } = useDraftForm({
+    ...options,
+    draftKey,
+    baseRecord: seenRecord,
+    onFieldEdited: markFieldEdited,
+  });
   const [saveError, setSaveError] = useState<unknown>(initialFailure);
   const [isSaved, setIsSaved] = useState(false);
   // A ref, because a second tap on Save can arrive before the next render.
   const hasStartedSave = useRef(false);
+
+  useLayoutEffect(refreshValues);
 
   useEffect(
     () => showFieldErrors(form, initialFailure?.fieldErrors),
@@ -136,7 +153,7 @@ export function useWriteForm<Values extends FieldValues, Output>(
       const rejection = await submit();
       if (rejection) {
         showFieldErrors(form, rejection.fieldErrors);
-        setCurrentValues({ ...currentValues, ...rejection.currentValues });
+        markValuesSeen(rejection.currentValues);
         resumeEditing(rejection);
       }
       setIsSaved(!rejection);
@@ -151,18 +168,14 @@ export function useWriteForm<Values extends FieldValues, Output>(
   }: NewWrite<JsonOperation>): NewWrite {
     const handler = getWriteHandler(writeHandlers, operation);
     const expectingOperation =
-      seenRecord &&
-      handler.setExpectedValues?.(operation, {
-        ...seenRecord,
-        ...currentValues,
-      });
+      seenRecord && handler.setExpectedValues?.(operation, seenRecord);
     return { subject, operation: expectingOperation ?? operation };
   }
 
   function saveOutput(output: Output): Promise<void> {
     return runSave(
       () => {
-        const newWrite = buildWrite(output, currentValues);
+        const newWrite = buildWrite(output, pickChanges);
         return submitWrite(newWrite && addExpectations(newWrite));
       },
       () => options.confirmSave?.(output),

@@ -109,3 +109,19 @@ test('the labels of Summary say "excl. VAT" once a rate is set', async () => {
     ],
   );
 });
+
+test('the profile reopens with the VAT rate that another phone has just saved', async () => {
+  await launchOnProfile();
+  await typeText('VAT rate (%)', '20');
+  await saveForm();
+  await server.managerClient
+    .patch('/company-profile')
+    .send({ vatRate: '10' })
+    .expect(200);
+
+  await pressText('Company profile');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('VAT rate (%)')).toHaveDisplayValue('10'),
+  );
+});

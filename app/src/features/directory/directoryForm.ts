@@ -8,6 +8,7 @@ import {
   type Warehouse,
   type WarehouseInput,
 } from '@kulis/domain';
+import type { PickChanges } from '@kulis/app/src/forms';
 import type { EditedRecord } from '@kulis/app/src/forms/useEditedRecord';
 
 import type { FirmOperation, WarehouseOperation } from './writeHandlers';
@@ -46,9 +47,10 @@ export function buildWarehouseOperation(
   fields: WarehouseInput,
   { id, baseRecord }: SaveTarget<Warehouse>,
   warehouses: Warehouse[],
+  pickChanges: PickChanges,
 ): WarehouseOperation | null {
   if (baseRecord) {
-    const body = pickChangedFields(baseRecord, fields);
+    const body = pickChanges(fields);
     return hasFields(body)
       ? { type: 'updateWarehouse', warehouseId: id, body }
       : null;
@@ -64,9 +66,10 @@ export function buildFirmOperation(
   fields: FirmInput,
   { id, baseRecord }: SaveTarget<Firm>,
   firms: Firm[],
+  pickChanges: PickChanges,
 ): FirmOperation | null {
   if (baseRecord) {
-    const body = pickChangedFields(baseRecord, fields);
+    const body = pickChanges(fields);
     return hasFields(body) ? { type: 'updateFirm', firmId: id, body } : null;
   }
   const archivedId = findArchivedId(firms, fields.name);

@@ -12,8 +12,8 @@ import {
   type IsoMonth,
   type Language,
   matchesSearch,
-  pickChangedFields,
 } from '@kulis/domain';
+import type { PickChanges } from '@kulis/app/src/forms';
 import type { EditedRecord } from '@kulis/app/src/forms/useEditedRecord';
 
 import type { ExpenseOperation } from './writeHandlers';
@@ -63,11 +63,12 @@ export function buildExpenseOperation(
     baseRecord,
   }: Pick<EditedRecord<Expense>, 'id' | 'baseRecord'>,
   warehouseName: string,
+  pickChanges: PickChanges,
 ): ExpenseOperation | null {
   if (!baseRecord) {
     return { type: 'createExpense', expenseId, body: fields, warehouseName };
   }
-  const body = pickChangedFields(baseRecord, fields);
+  const body = pickChanges(fields);
   return hasFields(body)
     ? { type: 'updateExpense', expenseId, body, warehouseName }
     : null;

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@kulis/domain';
 import { buildInvoice } from '@kulis/dev/testing/invoices/invoiceFixtures';
 
 import { buildInvoiceOperation, getInvoiceValues } from './invoiceForm';
@@ -24,7 +25,9 @@ test('a failed correction opens on top of the stored invoice', () => {
 });
 
 test('a correction carries only the changed fields', () => {
-  const operation = buildInvoiceOperation(TARGET, VALUES, undefined);
+  const operation = buildInvoiceOperation(TARGET, VALUES, undefined, fields =>
+    pickChangedFields(INVOICE, fields),
+  );
 
   expect(operation.body).toEqual({ invoiceNo: 'INV-2' });
 });

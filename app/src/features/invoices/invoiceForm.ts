@@ -11,9 +11,9 @@ import {
   invoiceFieldsSchema,
   type IsoDate,
   type Language,
-  pickChangedFields,
 } from '@kulis/domain';
 import type { InvoiceOperation } from '@kulis/app/src/features/sales/operations';
+import type { PickChanges } from '@kulis/app/src/forms';
 
 import type { InvoiceSaleFields } from './pendingInvoices';
 
@@ -74,13 +74,14 @@ export function buildInvoiceOperation(
   { saleId, invoice }: InvoiceTarget,
   { invoiceNo, invoiceDate, amount, pdfKey }: InvoiceFormValues,
   failedOperation: InvoiceOperation | undefined,
+  pickChanges: PickChanges,
 ): InvoiceOperation | null {
   const fields = { invoiceNo, invoiceDate, amount, pdfKey };
   if (!invoice || failedOperation?.type === 'createInvoice') {
     const invoiceId = failedOperation?.invoiceId ?? generateUuid();
     return { type: 'createInvoice', saleId, invoiceId, body: fields };
   }
-  const body = pickChangedFields(invoice, fields);
+  const body = pickChanges(fields);
   return hasFields(body)
     ? { type: 'updateInvoice', saleId, invoiceId: invoice.id, body }
     : null;

@@ -4,11 +4,11 @@ import {
   hasFields,
   type NamedReference,
   nameSchema,
-  pickChangedFields,
   type Purchase,
   purchaseFieldsSchema,
 } from '@kulis/domain';
 import { getDefaultWarehouseId } from '@kulis/app/src/features/directory/warehouseOptions';
+import type { PickChanges } from '@kulis/app/src/forms';
 import type { EditedRecord } from '@kulis/app/src/forms/useEditedRecord';
 
 import type { PurchaseOperation } from './writeHandlers';
@@ -77,11 +77,12 @@ export function buildPurchaseOperation(
   values: PurchaseFormValues,
   { id: purchaseId, baseRecord }: EditedRecord<Purchase>,
   warehouseName: string,
+  pickChanges: PickChanges,
 ): PurchaseOperation | null {
   if (!baseRecord) {
     return { type: 'createPurchase', purchaseId, body: values, warehouseName };
   }
-  const body = pickChangedFields(baseRecord, values);
+  const body = pickChanges(values);
   return hasFields(body)
     ? { type: 'updatePurchase', purchaseId, body, warehouseName }
     : null;

@@ -1,9 +1,4 @@
-import {
-  hasFields,
-  pickChangedFields,
-  type SaleLine,
-  type SaleLineInput,
-} from '@kulis/domain';
+import { hasFields, type SaleLine, type SaleLineInput } from '@kulis/domain';
 import type {
   LineFields,
   LineOperation,
@@ -25,12 +20,12 @@ export function buildLineAddition(
   };
 }
 
-/** Returns null when fields equal those of line. */
+/** body is the part of fields to send. Returns null when it is empty. */
 export function buildLineUpdate(
   line: SaleLine,
   fields: LineFields,
+  body: Partial<LineFields>,
 ): NewWrite<LineOperation> | null {
-  const body = pickChangedFields(line, fields);
   if (!hasFields(body)) {
     return null;
   }

@@ -1,16 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type CompanyProfile,
-  hasFields,
-  pickChangedFields,
-} from '@kulis/domain';
+import { type CompanyProfile, hasFields } from '@kulis/domain';
 import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useUserServices } from '@kulis/app/src/services/contexts';
+import { usePendingWrites } from '@kulis/app/src/store/hooks';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import {
@@ -24,9 +21,10 @@ import { COMPANY_PROFILE_ID } from '../writeHandlers';
 
 export function CompanyProfileFormScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const query = useScreenQuery(
-    createCompanyProfileQuery(useUserServices().api),
-  );
+  const query = useScreenQuery({
+    ...createCompanyProfileQuery(useUserServices().api),
+    staleTime: 0,
+  });
   if (!query.data) {
     return (
       <ScreenLayout title={t('companyProfile')}>
@@ -43,13 +41,13 @@ function CompanyProfileForm({
   serverProfile: CompanyProfile;
 }): ReactElement {
   const { t } = useTranslation('settings');
-  const { writeQueue } = useUserServices();
   const language = useLanguage();
   const failedWrite = useFailedWrite(COMPANY_PROFILE_ID, [
     'updateCompanyProfile',
   ]);
-  const [baseProfile] = useState(() =>
-    applyCompanyProfileWrites(serverProfile, writeQueue.getWrites()),
+  const baseProfile = applyCompanyProfileWrites(
+    serverProfile,
+    usePendingWrites(),
   );
   const { form, layoutState } = useWriteForm({
     draftKey: 'companyProfileForm',
@@ -60,11 +58,8 @@ function CompanyProfileForm({
       { ...baseProfile, ...failedWrite?.operation.body },
       language,
     ),
-    buildWrite(fields, currentValues) {
-      const body = pickChangedFields(
-        { ...baseProfile, ...currentValues },
-        fields,
-      );
+    buildWrite(fields, pickChanges) {
+      const body = pickChanges(fields);
       return hasFields(body)
         ? {
             subject: t('companyProfile'),

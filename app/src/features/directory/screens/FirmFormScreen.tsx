@@ -6,7 +6,6 @@ import { ListSection } from '@kulis/app/src/components';
 import {
   type EditedRecord,
   MissingRecordScreen,
-  rebaseRecord,
   TextField,
   useEditedRecord,
   useWriteForm,
@@ -70,12 +69,8 @@ function FirmForm({
       phone: firm?.phone ?? '',
       email: firm?.email ?? '',
     },
-    buildWrite(fields, currentValues) {
-      const operation = buildFirmOperation(
-        fields,
-        rebaseRecord(edited, currentValues),
-        firms,
-      );
+    buildWrite(fields, pickChanges) {
+      const operation = buildFirmOperation(fields, edited, firms, pickChanges);
       return operation && { operation, subject: fields.name };
     },
   });

@@ -5,7 +5,6 @@ import { type Warehouse, warehouseFieldsSchema } from '@kulis/domain';
 import {
   type EditedRecord,
   MissingRecordScreen,
-  rebaseRecord,
   useEditedRecord,
   useWriteForm,
 } from '@kulis/app/src/forms';
@@ -56,11 +55,12 @@ function WarehouseForm({
       DUPLICATE_NAME_ISSUE,
     ),
     initialValues: { name: warehouse?.name ?? '' },
-    buildWrite(fields, currentValues) {
+    buildWrite(fields, pickChanges) {
       const operation = buildWarehouseOperation(
         fields,
-        rebaseRecord(edited, currentValues),
+        edited,
         warehouses,
+        pickChanges,
       );
       return operation && { operation, subject: fields.name };
     },

@@ -22,7 +22,6 @@ import {
   type EditedRecord,
   FormLayout,
   MoneyField,
-  rebaseRecord,
   TextField,
   useWriteForm,
 } from '@kulis/app/src/forms';
@@ -69,12 +68,13 @@ export function ExpenseForm({
           today,
           getDefaultWarehouseId(warehouses),
         ),
-    buildWrite(fields, currentValues) {
+    buildWrite(fields, pickChanges) {
       const warehouseName = getWarehouseName(warehouses, fields.warehouseId);
       const operation = buildExpenseOperation(
         fields,
-        rebaseRecord(edited, currentValues),
+        edited,
         warehouseName,
+        pickChanges,
       );
       return operation && { operation, subject: fields.category };
     },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Money } from '@kulis/domain';
 import {
   ListRow,
   ListSection,
@@ -54,25 +53,15 @@ export function InvoiceFormScreen({
       </ScreenLayout>
     );
   }
-  return (
-    <InvoiceForm
-      target={initialTarget}
-      approvedAmount={(target ?? initialTarget).approvedAmount}
-    />
-  );
+  const latestTarget = target ?? initialTarget;
+  // A form that opened for a new invoice does not turn into the correction of one that appears meanwhile.
+  const invoice =
+    initialTarget.invoice && (latestTarget.invoice ?? initialTarget.invoice);
+  return <InvoiceForm target={{ ...latestTarget, invoice }} />;
 }
 
-interface InvoiceFormProps {
-  /** As it was when the form opened. */
-  target: InvoiceTarget;
-  /** The latest known value. */
-  approvedAmount: Money;
-}
-
-function InvoiceForm({
-  target,
-  approvedAmount,
-}: InvoiceFormProps): ReactElement {
+function InvoiceForm({ target }: { target: InvoiceTarget }): ReactElement {
+  const { approvedAmount } = target;
   const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();
 
@@ -105,12 +94,12 @@ function InvoiceForm({
       today,
       language,
     ),
-    buildWrite(values, currentValues) {
-      const invoice = target.invoice && { ...target.invoice, ...currentValues };
+    buildWrite(values, pickChanges) {
       const operation = buildInvoiceOperation(
-        { ...target, invoice },
+        target,
         values,
         failedOperation,
+        pickChanges,
       );
       return operation && { operation, subject: target.projectName };
     },

@@ -16,7 +16,6 @@ import {
   DeleteSection,
   type EditedRecord,
   FormLayout,
-  rebaseRecord,
   useWriteForm,
 } from '@kulis/app/src/forms';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
@@ -94,12 +93,13 @@ function PurchaseForm({
     initialValues: purchase
       ? getPurchaseValues(purchase)
       : createEmptyPurchaseValues(saleProject, warehouses),
-    buildWrite(values, currentValues) {
+    buildWrite(values, pickChanges) {
       const warehouseName = getWarehouseName(warehouses, values.warehouseId);
       const operation = buildPurchaseOperation(
         values,
-        rebaseRecord(edited, currentValues),
+        edited,
         warehouseName,
+        pickChanges,
       );
       return operation && { operation, subject: values.itemName };
     },

@@ -119,10 +119,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
 function buildApprovalWrite(
   sale: LocalSale,
   approvedAmount: Money,
-): NewWrite<SaleOperation> | null {
-  if (approvedAmount === sale.approvedAmount) {
-    return null;
-  }
+): NewWrite<SaleOperation> {
   const body = {
     approvedAmount,
     occurredAt: new Date().toISOString(),

@@ -1,13 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  canAffectSummary,
-  hasFields,
-  pickChangedFields,
-  type RecordValues,
-  type ReferenceData,
-} from '@kulis/domain';
+import { canAffectSummary, hasFields, type ReferenceData } from '@kulis/domain';
 import { ListRow, ListSection } from '@kulis/app/src/components';
 import {
   getWarehouseName,
@@ -16,7 +10,11 @@ import {
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { SaleOperation } from '@kulis/app/src/features/sales/operations';
 import { getSaleFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
-import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
+import {
+  FormLayout,
+  type PickChanges,
+  useWriteForm,
+} from '@kulis/app/src/forms';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import type { NewWrite, PendingWrite } from '@kulis/app/src/sync/pendingWrite';
@@ -48,31 +46,30 @@ export function EditSaleForm({
   const { formatDate } = useFormatters();
   const isSummaryLocked = !canAffectSummary(useCurrentUser(), sale);
 
-  // Changes are taken against this copy, so a field that someone else changes meanwhile is not reverted.
-  const [openedSale] = useState(sale);
-  const warehouses = listWarehouseOptions(referenceData, openedSale);
-  const openedValues = getSaleValues(openedSale);
-  const baseRecord = toSaleFields(openedValues);
+  const warehouses = listWarehouseOptions(referenceData, sale);
+  const saleValues = getSaleValues(sale);
 
   /** A draft or a failed write from before the approval can hold values that are now locked. */
   function dropLockedChanges(values: SaleFormValues): SaleFormValues {
-    return isSummaryLocked ? restoreSummaryValues(values, openedSale) : values;
+    return isSummaryLocked ? restoreSummaryValues(values, sale) : values;
   }
 
   function buildWrite(
     formValues: SaleFormValues,
-    currentValues: RecordValues,
+    pickChanges: PickChanges,
   ): NewWrite<SaleOperation> | null {
     const values = dropLockedChanges(formValues);
-    const body = pickChangedFields(
-      { ...baseRecord, ...currentValues },
-      toSaleFields(values),
+    const { projectName, contactName, deliveryAddress, returnDueDate } = values;
+    const body = pickChanges(
+      isSummaryLocked
+        ? { projectName, contactName, deliveryAddress, returnDueDate }
+        : toSaleFields(values),
     );
     if (!hasFields(body)) {
       return null;
     }
     return {
-      subject: values.projectName,
+      subject: projectName,
       operation: {
         type: 'updateSale',
         saleId: sale.id,
@@ -86,13 +83,14 @@ export function EditSaleForm({
   const { form, layoutState } = useWriteForm({
     draftKey: getSaleFormDraftKey(sale.id),
     failedWrite,
-    baseRecord,
+    baseRecord: toSaleFields(saleValues),
+    recordFieldNames: { firm: 'firmId' },
     schema: saleFormSchema,
     initialValues: failedWrite
       ? dropLockedChanges(
-          applyOperationValues(openedValues, failedWrite.operation),
+          applyOperationValues(saleValues, failedWrite.operation),
         )
-      : openedValues,
+      : saleValues,
     buildWrite,
   });
   useFirmRejection(form.setError, layoutState.saveError);

@@ -40,8 +40,8 @@ export function EditLineForm({
       { ...line, ...failedWrite?.operation.body },
       language,
     ),
-    buildWrite: (fields, currentValues) =>
-      buildLineUpdate({ ...line, ...currentValues }, fields),
+    buildWrite: (fields, pickChanges) =>
+      buildLineUpdate(line, fields, pickChanges(fields)),
   });
 
   async function deleteLine(): Promise<void> {

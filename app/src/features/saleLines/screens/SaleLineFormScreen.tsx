@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SaleLine } from '@kulis/domain';
 import {
   EmptyState,
   QueryFallback,
@@ -23,7 +24,7 @@ export function SaleLineFormScreen({
 }: ScreenProps<'SaleLineForm'>): ReactElement {
   const { t } = useTranslation('saleLines');
   const { sale: currentSale, query } = useSale(route.params.saleId);
-  // Changes are taken against this copy, and a sale that is locked or deleted meanwhile does not close the form.
+  // A sale that is locked or deleted meanwhile does not close the form.
   const sale = useFirstLoadedValue(currentSale);
   if (!sale) {
     return (
@@ -32,13 +33,23 @@ export function SaleLineFormScreen({
       </ScreenLayout>
     );
   }
-  return <LineForm sale={sale} {...route.params} />;
+  return (
+    <LineForm
+      sale={sale}
+      currentLines={currentSale?.lines ?? []}
+      {...route.params}
+    />
+  );
 }
 
 function LineForm({
   sale,
+  currentLines,
   saleLineId,
-}: ModalParams['SaleLineForm'] & { sale: LocalSale }): ReactElement {
+}: ModalParams['SaleLineForm'] & {
+  sale: LocalSale;
+  currentLines: SaleLine[];
+}): ReactElement {
   const failedWrite = useFailedWrite(saleLineId, [
     'addSaleLine',
     'updateSaleLine',
@@ -50,7 +61,9 @@ function LineForm({
   const rejection = isNewLine
     ? getAdditionRejection(sale)
     : getEditRejection(sale);
-  const line = sale.lines.find(({ id }) => id === saleLineId);
+  const line = [...currentLines, ...sale.lines].find(
+    ({ id }) => id === saleLineId,
+  );
 
   // The values of a rejected write stay readable even when they cannot be saved.
   if (rejection && !failedWrite) {
