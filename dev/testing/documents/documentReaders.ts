@@ -1,4 +1,5 @@
 import { type CellValue, Workbook, type Worksheet } from 'exceljs';
+import { strFromU8, unzipSync } from 'fflate';
 
 import type { TestClients } from '../accounts/testUsers';
 
@@ -67,4 +68,12 @@ export function listRowValues(sheet: Worksheet): CellValue[][] {
     rows.push(values);
   });
   return rows;
+}
+
+/** exceljs does not list these images, so the anchors are read from the drawing's XML. */
+export function listImageRowNumbers(content: Uint8Array): number[] {
+  const xml = strFromU8(unzipSync(content)['xl/drawings/drawing1.xml']);
+  return [...xml.matchAll(/<xdr:row>(\d+)</g)].map(
+    ([, rowIndex]) => Number(rowIndex) + 1,
+  );
 }

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 
 import type { RenderTask } from './rendering/documentData';
+import type { UnreadableImage } from './rendering/imageFiles';
 
 /** The second thread keeps a short quote from waiting behind a long one. */
 const MAX_THREAD_COUNT = 2;
@@ -23,10 +24,18 @@ export function createDocumentRenderer(logger: Logger): DocumentRenderer {
   workerPool.on('error', (error: Error) =>
     logger.error({ reason: error.message }, 'Document worker failed'),
   );
+  workerPool.on('message', (image: UnreadableImage) =>
+    logger.error(image, 'Document rendered without an unreadable image'),
+  );
   // Named per task, a module that fails to load rejects the task. Named per pool, it leaves the task queued forever.
   const filename = require.resolve('./rendering/worker');
   return {
-    render: async task => Buffer.from(await workerPool.run(task, { filename })),
+    async render(task) {
+      const { buffer, byteOffset, byteLength } = await workerPool.run(task, {
+        filename,
+      });
+      return Buffer.from(buffer, byteOffset, byteLength);
+    },
     close: () => workerPool.destroy(),
   };
 }

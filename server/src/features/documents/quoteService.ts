@@ -35,7 +35,7 @@ interface RenderedQuote extends RenderedFile {
   quote: Quote;
 }
 
-/** Covers everything that a quote prints, except its language and date. */
+/** Covers everything that a quote prints, except its language, date and cancellation mark. */
 function hashQuoteContent({
   company,
   firm,
@@ -106,9 +106,11 @@ async function assertQuoteUnchanged(
     quote.sale.id,
     quote.language,
   );
+  // The reference holds the revision and the cancellation mark.
   if (
     currentQuote.contentHash !== quote.contentHash ||
-    currentQuote.revision !== quote.revision
+    buildQuoteHeading(currentQuote).reference !==
+      buildQuoteHeading(quote).reference
   ) {
     throw new RequestError(
       'quote_changed',

@@ -21,9 +21,13 @@ export async function readIntactFile(
   // The database has no hash of a thumbnail, so only its truncation is detected.
   const isIntact =
     size === 'thumbnail'
-      ? content.subarray(-JPEG_END_MARKER.length).equals(JPEG_END_MARKER)
+      ? isCompleteJpeg(content)
       : contentHash.equals(await hashContent(content));
   return isIntact ? content : undefined;
+}
+
+export function isCompleteJpeg(content: Buffer): boolean {
+  return content.subarray(-JPEG_END_MARKER.length).equals(JPEG_END_MARKER);
 }
 
 /** Runs in the thread pool, because an exported document can have tens of megabytes. */

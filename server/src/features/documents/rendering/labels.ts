@@ -10,6 +10,7 @@ const ENGLISH_LABELS = {
   date: 'Date',
   validUntil: 'Valid until',
   page: 'Page',
+  formatCancelled: (title: string): string => `${title} (CANCELLED)`,
 
   customer: 'Customer',
   project: 'Project',
@@ -95,6 +96,7 @@ const TURKISH_LABELS: Labels = {
   date: 'Tarih',
   validUntil: 'Son geçerlilik',
   page: 'Sayfa',
+  formatCancelled: title => `${title} (İPTAL)`,
 
   customer: 'Müşteri',
   project: 'Proje',

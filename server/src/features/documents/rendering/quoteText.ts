@@ -22,14 +22,20 @@ export interface QuoteTotal {
   amount: Money;
 }
 
+export function getQuoteTitle({ sale, language }: QuoteData): string {
+  return hasGoods(sale)
+    ? LABELS[language].quote
+    : LABELS[language].damageCharge;
+}
+
 export function buildQuoteHeading(data: QuoteData): DocumentHeading {
   const { sale, company, revision, issueDate, language } = data;
   const labels = LABELS[language];
-  const { title, reference, fields } = buildHeading(
-    hasGoods(sale) ? labels.quote : labels.damageCharge,
-    data,
-  );
-  if (company.quoteValidityDays !== null) {
+  const isCancelled = sale.status === 'Cancelled';
+  const addStatus = (text: string): string =>
+    isCancelled ? labels.formatCancelled(text) : text;
+  const { title, reference, fields } = buildHeading(getQuoteTitle(data), data);
+  if (company.quoteValidityDays !== null && !isCancelled) {
     const lastValidDate = addDays(issueDate, company.quoteValidityDays);
     fields.push({
       label: labels.validUntil,
@@ -37,7 +43,11 @@ export function buildQuoteHeading(data: QuoteData): DocumentHeading {
     });
   }
   fields.push({ label: labels.revision, value: String(revision) });
-  return { title, reference: `${reference} R${revision}`, fields };
+  return {
+    title: addStatus(title),
+    reference: addStatus(`${reference} R${revision}`),
+    fields,
+  };
 }
 
 /** Returns the total alone or, with a VAT rate, the total excluding VAT, the VAT and the grand total. */

@@ -5,7 +5,7 @@ import { renderReturnReportPdf } from './pdf/returnReportPdf';
 import { renderQuoteXlsx } from './xlsx/quoteXlsx';
 import { renderWorkbookXlsx } from './xlsx/workbookXlsx';
 
-export default function renderDocument(task: RenderTask): Promise<Buffer> {
+export default function renderDocument(task: RenderTask): Promise<Uint8Array> {
   switch (task.type) {
     case 'quote':
       return task.format === 'pdf'

@@ -1,4 +1,9 @@
-import { type FontName, FONTS } from './fonts';
+import { type FontName, FONTS, type FontWeight } from '../fonts';
+import {
+  hasRightToLeftLetters,
+  listVisualClusters,
+  type TextDirection,
+} from './textDirection';
 
 /** A part of a line that is drawn with one font. */
 export interface FontRun {
@@ -6,44 +11,71 @@ export interface FontRun {
   font: FontName;
 }
 
-/** Variation selectors, direction marks and the like. The zero-width joiner stays, because it composes emoji. */
-const INVISIBLE_CHARACTERS = /(?!\u200d)\p{Default_Ignorable_Code_Point}/gu;
+/** In order of preference. Arimo adds extended Latin and Hebrew; DejaVu adds symbols, Arabic and other alphabets. */
+const FONT_STACKS: Record<FontWeight, FontName[]> = {
+  regular: ['regular', 'emoji', 'arimo', 'dejaVu'],
+  bold: ['bold', 'emoji', 'arimoBold', 'dejaVuBold', 'dejaVu'],
+};
+
+/** Variation selectors, direction marks, joiners and the like. */
+const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
+const INVISIBLE_NON_JOINERS =
+  /(?!\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
+const EMOJI_SEQUENCE = /\u200d\p{Extended_Pictographic}/u;
+/** fontkit reverses a whole run that is in one of these scripts, digits included. */
+const REVERSED_SCRIPTS = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 const REPLACEMENT_TEXT = '?';
 
-const graphemeSegmenter = new Intl.Segmenter();
-
-export function splitGraphemes(text: string): string[] {
-  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
-}
-
-/** PDFKit has no font fallback: it draws a box for each character that the current font lacks. */
-export function splitFontRuns(text: string, font: FontName): FontRun[] {
-  if (hasGlyphs({ text, font })) {
-    return [{ text, font }];
+/** Returns the runs from left to right. PDFKit has neither font fallback nor bidirectional layout. */
+export function splitFontRuns(
+  line: string,
+  weight: FontWeight,
+  direction: TextDirection,
+): FontRun[] {
+  if (direction === 'ltr' && hasGlyphs({ text: line, font: weight })) {
+    return [{ text: line, font: weight }];
   }
   const runs: FontRun[] = [];
-  for (const grapheme of splitGraphemes(
-    text.replace(INVISIBLE_CHARACTERS, ''),
-  )) {
-    const run = resolveGrapheme(grapheme, font);
+  for (const cluster of listVisualClusters(line, direction)) {
+    const run = selectFont(removeInvisibleCharacters(cluster), weight);
     const lastRun = runs.at(-1);
-    if (lastRun?.font === run.font) {
+    if (
+      lastRun?.font === run.font &&
+      !REVERSED_SCRIPTS.test(lastRun.text + run.text)
+    ) {
       lastRun.text += run.text;
-    } else {
+    } else if (run.text !== '') {
       runs.push(run);
     }
   }
   return runs;
 }
 
-function resolveGrapheme(grapheme: string, font: FontName): FontRun {
-  const candidates: FontRun[] = [
-    { text: grapheme, font },
-    { text: grapheme, font: 'emoji' },
-    // NFKC maps styled and full-width letters to plain ones.
-    { text: grapheme.normalize('NFKC'), font },
-  ];
-  return candidates.find(hasGlyphs) ?? { text: REPLACEMENT_TEXT, font };
+/** Joiners stay where they compose an emoji or separate Persian letters. */
+function removeInvisibleCharacters(cluster: string): string {
+  const needsJoiners =
+    hasRightToLeftLetters(cluster) || EMOJI_SEQUENCE.test(cluster);
+  return cluster.replace(
+    needsJoiners ? INVISIBLE_NON_JOINERS : INVISIBLE_CHARACTERS,
+    '',
+  );
+}
+
+function selectFont(cluster: string, weight: FontWeight): FontRun {
+  // NFKC maps styled and full-width letters to plain ones.
+  const candidates = [cluster, cluster.normalize('NFKC')].flatMap(text =>
+    FONT_STACKS[weight].map(font => ({ text, font })),
+  );
+  return candidates.find(hasGlyphs) ?? replaceMissingGlyphs(cluster);
+}
+
+/** One rare letter or mark must not hide the rest of its cluster. */
+function replaceMissingGlyphs(cluster: string): FontRun {
+  const font = 'dejaVu';
+  const characters = [...cluster].map(text =>
+    hasGlyphs({ text, font }) ? text : REPLACEMENT_TEXT,
+  );
+  return { text: characters.join(''), font };
 }
 
 function hasGlyphs({ text, font }: FontRun): boolean {

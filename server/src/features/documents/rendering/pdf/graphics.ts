@@ -1,4 +1,5 @@
 import { COLORS } from '../colors';
+import { readThumbnail } from '../imageFiles';
 import { type Block, translateItems } from './layout';
 
 const LINE_WIDTH = 0.5;
@@ -32,15 +33,28 @@ export function buildRule(color = COLORS.border): Block {
   );
 }
 
-/** Scales a JPEG, given as a file path or as bytes, to fit without cropping it. */
-export function buildImage(
-  source: string | Buffer,
-  height: number,
-  align: 'center' | 'right',
-): Block {
+export function buildLogo(content: Buffer, height: number): Block {
   return buildGraphic(height, (pdf, x, y, width) =>
-    pdf.image(source, x, y, { fit: [width, height], align, valign: 'center' }),
+    pdf.image(content, x, y, {
+      fit: [width, height],
+      align: 'right',
+      valign: 'center',
+    }),
   );
+}
+
+/** Scales the photo to fit without cropping it. An unreadable file leaves its space empty. */
+export function buildPhoto(thumbnailPath: string, height: number): Block {
+  return buildGraphic(height, (pdf, x, y, width) => {
+    // Given a path instead of the bytes, PDFKit embeds a photo of several lines only once.
+    if (readThumbnail(thumbnailPath)) {
+      pdf.image(thumbnailPath, x, y, {
+        fit: [width, height],
+        align: 'center',
+        valign: 'center',
+      });
+    }
+  });
 }
 
 export function buildCheckbox(): Block {

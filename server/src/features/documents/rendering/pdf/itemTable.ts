@@ -1,8 +1,8 @@
 import { COLORS } from '../colors';
 import type { DocumentLine } from '../documentData';
+import type { FontWeight } from '../fonts';
 import type { Labels } from '../labels';
-import type { FontName } from './fonts';
-import { buildImage, buildRule } from './graphics';
+import { buildPhoto, buildRule } from './graphics';
 import {
   type Alignment,
   type Block,
@@ -36,7 +36,7 @@ export function buildNumberColumn<Row>(
   header: string,
   width: number,
   formatValue: (row: Row) => string,
-  font: FontName = 'regular',
+  font: FontWeight = 'regular',
 ): TableColumn<Row> {
   return {
     header,
@@ -58,7 +58,7 @@ export function buildPhotoColumn<Row>(
     buildCell(row) {
       const photoPath = getPhotoPath(row);
       return photoPath
-        ? buildImage(photoPath, size.height, 'center')
+        ? buildPhoto(photoPath, size.height)
         : buildText('–', { ...TEXT_STYLES.detail, alignment: 'center' });
     },
   };

@@ -1,14 +1,24 @@
 import { buffer } from 'node:stream/consumers';
 
+import type { Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
-import type { Language } from '@kulis/domain';
+import type { IsoDate, Language } from '@kulis/domain';
 
+import { FONTS } from '../fonts';
 import { LABELS } from '../labels';
-import { registerFonts } from './fonts';
 import { type Block, buildRow, buildStack } from './layout';
 import { CONTENT_WIDTH, PageWriter } from './PageWriter';
 import { buildText, TEXT_STYLES } from './text';
+
+declare global {
+  namespace PDFKit.Mixins {
+    interface PDFFont {
+      /** PDFKit also accepts a parsed font; @types/pdfkit lacks this overload. */
+      registerFont(name: string, font: Font): this;
+    }
+  }
+}
 
 /** Pages break between blocks. */
 export interface Section {
@@ -20,6 +30,7 @@ export interface Section {
 interface PdfFile {
   title: string;
   language: Language;
+  issueDate: IsoDate;
   sections: Section[];
   footerText: string;
 }
@@ -58,13 +69,20 @@ export function writePdf(file: PdfFile): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'A4',
     lang: file.language,
-    info: { Title: file.title, Creator: 'Kulis' },
+    // Without the time of day, an unchanged document has the same bytes and its file is reused.
+    info: {
+      Title: file.title,
+      Creator: 'Kulis',
+      CreationDate: new Date(file.issueDate),
+    },
     // An empty name skips loading the default font, Helvetica.
     font: '',
     // The footers need the page count.
     bufferPages: true,
   });
-  registerFonts(pdf);
+  for (const [name, font] of Object.entries(FONTS)) {
+    pdf.registerFont(name, font);
+  }
   const writer = new PageWriter(pdf);
   for (const section of file.sections) {
     writeSection(pdf, writer, section);

@@ -7,8 +7,8 @@ import {
   omitNulls,
   type TextBlock,
 } from '../documentText';
-import { readLogo } from '../logo';
-import { buildImage, buildRule } from './graphics';
+import { readLogo } from '../imageFiles';
+import { buildLogo, buildRule } from './graphics';
 import { type Block, buildRow, buildSpacer, buildStack } from './layout';
 import { type Section, writePdf } from './pdfFile';
 import { buildText, TEXT_STYLES } from './text';
@@ -56,11 +56,10 @@ async function buildCompany(data: DocumentData): Promise<Block> {
     ],
     2,
   );
-  if (!data.logoPath) {
-    return details;
-  }
-  const logo = buildImage(await readLogo(data.logoPath), LOGO_HEIGHT, 'right');
-  return buildStack([logo, details], 8);
+  const logo = data.logoPath && (await readLogo(data.logoPath));
+  return logo
+    ? buildStack([buildLogo(logo, LOGO_HEIGHT), details], 8)
+    : details;
 }
 
 /** Adds the letterhead, the sale's details and the page footers to sections. */
@@ -87,6 +86,7 @@ export async function renderSalePdf(
   return writePdf({
     title: `${heading.reference} · ${data.sale.projectName}`,
     language: data.language,
+    issueDate: data.issueDate,
     sections: [{ blocks: openingBlocks }, ...sections],
     footerText: omitNulls([heading.reference, data.company.legalName]).join(
       '  ·  ',

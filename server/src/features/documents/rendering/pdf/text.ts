@@ -1,13 +1,16 @@
 import { COLORS } from '../colors';
-import { type FontRun, splitFontRuns, splitGraphemes } from './fontRuns';
-import { type FontName, FONTS } from './fonts';
+import { FONTS, type FontWeight } from '../fonts';
+import { getPrintableText } from '../printableText';
+import { wrapParagraph } from '../textWrap';
+import { type FontRun, splitFontRuns } from './fontRuns';
 import { type Alignment, type Block, getAlignmentOffset } from './layout';
+import { getTextDirection, hasRightToLeftLetters } from './textDirection';
 
 const LINE_HEIGHT_RATIO = 1.35;
 const ASCENT_RATIO = FONTS.regular.ascent / FONTS.regular.unitsPerEm;
 
 interface TextStyle {
-  font?: FontName;
+  font?: FontWeight;
   size?: number;
   color?: string;
   alignment?: Alignment;
@@ -29,35 +32,12 @@ export const TEXT_STYLES = {
   footer: { size: 7.5, color: COLORS.secondaryText },
 } satisfies Record<string, TextStyle>;
 
-/** Breaks at spaces, and inside a word only when the word alone is too wide. */
-function wrapParagraph(
-  paragraph: string,
-  fitsOnLine: (text: string) => boolean,
-): string[] {
-  const fragments = paragraph
-    .split(/(?<= )/)
-    .flatMap(word =>
-      fitsOnLine(word.trimEnd()) ? [word] : splitGraphemes(word),
-    );
-  const lines = [''];
-  for (const fragment of fragments) {
-    const extendedLine = lines[lines.length - 1] + fragment;
-    if (fitsOnLine(extendedLine.trimEnd())) {
-      lines[lines.length - 1] = extendedLine;
-    } else {
-      lines.push(fragment);
-    }
-  }
-  return lines.map(line => line.trimEnd());
-}
-
-function measureLine(
+function measureRuns(
   pdf: PDFKit.PDFDocument,
-  text: string,
-  font: FontName,
+  fontRuns: FontRun[],
   size: number,
 ): MeasuredLine {
-  const runs = splitFontRuns(text, font).map(run => ({
+  const runs = fontRuns.map(run => ({
     ...run,
     width: pdf.font(run.font, size).widthOfString(run.text),
   }));
@@ -77,6 +57,8 @@ function drawRuns(
     pdf.font(run.font, size).text(run.text, runX, y + size * ASCENT_RATIO, {
       lineBreak: false,
       baseline: 'alphabetic',
+      // Without a feature list, PDFKit shapes each word alone and sets the words from left to right.
+      features: hasRightToLeftLetters(run.text) ? [] : undefined,
     });
     runX += run.width;
   }
@@ -91,14 +73,12 @@ export function buildText(text: string | null, style: TextStyle = {}): Block {
     alignment = 'left',
   } = style;
   const lineHeight = size * LINE_HEIGHT_RATIO;
-  // The font has no glyph for a tab.
-  const paragraphs = text
-    ? text.replaceAll('\t', ' ').split(/[\n\u2028\u2029]/)
-    : [];
+  const paragraphs = text ? getPrintableText(text).split('\n') : [];
   return (pdf, width) => {
-    const measureText = (line: string): MeasuredLine =>
-      measureLine(pdf, line, font, size);
     const lines = paragraphs.flatMap(paragraph => {
+      const direction = getTextDirection(paragraph);
+      const measureText = (line: string): MeasuredLine =>
+        measureRuns(pdf, splitFontRuns(line, font, direction), size);
       const singleLine = measureText(paragraph);
       return singleLine.width <= width
         ? singleLine

@@ -3,13 +3,12 @@ import type { CellObject, Row } from 'write-excel-file/node';
 import type { IsoDate, Money } from '@kulis/domain';
 
 import { COLORS } from '../colors';
+import { getPrintableText } from '../printableText';
+import { fitCellText } from './textFit';
 
 type CellStyle = Omit<CellObject, 'value' | 'type'>;
 
-const TEXT_LINE_HEIGHT = 14;
 const ROW_PADDING = 8;
-/** Excel allows rows of 409 points. */
-const MAX_TEXT_HEIGHT = 400;
 /** Excel shows "###" for longer text in a cell that has the Text format. */
 const MAX_TEXT_FORMAT_LENGTH = 255;
 
@@ -41,9 +40,11 @@ export function buildTextCell(
   const isTextFormatSafe = (text?.length ?? 0) <= MAX_TEXT_FORMAT_LENGTH;
   return {
     type: String,
-    value: text ?? undefined,
+    value: text === null ? undefined : getPrintableText(text),
     format: isTextFormatSafe ? '@' : undefined,
     wrap: true,
+    // Viewers would align Arabic text to the right, away from its caption.
+    align: 'left',
     alignVertical: 'center',
     ...style,
   };
@@ -92,29 +93,15 @@ export function spanColumns(cell: CellObject, columnCount: number): Row {
   ];
 }
 
-/** Viewers do not reliably grow a row to fit wrapped text. columnWidth is in characters. */
-export function estimateTextHeight(
-  cell: CellObject,
-  columnWidth: number,
-): number {
-  const lineCount = (typeof cell.value === 'string' ? cell.value : '')
-    .split('\n')
-    .reduce(
-      (count, line) =>
-        count + Math.max(1, Math.ceil(line.length / columnWidth)),
-      0,
-    );
-  return Math.min(lineCount * TEXT_LINE_HEIGHT, MAX_TEXT_HEIGHT);
-}
-
 export function buildTableRow(
   cells: CellObject[],
   columnWidths: number[],
   minHeight = 0,
 ): Row {
-  const textHeights = cells.map((cell, index) =>
-    estimateTextHeight(cell, columnWidths[index]),
+  const fittedCells = cells.map((cell, index) =>
+    fitCellText(cell, columnWidths[index]),
   );
-  const height = Math.max(minHeight, Math.max(...textHeights) + ROW_PADDING);
-  return cells.map(cell => ({ ...cell, ...ROW_STYLE, height }));
+  const textHeight = Math.max(...fittedCells.map(cell => cell.height));
+  const height = Math.max(minHeight, textHeight + ROW_PADDING);
+  return fittedCells.map(cell => ({ ...cell, ...ROW_STYLE, height }));
 }

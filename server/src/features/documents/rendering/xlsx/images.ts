@@ -1,13 +1,22 @@
-import sharp from 'sharp';
-import type { Image } from 'write-excel-file/node';
+import { imageMeta } from 'image-meta';
 
-const SCREEN_DPI = 96;
-const PIXELS_PER_POINT = SCREEN_DPI / 72;
-const PIXELS_PER_CHARACTER = 7;
+import { PIXELS_PER_CHARACTER, PIXELS_PER_POINT } from './textFit';
+
 const PADDING_PIXELS = 5;
 
+/** Lengths are in pixels, and offsets are from the top left corner of the anchor cell. */
+export interface SheetImage {
+  content: Buffer;
+  /** Both numbers start at 1. */
+  anchor: { row: number; column: number };
+  width: number;
+  height: number;
+  offsetX: number;
+  offsetY: number;
+}
+
 interface ImageArea {
-  anchor: Image['anchor'];
+  anchor: SheetImage['anchor'];
   /** In characters. */
   columnWidth: number;
   /** In points. */
@@ -16,11 +25,8 @@ interface ImageArea {
 }
 
 /** Scales a JPEG to fit its cell without cropping it. */
-export async function fitImage(
-  content: Buffer,
-  area: ImageArea,
-): Promise<Image> {
-  const source = await sharp(content).metadata();
+export function fitImage(content: Buffer, area: ImageArea): SheetImage {
+  const source = imageMeta(content);
   const areaWidth = area.columnWidth * PIXELS_PER_CHARACTER;
   const areaHeight = area.rowHeight * PIXELS_PER_POINT;
   const scale = Math.min(
@@ -31,10 +37,8 @@ export async function fitImage(
   const height = Math.ceil(source.height * scale);
   return {
     content,
-    contentType: 'image/jpeg',
     width,
     height,
-    dpi: SCREEN_DPI,
     anchor: area.anchor,
     offsetX:
       area.align === 'right'

@@ -1,4 +1,4 @@
-import type { CellObject, Image, Row } from 'write-excel-file/node';
+import type { CellObject, Row } from 'write-excel-file/node';
 
 import type { DocumentData } from '../documentData';
 import {
@@ -6,15 +6,10 @@ import {
   listCompanyLines,
   type TextBlock,
 } from '../documentText';
-import { readLogo } from '../logo';
-import {
-  buildTextCell,
-  DETAIL_STYLE,
-  estimateTextHeight,
-  spanColumns,
-  TITLE_STYLE,
-} from './cells';
-import { fitImage } from './images';
+import { readLogo } from '../imageFiles';
+import { buildTextCell, DETAIL_STYLE, spanColumns, TITLE_STYLE } from './cells';
+import { fitImage, type SheetImage } from './images';
+import { fitCellText } from './textFit';
 
 const LOGO_ROW_HEIGHT = 46;
 
@@ -48,9 +43,8 @@ export function buildTextRows(textColumns: TextColumn[]): Row[] {
     textColumns.flatMap(({ cells, columnWidths }) => {
       const cell = cells[rowIndex] ?? buildTextCell(null);
       const mergedWidth = columnWidths.reduce((sum, width) => sum + width);
-      const height = estimateTextHeight(cell, mergedWidth);
       return spanColumns(
-        { ...cell, height, alignVertical: 'top' },
+        { ...fitCellText(cell, mergedWidth), alignVertical: 'top' },
         columnWidths.length,
       );
     }),
@@ -63,7 +57,7 @@ export async function buildLetterhead(
   { title, fields }: DocumentHeading,
   columnWidths: number[],
   companyColumnIndex: number,
-): Promise<{ rows: Row[]; images: Image[] }> {
+): Promise<{ rows: Row[]; images: SheetImage[] }> {
   const { company, logoPath } = data;
   const fieldCells = fields.map(({ label, value }) =>
     buildTextCell(`${label}: ${value}`),
@@ -90,14 +84,15 @@ export async function buildLetterhead(
       },
     ]),
   ];
-  if (!logoPath) {
+  const logo = logoPath && (await readLogo(logoPath));
+  if (!logo) {
     return { rows, images: [] };
   }
-  const logo = await fitImage(await readLogo(logoPath), {
+  const logoImage = fitImage(logo, {
     anchor: { row: 1, column: columnWidths.length },
     columnWidth: columnWidths[columnWidths.length - 1],
     rowHeight: LOGO_ROW_HEIGHT,
     align: 'right',
   });
-  return { rows, images: [logo] };
+  return { rows, images: [logoImage] };
 }

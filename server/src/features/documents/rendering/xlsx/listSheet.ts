@@ -16,6 +16,7 @@ import {
   TITLE_STYLE,
   TOTAL_STYLE,
 } from './cells';
+import { buildTextRows } from './letterhead';
 import type { Worksheet } from './xlsxFile';
 
 const HEADER_ROW_NUMBER = 4;
@@ -83,7 +84,9 @@ export function buildListSheet(
     name,
     rows: [
       spanColumns(buildTextCell(title, TITLE_STYLE), columnCount),
-      spanColumns(buildTextCell(subtitle, DETAIL_STYLE), columnCount),
+      ...buildTextRows([
+        { cells: [buildTextCell(subtitle, DETAIL_STYLE)], columnWidths },
+      ]),
       [],
       headerRow,
       ...itemRows,

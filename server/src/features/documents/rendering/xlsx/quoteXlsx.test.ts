@@ -1,7 +1,6 @@
-import { strFromU8, unzipSync } from 'fflate';
-
 import {
   exportSaleDocument,
+  listImageRowNumbers,
   listRowValues,
   readWorkbook,
 } from '@kulis/dev/testing/documents/documentReaders';
@@ -19,14 +18,6 @@ async function exportXlsx(saleOptions) {
 async function exportSheet(saleOptions) {
   const content = await exportXlsx(saleOptions);
   return (await readWorkbook(content)).worksheets[0];
-}
-
-/** exceljs does not list these images, so the anchors are read from the drawing's XML. */
-function listImageRowNumbers(content) {
-  const xml = strFromU8(unzipSync(content)['xl/drawings/drawing1.xml']);
-  return [...xml.matchAll(/<xdr:row>(\d+)</g)].map(
-    ([, rowIndex]) => Number(rowIndex) + 1,
-  );
 }
 
 function findItemRowNumber(sheet, itemName) {

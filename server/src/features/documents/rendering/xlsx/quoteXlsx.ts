@@ -1,14 +1,14 @@
-import { readFileSync } from 'node:fs';
-
-import type { Image, Row } from 'write-excel-file/node';
+import type { Row } from 'write-excel-file/node';
 
 import { calculateLineTotal } from '@kulis/domain';
 
 import type { DocumentLine, QuoteData } from '../documentData';
 import { listSaleBlocks } from '../documentText';
+import { readThumbnail } from '../imageFiles';
 import { LABELS } from '../labels';
 import {
   buildQuoteHeading,
+  getQuoteTitle,
   listQuoteClosingBlocks,
   listQuoteTotals,
 } from '../quoteText';
@@ -22,7 +22,7 @@ import {
   spanColumns,
   TOTAL_STYLE,
 } from './cells';
-import { fitImage } from './images';
+import { fitImage, type SheetImage } from './images';
 import { buildLetterhead, buildTextRows, listBlockCells } from './letterhead';
 import { writeXlsx } from './xlsxFile';
 
@@ -62,11 +62,7 @@ function buildHeaderRow({ language }: QuoteData): Row {
   ];
 }
 
-function buildLineRow(
-  line: DocumentLine,
-
-  rowNumber: number,
-): Row {
+function buildLineRow(line: DocumentLine, rowNumber: number): Row {
   const cells = [
     buildIntegerCell(line.lineNumber, { ...DETAIL_STYLE, align: 'left' }),
     buildTextCell(null),
@@ -101,30 +97,25 @@ function buildTotalRows(data: QuoteData, firstLineRowNumber: number): Row[] {
   ]);
 }
 
-async function listPhotoImages(
+function listPhotoImages(
   lines: DocumentLine[],
   firstLineRowNumber: number,
-): Promise<Image[]> {
-  const images: Image[] = [];
-  for (const [index, { photoPath }] of lines.entries()) {
-    if (photoPath) {
-      images.push(
-        await fitImage(readFileSync(photoPath), {
-          anchor: {
-            row: firstLineRowNumber + index,
-            column: PHOTO_COLUMN_NUMBER,
-          },
-          columnWidth: PHOTO_COLUMN_WIDTH,
-          rowHeight: PHOTO_ROW_HEIGHT,
-          align: 'center',
-        }),
-      );
+): SheetImage[] {
+  return lines.flatMap(({ photoPath }, index) => {
+    const thumbnail = photoPath && readThumbnail(photoPath);
+    if (!thumbnail) {
+      return [];
     }
-  }
-  return images;
+    return fitImage(thumbnail, {
+      anchor: { row: firstLineRowNumber + index, column: PHOTO_COLUMN_NUMBER },
+      columnWidth: PHOTO_COLUMN_WIDTH,
+      rowHeight: PHOTO_ROW_HEIGHT,
+      align: 'center',
+    });
+  });
 }
 
-export async function renderQuoteXlsx(data: QuoteData): Promise<Buffer> {
+export async function renderQuoteXlsx(data: QuoteData): Promise<Uint8Array> {
   const heading = buildQuoteHeading(data);
   const letterhead = await buildLetterhead(
     data,
@@ -148,11 +139,11 @@ export async function renderQuoteXlsx(data: QuoteData): Promise<Buffer> {
     ...buildTotalRows(data, firstLineRowNumber),
     ...buildTextRows([{ cells: closingCells, columnWidths: COLUMN_WIDTHS }]),
   ];
-  const photoImages = await listPhotoImages(data.lines, firstLineRowNumber);
+  const photoImages = listPhotoImages(data.lines, firstLineRowNumber);
   return writeXlsx(
     [
       {
-        name: heading.title,
+        name: getQuoteTitle(data),
         rows,
         columnWidths: COLUMN_WIDTHS,
         images: [...letterhead.images, ...photoImages],

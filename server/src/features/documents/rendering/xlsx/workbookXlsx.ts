@@ -92,7 +92,9 @@ function buildExpensesSheet(data: WorkbookData): Worksheet {
   });
 }
 
-export async function renderWorkbookXlsx(data: WorkbookData): Promise<Buffer> {
+export async function renderWorkbookXlsx(
+  data: WorkbookData,
+): Promise<Uint8Array> {
   const { summary, issueDate, language } = data;
   const title = `${getWorkbookTitle(language)} · ${formatMonth(summary.month, language)}`;
   const fields = [

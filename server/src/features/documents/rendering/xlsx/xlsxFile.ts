@@ -1,3 +1,4 @@
+import { unzipSync, type Zippable, zipSync } from 'fflate';
 import { printedPageHeaderFooter } from 'write-excel-file/features';
 import writeExcelFile, {
   type Feature,
@@ -10,16 +11,22 @@ import { insertElementMarkupAccordingToOrderOfSiblings } from 'write-excel-file/
 import type { Language } from '@kulis/domain';
 
 import { LABELS } from '../labels';
+import { createImageFeature, getImageFiles } from './imageFeature';
+import type { SheetImage } from './images';
+import { DEFAULT_FONT } from './textFit';
 
 const SHEET_FILE = 'xl/worksheets/sheet{id}.xml';
 const A4_PAPER_SIZE = 9;
+/** With a constant time, an unchanged document has the same bytes and its file is reused. */
+const ARCHIVE_ENTRY_TIME = '2000-01-01T00:00:00';
 
 export interface Worksheet extends Pick<
   SheetOptions<FileContent>,
-  'images' | 'autoFilter' | 'stickyRowsCount'
+  'autoFilter' | 'stickyRowsCount'
 > {
   name: string;
   rows: Row[];
+  images?: SheetImage[];
   /** In characters. */
   columnWidths: number[];
   /** The 1-based row that is repeated on every printed page. */
@@ -74,18 +81,30 @@ function createPrintSetupFeature(
   };
 }
 
+/** Adds the images uncompressed: deflating JPEGs would take most of the rendering time and save almost nothing. */
+function repackArchive(
+  archive: Buffer,
+  imagesBySheet: SheetImage[][],
+): Uint8Array {
+  const files: Zippable = unzipSync(archive);
+  for (const [filePath, content] of getImageFiles(imagesBySheet)) {
+    files[filePath] = [content, { level: 0 }];
+  }
+  return zipSync(files, { mtime: ARCHIVE_ENTRY_TIME });
+}
+
 /** footerText is parsed for "&" codes, so it must not hold users' text. */
-export function writeXlsx(
+export async function writeXlsx(
   sheets: Worksheet[],
   footerText: string,
   language: Language,
-): Promise<Buffer> {
-  return writeExcelFile(
+): Promise<Uint8Array> {
+  const imagesBySheet = sheets.map(sheet => sheet.images ?? []);
+  const archive = await writeExcelFile(
     sheets.map(sheet => ({
       sheet: sheet.name,
       data: sheet.rows,
       columns: sheet.columnWidths.map(width => ({ width })),
-      images: sheet.images,
       autoFilter: sheet.autoFilter,
       stickyRowsCount: sheet.stickyRowsCount,
       showGridLines: false,
@@ -95,9 +114,13 @@ export function writeXlsx(
       },
     })),
     {
-      fontFamily: 'Arial',
-      fontSize: 10,
-      features: [printedPageHeaderFooter, createPrintSetupFeature(sheets)],
+      ...DEFAULT_FONT,
+      features: [
+        printedPageHeaderFooter,
+        createPrintSetupFeature(sheets),
+        createImageFeature(imagesBySheet),
+      ],
     },
   ).toBuffer();
+  return repackArchive(archive, imagesBySheet);
 }

@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs';
+import { parentPort } from 'node:worker_threads';
+
+import sharp from 'sharp';
+
+import { isCompleteJpeg } from '../../media/integrity';
+
+/** About 300 dpi at the printed size. A thumbnail would blur the logo's lettering. */
+const LOGO_SIZE_PIXELS = { width: 640, height: 200 };
+
+export interface UnreadableImage {
+  filePath: string;
+  reason: string;
+}
+
+let cachedLogo: { path: string; content: Buffer } | undefined;
+
+/** The worker has no logger; documentRenderer logs this message. */
+function reportUnreadableImage(filePath: string, error: unknown): void {
+  const message: UnreadableImage = { filePath, reason: String(error) };
+  parentPort?.postMessage(message);
+}
+
+/** Returns null when the file is missing or truncated. */
+export function readThumbnail(thumbnailPath: string): Buffer | null {
+  try {
+    const content = readFileSync(thumbnailPath);
+    if (!isCompleteJpeg(content)) {
+      throw new Error(`The JPEG is truncated at ${content.length} bytes`);
+    }
+    return content;
+  } catch (error) {
+    reportUnreadableImage(thumbnailPath, error);
+    return null;
+  }
+}
+
+/** sharp gets a Buffer, because it memory-maps a path and a truncation would then end the process with SIGBUS. */
+function convertLogo(logoPath: string): Promise<Buffer> {
+  return sharp(readFileSync(logoPath), {
+    autoOrient: true,
+    failOn: 'truncated',
+  })
+    .resize({ ...LOGO_SIZE_PIXELS, fit: 'inside' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 95, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+}
+
+/**
+ * Returns the logo as an upright JPEG on white, or null when the file is missing or damaged.
+ * Media files are immutable, so the path is a sufficient cache key.
+ */
+export async function readLogo(logoPath: string): Promise<Buffer | null> {
+  try {
+    if (cachedLogo?.path !== logoPath) {
+      cachedLogo = { path: logoPath, content: await convertLogo(logoPath) };
+    }
+    return cachedLogo.content;
+  } catch (error) {
+    reportUnreadableImage(logoPath, error);
+    return null;
+  }
+}
