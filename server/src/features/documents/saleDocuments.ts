@@ -16,9 +16,11 @@ import { getToday, type ServerContext } from '../../context';
 import type { WriteContext } from '../../http/write';
 import { getCompanyProfile } from '../companyProfile/repository';
 import { getFirm } from '../directory/firmRepository';
-import { storeMedia } from '../media/service';
+import { hashContent } from '../media/integrity';
+import { repairMedia, storeMedia } from '../media/service';
 import { selectSaleLines } from '../saleLines/repository';
 import { getSaleHeader } from '../sales/repository';
+import { findDocumentKey } from './documentRepository';
 import type { DocumentData, SaleDocumentData } from './rendering/documentData';
 
 export interface RenderedFile {
@@ -85,16 +87,26 @@ export function getSaleFileName(
   return buildFileName([reference, sale.firmName, sale.projectName], format);
 }
 
+/** Rendering is deterministic, so an unchanged document finds the file of its earlier export. */
 export async function storeRenderedFile(
-  context: ServerContext,
+  { mediaStore }: ServerContext,
   write: WriteContext,
   { format, fileName, content }: RenderedFile,
 ): Promise<ExportedFile> {
-  const key = randomUUID();
-  await storeMedia(write, context.mediaStore, key, {
+  const file = {
     kind: format,
     contentType: DOCUMENT_CONTENT_TYPES[format],
     content,
-  });
+  };
+  const existingKey = await findDocumentKey(
+    write.client,
+    await hashContent(content),
+  );
+  if (existingKey) {
+    await repairMedia(write.client, mediaStore, existingKey, file);
+    return { key: existingKey, fileName };
+  }
+  const key = randomUUID();
+  await storeMedia(write, mediaStore, key, file);
   return { key, fileName };
 }
