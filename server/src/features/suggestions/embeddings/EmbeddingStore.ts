@@ -113,9 +113,12 @@ export class EmbeddingStore {
       return storedEmbedding;
     }
     const { pool, mediaStore } = this.context;
-    const pixels = await readPhotoPixels(
-      mediaStore.getFilePath(photoKey, 'original'),
-    );
+    // sharp would memory-map a path, and a truncation of the file would then end the process with SIGBUS.
+    const content = await mediaStore.readFile(photoKey, 'original');
+    if (!content) {
+      throw new Error(`The file of photo ${photoKey} is missing`);
+    }
+    const pixels = await readPhotoPixels(content);
     const embedding = {
       ...(await this.embedder.embedPixels(pixels)),
       photoKey,

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { openPhoto } from '../../media/photoDecoder';
 
 export const INPUT_EDGE_PIXELS = 224;
