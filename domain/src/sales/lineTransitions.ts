@@ -25,6 +25,15 @@ export function assertLinesEditable(sale: SaleState): void {
   }
 }
 
+export function assertLineCount(lineCount: number): void {
+  if (lineCount > MAX_LINES_PER_SALE) {
+    throw new RequestError(
+      'too_many_lines',
+      `A sale can have at most ${MAX_LINES_PER_SALE} lines`,
+    );
+  }
+}
+
 /** Returns the header after a change of its lines. It reads no other line, so a long sale costs no more. */
 export function applyLineChange<Sale extends SaleState>(
   sale: Sale,
@@ -32,12 +41,7 @@ export function applyLineChange<Sale extends SaleState>(
 ): Sale {
   assertLinesEditable(sale);
   const lineCount = sale.lineCount - removedLines.length + addedLines.length;
-  if (lineCount > MAX_LINES_PER_SALE) {
-    throw new RequestError(
-      'too_many_lines',
-      `A sale can have at most ${MAX_LINES_PER_SALE} lines`,
-    );
-  }
+  assertLineCount(lineCount);
   const quoteTotal = subtractMoney(
     sumMoney([sale.quoteTotal, calculateQuoteTotal(addedLines)]),
     calculateQuoteTotal(removedLines),

@@ -3,67 +3,116 @@ import {
   applyLineOrder,
   applyRecordChanges,
   assertExpectedValues,
-  type LineChange,
+  assertLineCount,
+  assertLinesEditable,
   type SaleLine,
   ZERO_MONEY,
 } from '@kulis/domain';
 import {
   getSyncState,
   groupWrites,
+  type Operation,
   type OperationOfType,
   type PendingWrite,
   type SyncState,
 } from '@kulis/app/src/sync/pendingWrite';
-import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 
 import type { LocalSale } from './localSale';
 import type { LineFields, LineOperation, NewSaleLine } from './operations';
 
-/** Returns `sale` itself when the operation changes no line. */
+/**
+ * Applies consecutive line operations to a sale. The lines are copied and the header is calculated once for the
+ * whole batch, so the cost is linear.
+ */
+export class LineBatch {
+  /** In the order of the lines. */
+  private linesById: Map<string, SaleLine>;
+  private readonly removedLines: SaleLine[] = [];
+  private readonly addedLines: SaleLine[] = [];
+  private hasChanges = false;
+
+  constructor(private readonly sale: LocalSale) {
+    this.linesById = indexLines(sale.lines);
+  }
+
+  /** Throws the server's RequestError for a rejected operation, which leaves the batch unchanged. */
+  applyOperation(operation: LineOperation): void {
+    if (operation.type === 'reorderSaleLines') {
+      return this.reorderLines(operation.body.saleLineIds);
+    }
+    const oldLine = this.linesById.get(operation.saleLineId);
+    if (operation.type === 'addSaleLine' && !oldLine) {
+      this.addLine(createAddedLine(operation, this.linesById.size));
+    } else if (operation.type === 'updateSaleLine' && oldLine) {
+      this.replaceLine(oldLine, applyRecordChanges(oldLine, operation.body));
+    } else if (operation.type === 'deleteSaleLine' && oldLine) {
+      assertExpectedValues(oldLine, operation.expectedValues);
+      this.removeLine(oldLine);
+    }
+  }
+
+  /** Returns the original sale when no line has changed. */
+  buildSale(): LocalSale {
+    const { sale, removedLines, addedLines } = this;
+    if (!this.hasChanges) {
+      return sale;
+    }
+    return {
+      ...applyLineChange(sale, { removedLines, addedLines }),
+      lines: [...this.linesById.values()],
+    };
+  }
+
+  private addLine(line: SaleLine): void {
+    const { sale, removedLines, addedLines } = this;
+    assertLinesEditable(sale);
+    assertLineCount(
+      sale.lineCount - removedLines.length + addedLines.length + 1,
+    );
+    this.linesById.set(line.id, line);
+    addedLines.push(line);
+    this.hasChanges = true;
+  }
+
+  private replaceLine(oldLine: SaleLine, line: SaleLine): void {
+    if (line !== oldLine) {
+      assertLinesEditable(this.sale);
+      this.linesById.set(line.id, line);
+      this.removedLines.push(oldLine);
+      this.addedLines.push(line);
+      this.hasChanges = true;
+    }
+  }
+
+  private removeLine(line: SaleLine): void {
+    assertLinesEditable(this.sale);
+    this.linesById.delete(line.id);
+    this.removedLines.push(line);
+    this.hasChanges = true;
+  }
+
+  private reorderLines(saleLineIds: string[]): void {
+    const lines = [...this.linesById.values()];
+    const orderedLines = applyLineOrder(lines, saleLineIds);
+    if (orderedLines.some((line, index) => line !== lines[index])) {
+      assertLinesEditable(this.sale);
+      this.linesById = indexLines(orderedLines);
+      this.hasChanges = true;
+    }
+  }
+}
+
 export function applyLineOperation(
   sale: LocalSale,
   operation: LineOperation,
 ): LocalSale {
-  const { lines, ...change } = planLineChange(sale.lines, operation);
-  return lines === sale.lines
-    ? sale
-    : { ...applyLineChange(sale, change), lines };
+  const lineBatch = new LineBatch(sale);
+  lineBatch.applyOperation(operation);
+  return lineBatch.buildSale();
 }
 
-function planLineChange(
-  lines: SaleLine[],
-  operation: LineOperation,
-): LineChange & { lines: SaleLine[] } {
-  if (operation.type === 'reorderSaleLines') {
-    const orderedLines = applyLineOrder(lines, operation.body.saleLineIds);
-    return {
-      lines: orderedLines.some((line, index) => line !== lines[index])
-        ? orderedLines
-        : lines,
-    };
-  }
-  const oldLine = lines.find(({ id }) => id === operation.saleLineId);
-  if (operation.type === 'addSaleLine') {
-    const line = createAddedLine(operation, lines.length);
-    return oldLine
-      ? { lines }
-      : { lines: [...lines, line], addedLines: [line] };
-  }
-  if (!oldLine) {
-    return { lines };
-  }
-  if (operation.type === 'deleteSaleLine') {
-    assertExpectedValues(oldLine, operation.expectedValues);
-    return { lines: removeById(lines, oldLine.id), removedLines: [oldLine] };
-  }
-  const line = applyRecordChanges(oldLine, operation.body);
-  return line === oldLine
-    ? { lines }
-    : {
-        lines: upsertById(lines, line),
-        removedLines: [oldLine],
-        addedLines: [line],
-      };
+function indexLines(lines: SaleLine[]): Map<string, SaleLine> {
+  return new Map(lines.map(line => [line.id, line]));
 }
 
 export function createInitialLines({
@@ -87,10 +136,9 @@ export function buildLineItems(
   writes: PendingWrite[],
 ): LineItem[] {
   const writesByEntity = groupWrites(writes, 'entityId');
+  const lineIds = new Set(lines.map(line => line.id));
   const failedLines = writes.flatMap(({ operation, failure, entityId }) =>
-    failure &&
-    operation.type === 'addSaleLine' &&
-    !lines.some(({ id }) => id === entityId)
+    failure && operation.type === 'addSaleLine' && !lineIds.has(entityId)
       ? createAddedLine(operation, lines.length)
       : [],
   );
@@ -142,6 +190,17 @@ export function getWrittenLine(
     ...operation.body,
   };
   return { itemName, quantity, unitPrice, photoKey };
+}
+
+export function isLineOperation(
+  operation: Operation,
+): operation is LineOperation {
+  return (
+    operation.type === 'addSaleLine' ||
+    operation.type === 'updateSaleLine' ||
+    operation.type === 'deleteSaleLine' ||
+    operation.type === 'reorderSaleLines'
+  );
 }
 
 export function isLineFormWrite(write: PendingWrite): write is LineFormWrite {

@@ -23,8 +23,17 @@ import type {
 } from '@kulis/app/src/sync/pendingWrite';
 
 import { EMPTY_SALE_PARTS, type LocalSale } from './localSale';
-import { isSaleWrite, type SaleOperation } from './operations';
-import { applyLineOperation, createInitialLines } from './pendingLines';
+import {
+  isSaleWrite,
+  type LineOperation,
+  type SaleOperation,
+} from './operations';
+import {
+  applyLineOperation,
+  createInitialLines,
+  isLineOperation,
+  LineBatch,
+} from './pendingLines';
 
 /**
  * Returns the sale as it will be once `writes`, the sale's partition, are sent; null if it will not exist.
@@ -37,14 +46,26 @@ export function applySaleWrites(
   user: User,
 ): LocalSale | null {
   let sale = serverSale;
+  let lineBatch: LineBatch | null = null;
   for (const { operation, failure, createdAt } of writes.filter(isSaleWrite)) {
-    const origin = { user, now: new Date(createdAt) };
     if (operation.type === 'createSale') {
-      sale ??= createLocalSale(operation, origin);
-    } else if (sale && !failure) {
-      sale = predictOperation(sale, operation, origin).sale;
+      sale ??= createLocalSale(operation, { user, now: new Date(createdAt) });
+    } else if (!sale || failure) {
+      continue;
+    } else if (isLineOperation(operation)) {
+      lineBatch ??= new LineBatch(sale);
+      applyUnlessRejected(lineBatch, operation);
+    } else {
+      const origin = { user, now: new Date(createdAt) };
+      sale = predictOperation(
+        lineBatch?.buildSale() ?? sale,
+        operation,
+        origin,
+      ).sale;
+      lineBatch = null;
     }
   }
+  sale = lineBatch?.buildSale() ?? sale;
   if (
     !sale ||
     sale.lines === serverSale?.lines ||
@@ -74,6 +95,19 @@ export function predictOperation(
       return { sale, isAccepted: false };
     }
     throw error;
+  }
+}
+
+function applyUnlessRejected(
+  lineBatch: LineBatch,
+  operation: LineOperation,
+): void {
+  try {
+    lineBatch.applyOperation(operation);
+  } catch (error) {
+    if (!(error instanceof RequestError)) {
+      throw error;
+    }
   }
 }
 
