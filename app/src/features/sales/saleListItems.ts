@@ -1,12 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
-  foldSearchText,
   type IsoDate,
   isOutstanding,
   isOverdue,
+  parseSaleSearch,
   SALE_STATUSES,
   type SaleHeader,
+  type SaleLine,
   type SaleSearch,
   type SaleState,
   type User,
@@ -18,6 +20,7 @@ import {
   groupWrites,
   type PendingWrite,
 } from '@kulis/app/src/sync/pendingWrite';
+import { getSearchText } from '@kulis/app/src/utils/foldCache';
 
 import {
   EMPTY_SALE_PARTS,
@@ -45,7 +48,7 @@ export function getAllCachedSales(
   for (const copy of copies) {
     const knownCopy = sales.get(copy.id);
     if (!knownCopy || copy.version > knownCopy.version) {
-      sales.set(copy.id, { ...knownCopy, ...copy });
+      sales.set(copy.id, knownCopy ? { ...knownCopy, ...copy } : copy);
     }
   }
   return sales;
@@ -93,18 +96,42 @@ export function buildSaleListItems(
   return [...items.values()];
 }
 
+/** The result lives as long as `lines`, which the query cache replaces only when a line changes. */
+const getMemoizedSearchText = weakMapMemoize(
+  (lines: SaleLine[] = [], ...headerTexts: string[]): string =>
+    [...headerTexts, ...lines.map(line => line.itemName)]
+      .map(text => ` ${getSearchText(text)}`)
+      .join(''),
+);
+
 /** Returns the text that a SaleSearch is matched against. Every word follows a space. */
 export function buildSaleSearchText(
   sale: SaleState & Partial<LocalSale>,
 ): string {
-  const texts = [
+  return getMemoizedSearchText(
+    sale.lines,
     sale.firmName,
     sale.projectName,
-    sale.contactName,
-    sale.saleNumber,
-    ...(sale.lines?.map(line => line.itemName) ?? []),
-  ];
-  return texts.map(text => ` ${foldSearchText(String(text ?? ''))}`).join('');
+    sale.contactName ?? '',
+    String(sale.saleNumber ?? ''),
+  );
+}
+
+/** Returns the matching sales in list order. The server's matches stay, since their lines may not be cached. */
+export function findMatchingSales(
+  sales: SaleListItem[],
+  search: string,
+  serverMatchIds: Set<string>,
+): SaleListItem[] {
+  const saleSearch = parseSaleSearch(search);
+  return sales
+    .filter(
+      sale =>
+        !search ||
+        serverMatchIds.has(sale.id) ||
+        matchesSaleSearch(sale, buildSaleSearchText(sale), saleSearch),
+    )
+    .sort((left, right) => compareSearchResults(left, right, saleSearch));
 }
 
 /** searchText is the result of buildSaleSearchText for the sale. */

@@ -1,6 +1,5 @@
 import {
   foldName,
-  foldSearchText,
   hasGoods,
   type ItemSuggestion,
   type Money,
@@ -8,6 +7,7 @@ import {
   ZERO_MONEY,
 } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { getFoldedName, getSearchText } from '@kulis/app/src/utils/foldCache';
 
 const MAX_COMPLETION_COUNT = 5;
 
@@ -34,8 +34,8 @@ export interface KnownItem extends ItemOption {
 export function createKnownItem(option: ItemOption): KnownItem {
   return {
     ...option,
-    foldedName: foldName(option.itemName),
-    searchText: foldSearchText(option.itemName),
+    foldedName: getFoldedName(option.itemName),
+    searchText: getSearchText(option.itemName),
   };
 }
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { normalizeName, parseSaleSearch } from '@kulis/domain';
+import { normalizeName } from '@kulis/domain';
 import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
 import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
 import { useToday } from '@kulis/app/src/hooks/useToday';
@@ -14,11 +14,9 @@ import type { SaleListItem } from '../localSale';
 import { createSaleListQuery, type SaleListFilters } from '../queries';
 import {
   buildSaleListItems,
-  buildSaleSearchText,
-  compareSearchResults,
+  findMatchingSales,
   getAllCachedSales,
   matchesSaleFilters,
-  matchesSaleSearch,
 } from '../saleListItems';
 
 /** Until the server answers a search or filter, and when it cannot, the sales on this phone are searched. */
@@ -41,17 +39,13 @@ export function useSaleList({
     const listedSales = hasServerResult
       ? items
       : [...getAllCachedSales(queryClient).values()];
-    const saleSearch = parseSaleSearch(search ?? '');
-    const serverMatchIds = new Set(items.map(sale => sale.id));
-    return buildSaleListItems(listedSales, writes, queryClient, user)
-      .filter(sale => matchesSaleFilters(sale, { warehouseId, filter }, today))
-      .filter(
-        sale =>
-          !search ||
-          serverMatchIds.has(sale.id) ||
-          matchesSaleSearch(sale, buildSaleSearchText(sale), saleSearch),
-      )
-      .sort((left, right) => compareSearchResults(left, right, saleSearch));
+    return findMatchingSales(
+      buildSaleListItems(listedSales, writes, queryClient, user).filter(sale =>
+        matchesSaleFilters(sale, { warehouseId, filter }, today),
+      ),
+      search ?? '',
+      new Set(items.map(sale => sale.id)),
+    );
   }, [
     items,
     hasServerResult,
