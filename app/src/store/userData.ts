@@ -1,4 +1,5 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { Draft } from '../storage/draftsSlice';
 import type { UserStorage } from '../storage/UserStorage';
@@ -16,6 +17,29 @@ export const userDataLoaded = createAction<UserData>('userDataLoaded');
 
 export function selectUserData(state: RootState): UserData {
   return { writes: state.writeQueue.writes, drafts: state.drafts };
+}
+
+/** Keeps its last result when only the values of drafts have changed, as at each keystroke in a form. */
+export const selectUserDataIgnoringTyping = lruMemoize(selectUserData, {
+  resultEqualityCheck: (oldData, newData) =>
+    oldData.writes === newData.writes &&
+    hasSameKeysAndMedia(oldData.drafts, newData.drafts),
+});
+
+function hasSameKeysAndMedia(
+  oldDrafts: Record<string, Draft>,
+  newDrafts: Record<string, Draft>,
+): boolean {
+  if (oldDrafts === newDrafts) {
+    return true;
+  }
+  const draftKeys = Object.keys(newDrafts);
+  return (
+    draftKeys.length === Object.keys(oldDrafts).length &&
+    draftKeys.every(key =>
+      shallowEqual(oldDrafts[key]?.mediaKeys, newDrafts[key].mediaKeys),
+    )
+  );
 }
 
 export async function readUserData(storage: UserStorage): Promise<UserData> {

@@ -82,20 +82,12 @@ function applyWriteChanges(
     removedWriteIds = [],
   }: WriteChanges,
 ): PendingWrite[] {
-  const changedWrites = [...writes];
-  const findIndex = (writeId: string): number =>
-    changedWrites.findIndex(write => write.id === writeId);
-  for (const writeId of removedWriteIds) {
-    const index = findIndex(writeId);
-    if (index >= 0) {
-      changedWrites.splice(index, 1);
-    }
-  }
-  for (const editedWrite of editedWrites) {
-    const index = findIndex(editedWrite.id);
-    if (index >= 0) {
-      changedWrites[index] = editedWrite;
-    }
-  }
-  return changedWrites.concat(appendedWrites);
+  const removedIds = new Set(removedWriteIds);
+  const editedWritesById = new Map(
+    editedWrites.map(write => [write.id, write]),
+  );
+  return writes
+    .filter(write => !removedIds.has(write.id))
+    .map(write => editedWritesById.get(write.id) ?? write)
+    .concat(appendedWrites);
 }

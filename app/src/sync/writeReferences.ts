@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Draft } from '../storage/draftsSlice';
-import type { RootState } from '../store/store';
+import { selectUserDataIgnoringTyping } from '../store/userData';
 import { isUpload, type PendingWrite } from './pendingWrite';
 
 export interface UnsentCounts {
@@ -48,11 +48,8 @@ export function countUnsentWrites(writes: PendingWrite[]): UnsentCounts {
 }
 
 export const selectUnsentWrites = createSelector(
-  [
-    (state: RootState) => state.writeQueue.writes,
-    (state: RootState) => state.drafts,
-  ],
-  findUnsentWrites,
+  [selectUserDataIgnoringTyping],
+  ({ writes, drafts }) => findUnsentWrites(writes, drafts),
 );
 
 export const selectUnsentCounts = createSelector(

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { Draft, DraftChanges } from '@kulis/app/src/storage/draftsSlice';
@@ -34,9 +35,12 @@ export function findPhotoDrafts(
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 
+/** A selector runs after every action, such as each progress event of an upload. */
+const findMemoizedPhotoDrafts = weakMapMemoize(findPhotoDrafts);
+
 export function usePhotoDrafts(saleId: string): PhotoDraft[] {
   return useAppSelector(
-    state => findPhotoDrafts(state.drafts, saleId),
+    state => findMemoizedPhotoDrafts(state.drafts, saleId),
     shallowEqual,
   );
 }

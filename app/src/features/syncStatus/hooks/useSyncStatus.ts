@@ -5,7 +5,8 @@ import type { SaleDetail } from '@kulis/domain';
 import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { describeDrafts } from '@kulis/app/src/storage/draftHandler';
-import { useAppSelector, usePendingWrites } from '@kulis/app/src/store/hooks';
+import { useAppSelector } from '@kulis/app/src/store/hooks';
+import { selectUserDataIgnoringTyping } from '@kulis/app/src/store/userData';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
 import {
@@ -46,8 +47,7 @@ export function useSyncStatus(): SyncStatus {
 
 function useUneditableSales(): UneditableSale[] {
   const services = useUserServices();
-  const writes = usePendingWrites();
-  const drafts = useAppSelector(state => state.drafts);
+  const { writes, drafts } = useAppSelector(selectUserDataIgnoringTyping);
   const saleIds = useMemo(
     () => listCandidateSaleIds(writes, describeDrafts(services, drafts)),
     [services, writes, drafts],
