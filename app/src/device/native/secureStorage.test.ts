@@ -10,6 +10,8 @@ jest.mock('react-native-sensitive-info', () => ({
   setItem: jest.fn(),
 }));
 
+afterEach(() => jest.resetAllMocks());
+
 test('setItem writes without biometrics or iCloud synchronisation', async () => {
   await secureStorage.setItem('session', 'token');
 
@@ -20,8 +22,24 @@ test('setItem writes without biometrics or iCloud synchronisation', async () => 
   });
 });
 
-test('setItem rejects when the write fails', async () => {
-  setItem.mockRejectedValueOnce(new Error('Keychain is unavailable'));
+test('setItem replaces a Keystore key that requires a screen lock', async () => {
+  // The library reuses an item's key until the item is deleted.
+  let storedItem = { value: 'old token', requiresScreenLock: true };
+  deleteItem.mockImplementation(async () => (storedItem = null));
+  setItem.mockImplementation(async (_key, value) => {
+    if (storedItem?.requiresScreenLock) {
+      throw new Error('Keystore operation failed');
+    }
+    storedItem = { value, requiresScreenLock: false };
+  });
+
+  await secureStorage.setItem('session', 'new token');
+
+  expect(storedItem).toEqual({ value: 'new token', requiresScreenLock: false });
+});
+
+test('setItem rejects when the write fails with a new key too', async () => {
+  setItem.mockRejectedValue(new Error('Keychain is unavailable'));
 
   await expect(secureStorage.setItem('session', 'token')).rejects.toThrow(
     'Keychain is unavailable',

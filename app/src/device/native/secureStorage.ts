@@ -30,7 +30,14 @@ export const secureStorage: SecureStorage = {
     }
   },
   async setItem(key, value) {
-    await setItem(key, value, STORAGE_OPTIONS);
+    try {
+      await setItem(key, value, STORAGE_OPTIONS);
+    } catch {
+      // The library reuses an item's Keystore key until the item is deleted, and a key that Kulis 1.0.0
+      // generated stops working when the screen lock is removed.
+      await deleteItem(key, STORAGE_OPTIONS);
+      await setItem(key, value, STORAGE_OPTIONS);
+    }
   },
   async removeItem(key) {
     await deleteItem(key, STORAGE_OPTIONS);
