@@ -8,6 +8,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage/*',
   '@react-native-community/*',
   '@react-native-documents/*',
+  '@sayem314/react-native-keep-awake',
   'react-native-blob-util',
   'react-native-haptic-feedback',
   'react-native-image-picker',

@@ -56,7 +56,7 @@ export function CameraView({
   onClose,
 }: CameraViewProps): ReactElement {
   const { t } = useTranslation();
-  const { camera, gallery, haptics } = useDevice();
+  const { camera, gallery, haptics, wakeLock, logger } = useDevice();
   const { showError } = useAlerts();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
@@ -73,12 +73,24 @@ export function CameraView({
   // On Android a camera on a later screen unbinds this one for good, so a covered screen unmounts its preview.
   const hasPreview =
     permission === 'granted' && !hasFailed && (isFocused || hasPendingCaptures);
+  const isPreviewActive =
+    hasPreview && isForeground && (!isPaused || hasPendingCaptures);
 
   useEffect(() => {
     if (!hasPreview) {
       setCapabilities(null);
     }
   }, [hasPreview]);
+
+  useEffect(
+    () => (isPreviewActive ? wakeLock.acquire() : undefined),
+    [isPreviewActive, wakeLock],
+  );
+
+  function handleCameraError(error: Error): void {
+    logger.error('The camera failed', error);
+    setHasFailed(true);
+  }
 
   function capturePhoto(): void {
     if (!cameraRef.current) {
@@ -109,10 +121,10 @@ export function CameraView({
           <View style={StyleSheet.absoluteFill}>
             <camera.Preview
               ref={cameraRef}
-              isActive={isForeground && (!isPaused || hasPendingCaptures)}
+              isActive={isPreviewActive}
               isTorchOn={isTorchOn}
               onReady={setCapabilities}
-              onError={() => setHasFailed(true)}
+              onError={handleCameraError}
             />
           </View>
         )}

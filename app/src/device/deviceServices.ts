@@ -65,6 +65,7 @@ export interface SecureStorage {
   removeItem(key: string): Promise<void>;
 }
 
+/** A call takes at most 999 keys, and a value at most 2 MB. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -117,6 +118,11 @@ export interface Haptics {
   triggerFeedback(type: 'shutter' | 'selection' | 'success' | 'error'): void;
 }
 
+export interface WakeLock {
+  /** Keeps the screen on until the result of every call has been called, once each. */
+  acquire(): Unsubscribe;
+}
+
 export interface Locale {
   getPreferredLanguage(): Language;
 }
@@ -139,6 +145,7 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   alerts: Alerts;
   haptics: Haptics;
+  wakeLock: WakeLock;
   locale: Locale;
   logger: Logger;
 }

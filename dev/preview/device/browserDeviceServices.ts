@@ -41,6 +41,7 @@ export const browserDeviceServices: DeviceServices = {
   DatePicker: CalendarDatePicker,
   alerts,
   haptics: { triggerFeedback() {} },
+  wakeLock: { acquire: () => () => undefined },
   locale: {
     getPreferredLanguage: () =>
       navigator.language.startsWith('tr') ? 'tr' : 'en',

@@ -23,6 +23,7 @@ import { FakeAlerts } from './FakeAlerts';
 import { FakeCamera } from './FakeCamera';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeScreen } from './FakeScreen';
 import { FakeStateSource } from './FakeStateSource';
 import { FakeKeyValueStorage, FakeSecureStorage } from './FakeStorage';
 
@@ -50,9 +51,14 @@ export class FakeDevice implements DeviceServices {
   readonly logger = createLogger(new FakeKeyValueStorage());
   readonly connectivity = new FakeStateSource();
   readonly appLifecycle = new FakeStateSource();
+  readonly wakeLock = new FakeScreen(this.appLifecycle);
   readonly alerts = new FakeAlerts();
   readonly camera = new FakeCamera(this.fileStore);
-  readonly network = new FakeNetwork(this.connectivity, this.fileStore);
+  readonly network = new FakeNetwork(
+    this.connectivity,
+    this.wakeLock,
+    this.fileStore,
+  );
   readonly fileTransfer = this.network;
   readonly DatePicker: DeviceServices['DatePicker'] = createDatePicker(this);
   readonly locale: Locale = { getPreferredLanguage: () => this.language };

@@ -6,6 +6,7 @@ import type {
 } from '@kulis/app/src/device/fileServices';
 
 import type { FakeFileStore } from './FakeFileStore';
+import type { FakeScreen } from './FakeScreen';
 import type { FakeStateSource } from './FakeStateSource';
 
 export interface RecordedRequest {
@@ -23,7 +24,7 @@ export type RequestInterceptor = (
   forwardRequest: () => Promise<Response>,
 ) => Promise<Response>;
 
-/** Sends real HTTP requests with Node's fetch unless connectivity is off. */
+/** Sends real HTTP requests with Node's fetch unless connectivity is off or a locked screen has suspended the app. */
 export class FakeNetwork implements FileTransfer {
   readonly requests: RecordedRequest[] = [];
   interceptRequest: RequestInterceptor = (_request, forwardRequest) =>
@@ -31,11 +32,12 @@ export class FakeNetwork implements FileTransfer {
 
   constructor(
     private readonly connectivity: FakeStateSource,
+    private readonly screen: FakeScreen,
     private readonly fileStore: FakeFileStore,
   ) {}
 
   async fetch(url: string, options: RequestInit): Promise<Response> {
-    if (!this.connectivity.value) {
+    if (!this.connectivity.value || this.screen.isLocked) {
       throw new TypeError('Network request failed');
     }
     const request = {

@@ -15,6 +15,7 @@ import { locale } from './locale';
 import { logger } from './logger';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
+import { wakeLock } from './wakeLock';
 
 export const nativeDeviceServices: DeviceServices = {
   camera,
@@ -32,6 +33,7 @@ export const nativeDeviceServices: DeviceServices = {
   DatePicker,
   alerts,
   haptics,
+  wakeLock,
   locale,
   logger,
 };
