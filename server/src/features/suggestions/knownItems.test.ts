@@ -103,6 +103,15 @@ test("firmId selects the firm's own names and prices", async () => {
   ]);
 });
 
+test('a cancelled sale does not replace the last price', async () => {
+  await rentItem({ unitPrice: '100.00' });
+  await rentItem({ unitPrice: '900.00' }, { status: 'Cancelled' });
+
+  expect(await fetchKnownItems()).toMatchObject([
+    { lastPrice: { unitPrice: '100.00' } },
+  ]);
+});
+
 test('the list ends after the 2,000 most recent names', async () => {
   await rentItem({ itemName: 'Oldest item' });
   const lines = Array.from({ length: 2000 }, (_, index) => ({
