@@ -11,6 +11,7 @@ export function buildPurchase(
   return {
     id: 'purchase-1',
     saleId: null,
+    firmName: null,
     projectName: 'Winter Tale',
     itemName: 'Brass lantern',
     quantity: 2,

@@ -14,6 +14,8 @@ export const purchaseSchema = z.object({
   id: z.uuid(),
   saleId: z.uuid().nullable(),
   projectName: z.string(),
+  /** The firm of the linked sale; null without one. */
+  firmName: z.string().nullable(),
   itemName: z.string(),
   quantity: z.int(),
   warehouseId: z.uuid(),

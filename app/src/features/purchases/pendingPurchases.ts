@@ -15,9 +15,13 @@ export function applyPurchaseWrites(
     write => write.partitionType === 'purchase',
   );
   const projectNamesBySaleId = getRenamedProjects(writes);
+  const firmNamesBySaleId = new Map(
+    serverPurchases.map(({ saleId, firmName }) => [saleId, firmName]),
+  );
   return applyRecordWrites(serverPurchases, purchaseWrites, applyWrite).map(
     purchase => ({
       ...purchase,
+      firmName: firmNamesBySaleId.get(purchase.saleId) ?? null,
       projectName:
         projectNamesBySaleId.get(purchase.saleId) ?? purchase.projectName,
     }),
@@ -30,7 +34,15 @@ function applyWrite(
 ): Purchase | undefined {
   if (operation.type === 'createPurchase') {
     const { purchaseId: id, body, warehouseName } = operation;
-    return { saleId: null, note: null, ...body, id, warehouseName, createdAt };
+    return {
+      saleId: null,
+      firmName: null,
+      note: null,
+      ...body,
+      id,
+      warehouseName,
+      createdAt,
+    };
   }
   return purchase && operation.type === 'updatePurchase'
     ? { ...purchase, ...operation.body, warehouseName: operation.warehouseName }

@@ -9,6 +9,8 @@ const MAX_RECENT_PROJECT_COUNT = 3;
 export interface ProjectGroup {
   key: string;
   title: string;
+  /** The firm; undefined for a project without a sale. */
+  detail?: string;
   items: LocalPurchase[];
 }
 
@@ -25,7 +27,7 @@ export function matchesPurchaseFilters(
   );
 }
 
-/** The server's order: the project with the latest purchase first, and its purchases newest first. */
+/** Groups by firm and project name: the group with the latest purchase first, and its purchases newest first. */
 export function groupPurchasesByProject(
   purchases: LocalPurchase[],
 ): ProjectGroup[] {
@@ -33,11 +35,12 @@ export function groupPurchasesByProject(
     (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
   );
   const groups = groupItems(sortedPurchases, purchase =>
-    foldName(purchase.projectName),
+    JSON.stringify([purchase.firmName, foldName(purchase.projectName)]),
   );
   return [...groups].map(([key, items]) => ({
     key,
     title: items[0].projectName,
+    detail: items[0].firmName ?? undefined,
     items,
   }));
 }

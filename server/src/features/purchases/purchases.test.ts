@@ -55,7 +55,9 @@ describe('a purchase linked to a sale', () => {
 
     await server.staffClient.delete(`/sales/${purchase.saleId}`).expect(204);
 
-    expect(await fetchPurchases()).toEqual([{ ...purchase, saleId: null }]);
+    expect(await fetchPurchases()).toEqual([
+      { ...purchase, saleId: null, firmName: null },
+    ]);
   });
 
   test.each([

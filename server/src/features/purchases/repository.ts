@@ -15,6 +15,7 @@ export const PURCHASE_COLUMNS = `
   id, sale_id AS "saleId", project_name AS "projectName", item_name AS "itemName", quantity,
   warehouse_id AS "warehouseId",
   (SELECT name FROM warehouses WHERE warehouses.id = project_purchases.warehouse_id) AS "warehouseName",
+  (SELECT firms.name FROM sales JOIN firms ON firms.id = firm_id WHERE sales.id = project_purchases.sale_id) AS "firmName",
   photo_key AS "photoKey", note, created_at AS "createdAt"`;
 
 type PurchaseFields = PurchaseInput & { id: string; projectName: string };

@@ -1,7 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { foldName, normalizeName } from '@kulis/domain';
+import {
+  foldName,
+  type FollowUpKind,
+  hasGoods,
+  normalizeName,
+} from '@kulis/domain';
 import {
   EmptyState,
   GroupedList,
@@ -9,6 +14,7 @@ import {
   SearchField,
   SyncBadge,
 } from '@kulis/app/src/components';
+import { FollowUpBadge } from '@kulis/app/src/features/sales/components/StatusBadge';
 import { useSaleList } from '@kulis/app/src/features/sales/hooks/useSaleList';
 import { formatSaleCaption } from '@kulis/app/src/features/sales/saleCaption';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
@@ -20,9 +26,10 @@ import { listRecentProjects } from '../purchaseList';
 interface ProjectOption {
   id: string;
   project: ProjectChoice;
-  subtitle?: string;
+  subtitle?: string | null;
   isTyped?: boolean;
   isUnsent?: boolean;
+  followUpKind?: FollowUpKind | null;
 }
 
 interface ProjectPickerProps {
@@ -45,14 +52,16 @@ export function ProjectPicker({
     purchase => ({
       id: purchase.id,
       project: purchase,
-      subtitle: purchase.saleId ? undefined : t('withoutSale'),
+      subtitle: purchase.saleId ? purchase.firmName : t('withoutSale'),
     }),
   );
-  const saleOptions = sales.map(sale => ({
+  // A damage charge repeats the firm and the project of its rental.
+  const saleOptions = sales.filter(hasGoods).map(sale => ({
     id: sale.id,
     project: { ...sale, saleId: sale.id },
     subtitle: `${formatSaleCaption(sale)} · ${formatDate(sale.deliveryDate)}`,
     isUnsent: sale.saleNumber === null,
+    followUpKind: sale.followUpKind,
   }));
   const isNewName =
     typedName !== '' &&
@@ -70,6 +79,7 @@ export function ProjectPicker({
     subtitle,
     isTyped,
     isUnsent,
+    followUpKind = null,
   }: ProjectOption): ReactElement {
     if (isTyped) {
       return (
@@ -90,7 +100,12 @@ export function ProjectPicker({
         }
         onPress={() => onSelect(project)}
       >
-        {isUnsent && <SyncBadge syncState="pending" />}
+        {(isUnsent || followUpKind) && (
+          <>
+            <FollowUpBadge kind={followUpKind} />
+            {isUnsent && <SyncBadge syncState="pending" />}
+          </>
+        )}
       </ListRow>
     );
   }

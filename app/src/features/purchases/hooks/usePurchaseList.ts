@@ -3,9 +3,13 @@ import { useMemo } from 'react';
 import { normalizeName } from '@kulis/domain';
 import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
 import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
-import { useUserServices } from '@kulis/app/src/services/contexts';
+import {
+  useCurrentUser,
+  useUserServices,
+} from '@kulis/app/src/services/contexts';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
 
+import { fillFirmName } from '../linkedSale';
 import { applyPurchaseWrites, type LocalPurchase } from '../pendingPurchases';
 import { matchesPurchaseFilters } from '../purchaseList';
 import { createPurchaseListQuery, type PurchaseListFilters } from '../queries';
@@ -15,7 +19,9 @@ export function usePurchaseList({
   search: typedSearch = '',
   saleId,
 }: PurchaseListFilters): { purchases: LocalPurchase[]; query: QueryStatus } {
-  const { api } = useUserServices();
+  const services = useUserServices();
+  const { api } = services;
+  const user = useCurrentUser();
   const writes = usePendingWrites();
   const search = useDebouncedValue(normalizeName(typedSearch)) || undefined;
   const fullList = useListQuery(createPurchaseListQuery(api));
@@ -27,10 +33,12 @@ export function usePurchaseList({
 
   const purchases = useMemo(
     () =>
-      applyPurchaseWrites(items, writes).filter(purchase =>
-        matchesPurchaseFilters(purchase, { search, saleId }),
-      ),
-    [items, writes, search, saleId],
+      applyPurchaseWrites(items, writes)
+        .filter(purchase =>
+          matchesPurchaseFilters(purchase, { search, saleId }),
+        )
+        .map(purchase => fillFirmName(services, user, purchase)),
+    [items, writes, search, saleId, services, user],
   );
   return { purchases, query: filteredList.query };
 }
