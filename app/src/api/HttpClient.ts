@@ -1,6 +1,12 @@
-import { API_MARKER_HEADER, ROLE_HEADER } from '@kulis/domain';
+import {
+  API_MARKER_HEADER,
+  parseRestoreHeader,
+  type Restore,
+  RESTORE_HEADER,
+  ROLE_HEADER,
+} from '@kulis/domain';
 
-import type { DeviceServices } from '../device/deviceServices';
+import type { DeviceServices, Unsubscribe } from '../device/deviceServices';
 import type {
   StoredFile,
   TransferRequest,
@@ -47,7 +53,15 @@ type Transport = (
 
 /** Sends requests to the API. Every method rejects with an ApiError or a NetworkError; a download also with a LocalError. */
 export class HttpClient {
+  private readonly restoreListeners = new Set<(restore: Restore) => void>();
+
   constructor(private readonly options: HttpClientOptions) {}
+
+  /** Calls listener for every response of a server that was restored from a backup, before its body is used. */
+  subscribeToRestore(listener: (restore: Restore) => void): Unsubscribe {
+    this.restoreListeners.add(listener);
+    return () => this.restoreListeners.delete(listener);
+  }
 
   async sendJson<Body>(request: ApiRequest): Promise<Body> {
     const { status, bodyText } = await this.executeRequest(
@@ -66,6 +80,7 @@ export class HttpClient {
           status: response.status,
           headers: {
             [API_MARKER_HEADER]: response.headers.get(API_MARKER_HEADER) ?? '',
+            [RESTORE_HEADER]: response.headers.get(RESTORE_HEADER) ?? '',
             [ROLE_HEADER]: response.headers.get(ROLE_HEADER) ?? '',
           },
           bodyText: await response.text(),
@@ -130,6 +145,11 @@ export class HttpClient {
     const role = response.headers[ROLE_HEADER];
     if (role && request.accessToken) {
       this.options.onRole(request.accessToken, role === 'manager');
+    }
+    const restoreHeader = response.headers[RESTORE_HEADER];
+    if (restoreHeader) {
+      const restore = parseRestoreHeader(restoreHeader);
+      this.restoreListeners.forEach(listener => listener(restore));
     }
     if (response.status >= 400) {
       throw new ApiError(

@@ -13,7 +13,11 @@ import type { StoredFile } from '../device/fileServices';
 import type { DraftChanges } from '../storage/draftsSlice';
 import type { UploadOperation } from '../sync/pendingWrite';
 import type { WriteQueue } from '../sync/WriteQueue';
-import { getLocalFile, type LocalFileType } from './mediaFiles';
+import {
+  getDownloadedPhotoFile,
+  getLocalFile,
+  type LocalFileType,
+} from './mediaFiles';
 
 const RECENT_IMPORT_MS = 60 * 60_000;
 
@@ -78,7 +82,7 @@ export class LocalMedia {
     mediaKey,
   }: UploadOperation): Promise<StoredFile> {
     const file = await (type === 'uploadPhoto'
-      ? this.findPhoto(mediaKey)
+      ? this.findOriginalPhoto(mediaKey)
       : this.findPdf(mediaKey));
     if (!file) {
       throw new LocalError(
@@ -87,6 +91,22 @@ export class LocalMedia {
       );
     }
     return file;
+  }
+
+  /** Returns the operation that uploads the file again; null when this phone does not have it. */
+  async findUploadOperation(mediaKey: string): Promise<UploadOperation | null> {
+    if (await this.findOriginalPhoto(mediaKey)) {
+      return { type: 'uploadPhoto', mediaKey };
+    }
+    return (await this.findPdf(mediaKey)) && { type: 'uploadPdf', mediaKey };
+  }
+
+  /** Also looks among the downloads, where an uploaded photo goes once no write or draft references it. */
+  async findOriginalPhoto(mediaKey: string): Promise<StoredFile | null> {
+    const file =
+      (await this.findPhoto(mediaKey)) ??
+      getDownloadedPhotoFile(mediaKey, 'original');
+    return (await this.device.fileStore.findFileUri(file)) ? file : null;
   }
 
   findPdf(mediaKey: string): Promise<StoredFile | null> {

@@ -73,9 +73,7 @@ export class PhotoLoader {
   }
 
   private async findOriginalUri(photoKey: string): Promise<string | null> {
-    const localFile = await this.localMedia.findPhoto(photoKey);
-    return this.fileStore.findFileUri(
-      localFile ?? getDownloadedPhotoFile(photoKey, 'original'),
-    );
+    const file = await this.localMedia.findOriginalPhoto(photoKey);
+    return file && this.fileStore.findFileUri(file);
   }
 }

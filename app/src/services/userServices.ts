@@ -7,6 +7,7 @@ import {
   trackUnlistedDrafts,
 } from '../features/sales/deletedSales';
 import { trackReferenceNames } from '../features/sales/referenceNames';
+import { resetCachedSaleVersions } from '../features/sales/saleVersions';
 import { storeAccountName } from '../features/session/userQueueSummaries';
 import { LocalMedia } from '../media/LocalMedia';
 import { PhotoLoader } from '../media/PhotoLoader';
@@ -16,6 +17,7 @@ import { DraftStore } from '../storage/DraftStore';
 import { openUserStore, type UserStore } from '../store/userStore';
 import { CacheMaintainer } from '../sync/prefetch/CacheMaintainer';
 import { QueueProcessor } from '../sync/QueueProcessor';
+import { recordRestore } from '../sync/serverRestore';
 import type { WriteHandlers } from '../sync/writeHandler';
 import { WriteQueue } from '../sync/WriteQueue';
 import { WriteSender } from '../sync/WriteSender';
@@ -113,7 +115,7 @@ export async function startUserServices(
 
 /** Returns the function that stops it. */
 function startBackgroundWork(
-  { device, store, connectionMonitor }: AppServices,
+  { device, store, http, connectionMonitor }: AppServices,
   {
     api,
     queryClient,
@@ -127,6 +129,12 @@ function startBackgroundWork(
     trackDeletedSales(queryClient),
     trackUnlistedDrafts(queryClient, api),
     trackReferenceNames(queryClient),
+    http.subscribeToRestore(restore => {
+      if (recordRestore(queryClient, restore)) {
+        resetCachedSaleVersions(queryClient);
+        cacheMaintainer.replaceCache();
+      }
+    }),
     trackRole(store, queryClient, cacheMaintainer),
     // Only the system's events end a backoff, because the API can answer every probe while a proxy drops one write.
     ...[device.connectivity, device.appLifecycle].map(source =>

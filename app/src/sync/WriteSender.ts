@@ -11,6 +11,7 @@ import type { JsonOperation } from '../services/writeHandlers';
 import type { CachePersister } from '../storage/CachePersister';
 import { selectUserData, type UserData } from '../store/userData';
 import type { UserStore } from '../store/userStore';
+import { findLostUploads } from './lostUploads';
 import {
   isJsonWrite,
   type PendingWrite,
@@ -65,10 +66,7 @@ export class WriteSender {
     failure: WriteFailure,
   ): Promise<void> {
     const isRepaired =
-      isJsonWrite(write) &&
-      (await this.applyPlan(userData =>
-        this.getHandler(write).planRepair?.(write, failure, userData),
-      ));
+      isJsonWrite(write) && (await this.repairWrite(write, failure));
     if (!isRepaired) {
       await this.options.writeQueue.setFailure(write.id, failure);
     }
@@ -81,6 +79,32 @@ export class WriteSender {
       });
     }
     this.refetchIfDrained(write);
+  }
+
+  /** Resolves to false when the user must decide. */
+  private async repairWrite(
+    write: PendingWrite<JsonOperation>,
+    failure: WriteFailure,
+  ): Promise<boolean> {
+    const { localMedia, writeQueue } = this.options;
+    const handler = this.getHandler(write);
+    const uploads = await findLostUploads(
+      localMedia,
+      handler.buildRequest(write.operation),
+      failure,
+    );
+    if (uploads.length === 0) {
+      return this.applyPlan(userData =>
+        handler.planRepair?.(write, failure, userData),
+      );
+    }
+    // The write stays pending and waits for them. Another write may have queued the same upload.
+    await writeQueue.changeWrites(createWrite => ({
+      appendedWrites: uploads
+        .filter(({ mediaKey }) => !writeQueue.findWrite(mediaKey))
+        .map(operation => createWrite({ operation, subject: write.subject })),
+    }));
+    return true;
   }
 
   /** A replayed response can be old, and a rejection usually means that another user has changed the record. */

@@ -1,3 +1,4 @@
+import type { Query } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 
 import {
@@ -21,6 +22,7 @@ import {
   selectUserData,
   type UserData,
 } from '../../store/userData';
+import { LAST_RESTORE_ROOT } from '../serverRestore';
 import { collectReferences } from '../writeReferences';
 import {
   type PrefetchPlan,
@@ -74,21 +76,48 @@ export class CacheMaintainer {
     return this.nextUpdate;
   }
 
+  /** For a restore of the server. What a screen or unsent work needs stays until its replacement arrives. */
+  replaceCache(): void {
+    const { queryClient } = this.options;
+    const queryCache = queryClient.getQueryCache();
+    const isRequired = this.createRequiredQueryPredicate();
+    for (const query of queryCache.getAll()) {
+      const { data, fetchStatus } = query.state;
+      if (
+        isRequired(query) ||
+        query.getObserversCount() > 0 ||
+        fetchStatus === 'fetching'
+      ) {
+        queryClient.setQueryData(query.queryKey, data, { updatedAt: 0 });
+      } else {
+        queryCache.remove(query);
+      }
+    }
+    void queryClient.invalidateQueries();
+    void this.updateCache();
+  }
+
   private async prefetchData(): Promise<void> {
-    const { store, queryClient, cachePersister, prefetchPlan } = this.options;
+    const { queryClient, cachePersister, prefetchPlan } = this.options;
     const run = new PrefetchRun(this.options, () => this.isStopped);
     await prefetchPlan.fetchQueries(run);
     await cachePersister.flush();
-    const usedIds = new Set<unknown>(
-      this.listUsedIds(selectUserData(store.getState())),
-    );
+    const isRequired = this.createRequiredQueryPredicate();
     evictQueries(
       queryClient,
       cachePersister,
-      ({ queryHash, queryKey: [, recordId] }) =>
-        run.queryHashes.has(queryHash) || usedIds.has(recordId),
+      query => run.queryHashes.has(query.queryHash) || isRequired(query),
     );
     await run.downloadThumbnails(prefetchPlan.listPhotoKeys(queryClient));
+  }
+
+  /** Matches the queries that are never removed: the last restore, and the records that unsent work uses. */
+  private createRequiredQueryPredicate(): (query: Query) => boolean {
+    const usedIds = new Set<unknown>(
+      this.listUsedIds(selectUserData(this.options.store.getState())),
+    );
+    return ({ queryKey: [root, recordId] }) =>
+      root === LAST_RESTORE_ROOT || usedIds.has(recordId);
   }
 
   private async cleanUpFiles(): Promise<void> {
