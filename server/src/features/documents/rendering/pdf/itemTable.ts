@@ -82,20 +82,28 @@ export function listLineColumns(
   ];
 }
 
-function buildTableRow(cells: Column[], ruleColor: string): Block {
+function buildTableRow(
+  cells: Column[],
+  ruleColor: string,
+  footer = buildSpacer(0),
+): Block {
   return buildStack([
     buildSpacer(CELL_PADDING),
-    buildRow(cells, COLUMN_GAP, 'middle'),
+    buildStack([buildRow(cells, COLUMN_GAP, 'middle'), footer], CELL_PADDING),
     buildSpacer(CELL_PADDING),
     buildRule(ruleColor),
   ]);
 }
 
-/** closingBlocks stay with the last row, so totals and signatures never stand alone on a page. */
+/**
+ * closingBlocks stay with the last row, so totals and signatures never stand alone on a page.
+ * buildRowFooter gives a block of the table's width below a row's cells.
+ */
 export function buildItemTable<Row>(
   columns: TableColumn<Row>[],
   rows: Row[],
   closingBlocks: Block[] = [],
+  buildRowFooter?: (row: Row) => Block,
 ): Section {
   const headerCells = columns.map(({ header, width, headerAlignment }) => ({
     block: buildText(header, {
@@ -109,7 +117,7 @@ export function buildItemTable<Row>(
       block: buildCell(row),
       width,
     }));
-    return buildTableRow(cells, COLORS.border);
+    return buildTableRow(cells, COLORS.border, buildRowFooter?.(row));
   });
   return {
     header: buildTableRow(headerCells, COLORS.text),

@@ -29,6 +29,8 @@ import { buildText, TEXT_STYLES } from './text';
 
 const PHOTO_SIZE = { width: 76, height: 68 };
 const COUNT_COLUMN_WIDTH = 36;
+/** About what fits beside the photos. */
+const MAX_CELL_NOTE_LENGTH = 120;
 
 type ReportRow = DocumentLine & ReturnSummaryLine;
 
@@ -61,14 +63,21 @@ function buildCountColumn(
   );
 }
 
-function buildItemCell({ itemName, returnLine }: ReportRow): Block {
-  return buildStack(
-    [
-      buildText(itemName),
-      buildText(returnLine?.note ?? null, TEXT_STYLES.detail),
-    ],
-    2,
-  );
+function hasLongNote({ returnLine }: ReportRow): boolean {
+  return (returnLine?.note?.length ?? 0) > MAX_CELL_NOTE_LENGTH;
+}
+
+function buildNote({ returnLine }: ReportRow): Block {
+  return buildText(returnLine?.note ?? null, TEXT_STYLES.detail);
+}
+
+function buildItemCell(row: ReportRow): Block {
+  const name = buildText(row.itemName);
+  return hasLongNote(row) ? name : buildStack([name, buildNote(row)], 2);
+}
+
+function buildRowFooter(row: ReportRow): Block {
+  return hasLongNote(row) ? buildNote(row) : buildSpacer(0);
 }
 
 function listColumns({
@@ -141,7 +150,7 @@ export function renderReturnReportPdf(data: ReturnReportData): Promise<Buffer> {
   return renderSalePdf(data, heading, [
     { blocks: [buildUnitTotals(summary, labels), buildSpacer(16)] },
     rows.length > 0
-      ? buildItemTable(listColumns(data), rows)
+      ? buildItemTable(listColumns(data), rows, [], buildRowFooter)
       : { blocks: [buildText(labels.allReturned, TEXT_STYLES.headline)] },
   ]);
 }

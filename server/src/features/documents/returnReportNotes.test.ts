@@ -1,0 +1,28 @@
+import {
+  exportSaleDocument,
+  readPdfPages,
+} from '@kulis/dev/testing/documents/documentReaders';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+
+const server = setUpTestServer();
+
+test('a report with two notes of 2,000 characters has one page', async () => {
+  const sale = await createTestSale(server, { status: 'OnRent' });
+  const note = 'The hem is torn off.'.repeat(100);
+  await server.staffClient
+    .patch(`/sales/${sale.id}/return-check`)
+    .send({
+      lines: sale.lines.map(({ id }) => ({
+        saleLineId: id,
+        returnedQty: 1,
+        condition: 'damaged',
+        note,
+      })),
+    })
+    .expect(200);
+
+  const pdf = await exportSaleDocument(server, sale.id, 'return-report');
+
+  expect(await readPdfPages(pdf)).toHaveLength(1);
+});
