@@ -60,14 +60,25 @@ test("an unrelated item is not a confident match for a sale's only line", async 
   });
 });
 
-test('a line in checkedSaleLineIds ranks after the outstanding lines', async () => {
-  const sale = await createRental(['red', 'blue']);
-  const [redLine, blueLine] = sale.lines;
+test('a line in checkedSaleLineIds ranks after an identical outstanding line', async () => {
+  const sale = await createRental(['red', 'red']);
+  const [checkedLine, outstandingLine] = sale.lines;
 
-  expect(await matchPhoto(sale, 'red', [redLine.id])).toEqual({
-    saleLineId: blueLine.id,
-    candidateSaleLineIds: [blueLine.id, redLine.id],
-    isConfidentMatch: false,
+  const match = await matchPhoto(sale, 'red', [checkedLine.id]);
+
+  expect(match.candidateSaleLineIds).toEqual([
+    outstandingLine.id,
+    checkedLine.id,
+  ]);
+});
+
+test('a checked-in line that clearly matches ranks before three outstanding lines', async () => {
+  const sale = await createRental(['blue', 'green', 'gold', 'red']);
+  const saleLineId = sale.lines[3].id;
+
+  expect(await matchPhoto(sale, 'red', [saleLineId])).toMatchObject({
+    saleLineId,
+    isConfidentMatch: true,
   });
 });
 

@@ -25,12 +25,28 @@ export function getMatchScore(
   );
 }
 
+/** The best checked-in line competes with the outstanding ones, because an item can be photographed again. */
+function sortLines(lines: ScoredLine[]): ScoredLine[] {
+  const [bestCheckedLine, ...otherCheckedLines] = lines
+    .filter(line => line.isCheckedIn)
+    .sort(compareLines);
+  const leadingLines = lines
+    .filter(line => !line.isCheckedIn || line === bestCheckedLine)
+    .sort(compareLines);
+  return [...leadingLines, ...otherCheckedLines];
+}
+
+function compareLines(left: ScoredLine, right: ScoredLine): number {
+  return getRankingScore(right) - getRankingScore(left);
+}
+
+/** Of two similar items, the outstanding one is the likelier. */
+function getRankingScore({ score, isCheckedIn }: ScoredLine): number {
+  return isCheckedIn ? score - CONFIDENT_MARGIN : score;
+}
+
 export function rankReturnLines(lines: ScoredLine[]): ReturnMatch {
-  const rankedLines = [...lines].sort(
-    (left, right) =>
-      Number(left.isCheckedIn) - Number(right.isCheckedIn) ||
-      right.score - left.score,
-  );
+  const rankedLines = sortLines(lines);
   const [bestLine, ...otherLines] = rankedLines;
   return {
     saleLineId: bestLine?.id ?? null,
