@@ -4,7 +4,11 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatAmount } from '@kulis/domain';
-import { ListSection } from '@kulis/app/src/components';
+import {
+  ListSection,
+  TapGuard,
+  useHasJustChanged,
+} from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { LineFields } from '@kulis/app/src/features/sales/operations';
@@ -41,6 +45,8 @@ export function LineFormFields({
     ),
   );
   const [filledPrice, setFilledPrice] = useState<KnownPrice | null>(null);
+  const [chosenName, setChosenName] = useState<string>();
+  const haveFieldsJustMoved = useHasJustChanged(chosenName);
   const priceText = useWatch({ control, name: 'unitPrice' });
   const formatPrice = (price: KnownPrice | null): string =>
     price ? formatAmount(price.unitPrice, language) : '';
@@ -49,6 +55,7 @@ export function LineFormFields({
 
   /** A price that the user typed, or that the line already had, stays. */
   function chooseOption({ itemName, lastPrice }: ItemOption): void {
+    setChosenName(itemName);
     form.setValue('itemName', itemName, { shouldValidate: true });
     if (priceText.trim() === '' || isPriceFilled) {
       form.setValue('unitPrice', formatPrice(lastPrice), {
@@ -62,7 +69,7 @@ export function LineFormFields({
   }
 
   return (
-    <>
+    <TapGuard isActive={haveFieldsJustMoved}>
       <ListSection
         footer={isPriceFilled ? describeSource(filledPrice) : undefined}
       >
@@ -100,6 +107,6 @@ export function LineFormFields({
           subject={sale.projectName}
         />
       </ListSection>
-    </>
+    </TapGuard>
   );
 }
