@@ -76,6 +76,7 @@ const linkedSaleSchema = saleHeaderSchema.pick({
   status: true,
   followUpKind: true,
   quoteTotal: true,
+  approvedAmount: true,
 });
 export type LinkedSale = z.output<typeof linkedSaleSchema>;
 

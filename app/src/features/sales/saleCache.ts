@@ -144,9 +144,17 @@ function storeSaleHeader(queryClient: QueryClient, header: SaleHeader): void {
   } else {
     removeListItem(queryClient, QUERY_ROOTS.awaitingInvoiceList, header.id);
   }
-  const { id, saleNumber, status, followUpKind, quoteTotal } = header;
+  const { id, saleNumber, status, followUpKind, quoteTotal, approvedAmount } =
+    header;
   updateFollowUpSales(queryClient, header.parentSaleId, sales =>
-    upsertById(sales, { id, saleNumber, status, followUpKind, quoteTotal }),
+    upsertById(sales, {
+      id,
+      saleNumber,
+      status,
+      followUpKind,
+      quoteTotal,
+      approvedAmount,
+    }),
   );
 }
 

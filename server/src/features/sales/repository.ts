@@ -188,7 +188,8 @@ export async function selectLinkedSales(
 ): Promise<LinkedSale[]> {
   const { rows } = await database.query<LinkedSale>({
     name: 'selectLinkedSales',
-    text: `SELECT id, sale_number AS "saleNumber", status, follow_up_kind AS "followUpKind", quote_total AS "quoteTotal"
+    text: `SELECT id, sale_number AS "saleNumber", status, follow_up_kind AS "followUpKind", quote_total AS "quoteTotal",
+             approved_amount AS "approvedAmount"
            FROM sales
            WHERE parent_sale_id = $1 OR id = $2
            ORDER BY sale_number`,

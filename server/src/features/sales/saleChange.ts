@@ -42,11 +42,12 @@ export async function saveSaleChange(
     occurredAt: occurredAt ?? now.toISOString(),
     changes: [...partChanges, ...listFieldChanges(lockedSale, sale)],
   });
-  // The parent's detail lists both fields, and phones refetch a sale only when its version changes.
+  // The parent's detail lists these fields, and phones refetch a sale only when its version changes.
   if (
     sale.parentSaleId &&
     (sale.status !== lockedSale.status ||
-      sale.quoteTotal !== lockedSale.quoteTotal)
+      sale.quoteTotal !== lockedSale.quoteTotal ||
+      sale.approvedAmount !== lockedSale.approvedAmount)
   ) {
     await incrementSaleVersion(client, sale.parentSaleId, now);
   }

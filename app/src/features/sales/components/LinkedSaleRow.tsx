@@ -20,7 +20,7 @@ export function LinkedSaleRow({
     <ListRow
       leading={<IconTile name="link-variant" tone="blue" />}
       title={sale.saleNumber ? `${label} #${sale.saleNumber}` : label}
-      value={formatMoney(sale.quoteTotal)}
+      value={formatMoney(sale.approvedAmount ?? sale.quoteTotal)}
       onPress={() => navigation.push('SaleDetail', { saleId: sale.id })}
     >
       <StatusBadge status={sale.status} />
