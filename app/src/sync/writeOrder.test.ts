@@ -116,3 +116,36 @@ test('a partition that waits for an upload is not drained', () => {
 
   expect(isPartitionDrained(writes, 'sale')).toBe(false);
 });
+
+function buildFollowUpWrite(kind) {
+  const creation = buildSaleCreation('warehouse');
+  const followUp = { parentSaleId: 'rental', kind };
+  return buildPendingWrite({
+    ...creation,
+    body: { ...creation.body, followUp },
+  });
+}
+
+test('a follow-up waits for the earlier writes of its parent', () => {
+  const returnSave = buildPendingWrite({
+    type: 'saveReturnCheck',
+    saleId: 'rental',
+    body: { lines: [] },
+  });
+
+  expect(
+    findSendableWrites([returnSave, buildFollowUpWrite('RentAgain')]),
+  ).toEqual([returnSave]);
+});
+
+test('a charge waits for the earlier cancellation of another charge', () => {
+  const cancellation = buildPendingWrite({
+    type: 'cancelSale',
+    saleId: 'charge',
+    body: {},
+  });
+
+  expect(
+    findSendableWrites([cancellation, buildFollowUpWrite('DamageCharge')]),
+  ).toEqual([cancellation]);
+});

@@ -41,7 +41,7 @@ export function findBlockedWrites(writes: PendingWrite[]): Set<PendingWrite> {
   );
 }
 
-/** Returns the first unblocked write of each partition, unless it references a record that is not created yet. */
+/** Returns the first unblocked write of each partition, unless it waits for a creation or for an earlier write. */
 export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
   const blockedWrites = findBlockedWrites(writes);
   const firstWrites = new Map<string, PendingWrite>();
@@ -57,9 +57,23 @@ export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
   const uncreatedIds = getCreatedIds(
     writes.filter(write => referencedIds.has(write.entityId)),
   );
-  return candidates.filter(
+  return omitOvertakingWrites(candidates).filter(
     write => !write.referencedIds.some(id => uncreatedIds.has(id)),
   );
+}
+
+/** A write must not overtake an earlier change to a record that it references. candidates are in queue order. */
+function omitOvertakingWrites(candidates: PendingWrite[]): PendingWrite[] {
+  const earlierKeys = new Set<string>();
+  const earlierTypes = new Set<string>();
+  return candidates.filter(write => {
+    const isOvertaking =
+      write.referencedIds.some(id => earlierKeys.has(id)) ||
+      (write.awaitsEarlierWrites && earlierTypes.has(write.partitionType));
+    earlierKeys.add(write.partitionKey);
+    earlierTypes.add(write.partitionType);
+    return !isOvertaking;
+  });
 }
 
 /** Returns whether the partition has only blocked writes left, or none. */

@@ -52,6 +52,7 @@ export const saleWriteHandlers: WriteHandlers<HeaderOperation> = {
         ...(body.lines ?? []).map(line => line.photoKey),
       ]),
       isCreation: true,
+      awaitsEarlierWrites: body.followUp?.kind === 'DamageCharge',
     }),
     buildRequest: ({ saleId, body }) => ({
       method: 'POST',
