@@ -22,6 +22,7 @@ export * from './invoices/invoices';
 export * from './invoices/invoiceTransitions';
 export * from './media/media';
 export * from './purchases/purchases';
+export * from './returns/charges';
 export * from './returns/returnRules';
 export * from './returns/returns';
 export * from './returns/returnSummary';

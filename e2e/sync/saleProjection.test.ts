@@ -142,7 +142,13 @@ const OPERATION_BUILDERS = {
   }),
 };
 
-const SERVER_ASSIGNED_FIELDS = ['position', 'saleNumber', 'vatRate'];
+const SERVER_ASSIGNED_FIELDS = [
+  'position',
+  'saleNumber',
+  'vatRate',
+  'chargedSaleLineId',
+  'chargedCondition',
+];
 
 /** Leaves out what only the server assigns, and reduces each timestamp to whether it is set. */
 function normalizeSale(sale) {

@@ -31,6 +31,8 @@ const en: Record<ErrorStringKey, string> = {
   approved_amount_changed:
     'Someone else has changed the approved amount. Check the new amount.',
   not_dispatched: 'The items of this sale have not gone out yet.',
+  charge_exceeds_loss:
+    'This is more than the return check shows as damaged or missing, or someone has charged it already.',
   no_goods: 'A charge for damage and loss has no items to hand over.',
   no_return_check: 'No return has been checked for this sale yet.',
   return_conflict:
@@ -93,6 +95,8 @@ const tr: typeof en = {
   approved_amount_changed:
     'Onaylanan tutarı başka biri değiştirdi. Yeni tutarı kontrol edin.',
   not_dispatched: 'Bu satışın ürünleri henüz çıkmadı.',
+  charge_exceeds_loss:
+    'Bu adet, iade kontrolündeki hasar veya kayıptan fazla ya da bedeli zaten oluşturulmuş.',
   no_goods: 'Hasar ve kayıp bedelinde teslim edilecek ürün yoktur.',
   no_return_check: 'Bu satış için henüz iade kontrolü yapılmadı.',
   return_conflict: 'Aynı kalemleri başka biri farklı bir sonuçla kontrol etti.',

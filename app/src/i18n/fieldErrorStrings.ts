@@ -33,7 +33,6 @@ const en: Record<FieldErrorCode, string> = {
   returned_required: 'At least one must be back',
   invalid_damaged_quantity: 'Must be between 1 and the number that came back',
   damage_note_required: 'Describe the damage',
-  condition_required: 'The return is complete, so a line cannot be still out',
 };
 
 const tr: typeof en = {
@@ -69,7 +68,6 @@ const tr: typeof en = {
   returned_required: 'En az bir adet dönmüş olmalı',
   invalid_damaged_quantity: '1 ile dönen adet arasında olmalı',
   damage_note_required: 'Hasarı açıklayın',
-  condition_required: 'İade tamamlandığı için kalem dışarıda kalamaz',
 };
 
 export const fieldErrorStrings = { en, tr };

@@ -26,6 +26,7 @@ export const ERROR_STATUSES = {
   no_goods: 409,
   no_return_check: 409,
   return_conflict: 409,
+  charge_exceeds_loss: 409,
   request_too_large: 413,
   file_too_large: 413,
   photo_too_large: 413,

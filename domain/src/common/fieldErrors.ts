@@ -48,7 +48,6 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   invalid_damaged_quantity:
     'must be 0 for condition ok, at least 1 for damaged, and at most returnedQty',
   damage_note_required: 'is required when damagedQty is above 0',
-  condition_required: 'must not be null once the return check is complete',
 } as const;
 
 export type FieldErrorCode = keyof typeof FIELD_ERROR_DESCRIPTIONS;

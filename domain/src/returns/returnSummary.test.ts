@@ -29,13 +29,13 @@ test('each group counts its lines and units', () => {
   });
 });
 
-test('a line with broken and lost units is in both groups and not in ok', () => {
+test('a line with fine, broken and lost units is in all three groups', () => {
   const summary = summarizeEntries([
     { quantity: 10, condition: 'damaged', returnedQty: 9, damagedQty: 2 },
   ]);
 
   expect(summary).toMatchObject({
-    ok: { lineCount: 0, unitCount: 7 },
+    ok: { lineCount: 1, unitCount: 7 },
     damaged: { lineCount: 1, unitCount: 2 },
     missing: { lineCount: 1, unitCount: 1 },
   });

@@ -16,11 +16,11 @@ export interface ReturnGroup {
   /** In the order of the sale's lines. */
   lines: ReturnSummaryLine[];
   lineCount: number;
-  /** Counted over all lines of the sale, so the four groups add up to the units sent. */
+  /** The four groups add up to the units sent. */
   unitCount: number;
 }
 
-/** A line is in ok only when all its units are. Otherwise it is in every other group in which it has units. */
+/** Feeds every screen and document. A line is in each group in which it has units. */
 export interface ReturnSummary {
   ok: ReturnGroup;
   damaged: ReturnGroup;
@@ -39,18 +39,10 @@ export function summarizeReturnCheck(
     summarizeReturnLine(saleLine, returnLinesById.get(saleLine.id) ?? null),
   );
   return {
-    ok: buildGroup(
-      lines,
-      'okQty',
-      line => line.okQty === line.saleLine.quantity,
-    ),
-    damaged: buildGroup(lines, 'damagedQty', line => line.damagedQty > 0),
-    missing: buildGroup(lines, 'missingQty', line => line.missingQty > 0),
-    outstanding: buildGroup(
-      lines,
-      'outstandingQty',
-      line => line.outstandingQty > 0,
-    ),
+    ok: buildGroup(lines, 'okQty'),
+    damaged: buildGroup(lines, 'damagedQty'),
+    missing: buildGroup(lines, 'missingQty'),
+    outstanding: buildGroup(lines, 'outstandingQty'),
   };
 }
 
@@ -72,12 +64,11 @@ export function summarizeReturnLine(
 function buildGroup(
   allLines: ReturnSummaryLine[],
   quantityField: 'okQty' | 'damagedQty' | 'missingQty' | 'outstandingQty',
-  isInGroup: (line: ReturnSummaryLine) => boolean,
 ): ReturnGroup {
-  const lines = allLines.filter(isInGroup);
+  const lines = allLines.filter(line => line[quantityField] > 0);
   return {
     lines,
     lineCount: lines.length,
-    unitCount: allLines.reduce((sum, line) => sum + line[quantityField], 0),
+    unitCount: lines.reduce((sum, line) => sum + line[quantityField], 0),
   };
 }

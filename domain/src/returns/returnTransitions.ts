@@ -72,13 +72,6 @@ function mergeReturnLines(
     inputs.map(input => fillOmittedFields(input, lines.get(input.saleLineId))),
   );
   assertNoConflicts(incomingLines, lines);
-  if (sale.returnCheck?.complete) {
-    assertNoLineErrors(
-      incomingLines.map((line): FieldErrors =>
-        line.condition === null ? { condition: 'condition_required' } : {},
-      ),
-    );
-  }
   for (const line of incomingLines) {
     lines.set(
       line.saleLineId,

@@ -1,30 +1,38 @@
 import { type Language, LANGUAGES } from '../common/language';
 import { MAX_NAME_LENGTH } from '../common/limits';
 import { ZERO_MONEY } from '../common/money';
-import { summarizeReturnCheck } from '../returns/returnSummary';
-import type { SaleLine, SaleLineInput } from './saleLines';
-import type { FollowUpKind, SaleDetail } from './sales';
+import { foldName } from '../common/text';
+import {
+  ChargeBalance,
+  type ChargeLine,
+  type ChargeLink,
+  type Rental,
+} from '../returns/charges';
+import {
+  CHARGED_CONDITIONS,
+  type ChargedCondition,
+  type SaleLine,
+  type SaleLineInput,
+} from './saleLines';
+import type { FollowUpKind } from './sales';
 
-type ParentSale = Pick<SaleDetail, 'lines' | 'returnCheck'>;
-type ChargedLine = Pick<SaleLine, 'itemName' | 'quantity' | 'photoKey'>;
-
-/** The damaged or the missing units of one sale line. */
-interface Loss extends ChargedLine {
-  condition: 'damaged' | 'missing';
+/** The damaged or the missing units of one line of a rental, whether or not it has any. */
+interface Loss extends ChargeLink {
+  itemName: string;
+  photoKey: string | null;
 }
 
-const CHARGE_SUFFIXES: Record<Language, { damaged: string; missing: string }> =
-  {
-    en: { damaged: ' (damaged)', missing: ' (missing)' },
-    tr: { damaged: ' (hasarlı)', missing: ' (kayıp)' },
-  };
+const CHARGE_SUFFIXES: Record<Language, Record<ChargedCondition, string>> = {
+  en: { damaged: ' (damaged)', missing: ' (missing)' },
+  tr: { damaged: ' (hasarlı)', missing: ' (kayıp)' },
+};
 
 /** Returns the first lines of a follow-up of `sale`, without ids. language is that of a charge's item names. */
 export function buildFollowUpLines(
-  sale: ParentSale,
+  sale: Rental,
   kind: FollowUpKind,
   language: Language,
-  chargedLines: ChargedLine[] = [],
+  chargedLines: ChargeLine[] = [],
 ): SaleLineInput[] {
   switch (kind) {
     case 'RentAgain':
@@ -47,72 +55,104 @@ function copyLine({
 
 /** Returns the damaged and missing units of `sale` that chargedLines, the lines of its earlier charges, do not cover. */
 export function buildChargeLines(
-  sale: ParentSale,
+  sale: Rental,
   language: Language,
-  chargedLines: ChargedLine[],
+  chargedLines: ChargeLine[],
 ): SaleLineInput[] {
-  const losses = listLosses(sale);
-  for (const chargedLine of chargedLines) {
-    let unmatchedQty = chargedLine.quantity;
-    for (const loss of findChargedLosses(losses, chargedLine)) {
-      const matchedQty = Math.min(unmatchedQty, loss.quantity);
-      loss.quantity -= matchedQty;
-      unmatchedQty -= matchedQty;
-    }
-  }
-  return losses
-    .filter(loss => loss.quantity > 0)
+  const balance = new ChargeBalance(sale, chargedLines);
+  return listLosses(sale)
+    .filter(loss => balance.getUnchargedQty(loss) > 0)
     .map(loss => ({
+      ...loss,
       itemName: getChargeName(loss, language),
-      quantity: loss.quantity,
+      quantity: balance.getUnchargedQty(loss),
       unitPrice: ZERO_MONEY,
-      photoKey: loss.photoKey,
     }));
 }
 
-/** A repair and a replacement have different prices, so a sale line with both gives two losses. */
-function listLosses(sale: ParentSale): Loss[] {
-  const { damaged, missing } = summarizeReturnCheck(
-    sale.lines,
-    sale.returnCheck?.lines ?? [],
-  );
-  return [
-    ...damaged.lines.map(({ saleLine, returnLine, damagedQty }): Loss => ({
-      condition: 'damaged',
-      itemName: saleLine.itemName,
-      quantity: damagedQty,
-      photoKey: returnLine?.photoKey ?? saleLine.photoKey,
-    })),
-    ...missing.lines.map(({ saleLine, missingQty }): Loss => ({
-      condition: 'missing',
-      itemName: saleLine.itemName,
-      quantity: missingQty,
-      photoKey: saleLine.photoKey,
-    })),
-  ];
+/**
+ * Links each of newLines that omits chargedSaleLineId but has a name that buildChargeLines gives, such as
+ * "Clock (missing)": a line that was typed, or stored by release 1.0.0.
+ */
+export function linkChargeLines<Line extends SaleLineInput>(
+  sale: Rental,
+  chargedLines: ChargeLine[],
+  newLines: Line[],
+): Line[] {
+  if (newLines.every(line => line.chargedSaleLineId !== undefined)) {
+    return newLines;
+  }
+  const balance = new ChargeBalance(sale, [...chargedLines, ...newLines]);
+  const lossesByName = indexLossesByName(sale);
+  return newLines.map(line => {
+    const losses = lossesByName.get(foldName(line.itemName));
+    if (line.chargedSaleLineId !== undefined || !losses) {
+      return line;
+    }
+    const { chargedSaleLineId, chargedCondition } = selectLoss(
+      losses,
+      line,
+      balance,
+    );
+    const linkedLine = { ...line, chargedSaleLineId, chargedCondition };
+    balance.addChargeLine(linkedLine);
+    return linkedLine;
+  });
 }
 
-/** A charged line has no reference to its sale line. Two items can share a name, and a renamed line keeps its photo. */
-function findChargedLosses(
-  losses: Loss[],
-  { itemName, photoKey }: ChargedLine,
-): Loss[] {
-  const hasSameName = (loss: Loss): boolean =>
-    LANGUAGES.some(language => getChargeName(loss, language) === itemName);
-  const hasSamePhoto = (loss: Loss): boolean =>
-    photoKey !== null && loss.photoKey === photoKey;
+/** The keys are the folded charge names in every language. */
+function indexLossesByName(sale: Rental): Map<string, Loss[]> {
+  const lossesByName = new Map<string, Loss[]>();
+  for (const loss of listLosses(sale)) {
+    for (const language of LANGUAGES) {
+      const name = foldName(getChargeName(loss, language));
+      lossesByName.set(name, [...(lossesByName.get(name) ?? []), loss]);
+    }
+  }
+  return lossesByName;
+}
 
-  const nameMatches = losses.filter(hasSameName);
-  return nameMatches.length > 0
-    ? [...nameMatches.filter(hasSamePhoto), ...nameMatches]
-    : losses.filter(hasSamePhoto);
+/** Chooses between items of one name: the smallest loss that covers the line, preferably with its photo. */
+function selectLoss(
+  losses: Loss[],
+  { quantity, photoKey }: SaleLineInput,
+  balance: ChargeBalance,
+): Loss {
+  const coveringLosses = losses
+    .filter(loss => balance.getUnchargedQty(loss) >= quantity)
+    .sort(
+      (left, right) =>
+        balance.getUnchargedQty(left) - balance.getUnchargedQty(right),
+    );
+  return (
+    coveringLosses.find(loss => loss.photoKey === photoKey) ??
+    coveringLosses[0] ??
+    losses[0]
+  );
+}
+
+function listLosses({ lines, returnCheck }: Rental): Loss[] {
+  const returnPhotoKeys = new Map(
+    returnCheck?.lines.map(line => [line.saleLineId, line.photoKey]),
+  );
+  return CHARGED_CONDITIONS.flatMap(chargedCondition =>
+    lines.map(({ id, itemName, photoKey }) => ({
+      chargedSaleLineId: id,
+      chargedCondition,
+      itemName,
+      photoKey:
+        chargedCondition === 'damaged'
+          ? (returnPhotoKeys.get(id) ?? photoKey)
+          : photoKey,
+    })),
+  );
 }
 
 function getChargeName(
-  { itemName, condition }: Loss,
+  { itemName, chargedCondition }: Loss,
   language: Language,
 ): string {
-  return appendSuffix(itemName, CHARGE_SUFFIXES[language][condition]);
+  return appendSuffix(itemName, CHARGE_SUFFIXES[language][chargedCondition]);
 }
 
 function appendSuffix(itemName: string, suffix: string): string {

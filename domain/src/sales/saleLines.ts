@@ -9,6 +9,10 @@ import {
 import { MAX_LINES_PER_SALE, MAX_SUGGESTION_COUNT } from '../common/limits';
 import { expectedValuesSchema } from '../common/recordChanges';
 
+/** A repair and a replacement have different prices, so they are charged on separate lines. */
+export const CHARGED_CONDITIONS = ['damaged', 'missing'] as const;
+export type ChargedCondition = (typeof CHARGED_CONDITIONS)[number];
+
 export const saleLineSchema = z.object({
   id: z.uuid(),
   saleId: z.uuid(),
@@ -18,6 +22,9 @@ export const saleLineSchema = z.object({
   unitPrice: z.string(),
   photoKey: z.uuid().nullable(),
   suggestedNames: z.array(z.string()),
+  /** On a DamageCharge: the parent's line whose units this line bills. A phone's copy can lack both fields. */
+  chargedSaleLineId: z.uuid().nullish(),
+  chargedCondition: z.enum(CHARGED_CONDITIONS).nullish(),
 });
 export type SaleLine = z.output<typeof saleLineSchema>;
 
@@ -28,10 +35,21 @@ export const saleLineFieldsSchema = z.object({
   photoKey: idSchema.nullish(),
 });
 
-export const saleLineInputSchema = saleLineFieldsSchema.extend({
-  id: idSchema.optional(),
-  suggestedNames: z.array(nameSchema).max(MAX_SUGGESTION_COUNT).optional(),
-});
+export const saleLineInputSchema = saleLineFieldsSchema
+  .extend({
+    id: idSchema.optional(),
+    suggestedNames: z.array(nameSchema).max(MAX_SUGGESTION_COUNT).optional(),
+    chargedSaleLineId: idSchema.nullish(),
+    chargedCondition: z.enum(CHARGED_CONDITIONS, 'invalid').nullish(),
+  })
+  .refine(line => !line.chargedSaleLineId || line.chargedCondition, {
+    path: ['chargedCondition'],
+    error: 'required',
+  })
+  .refine(line => !line.chargedCondition || line.chargedSaleLineId, {
+    path: ['chargedSaleLineId'],
+    error: 'required',
+  });
 export type SaleLineInput = z.output<typeof saleLineInputSchema>;
 
 export const saleLineChangesSchema = saleLineFieldsSchema

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { pressButton } from '../support/actions';
+import { pressButton, typeText } from '../support/actions';
 import { restartApp, setAirplaneMode } from '../support/app';
 import {
   createRental,
@@ -112,7 +112,7 @@ test('settling an offline save keeps the saves queued after it', async () => {
   });
 });
 
-test('a result that is still out cannot be chosen once the check is complete', async () => {
+test('a result that is still out can be chosen over a complete check', async () => {
   const sale = await createRental(server);
   await launchReturnCheck(server);
   await pressLine('Tea glass');
@@ -127,9 +127,12 @@ test('a result that is still out cannot be chosen once the check is complete', a
 
   await pressButton('Save');
 
-  expect(
-    await screen.findByRole('radio', { name: /Yours/, disabled: true }),
-  ).toBeOnTheScreen();
+  await pressRadio('Yours');
+  await sendReturn();
+
+  expect(await fetchReturnLines(server, sale.id)).toMatchObject({
+    'Tea glass': { condition: null, returnedQty: 9 },
+  });
 });
 
 test('a conflict that was left open is resolved from Pending changes after a restart', async () => {
@@ -167,4 +170,48 @@ test('a line form restored after an app kill conflicts with a result saved meanw
   const [local, remote] = await screen.findAllByRole('radio');
   expect(local).toHaveTextContent(/Yours1 missing$/);
   expect(remote).toHaveTextContent(/Already saved1 damagedDented$/);
+});
+
+async function countGlasses(returnedQty: string) {
+  await pressLine('Tea glass');
+  await typeText('Returned quantity', returnedQty);
+  await pressRadio('Still out');
+  await submitLineForm();
+}
+
+test('counts of 4 and 3 from different crates can be added up', async () => {
+  const sale = await createRental(server);
+  await launchReturnCheck(server);
+  await countGlasses('4');
+  await saveRemoteReturn(server, sale, {
+    'Tea glass': { returnedQty: 3, condition: null },
+  });
+  await pressButton('Save');
+
+  await pressRadio('Both counts added up');
+  await sendReturn();
+
+  expect(await fetchReturnLines(server, sale.id)).toMatchObject({
+    'Tea glass': { returnedQty: 7, condition: null },
+  });
+});
+
+test('a sum counts once the units that both people started from', async () => {
+  const sale = await createRental(server);
+  await saveRemoteReturn(server, sale, {
+    'Tea glass': { returnedQty: 2, condition: null },
+  });
+  await launchReturnCheck(server, 'Continue return');
+  await countGlasses('6');
+  await saveRemoteReturn(server, sale, {
+    'Tea glass': { returnedQty: 5, condition: null, expectedVersion: 1 },
+  });
+  await pressButton('Save');
+
+  await pressRadio('Both counts added up');
+  await sendReturn();
+
+  expect(await fetchReturnLines(server, sale.id)).toMatchObject({
+    'Tea glass': { returnedQty: 9 },
+  });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
@@ -144,17 +145,50 @@ test('a missing item that turns up is corrected after completion', async () => {
   });
 });
 
-test('a line cannot go back to still out after completion', async () => {
-  await openCompletedCheck();
-  await toggleLine('Tea glass');
-  await typeText('Returned quantity', '6');
+test('a line of a complete check can go back to Still out', async () => {
+  const sale = await createRental(server, { status: 'Returned' });
+  await launchSignedIn(server);
+  await openSaleAction('Winter Tale', 'Return list');
+  await pressButton('Correct the return');
+
+  await pressLine('Oil lamp');
   await pressRadio('Still out');
+  await submitLineForm();
+  await sendReturn();
 
-  await pressButton('Done');
+  expect(screen.getByText('1 still out')).toBeOnTheScreen();
+  expect(await fetchSale(server, sale.id)).toMatchObject({
+    status: 'Returned',
+    returnedAt: null,
+  });
+});
 
-  expect(
-    await screen.findByText(
-      'The return is complete, so a line cannot be still out',
-    ),
-  ).toBeOnTheScreen();
+describe('a lamp that was lost on set', () => {
+  let sale;
+  beforeEach(async () => {
+    sale = await createRental(server);
+    await saveRemoteReturn(server, sale, {
+      'Oil lamp': { condition: 'missing', note: 'Lost on set' },
+    });
+    await launchReturnCheck(server, 'Continue return');
+    await pressLine('Oil lamp');
+  });
+
+  test('loses that note when it is found', async () => {
+    await pressRadio('OK');
+    await submitLineForm();
+    await sendReturn();
+
+    expect(await fetchReturnLines(server, sale.id)).toMatchObject({
+      'Oil lamp': { condition: 'ok', note: null },
+    });
+  });
+
+  test('gets the note back when Missing is chosen again', async () => {
+    await pressRadio('OK');
+
+    await pressRadio('Missing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lost on set');
+  });
 });

@@ -65,10 +65,30 @@ test('the headline counts lines and the rows count units', async () => {
 
   expect(screen.getByText('1 damaged')).toBeOnTheScreen();
   expect(screen.getByText('2 missing')).toBeOnTheScreen();
-  expect(screen.getByText('1 OK')).toBeOnTheScreen();
+  expect(screen.getByText('2 OK')).toBeOnTheScreen();
   expect(
     screen.getAllByText(/^\d+ of \d+$/).map(text => text.props.children),
-  ).toEqual(['2 of 10', '1 of 1', '1 of 10', '2 of 2']);
+  ).toEqual(['2 of 10', '1 of 1', '1 of 10', '2 of 2', '7 of 10']);
+});
+
+test('a tile adds the units where they differ from its lines', async () => {
+  await createDamagedRental();
+
+  await launchReturnList();
+
+  expect(
+    screen.getAllByText(/^\d+ lines?, /).map(text => text.props.children),
+  ).toEqual(['1 line, 2 units', '2 lines, 9 units']);
+});
+
+test('an approved charge is listed with its approved amount', async () => {
+  await createCharge(await createDamagedRental(), 'Approved');
+
+  await launchReturnList();
+
+  expect(screen.getByRole('button', { name: /Charge #2/ })).toHaveTextContent(
+    /₺350\.00/,
+  );
 });
 
 test('the list says who checked last and when, in the business time zone', async () => {

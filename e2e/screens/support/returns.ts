@@ -91,7 +91,9 @@ export function pressLine(itemName: string) {
 
 /** fireEvent would wait for the button's handler, which waits for the answer to its alert. */
 export async function pressButtonWithAlert(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
 }
 
 export async function pressRadio(name: string) {

@@ -5,6 +5,7 @@ import {
 
 import {
   buildCheckIn,
+  buildCountCorrection,
   buildLineEdit,
   buildPhotoLink,
   buildUndo,
@@ -51,12 +52,13 @@ test('undoing a check-in restores the unsaved count before it', () => {
   expect(changes).toEqual({ [LINE_KEY]: { value: draft, mediaKeys: [] } });
 });
 
-test('linking a photo keeps counts that were already entered', () => {
+test('linking a photo that adds no unit keeps the counts', () => {
   const savedLine = buildLine({ returnedQty: 1, missingQty: 1 });
 
   const changes = buildPhotoLink(
     { saleLine, savedLine, draft: null },
     'photo-1',
+    1,
   );
 
   expect(changes[LINE_KEY].value.line).toMatchObject({
@@ -66,15 +68,17 @@ test('linking a photo keeps counts that were already entered', () => {
   });
 });
 
-test('linking a photo to a missing line marks it back', () => {
+test('linking a photo of one unit leaves the others of a missing line missing', () => {
   const changes = buildPhotoLink(
     { saleLine, savedLine: buildLine(MISSING), draft: null },
     'photo-1',
+    1,
   );
 
   expect(changes[LINE_KEY].value.line).toMatchObject({
     condition: 'ok',
-    returnedQty: 2,
+    returnedQty: 1,
+    missingQty: 1,
   });
 });
 
@@ -84,9 +88,22 @@ test('a replaced photo stays referenced while Undo can restore it', () => {
   const changes = buildPhotoLink(
     { saleLine, savedLine: null, draft },
     'photo-2',
+    2,
   );
 
   expect(changes[LINE_KEY].mediaKeys).toEqual(['photo-2', 'photo-1']);
+});
+
+test('lowering the count of a link to a missing line makes the rest missing again', () => {
+  const lineState = { saleLine, savedLine: buildLine(MISSING), draft: null };
+  const draft = buildPhotoLink(lineState, 'photo-1', 2)[LINE_KEY].value;
+
+  const changes = buildCountCorrection({ ...lineState, draft }, 1);
+
+  expect(changes[LINE_KEY].value.line).toMatchObject({
+    returnedQty: 1,
+    missingQty: 1,
+  });
 });
 
 test('editing a line back to its saved result deletes its draft', () => {

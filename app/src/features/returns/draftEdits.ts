@@ -8,7 +8,7 @@ import {
   getUnlinkedPhotoKey,
   type LineState,
 } from './returnDrafts';
-import { createFullyReturnedLine, hasSameResult } from './returnLines';
+import { hasSameResult, recountLine } from './returnLines';
 
 /** Leaves no draft when `line` says what is already saved. */
 export function buildLineEdit(
@@ -28,25 +28,53 @@ export function buildLineEdit(
 export function buildCheckIn(lineState: LineState): DraftChanges {
   return buildUndoableEdit(
     lineState,
-    createFullyReturnedLine(lineState.saleLine, getCurrentLine(lineState)),
+    recountLine(lineState.saleLine, getCurrentLine(lineState), {
+      returnedQty: lineState.saleLine.quantity,
+    }),
   );
 }
 
-/** Checks the line in, unless its returned units have already been counted. */
+/** A photo of a line that has a short count could show any number of its other units, or none. */
+export function needsPhotoCount(lineState: LineState): boolean {
+  const { quantity } = lineState.saleLine;
+  const { returnedQty = 0, missingQty = 0 } = getCurrentLine(lineState) ?? {};
+  return quantity > 1 && returnedQty < quantity && returnedQty + missingQty > 0;
+}
+
+/** returnedQty is the line's new total. */
 export function buildPhotoLink(
   lineState: LineState,
   photoKey: string,
+  returnedQty: number,
 ): DraftChanges {
   const { saleLine } = lineState;
-  const currentLine = getCurrentLine(lineState);
-  const line =
-    currentLine?.condition === 'ok' || currentLine?.condition === 'damaged'
-      ? currentLine
-      : createFullyReturnedLine(saleLine, currentLine);
+  const line = recountLine(saleLine, getCurrentLine(lineState), {
+    returnedQty,
+  });
   return {
     ...buildUndoableEdit(lineState, { ...line, photoKey }),
     [getUnlinkedPhotoKey(saleLine.saleId, photoKey)]: null,
   };
+}
+
+/** Corrects the count of the line's last link. Undo still reverts the link itself. */
+export function buildCountCorrection(
+  { saleLine, draft }: LineState,
+  returnedQty: number,
+): DraftChanges {
+  if (!draft) {
+    return {};
+  }
+  // A full count no longer says what the remainder was.
+  const shortLine =
+    draft.line.returnedQty < saleLine.quantity
+      ? draft.line
+      : (draft.undo?.previousDraft?.line ?? draft.baseLine);
+  const line = recountLine(saleLine, draft.line, {
+    returnedQty,
+    isRemainderMissing: Boolean(shortLine?.missingQty),
+  });
+  return buildLineDraftChange(saleLine, { ...draft, line });
 }
 
 /** Marks one returned unit as damaged. The line cannot be saved until it has a note. */

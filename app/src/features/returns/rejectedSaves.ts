@@ -13,7 +13,11 @@ import type {
 } from '@kulis/app/src/sync/pendingWrite';
 
 import { buildLineDraftChange, type LineState } from './returnDrafts';
-import { hasSameResult, toReturnLineInput } from './returnLines';
+import {
+  hasSameResult,
+  sumReturnLines,
+  toReturnLineInput,
+} from './returnLines';
 
 /** A rejected save of a return check, merged with the later saves that are queued behind it. */
 export interface RejectedSave {
@@ -24,18 +28,23 @@ export interface RejectedSave {
   occurredAt: IsoTimestamp;
   /** By saleLineId: the values of the line's last save with the expectedVersion of its first. */
   lines: Map<string, ReturnLineInput>;
+  /** The results that the first save of each line started from. */
+  baseLines: ReturnLineIndex;
 }
 
 export interface ReturnConflict {
   saleLine: SaleLine;
   local: ReturnLine;
   remote: ReturnLine;
+  /** Both counts added up; null when they cannot be of different units. */
+  sum: ReturnLine | null;
 }
 
-export type ConflictSide = 'local' | 'remote';
+export const CONFLICT_CHOICES = ['local', 'remote', 'sum'] as const;
+export type ConflictChoice = (typeof CONFLICT_CHOICES)[number];
 
-/** The chosen side by saleLineId. */
-export type ConflictChoices = Record<string, ConflictSide>;
+/** By saleLineId. */
+export type ConflictChoices = Record<string, ConflictChoice>;
 
 /** A rejected save blocks the later ones, so a sale has at most one. */
 export function findRejectedSave(
@@ -44,7 +53,13 @@ export function findRejectedSave(
 ): RejectedSave | null {
   const saves = writes.flatMap(({ id, operation, failure, createdAt }) =>
     operation.type === 'saveReturnCheck' && operation.saleId === saleId
-      ? { id, failure, createdAt, lines: operation.body.lines }
+      ? {
+          id,
+          failure,
+          createdAt,
+          lines: operation.body.lines,
+          baseLines: operation.baseLines ?? [],
+        }
       : [],
   );
   const failure = saves[0]?.failure;
@@ -52,15 +67,22 @@ export function findRejectedSave(
     return null;
   }
   const lines = new Map<string, ReturnLineInput>();
-  for (const line of saves.flatMap(save => save.lines)) {
-    const { expectedVersion } = lines.get(line.saleLineId) ?? line;
-    lines.set(line.saleLineId, { ...line, expectedVersion });
+  const baseLines: ReturnLineIndex = new Map();
+  for (const save of saves) {
+    save.baseLines
+      .filter(line => !lines.has(line.saleLineId))
+      .forEach(line => baseLines.set(line.saleLineId, line));
+    for (const line of save.lines) {
+      const { expectedVersion } = lines.get(line.saleLineId) ?? line;
+      lines.set(line.saleLineId, { ...line, expectedVersion });
+    }
   }
   return {
     writeIds: saves.map(save => save.id),
     failure,
     occurredAt: saves[saves.length - 1].createdAt,
     lines,
+    baseLines,
   };
 }
 
@@ -71,9 +93,17 @@ export function listConflicts(
   return (rejectedSave?.failure.conflictingLines ?? []).flatMap(remote => {
     const saleLine = saleLines.find(({ id }) => id === remote.saleLineId);
     const input = rejectedSave?.lines.get(remote.saleLineId);
-    return saleLine && input
-      ? { saleLine, local: resolveReturnLine(input, saleLine.quantity), remote }
-      : [];
+    if (!saleLine || !input) {
+      return [];
+    }
+    const local = resolveReturnLine(input, saleLine.quantity);
+    const baseLine = rejectedSave?.baseLines.get(saleLine.id);
+    return {
+      saleLine,
+      local,
+      remote,
+      sum: sumReturnLines(saleLine, [local, remote], baseLine),
+    };
   });
 }
 
@@ -84,10 +114,13 @@ export function applyConflictChoices(
   choices: ConflictChoices,
 ): ReturnLineInput[] {
   const lines = new Map(rejectedSave.lines);
-  for (const { saleLine, local, remote } of conflicts) {
-    const [chosen, other] =
-      choices[saleLine.id] === 'local' ? [local, remote] : [remote, local];
-    const line = { ...chosen, photoKey: chosen.photoKey ?? other.photoKey };
+  for (const conflict of conflicts) {
+    const { saleLine, local, remote } = conflict;
+    const chosen = conflict[choices[saleLine.id]] ?? remote;
+    const line = {
+      ...chosen,
+      photoKey: chosen.photoKey ?? local.photoKey ?? remote.photoKey,
+    };
     if (hasSameResult(line, remote)) {
       lines.delete(saleLine.id);
     } else {

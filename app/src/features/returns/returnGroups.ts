@@ -38,3 +38,22 @@ export const RETURN_GROUP_STYLES: Record<
 export function listLineGroups(line: ReturnSummaryLine): ReturnGroupName[] {
   return RETURN_GROUP_NAMES.filter(groupName => line[`${groupName}Qty`] > 0);
 }
+
+export interface ReturnListItem extends ReturnSummaryLine {
+  id: string;
+  /** The line's units in the group that lists it. */
+  unitCount: number;
+}
+
+/** A line in several groups shows its note and return photo in the first only. */
+export function listGroupItems(
+  summary: ReturnSummary,
+  groupName: ReturnGroupName,
+): ReturnListItem[] {
+  return summary[groupName].lines.map(line => ({
+    ...line,
+    id: line.saleLine.id,
+    returnLine: listLineGroups(line)[0] === groupName ? line.returnLine : null,
+    unitCount: line[`${groupName}Qty`],
+  }));
+}

@@ -8,11 +8,11 @@ import {
 } from './returnLineForm';
 
 const GLASSES = buildSaleLine({ quantity: 10 });
-const schema = createReturnLineSchema(GLASSES, false);
+const schema = createReturnLineSchema(GLASSES);
 
 function parseValues(values) {
   return schema.safeParse({
-    ...getReturnLineValues(GLASSES, null, false),
+    ...getReturnLineValues(GLASSES, null),
     ...values,
   });
 }
@@ -34,6 +34,10 @@ const VALID_CASES = [
   [
     { returnedQty: 0, remainder: 'outstanding' },
     { condition: null, returnedQty: 0 },
+  ],
+  [
+    { condition: 'outstanding', returnedQty: NaN },
+    { condition: null, returnedQty: 0, missingQty: 0 },
   ],
   [{ remainder: 'outstanding' }, { condition: 'ok', returnedQty: 10 }],
   [
@@ -59,7 +63,7 @@ test.each(VALID_CASES)('%j gives the line %j', (values, expectedLine) => {
 test.each(VALID_CASES)('%j is unchanged after reopening the form', values => {
   const line = parseValues(values).data;
 
-  expect(schema.parse(getReturnLineValues(GLASSES, line, false))).toEqual(line);
+  expect(schema.parse(getReturnLineValues(GLASSES, line))).toEqual(line);
 });
 
 test.each([

@@ -11,13 +11,15 @@ import {
   validateReturnLine,
 } from '@kulis/domain';
 
+/** outstanding resets a line that was checked by mistake. */
+export const FORM_CONDITIONS = [...RETURN_CONDITIONS, 'outstanding'] as const;
 export const REMAINDER_STATES = ['outstanding', 'missing'] as const;
 
 // Text that is not a number gives NaN, which is rejected later and only while its field is shown.
 const countSchema = z.number().catch(NaN);
 
 const valuesSchema = z.object({
-  condition: z.enum(RETURN_CONDITIONS),
+  condition: z.enum(FORM_CONDITIONS),
   returnedQty: countSchema,
   damagedQty: countSchema,
   /** What became of the units that did not come back; null until the user answers. */
@@ -32,19 +34,28 @@ export type ReturnLineValues = z.input<typeof valuesSchema>;
 export function getReturnLineValues(
   saleLine: SaleLine,
   line: ReturnLine | null,
-  isCheckComplete: boolean,
 ): ReturnLineValues {
   return {
-    condition: line?.condition ?? (line?.damagedQty ? 'damaged' : 'ok'),
-    returnedQty:
-      line && line.condition !== 'missing'
-        ? line.returnedQty
-        : saleLine.quantity,
+    condition: line ? getFormCondition(line) : 'ok',
+    returnedQty: line?.returnedQty || saleLine.quantity,
     damagedQty: line?.damagedQty || 1,
-    remainder: isCheckComplete ? 'missing' : getRemainder(line),
+    remainder: getRemainder(line),
     note: line?.note ?? '',
     photoKey: line?.photoKey ?? null,
   };
+}
+
+function getFormCondition(line: ReturnLine): ReturnLineValues['condition'] {
+  if (line.returnedQty === 0) {
+    return line.condition ?? 'outstanding';
+  }
+  return line.damagedQty > 0 ? 'damaged' : 'ok';
+}
+
+export function hasReturnedUnits(
+  condition: ReturnLineValues['condition'],
+): boolean {
+  return condition === 'ok' || condition === 'damaged';
 }
 
 function getRemainder(line: ReturnLine | null): ReturnLineValues['remainder'] {
@@ -56,18 +67,25 @@ function getRemainder(line: ReturnLine | null): ReturnLineValues['remainder'] {
 
 export function createReturnLineSchema(
   saleLine: SaleLine,
-  isCheckComplete: boolean,
 ): z.ZodType<ReturnLine, ReturnLineValues> {
   return valuesSchema.transform((values, context) => {
     const fieldErrors = {
       ...validateCounts(values, saleLine),
-      ...validateRemainder(values, saleLine, isCheckComplete),
+      ...validateRemainder(values, saleLine),
     };
     for (const [field, message] of Object.entries(fieldErrors)) {
       context.addIssue({ code: 'custom', path: [field], message });
     }
-    return createLine(values, saleLine, getStoredCondition(values, saleLine));
+    return toReturnLine(values, saleLine);
   });
+}
+
+/** Does not validate `values`. */
+export function toReturnLine(
+  values: ReturnLineValues,
+  saleLine: SaleLine,
+): ReturnLine {
+  return createLine(values, saleLine, getStoredCondition(values, saleLine));
 }
 
 /** Returns the number of units that the form must ask about. */
@@ -78,7 +96,7 @@ export function getRemainderQty(
   }: Pick<ReturnLineValues, 'condition' | 'returnedQty'>,
   { quantity }: SaleLine,
 ): number {
-  return condition !== 'missing' && returnedQty < quantity
+  return hasReturnedUnits(condition) && returnedQty < quantity
     ? quantity - returnedQty
     : 0;
 }
@@ -96,8 +114,9 @@ function getStoredCondition(
   saleLine: SaleLine,
 ): ReturnCondition | null {
   if (
-    getRemainderQty(values, saleLine) > 0 &&
-    values.remainder === 'outstanding'
+    values.condition === 'outstanding' ||
+    (getRemainderQty(values, saleLine) > 0 &&
+      values.remainder === 'outstanding')
   ) {
     return null;
   }
@@ -114,6 +133,7 @@ function createLine(
     {
       ...values,
       saleLineId: saleLine.id,
+      returnedQty: hasReturnedUnits(values.condition) ? values.returnedQty : 0,
       damagedQty,
       condition,
       expectedVersion: 0,
@@ -130,7 +150,7 @@ function validateCounts(
   const line = createLine(
     values,
     saleLine,
-    values.condition === 'ok' ? null : values.condition,
+    values.condition === 'damaged' ? 'damaged' : null,
   );
   const invalidField = (['returnedQty', 'damagedQty'] as const).find(
     field => !Number.isInteger(line[field]),
@@ -143,16 +163,8 @@ function validateCounts(
 function validateRemainder(
   values: ReturnLineValues,
   saleLine: SaleLine,
-  isCheckComplete: boolean,
 ): FieldErrors {
-  if (
-    getRemainderQty(values, saleLine) === 0 ||
-    values.remainder === 'missing'
-  ) {
-    return {};
-  }
-  if (values.remainder === null) {
-    return { remainder: 'required' };
-  }
-  return isCheckComplete ? { remainder: 'condition_required' } : {};
+  return getRemainderQty(values, saleLine) > 0 && values.remainder === null
+    ? { remainder: 'required' }
+    : {};
 }

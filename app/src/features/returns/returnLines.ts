@@ -1,5 +1,6 @@
 import {
   hasFields,
+  MAX_NOTE_LENGTH,
   pickChangedFields,
   resolveReturnLine,
   type ReturnLine,
@@ -41,22 +42,83 @@ export function toReturnLineInput(
   };
 }
 
-/** Keeps the damage, note and photo that currentLine already has. */
-export function createFullyReturnedLine(
+/** Returns whether line.note is about damage or a loss that newCounts no longer have, like "Lost on set". */
+export function isNoteOutdated(
+  line: ReturnLine,
+  newCounts: Pick<ReturnLine, 'damagedQty' | 'missingQty'>,
+): boolean {
+  const notedFields = (['damagedQty', 'missingQty'] as const).filter(
+    field => line[field] > 0,
+  );
+  return (
+    notedFields.length > 0 && notedFields.every(field => newCounts[field] === 0)
+  );
+}
+
+interface LineCount {
+  returnedQty: number;
+  /** Defaults to that of currentLine. */
+  damagedQty?: number;
+  /** Whether the other units are missing instead of still out. Defaults to what currentLine says. */
+  isRemainderMissing?: boolean;
+}
+
+/** Returns currentLine with another count of at least 1. It keeps its photo, and its note while that applies. */
+export function recountLine(
   saleLine: SaleLine,
   currentLine: ReturnLine | null,
+  {
+    returnedQty,
+    damagedQty = currentLine?.damagedQty ?? 0,
+    isRemainderMissing = Boolean(currentLine?.missingQty),
+  }: LineCount,
 ): ReturnLine {
-  const damagedQty = currentLine?.damagedQty ?? 0;
-  return resolveReturnLine(
+  const condition = damagedQty > 0 ? 'damaged' : 'ok';
+  const isComplete = returnedQty === saleLine.quantity || isRemainderMissing;
+  const line = resolveReturnLine(
     {
+      ...currentLine,
       saleLineId: saleLine.id,
-      returnedQty: saleLine.quantity,
+      returnedQty,
       damagedQty,
-      condition: damagedQty > 0 ? 'damaged' : 'ok',
-      note: currentLine?.note,
-      photoKey: currentLine?.photoKey,
+      condition: isComplete ? condition : null,
       expectedVersion: 0,
     },
     saleLine.quantity,
   );
+  return currentLine && isNoteOutdated(currentLine, line)
+    ? { ...line, note: null }
+    : line;
+}
+
+/** Adds two counts of different units that both started from baseLine. Returns null when they cannot be that. */
+export function sumReturnLines(
+  saleLine: SaleLine,
+  [first, second]: [ReturnLine, ReturnLine],
+  baseLine: ReturnLine | undefined,
+): ReturnLine | null {
+  const { returnedQty: baseQty = 0, damagedQty: baseDamagedQty = 0 } =
+    baseLine ?? {};
+  const count = {
+    returnedQty: first.returnedQty + second.returnedQty - baseQty,
+    damagedQty: first.damagedQty + second.damagedQty - baseDamagedQty,
+    isRemainderMissing: first.missingQty > 0 && second.missingQty > 0,
+  };
+  const areAdditions = [first, second].every(
+    line => line.returnedQty > baseQty && line.damagedQty >= baseDamagedQty,
+  );
+  if (
+    !areAdditions ||
+    count.returnedQty > saleLine.quantity ||
+    count.damagedQty > count.returnedQty
+  ) {
+    return null;
+  }
+  const lines = [first, second].map(line => recountLine(saleLine, line, count));
+  const note = [...new Set(lines.flatMap(line => line.note ?? []))].join('\n');
+  return {
+    ...lines[0],
+    note: Array.from(note).slice(0, MAX_NOTE_LENGTH).join('') || null,
+    photoKey: first.photoKey ?? second.photoKey,
+  };
 }

@@ -74,6 +74,11 @@ const en = {
     replaceTitle: 'Replace the return photo?',
     replaceMessage: '{{itemName}} already has one.',
     replace: 'Replace',
+    count: '{{returnedQty}} of {{quantity}} units back',
+    countQuestion: 'How many came back now?',
+    addedQty: 'Units back now',
+    confirmCount: 'Make it {{returnedQty}} of {{quantity}}',
+    countRange: 'Enter {{min}} to {{max}}',
   },
   conflict: {
     title: 'Different results',
@@ -81,6 +86,7 @@ const en = {
       'Someone else checked the same lines. Choose the right result for each. Your other lines are saved with them.',
     local: 'Yours',
     remote: 'Already saved',
+    sum: 'Both counts added up',
     openCount: '{{count}} left to choose',
     status: 'Your last save needs a decision',
     resolve: 'Settle',
@@ -103,6 +109,13 @@ const en = {
     notCharged: 'Damage and loss not charged yet',
     unchargedUnits_one: '{{count}} unit not charged yet',
     unchargedUnits_other: '{{count}} units not charged yet',
+  },
+  overcharge: {
+    title: 'This charge bills too much',
+    message:
+      '{{charge}} bills {{amount}} more than the return check shows: {{items}}',
+    approvedHint: 'A manager can cancel it or correct its approved amount.',
+    remove: 'Remove from the charge',
   },
   writes: {
     saveReturnCheck: 'Return check',
@@ -185,6 +198,11 @@ const tr: typeof en = {
     replaceTitle: 'İade fotoğrafı değiştirilsin mi?',
     replaceMessage: '{{itemName}} için zaten bir fotoğraf var.',
     replace: 'Değiştir',
+    count: '{{returnedQty}} / {{quantity}} adet döndü',
+    countQuestion: 'Şimdi kaç adet döndü?',
+    addedQty: 'Şimdi dönen adet',
+    confirmCount: '{{returnedQty}} / {{quantity}} olarak işle',
+    countRange: '{{min}} ile {{max}} arasında girin',
   },
   conflict: {
     title: 'Farklı sonuçlar',
@@ -192,6 +210,7 @@ const tr: typeof en = {
       'Aynı kalemleri başka biri de kontrol etti. Her biri için doğru sonucu seçin. Diğer kalemleriniz de birlikte kaydedilir.',
     local: 'Sizinki',
     remote: 'Kayıtlı olan',
+    sum: 'İki sayımın toplamı',
     openCount: '{{count}} seçim kaldı',
     status: 'Son kaydınız karar bekliyor',
     resolve: 'Karar ver',
@@ -214,6 +233,13 @@ const tr: typeof en = {
     notCharged: 'Hasar ve kayıp bedeli henüz oluşturulmadı',
     unchargedUnits_one: '{{count}} adet için henüz bedel oluşturulmadı',
     unchargedUnits_other: '{{count}} adet için henüz bedel oluşturulmadı',
+  },
+  overcharge: {
+    title: 'Bu bedelde fazlalık var',
+    message: '{{charge}}, iade kontrolüne göre {{amount}} fazla: {{items}}',
+    approvedHint:
+      'Yönetici bedeli iptal edebilir ya da onaylanan tutarı düzeltebilir.',
+    remove: 'Bedelden çıkar',
   },
   writes: {
     saveReturnCheck: 'İade kontrolü',

@@ -58,9 +58,6 @@ const en = {
     title_one: '{{checkedCount}} of {{count}} line checked in',
     title_other: '{{checkedCount}} of {{count}} lines checked in',
     allOk: 'All back and fine',
-    outstanding: '{{count}} still out',
-    damaged: '{{count}} damaged',
-    missing: '{{count}} missing',
   },
   dispatch: {
     title: 'Have the items gone out?',
@@ -152,9 +149,6 @@ const tr: typeof en = {
     title_one: 'İade: {{checkedCount}} / {{count}} kalem',
     title_other: 'İade: {{checkedCount}} / {{count}} kalem',
     allOk: 'Hepsi sağlam döndü',
-    outstanding: '{{count}} dışarıda',
-    damaged: '{{count}} hasarlı',
-    missing: '{{count}} kayıp',
   },
   dispatch: {
     title: 'Ürünler depodan çıktı mı?',

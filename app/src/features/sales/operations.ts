@@ -8,6 +8,7 @@ import type {
   MarkSentInput,
   RecordValues,
   ReturnCheckInput,
+  ReturnLine,
   SaleChanges,
   SaleInput,
   SaleLine,
@@ -66,6 +67,8 @@ export interface ReturnOperation {
   type: 'saveReturnCheck';
   saleId: string;
   body: ReturnCheckInput;
+  /** The saved results that the author started from. After a conflict, two counts are added on top of them. */
+  baseLines?: ReturnLine[];
 }
 
 export type InvoiceOperation = { saleId: string; invoiceId: string } & (

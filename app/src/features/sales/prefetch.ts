@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import {
   canEditLines,
+  getChargedRentalId,
   isActiveSale,
   isOutstanding,
   MAX_PAGE_SIZE,
@@ -37,9 +38,14 @@ export async function prefetchActiveSales(
     ...getCachedActiveSales(queryClient),
     ...getAllCachedSales(queryClient).values(),
   ];
-  for (const id of new Set(
-    cachedCopies.filter(isActiveSale).map(sale => sale.id),
-  )) {
+  // An open charge is compared with the return check of its rental, which is usually not active.
+  const rentalIds = selectedSales.flatMap(
+    sale => getChargedRentalId(sale) ?? [],
+  );
+  for (const id of new Set([
+    ...cachedCopies.filter(isActiveSale).map(sale => sale.id),
+    ...rentalIds,
+  ])) {
     if (!activeIds.has(id)) {
       await run.fetchUnlessCurrent(createSaleDetailQuery(api, id), () => false);
     }

@@ -143,15 +143,17 @@ test('a missing item that turns up corrects the line and keeps the return time',
   });
 });
 
-test('a line of a complete check cannot be reset', async () => {
+test('resetting a line of a complete check makes the sale outstanding and keeps its status', async () => {
   const sale = await createRental('Returned');
 
   const body = await saveCheck(sale, [
     buildInput(CAPE, { condition: null, returnedQty: 0, expectedVersion: 1 }),
   ]);
 
-  expect(body.fieldErrors).toEqual({
-    'lines.0.condition': 'condition_required',
+  expect(body).toMatchObject({
+    status: 'Returned',
+    returnedAt: null,
+    returnCheck: { complete: false },
   });
 });
 

@@ -58,6 +58,8 @@ test('a line keeps its id, photo and suggested names', async () => {
     ...LINE,
     ...fields,
     saleId: sale.id,
+    chargedSaleLineId: null,
+    chargedCondition: null,
     position: 0,
   });
 });

@@ -14,7 +14,8 @@ import type { Database } from '../../db/pool';
 export const SALE_LINE_COLUMNS = `
   sale_lines.id, sale_lines.sale_id AS "saleId", sale_lines.position, sale_lines.item_name AS "itemName",
   sale_lines.quantity, sale_lines.unit_price AS "unitPrice", sale_lines.photo_key AS "photoKey",
-  sale_lines.suggested_names AS "suggestedNames"`;
+  sale_lines.suggested_names AS "suggestedNames", sale_lines.charged_sale_line_id AS "chargedSaleLineId",
+  sale_lines.charged_condition AS "chargedCondition"`;
 
 export async function selectSaleLines(
   database: Database,
@@ -56,17 +57,21 @@ export async function insertSaleLines(
     unit_price: line.unitPrice,
     photo_key: line.photoKey,
     suggested_names: line.suggestedNames ?? [],
+    charged_sale_line_id: line.chargedSaleLineId,
+    charged_condition: line.chargedCondition,
   }));
   const { rows } = await client.query<SaleLine>({
     name: 'insertSaleLines',
     text: `INSERT INTO sale_lines (
-             id, sale_id, position, item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names
+             id, sale_id, position, item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names,
+             charged_sale_line_id, charged_condition
            )
            SELECT id, $1, index + (SELECT coalesce(max(position) + 1, 0) FROM sale_lines WHERE sale_id = $1),
-             item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names
+             item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names,
+             charged_sale_line_id, charged_condition
            FROM json_to_recordset($2) AS line (
              id uuid, index integer, item_name text, folded_item_name text, search_text text, quantity integer,
-             unit_price numeric, photo_key uuid, suggested_names text[]
+             unit_price numeric, photo_key uuid, suggested_names text[], charged_sale_line_id uuid, charged_condition text
            )
            RETURNING ${SALE_LINE_COLUMNS}`,
     values: [saleId, JSON.stringify(records)],

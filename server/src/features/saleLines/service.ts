@@ -17,6 +17,7 @@ import { assertMediaKind } from '../media/service';
 import { listFieldChanges } from '../sales/fieldChanges';
 import { lockSale } from '../sales/repository';
 import { saveSaleChange } from '../sales/saleChange';
+import { resolveChargeLines } from './chargeService';
 import {
   addLineToDigest,
   deleteSaleLineRow,
@@ -36,7 +37,11 @@ export async function addSaleLine(
   const sale = await lockSale(write.client, saleId);
   const changedSale = applyLineChange(sale, { addedLines: [input] });
   await assertMediaKind(write.client, 'photo', { photoKey: input.photoKey });
-  const [line] = await insertSaleLines(write.client, saleId, [input]);
+  const [line] = await insertSaleLines(
+    write.client,
+    saleId,
+    await resolveChargeLines(write.client, sale, [input]),
+  );
   await addLineToDigest(write.client, line.id);
   const header = await saveSaleChange(write, sale, changedSale, {
     type: 'LineAdded',
@@ -69,6 +74,10 @@ export async function updateSaleLine(
     addedLines: [line],
   });
   await assertMediaKind(write.client, 'photo', { photoKey: changes.photoKey });
+  // An overcharged line can still be priced, renamed and reduced.
+  if (line.quantity > storedLine.quantity) {
+    await resolveChargeLines(write.client, sale, [line]);
+  }
   await updateSaleLineRow(write.client, line);
   await updateLineDigest(write.client, saleId);
   const header = await saveSaleChange(write, sale, changedSale, {

@@ -19,6 +19,7 @@ import type { WriteContext } from '../../http/write';
 import { findOrCreateFirm } from '../directory/firmRepository';
 import { assertLinePhotos } from '../media/service';
 import { renameLinkedPurchases } from '../purchases/repository';
+import { resolveChargeLines } from '../saleLines/chargeService';
 import { insertSaleLines, updateLineDigest } from '../saleLines/repository';
 import { insertSaleEvent } from '../sales/eventRepository';
 import { listFieldChanges } from '../sales/fieldChanges';
@@ -56,7 +57,11 @@ export async function createSale(
   await insertSale(client, applyLineChange(draft, { addedLines: lines }));
   if (lines.length > 0) {
     await assertLinePhotos(client, lines);
-    await insertSaleLines(client, saleId, lines);
+    await insertSaleLines(
+      client,
+      saleId,
+      await resolveChargeLines(client, draft, lines),
+    );
     await updateLineDigest(client, saleId);
   }
 

@@ -2,23 +2,29 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { summarizeReturnCheck } from '@kulis/domain';
 import { Text } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
+import { useGroupLabel } from '../hooks/useGroupLabel';
 import { useLineStates } from '../hooks/useReturnDrafts';
-import { countProgress } from '../returnDrafts';
+import { countProgress, getCurrentLine } from '../returnDrafts';
 
 /** Its height never changes, because the rows below it must not move. */
 export function ChecklistProgress({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation('returns');
   const colors = useColors();
-  const { lineCount, returnedCount, missingCount } = countProgress(
-    useLineStates(sale),
+  const getGroupLabel = useGroupLabel();
+  const lineStates = useLineStates(sale);
+  const { lineCount, returnedCount, missingCount } = countProgress(lineStates);
+  const summary = summarizeReturnCheck(
+    sale.lines,
+    lineStates.flatMap(lineState => getCurrentLine(lineState) ?? []),
   );
   const missingPrefix =
-    missingCount > 0
-      ? `${t('counts.missing', { count: missingCount })} · `
+    summary.missing.lineCount > 0
+      ? `${getGroupLabel(summary, 'missing')} · `
       : '';
   const progressText = t('progress', { returnedCount, lineCount });
   return (

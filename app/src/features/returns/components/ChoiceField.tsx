@@ -32,6 +32,7 @@ export function ChoiceField({
   const colors = useColors();
   const { field, fieldState } = useController({ control, name });
   const viewRef = useScrollTarget(field.ref);
+  const minWidth = options.length === 3 ? '30%' : '45%';
 
   function renderOption(option: ReturnGroupName): ReactElement {
     const { tone, icon, outlineIcon } = RETURN_GROUP_STYLES[option];
@@ -46,7 +47,10 @@ export function ChoiceField({
         role="radio"
         aria-checked={isSelected}
         onPress={() => field.onChange(option)}
-        style={[styles.option, { backgroundColor: background, borderColor }]}
+        style={[
+          styles.option,
+          { backgroundColor: background, borderColor, minWidth },
+        ]}
       >
         <Icon
           name={isSelected ? icon : outlineIcon}
@@ -75,7 +79,6 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
     minHeight: MIN_ROW_HEIGHT,
     alignItems: 'center',
     gap: 2,

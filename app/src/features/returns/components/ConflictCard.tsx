@@ -1,7 +1,8 @@
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ReturnLine } from '@kulis/domain';
 import {
   Icon,
   PhotoRow,
@@ -13,14 +14,16 @@ import {
 import { SPACING, useColors } from '@kulis/app/src/theme';
 
 import { useLineResult } from '../hooks/useLineResult';
-import type { ConflictSide, ReturnConflict } from '../rejectedSaves';
-import { isChecked } from '../returnLines';
+import {
+  CONFLICT_CHOICES,
+  type ConflictChoice,
+  type ReturnConflict,
+} from '../rejectedSaves';
 
 interface ConflictCardProps {
   conflict: ReturnConflict;
-  choice: ConflictSide | undefined;
-  isCheckComplete: boolean;
-  onChoose(side: ConflictSide): void;
+  choice: ConflictChoice | undefined;
+  onChoose(choice: ConflictChoice): void;
 }
 
 export function ConflictCard(props: ConflictCardProps): ReactElement {
@@ -34,34 +37,41 @@ export function ConflictCard(props: ConflictCardProps): ReactElement {
         title={itemName}
         subtitle={t('sentQuantity', { count: quantity })}
       />
-      <Separator />
-      <ConflictOption side="local" {...props} />
-      <Separator />
-      <ConflictOption side="remote" {...props} />
+      {CONFLICT_CHOICES.map(option => {
+        const line = props.conflict[option];
+        return (
+          line && (
+            <Fragment key={option}>
+              <Separator />
+              <ConflictOption option={option} line={line} {...props} />
+            </Fragment>
+          )
+        );
+      })}
     </View>
   );
 }
 
 function ConflictOption({
-  side,
+  option,
+  line,
   conflict,
   choice,
-  isCheckComplete,
   onChoose,
-}: ConflictCardProps & { side: ConflictSide }): ReactElement {
-  const { t } = useTranslation(['returns', 'fieldErrors']);
+}: ConflictCardProps & {
+  option: ConflictChoice;
+  line: ReturnLine;
+}): ReactElement {
+  const { t } = useTranslation('returns');
   const colors = useColors();
-  const line = conflict[side];
   const { resultText } = useLineResult(conflict.saleLine, line);
-  const isSelected = choice === side;
-  const isDisabled = side === 'local' && isCheckComplete && !isChecked(line);
+  const isSelected = choice === option;
   return (
     <View style={styles.option}>
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        disabled={isDisabled}
-        onPress={() => onChoose(side)}
+        onPress={() => onChoose(option)}
         style={styles.radio}
       >
         <Icon
@@ -70,7 +80,7 @@ function ConflictOption({
         />
         <View style={styles.texts}>
           <Text variant="label" color="secondaryText">
-            {t(`conflict.${side}`)}
+            {t(`conflict.${option}`)}
           </Text>
           <Text>{resultText}</Text>
           {line.note ? (
@@ -78,16 +88,13 @@ function ConflictOption({
               {line.note}
             </Text>
           ) : null}
-          {isDisabled && (
-            <Text variant="caption">{t('fieldErrors:condition_required')}</Text>
-          )}
         </View>
       </Touchable>
       {line.photoKey ? (
         <ViewablePhoto
           photoKey={line.photoKey}
           size={48}
-          caption={`${conflict.saleLine.itemName} – ${t(`conflict.${side}`)}`}
+          caption={`${conflict.saleLine.itemName} – ${t(`conflict.${option}`)}`}
         />
       ) : null}
     </View>

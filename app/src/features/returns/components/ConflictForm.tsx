@@ -1,34 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
 import {
   Button,
   GroupedList,
   Notice,
   ScreenLayout,
 } from '@kulis/app/src/components';
-import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
-import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import type { ReturnSave } from '../hooks/useReturnSave';
 import type { ConflictChoices } from '../rejectedSaves';
 import { ConflictCard } from './ConflictCard';
 
 /** The rejected save stays in the queue until every line is resolved, so leaving loses nothing. */
-export function ConflictForm({
-  saleId,
-  save,
-}: {
-  saleId: string;
-  save: ReturnSave;
-}): ReactElement {
+export function ConflictForm({ save }: { save: ReturnSave }): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
   const [choices, setChoices] = useState<ConflictChoices>({});
-  // Without pending writes: what the server accepts depends on the check that it has.
-  const { data: serverSale } = useScreenQuery(
-    createSaleDetailQuery(useUserServices().api, saleId),
-  );
   const groups = save.conflicts.map(conflict => ({
     key: conflict.saleLine.id,
     items: [{ id: conflict.saleLine.id, conflict }],
@@ -64,8 +51,7 @@ export function ConflictForm({
           <ConflictCard
             conflict={conflict}
             choice={choices[id]}
-            isCheckComplete={serverSale?.returnCheck?.complete ?? false}
-            onChoose={side => setChoices({ ...choices, [id]: side })}
+            onChoose={choice => setChoices({ ...choices, [id]: choice })}
           />
         )}
       />

@@ -14,6 +14,7 @@ import {
 import { canUndo } from '../draftEdits';
 import { useLinkActions } from '../hooks/useLinkActions';
 import type { LineState } from '../returnDrafts';
+import { LinkedCount } from './LinkedCount';
 
 /** Offers the corrections of the last link below the viewfinder's header, while the panel shows the next photo. */
 export function LastLinkBar({
@@ -27,19 +28,24 @@ export function LastLinkBar({
   const { undoLink, markDamaged } = useLinkActions(lineState);
   return (
     <View style={[styles.bar, { top, backgroundColor: colors.card }]}>
-      <Icon name="check-circle-outline" color={colors.success} size={20} />
-      <Text
-        variant="detail"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.itemName}
-      >
-        {lineState.saleLine.itemName}
-      </Text>
-      {canUndo(lineState) && (
-        <HeaderButton label={t('common:undo')} onPress={undoLink} />
-      )}
-      <HeaderButton label={t('condition.damaged')} onPress={markDamaged} />
+      <View style={styles.row}>
+        <Icon name="check-circle-outline" color={colors.success} size={20} />
+        <Text
+          variant="detail"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.itemName}
+        >
+          {lineState.saleLine.itemName}
+        </Text>
+        {canUndo(lineState) && (
+          <HeaderButton label={t('common:undo')} onPress={undoLink} />
+        )}
+        <HeaderButton label={t('condition.damaged')} onPress={markDamaged} />
+      </View>
+      <View style={styles.count}>
+        <LinkedCount key={lineState.saleLine.id} lineState={lineState} />
+      </View>
     </View>
   );
 }
@@ -49,10 +55,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.card,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  count: { paddingRight: SPACING.xs, paddingBottom: SPACING.xs },
   itemName: { flex: 1, marginLeft: SPACING.xs },
 });

@@ -15,6 +15,7 @@ import { canUndo } from '../draftEdits';
 import { useLinkActions } from '../hooks/useLinkActions';
 import type { LineState } from '../returnDrafts';
 import { LineLabel } from './LineLabel';
+import { LinkedCount } from './LinkedCount';
 
 /** Confirms the last link and offers its corrections. Before the first link it explains the camera. */
 export function LastLinkPanel({
@@ -24,7 +25,10 @@ export function LastLinkPanel({
 }): ReactElement {
   const { t } = useTranslation('returns');
   return (
-    <ScrollView contentContainerStyle={styles.panel}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.panel}
+    >
       {lineState ? (
         <LinkedLine lineState={lineState} />
       ) : (
@@ -43,16 +47,12 @@ function LinkedLine({ lineState }: { lineState: LineState }): ReactElement {
   return (
     <>
       <Touchable onPress={openForm} style={styles.line}>
-        <View style={styles.row}>
-          <Photo photoKey={draft?.line.photoKey} size={72} />
-          <Icon name="link-variant" />
-          <Photo photoKey={saleLine.photoKey} size={72} />
-        </View>
-        <View style={styles.row}>
-          <LineLabel lineState={lineState} maxFontSizeMultiplier={1.3} />
-          <Icon name="chevron-right" size={20} />
-        </View>
+        <Photo photoKey={draft?.line.photoKey} size={56} />
+        <Photo photoKey={saleLine.photoKey} size={56} />
+        <LineLabel lineState={lineState} maxFontSizeMultiplier={1.3} />
+        <Icon name="chevron-right" size={20} />
       </Touchable>
+      <LinkedCount lineState={lineState} />
       <View style={styles.buttons}>
         {canUndo(lineState) && (
           <Button
@@ -84,13 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   hint: { textAlign: 'center', paddingHorizontal: SPACING.xl },
-  line: { gap: SPACING.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.sm },
   button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -18,14 +18,14 @@ interface LineLabelProps {
   maxFontSizeMultiplier?: number;
 }
 
-/** The item name above its result. The result takes exactly one line, so the height never depends on it. */
+/** The item name above its result. A single count takes exactly one line, so a tick never changes the height. */
 export function LineLabel({
   lineState,
   maxFontSizeMultiplier = 2,
 }: LineLabelProps): ReactElement {
   const { t } = useTranslation('returns');
   const line = getCurrentLine(lineState);
-  const { resultText, groupName } = useLineResult(lineState.saleLine, line);
+  const { counts, groupName } = useLineResult(lineState.saleLine, line);
   const color =
     useColors().tones[RETURN_GROUP_STYLES[groupName].tone].foreground;
 
@@ -33,9 +33,11 @@ export function LineLabel({
     if (hasInvalidDraft(lineState)) {
       return t('check.noteNeeded');
     }
-    return lineState.draft
-      ? t('check.unsavedResult', { result: resultText })
-      : resultText;
+    // Several counts wrap between one another, not after a number.
+    const result = counts
+      .map(count => count.replaceAll(' ', '\u00a0'))
+      .join(' · ');
+    return lineState.draft ? t('check.unsavedResult', { result }) : result;
   }
 
   return (
@@ -47,7 +49,7 @@ export function LineLabel({
         {line?.photoKey ? <Icon name="camera" color={color} size={14} /> : null}
         <Text
           variant="caption"
-          numberOfLines={1}
+          numberOfLines={counts.length === 1 ? 1 : undefined}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[styles.shrinking, { color }]}
         >

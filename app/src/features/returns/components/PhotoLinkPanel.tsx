@@ -6,7 +6,9 @@ import {
   Button,
   HeaderButton,
   IconButton,
+  TapGuard,
   Text,
+  useHasJustChanged,
   ViewablePhoto,
 } from '@kulis/app/src/components';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
@@ -14,7 +16,7 @@ import { useDevice } from '@kulis/app/src/services/contexts';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
 import { SPACING } from '@kulis/app/src/theme';
 
-import { buildPhotoLink } from '../draftEdits';
+import { buildPhotoLink, needsPhotoCount } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
 import { useLineProposals } from '../hooks/useLineProposals';
 import {
@@ -24,6 +26,7 @@ import {
 } from '../returnDrafts';
 import { LineOption } from './LineOption';
 import { LinePicker } from './LinePicker';
+import { PhotoCountQuestion } from './PhotoCountQuestion';
 
 const NEW_PHOTO_SIZE = 120;
 
@@ -55,8 +58,25 @@ export function PhotoLinkPanel({
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = (): void => setIsPickerOpen(true);
+  const [countedLineId, setCountedLineId] = useState<string>();
+  const countedLine = lineStates.find(
+    ({ saleLine }) => saleLine.id === countedLineId,
+  );
+  const hasQuestionJustChanged = useHasJustChanged(countedLineId);
 
-  async function linkPhoto(lineState: LineState): Promise<void> {
+  async function selectLine(lineState: LineState): Promise<void> {
+    if (needsPhotoCount(lineState)) {
+      setIsPickerOpen(false);
+      setCountedLineId(lineState.saleLine.id);
+    } else {
+      await linkPhoto(lineState, lineState.saleLine.quantity);
+    }
+  }
+
+  async function linkPhoto(
+    lineState: LineState,
+    returnedQty: number,
+  ): Promise<void> {
     const confirmation = {
       title: t('camera.replaceTitle'),
       message: t('camera.replaceMessage', {
@@ -73,7 +93,7 @@ export function PhotoLinkPanel({
     }
     haptics.triggerFeedback('success');
     onLinked(lineState.saleLine.id);
-    await editDrafts(buildPhotoLink(lineState, photoKey));
+    await editDrafts(buildPhotoLink(lineState, photoKey, returnedQty));
   }
 
   async function deletePhoto(): Promise<void> {
@@ -88,8 +108,19 @@ export function PhotoLinkPanel({
     }
   }
 
+  if (countedLine) {
+    return (
+      <TapGuard isActive={hasQuestionJustChanged}>
+        <PhotoCountQuestion
+          lineState={countedLine}
+          onConfirm={returnedQty => linkPhoto(countedLine, returnedQty)}
+          onCancel={() => setCountedLineId(undefined)}
+        />
+      </TapGuard>
+    );
+  }
   return (
-    <>
+    <TapGuard isActive={hasQuestionJustChanged}>
       <View style={styles.header}>
         <Text
           role="heading"
@@ -126,7 +157,7 @@ export function PhotoLinkPanel({
               key={lineState.saleLine.id}
               lineState={lineState}
               maxFontSizeMultiplier={1.3}
-              onSelect={linkPhoto}
+              onSelect={selectLine}
             />
           ))}
           {proposals.length === 0 && (
@@ -138,11 +169,11 @@ export function PhotoLinkPanel({
         <LinePicker
           photoKey={photoKey}
           lineStates={lineStates}
-          onSelect={linkPhoto}
+          onSelect={selectLine}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </TapGuard>
   );
 }
 

@@ -2,7 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatTimestamp, type ReturnSummary } from '@kulis/domain';
+import {
+  formatTimestamp,
+  type ReturnGroup,
+  type ReturnSummary,
+} from '@kulis/domain';
 import {
   Icon,
   ListRow,
@@ -61,7 +65,7 @@ export function ReturnHeadline({
           <CountTile
             key={groupName}
             groupName={groupName}
-            lineCount={summary[groupName].lineCount}
+            group={summary[groupName]}
           />
         ))}
       </View>
@@ -71,10 +75,10 @@ export function ReturnHeadline({
 
 function CountTile({
   groupName,
-  lineCount,
+  group: { lineCount, unitCount },
 }: {
   groupName: ReturnGroupName;
-  lineCount: number;
+  group: ReturnGroup;
 }): ReactElement {
   const { t } = useTranslation('returns');
   const { tone, icon } = RETURN_GROUP_STYLES[groupName];
@@ -82,9 +86,17 @@ function CountTile({
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>
       <Icon name={icon} color={foreground} size={20} />
-      <Text variant="headline" style={[styles.count, { color: foreground }]}>
-        {t(`counts.${groupName}`, { count: lineCount })}
-      </Text>
+      <View style={styles.count}>
+        <Text variant="headline" style={{ color: foreground }}>
+          {t(`counts.${groupName}`, { count: lineCount })}
+        </Text>
+        {unitCount !== lineCount && (
+          <Text
+            variant="caption"
+            style={{ color: foreground }}
+          >{`${t('list.lineCount', { count: lineCount })}, ${t('list.unitCount', { count: unitCount })}`}</Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -17,7 +17,9 @@ import { PhotoField, QuantityField, TextField } from '@kulis/app/src/forms';
 
 import {
   appendPhrase,
+  FORM_CONDITIONS,
   getRemainderQty,
+  hasReturnedUnits,
   REMAINDER_STATES,
   type ReturnLineValues,
 } from '../returnLineForm';
@@ -26,11 +28,13 @@ import { ChoiceField } from './ChoiceField';
 interface ReturnLineFieldsProps {
   form: UseFormReturn<ReturnLineValues, unknown, ReturnLine>;
   saleLine: SaleLine;
+  canReset: boolean;
 }
 
 export function ReturnLineFields({
   form,
   saleLine,
+  canReset,
 }: ReturnLineFieldsProps): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
   const { control } = form;
@@ -66,9 +70,9 @@ export function ReturnLineFields({
         <ChoiceField
           control={control}
           name="condition"
-          options={RETURN_CONDITIONS}
+          options={canReset ? FORM_CONDITIONS : RETURN_CONDITIONS}
         />
-        {condition !== 'missing' && (
+        {hasReturnedUnits(condition) && (
           <QuantityField
             control={control}
             name="returnedQty"

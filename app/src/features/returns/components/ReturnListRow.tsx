@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReturnSummaryLine } from '@kulis/domain';
 import {
   ListRow,
   PhotoRow,
@@ -11,11 +10,7 @@ import {
 } from '@kulis/app/src/components';
 import { SPACING } from '@kulis/app/src/theme';
 
-export interface ReturnListItem extends ReturnSummaryLine {
-  id: string;
-  /** The line's units in the group that lists it. */
-  unitCount: number;
-}
+import type { ReturnListItem } from '../returnGroups';
 
 export function ReturnListRow({
   item: { saleLine, returnLine, unitCount },

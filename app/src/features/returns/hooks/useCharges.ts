@@ -1,11 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 
-import type { SaleLine } from '@kulis/domain';
-import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
-import type { LocalLinkedSale } from '@kulis/app/src/features/sales/linkedSales';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
 import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import {
   useCurrentUser,
@@ -13,39 +9,21 @@ import {
 } from '@kulis/app/src/services/contexts';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
 
-interface Charges {
-  charges: LocalLinkedSale[];
-  /** The lines of the charges that are on this phone. */
-  chargedLines: SaleLine[];
-  isEveryChargeLoaded: boolean;
-}
+import { readRentalCharges, type RentalCharges } from '../rentalCharges';
 
-/** Returns the sale's uncancelled charges for damage and loss, with their pending writes applied. */
-export function useCharges(sale: LocalSale): Charges {
-  const { api } = useUserServices();
+/** Fetches the rental's charges, and renders again when one of them changes. */
+export function useCharges(rental: LocalSale): RentalCharges {
+  const { api, queryClient } = useUserServices();
   const user = useCurrentUser();
   const writes = usePendingWrites();
-  const charges = useLinkedSales(sale).followUpSales.filter(
-    ({ followUpKind, status }) =>
-      followUpKind === 'DamageCharge' && status !== 'Cancelled',
-  );
-  const results = useQueries({
-    queries: charges.map(({ id, saleNumber }) => ({
+  const rentalCharges = readRentalCharges(rental, writes, queryClient, user);
+  useQueries({
+    queries: rentalCharges.charges.map(({ id, saleNumber }) => ({
       ...createSaleDetailQuery(api, id),
       enabled: saleNumber !== null,
+      notifyOnChangeProps: ['data' as const],
     })),
     subscribed: useIsFocused(),
   });
-  const details = charges.map(({ id }, index) =>
-    applySaleWrites(
-      results[index].data ?? null,
-      writes.filter(write => write.partitionKey === id),
-      user,
-    ),
-  );
-  return {
-    charges,
-    chargedLines: details.flatMap(detail => detail?.lines ?? []),
-    isEveryChargeLoaded: !details.includes(null),
-  };
+  return rentalCharges;
 }

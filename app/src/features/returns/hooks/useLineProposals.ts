@@ -7,7 +7,6 @@ import { useAppSelector, useIsOnline } from '@kulis/app/src/store/hooks';
 
 import { createReturnMatchQuery } from '../queries';
 import { getCurrentLine, type LineState } from '../returnDrafts';
-import { isChecked } from '../returnLines';
 
 interface LineProposals {
   /** Best first. Empty while loading, offline and after a failure. */
@@ -28,8 +27,12 @@ export function useLineProposals(
       photoKey in writeQueue.retryReasons ||
       writeQueue.writes.some(write => write.id === photoKey && write.failure),
   );
+  // A line with missing units is not checked in, because they can still turn up.
   const checkedSaleLineIds = lineStates
-    .filter(lineState => isChecked(getCurrentLine(lineState)))
+    .filter(
+      lineState =>
+        getCurrentLine(lineState)?.returnedQty === lineState.saleLine.quantity,
+    )
     .map(({ saleLine }) => saleLine.id);
   const { data, isPending } = useQuery({
     ...createReturnMatchQuery(api, { saleId, photoKey, checkedSaleLineIds }),

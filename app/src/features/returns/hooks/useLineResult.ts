@@ -11,6 +11,8 @@ import { listLineGroups, type ReturnGroupName } from '../returnGroups';
 interface LineResult {
   /** Such as "2 damaged · 1 missing · 7 OK". */
   resultText: string;
+  /** The parts of resultText. */
+  counts: string[];
   /** The first group in which the line has units. */
   groupName: ReturnGroupName;
 }
@@ -22,10 +24,12 @@ export function useLineResult(
   const { t } = useTranslation('returns');
   const summary = summarizeReturnLine(saleLine, line);
   const groupNames = listLineGroups(summary);
+  const counts = groupNames.map(name =>
+    t(`counts.${name}`, { count: summary[`${name}Qty`] }),
+  );
   return {
-    resultText: groupNames
-      .map(name => t(`counts.${name}`, { count: summary[`${name}Qty`] }))
-      .join(' · '),
+    resultText: counts.join(' · '),
+    counts,
     groupName: groupNames[0],
   };
 }

@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
-import { indexReturnLines, type ReturnCheckInput } from '@kulis/domain';
+import {
+  indexReturnLines,
+  type ReturnCheckInput,
+  type ReturnLine,
+} from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
@@ -85,6 +89,7 @@ export function useReturnSave(
   /** Resolves to whether the server has not rejected the lines. */
   async function sendLines(
     body: ReturnCheckInput,
+    baseLines: ReturnLine[],
     options: EnqueueOptions,
   ): Promise<boolean> {
     const write = await writeQueue.enqueueWrite(
@@ -94,6 +99,7 @@ export function useReturnSave(
           type: 'saveReturnCheck',
           saleId: sale.id,
           body,
+          baseLines,
         },
       },
       options,
@@ -123,6 +129,7 @@ export function useReturnSave(
     }
     return sendLines(
       { lines, occurredAt: new Date().toISOString() },
+      lineStates.flatMap(({ draft }) => draft?.baseLine ?? []),
       { drafts: buildLineDraftDeletions(store.getState().drafts, sale.id) },
     );
   }
@@ -137,8 +144,11 @@ export function useReturnSave(
       return true;
     }
     const [replacedWriteId, ...removedWriteIds] = save.writeIds;
+    const baseLines = new Map(save.baseLines);
+    conflicts.forEach(({ remote }) => baseLines.set(remote.saleLineId, remote));
     return sendLines(
       { lines, occurredAt: save.occurredAt },
+      [...baseLines.values()],
       { replacedWriteId, removedWriteIds },
     );
   }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CameraView } from '@kulis/app/src/camera/CameraView';
@@ -98,7 +99,11 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
   const isPanelEmpty = photos.length === 0 && !lastLinkedLine;
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.fill}
+    >
       <CameraView
         allowsMultiple
         title={t('progress', countProgress(lineStates))}
@@ -116,10 +121,11 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
         <LastLinkBar lineState={lastLinkedLine} />
       )}
       {!isPanelEmpty && panel}
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   fallbackHeader: { alignItems: 'flex-start' },
 });

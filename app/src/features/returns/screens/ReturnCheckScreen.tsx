@@ -46,5 +46,5 @@ function ReturnCheck({ sale, writes, query }: LoadedSaleState): ReactElement {
   const key = save.conflicts
     .map(({ remote }) => `${remote.saleLineId}/${remote.version}`)
     .join();
-  return <ConflictForm key={key} saleId={sale.id} save={save} />;
+  return <ConflictForm key={key} save={save} />;
 }

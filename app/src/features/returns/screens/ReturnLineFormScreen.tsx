@@ -20,6 +20,7 @@ import { useUserServices } from '@kulis/app/src/services/contexts';
 import { ReturnLineFields } from '../components/ReturnLineFields';
 import { buildLineEdit } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
+import { useOutdatedNoteRemoval } from '../hooks/useOutdatedNoteRemoval';
 import {
   getCurrentLine,
   getFormDraftKey,
@@ -64,19 +65,16 @@ function ReturnLineForm({
       store.getState().drafts,
     ),
   );
-  const isCheckComplete = sale.returnCheck?.complete ?? false;
+  const initialLine = getCurrentLine(lineState);
   const draftKey = getFormDraftKey(sale.id, saleLine.id);
   const { form, hasChanges, isDraftRestored, setPersistenceEnabled } =
     useDraftForm({
       draftKey,
       baseRecord: lineState.savedLine,
-      schema: createReturnLineSchema(saleLine, isCheckComplete),
-      initialValues: getReturnLineValues(
-        saleLine,
-        getCurrentLine(lineState),
-        isCheckComplete,
-      ),
+      schema: createReturnLineSchema(saleLine),
+      initialValues: getReturnLineValues(saleLine, initialLine),
     });
+  useOutdatedNoteRemoval(form, saleLine, initialLine);
   const [isDone, setIsDone] = useState(false);
   const { subscribe, trigger, formState } = form;
   const hasErrors = hasFields(formState.errors);
@@ -133,7 +131,11 @@ function ReturnLineForm({
       }
       onDiscard={discardChanges}
     >
-      <ReturnLineFields form={form} saleLine={saleLine} />
+      <ReturnLineFields
+        form={form}
+        saleLine={saleLine}
+        canReset={initialLine !== null}
+      />
     </FormLayout>
   );
 }

@@ -23,15 +23,17 @@ import {
 import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
 
 import { ChargeSection } from '../components/ChargeSection';
+import { OverchargeNotices } from '../components/OverchargeNotices';
 import { ReturnHeadline } from '../components/ReturnHeadline';
-import {
-  type ReturnListItem,
-  ReturnListRow,
-} from '../components/ReturnListRow';
+import { ReturnListRow } from '../components/ReturnListRow';
 import { UnsavedReturnNotice } from '../components/UnsavedReturnNotice';
 import { useCharges } from '../hooks/useCharges';
 import { findRejectedSave } from '../rejectedSaves';
-import { listLineGroups, RETURN_GROUP_NAMES } from '../returnGroups';
+import {
+  listGroupItems,
+  RETURN_GROUP_NAMES,
+  type ReturnListItem,
+} from '../returnGroups';
 
 export function ReturnListScreen({
   route,
@@ -51,30 +53,20 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
   const getErrorMessage = useErrorMessage();
   const { progress, shareReturnReport } = useSaleDocuments(sale.id);
   const language = useLanguage();
-  const { charges, chargedLines, isEveryChargeLoaded } = useCharges(sale);
+  const { charges, chargedLines, overcharges, isEveryChargeLoaded } =
+    useCharges(sale);
   const summary = useMemo(
     () => summarizeReturnCheck(sale.lines, sale.returnCheck?.lines ?? []),
     [sale.lines, sale.returnCheck],
   );
   const groups = useMemo(
     () =>
-      RETURN_GROUP_NAMES.map(groupName => {
-        const items = summary[groupName].lines.map((line): ReturnListItem => ({
-          ...line,
-          id: line.saleLine.id,
-          // A line in several groups shows its note and return photo in the first only.
-          returnLine:
-            listLineGroups(line)[0] === groupName ? line.returnLine : null,
-          unitCount: line[`${groupName}Qty`],
-        }));
-        const count = items.reduce((sum, item) => sum + item.unitCount, 0);
-        return {
-          key: groupName,
-          title: t(`condition.${groupName}`),
-          detail: t('list.unitCount', { count }),
-          items,
-        };
-      }),
+      RETURN_GROUP_NAMES.map(groupName => ({
+        key: groupName,
+        title: t(`condition.${groupName}`),
+        detail: t('list.unitCount', { count: summary[groupName].unitCount }),
+        items: listGroupItems(summary, groupName),
+      })),
     [summary, t],
   );
   const rejectedSave = findRejectedSave(writes, sale.id);
@@ -133,6 +125,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
                 onPress={openCheck}
               />
             )}
+            <OverchargeNotices charges={charges} overcharges={overcharges} />
             <UnsavedReturnNotice saleId={sale.id} />
             <ReturnHeadline
               sale={sale}

@@ -3,48 +3,44 @@ import { useTranslation } from 'react-i18next';
 
 import { summarizeReturnCheck } from '@kulis/domain';
 import { Badge, IconTile, ListRow } from '@kulis/app/src/components';
+import { useGroupLabel } from '@kulis/app/src/features/returns/hooks/useGroupLabel';
+import {
+  RETURN_GROUP_NAMES,
+  RETURN_GROUP_STYLES,
+} from '@kulis/app/src/features/returns/returnGroups';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 export function ReturnProgressRow({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation('saleDetail');
   const navigation = useAppNavigation();
-  const { damaged, missing, outstanding, ok } = summarizeReturnCheck(
+  const getGroupLabel = useGroupLabel();
+  const summary = summarizeReturnCheck(
     sale.lines,
     sale.returnCheck?.lines ?? [],
+  );
+  const groupNames = RETURN_GROUP_NAMES.filter(
+    groupName => groupName !== 'ok' && summary[groupName].lineCount > 0,
   );
   return (
     <ListRow
       leading={<IconTile name="clipboard-check-outline" tone="teal" />}
       title={t('returnProgress.title', {
-        checkedCount: sale.lines.length - outstanding.lineCount,
+        checkedCount: sale.lines.length - summary.outstanding.lineCount,
         count: sale.lines.length,
       })}
       onPress={() => navigation.navigate('ReturnList', { saleId: sale.id })}
     >
-      {ok.lineCount === sale.lines.length && (
+      {groupNames.length === 0 && (
         <Badge tone="green" label={t('returnProgress.allOk')} />
       )}
-      {outstanding.lineCount > 0 && (
+      {groupNames.map(groupName => (
         <Badge
-          tone="neutral"
-          label={t('returnProgress.outstanding', {
-            count: outstanding.lineCount,
-          })}
+          key={groupName}
+          tone={RETURN_GROUP_STYLES[groupName].tone}
+          label={getGroupLabel(summary, groupName)}
         />
-      )}
-      {damaged.lineCount > 0 && (
-        <Badge
-          tone="amber"
-          label={t('returnProgress.damaged', { count: damaged.lineCount })}
-        />
-      )}
-      {missing.lineCount > 0 && (
-        <Badge
-          tone="red"
-          label={t('returnProgress.missing', { count: missing.lineCount })}
-        />
-      )}
+      ))}
     </ListRow>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { needsQuoteResending } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
+import { SaleOverchargeNotice } from '@kulis/app/src/features/returns/components/OverchargeNotices';
 import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/UnsavedReturnNotice';
 import { LineDraftNotice } from '@kulis/app/src/features/saleLines/components/LineDraftNotice';
 import { UnpricedLineNotice } from '@kulis/app/src/features/saleLines/components/LineNotices';
@@ -40,6 +41,7 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
           message={t('quoteOutdated')}
         />
       )}
+      <SaleOverchargeNotice sale={sale} />
       <PhotoDraftNotice sale={sale} />
       <LineDraftNotice sale={sale} />
       <UnpricedLineNotice sale={sale} />

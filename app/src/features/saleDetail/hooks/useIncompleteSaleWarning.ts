@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOverchargeWarning } from '@kulis/app/src/features/returns/hooks/useOverchargeWarning';
 import { listLinesToPrice } from '@kulis/app/src/features/saleLines/lineRules';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useDevice } from '@kulis/app/src/services/contexts';
@@ -8,7 +9,7 @@ import type { SaleActionContext } from '../saleActions';
 
 type WarnedAction = 'exportQuote' | 'markSent' | 'handoverNote';
 
-/** Returns a function that warns about unnamed photos and unpriced lines, and resolves to whether action may run. */
+/** Returns a function that warns about an overcharge, unnamed photos and unpriced lines, and resolves to whether action may run. */
 export function useIncompleteSaleWarning({
   sale,
   photoDraftCount,
@@ -16,6 +17,7 @@ export function useIncompleteSaleWarning({
   const { t } = useTranslation(['saleDetail', 'saleLines', 'common']);
   const navigation = useAppNavigation();
   const { alerts } = useDevice();
+  const confirmIfOvercharged = useOverchargeWarning(sale);
 
   function listWarnings(
     action: WarnedAction,
@@ -38,6 +40,14 @@ export function useIncompleteSaleWarning({
   }
 
   return async action => {
+    const continueLabel = t(
+      action === 'markSent'
+        ? 'incomplete.markSentAnyway'
+        : 'incomplete.exportAnyway',
+    );
+    if (!(await confirmIfOvercharged(continueLabel))) {
+      return false;
+    }
     const warnings = listWarnings(action);
     if (warnings.length === 0) {
       return true;
@@ -48,14 +58,7 @@ export function useIncompleteSaleWarning({
       message: warnings.map(({ message }) => message).join(' '),
       buttons: [
         { choice: 'cancel', label: t('common:cancel'), style: 'cancel' },
-        {
-          choice: 'continue',
-          label: t(
-            action === 'markSent'
-              ? 'incomplete.markSentAnyway'
-              : 'incomplete.exportAnyway',
-          ),
-        },
+        { choice: 'continue', label: continueLabel },
         {
           choice: 'complete',
           label: t(

@@ -11,6 +11,7 @@ import {
 } from '@kulis/domain';
 import { ListRow, ListSection, Notice } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import { SaleOverchargeNotice } from '@kulis/app/src/features/returns/components/OverchargeNotices';
 import { SaleLoader } from '@kulis/app/src/features/sales/components/SaleLoader';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { SaleOperation } from '@kulis/app/src/features/sales/operations';
@@ -78,6 +79,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
 
   return (
     <FormLayout title={t('approval.title')} {...layoutState}>
+      <SaleOverchargeNotice sale={sale} />
       <ListSection title={`${sale.projectName} · ${sale.firmName}`}>
         <ListRow
           title={addVatLabel(t('quoteTotal'))}

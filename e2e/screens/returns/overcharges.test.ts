@@ -1,0 +1,204 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildFollowUpLines } from '@kulis/domain';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+
+import {
+  findAlert,
+  pressAlertButton,
+  pressButton,
+  pressText,
+} from '../support/actions';
+import { launchSignedIn, setAirplaneMode } from '../support/app';
+import { waitUntilCached } from '../support/cache';
+import { chooseMenuAction } from '../support/menus';
+import {
+  createRental,
+  launchReturnCheck,
+  markLine,
+  pressLine,
+  saveRemoteReturn,
+  saveReturn,
+  toggleLine,
+} from '../support/returns';
+import { openSale, openSaleAction } from '../support/sales';
+
+const server = setUpTestServer();
+const WARNING =
+  /^Charge #2 bills ₺4,000\.00 more than the return check shows: 1 × Oil lamp \(missing\)/;
+
+/** The lamp and three glasses are missing. */
+async function createRentalWithLosses() {
+  const rental = await createRental(server);
+  await saveRemoteReturn(server, rental, {
+    'Velvet cape': {},
+    'Oil lamp': { condition: 'missing' },
+    'Tea glass': { returnedQty: 7 },
+  });
+  return fetchSale(server, rental.id);
+}
+
+function createCharge(rental, status = 'Draft') {
+  return createTestSale(server, {
+    status,
+    projectName: 'Losses',
+    followUp: { parentSaleId: rental.id, kind: 'DamageCharge' },
+    lines: buildFollowUpLines(rental, 'DamageCharge', 'en').map(line => ({
+      ...line,
+      unitPrice: '4000.00',
+    })),
+  });
+}
+
+function returnLamp(rental, fields = {}) {
+  return saveRemoteReturn(server, rental, {
+    'Oil lamp': { expectedVersion: 1, ...fields },
+  });
+}
+
+async function createOvercharge(status = 'Draft') {
+  const rental = await createRentalWithLosses();
+  const charge = await createCharge(rental, status);
+  await returnLamp(rental);
+  return { rental, charge };
+}
+
+async function fetchLines(sale) {
+  return (await fetchSale(server, sale.id)).lines;
+}
+
+test('correcting a charged line to OK offline shows the overcharge on the return list', async () => {
+  await createCharge(await createRentalWithLosses());
+  const device = await launchSignedIn(server);
+  await openSaleAction('Winter Tale', 'Return list');
+  await screen.findByText('Damage and loss charged');
+  await setAirplaneMode(device, true);
+
+  await pressButton('Correct the return');
+  await markLine('Oil lamp', 'OK');
+  await saveReturn();
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});
+
+test('one tap on the charge removes the units that came back', async () => {
+  const { rental, charge } = await createOvercharge();
+  await saveRemoteReturn(server, rental, {
+    'Tea glass': { returnedQty: 9, expectedVersion: 1 },
+  });
+  await launchSignedIn(server);
+  await openSale('Losses');
+
+  await pressText('Remove from the charge');
+
+  await waitFor(async () =>
+    expect(await fetchLines(charge)).toMatchObject([
+      { itemName: 'Tea glass (missing)', quantity: 1, unitPrice: '4000.00' },
+    ]),
+  );
+});
+
+test('an export warns about a correction made after the charge was opened', async () => {
+  const rental = await createRentalWithLosses();
+  const charge = await createCharge(rental);
+  const device = await launchSignedIn(server);
+  await openSale('Losses');
+  await waitUntilCached(device, 'missingQty');
+  await returnLamp(rental);
+
+  await pressButton('Export quote');
+  await chooseMenuAction('Quote as PDF');
+
+  expect((await findAlert(device)).message).toMatch(WARNING);
+  await pressAlertButton(device, 'Remove from the charge');
+  await waitFor(async () => expect(await fetchLines(charge)).toHaveLength(1));
+  expect(device.sharedFiles).toEqual([]);
+});
+
+test.each([['QuoteSent', 'Record approval']])(
+  'the overcharge of a %s charge shows in the form of %s',
+  async (status, action) => {
+    await createOvercharge(status);
+    await launchSignedIn(server, 'manager');
+
+    await openSaleAction('Losses', action);
+
+    await screen.findByRole('button', { name: 'Save' });
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  },
+);
+
+test('an approved charge names the corrections that are left', async () => {
+  await createOvercharge('Approved');
+  await launchSignedIn(server);
+
+  await openSale('Losses');
+
+  await screen.findByText(/A manager can cancel it or correct/);
+  expect(screen.queryByText('Remove from the charge')).toBeNull();
+});
+
+test('a prefetched charge shows its overcharge offline', async () => {
+  await createOvercharge();
+  const device = await launchSignedIn(server);
+  await waitUntilCached(device, 'missingQty');
+  await setAirplaneMode(device, true);
+
+  await openSale('Losses');
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});
+
+test('a missing item that turns up damaged is not charged as damaged', async () => {
+  const rental = await createRentalWithLosses();
+  await createCharge(rental);
+  await returnLamp(rental, { condition: 'damaged', note: 'Dented' });
+  await launchSignedIn(server);
+
+  await openSaleAction('Winter Tale', 'Return list');
+
+  expect(await screen.findByText('1 unit not charged yet')).toBeOnTheScreen();
+  expect(screen.getByText(WARNING)).toBeOnTheScreen();
+});
+
+test('a charge that a colleague has just made is not made again', async () => {
+  const rental = await createRentalWithLosses();
+  await launchSignedIn(server);
+  await openSaleAction('Winter Tale', 'Return list');
+  await pressButton('Charge for damage and loss');
+  await createCharge(rental);
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText(/someone has charged it already/),
+  ).toBeOnTheScreen();
+  expect((await fetchSale(server, rental.id)).followUpSales).toHaveLength(1);
+});
+
+test('a charge made offline is sent after the return that waits for its photo', async () => {
+  const rental = await createRental(server);
+  const device = await launchReturnCheck(server);
+  await setAirplaneMode(device, true);
+  await markLine('Oil lamp', 'Missing');
+  await toggleLine('Tea glass');
+  await pressButton('Camera');
+  await pressButton('Take photo');
+  await pressButton('Choose line');
+  await pressLine('Velvet cape');
+  await pressButton('Close');
+  await saveReturn();
+  await pressButton('Charge for damage and loss');
+  await pressButton('Save');
+  await screen.findByText('Oil lamp (missing)');
+
+  await setAirplaneMode(device, false);
+
+  await waitFor(async () =>
+    expect((await fetchSale(server, rental.id)).followUpSales).toHaveLength(1),
+  );
+});
