@@ -22,10 +22,10 @@ export function readReleasedEntries(fileName: string): string[][] {
 }
 
 /** Starts on a copy of the released media and database, after the migrations that an upgrade runs. */
-async function startUpgradedServer(): Promise<TestServer> {
-  const storage = await createTestStorage(
-    process.env.UPGRADED_TEMPLATE_DATABASE_NAME,
-  );
+async function startUpgradedServer(
+  templateName: string | undefined,
+): Promise<TestServer> {
+  const storage = await createTestStorage(templateName);
   await cp(path.join(RELEASE_DIRECTORY, 'media'), storage.mediaDirectory, {
     recursive: true,
   });
@@ -43,10 +43,12 @@ async function startUpgradedServer(): Promise<TestServer> {
 }
 
 /** Registers jest hooks that give every test an upgraded copy of the released server. */
-export function setUpUpgradedServer(): TestServer {
+export function setUpUpgradedServer(
+  templateName = process.env.UPGRADED_TEMPLATE_DATABASE_NAME,
+): TestServer {
   const server = {} as TestServer;
   beforeEach(async () => {
-    Object.assign(server, await startUpgradedServer());
+    Object.assign(server, await startUpgradedServer(templateName));
   });
   afterEach(async () => {
     await server.close();

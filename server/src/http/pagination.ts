@@ -1,6 +1,11 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { createValidationError, type Page } from '@kulis/domain';
+
+/** Text in a sort key. It is compared as stored, so only NUL, which PostgreSQL rejects, is invalid. */
+export const sortKeyTextSchema = z
+  .string()
+  .refine(text => !text.includes('\0'));
 
 /** Returns the sort key of the previous page's last row, or undefined for the first page. */
 export function decodeCursor<SortKey>(

@@ -5,7 +5,8 @@ import {
   firmChangesSchema,
   firmInputSchema,
   firmListQuerySchema,
-  nameSchema,
+  idSchema,
+  type NamedReference,
   pageQuerySchema,
   warehouseChangesSchema,
   warehouseInputSchema,
@@ -14,7 +15,11 @@ import {
 import type { ServerContext } from '../../context';
 import { requireManager } from '../../http/authentication';
 import { getIdParameter, parseInput } from '../../http/input';
-import { buildPage, decodeCursor } from '../../http/pagination';
+import {
+  buildPage,
+  decodeCursor,
+  sortKeyTextSchema,
+} from '../../http/pagination';
 import { runWrite } from '../../http/write';
 import {
   createFirm,
@@ -30,7 +35,12 @@ import {
   updateWarehouse,
 } from './warehouseRepository';
 
-const sortKeySchema = z.object({ name: nameSchema });
+const sortKeySchema = z.object({ name: sortKeyTextSchema, id: idSchema });
+
+/** Includes the id, because records whose keys collided in a migration can share a name. */
+function getSortKey({ name, id }: NamedReference): NamedReference {
+  return { name, id };
+}
 
 export function registerDirectoryRoutes(
   router: Router,
@@ -51,12 +61,8 @@ function registerWarehouseRoutes(router: Router, context: ServerContext): void {
   router.get('/warehouses', requireManager, async (request, response) => {
     const { cursor, limit } = parseInput(pageQuerySchema, request.query);
     const after = decodeCursor(sortKeySchema, cursor);
-    const warehouses = await selectWarehouses(
-      context.pool,
-      after?.name,
-      limit + 1,
-    );
-    response.json(buildPage(warehouses, limit, ({ name }) => ({ name })));
+    const warehouses = await selectWarehouses(context.pool, after, limit + 1);
+    response.json(buildPage(warehouses, limit, getSortKey));
   });
 
   router.post('/warehouses', requireManager, async (request, response) => {
@@ -99,7 +105,7 @@ function registerFirmRoutes(router: Router, context: ServerContext): void {
     const query = parseInput(firmListQuerySchema, request.query);
     const after = decodeCursor(sortKeySchema, query.cursor);
     const firms = await selectFirms(context.pool, query, after?.name);
-    response.json(buildPage(firms, query.limit, ({ name }) => ({ name })));
+    response.json(buildPage(firms, query.limit, getSortKey));
   });
 
   router.post('/firms', requireManager, async (request, response) => {

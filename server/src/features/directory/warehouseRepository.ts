@@ -5,6 +5,7 @@ import type { PoolClient } from 'pg';
 import {
   applyRecordChanges,
   foldName,
+  type NamedReference,
   RequestError,
   type Warehouse,
   type WarehouseChanges,
@@ -18,12 +19,12 @@ const WAREHOUSE_COLUMNS = 'id, name, is_archived AS "isArchived"';
 
 export async function selectWarehouses(
   database: Database,
-  afterName: string | undefined,
+  after: NamedReference | undefined,
   rowCount: number,
 ): Promise<Warehouse[]> {
   const { rows } = await database.query<Warehouse>(
-    `SELECT ${WAREHOUSE_COLUMNS} FROM warehouses WHERE $1::text IS NULL OR name > $1 ORDER BY name LIMIT $2`,
-    [afterName, rowCount],
+    `SELECT ${WAREHOUSE_COLUMNS} FROM warehouses WHERE $1::text IS NULL OR (name, id) > ($1, $2) ORDER BY name, id LIMIT $3`,
+    [after?.name, after?.id, rowCount],
   );
   return rows;
 }
@@ -75,7 +76,7 @@ export async function updateWarehouse(
   }
   const warehouse = applyRecordChanges(rows[0], changes);
   await client.query(
-    'UPDATE warehouses SET name = $2, folded_name = $3, is_archived = $4 WHERE id = $1',
+    'UPDATE warehouses SET name = $2, folded_name = choose_unique_key(folded_name, $3), is_archived = $4 WHERE id = $1',
     [
       warehouseId,
       warehouse.name,

@@ -2,14 +2,13 @@ import { z } from 'zod';
 
 import {
   dateSchema,
-  foldName,
   getAwaitingSinceTimestamp,
   type InvoiceListItem,
-  nameSchema,
   type SaleHeader,
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import { sortKeyTextSchema } from '../../http/pagination';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
 import { INVOICE_COLUMNS } from './repository';
 
@@ -46,33 +45,29 @@ export async function selectAwaitingSales(
 
 export const invoiceSortKeySchema = z.object({
   invoiceDate: dateSchema,
-  invoiceNo: nameSchema,
+  foldedInvoiceNo: sortKeyTextSchema,
 });
 type InvoiceSortKey = z.output<typeof invoiceSortKeySchema>;
 
-export function getInvoiceSortKey({
-  invoiceDate,
-  invoiceNo,
-}: InvoiceListItem): InvoiceSortKey {
-  return { invoiceDate, invoiceNo };
-}
+type InvoiceRow = InvoiceListItem & { sortKey: InvoiceSortKey };
 
 /** Newest first. */
 export async function selectInvoices(
   database: Database,
   after: InvoiceSortKey | undefined,
   rowCount: number,
-): Promise<InvoiceListItem[]> {
-  const { rows } = await database.query<InvoiceListItem>(
+): Promise<InvoiceRow[]> {
+  const { rows } = await database.query<InvoiceRow>(
     `SELECT ${INVOICE_COLUMNS}, sales.sale_number AS "saleNumber",
        (SELECT name FROM firms WHERE firms.id = sales.firm_id) AS "firmName",
-       sales.project_name AS "projectName", sales.approved_amount AS "approvedAmount"
+       sales.project_name AS "projectName", sales.approved_amount AS "approvedAmount",
+       json_build_object('invoiceDate', invoice_date, 'foldedInvoiceNo', folded_invoice_no) AS "sortKey"
      FROM invoices
      JOIN sales ON sales.id = invoices.sale_id
      WHERE $1::date IS NULL OR (invoice_date, folded_invoice_no) < ($1, $2)
      ORDER BY invoice_date DESC, folded_invoice_no DESC
      LIMIT $3`,
-    [after?.invoiceDate, after && foldName(after.invoiceNo), rowCount],
+    [after?.invoiceDate, after?.foldedInvoiceNo, rowCount],
   );
   return rows;
 }

@@ -47,7 +47,8 @@ export async function updateInvoice(
 ): Promise<void> {
   await client.query(
     `UPDATE invoices
-     SET invoice_no = $2, folded_invoice_no = $3, invoice_date = $4, amount = $5, pdf_key = $6
+     SET invoice_no = $2, folded_invoice_no = choose_unique_key(folded_invoice_no, $3),
+       invoice_date = $4, amount = $5, pdf_key = $6
      WHERE id = $1`,
     listInvoiceValues(invoice),
   );

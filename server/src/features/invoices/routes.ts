@@ -9,12 +9,15 @@ import {
 import type { ServerContext } from '../../context';
 import { requireManager } from '../../http/authentication';
 import { getIdParameter, parseInput } from '../../http/input';
-import { buildPage, decodeCursor } from '../../http/pagination';
+import {
+  buildPage,
+  buildPageFromKeyedRows,
+  decodeCursor,
+} from '../../http/pagination';
 import { runWrite } from '../../http/write';
 import {
   awaitingSortKeySchema,
   getAwaitingSortKey,
-  getInvoiceSortKey,
   invoiceSortKeySchema,
   selectAwaitingSales,
   selectInvoices,
@@ -36,7 +39,7 @@ export function registerInvoiceRoutes(
     const { cursor, limit } = parseInput(pageQuerySchema, request.query);
     const after = decodeCursor(invoiceSortKeySchema, cursor);
     const invoices = await selectInvoices(context.pool, after, limit + 1);
-    response.json(buildPage(invoices, limit, getInvoiceSortKey));
+    response.json(buildPageFromKeyedRows(invoices, limit));
   });
 
   router.post(
