@@ -3,19 +3,16 @@ import { z } from 'zod';
 import {
   dateSchema,
   type IsoDate,
+  parseSaleSearch,
   SALE_STATUSES,
   type SaleHeader,
   type SaleListQuery,
+  type SaleSearch,
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 import { SALE_HEADER_COLUMNS } from './repository';
-import {
-  buildCandidateCondition,
-  buildMatchCondition,
-  resolveSearchTerms,
-  type ValueBinder,
-} from './searchConditions';
+import { buildSearchCondition, type ValueBinder } from './searchConditions';
 
 // The SQL forms of isOutstanding and isActiveSale.
 // PostgreSQL uses the index sales_active only for expressions that match its definition.
@@ -24,8 +21,6 @@ const IS_ACTIVE = `
   status IN ('Draft', 'QuoteSent', 'Approved')
   OR (${IS_OUTSTANDING})
   OR (status = 'Invoiced' AND dispatched_at IS NULL AND follow_up_kind IS DISTINCT FROM 'DamageCharge')`;
-
-const MAX_SCANNED_ROW_COUNT = 1000;
 
 export const saleSortKeySchema = z.object({
   status: z.enum(SALE_STATUSES),
@@ -42,56 +37,38 @@ export function getSaleSortKey({
   return { status, deliveryDate, saleNumber };
 }
 
-/** Returns up to query.limit + 1 sales that sort after `after`. */
+/** Returns up to query.limit + 1 sales that sort after `after`. The sale whose number was searched sorts first. */
 export async function selectSales(
   database: Database,
   query: SaleListQuery,
   after: SaleSortKey | undefined,
   today: IsoDate,
 ): Promise<SaleHeader[]> {
-  const terms = await resolveSearchTerms(database, query.search);
+  const search = parseSaleSearch(query.search ?? '');
   const values: unknown[] = [query.limit + 1];
   const bindValue: ValueBinder = value => `$${values.push(value)}`;
-  const filter = buildFilterCondition(query, after, today, bindValue);
-  const search = joinConditions(
-    terms.map(term => buildMatchCondition(term, bindValue)),
-  );
-
-  async function selectHeaders(clauses: string): Promise<SaleHeader[]> {
-    const { rows } = await database.query<SaleHeader>(
-      `SELECT ${SALE_HEADER_COLUMNS} ${clauses} LIMIT $1`,
-      values,
-    );
-    return rows;
+  const conditions = listFilterConditions(query, today, bindValue);
+  if (query.search) {
+    conditions.push(await buildSearchCondition(database, search, bindValue));
   }
-
-  if (terms.length === 0) {
-    return selectHeaders(`FROM sales WHERE ${filter} ORDER BY sort_key`);
+  if (after) {
+    conditions.push(...listCursorConditions(after, search, bindValue));
   }
-  // A common term fills the page from the first rows in list order.
-  const firstMatches = await selectHeaders(
-    `FROM (SELECT * FROM sales WHERE ${filter} ORDER BY sort_key LIMIT ${MAX_SCANNED_ROW_COUNT}) AS sales
-     WHERE ${search} ORDER BY sort_key`,
+  const order = search.saleNumber
+    ? `sale_number <> ${bindValue(search.saleNumber)}, sort_key`
+    : 'sort_key';
+  const { rows } = await database.query<SaleHeader>(
+    `SELECT ${SALE_HEADER_COLUMNS} FROM sales WHERE ${joinConditions(conditions)} ORDER BY ${order} LIMIT $1`,
+    values,
   );
-  if (firstMatches.length > query.limit) {
-    return firstMatches;
-  }
-  const candidates = joinConditions(
-    terms.map(term => buildCandidateCondition(term, bindValue)),
-  );
-  // Other terms need the search index. Without "+ 0" the planner assumes that matches are spread evenly,
-  // and reads most of the table in list order to find an old project.
-  return selectHeaders(
-    `FROM sales WHERE ${filter} AND ${candidates} AND ${search} ORDER BY sort_key + 0`,
-  );
+  return rows;
 }
 
-function buildFilterCondition(
+function listFilterConditions(
   query: SaleListQuery,
-  after: SaleSortKey | undefined,
   today: IsoDate,
   bindValue: ValueBinder,
-): string {
+): string[] {
   const conditions: string[] = [];
   if (query.warehouseId) {
     conditions.push(`warehouse_id = ${bindValue(query.warehouseId)}`);
@@ -105,13 +82,25 @@ function buildFilterCondition(
   if (query.filter === 'overdue') {
     conditions.push(`return_due_date < ${bindValue(today)}`);
   }
-  if (after) {
+  return conditions;
+}
+
+function listCursorConditions(
+  after: SaleSortKey,
+  { saleNumber }: SaleSearch,
+  bindValue: ValueBinder,
+): string[] {
+  // The sale with saleNumber led the first page whatever its sort_key, so every other sale follows it.
+  const conditions = saleNumber
+    ? [`sale_number <> ${bindValue(saleNumber)}`]
+    : [];
+  if (after.saleNumber !== saleNumber) {
     const sortValues = [after.status, after.deliveryDate, after.saleNumber];
     conditions.push(
       `sort_key > calculate_sale_sort_key(${sortValues.map(bindValue).join(', ')})`,
     );
   }
-  return joinConditions(conditions);
+  return conditions;
 }
 
 function joinConditions(conditions: string[]): string {

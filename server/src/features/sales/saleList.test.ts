@@ -131,7 +131,7 @@ describe('filters', () => {
     [{ status: 'Returned' }, ['Returned']],
     [{ filter: 'outstanding' }, ['OnRent']],
     [{ filter: 'active' }, ['Draft', 'QuoteSent', 'Approved', 'OnRent']],
-    [{ filter: 'active', search: 'ed' }, ['Approved']],
+    [{ filter: 'outstanding', search: 'ent' }, ['OnRent']],
   ])('%j lists %j', async (query, expectedNames) => {
     await createSaleInEveryStatus();
 

@@ -1,59 +1,55 @@
-import { splitSearchTerms } from '@kulis/domain';
+import type { SaleSearch } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 import { buildLikePattern } from '../../db/search';
 
-/** The source of the column word_suffixes. */
-const SEARCH_TEXT =
-  "search_text || ' #' || sale_number::text || ' ' || item_search_text";
+/** Always true. PostgreSQL uses sales_search and sales_with_long_search_text only for a query with their predicates. */
+const INDEX_PREDICATES =
+  '(octet_length(full_search_text) <= 4000 OR octet_length(full_search_text) > 4000)';
 
 /** Adds a query parameter and returns its placeholder. */
 export type ValueBinder = (value: unknown) => string;
 
 interface SearchTerm {
-  text: string;
-  /** The firms whose name contains text. */
+  pattern: string;
+  /** The firms whose name matches pattern. */
   firmIds: string[];
 }
 
-/** Firm names are matched apart from the sale's own text, so renaming a firm rewrites no sale. */
-export async function resolveSearchTerms(
+export async function buildSearchCondition(
   database: Database,
-  search: string | undefined,
-): Promise<SearchTerm[]> {
-  const texts = splitSearchTerms(search ?? '');
-  if (texts.length === 0) {
-    return [];
+  { saleNumber, substrings }: SaleSearch,
+  bindValue: ValueBinder,
+): Promise<string> {
+  const numberCondition = `sale_number = ${bindValue(saleNumber)}`;
+  if (!substrings) {
+    return numberCondition;
   }
+  const terms = await selectSearchTerms(database, substrings);
+  const termConditions = terms.map(term => buildTermCondition(term, bindValue));
+  return `${numberCondition} OR ${[...termConditions, INDEX_PREDICATES].join(' AND ')}`;
+}
+
+/** Firm names are matched apart from the sale's own text, so renaming a firm rewrites no sale. */
+async function selectSearchTerms(
+  database: Database,
+  substrings: string[],
+): Promise<SearchTerm[]> {
   const { rows } = await database.query<SearchTerm>({
-    name: 'resolveSearchTerms',
-    text: `SELECT DISTINCT text, ARRAY(SELECT id FROM firms WHERE search_text LIKE pattern) AS "firmIds"
-      FROM unnest($1::text[], $2::text[]) AS term (text, pattern)`,
-    values: [texts, texts.map(buildLikePattern)],
+    name: 'selectSearchTerms',
+    text: `SELECT DISTINCT pattern, ARRAY(SELECT id FROM firms WHERE ' ' || search_text LIKE pattern) AS "firmIds"
+      FROM unnest($1::text[]) AS pattern`,
+    values: [substrings.map(buildLikePattern)],
   });
   return rows;
 }
 
-/** Selects exactly the sales that contain term. No index serves it. */
-export function buildMatchCondition(
-  term: SearchTerm,
+function buildTermCondition(
+  { pattern, firmIds }: SearchTerm,
   bindValue: ValueBinder,
 ): string {
-  const pattern = bindValue(buildLikePattern(term.text));
-  return `${buildFirmCondition(term, bindValue)} OR ${SEARCH_TEXT} LIKE ${pattern}`;
-}
-
-/** Selects a superset of the sales that contain term, through the index sales_search. */
-export function buildCandidateCondition(
-  term: SearchTerm,
-  bindValue: ValueBinder,
-): string {
-  return `${buildFirmCondition(term, bindValue)} OR word_suffixes @@ build_suffix_query(${bindValue(term.text)})`;
-}
-
-function buildFirmCondition(
-  { firmIds }: SearchTerm,
-  bindValue: ValueBinder,
-): string {
-  return firmIds.length > 0 ? `firm_id = ANY (${bindValue(firmIds)})` : 'false';
+  const textCondition = `full_search_text LIKE ${bindValue(pattern)}`;
+  return firmIds.length > 0
+    ? `(firm_id = ANY (${bindValue(firmIds)}) OR ${textCondition})`
+    : textCondition;
 }

@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SALE_STATUSES } from '@kulis/domain';
 import {
   Button,
   EmptyState,
@@ -29,9 +28,10 @@ export function SaleListScreen({
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<SaleListFilters>({});
   const { sales, query } = useSaleList({ ...filters, search });
+  // The groups follow the order of sales, so that a sale searched by its number is first whatever its status.
   const groups = useMemo(
     () =>
-      SALE_STATUSES.map(status => ({
+      [...new Set(sales.map(sale => sale.status))].map(status => ({
         key: status,
         title: t(`status.${status}`),
         items: sales.filter(sale => sale.status === status),
