@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_QUANTITY } from '@kulis/domain';
+import { MAX_QUANTITY, normalizeName } from '@kulis/domain';
 
 import { FONTS, MIN_TARGET_SIZE, RADIUS, useColors } from '../theme';
 import { IconButton } from './IconButton';
@@ -31,7 +31,8 @@ export function QuantityStepper({
 
   function changeText(text: string): void {
     setTypedText(text);
-    onChange(/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
+    const digits = normalizeName(text);
+    onChange(/^\d+$/.test(digits) ? Number(digits) : NaN);
   }
 
   function addStep(step: number): void {

@@ -4,6 +4,7 @@ import {
   createTypedAmountSchema,
   formatAmount,
   type Language,
+  normalizeName,
   saleLineFieldsSchema,
   unitPriceSchema,
 } from '@kulis/domain';
@@ -29,7 +30,7 @@ export function createLineFormSchema(
   return saleLineFieldsSchema.extend({
     unitPrice: z
       .string()
-      .transform(text => text.trim() || '0')
+      .transform(text => normalizeName(text) || '0')
       .pipe(createTypedAmountSchema(language))
       .pipe(unitPriceSchema),
     photoKey: z.string().nullable(),
