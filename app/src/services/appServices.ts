@@ -6,6 +6,7 @@ import { HttpClient } from '../api/HttpClient';
 import { SessionManager } from '../api/SessionManager';
 import type { DeviceServices } from '../device/deviceServices';
 import { restorePreferences } from '../features/settings/preferences';
+import { JournaledStorage } from '../storage/JournaledStorage';
 import { UserStorage } from '../storage/UserStorage';
 import { type AppStore, createAppStore } from '../store/store';
 import { ConnectionMonitor } from '../sync/ConnectionMonitor';
@@ -45,6 +46,7 @@ export async function startAppServices(
     sendProbe: () => http.sendJson({ method: 'GET', path: '/health' }),
   });
   const sessionManager = new SessionManager(http, device, store);
+  const keyValueStorage = new JournaledStorage(device);
   const storageMutex = new Mutex();
 
   await Promise.all([
@@ -60,7 +62,12 @@ export async function startAppServices(
     http,
     connectionMonitor,
     sessionManager,
-    openUserStorage: userId => new UserStorage(device, storageMutex, userId),
+    openUserStorage: userId =>
+      new UserStorage(
+        { keyValueStorage, logger: device.logger },
+        storageMutex,
+        userId,
+      ),
     stop: () => connectionMonitor.stop(),
   };
 }

@@ -2,6 +2,7 @@ import type { Mutex } from 'async-mutex';
 
 import { throwStorageError } from '../api/errors';
 import type { DeviceServices, KeyValueStorage } from '../device/deviceServices';
+import { MAX_KEYS_PER_CALL } from './JournaledStorage';
 
 /** The suffix is the format version. A new version of writes or drafts needs a migration; cache can start empty. */
 const COLLECTION_PREFIXES = {
@@ -89,7 +90,10 @@ export class UserStorage {
       return;
     }
     const deletedKeys = keys.filter(key => entries[key] === TOMBSTONE);
-    if (deletedKeys.length === keys.length) {
+    if (
+      deletedKeys.length === keys.length &&
+      keys.length <= MAX_KEYS_PER_CALL
+    ) {
       await this.device.keyValueStorage.removeMany(deletedKeys);
       return;
     }
