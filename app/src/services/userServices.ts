@@ -17,6 +17,7 @@ import { DraftStore } from '../storage/DraftStore';
 import { openUserStore, type UserStore } from '../store/userStore';
 import { CacheMaintainer } from '../sync/prefetch/CacheMaintainer';
 import { QueueProcessor } from '../sync/QueueProcessor';
+import { holdWakeLockWhileSending } from '../sync/sendingWakeLock';
 import { recordRestore } from '../sync/serverRestore';
 import type { WriteHandlers } from '../sync/writeHandler';
 import { WriteQueue } from '../sync/WriteQueue';
@@ -115,7 +116,7 @@ export async function startUserServices(
 
 /** Returns the function that stops it. */
 function startBackgroundWork(
-  { device, store, http, connectionMonitor }: AppServices,
+  { device, timing, store, http, connectionMonitor }: AppServices,
   {
     api,
     queryClient,
@@ -126,6 +127,7 @@ function startBackgroundWork(
 ): () => void {
   const subscriptions = [
     logQueryErrors(queryClient, device.logger),
+    holdWakeLockWhileSending(store, device.wakeLock, timing.wakeLockTimeoutMs),
     trackDeletedSales(queryClient),
     trackUnlistedDrafts(queryClient, api),
     trackReferenceNames(queryClient),
