@@ -21,6 +21,8 @@ const en: Record<FieldErrorCode, string> = {
   too_many_lines: 'A sale can have at most 2,000 lines',
   password_too_short: 'Use at least 8 characters',
   password_too_long: 'Use at most 128 characters',
+  password_too_common:
+    'This password is too easy to guess. Try a few unrelated words',
   password_unchanged: 'Choose a password that differs from the current one',
   wrong_password: 'Wrong password',
   invalid_email: 'Enter an address such as name@example.com',
@@ -56,6 +58,8 @@ const tr: typeof en = {
   too_many_lines: 'Bir satışta en fazla 2.000 kalem olabilir',
   password_too_short: 'En az 8 karakter kullanın',
   password_too_long: 'En fazla 128 karakter kullanın',
+  password_too_common:
+    'Bu şifre çok kolay tahmin edilir. Birbiriyle ilgisiz birkaç kelime deneyin',
   password_unchanged: 'Şimdikinden farklı bir şifre seçin',
   wrong_password: 'Şifre yanlış',
   invalid_email: 'ad@example.com gibi bir adres girin',

@@ -34,6 +34,7 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   too_many_lines: `must have at most ${MAX_LINES_PER_SALE} entries`,
   password_too_short: `must have at least ${MIN_PASSWORD_LENGTH} characters`,
   password_too_long: `must have at most ${MAX_PASSWORD_LENGTH} characters`,
+  password_too_common: 'must not be a common or easily guessed password',
   password_unchanged: 'must differ from currentPassword',
   wrong_password: 'does not match the stored password',
   invalid_email: 'must be an email address',

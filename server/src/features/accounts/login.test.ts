@@ -10,6 +10,7 @@ import {
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { disableUser } from './administrationService';
+import { hashPassword } from './passwords';
 
 const server = setUpTestServer();
 
@@ -138,3 +139,38 @@ test.each([
     expect(response.body.fieldErrors).toEqual(fieldErrors);
   },
 );
+
+test.each([
+  '12345678',
+  'password',
+  '        ',
+  'Password1!',
+  '87654321',
+  'galatasaray',
+  'Şifre123',
+  'kulis2027',
+  'staff123',
+])('the common password %j is rejected', async newPassword => {
+  const response = await changePassword(server.staffClient, newPassword);
+
+  expect(response.body.fieldErrors).toEqual({
+    newPassword: 'password_too_common',
+  });
+});
+
+test('common passwords do not count as failed attempts', async () => {
+  for (let index = 0; index < 10; index++) {
+    await changePassword(server.staffClient, '12345678');
+  }
+
+  await changePassword(server.staffClient, 'new-password').expect(200);
+});
+
+test('a common password that is already stored still signs in', async () => {
+  await createTestUser(server, {
+    username: 'driver',
+    passwordHash: await hashPassword('12345678'),
+  });
+
+  await logIn(server, 'driver', '12345678').expect(200);
+});

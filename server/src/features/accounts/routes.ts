@@ -11,6 +11,7 @@ import type { ServerContext } from '../../context';
 import { requireAccessToken } from '../../http/authentication';
 import { createDisconnectSignal } from '../../http/disconnectSignal';
 import { parseInput } from '../../http/input';
+import { assertUncommonPassword } from './commonPasswords';
 import { changePassword, logIn } from './loginService';
 import { PasswordRateLimiter } from './passwordRateLimiter';
 import { deleteSessionByRefreshToken } from './sessionRepository';
@@ -54,6 +55,7 @@ export function registerAccountRoutes(
     async (request, response) => {
       const { user } = request;
       const input = parseInput(passwordChangeInputSchema, request.body);
+      assertUncommonPassword(input.newPassword, user);
       response.json(
         await runPasswordAttempt(response, user.username, () =>
           changePassword(context, user, input),
