@@ -11,6 +11,7 @@ import { sessionEnded, sessionStarted } from '../store/sessionSlice';
 import type { AppStore } from '../store/store';
 import { ApiError, isSessionError } from './errors';
 import type { HttpClient } from './HttpClient';
+import { PasswordChanger } from './PasswordChanger';
 
 const SESSION_KEY = 'session.v1';
 
@@ -18,6 +19,9 @@ const SESSION_KEY = 'session.v1';
 export class SessionManager {
   private session: Session | null = null;
   private readonly refreshes = new Map<Session, Promise<void>>();
+  private readonly passwordChanger = new PasswordChanger(
+    this.postAuth.bind(this),
+  );
 
   constructor(
     private readonly http: HttpClient,
@@ -50,19 +54,23 @@ export class SessionManager {
     credentials: LoginInput,
     newPassword: string,
   ): Promise<void> {
-    const { accessToken } = await this.postAuth('login', credentials);
-    const input = { currentPassword: credentials.password, newPassword };
-    await this.saveSession(
-      await this.postAuth('change-password', input, accessToken),
+    const { username, password: currentPassword } = credentials;
+    const session = await this.passwordChanger.changePassword(
+      { username, currentPassword, newPassword },
+      async send =>
+        send((await this.postAuth('login', credentials)).accessToken),
     );
+    await this.saveSession(session);
   }
 
   async changePassword(
     userId: string,
     input: PasswordChangeInput,
   ): Promise<void> {
-    const session = await this.runAuthorized(userId, accessToken =>
-      this.postAuth('change-password', input, accessToken),
+    const { username } = this.getSession(userId).user;
+    const session = await this.passwordChanger.changePassword(
+      { ...input, username },
+      send => this.runAuthorized(userId, send),
     );
     if (this.session?.user.id === userId) {
       await this.saveSession(session);
@@ -142,9 +150,7 @@ export class SessionManager {
       this.session === expiredSession &&
       !this.refreshes.has(expiredSession)
     ) {
-      const refresh = this.postAuth('refresh', {
-        refreshToken: expiredSession.refreshToken,
-      })
+      const refresh = this.fetchNextSession(expiredSession)
         .then(session =>
           this.session === expiredSession
             ? this.saveSession(session)
@@ -154,6 +160,23 @@ export class SessionManager {
       this.refreshes.set(expiredSession, refresh);
     }
     await this.refreshes.get(expiredSession);
+  }
+
+  private async fetchNextSession({
+    refreshToken,
+    user,
+  }: Session): Promise<Session> {
+    try {
+      return await this.postAuth('refresh', { refreshToken });
+    } catch (error) {
+      const session =
+        isSessionError(error) &&
+        (await this.passwordChanger.recoverSession(user.username));
+      if (!session) {
+        throw error;
+      }
+      return session;
+    }
   }
 
   private async revokeSession(session: Session): Promise<void> {
@@ -181,6 +204,7 @@ export class SessionManager {
   private async endSession(reason: ErrorCode | null): Promise<void> {
     this.device.logger.info(`The session ended: ${reason ?? 'sign-out'}`);
     this.session = null;
+    this.passwordChanger.clearChanges();
     this.store.dispatch(sessionEnded(reason));
     await this.device.secureStorage.removeItem(SESSION_KEY);
   }
