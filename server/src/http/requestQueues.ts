@@ -1,7 +1,10 @@
 import { POOL_SIZE } from '../db/pool';
 import { KeyedRequestQueue, RequestQueue } from './RequestQueue';
 
-/** The limits on one server's concurrent work. Documents have theirs in documentRenderer. */
+/** The second slot keeps a short quote from waiting behind a long one. */
+export const EXPORT_CONCURRENCY = 2;
+
+/** The limits on one server's concurrent work. */
 export interface RequestQueues {
   /** Writes can wait for locks, so they get only half of the database connections. */
   writes: RequestQueue;
@@ -15,6 +18,8 @@ export interface RequestQueues {
   photoDecodes: RequestQueue;
   /** Decoding one progressive 50-megapixel JPEG takes up to 400 MB. */
   largePhotoDecodes: RequestQueue;
+  /** Each export uses a worker thread, and holds its data and file in memory until the file is stored. */
+  exports: RequestQueue;
   passwordChecks: RequestQueue;
   suggestions: RequestQueue;
 }
@@ -50,6 +55,11 @@ export function createRequestQueues(): RequestQueues {
       name: 'large photo',
       concurrency: 1,
       maxWaitingCount: 7,
+    }),
+    exports: new RequestQueue({
+      name: 'export',
+      concurrency: EXPORT_CONCURRENCY,
+      maxWaitingCount: 16,
     }),
     passwordChecks: new RequestQueue({
       name: 'password',

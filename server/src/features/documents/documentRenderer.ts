@@ -1,13 +1,12 @@
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 
+import { EXPORT_CONCURRENCY } from '../../http/requestQueues';
 import type { RenderTask } from './rendering/documentData';
 import type { UnreadableImage } from './rendering/imageFiles';
 
-/** The second thread keeps a short quote from waiting behind a long one. */
-const MAX_THREAD_COUNT = 2;
-
 export interface DocumentRenderer {
+  /** Call it inside queues.exports. It cannot be aborted, because restarting a thread takes longer than any document. */
   render(task: RenderTask): Promise<Buffer>;
   close(): Promise<void>;
 }
@@ -17,7 +16,7 @@ export function createDocumentRenderer(logger: Logger): DocumentRenderer {
   const workerPool = new Piscina<RenderTask, Uint8Array>({
     execArgv: ['--require', require.resolve('tsx/cjs')],
     minThreads: 0,
-    maxThreads: MAX_THREAD_COUNT,
+    maxThreads: EXPORT_CONCURRENCY,
     idleTimeout: Infinity,
   });
   // A crash between tasks is emitted as "error", which would end the process without a listener.

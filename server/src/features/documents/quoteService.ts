@@ -123,8 +123,11 @@ export async function saveQuote(
   context: ServerContext,
   write: WriteContext,
   { quote, ...file }: RenderedQuote,
+  signal: AbortSignal,
 ): Promise<ExportedFile> {
   const lockedSale = await lockSale(write.client, quote.sale.id);
+  // A quote that no client receives must not count as sent.
+  signal.throwIfAborted();
   if (lockedSale.version !== quote.sale.version) {
     await assertQuoteUnchanged(context, write.client, quote);
   }

@@ -13,6 +13,7 @@ import {
 
 import type { ServerContext } from '../../context';
 import { requireManager } from '../../http/authentication';
+import { createDisconnectSignal } from '../../http/disconnectSignal';
 import {
   findRecordedResponse,
   getIdempotentRequest,
@@ -55,9 +56,15 @@ function createExportHandler(
 ): RequestHandler {
   return async (request, response) => {
     const { language } = parseInput(documentQuerySchema, request.query);
-    const file = await renderFile(context, getSaleId(request), language);
-    const exportedFile = await runWrite(context, request, write =>
-      storeRenderedFile(context, write, file),
+    const signal = createDisconnectSignal(response);
+    const exportedFile = await context.queues.exports.runTask(
+      signal,
+      async () => {
+        const file = await renderFile(context, getSaleId(request), language);
+        return runWrite(context, request, write =>
+          storeRenderedFile(context, write, file),
+        );
+      },
     );
     response.status(201).json(exportedFile);
   };
@@ -74,9 +81,15 @@ export function registerDocumentRoutes(
     replayExport,
     async (request, response) => {
       const query = parseInput(quoteQuerySchema, request.query);
-      const quote = await renderQuote(context, getSaleId(request), query);
-      const exportedFile = await runWrite(context, request, write =>
-        saveQuote(context, write, quote),
+      const signal = createDisconnectSignal(response);
+      const exportedFile = await context.queues.exports.runTask(
+        signal,
+        async () => {
+          const quote = await renderQuote(context, getSaleId(request), query);
+          return runWrite(context, request, write =>
+            saveQuote(context, write, quote, signal),
+          );
+        },
       );
       response.status(201).json(exportedFile);
     },
@@ -109,7 +122,10 @@ export function registerDocumentRoutes(
   // Every user can read media, so the workbook goes straight into the response.
   router.get('/summary/workbook', requireManager, async (request, response) => {
     const query = parseInput(workbookQuerySchema, request.query);
-    const content = await renderWorkbook(context, query);
+    const content = await context.queues.exports.runTask(
+      createDisconnectSignal(response),
+      () => renderWorkbook(context, query),
+    );
     response
       .attachment(getWorkbookFileName(query.month, query.language))
       .type(DOCUMENT_CONTENT_TYPES.xlsx)
