@@ -146,7 +146,7 @@ export async function addLineToDigest(
     name: 'addLineToDigest',
     text: `UPDATE sales
            SET item_search_text = item_search_text
-               || CASE WHEN strpos(item_search_text, line.search_text) = 0 THEN ' ' || line.search_text ELSE '' END,
+               || CASE WHEN strpos(' ' || item_search_text, ' ' || line.search_text) = 0 THEN ' ' || line.search_text ELSE '' END,
              cover_photo_key = coalesce(cover_photo_key, line.photo_key)
            FROM sale_lines AS line
            WHERE line.id = $1 AND sales.id = line.sale_id`,

@@ -144,6 +144,17 @@ test('a term under three letters does not match inside a word', async () => {
   expect(await searchSaleIds('at')).toEqual([]);
 });
 
+test('an added line is found when its name ends another name', async () => {
+  const line = { itemName: 'Saat', quantity: 1, unitPrice: '10' };
+  const sale = await createTestSale(server, { lines: [line] });
+
+  await server.staffClient
+    .post(`/sales/${sale.id}/lines`)
+    .send({ ...line, itemName: 'At' });
+
+  expect(await searchSaleIds('at')).toEqual([sale.id]);
+});
+
 describe('among 32 sales', () => {
   beforeEach(async () => {
     for (let count = 0; count < 32; count++) {
