@@ -35,7 +35,7 @@ async function runWithDatabase<Result>(
 /** Scripts read the password from the last line of stdout. */
 function printTemporaryPassword(username: string, password: string): void {
   console.log(
-    `Temporary password of ${username}, to be replaced at the first sign-in:`,
+    `Temporary password of ${username}, to be replaced at a sign-in within 7 days:`,
   );
   console.log(password);
 }

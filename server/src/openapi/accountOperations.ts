@@ -12,7 +12,7 @@ export const ACCOUNT_OPERATIONS: Operation[] = [
   {
     method: 'get',
     path: '/health',
-    summary: 'Check that the server reaches its database',
+    summary: 'Check that the server reaches its database and can store media',
     access: 'public',
     status: 204,
   },
