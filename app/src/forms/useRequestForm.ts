@@ -43,11 +43,11 @@ export function useRequestForm<Values extends FieldValues, Output>({
       await sendRequest(output);
     } catch (error) {
       logger.error('Submitting a form failed', error);
-      setRequestError(error);
-      showFieldErrors(
-        form,
-        error instanceof ApiError ? error.body.fieldErrors : undefined,
-      );
+      if (error instanceof ApiError && error.body.fieldErrors) {
+        showFieldErrors(form, error.body.fieldErrors);
+      } else {
+        setRequestError(error);
+      }
     }
   }
 

@@ -48,12 +48,13 @@ describe('replacing a temporary password', () => {
     await submitCredentials('staff', password);
   });
 
-  test('a common password is rejected on its field', async () => {
+  test('a common password is rejected on its field only', async () => {
     await submitNewPassword('12345678');
 
     expect(
       await screen.findByText(/^This password is too easy to guess/),
     ).toBeOnTheScreen();
+    expect(screen.queryByText('Some of the values are not valid.')).toBeNull();
   });
 
   test.each([
