@@ -56,3 +56,30 @@ test('the end of History loads the older events', async () => {
 
   expect(oldestEvent).toBeOnTheScreen();
 });
+
+test('History says that the items of a cancelled sale never left', async () => {
+  const sale = await createTestSale(server, { status: 'OnRent' });
+  await server.managerClient
+    .post(`/sales/${sale.id}/cancel`)
+    .send({ wasDispatched: false })
+    .expect(200);
+  await launchSignedIn(server);
+
+  await openSaleAction('Winter Tale', 'History');
+
+  expect(await screen.findByText('Items: never left')).toBeOnTheScreen();
+});
+
+test('History names a deleted follow-up', async () => {
+  const sale = await createTestSale(server, { status: 'OnRent' });
+  const followUp = await createTestSale(server, {
+    followUp: { parentSaleId: sale.id, kind: 'AddItems' },
+  });
+  await server.staffClient.delete(`/sales/${followUp.id}`).expect(204);
+  await launchSignedIn(server);
+
+  await openSaleAction('Winter Tale', 'History');
+
+  const title = await screen.findByText('Follow-up sale deleted');
+  expect(title.parent).toHaveTextContent(/Type: Added items.*Sale: #2/);
+});

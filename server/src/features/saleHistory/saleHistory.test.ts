@@ -150,6 +150,36 @@ test('a return check records each count that changed under its item name', async
   ]);
 });
 
+test('a cancellation records that the goods never left', async () => {
+  const sale = await createTestSale(server, { status: 'OnRent' });
+
+  await server.managerClient
+    .post(`/sales/${sale.id}/cancel`)
+    .send({ wasDispatched: false })
+    .expect(200);
+
+  expect(await fetchLastChange(sale)).toEqual({
+    type: 'Cancelled',
+    status: ['OnRent', 'Cancelled'],
+    wasDispatched: [null, 'false'],
+  });
+});
+
+test('a deleted follow-up is recorded in its parent with an event type of release 1.0.0', async () => {
+  const sale = await createTestSale(server, { status: 'OnRent' });
+  const followUp = await createTestSale(server, {
+    followUp: { parentSaleId: sale.id, kind: 'AddItems' },
+  });
+
+  await server.staffClient.delete(`/sales/${followUp.id}`).expect(204);
+
+  expect(await fetchLastChange(sale)).toEqual({
+    type: 'SaleUpdated',
+    saleNumber: ['2', null],
+    followUpKind: ['AddItems', null],
+  });
+});
+
 test('a change and its event are rolled back together', async () => {
   const sale = await createTestSale(server);
 
