@@ -30,12 +30,17 @@ export function useFieldText(): FieldText {
   const { queryClient } = useUserServices();
 
   function findReferenceName(recordId: string): string {
-    const { firms = [], warehouses = [] } =
-      queryClient.getQueryData<ReferenceData>([QUERY_ROOTS.referenceData]) ??
-      {};
+    const {
+      firms = [],
+      warehouses = [],
+      archivedFirms = [],
+      archivedWarehouses = [],
+    } = queryClient.getQueryData<ReferenceData>([QUERY_ROOTS.referenceData]) ??
+    {};
     return (
-      [...firms, ...warehouses].find(({ id }) => id === recordId)?.name ??
-      t('newValue')
+      [...firms, ...warehouses, ...archivedFirms, ...archivedWarehouses].find(
+        ({ id }) => id === recordId,
+      )?.name ?? t('newValue')
     );
   }
 

@@ -70,10 +70,12 @@ export type FirmListQuery = z.output<typeof firmListQuerySchema>;
 const namedReferenceSchema = z.object({ id: z.uuid(), name: z.string() });
 export type NamedReference = z.output<typeof namedReferenceSchema>;
 
-/** What every user's pickers need. Archived firms and warehouses are left out. */
+/** What every user's pickers need. The archived records are listed apart, so that a field can mark them. */
 export const referenceDataSchema = z.object({
   firms: z.array(namedReferenceSchema),
   warehouses: z.array(namedReferenceSchema),
+  archivedFirms: z.array(namedReferenceSchema),
+  archivedWarehouses: z.array(namedReferenceSchema),
   businessTimeZone: z.string(),
   /** The company profile's VAT percentage. While it is set, amount labels say that they exclude VAT. */
   vatRate: z.string().nullable(),

@@ -19,7 +19,7 @@ export const DIRECTORY_OPERATIONS: Operation[] = [
     method: 'get',
     path: '/reference-data',
     summary:
-      'Get the active firms and warehouses, the time zone and the VAT rate',
+      'Get the active and the archived firms and warehouses, the time zone and the VAT rate',
     status: 200,
     response: referenceDataSchema,
   },

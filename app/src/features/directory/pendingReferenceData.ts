@@ -1,46 +1,27 @@
 import {
   compareNames,
-  type NamedReference,
   type ReferenceData,
   type WarehouseChanges,
 } from '@kulis/domain';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 
+const ARCHIVED_LIST_NAMES = {
+  firms: 'archivedFirms',
+  warehouses: 'archivedWarehouses',
+} as const;
+
 export function applyReferenceWrites(
   referenceData: ReferenceData,
   writes: PendingWrite[],
 ): ReferenceData {
-  let { firms, warehouses, vatRate } = referenceData;
-  for (const { operation } of writes.filter(write => !write.failure)) {
-    switch (operation.type) {
-      case 'createFirm':
-      case 'updateFirm':
-        firms = applyChange(firms, operation.firmId, operation.body);
-        break;
-      case 'deleteFirm':
-        firms = removeById(firms, operation.firmId);
-        break;
-      case 'createWarehouse':
-      case 'updateWarehouse':
-        warehouses = applyChange(
-          warehouses,
-          operation.warehouseId,
-          operation.body,
-        );
-        break;
-      case 'deleteWarehouse':
-        warehouses = removeById(warehouses, operation.warehouseId);
-        break;
-      case 'updateCompanyProfile':
-        vatRate = { vatRate, ...operation.body }.vatRate;
-    }
-  }
+  const changedData = writes
+    .filter(write => !write.failure)
+    .reduce(applyReferenceWrite, addArchivedLists(referenceData));
   return {
-    ...referenceData,
-    firms: sortByName(firms),
-    warehouses: sortByName(warehouses),
-    vatRate,
+    ...changedData,
+    firms: sortByName(changedData.firms),
+    warehouses: sortByName(changedData.warehouses),
   };
 }
 
@@ -48,17 +29,79 @@ export function isReferenceWrite({ partitionType }: PendingWrite): boolean {
   return ['firm', 'warehouse', 'companyProfile'].includes(partitionType);
 }
 
-function applyChange(
-  references: NamedReference[],
+/** A deleted record counts as archived until the next fetch, because only the server knows whether it is in use. */
+function applyReferenceWrite(
+  referenceData: ReferenceData,
+  { operation, entityId }: PendingWrite,
+): ReferenceData {
+  switch (operation.type) {
+    case 'createFirm':
+    case 'updateFirm':
+      return applyReferenceChanges(
+        referenceData,
+        'firms',
+        entityId,
+        operation.body,
+      );
+    case 'deleteFirm':
+      return applyReferenceChanges(referenceData, 'firms', entityId, {
+        isArchived: true,
+      });
+    case 'createWarehouse':
+    case 'updateWarehouse':
+      return applyReferenceChanges(
+        referenceData,
+        'warehouses',
+        entityId,
+        operation.body,
+      );
+    case 'deleteWarehouse':
+      return applyReferenceChanges(referenceData, 'warehouses', entityId, {
+        isArchived: true,
+      });
+    case 'updateCompanyProfile': {
+      const { vatRate = referenceData.vatRate } = operation.body;
+      return { ...referenceData, vatRate };
+    }
+    default:
+      return referenceData;
+  }
+}
+
+export function applyReferenceChanges(
+  referenceData: ReferenceData,
+  listName: 'firms' | 'warehouses',
   id: string,
   changes: WarehouseChanges,
-): NamedReference[] {
-  if (changes.isArchived) {
-    return removeById(references, id);
+): ReferenceData {
+  const archivedListName = ARCHIVED_LIST_NAMES[listName];
+  const activeRecords = referenceData[listName];
+  const archivedRecords = addArchivedLists(referenceData)[archivedListName];
+  const {
+    name = activeRecords.find(record => record.id === id)?.name,
+    isArchived = archivedRecords.some(record => record.id === id),
+  } = changes;
+  if (!name) {
+    return referenceData;
   }
-  return changes.name
-    ? upsertById(references, { id, name: changes.name })
-    : references;
+  return {
+    ...referenceData,
+    [listName]: isArchived
+      ? removeById(activeRecords, id)
+      : upsertById(activeRecords, { id, name }),
+    [archivedListName]: isArchived
+      ? upsertById(archivedRecords, { id, name })
+      : removeById(archivedRecords, id),
+  };
+}
+
+/** The reference data that release 1.0.0 cached lacks them. */
+function addArchivedLists({
+  archivedFirms = [],
+  archivedWarehouses = [],
+  ...referenceData
+}: ReferenceData): ReferenceData {
+  return { ...referenceData, archivedFirms, archivedWarehouses };
 }
 
 export function sortByName<Item extends { name: string }>(

@@ -2,7 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { NamedReference, ReferenceData } from '@kulis/domain';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
-import { removeById, upsertById } from '@kulis/app/src/utils/collections';
+
+import { applyReferenceChanges } from './pendingReferenceData';
 
 /** A record that is null (deleted) or archived leaves the pickers. */
 export function storeReference(
@@ -13,19 +14,14 @@ export function storeReference(
 ): void {
   queryClient.setQueryData<ReferenceData>(
     [QUERY_ROOTS.referenceData],
-    referenceData => {
-      if (!referenceData) {
-        return undefined;
-      }
-      const references = referenceData[listName];
-      return {
-        ...referenceData,
-        [listName]:
-          record && !record.isArchived
-            ? upsertById(references, { id: record.id, name: record.name })
-            : removeById(references, recordId),
-      };
-    },
+    referenceData =>
+      referenceData &&
+      applyReferenceChanges(
+        referenceData,
+        listName,
+        recordId,
+        record ?? { isArchived: true },
+      ),
   );
 }
 

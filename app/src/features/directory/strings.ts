@@ -1,5 +1,6 @@
 const en = {
   archived: 'Archived',
+  archivedName: '{{name}} (archived)',
   restore: 'Restore',
   deleteTitle: 'Delete {{name}}?',
   taxDetails: 'Tax details',
@@ -27,6 +28,8 @@ const en = {
     noMatchesHint: 'Check the spelling, or add the firm with +.',
     empty: 'No firms yet',
     emptyHint: 'Add your customers here, or as you record their first rental.',
+    archivedHint:
+      'You can use this firm for the sale. It stays archived until a manager restores it in Settings.',
     delete: 'Delete firm',
     deleteMessage:
       'If this firm has sales, it is archived instead: those sales keep it, and you can restore it.',
@@ -43,6 +46,7 @@ const en = {
 
 const tr: typeof en = {
   archived: 'Arşivlenenler',
+  archivedName: '{{name}} (arşivde)',
   restore: 'Geri yükle',
   deleteTitle: '{{name}} silinsin mi?',
   taxDetails: 'Vergi bilgileri',
@@ -71,6 +75,8 @@ const tr: typeof en = {
     empty: 'Henüz firma yok',
     emptyHint:
       'Müşterilerinizi buradan ya da ilk kiralamalarını kaydederken ekleyin.',
+    archivedHint:
+      'Satışta bu firmayı kullanabilirsiniz. Bir yönetici Ayarlar’dan geri yükleyene kadar arşivde kalır.',
     delete: 'Firmayı sil',
     deleteMessage:
       'Bu firmanın satışı varsa silinmez, arşivlenir: o satışlarda kalır ve geri yüklenebilir.',

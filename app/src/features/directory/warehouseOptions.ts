@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import type { NamedReference, ReferenceData } from '@kulis/domain';
 
 /** Returns the active warehouses, and the edited record's own warehouse even if it is archived. */
@@ -15,6 +17,20 @@ export function listWarehouseOptions(
     ...warehouses,
     { id: record.warehouseId, name: record.warehouseName },
   ];
+}
+
+/** A draft can hold a warehouse that has since been archived or deleted. Its field shows none, so none is saved. */
+export function requireListedWarehouse<
+  Output extends { warehouseId: string },
+  Values,
+>(
+  schema: z.ZodType<Output, Values>,
+  options: NamedReference[],
+): z.ZodType<Output, Values> {
+  return schema.refine(
+    ({ warehouseId }) => options.some(option => option.id === warehouseId),
+    { path: ['warehouseId'], error: 'unknown_reference' },
+  );
 }
 
 /** With several warehouses there is no default, because a wrong one would move the summary unnoticed. */

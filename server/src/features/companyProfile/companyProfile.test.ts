@@ -77,6 +77,8 @@ test('staff read the VAT rate from the reference data', async () => {
   await server.staffClient.get('/reference-data').expect({
     firms: [],
     warehouses: [],
+    archivedFirms: [],
+    archivedWarehouses: [],
     vatRate: '20.00',
     businessTimeZone: 'Europe/Istanbul',
   });

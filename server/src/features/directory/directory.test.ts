@@ -145,6 +145,16 @@ test.each([
   expect(await fetchItems('/warehouses')).toMatchObject([{ isArchived: true }]);
 });
 
+test('a sale that names an archived firm uses it and leaves it archived', async () => {
+  const { firmId } = await createTestSale(server);
+  await server.managerClient.delete(`/firms/${firmId}`).expect(204);
+
+  const sale = await createTestSale(server, { newFirmName: 'IŞIK FİLM' });
+
+  expect(sale.firmId).toBe(firmId);
+  expect(await fetchItems('/firms')).toMatchObject([{ isArchived: true }]);
+});
+
 test('a restored firm keeps the details that the form left blank', async () => {
   const firm = await createTestFirm(server, {
     name: 'Işık Film',

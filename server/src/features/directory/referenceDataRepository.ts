@@ -13,6 +13,10 @@ export async function selectReferenceData(
         FROM firms WHERE NOT is_archived) AS firms,
        (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name) ORDER BY name), '[]')
         FROM warehouses WHERE NOT is_archived) AS warehouses,
+       (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name) ORDER BY name), '[]')
+        FROM firms WHERE is_archived) AS "archivedFirms",
+       (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name) ORDER BY name), '[]')
+        FROM warehouses WHERE is_archived) AS "archivedWarehouses",
        (SELECT vat_rate FROM company_profile) AS "vatRate"`,
   );
   return rows[0];

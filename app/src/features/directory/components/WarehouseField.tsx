@@ -8,6 +8,7 @@ import { type FieldProps, SelectField } from '@kulis/app/src/forms';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 
+import { useWarehouseLabel } from '../hooks/useWarehouseLabel';
 import { getDefaultWarehouseId } from '../warehouseOptions';
 
 export function WarehouseField<Values extends FieldValues, Output>({
@@ -21,6 +22,7 @@ export function WarehouseField<Values extends FieldValues, Output>({
   const navigation = useAppNavigation();
   const { isManager } = useCurrentUser();
   const { value, onChange } = useController({ control, name }).field;
+  const getWarehouseLabel = useWarehouseLabel();
   const defaultWarehouseId = getDefaultWarehouseId(options);
 
   // Selects the first warehouse when a manager adds it from this form.
@@ -36,7 +38,10 @@ export function WarehouseField<Values extends FieldValues, Output>({
         control={control}
         name={name}
         label={t('warehouse.label')}
-        options={options}
+        options={options.map(option => ({
+          id: option.id,
+          name: getWarehouseLabel(option),
+        }))}
       />
     );
   }

@@ -15,6 +15,7 @@ import {
   getDefaultWarehouseId,
   getWarehouseName,
   listWarehouseOptions,
+  requireListedWarehouse,
 } from '@kulis/app/src/features/directory/warehouseOptions';
 import {
   DateField,
@@ -60,7 +61,10 @@ export function ExpenseForm({
     failedWrite: edited.failedWrite,
     baseRecord: edited.baseRecord,
     defaultDateField: expense ? undefined : 'date',
-    schema: createExpenseFormSchema(language),
+    schema: requireListedWarehouse(
+      createExpenseFormSchema(language),
+      warehouses,
+    ),
     initialValues: expense
       ? getExpenseValues(expense, language)
       : createEmptyExpenseValues(

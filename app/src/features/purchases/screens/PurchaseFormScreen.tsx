@@ -11,6 +11,7 @@ import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useRef
 import {
   getWarehouseName,
   listWarehouseOptions,
+  requireListedWarehouse,
 } from '@kulis/app/src/features/directory/warehouseOptions';
 import {
   DeleteSection,
@@ -84,12 +85,12 @@ function PurchaseForm({
   const { t } = useTranslation(['purchases', 'common']);
   const saleProject = useSaleProject(saleId);
   const purchase = edited.initialRecord;
-  const warehouses = listWarehouseOptions(referenceData, purchase);
+  const warehouses = listWarehouseOptions(referenceData, edited.baseRecord);
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: `purchaseForm/${purchase?.id ?? saleId ?? 'new'}`,
     failedWrite: edited.failedWrite,
     baseRecord: edited.baseRecord,
-    schema: purchaseFormSchema,
+    schema: requireListedWarehouse(purchaseFormSchema, warehouses),
     initialValues: purchase
       ? getPurchaseValues(purchase)
       : createEmptyPurchaseValues(saleProject, warehouses),

@@ -6,6 +6,7 @@ import { ListRow, ListSection } from '@kulis/app/src/components';
 import {
   getWarehouseName,
   listWarehouseOptions,
+  requireListedWarehouse,
 } from '@kulis/app/src/features/directory/warehouseOptions';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { SaleOperation } from '@kulis/app/src/features/sales/operations';
@@ -85,7 +86,9 @@ export function EditSaleForm({
     failedWrite,
     baseRecord: toSaleFields(saleValues),
     recordFieldNames: { firm: 'firmId' },
-    schema: saleFormSchema,
+    schema: isSummaryLocked
+      ? saleFormSchema
+      : requireListedWarehouse(saleFormSchema, warehouses),
     initialValues: failedWrite
       ? dropLockedChanges(
           applyOperationValues(saleValues, failedWrite.operation),

@@ -17,6 +17,7 @@ import {
   PickerSheet,
   SearchField,
 } from '@kulis/app/src/components';
+import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { listPendingFirmNames } from '@kulis/app/src/features/directory/pendingDirectory';
 import { PickerRow } from '@kulis/app/src/forms';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
@@ -30,9 +31,20 @@ interface FirmFieldProps {
 }
 
 export function FirmField({ control, firms }: FirmFieldProps): ReactElement {
-  const { t } = useTranslation('sales');
+  const { t } = useTranslation(['sales', 'directory']);
   const { field, fieldState } = useController({ control, name: 'firm' });
   const [isOpen, setIsOpen] = useState(false);
+  const archivedFirms = useReferenceData().referenceData?.archivedFirms ?? [];
+
+  /** A draft holds the name that the firm had when it was chosen. */
+  function getFirmLabel({ id, name }: FirmChoice): string {
+    const archivedFirm = archivedFirms.find(firm =>
+      id ? firm.id === id : firm.name === name,
+    );
+    return archivedFirm
+      ? t('directory:archivedName', { name: archivedFirm.name })
+      : (firms.find(firm => firm.id === id)?.name ?? name);
+  }
 
   function selectFirm(firm: FirmChoice): void {
     field.onChange(firm);
@@ -44,7 +56,7 @@ export function FirmField({ control, firms }: FirmFieldProps): ReactElement {
       <PickerRow
         ref={field.ref}
         label={t('fields.firm')}
-        valueText={field.value.name}
+        valueText={getFirmLabel(field.value)}
         error={fieldState.error}
         onPress={() => setIsOpen(true)}
       />
@@ -52,7 +64,9 @@ export function FirmField({ control, firms }: FirmFieldProps): ReactElement {
         <PickerSheet title={t('fields.firm')} onClose={() => setIsOpen(false)}>
           <FirmPicker
             firms={firms}
+            archivedFirms={archivedFirms}
             selectedName={field.value.name}
+            getLabel={getFirmLabel}
             onSelect={selectFirm}
           />
         </PickerSheet>
@@ -63,16 +77,20 @@ export function FirmField({ control, firms }: FirmFieldProps): ReactElement {
 
 interface FirmPickerProps {
   firms: NamedReference[];
+  archivedFirms: NamedReference[];
   selectedName: string;
+  getLabel(firm: FirmChoice): string;
   onSelect(firm: FirmChoice): void;
 }
 
 function FirmPicker({
   firms,
+  archivedFirms,
   selectedName,
+  getLabel,
   onSelect,
 }: FirmPickerProps): ReactElement {
-  const { t } = useTranslation('sales');
+  const { t } = useTranslation(['sales', 'directory']);
   const [search, setSearch] = useState('');
   const writes = usePendingWrites();
   const itemsByFoldedName = useMemo(
@@ -84,6 +102,11 @@ function FirmPicker({
     terms.every(term => searchText.includes(term)),
   );
   const typedName = normalizeName(search);
+  const archivedItemsByFoldedName = useMemo(
+    () => indexFirms(archivedFirms),
+    [archivedFirms],
+  );
+  const archivedFirm = archivedItemsByFoldedName.get(foldName(typedName))?.firm;
 
   return (
     <>
@@ -98,7 +121,7 @@ function FirmPicker({
         groups={[{ key: 'firms', items }]}
         renderItem={({ firm }) => (
           <ListRow
-            title={firm.name}
+            title={getLabel(firm)}
             isSelected={firm.name === selectedName}
             onPress={() => onSelect(firm)}
           />
@@ -111,11 +134,20 @@ function FirmPicker({
         footer={
           typedName !== '' &&
           !itemsByFoldedName.has(foldName(typedName)) && (
-            <ListSection>
+            <ListSection
+              footer={archivedFirm && t('directory:firm.archivedHint')}
+            >
               <ListRow
                 titleColor="accent"
-                title={t('form.createFirm', { name: typedName })}
-                onPress={() => onSelect({ id: null, name: typedName })}
+                title={
+                  archivedFirm
+                    ? getLabel(archivedFirm)
+                    : t('form.createFirm', { name: typedName })
+                }
+                // An archived firm is chosen by name too, because its queued deletion may remove it.
+                onPress={() =>
+                  onSelect({ id: null, name: archivedFirm?.name ?? typedName })
+                }
               />
             </ListSection>
           )

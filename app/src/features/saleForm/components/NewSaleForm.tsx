@@ -4,7 +4,10 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { NamedReference, SaleInput } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
-import { getWarehouseName } from '@kulis/app/src/features/directory/warehouseOptions';
+import {
+  getWarehouseName,
+  requireListedWarehouse,
+} from '@kulis/app/src/features/directory/warehouseOptions';
 import { getSaleFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import { openSaleFromModal } from '@kulis/app/src/navigation/openSale';
@@ -41,7 +44,7 @@ export function NewSaleForm({
       : getSaleFormDraftKey(),
     failedWrite,
     defaultDateField: 'deliveryDate',
-    schema: saleFormSchema,
+    schema: requireListedWarehouse(saleFormSchema, warehouses),
     initialValues,
     buildWrite: values => ({
       subject: values.projectName,

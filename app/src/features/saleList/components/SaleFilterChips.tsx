@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@kulis/app/src/components';
 import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useReferenceData';
+import { useWarehouseLabel } from '@kulis/app/src/features/directory/hooks/useWarehouseLabel';
 import type { SaleListFilters } from '@kulis/app/src/features/sales/queries';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
 
@@ -17,10 +18,26 @@ export function SaleFilterChips({
 }: SaleFilterChipsProps): ReactElement {
   const { t } = useTranslation('sales');
   const showActionMenu = useActionMenu();
-  const warehouses = useReferenceData().referenceData?.warehouses ?? [];
+  const getWarehouseLabel = useWarehouseLabel();
+  const { referenceData } = useReferenceData();
+  // An archived warehouse keeps its sales, and may still have goods out.
+  const warehouses = [
+    ...(referenceData?.warehouses ?? []),
+    ...(referenceData?.archivedWarehouses ?? []),
+  ].map(warehouse => ({
+    id: warehouse.id,
+    name: getWarehouseLabel(warehouse),
+  }));
   const allWarehouses = { id: undefined, name: t('list.allWarehouses') };
   const selectedWarehouse =
     warehouses.find(({ id }) => id === filters.warehouseId) ?? allWarehouses;
+
+  // The chosen warehouse has been deleted.
+  useEffect(() => {
+    if (selectedWarehouse.id !== filters.warehouseId) {
+      onChange({ ...filters, warehouseId: undefined });
+    }
+  }, [selectedWarehouse.id, filters, onChange]);
 
   function chooseWarehouse(): void {
     showActionMenu(
