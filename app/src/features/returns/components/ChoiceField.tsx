@@ -32,7 +32,7 @@ export function ChoiceField({
   const colors = useColors();
   const { field, fieldState } = useController({ control, name });
   const viewRef = useScrollTarget(field.ref);
-  const minWidth = options.length === 3 ? '30%' : '45%';
+  const minWidth = options.length === 3 ? '30%' : '48%';
 
   function renderOption(option: ReturnGroupName): ReactElement {
     const { tone, icon, outlineIcon } = RETURN_GROUP_STYLES[option];

@@ -16,12 +16,15 @@ import { RETURN_GROUP_STYLES } from '../returnGroups';
 interface LineLabelProps {
   lineState: LineState;
   maxFontSizeMultiplier?: number;
+  /** Truncates several counts instead of wrapping them. */
+  isCompact?: boolean;
 }
 
 /** The item name above its result. A single count takes exactly one line, so a tick never changes the height. */
 export function LineLabel({
   lineState,
   maxFontSizeMultiplier = 2,
+  isCompact = false,
 }: LineLabelProps): ReactElement {
   const { t } = useTranslation('returns');
   const line = getCurrentLine(lineState);
@@ -49,7 +52,7 @@ export function LineLabel({
         {line?.photoKey ? <Icon name="camera" color={color} size={14} /> : null}
         <Text
           variant="caption"
-          numberOfLines={counts.length === 1 ? 1 : undefined}
+          numberOfLines={isCompact || counts.length === 1 ? 1 : undefined}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[styles.shrinking, { color }]}
         >

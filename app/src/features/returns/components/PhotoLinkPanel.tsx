@@ -155,6 +155,7 @@ export function PhotoLinkPanel({
           {proposals.map(lineState => (
             <LineOption
               key={lineState.saleLine.id}
+              isCompact
               lineState={lineState}
               maxFontSizeMultiplier={1.3}
               onSelect={selectLine}

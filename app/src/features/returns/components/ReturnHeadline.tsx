@@ -85,18 +85,18 @@ function CountTile({
   const { foreground, background } = useColors().tones[tone];
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>
-      <Icon name={icon} color={foreground} size={20} />
-      <View style={styles.count}>
-        <Text variant="headline" style={{ color: foreground }}>
+      <View style={styles.title}>
+        <Icon name={icon} color={foreground} size={20} />
+        <Text variant="headline" style={[styles.count, { color: foreground }]}>
           {t(`counts.${groupName}`, { count: lineCount })}
         </Text>
-        {unitCount !== lineCount && (
-          <Text
-            variant="caption"
-            style={{ color: foreground }}
-          >{`${t('list.lineCount', { count: lineCount })}, ${t('list.unitCount', { count: unitCount })}`}</Text>
-        )}
       </View>
+      {unitCount !== lineCount && (
+        <Text
+          variant="caption"
+          style={{ color: foreground }}
+        >{`${t('list.lineCount', { count: lineCount })}, ${t('list.unitCount', { count: unitCount })}`}</Text>
+      )}
     </View>
   );
 }
@@ -112,11 +112,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '45%',
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
     padding: 10,
     borderRadius: RADIUS.control,
   },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   count: { flexShrink: 1 },
 });

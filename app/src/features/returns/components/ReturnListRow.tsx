@@ -21,10 +21,19 @@ export function ReturnListRow({
   const rowProps = {
     title: saleLine.itemName,
     value: t('list.unitShare', { unitCount, quantity: saleLine.quantity }),
-    subtitle: returnLine?.note,
   };
+  const note = returnLine?.note ? (
+    <Text variant="detail" color="secondaryText" style={styles.note}>
+      {returnLine.note}
+    </Text>
+  ) : null;
   if (!returnLine?.photoKey) {
-    return <PhotoRow photoKey={saleLine.photoKey} {...rowProps} />;
+    return (
+      <>
+        <PhotoRow photoKey={saleLine.photoKey} {...rowProps} />
+        {note}
+      </>
+    );
   }
 
   const labeledPhotos = [
@@ -34,6 +43,7 @@ export function ReturnListRow({
   return (
     <>
       <ListRow {...rowProps} />
+      {note}
       <View style={styles.photos}>
         {labeledPhotos.map(({ photoKey, label }) => (
           <View key={label} style={styles.photo}>
@@ -53,6 +63,7 @@ export function ReturnListRow({
 }
 
 const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.lg, paddingBottom: 10 },
   photos: {
     flexDirection: 'row',
     flexWrap: 'wrap',
