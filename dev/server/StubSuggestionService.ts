@@ -42,7 +42,12 @@ export class StubSuggestionService implements SuggestionService {
     this.assertAvailable();
     const lines = await selectSaleLines(this.pool, saleId);
     const candidateSaleLineIds = lines
-      .filter(line => line.photoKey && !checkedSaleLineIds.includes(line.id))
+      .filter(line => line.photoKey)
+      .sort(
+        (left, right) =>
+          Number(checkedSaleLineIds.includes(left.id)) -
+          Number(checkedSaleLineIds.includes(right.id)),
+      )
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(line => line.id);
     return {

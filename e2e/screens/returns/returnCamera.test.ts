@@ -15,6 +15,7 @@ import {
   createRental,
   fetchReturnLines,
   launchReturnCheck,
+  markLine,
   photographLine,
   pressButtonWithAlert,
   pressLine,
@@ -152,7 +153,6 @@ test('linking asks before it replaces a return photo', async () => {
   await photographLine('Oil lamp');
   await pressButton('Take photo');
 
-  await pressButton('All lines');
   await pressButtonWithAlert(/^Oil lamp/);
 
   expect((await findAlert(device)).title).toBe('Replace the return photo?');
@@ -210,4 +210,19 @@ test('a double tap on a proposal does not link the next photo too', async () => 
   resumeTimers();
 
   expect(screen.getByText('1 of 3 back')).toBeOnTheScreen();
+});
+
+test('the match request does not name a missing line as checked in', async () => {
+  await createRental(server);
+  await launchReturnCheck(server);
+  await markLine('Oil lamp', 'Missing');
+  await pressButton('Camera');
+  const matchReturnPhoto = jest.spyOn(
+    server.context.suggestionService,
+    'matchReturnPhoto',
+  );
+
+  await photographLine('Oil lamp');
+
+  expect(matchReturnPhoto.mock.lastCall[0].checkedSaleLineIds).toEqual([]);
 });
