@@ -132,6 +132,19 @@ test.each([['QuoteSent', 'Record approval']])(
   },
 );
 
+test('removing an overcharge in the approval form asks for a new quote', async () => {
+  await createOvercharge('QuoteSent');
+  await launchSignedIn(server, 'manager');
+  await openSaleAction('Losses', 'Record approval');
+  await screen.findByRole('button', { name: 'Save' });
+
+  await pressText('Remove from the charge');
+
+  expect(
+    await screen.findByText(/The quote must be sent again/),
+  ).toBeOnTheScreen();
+});
+
 test('an approved charge names the corrections that are left', async () => {
   await createOvercharge('Approved');
   await launchSignedIn(server);

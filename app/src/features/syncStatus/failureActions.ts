@@ -48,6 +48,7 @@ const SALE_STATE_CODES: FailureCode[] = [
   'invalid_status',
   'no_lines',
   'not_dispatched',
+  'charge_exceeds_loss',
   'too_many_lines',
 ];
 

@@ -38,7 +38,7 @@ export function ApprovalFormScreen({
 }
 
 function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
-  const { t } = useTranslation('sales');
+  const { t } = useTranslation(['sales', 'saleDetail']);
   const { queryClient } = useUserServices();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
@@ -80,6 +80,13 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   return (
     <FormLayout title={t('approval.title')} {...layoutState}>
       <SaleOverchargeNotice sale={sale} />
+      {sale.status === 'Draft' && (
+        <Notice
+          tone="amber"
+          icon="email-alert-outline"
+          message={t('saleDetail:quoteOutdated')}
+        />
+      )}
       <ListSection title={`${sale.projectName} · ${sale.firmName}`}>
         <ListRow
           title={addVatLabel(t('quoteTotal'))}
