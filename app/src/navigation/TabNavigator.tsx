@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RestoreNotice } from '../features/settings/components/RestoreNotice';
 import { SyncBanner } from '../features/syncStatus/components/SyncBanner';
 import { useCurrentUser } from '../services/contexts';
 import { FONTS, useColors } from '../theme';
@@ -93,6 +94,7 @@ function createTabOptions(
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
+      <RestoreNotice />
       <SyncBanner />
       <BottomTabBar {...props} />
     </>

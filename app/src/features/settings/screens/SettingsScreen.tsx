@@ -14,6 +14,7 @@ import { useDiagnosticsSharing } from '@kulis/app/src/logging/useDiagnosticsShar
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 
+import { BackupStatusRow } from '../components/BackupStatusRow';
 import { LanguageRow } from '../components/LanguageRow';
 import { PendingChangesRow } from '../components/PendingChangesRow';
 
@@ -56,6 +57,7 @@ export function SettingsScreen({
               title={t('companyProfile')}
               onPress={() => navigation.navigate('CompanyProfileForm')}
             />
+            <BackupStatusRow />
           </ListSection>
         )}
         <ListSection title={t('thisPhone')} footer={t('diagnosticsHint')}>
