@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import { getAllCachedSales } from '@kulis/app/src/features/sales/saleListItems';
+import { createTestUser } from '@kulis/dev/testing/accounts/testUsers';
 import {
   backUpServer,
   eraseAndRestoreServer,
@@ -19,7 +20,7 @@ import {
 import { buildLineAddition } from '@kulis/dev/testing/sync/writeFactories';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
-import { launchPhone } from './support/TestPhone';
+import { launchOfflinePhone, launchPhone } from './support/TestPhone';
 
 const server = setUpBackupTestServer();
 
@@ -98,6 +99,23 @@ test('a phone whose session is newer than the backup sends its queue after the n
   await waitUntil(() => !phone.app.isSignedIn());
 
   await phone.app.signIn('staff');
+  await phone.sendQueue();
+
+  expect((await fetchSale(server, sale.id)).lineCount).toBe(1);
+});
+
+test('an account that is created again after the restore sends its queue', async () => {
+  const sale = await createTestSale(server, { lines: [] });
+  await backUpServer(server);
+  await createTestUser(server, { username: 'driver' });
+  const phone = await launchOfflinePhone(server, 'driver');
+  await phone.saveOperation(buildLineAddition(sale.id));
+  await phone.app.signOut();
+  await eraseAndRestoreServer(server);
+  await createTestUser(server, { username: 'driver' });
+  phone.setOnline(true);
+
+  await phone.app.signIn('driver');
   await phone.sendQueue();
 
   expect((await fetchSale(server, sale.id)).lineCount).toBe(1);

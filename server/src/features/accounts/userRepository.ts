@@ -29,16 +29,22 @@ export type StoredPassword = Pick<
   'passwordHash' | 'mustChangePassword' | 'temporaryPasswordExpiresAt'
 >;
 
+/**
+ * The id is a name-based (version 3) UUID. Phones store unsent work by user id, so an account that is created
+ * again after a restore must get the id that it had.
+ */
 export async function insertUser(
   database: Database,
   user: NewUser,
 ): Promise<User> {
   const { rows } = await database.query<User>(
     `INSERT INTO users (
-       username, folded_username, display_name, is_manager, password_hash, must_change_password,
+       id, username, folded_username, display_name, is_manager, password_hash, must_change_password,
        temporary_password_expires_at
      )
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     SELECT overlay(overlay(md5(installation.id || $2::text) PLACING '3' FROM 13) PLACING '8' FROM 17)::uuid,
+       $1, $2, $3, $4, $5, $6, $7
+     FROM installation
      RETURNING ${USER_COLUMNS}`,
     [
       user.username,
