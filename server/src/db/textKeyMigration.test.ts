@@ -138,52 +138,49 @@ test.each([
   expect(await fetchItems(path, { limit: 1 })).toHaveLength(expectedCount);
 });
 
-describe.each([['/warehouses', 'A-1\ufe0d', 'A-1', 'North']])(
-  'a colliding record of %s',
-  (path, storedName, visibleName, otherName) => {
-    test('can be archived', async () => {
-      const { id } = await findByName(path, storedName);
+describe.each([
+  ['/firms', 'Mavi Yapım\u200c', 'Mavi Yapım', 'Işık Film'],
+  ['/warehouses', 'A-1\ufe0d', 'A-1', 'North'],
+])('a colliding record of %s', (path, storedName, visibleName, otherName) => {
+  test('can be archived', async () => {
+    const { id } = await findByName(path, storedName);
 
-      const response = await server.managerClient
-        .patch(`${path}/${id}`)
-        .send({ isArchived: true });
+    const response = await server.managerClient
+      .patch(`${path}/${id}`)
+      .send({ isArchived: true });
 
-      expect(response.body).toMatchObject({
-        name: storedName,
-        isArchived: true,
-      });
-    });
+    expect(response.body).toMatchObject({ name: storedName, isArchived: true });
+  });
 
-    test('stays listed after a form saves its visible name', async () => {
-      const { id } = await findByName(path, storedName);
+  test('stays listed after a form saves its visible name', async () => {
+    const { id } = await findByName(path, storedName);
 
-      await server.managerClient
-        .patch(`${path}/${id}`)
-        .send({ name: visibleName })
-        .expect(200);
+    await server.managerClient
+      .patch(`${path}/${id}`)
+      .send({ name: visibleName })
+      .expect(200);
 
-      expect(await fetchItems(path, { limit: 1 })).toHaveLength(6);
-    });
+    expect(await fetchItems(path, { limit: 1 })).toHaveLength(6);
+  });
 
-    test('cannot take the name of a third record', async () => {
-      const { id } = await findByName(path, storedName);
+  test('cannot take the name of a third record', async () => {
+    const { id } = await findByName(path, storedName);
 
-      const response = await server.managerClient
-        .patch(`${path}/${id}`)
-        .send({ name: otherName });
+    const response = await server.managerClient
+      .patch(`${path}/${id}`)
+      .send({ name: otherName });
 
-      expect(response.body.code).toBe('duplicate_name');
-    });
+    expect(response.body.code).toBe('duplicate_name');
+  });
 
-    test('cannot be created once more', async () => {
-      const response = await server.managerClient
-        .post(path)
-        .send({ name: storedName });
+  test('cannot be created once more', async () => {
+    const response = await server.managerClient
+      .post(path)
+      .send({ name: storedName });
 
-      expect(response.body.code).toBe('duplicate_name');
-    });
-  },
-);
+    expect(response.body.code).toBe('duplicate_name');
+  });
+});
 
 test('a typed firm name selects the colliding firm without invisible characters', async () => {
   const firm = await findByName('/firms', 'Mavi Yapım');

@@ -10,6 +10,7 @@ import {
   type FirmListQuery,
   foldName,
   foldSearchText,
+  type NamedReference,
   RequestError,
 } from '@kulis/domain';
 
@@ -32,19 +33,19 @@ function listFieldValues(firm: FirmInput): unknown[] {
   ];
 }
 
-/** Returns up to query.limit + 1 firms whose names sort after afterName. */
+/** Returns up to query.limit + 1 firms that sort after `after`. */
 export async function selectFirms(
   database: Database,
   query: FirmListQuery,
-  afterName: string | undefined,
+  after: NamedReference | undefined,
 ): Promise<Firm[]> {
   const { rows } = await database.query<Firm>(
     `SELECT ${FIRM_COLUMNS}
      FROM firms
-     WHERE search_text LIKE ALL ($1) AND ($2::text IS NULL OR name > $2)
-     ORDER BY name
-     LIMIT $3`,
-    [buildLikePatterns(query.search), afterName, query.limit + 1],
+     WHERE search_text LIKE ALL ($1) AND ($2::text IS NULL OR (name, id) > ($2, $3))
+     ORDER BY name, id
+     LIMIT $4`,
+    [buildLikePatterns(query.search), after?.name, after?.id, query.limit + 1],
   );
   return rows;
 }
@@ -124,8 +125,8 @@ export async function updateFirm(
   const firm = applyRecordChanges(rows[0], changes);
   await client.query(
     `UPDATE firms
-     SET name = $1, folded_name = $2, search_text = $3, tax_office = $4, tax_no = $5, phone = $6, email = $7,
-       is_archived = $8
+     SET name = $1, folded_name = choose_unique_key(folded_name, $2), search_text = $3, tax_office = $4, tax_no = $5,
+       phone = $6, email = $7, is_archived = $8
      WHERE id = $9`,
     [...listFieldValues(firm), firm.isArchived, firmId],
   );

@@ -104,7 +104,7 @@ function registerFirmRoutes(router: Router, context: ServerContext): void {
   router.get('/firms', requireManager, async (request, response) => {
     const query = parseInput(firmListQuerySchema, request.query);
     const after = decodeCursor(sortKeySchema, query.cursor);
-    const firms = await selectFirms(context.pool, query, after?.name);
+    const firms = await selectFirms(context.pool, query, after);
     response.json(buildPage(firms, query.limit, getSortKey));
   });
 

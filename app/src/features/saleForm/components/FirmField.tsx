@@ -165,12 +165,15 @@ interface FirmItem {
 
 /** The names are folded once, since folding thousands of them would delay every keystroke. */
 function indexFirms(firms: FirmChoice[]): Map<string, FirmItem> {
-  return new Map(
-    firms.map(firm => {
-      const id = foldName(firm.name);
-      return [id, { id, searchText: foldSearchText(firm.name), firm }];
-    }),
-  );
+  const items = new Map<string, FirmItem>();
+  for (const firm of firms) {
+    const foldedName = foldName(firm.name);
+    // A stored firm replaces a pending one. Two stored firms whose keys collided in a migration are both kept.
+    const isColliding = Boolean(items.get(foldedName)?.firm.id);
+    const id = isColliding ? `${foldedName}\n${firm.id}` : foldedName;
+    items.set(id, { id, searchText: foldSearchText(firm.name), firm });
+  }
+  return items;
 }
 
 /** Returns the firms that unsent sales will create. */
