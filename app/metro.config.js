@@ -18,10 +18,8 @@ function assertReleaseApiUrl() {
 }
 
 module.exports = mergeConfig(defaultConfig, {
-  watchFolders: [
-    path.join(repositoryDirectory, 'domain'),
-    path.join(repositoryDirectory, 'node_modules'),
-  ],
+  // The app also imports domain/, the hoisted packages and the version in the root package.json.
+  watchFolders: [repositoryDirectory],
   // Babel inlines KULIS_API_URL, and Metro's cache key ignores the environment.
   cacheVersion: `KULIS_API_URL=${apiUrl}`,
   transformer: {

@@ -18,7 +18,9 @@ import type { User } from '@kulis/domain';
 
 import { CrashScreen, LaunchScreen } from './components';
 import type { DeviceServices } from './device/deviceServices';
+import { useSessionStorageRecovery } from './features/session/hooks/useSessionStorageRecovery';
 import { SignInScreen } from './features/session/screens/SignInScreen';
+import { UpdateScreen } from './features/session/screens/UpdateScreen';
 import { createI18n } from './i18n/createI18n';
 import { listStackFrames } from './logging/describeError';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -107,6 +109,7 @@ function SessionSwitch(): ReactElement {
     useAppSelector(state => state.preferences.language) ??
     locale.getPreferredLanguage();
   const user = useAppSelector(state => state.session.user);
+  const isAppOutdated = useAppSelector(state => state.connection.isAppOutdated);
 
   useLayoutEffect(() => {
     if (i18n.language !== language) {
@@ -114,11 +117,15 @@ function SessionSwitch(): ReactElement {
     }
   }, [i18n, language]);
 
+  if (isAppOutdated) {
+    return <UpdateScreen />;
+  }
   return user ? <SignedInApp key={user.id} user={user} /> : <SignInScreen />;
 }
 
 function SignedInApp({ user }: { user: User }): ReactElement {
   const appServices = useAppServices();
+  useSessionStorageRecovery();
   const services = useStartedServices(
     useCallback(
       () => startUserServices(appServices, user.id),

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { API_MARKER_HEADER, RequestError } from '@kulis/domain';
 
 import type { ServerContext } from './context';
+import { rejectOutdatedApps } from './http/appVersion';
 import { createErrorHandler } from './http/errorHandler';
 import { parseJsonBody } from './http/jsonBody';
 import { limitPoolBacklog } from './http/poolBacklog';
@@ -24,6 +25,7 @@ export function createApp(context: ServerContext): Express {
     response.setHeader(API_MARKER_HEADER, '1');
     next();
   });
+  app.use(rejectOutdatedApps(context));
   app.use(limitPoolBacklog(context.pool));
   app.use(parseJsonBody);
 

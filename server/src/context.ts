@@ -25,6 +25,7 @@ export interface ServerContext {
   logger: Logger;
   businessTimeZone: string;
   trustedProxyCount: number;
+  minimumAppVersion: string;
   /** As of the server's start. */
   lastRestore: Restore | undefined;
 }

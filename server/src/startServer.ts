@@ -12,6 +12,7 @@ import { findLastRestore } from './features/backups/repository';
 import { createDocumentRenderer } from './features/documents/documentRenderer';
 import { openMediaStore } from './features/media/mediaDirectory';
 import type { SuggestionService } from './features/suggestions/suggestionService';
+import { MINIMUM_APP_VERSION } from './http/appVersion';
 import { createRequestQueues } from './http/requestQueues';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -49,6 +50,7 @@ export async function startServer(
     logger,
     businessTimeZone: config.BUSINESS_TIME_ZONE,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    minimumAppVersion: MINIMUM_APP_VERSION,
     lastRestore: await findLastRestore(pool),
   };
 

@@ -1,5 +1,7 @@
 import {
   API_MARKER_HEADER,
+  APP_VERSION_HEADER,
+  ERROR_STATUSES,
   parseRestoreHeader,
   type Restore,
   RESTORE_HEADER,
@@ -12,6 +14,7 @@ import type {
   TransferRequest,
   TransferResponse,
 } from '../device/fileServices';
+import { APP_VERSION } from '../utils/appVersion';
 import {
   ApiError,
   LocalError,
@@ -42,6 +45,8 @@ export interface HttpClientOptions {
   timeoutMs: number;
   /** Called after every request with whether the API answered it. */
   onReachability(isReachable: boolean): void;
+  /** Called when the server requires a newer version of the app. */
+  onAppOutdated(): void;
   /** Called after every authenticated request with the present role of the token's user. */
   onRole(accessToken: string, isManager: boolean): void;
 }
@@ -151,6 +156,9 @@ export class HttpClient {
       const restore = parseRestoreHeader(restoreHeader);
       this.restoreListeners.forEach(listener => listener(restore));
     }
+    if (response.status === ERROR_STATUSES.app_outdated) {
+      this.options.onAppOutdated();
+    }
     if (response.status >= 400) {
       throw new ApiError(
         response.status,
@@ -221,6 +229,7 @@ function buildHeaders({
   body,
 }: ApiRequest): Record<string, string> {
   return {
+    [APP_VERSION_HEADER]: APP_VERSION,
     ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
     ...(body && { 'Content-Type': 'application/json' }),

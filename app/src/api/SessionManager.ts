@@ -7,7 +7,11 @@ import type {
 } from '@kulis/domain';
 
 import type { DeviceServices } from '../device/deviceServices';
-import { sessionEnded, sessionStarted } from '../store/sessionSlice';
+import {
+  sessionEnded,
+  sessionStarted,
+  sessionStorageSettled,
+} from '../store/sessionSlice';
 import type { AppStore } from '../store/store';
 import { ApiError, isSessionError } from './errors';
 import type { HttpClient } from './HttpClient';
@@ -97,6 +101,21 @@ export class SessionManager {
       // The session object keeps its identity, by which a refresh in progress recognises it.
       session.user = { ...session.user, isManager };
       void this.saveSession(session);
+    }
+  }
+
+  /** Never rejects: after a failure the session lasts until the app closes, which lets the user send the queue. */
+  async storeSession(): Promise<void> {
+    if (!this.session) {
+      return;
+    }
+    const { secureStorage, logger } = this.device;
+    try {
+      await secureStorage.setItem(SESSION_KEY, JSON.stringify(this.session));
+      this.store.dispatch(sessionStorageSettled({ hasFailed: false }));
+    } catch (error) {
+      logger.error('Storing the session failed', error);
+      this.store.dispatch(sessionStorageSettled({ hasFailed: true }));
     }
   }
 
@@ -193,12 +212,7 @@ export class SessionManager {
 
   private async saveSession(session: Session): Promise<void> {
     this.activateSession(session);
-    // On a full disk the session lasts until the app closes, which lets the user send the queue.
-    await this.device.secureStorage
-      .setItem(SESSION_KEY, JSON.stringify(session))
-      .catch(error =>
-        this.device.logger.error('Storing the session failed', error),
-      );
+    await this.storeSession();
   }
 
   private async endSession(reason: ErrorCode | null): Promise<void> {

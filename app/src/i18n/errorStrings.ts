@@ -47,6 +47,7 @@ const en: Record<ErrorStringKey, string> = {
   too_many_lines: 'A sale can have at most 2,000 lines.',
   idempotency_key_reused:
     'An earlier version of this change has already been saved.',
+  app_outdated: 'This version of Kulis no longer works with the server.',
   rate_limited: 'Too many attempts. Try again in 15 minutes.',
   internal_error: 'The server had a problem. Try again in a moment.',
   database_unavailable: 'The server is not available. Try again in a moment.',
@@ -110,6 +111,7 @@ const tr: typeof en = {
   validation_failed: 'Bazı değerler geçerli değil.',
   too_many_lines: 'Bir satışta en fazla 2.000 kalem olabilir.',
   idempotency_key_reused: 'Bu değişikliğin önceki hâli zaten kaydedilmiş.',
+  app_outdated: 'Kulis’in bu sürümü artık sunucuyla çalışmıyor.',
   rate_limited: 'Çok fazla deneme yapıldı. 15 dakika sonra tekrar deneyin.',
   internal_error: 'Sunucuda bir sorun oluştu. Biraz sonra tekrar deneyin.',
   database_unavailable:

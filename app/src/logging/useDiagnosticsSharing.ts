@@ -1,13 +1,12 @@
 import { useRef } from 'react';
 import { Platform } from 'react-native';
 
-import { version } from '@kulis/app/package.json';
-
 import { throwStorageError } from '../api/errors';
 import type { DeviceServices } from '../device/deviceServices';
 import type { StoredFile } from '../device/fileServices';
 import { useAlerts } from '../hooks/useAlerts';
 import { useDevice } from '../services/contexts';
+import { APP_VERSION } from '../utils/appVersion';
 
 const DIAGNOSTICS_FILE: StoredFile = {
   directory: 'exports',
@@ -38,7 +37,7 @@ async function writeDiagnosticsFile({
   fileStore,
   logger,
 }: DeviceServices): Promise<void> {
-  const header = `Kulis ${version} on ${describeSystem()}, ${new Date().toISOString()}`;
+  const header = `Kulis ${APP_VERSION} on ${describeSystem()}, ${new Date().toISOString()}`;
   await fileStore
     .writeTextFile(
       DIAGNOSTICS_FILE,

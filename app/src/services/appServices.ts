@@ -1,7 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import { version } from '@kulis/app/package.json';
-
 import { HttpClient } from '../api/HttpClient';
 import { SessionManager } from '../api/SessionManager';
 import type { DeviceServices } from '../device/deviceServices';
@@ -10,7 +8,9 @@ import { JournaledStorage } from '../storage/JournaledStorage';
 import { UserStorage } from '../storage/UserStorage';
 import { type AppStore, createAppStore } from '../store/store';
 import { ConnectionMonitor } from '../sync/ConnectionMonitor';
+import { appOutdatedChanged } from '../sync/connectionSlice';
 import { DEFAULT_SYNC_TIMING, type SyncTiming } from '../sync/timing';
+import { APP_VERSION } from '../utils/appVersion';
 
 /** The services that live as long as the app. None of them depends on React. */
 export interface AppServices {
@@ -29,13 +29,14 @@ export async function startAppServices(
   apiBaseUrl: string,
   timing = DEFAULT_SYNC_TIMING,
 ): Promise<AppServices> {
-  device.logger.info(`Kulis ${version} started`);
+  device.logger.info(`Kulis ${APP_VERSION} started`);
   const store = createAppStore();
   const http: HttpClient = new HttpClient({
     device,
     apiBaseUrl,
     timeoutMs: timing.requestTimeoutMs,
     onReachability: isReachable => connectionMonitor.setOnline(isReachable),
+    onAppOutdated: () => store.dispatch(appOutdatedChanged(true)),
     onRole: (accessToken, isManager) =>
       sessionManager.applyRole(accessToken, isManager),
   });

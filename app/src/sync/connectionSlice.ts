@@ -2,10 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isOnline: true, isForeground: true },
+  initialState: { isOnline: true, isForeground: true, isAppOutdated: false },
   reducers: {
     onlineChanged(state, { payload }: PayloadAction<boolean>) {
       state.isOnline = payload;
+    },
+    appOutdatedChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isAppOutdated = payload;
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isForeground = payload;
@@ -13,4 +16,5 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { onlineChanged, foregroundChanged } = connectionSlice.actions;
+export const { onlineChanged, appOutdatedChanged, foregroundChanged } =
+  connectionSlice.actions;

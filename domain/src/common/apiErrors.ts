@@ -36,6 +36,7 @@ export const ERROR_STATUSES = {
   validation_failed: 422,
   too_many_lines: 422,
   idempotency_key_reused: 422,
+  app_outdated: 426,
   rate_limited: 429,
   internal_error: 500,
   database_unavailable: 503,
@@ -61,3 +62,6 @@ export interface ErrorBody {
 
 /** Every API response has this header, which tells it from the answer of a proxy or a Wi-Fi sign-in page. */
 export const API_MARKER_HEADER = 'kulis-api';
+
+/** The app's version, such as 1.1.0, in every request. Release 1.0.0 does not send it. */
+export const APP_VERSION_HEADER = 'Kulis-App-Version';

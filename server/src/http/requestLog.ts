@@ -1,7 +1,9 @@
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-/** Logs one line per request. Headers, bodies and query strings can hold secrets and are left out. */
+import { APP_VERSION_HEADER } from '@kulis/domain';
+
+/** Logs one line per request, with the app's version. Other headers, bodies and query strings can hold secrets and are left out. */
 export function createRequestLog(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now();
@@ -13,6 +15,7 @@ export function createRequestLog(logger: Logger): RequestHandler {
           status: response.headersSent ? response.statusCode : undefined,
           durationMs: Math.round(performance.now() - startTime),
           userId: request.user?.id,
+          appVersion: request.get(APP_VERSION_HEADER),
         },
         response.writableFinished ? 'Request completed' : 'Request aborted',
       );

@@ -6,7 +6,7 @@ import {
 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
-import { version } from '../../package.json';
+import { version } from '../../../package.json';
 import { errorBodySchema, registerComponentSchemas } from './componentSchemas';
 import type { Operation } from './operation';
 import { OPERATIONS_BY_TAG } from './operations';

@@ -8,6 +8,14 @@ const en = {
   newPasswordMessage: 'Your password is temporary. Use at least 8 characters.',
   newPassword: 'New password',
   saveAndContinue: 'Save and continue',
+  storageFailedTitle: 'This phone could not save your sign-in',
+  storageFailedMessage:
+    'You can keep working, and your changes are safe. If Kulis closes, you will need a connection to sign in again.',
+  updateTitle: 'Update Kulis',
+  updateMessage:
+    'Version {{version}} no longer works with the server. Ask your manager for the new version.',
+  updateKeepsChanges:
+    'Your unsent changes and photos are kept and will be sent after the update. Do not uninstall Kulis: that deletes them.',
   unknownUser: 'A colleague',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
@@ -32,6 +40,14 @@ const tr: typeof en = {
   newPasswordMessage: 'Şifreniz geçici. En az 8 karakter kullanın.',
   newPassword: 'Yeni şifre',
   saveAndContinue: 'Kaydet ve devam et',
+  storageFailedTitle: 'Girişiniz bu telefona kaydedilemedi',
+  storageFailedMessage:
+    'Çalışmaya devam edebilirsiniz, değişiklikleriniz güvende. Kulis kapanırsa yeniden giriş yapmak için bağlantı gerekecek.',
+  updateTitle: 'Kulis’i güncelleyin',
+  updateMessage:
+    '{{version}} sürümü artık sunucuyla çalışmıyor. Yeni sürümü yöneticinizden isteyin.',
+  updateKeepsChanges:
+    'Gönderilmemiş değişiklikleriniz ve fotoğraflarınız saklanıyor, güncellemeden sonra gönderilecek. Kulis’i telefondan kaldırmayın, yoksa silinirler.',
   unknownUser: 'Bir çalışan',
   signOut: 'Çıkış yap',
   signOutTitle: 'Çıkış yapılsın mı?',
