@@ -155,8 +155,8 @@ const tr: typeof en = {
     markOnRent: 'Ürünler çıkmış olarak kaydedilir. Bu işlem geri alınamaz.',
     startReturn:
       'Bu satış henüz kirada görünmüyor. İadeyi başlatırsanız ürünler çıkmış olarak kaydedilir.',
-    early_one: 'Teslim tarihi yarın ({{date}}).',
-    early_other: 'Teslim tarihine ({{date}}) daha {{count}} gün var.',
+    early_one: 'Teslimat tarihi yarın ({{date}}).',
+    early_other: 'Teslimat tarihine ({{date}}) daha {{count}} gün var.',
   },
   keepSale: 'Vazgeç',
   cancellation: {

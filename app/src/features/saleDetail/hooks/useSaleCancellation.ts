@@ -104,7 +104,7 @@ export function useSaleCancellation(sale: LocalSale): SaleCancellation {
   ): Promise<void> {
     const answer = await confirmCancellation(
       t('cancellation.addedSaleTitle'),
-      [`${sale.projectName} (${describeAddedSale(addedSale)})`],
+      [`${t('sales:followUpKind.AddItems')} (${describeAddedSale(addedSale)})`],
       addedSale.status === 'OnRent',
     );
     if (answer) {
