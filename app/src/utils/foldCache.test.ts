@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
-import { foldSearchText } from '@kulis/domain';
+import { foldName, foldSearchText } from '@kulis/domain';
 
-import { getSearchText } from './foldCache';
+import { getFoldedName, getSearchText } from './foldCache';
+
+const CHARACTERS = fc.constantFrom(..."aAŞİı1  ..-’'&™🎭\u0301");
 
 function listTokens(searchText) {
   return [...new Set(searchText.split(' ').filter(Boolean))].sort();
@@ -13,13 +15,20 @@ test('initials that are separated by a space keep their joined spelling', () => 
 });
 
 test('the search text has the tokens of foldSearchText', () => {
-  const characters = fc.constantFrom(..."aAŞİı1  ..-’'&™🎭\u0301");
-
   fc.assert(
-    fc.property(fc.string({ unit: characters }), text => {
+    fc.property(fc.string({ unit: CHARACTERS }), text => {
       expect(listTokens(getSearchText(text))).toEqual(
         listTokens(foldSearchText(text)),
       );
+    }),
+    { seed: 1, numRuns: 5000 },
+  );
+});
+
+test('the folded name equals that of foldName', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: CHARACTERS }), name => {
+      expect(getFoldedName(name)).toBe(foldName(name));
     }),
     { seed: 1, numRuns: 5000 },
   );

@@ -1,19 +1,36 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { foldName, foldSearchText, splitSearchWords } from '@kulis/domain';
 
-// Folding takes about twenty regular expressions, too many to repeat for 10,000 lines on an interpreter.
-const CACHE_OPTIONS = { maxSize: 20_000 };
+// Folding takes about twenty regular expressions, too many to run for 10,000 lines on an interpreter.
+// Names share most of their words, so each distinct word is folded once.
 
-const getFoldedWord = weakMapMemoize(foldSearchText, CACHE_OPTIONS);
+const MAX_CACHED_WORD_COUNT = 50_000;
 
-export const getFoldedName = weakMapMemoize(foldName, CACHE_OPTIONS);
+function createWordFolder(
+  foldWord: (word: string) => string,
+): (word: string) => string {
+  const foldedWords = new Map<string, string>();
+  return word => {
+    let foldedWord = foldedWords.get(word);
+    if (foldedWord === undefined) {
+      if (foldedWords.size >= MAX_CACHED_WORD_COUNT) {
+        foldedWords.clear();
+      }
+      foldedWord = foldWord(word);
+      foldedWords.set(word, foldedWord);
+    }
+    return foldedWord;
+  };
+}
 
-/** Matches the same searches as foldSearchText(text). Names share most of their words, so even a new name is cheap. */
-export const getSearchText = weakMapMemoize(
-  (text: string): string =>
-    splitSearchWords(text)
-      .map(word => getFoldedWord(word))
-      .join(' '),
-  CACHE_OPTIONS,
-);
+const foldNameWord = createWordFolder(foldName);
+const foldSearchWord = createWordFolder(foldSearchText);
+
+/** Equals foldName(name). */
+export function getFoldedName(name: string): string {
+  return name.split(' ').map(foldNameWord).filter(Boolean).join(' ');
+}
+
+/** Matches the same searches as foldSearchText(text). */
+export function getSearchText(text: string): string {
+  return splitSearchWords(text).map(foldSearchWord).join(' ');
+}

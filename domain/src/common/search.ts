@@ -7,8 +7,6 @@ const PUNCTUATION = /[!"#&-*,-/:;?@[-\]_{|}¡«·»¿\u060c\u061f\u2010-\u205e]/
 const SYMBOLS = /[$%+<=>^~¢-©®°±×÷\u20a0-\u2bff\u{1f000}-\u{1faff}]/gu;
 /** A single letter and its dot, before another single letter. */
 const DOTTED_INITIAL = /\b([a-z])\. ?(?=[a-z]\b)/g;
-/** Never inside a match of DOTTED_INITIAL, the only rule that spans a space. */
-const WORD_SEPARATOR = / (?<![. ] )/;
 
 function foldLetters(text: string): string {
   // NFKD resolves the ligatures of text copied from a PDF, and can produce capitals (™).
@@ -48,7 +46,8 @@ export function foldSearchText(text: string): string {
 
 /** Splits text into parts whose foldSearchText results together have the tokens of the whole text's. */
 export function splitSearchWords(text: string): string[] {
-  return text.split(WORD_SEPARATOR);
+  // DOTTED_INITIAL is the only rule that spans a space.
+  return text.includes('. ') ? [text] : text.split(' ');
 }
 
 /**
