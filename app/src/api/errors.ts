@@ -58,7 +58,7 @@ export function isRejection(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status < 500 &&
-    ![408, 429].includes(error.status) &&
+    ![408, 426, 429].includes(error.status) &&
     !isSessionError(error)
   );
 }

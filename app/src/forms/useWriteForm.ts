@@ -158,6 +158,7 @@ export function useWriteForm<Values extends FieldValues, Output>(
       }
       setIsSaved(!rejection);
     } catch (error) {
+      device.logger.error('Saving a form failed', error);
       resumeEditing(error);
     }
   }

@@ -132,9 +132,10 @@ export class QueueProcessor {
     }
     const failure = getPermanentFailure(error);
     if (failure) {
-      await writeSender
-        .handleRejection(write, failure)
-        .catch(() => this.scheduleRetry(write));
+      await writeSender.handleRejection(write, failure).catch(repairError => {
+        this.options.logger.warn('Handling a rejection failed', repairError);
+        this.scheduleRetry(write);
+      });
       return;
     }
     this.scheduleRetry(write);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { version } from '@kulis/app/package.json';
 import {
   IconTile,
   ListRow,
@@ -13,6 +12,7 @@ import { useSignOut } from '@kulis/app/src/features/session/hooks/useSignOut';
 import { useDiagnosticsSharing } from '@kulis/app/src/logging/useDiagnosticsSharing';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
+import { APP_VERSION } from '@kulis/app/src/utils/appVersion';
 
 import { BackupStatusRow } from '../components/BackupStatusRow';
 import { LanguageRow } from '../components/LanguageRow';
@@ -69,7 +69,10 @@ export function SettingsScreen({
             onPress={shareDiagnostics}
           />
         </ListSection>
-        <ListSection title={t('account')} footer={t('version', { version })}>
+        <ListSection
+          title={t('account')}
+          footer={t('version', { version: APP_VERSION })}
+        >
           <ListRow
             leading={<IconTile name="key-outline" tone="neutral" />}
             title={t('changePassword')}
