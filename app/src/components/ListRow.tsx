@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { MIN_ROW_HEIGHT, SPACING, useColors } from '../theme';
@@ -6,12 +6,15 @@ import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
+/** At the default text size. */
+const MIN_TITLE_WIDTH = 84;
+
 interface ListRowProps {
   title: string;
   /** "accent" and "danger" make the row an action, without a chevron. */
   titleColor?: TextColor;
   subtitle?: string | null;
-  /** Shown opposite the title, or below it when both do not fit. */
+  /** Shown opposite the title, which wraps; below it only when the title would get less than MIN_TITLE_WIDTH. */
   value?: string | null;
   isEmphasized?: boolean;
   /** Makes the row one of several choices, with a check mark instead of a chevron. */
@@ -37,6 +40,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const hasChevron =
     onPress && !trailing && titleColor === 'text' && isSelected === undefined;
   const variant = isEmphasized ? 'headline' : 'body';
@@ -45,7 +49,15 @@ export function ListRow({
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant={variant} color={titleColor} style={styles.shrinking}>
+          <Text
+            variant={variant}
+            color={titleColor}
+            style={[
+              styles.shrinking,
+              styles.title,
+              { flexBasis: MIN_TITLE_WIDTH * fontScale },
+            ]}
+          >
             {title}
           </Text>
           {value ? (
@@ -107,6 +119,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
+  title: { flexGrow: 1 },
   subtitle: { marginTop: 2 },
   marks: {
     flexDirection: 'row',
