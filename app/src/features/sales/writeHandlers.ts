@@ -128,6 +128,11 @@ export const saleWriteHandlers: WriteHandlers<HeaderOperation> = {
   cancelSale: {
     ...stepHandler,
     labelKey: 'sales:writes.cancelSale',
+    // The sale's prices are no longer last prices.
+    listAffectedQueryKeys: operation => [
+      ...listSaleQueryKeys(operation),
+      [QUERY_ROOTS.knownItems],
+    ],
     buildRequest: ({ saleId, body }) => ({
       method: 'POST',
       path: `/sales/${saleId}/cancel`,

@@ -47,16 +47,25 @@ export function LineFormFields({
   const [filledPrice, setFilledPrice] = useState<KnownPrice | null>(null);
   const [chosenName, setChosenName] = useState<string>();
   const haveFieldsJustMoved = useHasJustChanged(chosenName);
+  const [filledPhotoKey, setFilledPhotoKey] = useState<string | null>(null);
   const priceText = useWatch({ control, name: 'unitPrice' });
   const formatPrice = (price: KnownPrice | null): string =>
     price ? formatAmount(price.unitPrice, language) : '';
   const isPriceFilled =
     filledPrice !== null && priceText === formatPrice(filledPrice);
 
-  /** A price that the user typed, or that the line already had, stays. */
-  function chooseOption({ itemName, lastPrice }: ItemOption): void {
+  /** A price or a photo that the user entered, or that the line already had, stays. */
+  function chooseOption({
+    itemName,
+    examplePhotoKey,
+    lastPrice,
+  }: ItemOption): void {
     setChosenName(itemName);
     form.setValue('itemName', itemName, { shouldValidate: true });
+    if ([null, filledPhotoKey].includes(form.getValues('photoKey'))) {
+      form.setValue('photoKey', examplePhotoKey);
+      setFilledPhotoKey(examplePhotoKey);
+    }
     if (priceText.trim() === '' || isPriceFilled) {
       form.setValue('unitPrice', formatPrice(lastPrice), {
         shouldValidate: true,

@@ -8,6 +8,10 @@ import { isSaleWrite } from '@kulis/app/src/features/sales/operations';
 import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import {
+  buildSaleListItems,
+  getAllCachedSales,
+} from '@kulis/app/src/features/sales/saleListItems';
+import {
   useCurrentUser,
   useUserServices,
 } from '@kulis/app/src/services/contexts';
@@ -26,10 +30,14 @@ import { createKnownItemsQuery } from '../queries';
 export function useKnownItems(sale: LocalSale): KnownItem[] {
   const services = useUserServices();
   const user = useCurrentUser();
-  const allServerItems = useServerItems(undefined, true);
+  const [cancelledSaleNumbers] = useState(() =>
+    findCancelledSaleNumbers(services, user),
+  );
+  const allServerItems = useServerItems(undefined, true, cancelledSaleNumbers);
   const firmServerItems = useServerItems(
     sale.firmId ?? undefined,
     sale.firmId !== null,
+    cancelledSaleNumbers,
   );
   // Read once: the user cannot edit another sale while this one is open.
   const [localItems] = useState(() => {
@@ -61,9 +69,11 @@ export function useKnownItems(sale: LocalSale): KnownItem[] {
   );
 }
 
+/** The cached response can be older than a cancellation, whose prices are then left out. */
 function useServerItems(
   firmId: string | undefined,
   isEnabled: boolean,
+  cancelledSaleNumbers: Set<number | null>,
 ): KnownItem[] {
   const { api } = useUserServices();
   const { data } = useScreenQuery({
@@ -71,8 +81,32 @@ function useServerItems(
     enabled: isEnabled,
   });
   return useMemo(
-    () => (isEnabled && data ? data.items.map(createKnownItem) : []),
-    [isEnabled, data],
+    () =>
+      (isEnabled && data ? data.items : []).map(item =>
+        createKnownItem(
+          item.lastPrice && cancelledSaleNumbers.has(item.lastPrice.saleNumber)
+            ? { ...item, lastPrice: null }
+            : item,
+        ),
+      ),
+    [isEnabled, data, cancelledSaleNumbers],
+  );
+}
+
+function findCancelledSaleNumbers(
+  { queryClient, writeQueue }: UserServices,
+  user: User,
+): Set<number | null> {
+  const sales = buildSaleListItems(
+    [...getAllCachedSales(queryClient).values()],
+    writeQueue.getWrites(),
+    queryClient,
+    user,
+  );
+  return new Set(
+    sales
+      .filter(sale => sale.status === 'Cancelled')
+      .map(sale => sale.saleNumber),
   );
 }
 
