@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +9,15 @@ import { SPACING, VIEWFINDER_COLORS } from '../theme';
 
 interface CameraUnavailableProps {
   reason: 'denied' | 'failed';
+  isImporting: boolean;
   onRetry(): void;
   onChooseFromGallery(): void;
 }
 
+/** Only the explanation scrolls, so that a panel below the camera cannot hide the buttons. */
 export function CameraUnavailable({
   reason,
+  isImporting,
   onRetry,
   onChooseFromGallery,
 }: CameraUnavailableProps): ReactElement {
@@ -22,13 +25,19 @@ export function CameraUnavailable({
   const { camera } = useDevice();
   const { showError } = useAlerts();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Text variant="title" style={styles.text}>
-        {t(`camera.${reason}Title`)}
-      </Text>
-      <Text variant="detail" style={styles.text}>
-        {t(`camera.${reason}Message`)}
-      </Text>
+    <View style={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.explanation}
+        contentContainerStyle={styles.texts}
+      >
+        <Text variant="title" style={styles.text}>
+          {t(`camera.${reason}Title`)}
+        </Text>
+        <Text variant="detail" style={styles.text}>
+          {t(`camera.${reason}Message`)}
+        </Text>
+      </ScrollView>
       {reason === 'denied' ? (
         <Button
           label={t('camera.openSettings')}
@@ -41,18 +50,22 @@ export function CameraUnavailable({
         variant="secondary"
         icon="image-multiple-outline"
         label={t('camera.chooseFromGallery')}
+        isDisabled={isImporting}
         onPress={onChooseFromGallery}
       />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
-    gap: SPACING.md,
-    padding: SPACING.xl,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
   },
+  explanation: { flexGrow: 0 },
+  texts: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   text: { color: VIEWFINDER_COLORS.foreground, textAlign: 'center' },
 });

@@ -15,31 +15,34 @@ import { useDevice } from '../services/contexts';
 import { useAppSelector } from '../store/hooks';
 import { SPACING, VIEWFINDER_COLORS } from '../theme';
 import { CameraUnavailable } from './CameraUnavailable';
+import type { PhotoHandler } from './photoOrigin';
 import { useCameraPermission } from './useCameraPermission';
+import { useGalleryImport } from './useGalleryImport';
 import { usePendingCaptures } from './usePendingCaptures';
 import {
   ShutterButton,
   ViewfinderButton,
   ViewfinderHeader,
+  ViewfinderProgress,
 } from './ViewfinderControls';
-
-export type PhotoSource = 'camera' | 'gallery';
 
 interface CameraViewProps {
   title: string;
   allowsMultiple?: boolean;
   /** The bottom safe-area inset, when nothing is shown below the camera. */
   bottomInset?: number;
-  /** Shown beside the shutter, opposite the gallery button. */
+  /** Shown beside the shutter, or in the header while the camera is unavailable. */
   accessory?: ReactNode;
   /** Shown below the viewfinder, unless the camera is unavailable and its explanation needs the space. */
   footer?: ReactNode;
   /** Replaces footer while the camera is unavailable. */
   compactFooter?: ReactNode;
-  /** Stops the camera while another view covers it. */
+  /** Covers the viewfinder and its controls. */
+  cover?: ReactNode;
+  /** Stops the camera, for a cover that stays. */
   isPaused?: boolean;
   /** Called for each captured or chosen photo. The shutter does not wait for it; a rejection is shown in an alert. */
-  onPhoto(temporaryUri: string, source: PhotoSource): Promise<unknown>;
+  onPhoto: PhotoHandler;
   onClose(): void;
 }
 
@@ -51,12 +54,13 @@ export function CameraView({
   accessory,
   footer,
   compactFooter,
+  cover,
   isPaused = false,
   onPhoto,
   onClose,
 }: CameraViewProps): ReactElement {
   const { t } = useTranslation();
-  const { camera, gallery, haptics, wakeLock, logger } = useDevice();
+  const { camera, haptics, wakeLock, logger } = useDevice();
   const { showError } = useAlerts();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
@@ -69,6 +73,10 @@ export function CameraView({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { hasPendingCaptures, trackCapture, runAfterCaptures } =
     usePendingCaptures();
+  const { progressText, importFromGallery } = useGalleryImport(onPhoto, {
+    allowsMultiple,
+  });
+  const isImporting = progressText !== null;
   const isUnavailable = permission === 'denied' || hasFailed;
   // On Android a camera on a later screen unbinds this one for good, so a covered screen unmounts its preview.
   const hasPreview =
@@ -97,21 +105,14 @@ export function CameraView({
       return;
     }
     haptics.triggerFeedback('shutter');
+    const addedAtMs = Date.now();
     const capture = cameraRef.current.capturePhoto();
     trackCapture(capture);
     capture
-      .then(temporaryUri => onPhoto(temporaryUri, 'camera'))
+      .then(temporaryUri =>
+        onPhoto(temporaryUri, { source: 'camera', addedAtMs }),
+      )
       .catch(showError);
-  }
-
-  async function chooseFromGallery(): Promise<void> {
-    try {
-      for (const temporaryUri of await gallery.pickPhotos({ allowsMultiple })) {
-        await onPhoto(temporaryUri, 'gallery');
-      }
-    } catch (error) {
-      showError(error);
-    }
   }
 
   return (
@@ -128,39 +129,49 @@ export function CameraView({
             />
           </View>
         )}
-        <ViewfinderHeader
-          title={title}
-          onClose={() => runAfterCaptures(onClose)}
-        >
-          {capabilities?.hasTorch && (
-            <ViewfinderButton
-              role="switch"
-              aria-checked={isTorchOn}
-              icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
-              label={t('camera.torch')}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )}
-        </ViewfinderHeader>
-        {isUnavailable ? (
-          <CameraUnavailable
-            reason={hasFailed ? 'failed' : 'denied'}
-            onRetry={() => setHasFailed(false)}
-            onChooseFromGallery={chooseFromGallery}
-          />
-        ) : (
-          <View style={[styles.controls, { marginBottom: bottomInset }]}>
-            <View style={styles.leadingControl}>
+        <View aria-hidden={Boolean(cover)} style={styles.overlay}>
+          <ViewfinderHeader
+            title={title}
+            onClose={() => runAfterCaptures(onClose)}
+          >
+            {isUnavailable && accessory}
+            {capabilities?.hasTorch && (
               <ViewfinderButton
-                icon="image-multiple-outline"
-                label={t('camera.chooseFromGallery')}
-                onPress={chooseFromGallery}
+                role="switch"
+                aria-checked={isTorchOn}
+                icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+                label={t('camera.torch')}
+                onPress={() => setIsTorchOn(!isTorchOn)}
               />
+            )}
+          </ViewfinderHeader>
+          {isUnavailable ? (
+            <CameraUnavailable
+              reason={hasFailed ? 'failed' : 'denied'}
+              onRetry={() => setHasFailed(false)}
+              isImporting={isImporting}
+              onChooseFromGallery={importFromGallery}
+            />
+          ) : (
+            <View style={[styles.controls, { marginBottom: bottomInset }]}>
+              <View style={styles.leadingControl}>
+                <ViewfinderButton
+                  icon="image-multiple-outline"
+                  label={t('camera.chooseFromGallery')}
+                  disabled={isImporting}
+                  onPress={importFromGallery}
+                />
+              </View>
+              <ShutterButton
+                isDisabled={!capabilities}
+                onPress={capturePhoto}
+              />
+              <View style={styles.trailingControl}>{accessory}</View>
             </View>
-            <ShutterButton isDisabled={!capabilities} onPress={capturePhoto} />
-            <View style={styles.trailingControl}>{accessory}</View>
-          </View>
-        )}
+          )}
+        </View>
+        {cover}
+        {isImporting && <ViewfinderProgress text={progressText} />}
       </View>
       {isUnavailable ? compactFooter : footer}
     </>
@@ -170,10 +181,10 @@ export function CameraView({
 const styles = StyleSheet.create({
   viewfinder: {
     flex: 1,
-    justifyContent: 'space-between',
     overflow: 'hidden',
     backgroundColor: VIEWFINDER_COLORS.background,
   },
+  overlay: { flex: 1, justifyContent: 'space-between' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

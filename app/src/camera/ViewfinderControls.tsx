@@ -1,4 +1,4 @@
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -86,6 +86,23 @@ export function ViewfinderHeader({
   );
 }
 
+/** Floats below the header. */
+export function ViewfinderProgress({ text }: { text: string }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.titlePill, styles.progress, { top }]}>
+      <ActivityIndicator color={VIEWFINDER_COLORS.foreground} />
+      <Text
+        variant="detailStrong"
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 export function ShutterButton({
   isDisabled,
   onPress,
@@ -133,6 +150,16 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: 18,
     backgroundColor: VIEWFINDER_COLORS.scrim,
+  },
+  progress: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: MIN_TARGET_SIZE + SPACING.lg,
+    backgroundColor: VIEWFINDER_COLORS.background,
   },
   title: { color: VIEWFINDER_COLORS.foreground, textAlign: 'center' },
   buttonSlot: { minWidth: MIN_TARGET_SIZE },

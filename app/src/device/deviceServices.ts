@@ -32,8 +32,8 @@ export interface Camera {
 }
 
 export interface Gallery {
-  /** Resolves to the URIs of temporary image files in any format; to [] on cancel. */
-  pickPhotos(options: { allowsMultiple: boolean }): Promise<string[]>;
+  /** Resolves to the URIs of temporary image files in any format, with null for a photo that failed to load; to [] on cancel. */
+  pickPhotos(options: { allowsMultiple: boolean }): Promise<(string | null)[]>;
 }
 
 export interface ImageResizer {

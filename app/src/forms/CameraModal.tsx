@@ -6,10 +6,11 @@ import {
 } from 'react-native-safe-area-context';
 
 import { CameraView } from '../camera/CameraView';
+import type { PhotoHandler } from '../camera/photoOrigin';
 
 interface CameraModalProps {
   title: string;
-  onPhoto(temporaryUri: string): Promise<unknown>;
+  onPhoto: PhotoHandler;
   onClose(): void;
 }
 

@@ -3,8 +3,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { PhotoOrigin } from '../camera/photoOrigin';
+import { useGalleryImport } from '../camera/useGalleryImport';
 import { Button, Icon, Touchable, ViewablePhoto } from '../components';
-import { useAlerts } from '../hooks/useAlerts';
 import { useUserServices } from '../services/contexts';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, VIEWFINDER_COLORS } from '../theme';
 import { CameraModal } from './CameraModal';
@@ -35,14 +36,17 @@ export function PhotoField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const viewRef = useScrollTarget(field.ref);
-  const { device, localMedia } = useUserServices();
-  const { showError } = useAlerts();
+  const { localMedia } = useUserServices();
+  const { progressText, importFromGallery } = useGalleryImport(importPhoto);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const caption = subject || label;
 
-  async function importPhoto(temporaryUri: string): Promise<void> {
+  async function importPhoto(
+    temporaryUri: string,
+    { source }: PhotoOrigin,
+  ): Promise<void> {
     field.onChange(
-      await localMedia.importPhoto(temporaryUri, { subject: caption }),
+      await localMedia.importPhoto(temporaryUri, { source, subject: caption }),
     );
     setIsCameraOpen(false);
   }
@@ -52,14 +56,9 @@ export function PhotoField<Values extends FieldValues, Output>({
     setIsCameraOpen(true);
   }
 
-  async function chooseFromGallery(): Promise<void> {
+  function openGallery(): void {
     Keyboard.dismiss();
-    const [temporaryUri] = await device.gallery.pickPhotos({
-      allowsMultiple: false,
-    });
-    if (temporaryUri) {
-      await importPhoto(temporaryUri);
-    }
+    void importFromGallery();
   }
 
   return (
@@ -90,7 +89,8 @@ export function PhotoField<Values extends FieldValues, Output>({
             icon="image-outline"
             label={t('photoField.gallery')}
             style={styles.button}
-            onPress={() => chooseFromGallery().catch(showError)}
+            isLoading={progressText !== null}
+            onPress={openGallery}
           />
         </View>
       </View>

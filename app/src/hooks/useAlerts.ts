@@ -14,7 +14,8 @@ export interface Confirmation {
 
 export interface AlertFunctions {
   confirmAction(confirmation: Confirmation): Promise<boolean>;
-  showError(error: unknown, title?: string): void;
+  /** texts replaces the general title and the error's own message. */
+  showError(error: unknown, texts?: { title: string; message?: string }): void;
 }
 
 export function useAlerts(): AlertFunctions {
@@ -44,12 +45,12 @@ export function useAlerts(): AlertFunctions {
         });
         return choice === 'confirm';
       },
-      showError(error, title = t('actionFailed')) {
+      showError(error, texts) {
         logger.error('An action failed', error);
         haptics.triggerFeedback('error');
         void alerts.showAlert({
-          title,
-          message: getErrorMessage(error),
+          title: texts?.title ?? t('actionFailed'),
+          message: texts?.message ?? getErrorMessage(error),
           buttons: [{ choice: 'ok', label: t('ok') }],
         });
       },

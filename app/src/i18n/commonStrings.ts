@@ -75,6 +75,8 @@ const en = {
     progress: 'Adding photo {{position}} of {{photoCount}}',
     notAdded_one: '{{count}} photo was not added',
     notAdded_other: '{{count}} photos were not added',
+    unreadable:
+      'A photo cannot be read if it is damaged or only in the cloud. Check that it opens in your gallery, then choose it again.',
   },
   camera: {
     takePhoto: 'Take photo',
@@ -167,6 +169,8 @@ const tr: typeof en = {
     progress: 'Ekleniyor: {{position}} / {{photoCount}}',
     notAdded_one: '{{count}} fotoğraf eklenemedi',
     notAdded_other: '{{count}} fotoğraf eklenemedi',
+    unreadable:
+      'Bozuk ya da yalnızca bulutta duran fotoğraflar okunamaz. Fotoğrafın galeride açıldığını kontrol edip yeniden seçin.',
   },
   camera: {
     takePhoto: 'Fotoğraf çek',

@@ -21,7 +21,11 @@ import {
 
 const RECENT_IMPORT_MS = 60 * 60_000;
 
+export type PhotoSource = 'camera' | 'gallery';
+
 export interface PhotoImportOptions {
+  /** Defaults to "camera". */
+  source?: PhotoSource;
   /** Names the upload on the screen of pending changes. */
   subject: string;
   /** Returns the drafts that are persisted atomically with the upload. */
@@ -40,18 +44,24 @@ export class LocalMedia {
     private readonly userId: string,
   ) {}
 
-  /** Keeps the full-size photo, queues its upload and resolves to its key. Compression follows in the background. */
+  /**
+   * Keeps the photo, queues its upload and resolves to its key. A camera photo has no other copy, so it is queued at
+   * once and compressed in the background. A gallery file may be undecodable, so it is compressed first.
+   */
   async importPhoto(
     temporaryUri: string,
-    { subject, createDrafts }: PhotoImportOptions,
+    { source, subject, createDrafts }: PhotoImportOptions,
   ): Promise<string> {
     const mediaKey = generateUuid();
-    await this.importFile(temporaryUri, mediaKey, 'raw', () =>
-      this.writeQueue.enqueueWrite(
+    await this.importFile(temporaryUri, mediaKey, 'raw', async () => {
+      if (source === 'gallery') {
+        await this.findPhoto(mediaKey);
+      }
+      await this.writeQueue.enqueueWrite(
         { operation: { type: 'uploadPhoto', mediaKey }, subject },
         { drafts: createDrafts?.(mediaKey) },
-      ),
-    );
+      );
+    });
     // The upload compresses again if this fails, and reports the error.
     this.findPhoto(mediaKey).catch(() => undefined);
     return mediaKey;

@@ -36,8 +36,8 @@ export interface OpenedFile {
 /** An in-memory phone. Its storage outlives the app, so starting the app on it again is a restart. */
 export class FakeDevice implements DeviceServices {
   language: Language = 'en';
-  /** What the gallery returns; [] is a cancellation. */
-  gallerySelection: Buffer[] = [];
+  /** What the gallery returns; null is a photo that is only in the cloud, and [] a cancellation. */
+  gallerySelection: (Buffer | null)[] = [];
   /** What the document picker returns; null is a cancellation. */
   documentSelection: { name: string; content: Buffer } | null = null;
   openDatePicker: DatePickerProps | null = null;
@@ -68,8 +68,8 @@ export class FakeDevice implements DeviceServices {
 
   readonly gallery: Gallery = {
     pickPhotos: async () =>
-      this.gallerySelection.map(content =>
-        this.fileStore.createTemporaryFile(content),
+      this.gallerySelection.map(
+        content => content && this.fileStore.createTemporaryFile(content),
       ),
   };
 

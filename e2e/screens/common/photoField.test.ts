@@ -6,7 +6,7 @@ import {
 } from '@kulis/dev/testing/media/mediaFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { pressButton, pressText } from '../support/actions';
+import { pressAlertButton, pressButton, pressText } from '../support/actions';
 import { saveForm } from '../support/forms';
 import { expectSavedLines, launchEditLines } from '../support/photoSale';
 
@@ -40,4 +40,14 @@ test('a denied camera falls back to the gallery and closes', async () => {
 
   expect(await screen.findByLabelText('Remove photo')).toBeOnTheScreen();
   expect(screen.queryByText('Camera access is off')).toBeNull();
+});
+
+test('an unreadable gallery photo does not become the value', async () => {
+  const { device } = await openLineForm();
+  device.gallerySelection = [Buffer.from('not a photo')];
+
+  await pressButton('Gallery');
+  await pressAlertButton(device, 'OK');
+
+  expect(screen.queryByLabelText('Remove photo')).toBeNull();
 });

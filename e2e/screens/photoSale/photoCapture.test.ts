@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 
 import { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
@@ -110,15 +110,33 @@ test('a photo that does not fit on the phone is reported', async () => {
   expect((await findAlert(device)).message).toMatch('storage is full');
 });
 
-test('a gallery file that is not a photo is reported', async () => {
+test('photos are ordered by the shutter, not by the end of their capture', async () => {
   const { device } = await launchPhotoSale(server);
-  device.gallerySelection = [Buffer.from('not a photo')];
+  const slowPhotoUri = await device.camera.capturePhoto();
+  let finishSlowCapture;
+  jest.spyOn(device.camera, 'capturePhoto').mockReturnValueOnce(
+    new Promise(resolve => {
+      finishSlowCapture = () => resolve(slowPhotoUri);
+    }),
+  );
+  await pressButton('Take photo');
+  await pressButton('Take photo');
+  await typeText('Item name', 'Second shot');
 
-  await pressButton('Choose from gallery');
+  await act(() => finishSlowCapture());
+  await pressButton('2 photos to name');
 
-  expect(
-    await screen.findByText(/^The photo could not be processed/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Photo 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Second shot');
+});
+
+test('with the permission denied, Done opens the line list', async () => {
+  await launchWithoutPermission();
+  await screen.findByText('Camera access is off');
+
+  await pressButton('Done');
+
+  expect(await screen.findByTestId('runningTotal')).toBeOnTheScreen();
 });
 
 test('a denied permission offers the system settings', async () => {

@@ -184,6 +184,22 @@ test('Undo turns the added line back into a photo to name', async () => {
   await expectSavedLines(server, sale.id, []);
 });
 
+test('Undo restores the typed name, quantity and price', async () => {
+  await launchPhotoSale(server);
+  await pressButton('Take photo');
+  await typeText('Quantity', '6');
+  await typeText('Unit price', '75,5');
+  await namePhoto('Wooden sword');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('Item name')).toHaveDisplayValue(
+    'Wooden sword',
+  );
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('6');
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('75.50');
+});
+
 test('the added line can be corrected without leaving the camera', async () => {
   const { sale } = await launchPhotoSale(server);
   await pressButton('Take photo');

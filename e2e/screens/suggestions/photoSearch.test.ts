@@ -34,8 +34,11 @@ async function launchPhotoSearch() {
   return device;
 }
 
+/** Returns the first line of each matching text. */
 function getTexts(pattern: RegExp) {
-  return screen.getAllByText(pattern).map(text => text.props.children);
+  return screen
+    .getAllByText(pattern)
+    .map(text => text.props.children.split('\n')[0]);
 }
 
 /** The photo is 60% red and 40% blue, which gives it a similarity of 0.83 to a red one. */

@@ -13,7 +13,10 @@ function pickPhotos(response, allowsMultiple = true) {
 
 test('picked photos resolve to their URIs in order', async () => {
   const uris = await pickPhotos({
-    assets: [{ uri: 'file:///b.jpg' }, { uri: 'file:///a.png' }],
+    assets: [
+      { uri: 'file:///b.jpg', fileSize: 10 },
+      { uri: 'file:///a.png', fileSize: 10 },
+    ],
   });
 
   expect(uris).toEqual(['file:///b.jpg', 'file:///a.png']);
@@ -43,8 +46,24 @@ test.each(['permission', 'others'])('errorCode %s rejects', async errorCode => {
   );
 });
 
-test('a photo without a URI rejects instead of being dropped', async () => {
-  await expect(
-    pickPhotos({ assets: [{ uri: 'file:///a.jpg' }, {}] }),
-  ).rejects.toThrow('no uri at index 1');
+test.each([
+  ['iOS wrote no file', { uri: 'file:///a.jpg', width: 0, height: 0 }],
+  [
+    'Android left an empty file',
+    { uri: 'file:///a.jpg', fileSize: 0, width: -1, height: -1 },
+  ],
+])('a photo for which %s resolves to null', async (_description, asset) => {
+  const uris = await pickPhotos({
+    assets: [asset, { uri: 'file:///b.jpg', fileSize: 10 }],
+  });
+
+  expect(uris).toEqual([null, 'file:///b.jpg']);
+});
+
+test('photos are requested in their current format', async () => {
+  await pickPhotos({ assets: [] });
+
+  expect(launchImageLibrary.mock.lastCall[0].assetRepresentationMode).toBe(
+    'current',
+  );
 });

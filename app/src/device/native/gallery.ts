@@ -14,17 +14,15 @@ export const gallery: Gallery = {
     } = await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: allowsMultiple ? NO_SELECTION_LIMIT : 1,
+      // Otherwise each HEIC is encoded as a full-size JPEG first. The resizer reads HEIC itself.
+      assetRepresentationMode: 'current',
     });
     if (errorCode) {
       throw new Error(
         `launchImageLibrary failed with errorCode ${errorCode}: ${errorMessage}`,
       );
     }
-    return assets.map(({ uri }, index) => {
-      if (!uri) {
-        throw new Error(`launchImageLibrary returned no uri at index ${index}`);
-      }
-      return uri;
-    });
+    // A photo that failed to load still has a uri: without a file on iOS, with an empty one on Android.
+    return assets.map(({ uri, fileSize }) => (uri && fileSize ? uri : null));
   },
 };

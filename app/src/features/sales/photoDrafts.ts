@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
+import type { Money } from '@kulis/domain';
 import type { Draft, DraftChanges } from '@kulis/app/src/storage/draftsSlice';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
@@ -12,6 +13,8 @@ export interface PhotoDraft {
   saleId: string;
   /** Orders the drafts of one sale by capture. */
   sequenceNumber: number;
+  /** After Undo, the price that came with a chosen name. Unlike a typed price, the next choice replaces it. */
+  filledUnitPrice?: Money;
 }
 
 export function getPhotoDraftKey(photoKey: string): string {

@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import type { SaleLineInput } from '@kulis/domain';
+import type { Money, SaleLineInput } from '@kulis/domain';
 import { IconButton, Separator } from '@kulis/app/src/components';
+import type { PhotoDraft } from '@kulis/app/src/features/sales/photoDrafts';
 import { ItemNameField } from '@kulis/app/src/features/suggestions/components/ItemNameField';
 import { SuggestionFallback } from '@kulis/app/src/features/suggestions/components/SuggestionFallback';
 import { useItemSuggestions } from '@kulis/app/src/features/suggestions/hooks/useItemSuggestions';
@@ -18,18 +19,18 @@ import { usePhotoForm } from '../hooks/usePhotoForm';
 import { AmountFields } from './AmountFields';
 
 interface PhotoFormProps {
-  photoKey: string;
+  photoDraft: PhotoDraft;
   nextPhotoKey: string | undefined;
   firmId: string | undefined;
   knownItems: KnownItem[];
   thumbnail: ReactNode;
-  onSubmit(input: SaleLineInput): Promise<boolean>;
+  onSubmit(input: SaleLineInput, filledUnitPrice?: Money): Promise<boolean>;
   onDiscard(): void;
 }
 
 /** The name, quantity and price of one photo. Only the list between the fields changes when suggestions arrive. */
 export function PhotoForm({
-  photoKey,
+  photoDraft,
   nextPhotoKey,
   firmId,
   knownItems,
@@ -37,6 +38,7 @@ export function PhotoForm({
   onSubmit,
   onDiscard,
 }: PhotoFormProps): ReactElement {
+  const { photoKey } = photoDraft;
   const { t } = useTranslation(['photoSale', 'saleLines']);
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
@@ -45,11 +47,16 @@ export function PhotoForm({
     nextPhotoKey,
     firmId,
   });
-  const { form, submitForm, chooseOption } = usePhotoForm(photoKey, input =>
-    onSubmit({
-      ...input,
-      suggestedNames: suggestions.map(suggestion => suggestion.itemName),
-    }),
+  const { form, submitForm, chooseOption } = usePhotoForm(
+    photoDraft,
+    (input, filledUnitPrice) =>
+      onSubmit(
+        {
+          ...input,
+          suggestedNames: suggestions.map(suggestion => suggestion.itemName),
+        },
+        filledUnitPrice,
+      ),
   );
   // A user who typed the previous photo's name goes on typing.
   const [wasKeyboardVisible] = useState(() => KeyboardController.isVisible());

@@ -7,7 +7,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CameraView, type PhotoSource } from '@kulis/app/src/camera/CameraView';
+import { CameraView } from '@kulis/app/src/camera/CameraView';
+import type { PhotoOrigin } from '@kulis/app/src/camera/photoOrigin';
 import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
 import { TapGuard, useHasJustChanged } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -66,10 +67,10 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
 
   function importPhoto(
     temporaryUri: string,
-    source: PhotoSource,
+    origin: PhotoOrigin,
   ): Promise<void> {
-    setPrefersReview(source === 'gallery');
-    return createDraft(temporaryUri, source);
+    setPrefersReview(origin.source === 'gallery');
+    return createDraft(temporaryUri, origin);
   }
 
   function toggleReview(): void {
@@ -87,7 +88,7 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
         {photoDraft ? (
           <PhotoForm
             key={photoDraft.photoKey}
-            photoKey={photoDraft.photoKey}
+            photoDraft={photoDraft}
             nextPhotoKey={nextDraft?.photoKey}
             firmId={sale.firmId ?? undefined}
             knownItems={knownItems}
@@ -98,7 +99,9 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
                 onPress={toggleReview}
               />
             }
-            onSubmit={input => addLine(photoDraft, input)}
+            onSubmit={(input, filledUnitPrice) =>
+              addLine({ ...photoDraft, filledUnitPrice }, input)
+            }
             onDiscard={() => {
               void discardDraft(photoDraft);
             }}
@@ -117,41 +120,39 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
       style={styles.fill}
     >
       <View style={[styles.fill, { minHeight: insets.top }]}>
-        <View aria-hidden={isCameraCovered} style={styles.fill}>
-          <CameraView
-            allowsMultiple
-            title={sale.lineCount > 0 ? runningTotal : t('title')}
-            isPaused={isCameraCovered && prefersReview}
-            accessory={
-              <ViewfinderTextButton
-                label={t('common:done')}
-                onPress={openLines}
+        <CameraView
+          allowsMultiple
+          title={sale.lineCount > 0 ? runningTotal : t('title')}
+          isPaused={isCameraCovered && prefersReview}
+          accessory={
+            <ViewfinderTextButton
+              label={t('common:done')}
+              onPress={openLines}
+            />
+          }
+          // As the footer, an empty panel gives way to the explanation of a denied permission.
+          footer={!photoDraft && panel}
+          compactFooter={
+            !photoDraft &&
+            addedItem && (
+              <View style={{ paddingBottom: insets.bottom }}>{statusRow}</View>
+            )
+          }
+          cover={
+            isCameraCovered && (
+              <PhotoReview
+                photoDrafts={photoDrafts}
+                selectedIndex={selectedIndex}
+                isKeyboardVisible={isKeyboardVisible}
+                onSelect={selectDraft}
+                onOpenCamera={() => setPrefersReview(false)}
+                onClose={closeScreen}
               />
-            }
-            // As the footer, an empty panel gives way to the explanation of a denied permission.
-            footer={!photoDraft && panel}
-            compactFooter={
-              !photoDraft &&
-              addedItem && (
-                <View style={{ paddingBottom: insets.bottom }}>
-                  {statusRow}
-                </View>
-              )
-            }
-            onPhoto={importPhoto}
-            onClose={closeScreen}
-          />
-        </View>
-        {isCameraCovered && (
-          <PhotoReview
-            photoDrafts={photoDrafts}
-            selectedIndex={selectedIndex}
-            isKeyboardVisible={isKeyboardVisible}
-            onSelect={selectDraft}
-            onOpenCamera={() => setPrefersReview(false)}
-            onClose={closeScreen}
-          />
-        )}
+            )
+          }
+          onPhoto={importPhoto}
+          onClose={closeScreen}
+        />
       </View>
       {photoDraft && panel}
     </KeyboardAvoidingView>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import type { SaleLineInput } from '@kulis/domain';
+import { getLineValues } from '@kulis/app/src/features/saleLines/lineForm';
 import { getAdditionRejection } from '@kulis/app/src/features/saleLines/lineRules';
 import {
   buildLineAddition,
@@ -15,9 +16,11 @@ import {
 import {
   buildPhotoDraftDeletions,
   buildPhotoDraftUpserts,
+  getPhotoFormDraftKey,
   type PhotoDraft,
 } from '@kulis/app/src/features/sales/photoDrafts';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
@@ -26,7 +29,7 @@ interface LineAddition {
   addedItem: LineItem | undefined;
   /** Replaces the draft with a line in one commit. Resolves to whether it did; a failure is shown in an alert. */
   addLine(photoDraft: PhotoDraft, input: SaleLineInput): Promise<boolean>;
-  /** Replaces addedItem with its draft in one commit. */
+  /** Replaces addedItem with its draft in one commit. The draft's form gets the line's values. */
   undoAddition(): Promise<void>;
 }
 
@@ -36,6 +39,7 @@ export function useLineAddition(
   onDraftRestored: (photoDraft: PhotoDraft) => void,
 ): LineAddition {
   const { writeQueue, device } = useUserServices();
+  const language = useLanguage();
   const { showError } = useAlerts();
   const [addition, setAddition] = useState<{
     saleLineId: string;
@@ -77,17 +81,17 @@ export function useLineAddition(
     }
     const { line } = addedItem;
     // The line form may have replaced the photo.
-    const photoDraft = {
-      ...addition.photoDraft,
-      photoKey: line.photoKey ?? addition.photoDraft.photoKey,
-    };
+    const photoKey = line.photoKey ?? addition.photoDraft.photoKey;
+    const photoDraft = { ...addition.photoDraft, photoKey };
     setAddition(null);
     try {
-      await enqueueLineDeletion(
-        writeQueue,
-        line,
-        buildPhotoDraftUpserts([photoDraft]),
-      );
+      await enqueueLineDeletion(writeQueue, line, {
+        ...buildPhotoDraftUpserts([photoDraft]),
+        [getPhotoFormDraftKey(photoKey)]: {
+          value: getLineValues({ ...line, photoKey }, language),
+          mediaKeys: [],
+        },
+      });
       onDraftRestored(photoDraft);
     } catch (error) {
       setAddition(addition);

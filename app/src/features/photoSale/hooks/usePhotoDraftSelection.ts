@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { PhotoSource } from '@kulis/app/src/camera/CameraView';
+import type { PhotoOrigin } from '@kulis/app/src/camera/photoOrigin';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import {
   buildPhotoDraftUpserts,
@@ -15,7 +15,7 @@ interface PhotoDraftSelection {
   selectedIndex: number;
   selectDraft(photoDraft: PhotoDraft): void;
   /** Persists a draft together with its upload. A photo from the camera is also selected. */
-  createDraft(temporaryUri: string, source: PhotoSource): Promise<void>;
+  createDraft(temporaryUri: string, origin: PhotoOrigin): Promise<void>;
 }
 
 export function usePhotoDraftSelection(sale: LocalSale): PhotoDraftSelection {
@@ -23,25 +23,21 @@ export function usePhotoDraftSelection(sale: LocalSale): PhotoDraftSelection {
   const photoDrafts = usePhotoDrafts(sale.id);
   const [selectedDraft, selectDraft] = useState<PhotoDraft>();
   // A ref, because captures overlap.
-  const lastSequenceNumber = useRef(photoDrafts.at(-1)?.sequenceNumber ?? 0);
+  const latestAddedAtMs = useRef(0);
 
   async function createDraft(
     temporaryUri: string,
-    source: PhotoSource,
+    { source, addedAtMs }: PhotoOrigin,
   ): Promise<void> {
-    const fields = {
-      saleId: sale.id,
-      sequenceNumber: ++lastSequenceNumber.current,
-    };
+    latestAddedAtMs.current = Math.max(latestAddedAtMs.current, addedAtMs);
+    const fields = { saleId: sale.id, sequenceNumber: addedAtMs };
     const photoKey = await localMedia.importPhoto(temporaryUri, {
+      source,
       subject: sale.projectName,
       createDrafts: newKey =>
         buildPhotoDraftUpserts([{ ...fields, photoKey: newKey }]),
     });
-    if (
-      source === 'camera' &&
-      fields.sequenceNumber === lastSequenceNumber.current
-    ) {
+    if (source === 'camera' && addedAtMs === latestAddedAtMs.current) {
       selectDraft({ ...fields, photoKey });
     }
   }

@@ -1,14 +1,17 @@
 import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { formatAmount, type SaleLineInput } from '@kulis/domain';
+import { formatAmount, type Money, type SaleLineInput } from '@kulis/domain';
 import {
   createLineFormSchema,
   EMPTY_LINE_VALUES,
   type LineFormValues,
 } from '@kulis/app/src/features/saleLines/lineForm';
 import type { LineFields } from '@kulis/app/src/features/sales/operations';
-import { getPhotoFormDraftKey } from '@kulis/app/src/features/sales/photoDrafts';
+import {
+  getPhotoFormDraftKey,
+  type PhotoDraft,
+} from '@kulis/app/src/features/sales/photoDrafts';
 import type { ItemOption } from '@kulis/app/src/features/suggestions/knownItems';
 import { useDraftForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
@@ -23,8 +26,8 @@ interface PhotoForm {
 
 /** onSubmit resolves to whether the line was added. */
 export function usePhotoForm(
-  photoKey: string,
-  onSubmit: (input: SaleLineInput) => Promise<boolean>,
+  { photoKey, filledUnitPrice }: PhotoDraft,
+  onSubmit: (input: SaleLineInput, filledUnitPrice?: Money) => Promise<boolean>,
 ): PhotoForm {
   const language = useLanguage();
   const { haptics } = useDevice();
@@ -36,33 +39,45 @@ export function usePhotoForm(
   // A ref, because a second tap can arrive before the next render.
   const hasSubmitted = useRef(false);
 
-  async function submitFields(fields: LineFields): Promise<void> {
+  const formatPrice = (unitPrice?: Money): string =>
+    unitPrice ? formatAmount(unitPrice, language) : '';
+
+  async function submitFields(
+    fields: LineFields,
+    optionPrice?: Money,
+  ): Promise<void> {
     if (hasSubmitted.current) {
       return;
     }
     hasSubmitted.current = true;
     setPersistenceEnabled(false);
-    if (!(await onSubmit(fields))) {
+    if (!(await onSubmit(fields, optionPrice))) {
       hasSubmitted.current = false;
       setPersistenceEnabled(true);
     }
   }
 
-  function submitForm(): void {
-    void form.handleSubmit(submitFields, () =>
-      haptics.triggerFeedback('error'),
+  function submitForm(optionPrice?: Money): void {
+    void form.handleSubmit(
+      fields => submitFields(fields, optionPrice),
+      () => haptics.triggerFeedback('error'),
     )();
   }
 
   function chooseOption({ itemName, lastPrice }: ItemOption): void {
     form.setValue('itemName', itemName, { shouldValidate: true });
-    if (lastPrice && form.getValues('unitPrice').trim() === '') {
-      form.setValue('unitPrice', formatAmount(lastPrice.unitPrice, language));
-      submitForm();
+    const isPriceTyped = !['', formatPrice(filledUnitPrice)].includes(
+      form.getValues('unitPrice').trim(),
+    );
+    if (!isPriceTyped) {
+      form.setValue('unitPrice', formatPrice(lastPrice?.unitPrice));
+    }
+    if (lastPrice && !isPriceTyped) {
+      submitForm(lastPrice.unitPrice);
     } else {
       form.setFocus('unitPrice');
     }
   }
 
-  return { form, submitForm, chooseOption };
+  return { form, submitForm: () => submitForm(), chooseOption };
 }

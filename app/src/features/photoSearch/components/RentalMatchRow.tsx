@@ -47,7 +47,7 @@ export function RentalMatchRow({
       {missingQty > 0 && (
         <Badge
           tone="red"
-          icon="help-circle-outline"
+          icon="close-circle-outline"
           label={
             missingQty === line.quantity
               ? t('missing')

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { CameraView } from '@kulis/app/src/camera/CameraView';
+import type { PhotoOrigin } from '@kulis/app/src/camera/photoOrigin';
 import { ViewfinderHeader } from '@kulis/app/src/camera/ViewfinderControls';
 import {
   Button,
@@ -31,9 +32,15 @@ export function PhotoSearchScreen({
   const paddingBottom = useBottomInset() + SPACING.lg;
   const [photoKey, setPhotoKey] = useState<string | null>(null);
 
-  async function importPhoto(temporaryUri: string): Promise<void> {
+  async function importPhoto(
+    temporaryUri: string,
+    { source }: PhotoOrigin,
+  ): Promise<void> {
     setPhotoKey(
-      await localMedia.importPhoto(temporaryUri, { subject: t('title') }),
+      await localMedia.importPhoto(temporaryUri, {
+        source,
+        subject: t('title'),
+      }),
     );
   }
 

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CameraView } from '@kulis/app/src/camera/CameraView';
+import type { PhotoOrigin } from '@kulis/app/src/camera/photoOrigin';
 import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
 import {
   DismissButton,
@@ -63,11 +64,16 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
   );
   const hasPhotoJustChanged = useHasJustChanged(photos.at(0)?.photoKey);
 
-  function importPhoto(temporaryUri: string): Promise<string> {
+  function importPhoto(
+    temporaryUri: string,
+    { source, addedAtMs }: PhotoOrigin,
+  ): Promise<string> {
     setLastLinkedLineId(undefined);
     return localMedia.importPhoto(temporaryUri, {
+      source,
       subject: sale.projectName,
-      createDrafts: photoKey => buildUnlinkedPhoto(sale.id, photoKey),
+      createDrafts: photoKey =>
+        buildUnlinkedPhoto(sale.id, photoKey, addedAtMs),
     });
   }
 
