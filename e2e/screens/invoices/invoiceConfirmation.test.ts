@@ -13,25 +13,15 @@ import {
   pressAlertButton,
   pressButton,
   pressButtonWithoutWaiting,
-  pressText,
 } from '../support/actions';
 import { launchSignedIn } from '../support/app';
-import { fillInvoiceForm, selectSegment } from '../support/invoices';
+import { launchFilledInvoiceForm, selectSegment } from '../support/invoices';
 import { chooseMenuAction } from '../support/menus';
 
 const server = setUpTestServer();
 
-async function openFilledForm() {
-  const sale = await createTestSale(server, { status: 'Returned' });
-  const device = await launchSignedIn(server, 'manager');
-  await openTab('Invoices');
-  await pressText('Winter Tale');
-  await fillInvoiceForm(device, 'KLS-15');
-  return { sale, device };
-}
-
 test('a new invoice asks first and names its sale', async () => {
-  const { device } = await openFilledForm();
+  const { device } = await launchFilledInvoiceForm(server);
 
   await pressButtonWithoutWaiting('Save');
 
@@ -43,7 +33,7 @@ test('a new invoice asks first and names its sale', async () => {
 });
 
 test('declining keeps the form and leaves the sale without an invoice', async () => {
-  const { sale, device } = await openFilledForm();
+  const { sale, device } = await launchFilledInvoiceForm(server);
   await pressButtonWithoutWaiting('Save');
 
   await pressAlertButton(device, 'Cancel');
@@ -54,7 +44,7 @@ test('declining keeps the form and leaves the sale without an invoice', async ()
 });
 
 test('a date far in the future is questioned in the same confirmation', async () => {
-  const { device } = await openFilledForm();
+  const { device } = await launchFilledInvoiceForm(server);
   await pickDate(device, 'Invoice date', '2072-03-01');
 
   await pressButtonWithoutWaiting('Save');

@@ -4,28 +4,20 @@ import {
   createPdfBytes,
   createPhotoBytes,
 } from '@kulis/dev/testing/media/mediaFactories';
-import {
-  createTestSale,
-  fetchSale,
-} from '@kulis/dev/testing/sales/saleFactories';
+import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { openTab, pressText } from '../support/actions';
-import { launchSignedIn, restartApp } from '../support/app';
-import { fillInvoiceForm, pickPdf, saveInvoice } from '../support/invoices';
+import { restartApp } from '../support/app';
+import {
+  launchFilledInvoiceForm,
+  pickPdf,
+  saveInvoice,
+} from '../support/invoices';
 
 const TEN_MEGABYTES = 10_485_760;
 
 const server = setUpTestServer();
-
-async function openFilledForm() {
-  const sale = await createTestSale(server, { status: 'Returned' });
-  const device = await launchSignedIn(server, 'manager');
-  await openTab('Invoices');
-  await pressText('Winter Tale');
-  await fillInvoiceForm(device, 'KLS-15');
-  return { sale, device };
-}
 
 test.each([
   ['a photo renamed .pdf', () => createPhotoBytes(), 'The file is not a PDF.'],
@@ -38,7 +30,7 @@ test.each([
 ])(
   '%s is rejected with its cause and keeps the form',
   async (_, createContent, expectedCause) => {
-    const { device } = await openFilledForm();
+    const { device } = await launchFilledInvoiceForm(server);
 
     await pickPdf(device, 'scan.pdf', await createContent());
 
@@ -56,7 +48,7 @@ test.each([
   ['Şubat Faturası.PDF', 100],
   ['limit.pdf', TEN_MEGABYTES],
 ])('%s of %d bytes is stored with the invoice', async (fileName, byteCount) => {
-  const { sale, device } = await openFilledForm();
+  const { sale, device } = await launchFilledInvoiceForm(server);
   await pickPdf(device, fileName, createPdfBytes(byteCount));
   await screen.findByText(fileName);
 
@@ -70,7 +62,7 @@ test.each([
 });
 
 test('the attached PDF survives a restart', async () => {
-  const { device } = await openFilledForm();
+  const { device } = await launchFilledInvoiceForm(server);
 
   await restartApp(server, device);
   await openTab('Invoices');

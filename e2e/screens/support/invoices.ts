@@ -2,14 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 import { createPdfBytes } from '@kulis/dev/testing/media/mediaFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
+  openTab,
   pressAlertButton,
   pressButton,
   pressButtonWithoutWaiting,
+  pressText,
   typeText,
   waitUntilTextDisappears,
 } from './actions';
+import { launchSignedIn } from './app';
 
 export async function selectSegment(name: 'Awaiting' | 'Invoiced') {
   await fireEvent.press(await screen.findByRole('tab', { name }));
@@ -35,4 +40,14 @@ export async function saveInvoice(device: FakeDevice) {
   await pressButtonWithoutWaiting('Save');
   await pressAlertButton(device, 'Save invoice');
   await waitUntilTextDisappears('Invoice number');
+}
+
+/** Opens the invoice form of a Returned sale as a manager, and fills it in with KLS-15. */
+export async function launchFilledInvoiceForm(server: TestServer) {
+  const sale = await createTestSale(server, { status: 'Returned' });
+  const device = await launchSignedIn(server, 'manager');
+  await openTab('Invoices');
+  await pressText('Winter Tale');
+  await fillInvoiceForm(device, 'KLS-15');
+  return { sale, device };
 }
