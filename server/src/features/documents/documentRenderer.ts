@@ -18,6 +18,11 @@ export function createDocumentRenderer(logger: Logger): DocumentRenderer {
     minThreads: 0,
     maxThreads: EXPORT_CONCURRENCY,
     idleTimeout: Infinity,
+    // V8 sizes a heap by the machine's memory, and would let the threads keep another 400 MB of garbage.
+    resourceLimits: {
+      maxYoungGenerationSizeMb: 24,
+      maxOldGenerationSizeMb: 1024,
+    },
   });
   // A crash between tasks is emitted as "error", which would end the process without a listener.
   workerPool.on('error', (error: Error) =>

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parentPort } from 'node:worker_threads';
 
-import sharp from 'sharp';
-
 import { isCompleteJpeg } from '../../media/integrity';
+import { openPhoto } from '../../media/photoDecoder';
 
 /** About 300 dpi at the printed size. A thumbnail would blur the logo's lettering. */
 const LOGO_SIZE_PIXELS = { width: 640, height: 200 };
@@ -37,10 +36,7 @@ export function readThumbnail(thumbnailPath: string): Buffer | null {
 
 /** sharp gets a Buffer, because it memory-maps a path and a truncation would then end the process with SIGBUS. */
 function convertLogo(logoPath: string): Promise<Buffer> {
-  return sharp(readFileSync(logoPath), {
-    autoOrient: true,
-    failOn: 'truncated',
-  })
+  return openPhoto(readFileSync(logoPath))
     .resize({ ...LOGO_SIZE_PIXELS, fit: 'inside' })
     .flatten({ background: 'white' })
     .jpeg({ quality: 95, chromaSubsampling: '4:4:4' })

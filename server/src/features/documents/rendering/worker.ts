@@ -1,3 +1,5 @@
+import { move } from 'piscina';
+
 import type { RenderTask } from './documentData';
 import { renderHandoverNotePdf } from './pdf/handoverNotePdf';
 import { renderQuotePdf } from './pdf/quotePdf';
@@ -5,7 +7,14 @@ import { renderReturnReportPdf } from './pdf/returnReportPdf';
 import { renderQuoteXlsx } from './xlsx/quoteXlsx';
 import { renderWorkbookXlsx } from './xlsx/workbookXlsx';
 
-export default function renderDocument(task: RenderTask): Promise<Uint8Array> {
+/** Transfers the file: copying 25 MB would block the main thread. */
+export default async function runRenderTask(
+  task: RenderTask,
+): Promise<unknown> {
+  return move(await renderDocument(task));
+}
+
+function renderDocument(task: RenderTask): Promise<Uint8Array> {
   switch (task.type) {
     case 'quote':
       return task.format === 'pdf'
