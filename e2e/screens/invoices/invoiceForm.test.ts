@@ -97,6 +97,19 @@ test('an amount that includes VAT is named as such', async () => {
   expect(screen.getByText(/approved amount plus VAT/)).toBeOnTheScreen();
 });
 
+test('VAT is recognised at the rate of the approval after the rate changed', async () => {
+  await server.managerClient.patch('/company-profile').send({ vatRate: '18' });
+  await createTestSale(server, { status: 'Approved', approvedAmount: '1000' });
+  await server.managerClient.patch('/company-profile').send({ vatRate: '20' });
+  await launchSignedIn(server, 'manager');
+  await openTab('Invoices');
+  await pressText('Winter Tale');
+
+  await typeText('Amount (excl. VAT)', '1180');
+
+  expect(screen.getByText(/approved amount plus VAT/)).toBeOnTheScreen();
+});
+
 test('the number and the PDF are required', async () => {
   await openAwaitingList();
   await pressText('Night Train');

@@ -9,7 +9,6 @@ import {
   parseTypedAmount,
 } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
-import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import { useApprovalDifference } from '../hooks/useApprovalDifference';
@@ -18,16 +17,17 @@ import type { InvoiceFormValues } from '../invoiceForm';
 interface AmountNoticeProps {
   form: UseFormReturn<InvoiceFormValues>;
   approvedAmount: Money;
+  vatRate: string | null;
 }
 
 /** Flags a typed amount that differs from approvedAmount. It does not block saving. */
 export function AmountNotice({
   form,
   approvedAmount,
+  vatRate,
 }: AmountNoticeProps): ReactElement | null {
   const { t } = useTranslation('invoices');
   const language = useLanguage();
-  const vatRate = useReferenceData().referenceData?.vatRate;
   const typedText = useWatch({ control: form.control, name: 'amount' });
   const parseResult = parseTypedAmount(typedText, language);
   const amount = parseResult.isValid ? parseResult.amount : null;

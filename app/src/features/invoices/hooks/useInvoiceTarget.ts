@@ -2,7 +2,10 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { QueryStatus } from '@kulis/app/src/api/queryHooks';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
-import { EMPTY_SALE_PARTS } from '@kulis/app/src/features/sales/localSale';
+import {
+  EMPTY_SALE_PARTS,
+  type LocalSale,
+} from '@kulis/app/src/features/sales/localSale';
 import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
 import { getSaleDetailKey } from '@kulis/app/src/features/sales/queries';
 import { getAllCachedSales } from '@kulis/app/src/features/sales/saleListItems';
@@ -19,6 +22,8 @@ import { useInvoices } from './useInvoiceLists';
 /** Reads the lists too, because the detail of a listed sale can be outdated or not cached at all. */
 export function useInvoiceTarget(saleId: string): {
   target: InvoiceTarget | null;
+  /** Null while only the sale's invoice is cached. */
+  sale: LocalSale | null;
   query: QueryStatus;
 } {
   const { api, queryClient } = useUserServices();
@@ -45,13 +50,18 @@ export function useInvoiceTarget(saleId: string): {
     getUpdateTime(queryClient, createInvoiceListQuery(api).queryKey);
 
   if (listedInvoice && !(sale?.invoice && isDetailNewer)) {
-    return { target: { ...listedInvoice, invoice: listedInvoice }, query };
+    return {
+      target: { ...listedInvoice, invoice: listedInvoice },
+      sale,
+      query,
+    };
   }
   if (!sale || (sale.status === 'Invoiced' && !sale.invoice)) {
-    return { target: null, query };
+    return { target: null, sale, query };
   }
   return {
     target: { ...getInvoiceSaleFields(sale), saleId, invoice: sale.invoice },
+    sale,
     query,
   };
 }

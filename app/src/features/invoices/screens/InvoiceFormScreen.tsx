@@ -8,7 +8,9 @@ import {
   ScreenLayout,
 } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import { useVatRate } from '@kulis/app/src/features/directory/hooks/useVatRate';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { formatSaleCaption } from '@kulis/app/src/features/sales/saleCaption';
 import {
   DateField,
@@ -44,7 +46,7 @@ export function InvoiceFormScreen({
   route,
 }: ScreenProps<'InvoiceForm'>): ReactElement {
   const { t } = useTranslation('invoices');
-  const { target, query } = useInvoiceTarget(route.params.saleId);
+  const { target, sale, query } = useInvoiceTarget(route.params.saleId);
   const initialTarget = useFirstLoadedValue(target);
   if (!initialTarget) {
     return (
@@ -57,10 +59,15 @@ export function InvoiceFormScreen({
   // A form that opened for a new invoice does not turn into the correction of one that appears meanwhile.
   const invoice =
     initialTarget.invoice && (latestTarget.invoice ?? initialTarget.invoice);
-  return <InvoiceForm target={{ ...latestTarget, invoice }} />;
+  return <InvoiceForm target={{ ...latestTarget, invoice }} sale={sale} />;
 }
 
-function InvoiceForm({ target }: { target: InvoiceTarget }): ReactElement {
+interface InvoiceFormProps {
+  target: InvoiceTarget;
+  sale: LocalSale | null;
+}
+
+function InvoiceForm({ target, sale }: InvoiceFormProps): ReactElement {
   const { approvedAmount } = target;
   const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();
@@ -68,7 +75,8 @@ function InvoiceForm({ target }: { target: InvoiceTarget }): ReactElement {
   const language = useLanguage();
   const today = useToday();
   const { formatMoney } = useFormatters();
-  const addVatLabel = useVatLabel();
+  const vatRate = useVatRate(sale);
+  const addVatLabel = useVatLabel(sale);
   const { progress, openPdf } = useInvoicePdf();
   const failedWrite = useFailedWrite(target.invoice?.id ?? target.saleId, [
     'createInvoice',
@@ -145,7 +153,11 @@ function InvoiceForm({ target }: { target: InvoiceTarget }): ReactElement {
             label={addVatLabel(t('form.amount'))}
           />
         </ListSection>
-        <AmountNotice form={form} approvedAmount={approvedAmount} />
+        <AmountNotice
+          form={form}
+          approvedAmount={approvedAmount}
+          vatRate={vatRate}
+        />
         <PdfField
           control={control}
           onOpen={() => openPdf('view', form.getValues())}
