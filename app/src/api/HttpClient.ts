@@ -30,6 +30,8 @@ export interface ApiRequest {
   body?: object;
   idempotencyKey?: string;
   accessToken?: string;
+  /** Overrides the timeoutMs of HttpClientOptions. */
+  timeoutMs?: number;
 }
 
 export interface FileRequest extends Omit<ApiRequest, 'method' | 'body'> {
@@ -129,7 +131,10 @@ export class HttpClient {
     transport: Transport,
   ): Promise<TransferResponse> {
     const description = `${request.method} ${request.path}`;
-    const response = await this.runWithTimeout(transport).catch(cause => {
+    const response = await this.runWithTimeout(
+      transport,
+      request.timeoutMs,
+    ).catch(cause => {
       if (cause instanceof LocalError) {
         throw cause;
       }
@@ -170,10 +175,11 @@ export class HttpClient {
 
   private async runWithTimeout(
     transport: Transport,
+    timeoutMs = this.options.timeoutMs,
   ): Promise<TransferResponse> {
     const controller = new AbortController();
     const startTimer = (): ReturnType<typeof setTimeout> =>
-      setTimeout(() => controller.abort(), this.options.timeoutMs);
+      setTimeout(() => controller.abort(), timeoutMs);
     let timer = startTimer();
     try {
       return await transport(controller.signal, () => {

@@ -65,7 +65,7 @@ const en: Record<ErrorStringKey, string> = {
   unsent_changes:
     'Some changes to this sale have not reached the server. Settle them first.',
   incomplete_workbook:
-    'The workbook would lack changes that have not reached the server. Settle them in Pending changes first.',
+    'The document would lack changes that have not reached the server. Settle them in Pending changes first.',
   no_connection: 'This needs a connection. Try again when you are online.',
   unexpected: 'Something went wrong. Try again.',
   record_changed: 'Someone else changed this in the meantime.',
@@ -131,7 +131,7 @@ const tr: typeof en = {
   unsent_changes:
     'Bu satıştaki bazı değişiklikler sunucuya ulaşmadı. Önce onları çözün.',
   incomplete_workbook:
-    'Sunucuya ulaşmayan değişiklikler raporda eksik kalır. Önce Bekleyen değişiklikler ekranından bunları çözün.',
+    'Sunucuya ulaşmayan değişiklikler belgede eksik kalır. Önce Bekleyen değişiklikler ekranından bunları çözün.',
   no_connection:
     'Bunun için bağlantı gerekiyor. İnternete bağlanınca tekrar deneyin.',
   unexpected: 'Bir sorun oluştu. Tekrar deneyin.',

@@ -138,7 +138,7 @@ test('the workbook is rejected while an expense has failed', async () => {
   await pressText('Share monthly workbook');
 
   expect((await findAlert(device)).message).toMatch(
-    /^The workbook would lack changes/,
+    /^The document would lack changes/,
   );
   expect(device.sharedFiles).toEqual([]);
 });

@@ -9,6 +9,13 @@ const en = {
     en: 'English',
     tr: 'Turkish',
   },
+  downloadFailed: {
+    title: 'The quote is ready, but was not downloaded',
+    message:
+      '{{reason}}\n\nThe quote is kept in this sale’s “Earlier quote files”.',
+    retry: 'Download again',
+    later: 'Later',
+  },
   noFiles: 'No quote exported yet',
   noFilesHint:
     'Every quote that you export is kept here, so you can share it again.',
@@ -24,6 +31,13 @@ const tr: typeof en = {
   language: {
     en: 'İngilizce',
     tr: 'Türkçe',
+  },
+  downloadFailed: {
+    title: 'Teklif hazır, ancak indirilemedi',
+    message:
+      '{{reason}}\n\nTeklif, bu satışın “Önceki teklif dosyaları” bölümünde saklanıyor.',
+    retry: 'Yeniden indir',
+    later: 'Daha sonra',
   },
   noFiles: 'Henüz teklif paylaşılmadı',
   noFilesHint:

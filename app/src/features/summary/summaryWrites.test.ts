@@ -14,11 +14,11 @@ test.each([
   expect(canChangeSummary(operation, '2027-02')).toBe(expected);
 });
 
-test('an invoice can change the workbook', () => {
-  expect(
-    canChangeWorkbook(
-      { type: 'createInvoice', invoiceId: 'invoice' },
-      '2027-02',
-    ),
-  ).toBe(true);
+test.each([
+  'createInvoice',
+  'updateCompanyProfile',
+  'updateFirm',
+  'updateWarehouse',
+])('%s can change the workbook', type => {
+  expect(canChangeWorkbook({ type }, '2027-02')).toBe(true);
 });

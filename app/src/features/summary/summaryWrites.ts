@@ -1,6 +1,17 @@
 import { getMonth, type IsoMonth, SUMMARY_FIELDS } from '@kulis/domain';
 import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 
+/** The workbook also prints invoices, the company profile, and the details of firms and warehouses. */
+const WORKBOOK_OPERATION_TYPES: Operation['type'][] = [
+  'createInvoice',
+  'updateInvoice',
+  'updateCompanyProfile',
+  'updateFirm',
+  'createWarehouse',
+  'updateWarehouse',
+  'deleteWarehouse',
+];
+
 /** Only a new expense is known to belong to one month. Any other match can change every month. */
 export function canChangeSummary(
   operation: Operation,
@@ -23,14 +34,12 @@ export function canChangeSummary(
   }
 }
 
-/** The workbook lists invoices as well. */
 export function canChangeWorkbook(
   operation: Operation,
   month: IsoMonth,
 ): boolean {
   return (
-    operation.type === 'createInvoice' ||
-    operation.type === 'updateInvoice' ||
+    WORKBOOK_OPERATION_TYPES.includes(operation.type) ||
     canChangeSummary(operation, month)
   );
 }

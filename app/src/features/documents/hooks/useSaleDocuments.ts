@@ -1,11 +1,9 @@
-import { v4 as generateUuid } from 'uuid';
-
-import type { DocumentFormat, ExportedFile } from '@kulis/domain';
+import type { DocumentFormat } from '@kulis/domain';
 import { invalidateSale } from '@kulis/app/src/features/sales/saleCache';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useUserServices } from '@kulis/app/src/services/contexts';
-import { waitUntilSent } from '@kulis/app/src/sync/writeOutcome';
 
+import { exportSaleDocument, type SaleDocumentRoute } from '../exportRequests';
 import {
   type DocumentOpener,
   type DocumentSource,
@@ -18,24 +16,28 @@ export interface SaleDocuments extends DocumentOpener {
   shareReturnReport(): Promise<void>;
 }
 
-/** Exports a sale's documents after sending its pending writes. Pass progress to DocumentProgressOverlay. */
+/** Exports a sale's documents after sending the pending writes that they print. Pass progress to DocumentProgressOverlay. */
 export function useSaleDocuments(saleId: string): SaleDocuments {
   const services = useUserServices();
   const language = useLanguage();
   const { progress, openDocument } = useDocumentOpener();
 
   async function exportDocument(
-    route: 'quote' | 'handover-note' | 'return-report',
+    route: SaleDocumentRoute,
     format?: DocumentFormat,
   ): Promise<DocumentSource> {
-    await waitUntilSent(services, saleId);
-    const { key, fileName } = await services.api.sendJson<ExportedFile>({
-      method: 'POST',
-      path: `/sales/${saleId}/${route}`,
-      query: { format, language },
-      idempotencyKey: generateUuid(),
-    });
-    return { mediaKey: key, fileName, format: format ?? 'pdf' };
+    const { key, fileName } = await exportSaleDocument(
+      services,
+      saleId,
+      route,
+      { format, language },
+    );
+    return {
+      mediaKey: key,
+      fileName,
+      format: format ?? 'pdf',
+      isNewQuote: route === 'quote',
+    };
   }
 
   /** A failure refetches too: after a lost response the status has changed all the same. */
