@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 
@@ -19,8 +13,10 @@ export async function pressButton(name: string | RegExp) {
 
 /** For a button whose handler waits for an alert; pressButton would wait for that handler. */
 export async function pressButtonWithoutWaiting(name: string) {
-  await userEvent.press(
+  // Pressable's onClick calls onPress and drops its promise.
+  await fireEvent(
     await screen.findByRole('button', { name, disabled: false }),
+    'click',
   );
 }
 
