@@ -18,6 +18,7 @@ test.each([
     ['\u0662', '\u0661', ' ', COMPANY],
   ],
   ['parentheses', `${COMPANY} (${LIGHT})`, ['(', LIGHT, ')', ' ', COMPANY]],
+  ['a stray direction override', '\u202eAB', ['\u202e', 'A', 'B']],
   ['a non-joiner', PERSIAN_WORD, [PERSIAN_WORD]],
 ])(
   'a line with %s is ordered from left to right',

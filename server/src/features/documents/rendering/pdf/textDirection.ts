@@ -17,7 +17,7 @@ const RIGHT_TO_LEFT_PHRASE = new RegExp(
 
 const bidi = createBidi();
 
-/** The first letter decides, as in the app's text fields. */
+/** The script of the first letter decides. */
 export function getTextDirection(paragraph: string): TextDirection {
   const isRightToLeft =
     hasRightToLeftLetters(paragraph) &&
@@ -37,6 +37,9 @@ export function listVisualClusters(
   line: string,
   direction: TextDirection,
 ): string[] {
+  if (direction === 'ltr' && !hasRightToLeftLetters(line)) {
+    return splitGraphemes(line);
+  }
   const clusters = line
     .split(RIGHT_TO_LEFT_PHRASE)
     .flatMap(part =>
