@@ -23,7 +23,7 @@ export type LocalErrorCode =
   | 'file_too_large'
   | 'not_a_pdf'
   | 'request_too_large'
-  | 'incomplete_workbook'
+  | 'incomplete_document'
   | 'unsent_changes';
 
 /** A failure on the phone that has its own message for the user. */

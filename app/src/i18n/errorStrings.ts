@@ -64,7 +64,7 @@ const en: Record<ErrorStringKey, string> = {
   file_missing: 'The file is no longer on this phone.',
   unsent_changes:
     'Some changes to this sale have not reached the server. Settle them first.',
-  incomplete_workbook:
+  incomplete_document:
     'The document would lack changes that have not reached the server. Settle them in Pending changes first.',
   no_connection: 'This needs a connection. Try again when you are online.',
   unexpected: 'Something went wrong. Try again.',
@@ -130,7 +130,7 @@ const tr: typeof en = {
   file_missing: 'Dosya artık bu telefonda yok.',
   unsent_changes:
     'Bu satıştaki bazı değişiklikler sunucuya ulaşmadı. Önce onları çözün.',
-  incomplete_workbook:
+  incomplete_document:
     'Sunucuya ulaşmayan değişiklikler belgede eksik kalır. Önce Bekleyen değişiklikler ekranından bunları çözün.',
   no_connection:
     'Bunun için bağlantı gerekiyor. İnternete bağlanınca tekrar deneyin.',

@@ -28,7 +28,7 @@ export async function sendPrintedWrites(
   } catch (error) {
     // The user's text for unsent_changes is about a single sale.
     throw error instanceof LocalError
-      ? new LocalError('incomplete_workbook', error.message, { cause: error })
+      ? new LocalError('incomplete_document', error.message, { cause: error })
       : error;
   }
 }
