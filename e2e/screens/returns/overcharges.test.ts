@@ -11,10 +11,12 @@ import {
   findAlert,
   pressAlertButton,
   pressButton,
+  pressButtonWithoutWaiting,
   pressText,
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
+import { fillInvoiceForm } from '../support/invoices';
 import { chooseMenuAction } from '../support/menus';
 import {
   createRental,
@@ -119,18 +121,15 @@ test('an export warns about a correction made after the charge was opened', asyn
   expect(device.sharedFiles).toEqual([]);
 });
 
-test.each([['QuoteSent', 'Record approval']])(
-  'the overcharge of a %s charge shows in the form of %s',
-  async (status, action) => {
-    await createOvercharge(status);
-    await launchSignedIn(server, 'manager');
+test('the approval form shows the overcharge', async () => {
+  await createOvercharge('QuoteSent');
+  await launchSignedIn(server, 'manager');
 
-    await openSaleAction('Losses', action);
+  await openSaleAction('Losses', 'Record approval');
 
-    await screen.findByRole('button', { name: 'Save' });
-    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
-  },
-);
+  await screen.findByRole('button', { name: 'Save' });
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});
 
 test('removing an overcharge in the approval form asks for a new quote', async () => {
   await createOvercharge('QuoteSent');
@@ -143,6 +142,17 @@ test('removing an overcharge in the approval form asks for a new quote', async (
   expect(
     await screen.findByText(/The quote must be sent again/),
   ).toBeOnTheScreen();
+});
+
+test('saving an invoice warns about the overcharge', async () => {
+  await createOvercharge('Approved');
+  const device = await launchSignedIn(server, 'manager');
+  await openSaleAction('Losses', 'Mark invoiced');
+  await fillInvoiceForm(device, 'KLS-1');
+
+  await pressButtonWithoutWaiting('Save');
+
+  expect((await findAlert(device)).message).toMatch(WARNING);
 });
 
 test('an approved charge names the corrections that are left', async () => {

@@ -33,6 +33,7 @@ const en = {
     pdfRejected: '“{{fileName}}” was not attached. {{reason}}',
   },
   confirmation: {
+    invoiceAnyway: 'Invoice anyway',
     creationTitle: 'Invoice this sale?',
     creation:
       'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but not removed or moved to another sale.',
@@ -82,6 +83,7 @@ const tr: typeof en = {
     pdfRejected: '“{{fileName}}” eklenmedi. {{reason}}',
   },
   confirmation: {
+    invoiceAnyway: 'Yine de faturala',
     creationTitle: 'Fatura bu satışa kaydedilsin mi?',
     creation:
       '{{amount}} tutarındaki {{invoiceNo}} numaralı fatura sonradan düzeltilebilir, ancak silinemez ve başka bir satışa taşınamaz.',

@@ -22,7 +22,7 @@ import { useOverchargeActions } from './useOverchargeActions';
 
 /** Returns a function that warns when `sale` is a charge that bills too much, and resolves to whether to go on. */
 export function useOverchargeWarning(
-  sale: LocalSale,
+  sale: LocalSale | null,
 ): (continueLabel: string) => Promise<boolean> {
   const { t } = useTranslation(['returns', 'common']);
   const { api, queryClient, writeQueue, device } = useUserServices();
@@ -41,16 +41,19 @@ export function useOverchargeWarning(
     const writes = writeQueue.getWrites();
     const rental = readLocalSale(rentalId, writes, queryClient, user);
     return rental
-      ? selectOvercharges(
-          readRentalCharges(rental, writes, queryClient, user).overcharges,
-          sale.id,
-        )
+      ? readRentalCharges(rental, writes, queryClient, user).overcharges
       : [];
   }
 
   return async continueLabel => {
-    const rentalId = getChargedRentalId(sale);
-    const overcharges = rentalId ? await fetchOvercharges(rentalId) : [];
+    const rentalId = sale && getChargedRentalId(sale);
+    if (!rentalId) {
+      return true;
+    }
+    const overcharges = selectOvercharges(
+      await fetchOvercharges(rentalId),
+      sale.id,
+    );
     if (overcharges.length === 0) {
       return true;
     }
