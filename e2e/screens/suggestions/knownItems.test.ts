@@ -9,16 +9,22 @@ import {
   createSuggestionService,
 } from '@kulis/dev/testing/suggestions/suggestionFactories';
 
-import { pressButton, pressText, typeText } from '../support/actions';
+import {
+  pressAlertButton,
+  pressButton,
+  pressText,
+  typeText,
+} from '../support/actions';
 import { restartApp, setAirplaneMode } from '../support/app';
 import {
   addLine,
   expectSavedLines,
   launchEditLines,
   launchPhotoSale,
+  saveLineForm,
   takePhoto,
 } from '../support/photoSale';
-import { openSaleAction } from '../support/sales';
+import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
 import { suspendTimers } from '../support/timers';
 
 const server = setUpTestServer({ createSuggestionService });
@@ -128,6 +134,77 @@ test('the line form fills in this firm’s price rather than a newer one', async
   await pressText('Last price: Işık Film, 1 Feb 2027');
 
   expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('150.50');
+});
+
+test('after Undo, another name replaces the price that the first one brought', async () => {
+  await createEarlierRental();
+  await createEarlierRental({
+    lines: [{ itemName: 'Oil lamp', quantity: 1, unitPrice: '40.00' }],
+  });
+  const { sale, device } = await launchPhotoSale(server);
+  await takePhoto(device, 'red');
+  await pressText('Velvet cape');
+  await pressButton('Undo');
+
+  await typeText('Item name', 'oil');
+  await pressButton(/Oil lamp/);
+
+  await expectSavedLines(server, sale.id, [
+    { itemName: 'Oil lamp', unitPrice: '40.00' },
+  ]);
+});
+
+test('a name chosen in the line form brings its photo', async () => {
+  const line = await createPhotoLine(server, 'Oil lamp', 'blue');
+  await createEarlierRental();
+  await createEarlierRental({ lines: [line] });
+  const { sale } = await launchEditLines(server, { lines: [] });
+  await pressButton('Add line');
+  await typeText('Item name', 'vel');
+  await pressText('Velvet cape');
+
+  await typeText('Item name', 'oil');
+  await pressButton(/Oil lamp/);
+  await saveLineForm();
+
+  await expectSavedLines(server, sale.id, [{ photoKey: line.photoKey }]);
+});
+
+test('a chosen name does not replace the line’s own photo', async () => {
+  await createEarlierRental();
+  const line = await createPhotoLine(server, 'Cloak', 'blue');
+  const { sale } = await launchEditLines(server, { lines: [line] });
+  await pressText('Cloak');
+
+  await typeText('Item name', 'vel');
+  await pressText('Velvet cape');
+  await saveLineForm();
+
+  await expectSavedLines(server, sale.id, [
+    { itemName: 'Velvet cape', photoKey: line.photoKey },
+  ]);
+});
+
+test('the cached price of a sale that was cancelled offline is not offered', async () => {
+  await createEarlierRental({ status: 'QuoteSent' });
+  const { device } = await launchEditLines(server, { lines: [] });
+  await pressButton('Add line');
+  await typeText('Item name', 'vel');
+  await screen.findByText(/^Last price/);
+  await restartApp(server, device);
+  await openSale('Last Season');
+  await setAirplaneMode(device, true);
+  await chooseSaleAction('Cancel sale');
+  await pressAlertButton(device, 'Cancel sale');
+  await screen.findByText('Cancelled');
+  await restartApp(server, device);
+  await openSaleAction('Winter Tale', 'Photo sale');
+  await takePhoto(device);
+
+  await typeText('Item name', 'cape');
+
+  await screen.findByText('Velvet cape');
+  expect(screen.queryByText(/^Last price/)).toBeNull();
 });
 
 test('names are completed offline after a restart', async () => {
