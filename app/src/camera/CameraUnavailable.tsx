@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ interface CameraUnavailableProps {
   onChooseFromGallery(): void;
 }
 
-/** Only the explanation scrolls, so that a panel below the camera cannot hide the buttons. */
+/** The buttons precede the explanation, so that a panel below the camera does not hide them. */
 export function CameraUnavailable({
   reason,
   isImporting,
@@ -25,19 +25,10 @@ export function CameraUnavailable({
   const { camera } = useDevice();
   const { showError } = useAlerts();
   return (
-    <View style={styles.content}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.explanation}
-        contentContainerStyle={styles.texts}
-      >
-        <Text variant="title" style={styles.text}>
-          {t(`camera.${reason}Title`)}
-        </Text>
-        <Text variant="detail" style={styles.text}>
-          {t(`camera.${reason}Message`)}
-        </Text>
-      </ScrollView>
+    <ScrollView contentContainerStyle={styles.content}>
+      <Text variant="title" style={styles.text}>
+        {t(`camera.${reason}Title`)}
+      </Text>
       {reason === 'denied' ? (
         <Button
           label={t('camera.openSettings')}
@@ -53,19 +44,20 @@ export function CameraUnavailable({
         isDisabled={isImporting}
         onPress={onChooseFromGallery}
       />
-    </View>
+      <Text variant="detail" style={styles.text}>
+        {t(`camera.${reason}Message`)}
+      </Text>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
   },
-  explanation: { flexGrow: 0 },
-  texts: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   text: { color: VIEWFINDER_COLORS.foreground, textAlign: 'center' },
 });

@@ -64,7 +64,7 @@ export function ListRow({
             <Text
               variant={variant}
               color={isEmphasized ? 'text' : 'secondaryText'}
-              style={styles.shrinking}
+              style={[styles.shrinking, styles.value]}
             >
               {value}
             </Text>
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
   },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
   title: { flexGrow: 1 },
+  value: { marginLeft: 'auto' },
   subtitle: { marginTop: 2 },
   marks: {
     flexDirection: 'row',
