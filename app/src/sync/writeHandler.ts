@@ -117,6 +117,18 @@ export function setDeletionExpectations<
   };
 }
 
+export function buildCreationRequest(
+  path: string,
+  id: string,
+  body: object,
+): ApiRequest {
+  return { method: 'POST', path, body: { ...body, id } };
+}
+
+export function buildUpdateRequest(path: string, body: object): ApiRequest {
+  return { method: 'PATCH', path, body };
+}
+
 export function buildDeletionRequest(
   path: string,
   expectedValues?: RecordValues,

@@ -2,6 +2,7 @@ import type { CompanyProfile, CompanyProfileChanges } from '@kulis/domain';
 import { listAllQueryKeys, QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import { storeVatRate } from '@kulis/app/src/features/directory/referenceDataCache';
 import {
+  buildUpdateRequest,
   createRecordTarget,
   setUpdateExpectations,
   type WriteHandlers,
@@ -24,11 +25,7 @@ export const companyProfileWriteHandlers: WriteHandlers<CompanyProfileOperation>
         createRecordTarget('companyProfile', COMPANY_PROFILE_ID, [
           body.logoKey,
         ]),
-      buildRequest: ({ body }) => ({
-        method: 'PATCH',
-        path: '/company-profile',
-        body,
-      }),
+      buildRequest: ({ body }) => buildUpdateRequest('/company-profile', body),
       storeResponse(queryClient, _operation, profile: CompanyProfile) {
         queryClient.setQueryData([QUERY_ROOTS.companyProfile], profile);
         storeVatRate(queryClient, profile.vatRate);

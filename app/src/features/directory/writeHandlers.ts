@@ -12,7 +12,9 @@ import { storeListItem } from '@kulis/app/src/api/pagedLists';
 import { listAllQueryKeys, QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import type { WriteTarget } from '@kulis/app/src/sync/pendingWrite';
 import {
+  buildCreationRequest,
   buildDeletionRequest,
+  buildUpdateRequest,
   createRecordTarget,
   setUpdateExpectations,
   type WriteHandlers,
@@ -82,11 +84,8 @@ export const directoryWriteHandlers: WriteHandlers<
   createWarehouse: {
     ...warehouseHandler,
     labelKey: 'directory:writes.createWarehouse',
-    buildRequest: ({ warehouseId, body }) => ({
-      method: 'POST',
-      path: '/warehouses',
-      body: { ...body, id: warehouseId },
-    }),
+    buildRequest: ({ warehouseId, body }) =>
+      buildCreationRequest('/warehouses', warehouseId, body),
     getEditRoute: ({ warehouseId }) => ({
       name: 'WarehouseForm',
       params: { warehouseId },
@@ -97,11 +96,8 @@ export const directoryWriteHandlers: WriteHandlers<
   updateWarehouse: {
     ...warehouseHandler,
     labelKey: 'directory:writes.updateWarehouse',
-    buildRequest: ({ warehouseId, body }) => ({
-      method: 'PATCH',
-      path: `/warehouses/${warehouseId}`,
-      body,
-    }),
+    buildRequest: ({ warehouseId, body }) =>
+      buildUpdateRequest(`/warehouses/${warehouseId}`, body),
     getEditRoute: ({ warehouseId }) => ({
       name: 'WarehouseForm',
       params: { warehouseId },
@@ -117,11 +113,8 @@ export const directoryWriteHandlers: WriteHandlers<
   createFirm: {
     ...firmHandler,
     labelKey: 'directory:writes.createFirm',
-    buildRequest: ({ firmId, body }) => ({
-      method: 'POST',
-      path: '/firms',
-      body: { ...body, id: firmId },
-    }),
+    buildRequest: ({ firmId, body }) =>
+      buildCreationRequest('/firms', firmId, body),
     getEditRoute: ({ firmId }) => ({ name: 'FirmForm', params: { firmId } }),
     planAfterResponse: planRestoredRecordUse,
     planRepair: planExistingFirmUse,
@@ -129,11 +122,8 @@ export const directoryWriteHandlers: WriteHandlers<
   updateFirm: {
     ...firmHandler,
     labelKey: 'directory:writes.updateFirm',
-    buildRequest: ({ firmId, body }) => ({
-      method: 'PATCH',
-      path: `/firms/${firmId}`,
-      body,
-    }),
+    buildRequest: ({ firmId, body }) =>
+      buildUpdateRequest(`/firms/${firmId}`, body),
     getEditRoute: ({ firmId }) => ({ name: 'FirmForm', params: { firmId } }),
     setExpectedValues: setUpdateExpectations,
   },

@@ -14,7 +14,9 @@ import type {
   WriteTarget,
 } from '@kulis/app/src/sync/pendingWrite';
 import {
+  buildCreationRequest,
   buildDeletionRequest,
+  buildUpdateRequest,
   createRecordTarget,
   setDeletionExpectations,
   setUpdateExpectations,
@@ -40,22 +42,16 @@ export const expenseWriteHandlers: WriteHandlers<ExpenseOperation> = {
     ...expenseHandler,
     labelKey: 'expenses:writes.createExpense',
     getTarget,
-    buildRequest: ({ expenseId, body }) => ({
-      method: 'POST',
-      path: '/expenses',
-      body: { ...body, id: expenseId },
-    }),
+    buildRequest: ({ expenseId, body }) =>
+      buildCreationRequest('/expenses', expenseId, body),
     getEditRoute,
   },
   updateExpense: {
     ...expenseHandler,
     labelKey: 'expenses:writes.updateExpense',
     getTarget,
-    buildRequest: ({ expenseId, body }) => ({
-      method: 'PATCH',
-      path: `/expenses/${expenseId}`,
-      body,
-    }),
+    buildRequest: ({ expenseId, body }) =>
+      buildUpdateRequest(`/expenses/${expenseId}`, body),
     getEditRoute,
     setExpectedValues: setUpdateExpectations,
   },

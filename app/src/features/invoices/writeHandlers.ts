@@ -9,6 +9,8 @@ import {
 import type { ModalRoute } from '@kulis/app/src/navigation/modalRoutes';
 import type { WriteTarget } from '@kulis/app/src/sync/pendingWrite';
 import {
+  buildCreationRequest,
+  buildUpdateRequest,
   setUpdateExpectations,
   type WriteHandlers,
 } from '@kulis/app/src/sync/writeHandler';
@@ -28,20 +30,14 @@ export const invoiceWriteHandlers: WriteHandlers<InvoiceOperation> = {
   createInvoice: {
     ...invoiceHandler,
     labelKey: 'invoices:writes.createInvoice',
-    buildRequest: ({ saleId, invoiceId, body }) => ({
-      method: 'POST',
-      path: `/sales/${saleId}/invoice`,
-      body: { ...body, id: invoiceId },
-    }),
+    buildRequest: ({ saleId, invoiceId, body }) =>
+      buildCreationRequest(`/sales/${saleId}/invoice`, invoiceId, body),
   },
   updateInvoice: {
     ...invoiceHandler,
     labelKey: 'invoices:writes.updateInvoice',
-    buildRequest: ({ saleId, body }) => ({
-      method: 'PATCH',
-      path: `/sales/${saleId}/invoice`,
-      body,
-    }),
+    buildRequest: ({ saleId, body }) =>
+      buildUpdateRequest(`/sales/${saleId}/invoice`, body),
     setExpectedValues: setUpdateExpectations,
   },
 };

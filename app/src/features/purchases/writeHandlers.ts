@@ -14,7 +14,9 @@ import type {
   WriteTarget,
 } from '@kulis/app/src/sync/pendingWrite';
 import {
+  buildCreationRequest,
   buildDeletionRequest,
+  buildUpdateRequest,
   createRecordTarget,
   setDeletionExpectations,
   setUpdateExpectations,
@@ -44,22 +46,16 @@ export const purchaseWriteHandlers: WriteHandlers<PurchaseOperation> = {
     ...purchaseHandler,
     labelKey: 'purchases:writes.createPurchase',
     getTarget,
-    buildRequest: ({ purchaseId, body }) => ({
-      method: 'POST',
-      path: '/project-purchases',
-      body: { ...body, id: purchaseId },
-    }),
+    buildRequest: ({ purchaseId, body }) =>
+      buildCreationRequest('/project-purchases', purchaseId, body),
     getEditRoute,
   },
   updatePurchase: {
     ...purchaseHandler,
     labelKey: 'purchases:writes.updatePurchase',
     getTarget,
-    buildRequest: ({ purchaseId, body }) => ({
-      method: 'PATCH',
-      path: `/project-purchases/${purchaseId}`,
-      body,
-    }),
+    buildRequest: ({ purchaseId, body }) =>
+      buildUpdateRequest(`/project-purchases/${purchaseId}`, body),
     getEditRoute,
     setExpectedValues: setUpdateExpectations,
   },

@@ -7,7 +7,10 @@ import {
   storeSaleResponse,
 } from '@kulis/app/src/features/sales/saleCache';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
-import type { WriteHandlers } from '@kulis/app/src/sync/writeHandler';
+import {
+  buildUpdateRequest,
+  type WriteHandlers,
+} from '@kulis/app/src/sync/writeHandler';
 import { findDependentWrites } from '@kulis/app/src/sync/writeOrder';
 
 export const returnWriteHandlers: WriteHandlers<ReturnOperation> = {
@@ -19,11 +22,8 @@ export const returnWriteHandlers: WriteHandlers<ReturnOperation> = {
         operation,
         operation.body.lines.flatMap(line => [line.saleLineId, line.photoKey]),
       ),
-    buildRequest: ({ saleId, body }) => ({
-      method: 'PATCH',
-      path: `/sales/${saleId}/return-check`,
-      body,
-    }),
+    buildRequest: ({ saleId, body }) =>
+      buildUpdateRequest(`/sales/${saleId}/return-check`, body),
     storeResponse: storeSaleResponse,
     listAffectedQueryKeys: listSaleQueryKeys,
     getEditRoute: ({ saleId }) => ({ name: 'ReturnCheck', params: { saleId } }),

@@ -15,7 +15,9 @@ import type {
   WriteFailure,
 } from '@kulis/app/src/sync/pendingWrite';
 import {
+  buildCreationRequest,
   buildDeletionRequest,
+  buildUpdateRequest,
   setDeletionExpectations,
   setUpdateExpectations,
   type WriteHandlers,
@@ -37,11 +39,8 @@ export const lineWriteHandlers: WriteHandlers<LineOperation> = {
       ...createSalePartTarget(saleId, saleLineId, [body.photoKey]),
       isCreation: true,
     }),
-    buildRequest: ({ saleId, saleLineId, body }) => ({
-      method: 'POST',
-      path: `/sales/${saleId}/lines`,
-      body: { ...body, id: saleLineId },
-    }),
+    buildRequest: ({ saleId, saleLineId, body }) =>
+      buildCreationRequest(`/sales/${saleId}/lines`, saleLineId, body),
     getEditRoute,
     planRepair: planUndoneLineRemoval,
   },
@@ -50,11 +49,8 @@ export const lineWriteHandlers: WriteHandlers<LineOperation> = {
     labelKey: 'saleLines:writes.updateSaleLine',
     getTarget: ({ saleId, saleLineId, body }) =>
       createSalePartTarget(saleId, saleLineId, [body.photoKey]),
-    buildRequest: ({ saleId, saleLineId, body }) => ({
-      method: 'PATCH',
-      path: `/sales/${saleId}/lines/${saleLineId}`,
-      body,
-    }),
+    buildRequest: ({ saleId, saleLineId, body }) =>
+      buildUpdateRequest(`/sales/${saleId}/lines/${saleLineId}`, body),
     getEditRoute,
     // The form adds a deleted line again.
     editableCodes: ['not_found'],

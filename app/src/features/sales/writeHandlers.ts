@@ -10,6 +10,8 @@ import type {
   WriteFailure,
 } from '@kulis/app/src/sync/pendingWrite';
 import {
+  buildCreationRequest,
+  buildUpdateRequest,
   createRecordTarget,
   setDeletionExpectations,
   setUpdateExpectations,
@@ -54,11 +56,8 @@ export const saleWriteHandlers: WriteHandlers<HeaderOperation> = {
       isCreation: true,
       awaitsEarlierWrites: body.followUp?.kind === 'DamageCharge',
     }),
-    buildRequest: ({ saleId, body }) => ({
-      method: 'POST',
-      path: '/sales',
-      body: { ...body, id: saleId },
-    }),
+    buildRequest: ({ saleId, body }) =>
+      buildCreationRequest('/sales', saleId, body),
     planRepair: planParentUnlinking,
   },
   updateSale: {
@@ -66,11 +65,8 @@ export const saleWriteHandlers: WriteHandlers<HeaderOperation> = {
     labelKey: 'sales:writes.updateSale',
     getTarget: ({ saleId, body }) =>
       createRecordTarget('sale', saleId, [body.firmId, body.warehouseId]),
-    buildRequest: ({ saleId, body }) => ({
-      method: 'PATCH',
-      path: `/sales/${saleId}`,
-      body,
-    }),
+    buildRequest: ({ saleId, body }) =>
+      buildUpdateRequest(`/sales/${saleId}`, body),
     // The form leaves out the fields that an approval has locked.
     editableCodes: ['manager_required'],
     setExpectedValues: setUpdateExpectations,
