@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
-/** At the default text size. */
+/** A wrapping title gets at least this width at the default text size. */
 const MIN_TITLE_WIDTH = 84;
 
 interface ListRowProps {
@@ -14,7 +14,7 @@ interface ListRowProps {
   /** "accent" and "danger" make the row an action, without a chevron. */
   titleColor?: TextColor;
   subtitle?: string | null;
-  /** Shown opposite the title, which wraps; below it only when the title would get less than MIN_TITLE_WIDTH. */
+  /** Shown opposite the title, or below it when both do not fit. With a subtitle, the title wraps first. */
   value?: string | null;
   isEmphasized?: boolean;
   /** Makes the row one of several choices, with a check mark instead of a chevron. */
@@ -44,6 +44,10 @@ export function ListRow({
   const hasChevron =
     onPress && !trailing && titleColor === 'text' && isSelected === undefined;
   const variant = isEmphasized ? 'headline' : 'body';
+  const wrappingTitleStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_TITLE_WIDTH * fontScale,
+  };
   const content = (
     <>
       {leading}
@@ -52,11 +56,7 @@ export function ListRow({
           <Text
             variant={variant}
             color={titleColor}
-            style={[
-              styles.shrinking,
-              styles.title,
-              { flexBasis: MIN_TITLE_WIDTH * fontScale },
-            ]}
+            style={[styles.shrinking, subtitle ? wrappingTitleStyle : null]}
           >
             {title}
           </Text>
@@ -64,7 +64,7 @@ export function ListRow({
             <Text
               variant={variant}
               color={isEmphasized ? 'text' : 'secondaryText'}
-              style={[styles.shrinking, styles.value]}
+              style={[styles.shrinking, subtitle ? styles.endAligned : null]}
             >
               {value}
             </Text>
@@ -119,8 +119,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
-  title: { flexGrow: 1 },
-  value: { marginLeft: 'auto' },
+  endAligned: { marginLeft: 'auto' },
   subtitle: { marginTop: 2 },
   marks: {
     flexDirection: 'row',
