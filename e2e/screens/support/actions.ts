@@ -22,8 +22,13 @@ export async function pressButtonWithoutWaiting(name: string) {
 
 /** Presses the row or choice that shows the text. Waits until it is enabled. */
 export async function pressText(text: string | RegExp) {
-  await waitFor(() => expect(screen.getByText(text)).toBeEnabled());
-  await fireEvent.press(await screen.findByText(text));
+  const element = await waitFor(() => {
+    const textElement = screen.getByText(text);
+    // toBeEnabled ignores the ancestors of a Text, but not those of its parent View.
+    expect(textElement.parent).toBeEnabled();
+    return textElement;
+  });
+  await fireEvent.press(element);
 }
 
 export async function openTab(
