@@ -6,7 +6,7 @@ import { useFieldText } from '../hooks/useFieldText';
 import { useErrorMessage } from '../i18n/useErrorMessage';
 import type { WriteFailure } from '../sync/pendingWrite';
 
-/** A conflict also lists the record's present values, which the next Save replaces. */
+/** A conflict also lists the record's present values, which the next Save or Delete overrides. */
 export function SaveErrorNotice({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation('recordFields');
   const getErrorMessage = useErrorMessage();
@@ -14,7 +14,7 @@ export function SaveErrorNotice({ error }: { error: unknown }): ReactElement {
   const { code, currentValues = {} } = error as Partial<WriteFailure>;
   const details =
     code === 'record_changed'
-      ? [describeValues(currentValues), t('saveAgain')]
+      ? [describeValues(currentValues), t('repeatAction')]
       : [];
   return (
     <Notice

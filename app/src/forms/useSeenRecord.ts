@@ -61,15 +61,17 @@ export function useSeenRecord(
       ...failedWrite?.failure?.currentValues,
     };
   });
+  // Apart from replacedValues, because a rejected deletion also reports fields that Save must not send.
+  const [conflictValues, setConflictValues] = useState<RecordValues>({});
   const seenRecord = baseRecord
-    ? { ...baseRecord, ...replacedValues }
+    ? { ...baseRecord, ...replacedValues, ...conflictValues }
     : undefined;
 
   return {
     seenRecord,
     // A field that was edited back to the value shown is sent too, because the server may hold another one.
     pickChanges: fields => ({
-      ...pickChangedFields(seenRecord ?? {}, fields),
+      ...pickChangedFields(baseRecord ?? {}, fields),
       ...pickFields(fields, Object.keys(replacedValues)),
     }),
     markFieldEdited: formField =>
@@ -78,6 +80,6 @@ export function useSeenRecord(
         ...values,
       })),
     markValuesSeen: seenValues =>
-      setReplacedValues(values => ({ ...values, ...seenValues })),
+      setConflictValues(values => ({ ...values, ...seenValues })),
   };
 }

@@ -186,10 +186,12 @@ export function useWriteForm<Values extends FieldValues, Output>(
   async function deleteRecord(
     deletion: NewWrite<JsonOperation>,
   ): Promise<WriteFailure | null> {
-    // The deletion would wait behind the record's blocked writes.
+    // The deletion would wait behind the record's blocked writes. It replaces failedWrite, as Save does.
     const { entityId } = getWriteTarget(writeHandlers, deletion.operation);
     const blockedWriteIds = [...findBlockedWrites(writeQueue.getWrites())]
-      .filter(write => write.entityId === entityId)
+      .filter(
+        write => write.entityId === entityId && write.id !== failedWriteId,
+      )
       .map(write => write.id);
     await writeQueue.discardWrites(blockedWriteIds);
     return submitWrite(addExpectations(deletion));

@@ -1,7 +1,7 @@
 const en = {
   enteredValues: 'Yours',
   currentValues: 'Saved now',
-  saveAgain: 'Save again to replace that with yours.',
+  repeatAction: 'Press the same button again to override their change.',
   empty: 'empty',
   newValue: 'new',
   yes: 'yes',
@@ -60,7 +60,7 @@ const en = {
 const tr: typeof en = {
   enteredValues: 'Sizinki',
   currentValues: 'Şu an kayıtlı',
-  saveAgain: 'Bunun yerine sizinkinin yazılması için tekrar kaydedin.',
+  repeatAction: 'Sizinkinin geçerli olması için aynı düğmeye tekrar basın.',
   empty: 'boş',
   newValue: 'yeni',
   yes: 'evet',
