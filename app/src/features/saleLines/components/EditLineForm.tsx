@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SaleLine } from '@kulis/domain';
-import { ListRow, ListSection } from '@kulis/app/src/components';
+import { ListRow, ListSection, Notice } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { LineFormWrite } from '@kulis/app/src/features/sales/pendingLines';
 import { getLineFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { useWriteForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
+import type { WriteFailure } from '@kulis/app/src/sync/pendingWrite';
 
 import { useLineDeletionConfirmation } from '../hooks/useLineDeletionConfirmation';
 import { createLineFormSchema, getLineValues } from '../lineForm';
-import { buildLineDeletion, buildLineUpdate } from '../lineWrites';
+import {
+  buildLineAddition,
+  buildLineDeletion,
+  buildLineUpdate,
+} from '../lineWrites';
 import { LineFormFields } from './LineFormFields';
 import { LineFormLayout } from './LineFormLayout';
 import { QuoteSentNotice } from './LineNotices';
@@ -19,12 +24,15 @@ import { QuoteSentNotice } from './LineNotices';
 interface EditLineFormProps {
   sale: LocalSale;
   line: SaleLine;
+  /** False for a line that a colleague has deleted. Save adds it again. */
+  isListed: boolean;
   failedWrite: LineFormWrite | undefined;
 }
 
 export function EditLineForm({
   sale,
   line,
+  isListed,
   failedWrite,
 }: EditLineFormProps): ReactElement {
   const { t } = useTranslation('saleLines');
@@ -41,8 +49,13 @@ export function EditLineForm({
       language,
     ),
     buildWrite: (fields, pickChanges) =>
-      buildLineUpdate(line, fields, pickChanges(fields)),
+      isDeleted
+        ? buildLineAddition(sale.id, line.id, fields)
+        : buildLineUpdate(line, fields, pickChanges(fields)),
   });
+  const isDeleted: boolean =
+    !isListed ||
+    (layoutState.saveError as WriteFailure | null)?.code === 'not_found';
 
   async function deleteLine(): Promise<void> {
     if (await confirmDeletion(line)) {
@@ -52,6 +65,13 @@ export function EditLineForm({
 
   return (
     <LineFormLayout title={t('editLine')} {...layoutState}>
+      {isDeleted && (
+        <Notice
+          tone="blue"
+          icon="information-outline"
+          message={t('deletedLine')}
+        />
+      )}
       <QuoteSentNotice sale={sale} />
       <LineFormFields sale={sale} form={form} />
       <ListSection>

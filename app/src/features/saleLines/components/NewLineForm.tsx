@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { Notice } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import {
   getWrittenLine,
@@ -24,7 +23,6 @@ import { QuoteSentNotice } from './LineNotices';
 
 interface NewLineFormProps {
   sale: LocalSale;
-  /** An addition, or the update of a line that has been deleted. */
   failedWrite: LineFormWrite | undefined;
 }
 
@@ -34,10 +32,7 @@ export function NewLineForm({
 }: NewLineFormProps): ReactElement {
   const { t } = useTranslation('saleLines');
   const language = useLanguage();
-  const failedOperation = failedWrite?.operation;
-  const [saleLineId] = useState(
-    () => failedOperation?.saleLineId ?? generateUuid(),
-  );
+  const [saleLineId] = useState(() => failedWrite?.entityId ?? generateUuid());
   const { form, layoutState } = useWriteForm({
     draftKey: getLineFormDraftKey(sale.id),
     failedWrite,
@@ -47,20 +42,13 @@ export function NewLineForm({
       : EMPTY_LINE_VALUES,
     buildWrite: fields =>
       buildLineAddition(sale.id, saleLineId, {
-        ...(failedOperation?.type === 'addSaleLine' && failedOperation.body),
+        ...failedWrite?.operation.body,
         ...fields,
       }),
   });
 
   return (
     <LineFormLayout title={t('newLine')} {...layoutState}>
-      {failedOperation?.type === 'updateSaleLine' && (
-        <Notice
-          tone="blue"
-          icon="information-outline"
-          message={t('deletedLine')}
-        />
-      )}
       <QuoteSentNotice sale={sale} />
       <LineFormFields sale={sale} form={form} />
     </LineFormLayout>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SaleLine } from '@kulis/domain';
@@ -13,10 +13,12 @@ import { useFirstLoadedValue } from '@kulis/app/src/hooks/useFirstLoadedValue';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import type { ModalParams } from '@kulis/app/src/navigation/modalRoutes';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { EditLineForm } from '../components/EditLineForm';
 import { NewLineForm } from '../components/NewLineForm';
+import { findUnsavedLine } from '../lineForm';
 import { getAdditionRejection, getEditRejection } from '../lineRules';
 
 export function SaleLineFormScreen({
@@ -54,16 +56,25 @@ function LineForm({
     'addSaleLine',
     'updateSaleLine',
   ]);
-  const isNewLine =
-    !saleLineId ||
-    failedWrite?.isCreation ||
-    failedWrite?.failure?.code === 'not_found';
+  const { store } = useUserServices();
+  const [unsavedLine] = useState(
+    () =>
+      saleLineId &&
+      findUnsavedLine(
+        sale.id,
+        saleLineId,
+        failedWrite,
+        store.getState().drafts,
+      ),
+  );
+  const isNewLine = !saleLineId || failedWrite?.isCreation;
   const rejection = isNewLine
     ? getAdditionRejection(sale)
     : getEditRejection(sale);
-  const line = [...currentLines, ...sale.lines].find(
+  const listedLine = [...currentLines, ...sale.lines].find(
     ({ id }) => id === saleLineId,
   );
+  const line = listedLine ?? unsavedLine;
 
   // The values of a rejected write stay readable even when they cannot be saved.
   if (rejection && !failedWrite) {
@@ -75,7 +86,14 @@ function LineForm({
   if (!line) {
     return <FormRejection error={{ code: 'not_found' }} />;
   }
-  return <EditLineForm sale={sale} line={line} failedWrite={failedWrite} />;
+  return (
+    <EditLineForm
+      sale={sale}
+      line={line}
+      isListed={Boolean(listedLine)}
+      failedWrite={failedWrite}
+    />
+  );
 }
 
 function FormRejection({ error }: { error: unknown }): ReactElement {
