@@ -7,12 +7,18 @@ import {
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { pressButton, pressText, typeText } from '../support/actions';
+import {
+  pressAlertButton,
+  pressButton,
+  pressText,
+  typeText,
+} from '../support/actions';
 import { launchSignedIn, restartApp } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
   launchOfflineSale,
   reconnectAndOpenFailures,
+  saveLineQuantity,
 } from '../support/offlineSale';
 import { saveLineForm, takePhoto } from '../support/photoSale';
 import { takeFieldPhoto } from '../support/purchases';
@@ -147,3 +153,53 @@ test('an undone line is counted as a photo and not as a line', async () => {
     await screen.findByText('1 line and 1 unnamed photo could not be added.'),
   ).toBeOnTheScreen();
 });
+
+test('the rejected deletion of a line stays listed after the other lines have moved', async () => {
+  const { sale, device } = await launchOfflineSale(server);
+  await saveLineQuantity('Velvet cape', '3');
+  await pressText('Oil lamp');
+  await pressText('Delete line');
+  await pressAlertButton(device, 'Delete');
+  await screen.findByText('2 changes only on this phone');
+  await approveSale(sale);
+  await reconnectAndOpenFailures(device);
+
+  await pressButton('Move to a new draft');
+  await expectNewDraft({ lines: [{ itemName: 'Velvet cape' }] });
+  await pressText('1 change not saved');
+
+  expect(await screen.findByText('Oil lamp')).toBeOnTheScreen();
+});
+
+test('the move warns that an approved sale keeps its copy of an edited line', async () => {
+  const { sale, device } = await launchOfflineSale(server);
+  await saveLineQuantity('Velvet cape', '3');
+  await approveSale(sale);
+
+  await reconnectAndOpenFailures(device);
+
+  expect(await screen.findByText(/charged twice/)).toBeOnTheScreen();
+});
+
+test.each(CLOSINGS)(
+  'the line of a charge that has been $name moves to another charge',
+  async ({ closeSale }) => {
+    const rental = await createTestSale(server, {
+      status: 'Returned',
+      projectName: 'Harbour',
+    });
+    const { sale, device } = await launchOfflineSale(server, {
+      followUp: { parentSaleId: rental.id, kind: 'DamageCharge' },
+    });
+    await saveLineQuantity('Velvet cape', '3');
+    await closeSale(sale);
+    await reconnectAndOpenFailures(device);
+
+    await pressButton('Move to a new draft');
+
+    await expectNewDraft({
+      parentSaleId: rental.id,
+      followUpKind: 'DamageCharge',
+    });
+  },
+);

@@ -1,6 +1,12 @@
 import { v4 as generateUuid } from 'uuid';
 
-import { isApprovedStatus, type IsoDate, type SaleDetail } from '@kulis/domain';
+import {
+  hasGoods,
+  isApprovedStatus,
+  type IsoDate,
+  type SaleDetail,
+  type SaleInput,
+} from '@kulis/domain';
 import {
   applyOperationValues,
   createEmptySaleValues,
@@ -122,10 +128,6 @@ function buildSaleCreation({
         : warehouseName;
     }
   }
-  const followUp =
-    oldSale && isApprovedStatus(oldSale.status)
-      ? ({ parentSaleId: source.id, kind: 'AddItems' } as const)
-      : undefined;
   return {
     subject: values.projectName,
     operation: {
@@ -133,9 +135,22 @@ function buildSaleCreation({
       saleId: newSaleId,
       firmName: values.firm.name,
       warehouseName,
-      body: { ...toSaleFields(values), followUp },
+      body: {
+        ...toSaleFields(values),
+        followUp: oldSale && getFollowUp(oldSale),
+        occurredAt: new Date().toISOString(),
+      },
     },
   };
+}
+
+/** Goods are added to an approved rental. Otherwise the new Draft takes oldSale's link, so that a charge stays a charge. */
+function getFollowUp(oldSale: SaleDetail): SaleInput['followUp'] {
+  const { id, status, parentSaleId, followUpKind: kind } = oldSale;
+  if (hasGoods(oldSale) && isApprovedStatus(status)) {
+    return { parentSaleId: id, kind: 'AddItems' };
+  }
+  return parentSaleId && kind ? { parentSaleId, kind } : undefined;
 }
 
 /** Each added or edited line becomes one new line with its last saved values. */

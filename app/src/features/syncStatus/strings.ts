@@ -64,6 +64,8 @@ const en = {
   unfinishedHeading: 'Not finished',
 
   headerNotSaved: 'Your changes to the sale could not be saved.',
+  copiedLines:
+    'An edited line is copied whole and also stays in the approved sale. Keep only the extra quantity in the new draft, so that nothing is charged twice.',
   movableLine: 'This line can move to a new draft.',
   keepLine: 'Keep it',
 };
@@ -133,6 +135,8 @@ const tr: typeof en = {
   unfinishedHeading: 'Yarım kalanlar',
 
   headerNotSaved: 'Satışta yaptığınız değişiklikler kaydedilemedi.',
+  copiedLines:
+    'Düzenlenen kalem bütünüyle kopyalanır ve onaylı satışta da kalır. İki kez ücretlendirilmemesi için yeni taslakta yalnızca ek adedi bırakın.',
   movableLine: 'Bu kalem yeni bir taslağa taşınabilir.',
   keepLine: 'Sakla',
 };

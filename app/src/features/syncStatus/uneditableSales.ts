@@ -1,10 +1,12 @@
 import { canEditLines, type SaleHeader } from '@kulis/domain';
-import { lineWriteHandlers } from '@kulis/app/src/features/saleLines/writeHandlers';
 import {
   isSaleWrite,
   type SaleOperation,
 } from '@kulis/app/src/features/sales/operations';
-import { isLineFormWrite } from '@kulis/app/src/features/sales/pendingLines';
+import {
+  isLineFormWrite,
+  isLineOperation,
+} from '@kulis/app/src/features/sales/pendingLines';
 import {
   findPhotoDrafts,
   type PhotoDraft,
@@ -81,10 +83,12 @@ export function findUneditableSale(
       blockedWrites.has(write) ||
       (rejectionIndex >= 0 && index > rejectionIndex),
   );
-  const orphanedWrites = unappliedWrites.filter(
-    write =>
-      isLineWrite(write) ||
-      (isDeleted && write.operation.type === 'updateSale'),
+  const keptLineIds = findKeptLineIds(unappliedWrites);
+  // A locked sale still has the line whose deletion it rejected, so that write is reported by itself.
+  const orphanedWrites = unappliedWrites.filter(({ operation, entityId }) =>
+    isDeleted
+      ? isLineOperation(operation) || operation.type === 'updateSale'
+      : keptLineIds.has(entityId) || operation.type === 'reorderSaleLines',
   );
   const draftDeletions = isDeleted
     ? buildSaleDraftDeletions(drafts, saleId)
@@ -95,12 +99,7 @@ export function findUneditableSale(
   const sale: UneditableSale = {
     id: saleId,
     reason: isDeleted ? 'sale_not_found' : 'lines_locked',
-    lineIds: [
-      ...new Set([
-        ...listKeptLineIds(orphanedWrites),
-        ...listLineFormIds(drafts, saleId),
-      ]),
-    ],
+    lineIds: [...new Set([...keptLineIds, ...listLineFormIds(drafts, saleId)])],
     hasHeaderChanges:
       draftKeys.includes(getSaleFormDraftKey(saleId)) ||
       orphanedWrites.some(write => write.entityId === saleId),
@@ -131,15 +130,13 @@ export function planOrphanDiscard(
 }
 
 /** Leaves out the lines whose last write deletes them, as Undo does. */
-function listKeptLineIds(writes: PendingWrite<SaleOperation>[]): string[] {
+function findKeptLineIds(writes: PendingWrite[]): Set<string> {
   const lastWrites = new Map(writes.map(write => [write.entityId, write]));
-  return [...lastWrites.values()]
-    .filter(isLineFormWrite)
-    .map(write => write.entityId);
-}
-
-function isLineWrite({ operation }: PendingWrite): boolean {
-  return operation.type in lineWriteHandlers;
+  return new Set(
+    [...lastWrites.values()]
+      .filter(isLineFormWrite)
+      .map(write => write.entityId),
+  );
 }
 
 function isClosedSaleRejection(write: PendingWrite): boolean {

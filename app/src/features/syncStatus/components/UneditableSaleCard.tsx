@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasFields } from '@kulis/domain';
+import { hasFields, isApprovedStatus } from '@kulis/domain';
 import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
-import { IconTile, ListRow } from '@kulis/app/src/components';
+import { IconTile, ListRow, Text } from '@kulis/app/src/components';
 import { getLastKnownSale } from '@kulis/app/src/features/sales/deletedSales';
 import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
@@ -38,7 +38,13 @@ export function UneditableSaleCard({
   const summarizeUnsent = useUnsentSummary();
   const today = useToday();
   // The new Draft is linked to the sale only if the phone knows that it was approved.
-  useScreenQuery(createSaleDetailQuery(services.api, sale.id));
+  const oldSale =
+    useScreenQuery(createSaleDetailQuery(services.api, sale.id)).data ??
+    getLastKnownSale(services.queryClient, sale.id);
+  const copiesApprovedLines =
+    oldSale &&
+    isApprovedStatus(oldSale.status) &&
+    oldSale.lines.some(line => sale.lineIds.includes(line.id));
   const edits = sale.writes
     .filter(
       write => !write.isCreation && hasFields(getWrittenValues(write).values),
@@ -82,10 +88,7 @@ export function UneditableSaleCard({
         leading={
           <IconTile name="hanger" tone="neutral" size={THUMBNAIL_SIZE} />
         }
-        title={
-          getLastKnownSale(services.queryClient, sale.id)?.projectName ??
-          t('unknownSale')
-        }
+        title={oldSale?.projectName ?? t('unknownSale')}
         subtitle={[
           unsent && t('notAdded', { unsent }),
           sale.hasHeaderChanges && t('headerNotSaved'),
@@ -115,6 +118,11 @@ export function UneditableSaleCard({
             values={getWrittenValues(write).values}
           />
         ))}
+        {copiesApprovedLines && (
+          <Text variant="detail" color="warning">
+            {t('copiedLines')}
+          </Text>
+        )}
       </FailureDetails>
     </>
   );
