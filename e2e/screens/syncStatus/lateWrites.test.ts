@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceSale,
   createTestSale,
+  fetchSale,
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -22,6 +23,12 @@ import {
   saveLineQuantity,
 } from '../support/offlineSale';
 import { addLine, expectSavedLines } from '../support/photoSale';
+import {
+  createRental,
+  launchReturnCheck,
+  saveReturn,
+  toggleLine,
+} from '../support/returns';
 import { chooseSaleAction, openSale } from '../support/sales';
 
 const server = setUpTestServer();
@@ -183,4 +190,19 @@ test('a late line is kept, and the sale says that its quote must be sent again',
     await screen.findByText(/The quote must be sent again/),
   ).toBeOnTheScreen();
   await expectServerSale(server, sale.id, { status: 'Draft', lineCount: 3 });
+});
+
+test('a return saved offline is dated before the phone reconnected', async () => {
+  const sale = await createRental(server);
+  const device = await launchReturnCheck(server);
+  await setAirplaneMode(device, true);
+  await toggleLine('Oil lamp');
+  await saveReturn();
+  const reconnectedAtMs = Date.now();
+
+  await setAirplaneMode(device, false);
+
+  await expectServerSale(server, sale.id, { returnCheck: { complete: false } });
+  const { returnCheck } = await fetchSale(server, sale.id);
+  expect(Date.parse(returnCheck.checkedAt)).toBeLessThan(reconnectedAtMs);
 });

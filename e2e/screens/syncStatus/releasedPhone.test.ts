@@ -8,6 +8,7 @@ import {
 
 import { openTab, pressButton, pressText } from '../support/actions';
 import { launchApp, setAirplaneMode, signIn } from '../support/app';
+import { scrollToText } from '../support/lists';
 import { findLineCheckbox, pressLine } from '../support/returns';
 import { openSale, openSaleAction } from '../support/sales';
 import { openSetting } from '../support/settings';
@@ -108,6 +109,36 @@ test.each([
   }
 
   expect(await screen.findByDisplayValue(value)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Unsaved sequel', 'Unsaved sequel'],
+  ['Night Train', '432.10'],
+  ['UNSAVED-1', 'UNSAVED-1'],
+  ['Unsaved chair', 'Unsaved chair'],
+  ['Unsaved fuel', 'Unsaved fuel'],
+  ['Edit firm', 'Unsaved office'],
+  ['Company profile', 'Unsaved Ltd'],
+])(
+  'the row %s in Pending changes opens the released draft with %s',
+  async (title, value) => {
+    await launchReleasedPhone();
+    await pressText(/1 change not saved/);
+
+    await pressText(title);
+
+    expect(await screen.findByDisplayValue(value)).toBeOnTheScreen();
+  },
+);
+
+test('the last row in Pending changes opens the released warehouse draft', async () => {
+  await launchReleasedPhone();
+  await pressText(/1 change not saved/);
+  await scrollToText('Not finished', 'Unsaved depot');
+
+  await pressText('Unsaved depot');
+
+  expect(await screen.findByDisplayValue('Unsaved depot')).toBeOnTheScreen();
 });
 
 test('a line ticked in the released Return check stays ticked', async () => {
