@@ -32,8 +32,8 @@ export interface WriteTarget {
   /** The kind of record that partitionKey identifies. A feature selects its writes by it. */
   partitionType: string;
   isCreation?: boolean;
-  /** Sent after the earlier writes of every partition of its partitionType, because the server validates it against them. */
-  awaitsEarlierWrites?: boolean;
+  /** Sent after the earlier writes of every partition of this type, because their order changes the result. */
+  awaitedPartitionType?: string;
   /** The record cannot be saved without the file that it references. */
   requiresFile?: boolean;
 }

@@ -65,11 +65,11 @@ export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
 /** A write must not overtake an earlier change to a record that it references. candidates are in queue order. */
 function omitOvertakingWrites(candidates: PendingWrite[]): PendingWrite[] {
   const earlierKeys = new Set<string>();
-  const earlierTypes = new Set<string>();
+  const earlierTypes = new Set<string | undefined>();
   return candidates.filter(write => {
     const isOvertaking =
       write.referencedIds.some(id => earlierKeys.has(id)) ||
-      (write.awaitsEarlierWrites && earlierTypes.has(write.partitionType));
+      earlierTypes.has(write.awaitedPartitionType);
     earlierKeys.add(write.partitionKey);
     earlierTypes.add(write.partitionType);
     return !isOvertaking;

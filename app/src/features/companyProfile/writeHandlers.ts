@@ -21,10 +21,13 @@ export const companyProfileWriteHandlers: WriteHandlers<CompanyProfileOperation>
     updateCompanyProfile: {
       labelKey: 'companyProfile:writes.updateCompanyProfile',
       icon: 'domain',
-      getTarget: ({ body }) =>
-        createRecordTarget('companyProfile', COMPANY_PROFILE_ID, [
+      getTarget: ({ body }) => ({
+        ...createRecordTarget('companyProfile', COMPANY_PROFILE_ID, [
           body.logoKey,
         ]),
+        // An earlier approval must still get the earlier rate.
+        awaitedPartitionType: body.vatRate === undefined ? undefined : 'sale',
+      }),
       buildRequest: ({ body }) => buildUpdateRequest('/company-profile', body),
       storeResponse(queryClient, _operation, profile: CompanyProfile) {
         queryClient.setQueryData([QUERY_ROOTS.companyProfile], profile);

@@ -2,6 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import type { Money, SaleStatus } from '@kulis/domain';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
+import { COMPANY_PROFILE_ID } from '@kulis/app/src/features/companyProfile/writeHandlers';
 import type { ModalRoute } from '@kulis/app/src/navigation/modalRoutes';
 import type { UserData } from '@kulis/app/src/store/userData';
 import type {
@@ -54,7 +55,8 @@ export const saleWriteHandlers: WriteHandlers<HeaderOperation> = {
         ...(body.lines ?? []).map(line => line.photoKey),
       ]),
       isCreation: true,
-      awaitsEarlierWrites: body.followUp?.kind === 'DamageCharge',
+      awaitedPartitionType:
+        body.followUp?.kind === 'DamageCharge' ? 'sale' : undefined,
     }),
     buildRequest: ({ saleId, body }) =>
       buildCreationRequest('/sales', saleId, body),
@@ -102,6 +104,9 @@ export const saleWriteHandlers: WriteHandlers<HeaderOperation> = {
   saveApproval: {
     ...stepHandler,
     labelKey: 'sales:writes.saveApproval',
+    // The approval fixes the VAT rate that the profile has at that moment.
+    getTarget: operation =>
+      createSaleStepTarget(operation, [COMPANY_PROFILE_ID]),
     buildRequest: ({ saleId, body }) => ({
       method: 'PUT',
       path: `/sales/${saleId}/approval`,
