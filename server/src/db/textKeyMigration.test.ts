@@ -23,7 +23,8 @@ const RELEASED_ROWS = `
   FROM users, (VALUES ('staff\u200c', 'Colliding'), ('staff-2', 'Numbered'), ('\u200c', 'Blank')) AS added (name, display)
   WHERE username = 'staff';
 
-  INSERT INTO firms (name, folded_name, search_text) VALUES ('\u200c', '\u200c', '\u200c'), ('\u200d', '\u200d', '\u200d');
+  INSERT INTO firms (name, folded_name, search_text)
+  VALUES ('\u200c', '\u200c', '\u200c'), ('\u200d', '\u200d', '\u200d'), ('B-2', 'b-2', 'b-2'), ('B–2', 'b–2', 'b–2');
 
   INSERT INTO warehouses (name, folded_name, is_archived)
   VALUES ('A-1', 'a-1', true), ('A–1', 'a–1', false), ('A-1\ufe0d', 'a-1\ufe0d', false);
@@ -131,7 +132,7 @@ test.each([
 );
 
 test.each([
-  ['/firms', 6],
+  ['/firms', 8],
   ['/warehouses', 6],
   ['/invoices', 2],
 ])('pages of one row list every record of %s', async (path, expectedCount) => {
@@ -154,13 +155,14 @@ describe.each([
 
   test('stays listed after a form saves its visible name', async () => {
     const { id } = await findByName(path, storedName);
+    const recordCount = (await fetchItems(path)).length;
 
     await server.managerClient
       .patch(`${path}/${id}`)
       .send({ name: visibleName })
       .expect(200);
 
-    expect(await fetchItems(path, { limit: 1 })).toHaveLength(6);
+    expect(await fetchItems(path, { limit: 1 })).toHaveLength(recordCount);
   });
 
   test('cannot take the name of a third record', async () => {
@@ -182,6 +184,39 @@ describe.each([
   });
 });
 
+test.each([
+  ['/firms', 'Mavi Yapım'],
+  ['/warehouses', 'A–1'],
+])(
+  'a colliding record of %s keeps its name in use after the other is renamed',
+  async (path, name) => {
+    const { id } = await findByName(path, name);
+    await server.managerClient
+      .patch(`${path}/${id}`)
+      .send({ name: 'Renamed' })
+      .expect(200);
+
+    const response = await server.managerClient.post(path).send({ name });
+
+    expect(response.body.code).toBe('duplicate_name');
+  },
+);
+
+test.each([
+  ['/firms', 'B-2'],
+  ['/warehouses', 'A–1'],
+])(
+  'a colliding record of %s keeps its name in use after the other is deleted',
+  async (path, name) => {
+    const { id } = await findByName(path, name);
+    await server.managerClient.delete(`${path}/${id}`).expect(204);
+
+    const response = await server.managerClient.post(path).send({ name });
+
+    expect(response.body.code).toBe('duplicate_name');
+  },
+);
+
 test('a typed firm name selects the colliding firm without invisible characters', async () => {
   const firm = await findByName('/firms', 'Mavi Yapım');
 
@@ -201,6 +236,22 @@ test('the amount of a colliding invoice can be corrected', async () => {
 
   expect(response.status).toBe(200);
   expect(await findCollidingInvoice()).toMatchObject({ amount: '360.00' });
+});
+
+test('a colliding invoice keeps its number in use after the other is renumbered', async () => {
+  const { saleId } = (await fetchItems('/invoices')).find(
+    invoice => invoice.invoiceNo === 'INV-8',
+  );
+  await server.managerClient
+    .patch(`/sales/${saleId}/invoice`)
+    .send({ invoiceNo: 'INV-9' })
+    .expect(200);
+
+  const response = await server.managerClient
+    .patch(`/sales/${saleId}/invoice`)
+    .send({ invoiceNo: 'INV-8' });
+
+  expect(response.body.fieldErrors).toEqual({ invoiceNo: 'duplicate' });
 });
 
 test.each([

@@ -17,6 +17,7 @@ import {
 import type { Database } from '../../db/pool';
 import { buildLikePatterns } from '../../db/search';
 import { createDuplicateNameError } from './duplicateName';
+import { reassignNameKey } from './nameKeyRepository';
 
 const FIRM_COLUMNS =
   'id, name, tax_office AS "taxOffice", tax_no AS "taxNo", phone, email, is_archived AS "isArchived"';
@@ -130,6 +131,7 @@ export async function updateFirm(
      WHERE id = $9`,
     [...listFieldValues(firm), firm.isArchived, firmId],
   );
+  await reassignNameKey(client, 'firms', rows[0].name);
   return firm;
 }
 
@@ -138,12 +140,16 @@ export async function deleteOrArchiveFirm(
   firmId: string,
 ): Promise<void> {
   // FOR UPDATE waits for transactions that are adding a reference, and blocks new ones.
-  await client.query('SELECT FROM firms WHERE id = $1 FOR UPDATE', [firmId]);
+  const { rows } = await client.query<{ name: string }>(
+    'SELECT name FROM firms WHERE id = $1 FOR UPDATE',
+    [firmId],
+  );
   const { rowCount: archivedCount } = await client.query(
     'UPDATE firms SET is_archived = true WHERE id = $1 AND EXISTS (SELECT FROM sales WHERE firm_id = $1)',
     [firmId],
   );
-  if (archivedCount === 0) {
+  if (rows.length > 0 && archivedCount === 0) {
     await client.query('DELETE FROM firms WHERE id = $1', [firmId]);
+    await reassignNameKey(client, 'firms', rows[0].name);
   }
 }

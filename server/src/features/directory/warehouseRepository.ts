@@ -14,6 +14,7 @@ import {
 
 import type { Database } from '../../db/pool';
 import { createDuplicateNameError } from './duplicateName';
+import { reassignNameKey } from './nameKeyRepository';
 
 const WAREHOUSE_COLUMNS = 'id, name, is_archived AS "isArchived"';
 
@@ -84,6 +85,7 @@ export async function updateWarehouse(
       warehouse.isArchived,
     ],
   );
+  await reassignNameKey(client, 'warehouses', rows[0].name);
   return warehouse;
 }
 
@@ -92,9 +94,10 @@ export async function deleteOrArchiveWarehouse(
   warehouseId: string,
 ): Promise<void> {
   // FOR UPDATE waits for transactions that are adding a reference, and blocks new ones.
-  await client.query('SELECT FROM warehouses WHERE id = $1 FOR UPDATE', [
-    warehouseId,
-  ]);
+  const { rows } = await client.query<{ name: string }>(
+    'SELECT name FROM warehouses WHERE id = $1 FOR UPDATE',
+    [warehouseId],
+  );
   const { rowCount: archivedCount } = await client.query(
     `UPDATE warehouses SET is_archived = true
      WHERE id = $1 AND (
@@ -103,7 +106,8 @@ export async function deleteOrArchiveWarehouse(
        OR EXISTS (SELECT FROM expenses WHERE warehouse_id = $1))`,
     [warehouseId],
   );
-  if (archivedCount === 0) {
+  if (rows.length > 0 && archivedCount === 0) {
     await client.query('DELETE FROM warehouses WHERE id = $1', [warehouseId]);
+    await reassignNameKey(client, 'warehouses', rows[0].name);
   }
 }

@@ -13,7 +13,12 @@ import { assertMediaKind } from '../media/service';
 import { listFieldChanges } from '../sales/fieldChanges';
 import { lockSale } from '../sales/repository';
 import { saveSaleChange } from '../sales/saleChange';
-import { findInvoice, insertInvoice, updateInvoice } from './repository';
+import {
+  findInvoice,
+  insertInvoice,
+  reassignInvoiceKey,
+  updateInvoice,
+} from './repository';
 
 export async function createInvoice(
   write: WriteContext,
@@ -50,14 +55,15 @@ export async function correctInvoice(
     changes,
     write,
   );
-  if (invoice === storedInvoice) {
+  if (!storedInvoice || invoice === storedInvoice) {
     return { ...sale, invoice };
   }
   await assertMediaKind(write.client, 'pdf', { pdfKey: changes.pdfKey });
   await updateInvoice(write.client, invoice);
+  await reassignInvoiceKey(write.client, storedInvoice);
   const header = await saveSaleChange(write, sale, sale, {
     type: 'InvoiceCorrected',
-    partChanges: listFieldChanges(storedInvoice ?? {}, invoice),
+    partChanges: listFieldChanges(storedInvoice, invoice),
   });
   return { ...header, invoice };
 }
