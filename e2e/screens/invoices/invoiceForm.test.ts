@@ -235,3 +235,21 @@ test('saving an unchanged invoice queues nothing', async () => {
 
   expect(screen.queryByText('Pending')).toBeNull();
 });
+
+test('an invoice whose number collided in an upgrade can be corrected', async () => {
+  const sale = await createTestSale(server, { status: 'Invoiced' });
+  const otherSale = await createTestSale(server, { status: 'Invoiced' });
+  await server.context.pool.query(
+    'UPDATE invoices SET invoice_no = $2 WHERE sale_id = $1',
+    [otherSale.id, 'INV-1\u061c'],
+  );
+  await launchSignedIn(server, 'manager');
+  await openTab('Invoices');
+  await selectSegment('Invoiced');
+  await openCorrection();
+
+  await typeText('Amount', '360');
+  await saveForm();
+
+  expect(await fetchSentInvoice(sale.id)).toMatchObject({ amount: '360.00' });
+});

@@ -1,7 +1,14 @@
+import { v4 as generateUuid } from 'uuid';
+
 import { pickChangedFields } from '@kulis/domain';
 import { buildSaleHeader } from '@kulis/dev/testing/sales/saleFixtures';
 
-import { createFollowUpValues, getSaleValues, toSaleFields } from './saleForm';
+import {
+  createFollowUpValues,
+  getSaleValues,
+  saleFormSchema,
+  toSaleFields,
+} from './saleForm';
 
 test.each([
   ['RentAgain', '2027-03-01', '2027-03-01', null],
@@ -38,4 +45,13 @@ test('the changes of an edit hold only the fields that differ', () => {
     contactName: null,
     newFirmName: 'Ada Yapım',
   });
+});
+
+test('a sale whose stored firm name is invisible is valid', () => {
+  const sale = buildSaleHeader({
+    firmName: '\u200c',
+    warehouseId: generateUuid(),
+  });
+
+  expect(saleFormSchema.safeParse(getSaleValues(sale)).error).toBeUndefined();
 });

@@ -22,7 +22,10 @@ export const saleFormSchema = saleFieldsSchema
   .extend({
     firm: z
       .custom<FirmChoice>()
-      .refine(firm => nameSchema.safeParse(firm.name).success, 'required'),
+      .refine(
+        firm => firm.id !== null || nameSchema.safeParse(firm.name).success,
+        'required',
+      ),
   })
   .refine(hasValidRentalPeriod, {
     path: ['returnDueDate'],

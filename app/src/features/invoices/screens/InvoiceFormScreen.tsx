@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasSameInvoiceNumber } from '@kulis/domain';
 import {
   ListRow,
   ListSection,
@@ -83,10 +84,15 @@ function InvoiceForm({ target, sale }: InvoiceFormProps): ReactElement {
     'updateInvoice',
   ]);
   const failedOperation = failedWrite?.operation;
-  // The server may not have the number of an invoice whose write failed.
+  const correctedInvoice =
+    failedOperation?.type === 'createInvoice' ? null : target.invoice;
   const otherInvoices = useInvoices().invoices.filter(
-    ({ saleId, syncState }) =>
-      saleId !== target.saleId && syncState !== 'failed',
+    invoice =>
+      invoice.saleId !== target.saleId &&
+      // The server may not have the number of an invoice whose write failed.
+      invoice.syncState !== 'failed' &&
+      // Stored invoices whose keys collided in a migration may keep their number.
+      !(correctedInvoice && hasSameInvoiceNumber(invoice, correctedInvoice)),
   );
   const confirmSave = useInvoiceConfirmation(target);
   const { form, layoutState } = useWriteForm({
