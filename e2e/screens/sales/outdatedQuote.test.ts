@@ -71,3 +71,17 @@ test.each(['Mark sent', 'Quote as Excel'])(
     );
   },
 );
+
+test('the approval form says that the sent quote changed', async () => {
+  const sale = await createTestSale(server, { status: 'QuoteSent' });
+  await server.staffClient
+    .patch(`/sales/${sale.id}`)
+    .send({ deliveryDate: '2027-02-02' })
+    .expect(200);
+  await launchSignedIn(server, 'manager');
+
+  await openSaleAction('Winter Tale', 'Record approval');
+
+  await screen.findByLabelText('Approved amount');
+  expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import {
   createTypedAmountSchema,
   formatAmount,
   type Money,
+  needsQuoteResending,
   positiveAmountSchema,
 } from '@kulis/domain';
 import { ListRow, ListSection, Notice } from '@kulis/app/src/components';
@@ -80,7 +81,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   return (
     <FormLayout title={t('approval.title')} {...layoutState}>
       <SaleOverchargeNotice sale={sale} />
-      {sale.status === 'Draft' && (
+      {needsQuoteResending(sale) && (
         <Notice
           tone="amber"
           icon="email-alert-outline"
