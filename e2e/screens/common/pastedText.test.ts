@@ -16,7 +16,7 @@ import {
   pressText,
   typeText,
 } from '../support/actions';
-import { launchSignedIn } from '../support/app';
+import { launchSignedIn, restartApp } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
   fillInvoiceForm,
@@ -91,6 +91,23 @@ test('a pasted item name, quantity and price are saved like typed ones', async (
     { itemName: 'Vazo', quantity: 2, unitPrice: '1250.00' },
   ]);
 });
+
+test.each(['1.250,-', '1.250.-TL'])(
+  'the price %s is saved as 1250.00 in Turkish',
+  async typedPrice => {
+    const sale = await createTestSale(server);
+    const device = await launchSignedIn(server);
+    device.language = 'tr';
+    await restartApp(server, device);
+    await pressText('Winter Tale');
+    await pressText('Oil lamp');
+
+    await typeText('Birim fiyat', typedPrice);
+    await pressButton('Kaydet');
+
+    await expectSavedLines(server, sale.id, [{}, { unitPrice: '1250.00' }]);
+  },
+);
 
 test('an IBAN pasted with its label is saved', async () => {
   await launchSignedIn(server, 'manager');
