@@ -2,7 +2,11 @@ import fc from 'fast-check';
 
 import { foldName, foldSearchText } from '@kulis/domain';
 
-import { getFoldedName, getSearchText } from './foldCache';
+import {
+  getCombinedSearchText,
+  getFoldedName,
+  getSearchText,
+} from './foldCache';
 
 const CHARACTERS = fc.constantFrom(..."aAŞİı1  ..-’'&™🎭\u0301");
 
@@ -10,9 +14,12 @@ function listTokens(searchText) {
   return [...new Set(searchText.split(' ').filter(Boolean))].sort();
 }
 
-test('initials that are separated by a space keep their joined spelling', () => {
-  expect(getSearchText('Işık A. Ş.')).toBe('isik a . s as');
-});
+test.each(['Işık A. Ş.', 'Işık A.\u200b Ş.'])(
+  'the spaced initials of %j keep their joined spelling',
+  text => {
+    expect(getSearchText(text)).toBe('isik a . s as');
+  },
+);
 
 test('the search text has the tokens of foldSearchText', () => {
   fc.assert(
@@ -22,6 +29,23 @@ test('the search text has the tokens of foldSearchText', () => {
       );
     }),
     { seed: 1, numRuns: 5000 },
+  );
+});
+
+test('the combined search text folds every Turkish letter', () => {
+  expect(getCombinedSearchText(['ÇĞIİÖŞÜ', 'çğıiöşü 2'])).toBe(
+    'cgiiosu cgiiosu 2',
+  );
+});
+
+test('the combined search text has the tokens of foldSearchText for each text', () => {
+  fc.assert(
+    fc.property(fc.array(fc.string({ unit: CHARACTERS })), texts => {
+      expect(listTokens(getCombinedSearchText(texts))).toEqual(
+        listTokens(texts.map(foldSearchText).join(' ')),
+      );
+    }),
+    { seed: 1, numRuns: 2000 },
   );
 });
 

@@ -1,4 +1,10 @@
-import { foldName, foldSearchText, splitSearchWords } from '@kulis/domain';
+import {
+  foldName,
+  foldPlainText,
+  foldSearchText,
+  isPlainText,
+  splitSearchWords,
+} from '@kulis/domain';
 
 // Folding takes about twenty regular expressions, too many to run for 10,000 lines on an interpreter.
 // Names share most of their words, so each distinct word is folded once.
@@ -33,4 +39,18 @@ export function getFoldedName(name: string): string {
 /** Matches the same searches as foldSearchText(text). */
 export function getSearchText(text: string): string {
   return splitSearchWords(text).map(foldSearchWord).join(' ');
+}
+
+/** Has the tokens of foldSearchText for each of texts. Most names are plain, and those are folded in one pass. */
+export function getCombinedSearchText(texts: string[]): string {
+  const plainTexts: string[] = [];
+  const searchTexts: string[] = [];
+  for (const text of texts) {
+    if (isPlainText(text)) {
+      plainTexts.push(text);
+    } else {
+      searchTexts.push(getSearchText(text));
+    }
+  }
+  return [foldPlainText(plainTexts.join(' ')), ...searchTexts].join(' ');
 }

@@ -7,6 +7,7 @@ const PUNCTUATION = /[!"#&-*,-/:;?@[-\]_{|}¡«·»¿\u060c\u061f\u2010-\u205e]/
 const SYMBOLS = /[$%+<=>^~¢-©®°±×÷\u20a0-\u2bff\u{1f000}-\u{1faff}]/gu;
 /** A single letter and its dot, before another single letter. */
 const DOTTED_INITIAL = /\b([a-z])\. ?(?=[a-z]\b)/g;
+const PLAIN_TEXT = /^[ \dA-Za-zÇĞİÖŞÜçğıöşü]*$/;
 
 function foldLetters(text: string): string {
   // NFKD resolves the ligatures of text copied from a PDF, and can produce capitals (™).
@@ -44,10 +45,28 @@ export function foldSearchText(text: string): string {
   return [...new Set(splitTokens(spellings.join(' ')))].join(' ');
 }
 
+/** Returns whether text has only English and Turkish letters, digits and spaces. */
+export function isPlainText(text: string): boolean {
+  return PLAIN_TEXT.test(text);
+}
+
+/** For a text that passes isPlainText, returns the tokens of foldSearchText with their duplicates, but faster. */
+export function foldPlainText(text: string): string {
+  return text
+    .replace(/İ/g, 'i')
+    .toLowerCase()
+    .replace(/ç/g, 'c')
+    .replace(/ğ/g, 'g')
+    .replace(/ı/g, 'i')
+    .replace(/ö/g, 'o')
+    .replace(/ş/g, 's')
+    .replace(/ü/g, 'u');
+}
+
 /** Splits text into parts whose foldSearchText results together have the tokens of the whole text's. */
 export function splitSearchWords(text: string): string[] {
   // DOTTED_INITIAL is the only rule that spans a space.
-  return text.includes('. ') ? [text] : text.split(' ');
+  return text.includes('.') ? [text] : text.split(' ');
 }
 
 /**

@@ -14,13 +14,13 @@ import {
 
 import {
   buildSaleListItems,
-  buildSaleSearchText,
   compareSales,
   compareSearchResults,
   getAllCachedSales,
   matchesSaleFilters,
   matchesSaleSearch,
 } from './saleListItems';
+import { buildSaleSearchText } from './saleSearchText';
 
 const saleId = 'sale-1';
 const LINE_DELETION = {

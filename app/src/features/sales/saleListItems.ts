@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
@@ -8,7 +7,6 @@ import {
   parseSaleSearch,
   SALE_STATUSES,
   type SaleHeader,
-  type SaleLine,
   type SaleSearch,
   type SaleState,
   type User,
@@ -20,17 +18,13 @@ import {
   groupWrites,
   type PendingWrite,
 } from '@kulis/app/src/sync/pendingWrite';
-import { getSearchText } from '@kulis/app/src/utils/foldCache';
 
-import {
-  EMPTY_SALE_PARTS,
-  type LocalSale,
-  type SaleListItem,
-} from './localSale';
+import { EMPTY_SALE_PARTS, type SaleListItem } from './localSale';
 import { isSaleWrite } from './operations';
 import { applySaleWrites } from './pendingSale';
 import type { SaleListFilters } from './queries';
 import { getCachedSale, getCachedSaleDetails } from './saleCache';
+import { buildSaleSearchText } from './saleSearchText';
 
 /** Returns the newest cached copy of every sale on this phone, with its lines where they are cached. */
 export function getAllCachedSales(
@@ -94,27 +88,6 @@ export function buildSaleListItems(
     }
   }
   return [...items.values()];
-}
-
-/** The result lives as long as `lines`, which the query cache replaces only when a line changes. */
-const getMemoizedSearchText = weakMapMemoize(
-  (lines: SaleLine[] = [], ...headerTexts: string[]): string =>
-    [...headerTexts, ...lines.map(line => line.itemName)]
-      .map(text => ` ${getSearchText(text)}`)
-      .join(''),
-);
-
-/** Returns the text that a SaleSearch is matched against. Every word follows a space. */
-export function buildSaleSearchText(
-  sale: SaleState & Partial<LocalSale>,
-): string {
-  return getMemoizedSearchText(
-    sale.lines,
-    sale.firmName,
-    sale.projectName,
-    sale.contactName ?? '',
-    String(sale.saleNumber ?? ''),
-  );
 }
 
 /** Returns the matching sales in list order. The server's matches stay, since their lines may not be cached. */

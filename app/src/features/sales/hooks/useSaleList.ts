@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { normalizeName } from '@kulis/domain';
 import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
@@ -18,6 +18,7 @@ import {
   getAllCachedSales,
   matchesSaleFilters,
 } from '../saleListItems';
+import { precomputeSearchTexts } from '../saleSearchText';
 
 /** Until the server answers a search or filter, and when it cannot, the sales on this phone are searched. */
 export function useSaleList({
@@ -34,6 +35,11 @@ export function useSaleList({
     createSaleListQuery(api, { search, warehouseId, filter }),
   );
   const hasServerResult = query.data !== undefined && !query.error;
+
+  useEffect(
+    () => precomputeSearchTexts([...getAllCachedSales(queryClient).values()]),
+    [queryClient],
+  );
 
   const sales = useMemo(() => {
     const listedSales = hasServerResult
