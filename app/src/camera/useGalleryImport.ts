@@ -18,7 +18,7 @@ export function useGalleryImport(
   { allowsMultiple = false } = {},
 ): GalleryImport {
   const { t } = useTranslation();
-  const { gallery } = useDevice();
+  const { gallery, logger } = useDevice();
   const { showError } = useAlerts();
   const [progressText, setProgressText] = useState<string | null>(null);
 
@@ -51,7 +51,10 @@ export function useGalleryImport(
           photoCount: temporaryUris.length,
         }),
       );
-      await importPhoto(temporaryUri).catch(error => errors.push(error));
+      await importPhoto(temporaryUri).catch(error => {
+        logger.warn('Importing a gallery photo failed', error);
+        errors.push(error);
+      });
     }
     if (errors.length > 0) {
       showFailures(errors);

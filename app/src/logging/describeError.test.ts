@@ -40,6 +40,8 @@ test.each([
   ['GET /sales?q=sandalye&limit=5 failed', 'GET /sales[redacted] failed'],
   ['ENOENT: /Caches/exports/Kış Masalı.pdf', 'ENOENT: /Caches[redacted]'],
   ['Cannot read content://drive/Ay Yapım.pdf', 'Cannot read [redacted]'],
+  ['ENOENT: /storage/emulated/0/Ay Yapım.pdf', 'ENOENT: [redacted]'],
+  ['Missing file for primary:Ay Yapım.pdf', 'Missing file for [redacted]'],
   [`Bad header Bearer ${'a-B_'.repeat(10)}xyz`, 'Bad header Bearer [redacted]'],
 ])('the message %s is redacted', (message, expectedMessage) => {
   expect(describeError({ message })).toBe(`Error: ${expectedMessage}`);

@@ -9,7 +9,7 @@ const SENSITIVE_PATTERNS = [
   // A query string holds search text.
   /\?\w+=\S*/g,
   // An exported file is named after its project, and a picked file by its author.
-  /(\/exports\/|(file|content):\/\/).*/g,
+  /(\/(exports|storage)\/|(file|content):\/\/|primary:).*/g,
   // A token has 43 characters, a UUID 36.
   /[\w-]{43,}/g,
 ];

@@ -47,6 +47,18 @@ test.each(UNUSABLE_PHOTOS)(
   },
 );
 
+test('the cause of each skipped photo is logged', async () => {
+  const { device } = await launchPhotoSale(server);
+  device.gallerySelection = [Buffer.from('not a photo'), null];
+
+  await pressButton('Choose from gallery');
+  await findAlert(device);
+
+  expect(await device.logger.readText()).toMatch(
+    /Compressing photo .* failed[^]*The gallery returned no file/,
+  );
+});
+
 test('a full phone is reported once for the whole selection', async () => {
   const { device } = await launchPhotoSale(server);
   device.gallerySelection = Array(3).fill(await createPhotoBytes());

@@ -37,3 +37,16 @@ test('a session is stored again when the app leaves the foreground', async () =>
 
   expect(await screen.findByTestId('SalesTab')).toBeOnTheScreen();
 });
+
+test('a session that cannot be read leads to Sign in and is logged', async () => {
+  const device = await launchSignedIn(server, 'staff');
+  device.secureStorage.getItem = () =>
+    Promise.reject(new Error('Decryption key invalidated'));
+
+  await restartApp(server, device);
+
+  expect(await screen.findByLabelText('Username')).toBeOnTheScreen();
+  expect(await device.logger.readText()).toContain(
+    'Reading the session failed\nError: Decryption key invalidated',
+  );
+});

@@ -3,7 +3,9 @@ import { act, render } from '@testing-library/react-native';
 import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 
 import { CameraPreview } from './CameraPreview';
+import { logger } from './logger';
 
+jest.mock('./logger', () => ({ logger: { warn: jest.fn() } }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
@@ -122,12 +124,15 @@ test('the torch mode is not set on a camera without a torch', async () => {
   expect(setTorchMode).not.toHaveBeenCalled();
 });
 
-test('a torch failure does not fail the session', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+test('a torch failure is logged instead of failing the session', async () => {
   const { props, setTorchMode } = await renderPreview({ isTorchOn: true });
   setTorchMode.mockRejectedValue(new Error('Torch is unavailable'));
 
   await startSession();
 
   expect(props.onError).not.toHaveBeenCalled();
+  expect(logger.warn).toHaveBeenCalledWith(
+    'setTorchMode failed',
+    new Error('Torch is unavailable'),
+  );
 });

@@ -15,6 +15,7 @@ import {
 
 import type { CameraPreviewProps } from '../deviceServices';
 import { convertPathToUri } from './filePaths';
+import { logger } from './logger';
 
 export function CameraPreview({
   ref,
@@ -55,7 +56,7 @@ export function CameraPreview({
     if (isRunning && controller?.device.hasTorch) {
       controller
         .setTorchMode(isTorchOn ? 'on' : 'off')
-        .catch(error => console.warn('setTorchMode failed', error));
+        .catch(error => logger.warn('setTorchMode failed', error));
     }
   }, [isRunning, isTorchOn]);
 

@@ -3,6 +3,7 @@ import { VisionCamera } from 'react-native-vision-camera';
 
 import { camera } from './camera';
 
+jest.mock('./logger', () => ({}));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
   VisionCamera: { requestCameraPermission: jest.fn() },

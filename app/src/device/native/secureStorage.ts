@@ -1,13 +1,12 @@
 import {
   deleteItem,
   getItem,
-  isIntegrityViolationError,
-  isKeyInvalidatedError,
   type SensitiveInfoOptions,
   setItem,
 } from 'react-native-sensitive-info';
 
 import type { SecureStorage } from '../deviceServices';
+import { logger } from './logger';
 
 const STORAGE_OPTIONS: SensitiveInfoOptions = {
   service: 'kulis',
@@ -18,21 +17,14 @@ const STORAGE_OPTIONS: SensitiveInfoOptions = {
 
 export const secureStorage: SecureStorage = {
   async getItem(key) {
-    try {
-      const item = await getItem(key, STORAGE_OPTIONS);
-      return item?.value ?? null;
-    } catch (error) {
-      // Such an item can never be read again. Signing in replaces it.
-      if (isKeyInvalidatedError(error) || isIntegrityViolationError(error)) {
-        return null;
-      }
-      throw error;
-    }
+    const item = await getItem(key, STORAGE_OPTIONS);
+    return item?.value ?? null;
   },
   async setItem(key, value) {
     try {
       await setItem(key, value, STORAGE_OPTIONS);
-    } catch {
+    } catch (error) {
+      logger.warn(`Overwriting ${key} failed`, error);
       // The library reuses an item's Keystore key until the item is deleted, and a key that Kulis 1.0.0
       // generated stops working when the screen lock is removed.
       await deleteItem(key, STORAGE_OPTIONS);
