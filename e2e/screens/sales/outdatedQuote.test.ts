@@ -7,10 +7,11 @@ import {
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { typeText, waitUntilTextDisappears } from '../support/actions';
+import { openTab, typeText, waitUntilTextDisappears } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
+import { openSetting } from '../support/settings';
 
 const NOTICE = /^Changed since it was sent\. /;
 
@@ -43,6 +44,19 @@ test('an address changed offline marks the sent quote at once', async () => {
   await typeText('Delivery address', 'Beykoz Kundura');
   await saveForm();
 
+  expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+});
+
+test('a new VAT rate marks the sent quote', async () => {
+  await createTestSale(server, { status: 'QuoteSent' });
+  await launchSignedIn(server, 'manager');
+  await openSetting('Company profile');
+
+  await typeText('VAT rate (%)', '20');
+  await saveForm();
+
+  await openTab('Sales');
+  await openSale('Winter Tale');
   expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
 });
 

@@ -22,10 +22,14 @@ export function registerCompanyProfileRoutes(
     requireManager,
     async (request, response) => {
       const changes = parseInput(companyProfileChangesSchema, request.body);
-      const profile = await runWrite(context, request, async ({ client }) => {
-        await assertMediaKind(client, 'photo', { logoKey: changes.logoKey });
-        return updateCompanyProfile(client, changes);
-      });
+      const profile = await runWrite(
+        context,
+        request,
+        async ({ client, now }) => {
+          await assertMediaKind(client, 'photo', { logoKey: changes.logoKey });
+          return updateCompanyProfile(client, changes, now);
+        },
+      );
       response.json(profile);
     },
   );

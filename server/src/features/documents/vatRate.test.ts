@@ -4,7 +4,10 @@ import {
   readPdfText,
   readWorkbook,
 } from '@kulis/dev/testing/documents/documentReaders';
-import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
@@ -63,6 +66,22 @@ test("a quote that is not approved follows the company's rate", async () => {
 
   expect(await readQuoteText(sale)).toContain('Grand total ₺1,200.00');
 });
+
+test.each([
+  ['Draft', '18', false],
+  ['QuoteSent', '18', true],
+  ['QuoteSent', '20', false],
+  ['Approved', '18', false],
+])(
+  'a %s sale created at %s percent has isQuoteOutdated %s after 20 is saved',
+  async (status, initialRate, expectedValue) => {
+    const sale = await createSaleBeforeRateChange(status, initialRate);
+
+    const { isQuoteOutdated } = await fetchSale(server, sale.id);
+
+    expect(isQuoteOutdated).toBe(expectedValue);
+  },
+);
 
 test('a sale approved without a rate gets no VAT later', async () => {
   const sale = await createSaleBeforeRateChange('Approved', null);
