@@ -11,6 +11,7 @@ import {
 } from '@kulis/dev/testing/media/mediaFactories';
 
 import { connectDatabase } from '../../db/pool';
+import { createBackup } from './createBackup';
 import { tryLockBackups } from './repository';
 import { listSnapshotNames } from './snapshots';
 import { verifyBackup } from './verifyBackup';
@@ -77,6 +78,16 @@ test('a backup deletes what a killed one has left', async () => {
   const { snapshotName } = await backUpServer(server);
 
   expect(await fs.readdir(getBackupPath('snapshots'))).toEqual([snapshotName]);
+});
+
+test("a rejected backup keeps another database's incomplete snapshot", async () => {
+  await fs.mkdir(getBackupPath('snapshots/incomplete'), { recursive: true });
+  await fs.mkdir(getBackupPath('media'));
+  await fs.writeFile(getBackupPath('media/installation-id'), 'other-id');
+
+  await expect(backUpServer(server)).rejects.toThrow('another database');
+
+  expect(await fs.readdir(getBackupPath('snapshots'))).toEqual(['incomplete']);
 });
 
 test.each(['snapshots', 'media'])(
@@ -163,6 +174,30 @@ describe('a backup is rejected', () => {
 
     await expect(backUpServer(server)).rejects.toThrow(
       'held earlier backups and is missing',
+    );
+  });
+
+  test('in the empty mount point of the backup volume', async () => {
+    await backUpServer(server);
+    await fs.rm(server.backupDirectory, { recursive: true });
+    await fs.mkdir(server.backupDirectory);
+
+    await expect(backUpServer(server)).rejects.toThrow(
+      'held earlier backups and is missing',
+    );
+  });
+
+  test("when its media directory is the server's", async () => {
+    const config = {
+      ...server.storageConfig,
+      MEDIA_DIRECTORY: getBackupPath('media'),
+    };
+    await fs.cp(server.storage.mediaDirectory, config.MEDIA_DIRECTORY, {
+      recursive: true,
+    });
+
+    await expect(createBackup(config, server.backupDirectory)).rejects.toThrow(
+      'is the parent of MEDIA_DIRECTORY',
     );
   });
 

@@ -16,6 +16,7 @@ import {
   backUpMedia,
   createBackupStore,
   type MediaBackup,
+  type MediaStores,
 } from './mediaCopies';
 import { dumpDatabase } from './postgresTools';
 import {
@@ -53,9 +54,19 @@ export async function createBackup(
     if (!(await tryLockBackups(client))) {
       throw new Error('Another backup of this database is running');
     }
-    const result = await writeSnapshot(client, config, backupDirectory).finally(
-      () => deleteIncompleteSnapshot(backupDirectory),
+    await assertCurrentSchema(client);
+    const serverStore = await openMediaStore(client, config.MEDIA_DIRECTORY);
+    const backupStore = await openBackupStore(
+      client,
+      backupDirectory,
+      serverStore,
     );
+    const result = await writeSnapshot(
+      client,
+      config.DATABASE_URL,
+      backupDirectory,
+      { serverStore, backupStore },
+    ).finally(() => deleteIncompleteSnapshot(backupDirectory));
     for (const snapshotName of listExpiredSnapshots(
       await listSnapshotNames(backupDirectory),
     )) {
@@ -69,35 +80,27 @@ export async function createBackup(
 
 async function writeSnapshot(
   client: Client,
-  config: StorageConfig,
+  databaseUrl: string,
   backupDirectory: string,
+  stores: MediaStores,
 ): Promise<BackupResult> {
-  const migrations = await selectAppliedMigrations(client);
-  await assertCurrentSchema(migrations);
-  const serverStore = await openMediaStore(client, config.MEDIA_DIRECTORY);
-  const { installationId } = serverStore;
-  const backupStore = await openBackupStore(
-    client,
-    backupDirectory,
-    installationId,
-  );
-
   await createIncompleteSnapshot(backupDirectory);
   const dumpPath = getDumpPath(backupDirectory, INCOMPLETE_SNAPSHOT_NAME);
   await client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
   const { snapshotId, createdAt } = await exportSnapshot(client);
+  const migrations = await selectAppliedMigrations(client);
   const mediaRecords = await selectAllMedia(client);
-  await dumpDatabase(config.DATABASE_URL, snapshotId, dumpPath);
+  await dumpDatabase(databaseUrl, snapshotId, dumpPath);
   await client.query('COMMIT');
 
   // A file never changes and is written before its row, so it can be copied after the dump.
   const mediaBackup = await backUpMedia(
-    { serverStore, backupStore },
+    stores,
     mediaRecords,
     await readPreviousFiles(backupDirectory),
   );
   const snapshotName = await completeSnapshot(backupDirectory, {
-    installationId,
+    installationId: stores.serverStore.installationId,
     createdAt,
     migrations,
     dumpHash: await hashFile(dumpPath),
@@ -110,7 +113,8 @@ async function writeSnapshot(
 }
 
 /** A backup never migrates: the one before an upgrade must fit the version that is being replaced. */
-async function assertCurrentSchema(migrations: string[]): Promise<void> {
+async function assertCurrentSchema(client: Client): Promise<void> {
+  const migrations = await selectAppliedMigrations(client);
   await assertKnownMigrations(migrations);
   if (migrations.length < (await listKnownMigrations()).length) {
     throw new Error(
@@ -122,17 +126,23 @@ async function assertCurrentSchema(migrations: string[]): Promise<void> {
 async function openBackupStore(
   client: Client,
   backupDirectory: string,
-  installationId: string,
+  { installationId, directory: mediaDirectory }: MediaStore,
 ): Promise<MediaStore> {
+  const backupStore = createBackupStore(backupDirectory, installationId);
+  if (backupStore.directory === mediaDirectory) {
+    throw new Error(
+      `backupDirectory ${backupDirectory} is the parent of MEDIA_DIRECTORY, so no media file would be copied. Choose another directory.`,
+    );
+  }
+  // backupDirectory itself can be the mount point, which always exists.
   if (
-    !existsSync(backupDirectory) &&
+    !existsSync(backupStore.directory) &&
     (await hasBackupIn(client, backupDirectory))
   ) {
     throw new Error(
-      `backupDirectory ${backupDirectory} held earlier backups and is missing. Mount its volume, or create it to start again.`,
+      `${backupStore.directory} held earlier backups and is missing. Mount its volume, or create it to start again.`,
     );
   }
-  const backupStore = createBackupStore(backupDirectory, installationId);
   const markedId = await backupStore.readMarker();
   // The snapshots of a new, empty database would otherwise expire those of the lost one.
   if (markedId !== undefined && markedId !== installationId) {
