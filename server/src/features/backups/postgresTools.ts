@@ -1,8 +1,11 @@
 import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { Client } from 'pg';
+
 /** The URL class rejects the address of a Unix socket, such as postgres://kulis@/kulis. */
-const URL_PASSWORD_PATTERN = /^(\w+:\/\/[^:/]*):([^/]*)@/;
+const USER_INFO_PASSWORD_PATTERN = /^(\w+:\/\/[^:/]*):[^/]*@/;
+const QUERY_PASSWORD_PATTERN = /([?&])password=[^&]*&?/;
 
 export function dumpDatabase(
   databaseUrl: string,
@@ -35,12 +38,11 @@ async function runTool(
   args: string[],
 ): Promise<void> {
   // Every user of the machine can read a process's arguments, so the password goes in its environment.
-  const password = URL_PASSWORD_PATTERN.exec(databaseUrl)?.[2];
-  const urlWithoutPassword = databaseUrl.replace(URL_PASSWORD_PATTERN, '$1@');
-  const env = {
-    ...process.env,
-    ...(password && { PGPASSWORD: decodeURIComponent(password) }),
-  };
+  const { password } = new Client(databaseUrl);
+  const env = { ...process.env, ...(password && { PGPASSWORD: password }) };
+  const urlWithoutPassword = databaseUrl
+    .replace(USER_INFO_PASSWORD_PATTERN, '$1@')
+    .replace(QUERY_PASSWORD_PATTERN, '$1');
   try {
     await promisify(execFile)(
       toolName,
