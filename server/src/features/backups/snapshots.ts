@@ -8,7 +8,11 @@ import { z } from 'zod';
 
 import { mediaQuerySchema } from '@kulis/domain';
 
-import { ignoreMissingPath, syncDirectory } from '../media/durableFiles';
+import {
+  ignoreLostFile,
+  ignoreMissingPath,
+  syncDirectory,
+} from '../media/durableFiles';
 
 // A backup directory holds media/, which all snapshots share, and snapshots/<name>/ with a dump and a manifest.
 
@@ -79,7 +83,7 @@ export async function readManifest(
 ): Promise<Manifest | undefined> {
   const manifestText = await fs
     .readFile(getManifestPath(backupDirectory, snapshotName), 'utf8')
-    .catch(ignoreMissingPath);
+    .catch(ignoreLostFile);
   try {
     return manifestSchema.parse(JSON.parse(manifestText ?? ''));
   } catch {
@@ -97,7 +101,7 @@ export async function matchesHash(
   filePath: string,
   expectedHash: string,
 ): Promise<boolean> {
-  return (await hashFile(filePath).catch(ignoreMissingPath)) === expectedHash;
+  return (await hashFile(filePath).catch(ignoreLostFile)) === expectedHash;
 }
 
 /** Replaces what an interrupted backup has left. */

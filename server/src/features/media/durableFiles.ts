@@ -49,6 +49,13 @@ export function ignoreMissingPath(error: NodeJS.ErrnoException): undefined {
   }
 }
 
+/** Also ignores a bad sector, which loses one file. A permission error would apply to every file. */
+export function ignoreLostFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'EIO') {
+    ignoreMissingPath(error);
+  }
+}
+
 async function createDirectory(directory: string): Promise<void> {
   const createdDirectory = await fs.mkdir(directory, { recursive: true });
   if (createdDirectory) {

@@ -4,7 +4,11 @@ import path from 'node:path';
 
 import { type MediaSize, RequestError } from '@kulis/domain';
 
-import { ignoreMissingPath, writeFilesDurably } from './durableFiles';
+import {
+  ignoreLostFile,
+  ignoreMissingPath,
+  writeFilesDurably,
+} from './durableFiles';
 
 /** Holds the installation id of the database that the directory belongs to. */
 export const MARKER_FILE_NAME = 'installation-id';
@@ -32,9 +36,9 @@ export class MediaStore {
     return path.join(this.getShardDirectory(key), `${key}.${size}`);
   }
 
-  /** Resolves to undefined when the file does not exist. */
+  /** Resolves to undefined when the file is missing or has a bad sector. */
   readFile(key: string, size: MediaSize): Promise<Buffer | undefined> {
-    return fs.readFile(this.getFilePath(key, size)).catch(ignoreMissingPath);
+    return fs.readFile(this.getFilePath(key, size)).catch(ignoreLostFile);
   }
 
   /** Resolves once the files are flushed to disk. A failed write leaves no partial file. */
