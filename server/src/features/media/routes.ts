@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Router } from 'express';
+import type { Response, Router } from 'express';
 
 import {
   createValidationError,
@@ -16,9 +16,9 @@ import { acquireTransferSlot } from '../../http/transferSlot';
 import { runWrite } from '../../http/write';
 import { readIntactFile } from './integrity';
 import { parseMultipartFile } from './multipart';
-import { findMedia } from './repository';
+import { findMedia, type MediaRecord } from './repository';
 import { repairMedia, storeMedia } from './service';
-import { inspectUpload } from './uploadInspection';
+import { inspectPhoto, inspectUpload } from './uploadInspection';
 
 export function registerMediaRoutes(
   router: Router,
@@ -54,10 +54,9 @@ export function registerMediaRoutes(
     if (!media || (size === 'thumbnail' && media.kind !== 'photo')) {
       throw new RequestError('not_found', `Media ${key} has no ${size} file`);
     }
-    if (size === 'original') {
-      await acquireTransferSlot(context.queues.downloads, response);
-    }
-    const content = await readIntactFile(context.mediaStore, media, size);
+    const content = await (size === 'original'
+      ? readOriginal(context, media, response)
+      : readThumbnail(context, media, response));
     if (!content) {
       throw new Error(`The ${size} file of media ${key} is missing or damaged`);
     }
@@ -65,4 +64,38 @@ export function registerMediaRoutes(
       .type(size === 'thumbnail' ? 'image/jpeg' : media.contentType)
       .send(content);
   });
+}
+
+async function readOriginal(
+  { queues, mediaStore }: ServerContext,
+  media: MediaRecord,
+  response: Response,
+): Promise<Buffer | undefined> {
+  await acquireTransferSlot(queues.downloads, response);
+  return readIntactFile(mediaStore, media, 'original');
+}
+
+/** Regenerates a missing or truncated thumbnail from its original. */
+async function readThumbnail(
+  context: ServerContext,
+  media: MediaRecord,
+  response: Response,
+): Promise<Buffer | undefined> {
+  const { mediaStore, queues, logger } = context;
+  const storedThumbnail = await readIntactFile(mediaStore, media, 'thumbnail');
+  if (storedThumbnail) {
+    return storedThumbnail;
+  }
+  const original = await readOriginal(context, media, response);
+  if (!original) {
+    return undefined;
+  }
+  const { thumbnail } = await inspectPhoto(
+    original,
+    queues,
+    createDisconnectSignal(response),
+  );
+  await mediaStore.writeFiles(media.key, { thumbnail });
+  logger.warn({ photoKey: media.key }, 'Lost thumbnail regenerated');
+  return thumbnail;
 }

@@ -43,7 +43,7 @@ export async function inspectUpload(
   return inspectPhoto(content, queues, signal);
 }
 
-async function inspectPhoto(
+export async function inspectPhoto(
   content: Buffer,
   queues: RequestQueues,
   signal: AbortSignal,
