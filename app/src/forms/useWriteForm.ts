@@ -12,10 +12,12 @@ import { useAlerts } from '../hooks/useAlerts';
 import { useUserServices } from '../services/contexts';
 import type { JsonOperation } from '../services/writeHandlers';
 import { getFailedWriteDraftKey } from '../storage/draftsSlice';
-import type {
-  NewWrite,
-  PendingWrite,
-  WriteFailure,
+import {
+  isUploadOperation,
+  type NewWrite,
+  type Operation,
+  type PendingWrite,
+  type WriteFailure,
 } from '../sync/pendingWrite';
 import { getWriteHandler, getWriteTarget } from '../sync/writeHandler';
 import { findBlockedWrites } from '../sync/writeOrder';
@@ -105,6 +107,25 @@ export function useWriteForm<Values extends FieldValues, Output>(
     }
   }, [isSaved]);
 
+  /** A deletion supersedes the record's blocked writes, and a save its blocked deletion. Either would wait behind them. */
+  function listSupersededWriteIds(operation: Operation): string[] {
+    const { entityId } = getWriteTarget(writeHandlers, operation);
+    return [...findBlockedWrites(writeQueue.getWrites())]
+      .filter(
+        write => write.entityId === entityId && write.id !== failedWriteId,
+      )
+      .filter(write => isDeletion(operation) || isDeletion(write.operation))
+      .map(write => write.id);
+  }
+
+  function isDeletion(operation: Operation): boolean {
+    return (
+      !isUploadOperation(operation) &&
+      getWriteHandler(writeHandlers, operation).buildRequest(operation)
+        .method === 'DELETE'
+    );
+  }
+
   /** The input is always in exactly one place: the draft or the queue. */
   async function submitWrite(
     newWrite: NewWrite | null,
@@ -120,6 +141,7 @@ export function useWriteForm<Values extends FieldValues, Output>(
     const write = await writeQueue.enqueueWrite(newWrite, {
       drafts,
       replacedWriteId: failedWriteId,
+      removedWriteIds: listSupersededWriteIds(newWrite.operation),
     });
     const rejection = await waitForRejection(services, write.id);
     if (rejection && !failedWriteId) {
@@ -183,23 +205,10 @@ export function useWriteForm<Values extends FieldValues, Output>(
     );
   }
 
-  async function deleteRecord(
-    deletion: NewWrite<JsonOperation>,
-  ): Promise<WriteFailure | null> {
-    // The deletion would wait behind the record's blocked writes. It replaces failedWrite, as Save does.
-    const { entityId } = getWriteTarget(writeHandlers, deletion.operation);
-    const blockedWriteIds = [...findBlockedWrites(writeQueue.getWrites())]
-      .filter(
-        write => write.entityId === entityId && write.id !== failedWriteId,
-      )
-      .map(write => write.id);
-    await writeQueue.discardWrites(blockedWriteIds);
-    return submitWrite(addExpectations(deletion));
-  }
-
   return {
     form,
-    submitDeletion: deletion => runSave(() => deleteRecord(deletion)),
+    submitDeletion: deletion =>
+      runSave(() => submitWrite(addExpectations(deletion))),
     layoutState: {
       hasUnsavedChanges: hasChanges && !isSaved,
       isSaving: form.formState.isSubmitting,

@@ -206,3 +206,18 @@ test('a return saved offline is dated before the phone reconnected', async () =>
   const { returnCheck } = await fetchSale(server, sale.id);
   expect(Date.parse(returnCheck.checkedAt)).toBeLessThan(reconnectedAtMs);
 });
+
+test('editing a line replaces its rejected deletion', async () => {
+  const { sale, device } = await launchOfflineSale(server);
+  await pressText('Velvet cape');
+  await pressText('Delete line');
+  await pressAlertButton(device, 'Delete');
+  await screen.findByText('1 change only on this phone');
+  await setRemoteQuantity(sale, 9);
+  await setAirplaneMode(device, false);
+  await screen.findAllByText('₺1,454.49');
+
+  await saveLineQuantity('Velvet cape', '7');
+
+  await expectSavedLines(server, sale.id, [{ quantity: 7 }, {}]);
+});

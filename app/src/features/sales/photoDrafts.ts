@@ -17,7 +17,7 @@ export interface PhotoDraft {
   filledUnitPrice?: Money;
 }
 
-export function getPhotoDraftKey(photoKey: string): string {
+function getPhotoDraftKey(photoKey: string): string {
   return KEY_PREFIX + photoKey;
 }
 
