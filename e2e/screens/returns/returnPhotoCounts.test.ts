@@ -11,6 +11,7 @@ import {
   pressLine,
   saveRemoteReturn,
   sendReturn,
+  submitLineForm,
 } from '../support/returns';
 
 const server = setUpTestServer();
@@ -100,4 +101,19 @@ test('Undo after a corrected count reverts the whole link', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('10 still out')).toBeOnTheScreen();
+});
+
+test('Damaged marks a unit of a line whose other units are still out', async () => {
+  const sale = await photographGlass({ returnedQty: 4, condition: null });
+  await pressButton('Make it 5 of 10');
+
+  await pressButton('Damaged');
+  await typeText('Note', 'Chipped');
+  await submitLineForm();
+
+  expect(await sendGlassLine(sale)).toMatchObject({
+    returnedQty: 5,
+    damagedQty: 1,
+    missingQty: 0,
+  });
 });

@@ -8,7 +8,7 @@ import {
   getUnlinkedPhotoKey,
   type LineState,
 } from './returnDrafts';
-import { hasSameResult, recountLine } from './returnLines';
+import { hasSameResult, isChecked, recountLine } from './returnLines';
 
 /** Leaves no draft when `line` says what is already saved. */
 export function buildLineEdit(
@@ -80,10 +80,10 @@ export function buildCountCorrection(
 /** Marks one returned unit as damaged. The line cannot be saved until it has a note. */
 export function buildDamageMark(lineState: LineState): DraftChanges {
   const line = getCurrentLine(lineState);
-  return line?.condition === 'ok'
+  return line?.damagedQty === 0 && line.returnedQty > 0
     ? buildUndoableEdit(lineState, {
         ...line,
-        condition: 'damaged',
+        condition: isChecked(line) ? 'damaged' : null,
         damagedQty: 1,
       })
     : {};

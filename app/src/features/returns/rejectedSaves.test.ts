@@ -89,3 +89,24 @@ test('a restored draft is not based on a server line that the user never saw', (
     { value: { line: { condition: 'ok' }, baseLine: null } },
   ]);
 });
+
+test('a recount that was queued without its base line has no sum', () => {
+  const save = buildSave({
+    returnedQty: 4,
+    condition: null,
+    expectedVersion: 1,
+  });
+  const failure = {
+    code: 'return_conflict',
+    conflictingLines: buildReturnCheck({ returnedQty: 5, condition: null })
+      .lines,
+  };
+  const rejectedSave = findRejectedSave(
+    [{ ...buildPendingWrite(save), failure }],
+    'sale-1',
+  );
+
+  expect(
+    listConflicts(rejectedSave, [buildSaleLine({ quantity: 10 })]),
+  ).toMatchObject([{ sum: null }]);
+});

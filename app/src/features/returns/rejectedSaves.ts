@@ -98,11 +98,15 @@ export function listConflicts(
     }
     const local = resolveReturnLine(input, saleLine.quantity);
     const baseLine = rejectedSave?.baseLines.get(saleLine.id);
+    // Without its base, the sum of a recount would include the earlier units twice.
+    const isBaseKnown = baseLine !== undefined || input.expectedVersion === 0;
     return {
       saleLine,
       local,
       remote,
-      sum: sumReturnLines(saleLine, [local, remote], baseLine),
+      sum: isBaseKnown
+        ? sumReturnLines(saleLine, [local, remote], baseLine)
+        : null,
     };
   });
 }
