@@ -1,3 +1,10 @@
+import {
+  calculateQuoteTotal,
+  compareMoney,
+  type Money,
+  type PricedLine,
+  subtractMoney,
+} from '../common/money';
 import { RequestError } from '../common/requestError';
 import type { ChargedCondition, SaleLine } from '../sales/saleLines';
 import type { SaleDetail } from '../sales/sales';
@@ -93,6 +100,48 @@ export function listOvercharges(
     .flatMap(charge => charge.lines)
     .map(line => ({ line, excessQty: balance.addChargeLine(line) }))
     .filter(({ excessQty }) => excessQty > 0);
+}
+
+/** Returns what the charge bills for its excessLines; null when its approved amount leaves their price out. */
+export function calculateExcessAmount(
+  {
+    quoteTotal,
+    approvedAmount,
+  }: Pick<SaleDetail, 'quoteTotal' | 'approvedAmount'>,
+  excessLines: PricedLine[],
+): Money | null {
+  const excessAmount = calculateQuoteTotal(excessLines);
+  if (
+    approvedAmount === null ||
+    compareMoney(approvedAmount, quoteTotal) >= 0
+  ) {
+    return excessAmount;
+  }
+  const deduction = subtractMoney(quoteTotal, approvedAmount);
+  return compareMoney(deduction, excessAmount) < 0
+    ? subtractMoney(excessAmount, deduction)
+    : null;
+}
+
+/** Splits the units of newLines into those that assertChargeable accepts and the others. */
+export function splitChargeLines<Line extends ChargeLine>(
+  rental: Rental,
+  chargedLines: ChargeLine[],
+  newLines: Line[],
+): { chargeableLines: Line[]; excessLines: Line[] } {
+  const balance = new ChargeBalance(rental, chargedLines);
+  const chargeableLines: Line[] = [];
+  const excessLines: Line[] = [];
+  for (const line of newLines) {
+    const excessQty = balance.addChargeLine(line);
+    if (excessQty < line.quantity) {
+      chargeableLines.push({ ...line, quantity: line.quantity - excessQty });
+    }
+    if (excessQty > 0) {
+      excessLines.push({ ...line, quantity: excessQty });
+    }
+  }
+  return { chargeableLines, excessLines };
 }
 
 /** Rejects newLines when they bill a unit that is not lost, or that chargedLines bill already. */

@@ -1,10 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildFollowUpLines } from '@kulis/domain';
-import {
-  createTestSale,
-  fetchSale,
-} from '@kulis/dev/testing/sales/saleFactories';
+import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
@@ -16,6 +12,7 @@ import {
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
+import { createCharge, createRentalWithLosses } from '../support/charges';
 import { fillInvoiceForm } from '../support/invoices';
 import { chooseMenuAction } from '../support/menus';
 import {
@@ -33,29 +30,6 @@ const server = setUpTestServer();
 const WARNING =
   /^Charge #2 bills ₺4,000\.00 more than the return check shows: 1 × Oil lamp \(missing\)/;
 
-/** The lamp and three glasses are missing. */
-async function createRentalWithLosses() {
-  const rental = await createRental(server);
-  await saveRemoteReturn(server, rental, {
-    'Velvet cape': {},
-    'Oil lamp': { condition: 'missing' },
-    'Tea glass': { returnedQty: 7 },
-  });
-  return fetchSale(server, rental.id);
-}
-
-function createCharge(rental, status = 'Draft') {
-  return createTestSale(server, {
-    status,
-    projectName: 'Losses',
-    followUp: { parentSaleId: rental.id, kind: 'DamageCharge' },
-    lines: buildFollowUpLines(rental, 'DamageCharge', 'en').map(line => ({
-      ...line,
-      unitPrice: '4000.00',
-    })),
-  });
-}
-
 function returnLamp(rental, fields = {}) {
   return saveRemoteReturn(server, rental, {
     'Oil lamp': { expectedVersion: 1, ...fields },
@@ -63,8 +37,8 @@ function returnLamp(rental, fields = {}) {
 }
 
 async function createOvercharge(status = 'Draft') {
-  const rental = await createRentalWithLosses();
-  const charge = await createCharge(rental, status);
+  const rental = await createRentalWithLosses(server);
+  const charge = await createCharge(server, rental, status);
   await returnLamp(rental);
   return { rental, charge };
 }
@@ -74,7 +48,7 @@ async function fetchLines(sale) {
 }
 
 test('correcting a charged line to OK offline shows the overcharge on the return list', async () => {
-  await createCharge(await createRentalWithLosses());
+  await createCharge(server, await createRentalWithLosses(server));
   const device = await launchSignedIn(server);
   await openSaleAction('Winter Tale', 'Return list');
   await screen.findByText('Damage and loss charged');
@@ -105,8 +79,8 @@ test('one tap on the charge removes the units that came back', async () => {
 });
 
 test('an export warns about a correction made after the charge was opened', async () => {
-  const rental = await createRentalWithLosses();
-  const charge = await createCharge(rental);
+  const rental = await createRentalWithLosses(server);
+  const charge = await createCharge(server, rental);
   const device = await launchSignedIn(server);
   await openSale('Losses');
   await waitUntilCached(device, 'missingQty');
@@ -165,6 +139,49 @@ test('an approved charge names the corrections that are left', async () => {
   expect(screen.queryByText('Remove from the charge')).toBeNull();
 });
 
+/** The charge was approved at 16,000.00, of which the lamp is 4,000.00. */
+async function correctApprovedAmount(approvedAmount) {
+  const { charge } = await createOvercharge('Approved');
+  await server.managerClient
+    .put(`/sales/${charge.id}/approval`)
+    .send({ approvedAmount, expectedApprovedAmount: charge.approvedAmount })
+    .expect(200);
+}
+
+test('an approved amount without the excess is no longer an overcharge', async () => {
+  await correctApprovedAmount('12000.00');
+  await launchSignedIn(server);
+
+  await openSale('Losses');
+
+  await screen.findByText(
+    /lists more than the return check shows: 1 × Oil lamp.*already lower/,
+  );
+  expect(screen.queryByText(WARNING)).toBeNull();
+});
+
+test('an approved amount with a part of the excess is overcharged by that part', async () => {
+  await correctApprovedAmount('13000.00');
+  await launchSignedIn(server);
+
+  await openSale('Losses');
+
+  expect(await screen.findByText(/bills ₺1,000\.00 more/)).toBeOnTheScreen();
+});
+
+test('the invoice of a charge with a lower approved amount still names the excess', async () => {
+  await correctApprovedAmount('12000.00');
+  const device = await launchSignedIn(server, 'manager');
+  await openSaleAction('Losses', 'Mark invoiced');
+  await fillInvoiceForm(device, 'KLS-1');
+
+  await pressButtonWithoutWaiting('Save');
+
+  expect((await findAlert(device)).message).toMatch(
+    /1 × Oil lamp.*already lower/,
+  );
+});
+
 test('a prefetched charge shows its overcharge offline', async () => {
   await createOvercharge();
   const device = await launchSignedIn(server);
@@ -177,8 +194,8 @@ test('a prefetched charge shows its overcharge offline', async () => {
 });
 
 test('a missing item that turns up damaged is not charged as damaged', async () => {
-  const rental = await createRentalWithLosses();
-  await createCharge(rental);
+  const rental = await createRentalWithLosses(server);
+  await createCharge(server, rental);
   await returnLamp(rental, { condition: 'damaged', note: 'Dented' });
   await launchSignedIn(server);
 
@@ -189,11 +206,11 @@ test('a missing item that turns up damaged is not charged as damaged', async () 
 });
 
 test('a charge that a colleague has just made is not made again', async () => {
-  const rental = await createRentalWithLosses();
+  const rental = await createRentalWithLosses(server);
   await launchSignedIn(server);
   await openSaleAction('Winter Tale', 'Return list');
   await pressButton('Charge for damage and loss');
-  await createCharge(rental);
+  await createCharge(server, rental);
 
   await pressButton('Save');
 

@@ -19,6 +19,8 @@ import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import type { NewWrite, PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
+const MAX_NAMED_LINE_COUNT = 5;
+
 export interface RentalCharges {
   /** The uncancelled charges for damage and loss, oldest first. */
   charges: LocalLinkedSale[];
@@ -80,6 +82,16 @@ export function selectOvercharges(
   chargeId: string,
 ): Overcharge[] {
   return overcharges.filter(({ line }) => line.saleId === chargeId);
+}
+
+/** Returns a sentence such as "2 × Clock (missing), 1 × Vase (damaged)." */
+export function formatLineList(
+  lines: Pick<SaleLine, 'itemName' | 'quantity'>[],
+): string {
+  const names = lines
+    .slice(0, MAX_NAMED_LINE_COUNT)
+    .map(line => `${line.quantity} × ${line.itemName}`);
+  return names.join(', ') + (lines.length > names.length ? '…' : '.');
 }
 
 export function buildOverchargeRemoval({

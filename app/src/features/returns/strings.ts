@@ -111,9 +111,13 @@ const en = {
     unchargedUnits_other: '{{count}} units not charged yet',
   },
   overcharge: {
-    title: 'This charge bills too much',
+    title: 'This charge exceeds the return check',
     message:
       '{{charge}} bills {{amount}} more than the return check shows: {{items}}',
+    deductedMessage:
+      '{{charge}} lists more than the return check shows: {{items}} Its approved amount is already lower by at least that much.',
+    omittedLines:
+      'Saving leaves out what is charged already, or no longer damaged or missing: {{items}}',
     approvedHint: 'A manager can cancel it or correct its approved amount.',
     remove: 'Remove from the charge',
   },
@@ -237,6 +241,10 @@ const tr: typeof en = {
   overcharge: {
     title: 'Bu bedelde fazlalık var',
     message: '{{charge}}, iade kontrolüne göre {{amount}} fazla: {{items}}',
+    deductedMessage:
+      '{{charge}}, iade kontrolüne göre fazla kalem içeriyor: {{items}} Onaylanan tutar zaten en az bu kadar düşük.',
+    omittedLines:
+      'Bedeli zaten oluşturulmuş ya da artık hasarlı veya kayıp olmayan ürünler kaydederken çıkarılır: {{items}}',
     approvedHint:
       'Yönetici bedeli iptal edebilir ya da onaylanan tutarı düzeltebilir.',
     remove: 'Bedelden çıkar',

@@ -171,7 +171,16 @@ function buildLineAdditions({
   }
   return [...newLineIds].flatMap(([oldId, newId]) => {
     const line = lines.get(oldId);
-    return line ? buildLineAddition(newSaleId, newId, line) : [];
+    // Without its link, a renamed charge line could be billed twice.
+    const { chargedSaleLineId, chargedCondition } =
+      oldSale?.lines.find(({ id }) => id === oldId) ?? {};
+    return line
+      ? buildLineAddition(newSaleId, newId, {
+          ...line,
+          chargedSaleLineId,
+          chargedCondition,
+        })
+      : [];
   });
 }
 

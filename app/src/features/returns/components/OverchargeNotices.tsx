@@ -34,8 +34,7 @@ export function OverchargeNotices({
     return (
       <Notice
         key={charge.id}
-        tone="red"
-        message={describeOvercharges(charge, ownOvercharges)}
+        {...describeOvercharges(charge, ownOvercharges)}
         {...(canEditLines(charge.status) && removal)}
       />
     );

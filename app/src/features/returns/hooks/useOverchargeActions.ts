@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { calculateQuoteTotal, type Overcharge } from '@kulis/domain';
+import { calculateExcessAmount, type Overcharge } from '@kulis/domain';
 import type { LocalLinkedSale } from '@kulis/app/src/features/sales/linkedSales';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useUserServices } from '@kulis/app/src/services/contexts';
+import type { Tone } from '@kulis/app/src/theme';
 
-import { buildOverchargeRemoval } from '../rentalCharges';
-
-const MAX_NAMED_LINE_COUNT = 5;
+import { buildOverchargeRemoval, formatLineList } from '../rentalCharges';
 
 interface OverchargeActions {
   describeOvercharges(
     charge: LocalLinkedSale,
     overcharges: Overcharge[],
-  ): string;
+  ): { tone: Tone; message: string };
   removeOvercharges(overcharges: Overcharge[]): Promise<void>;
 }
 
@@ -24,22 +23,35 @@ export function useOverchargeActions(): OverchargeActions {
   const { formatMoney } = useFormatters();
   const { showError } = useAlerts();
   return {
-    describeOvercharges({ saleNumber, status }, overcharges) {
+    describeOvercharges(charge, overcharges) {
+      const { saleNumber, status } = charge;
       const lines = overcharges.map(({ line, excessQty }) => ({
         ...line,
         quantity: excessQty,
       }));
-      const names = lines
-        .slice(0, MAX_NAMED_LINE_COUNT)
-        .map(line => `${line.quantity} × ${line.itemName}`);
-      const description = t('overcharge.message', {
+      const values = {
         charge: t('list.chargeSale') + (saleNumber ? ` #${saleNumber}` : ''),
-        amount: formatMoney(calculateQuoteTotal(lines)),
-        items: names.join(', ') + (lines.length > names.length ? '…' : '.'),
+        items: formatLineList(lines),
+      };
+      const excessAmount = calculateExcessAmount(charge, lines);
+      // The deduction can be a discount instead of a correction, so the lines are still named.
+      if (excessAmount === null) {
+        return {
+          tone: 'blue',
+          message: t('overcharge.deductedMessage', values),
+        };
+      }
+      const message = t('overcharge.message', {
+        ...values,
+        amount: formatMoney(excessAmount),
       });
-      return status === 'Approved'
-        ? `${description} ${t('overcharge.approvedHint')}`
-        : description;
+      return {
+        tone: 'red',
+        message:
+          status === 'Approved'
+            ? `${message} ${t('overcharge.approvedHint')}`
+            : message,
+      };
     },
     async removeOvercharges(overcharges) {
       await writeQueue

@@ -59,7 +59,7 @@ export function useOverchargeWarning(
     }
     const choice = await device.alerts.showAlert({
       title: t('overcharge.title'),
-      message: describeOvercharges(sale, overcharges),
+      message: describeOvercharges(sale, overcharges).message,
       buttons: [
         { choice: 'cancel', label: t('common:cancel'), style: 'cancel' },
         { choice: 'continue', label: continueLabel },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
@@ -18,11 +18,15 @@ import { useFirmRejection } from '../hooks/useFirmRejection';
 import { saleFormSchema, type SaleFormValues, toSaleFields } from '../saleForm';
 import { SaleFormFields } from './SaleFormFields';
 
-interface NewSaleFormProps extends Pick<SaleInput, 'followUp' | 'lines'> {
+export interface NewSaleFormProps extends Pick<
+  SaleInput,
+  'followUp' | 'lines'
+> {
   firms: NamedReference[];
   warehouses: NamedReference[];
   initialValues: SaleFormValues;
   failedWrite?: PendingWrite;
+  notice?: ReactNode;
 }
 
 export function NewSaleForm({
@@ -32,6 +36,7 @@ export function NewSaleForm({
   followUp,
   lines,
   failedWrite,
+  notice,
 }: NewSaleFormProps): ReactElement {
   const { t } = useTranslation('sales');
   const navigation = useAppNavigation();
@@ -84,6 +89,7 @@ export function NewSaleForm({
           })}
         />
       )}
+      {notice}
       <SaleFormFields
         control={form.control}
         firms={firms}

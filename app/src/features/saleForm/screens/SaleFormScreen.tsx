@@ -22,6 +22,7 @@ import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { EditSaleForm } from '../components/EditSaleForm';
 import { NewSaleForm } from '../components/NewSaleForm';
+import { RejectedChargeForm } from '../components/RejectedChargeForm';
 import {
   applyOperationValues,
   createEmptySaleValues,
@@ -51,15 +52,24 @@ export function SaleFormScreen({
     getDefaultWarehouseId(warehouses),
   );
   if (failedOperation?.type === 'createSale') {
-    return (
-      <NewSaleForm
-        firms={firms}
-        warehouses={warehouses}
-        initialValues={applyOperationValues(emptyValues, failedOperation)}
-        followUp={failedOperation.body.followUp}
-        lines={failedOperation.body.lines}
-        failedWrite={failedWrite}
-      />
+    const { body } = failedOperation;
+    const formProps = {
+      firms,
+      warehouses,
+      initialValues: applyOperationValues(emptyValues, failedOperation),
+      followUp: body.followUp,
+      lines: body.lines,
+      failedWrite,
+    };
+    return body.followUp?.kind === 'DamageCharge' ? (
+      <SaleLoader
+        saleId={body.followUp.parentSaleId}
+        title={t('followUpKind.DamageCharge')}
+      >
+        {({ sale }) => <RejectedChargeForm rental={sale} {...formProps} />}
+      </SaleLoader>
+    ) : (
+      <NewSaleForm {...formProps} />
     );
   }
   if (saleId) {
