@@ -11,9 +11,15 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { DismissButton, Notice, ScreenLayout } from '../components';
+import {
+  DismissButton,
+  Notice,
+  ScreenLayout,
+  useHasJustChanged,
+} from '../components';
 import { useAlerts } from '../hooks/useAlerts';
 import { useBottomInset } from '../hooks/useBottomInset';
+import type { WriteFailure } from '../sync/pendingWrite';
 import { SPACING } from '../theme';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { FormScrollViewContext } from './useScrollTarget';
@@ -54,6 +60,11 @@ export function FormLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useAlerts();
+  // A Save after a conflict overrides it, so it must not be the second half of a double tap.
+  const conflictValues = (saveError as WriteFailure | null)?.currentValues;
+  const isConflictNew =
+    useHasJustChanged(JSON.stringify(conflictValues)) &&
+    Boolean(conflictValues);
 
   const paddingBottom = useBottomInset() + SPACING.xl;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -84,7 +95,7 @@ export function FormLayout({
         {
           label: saveLabel ?? t('save'),
           isEmphasized: true,
-          isLoading: isSaving,
+          isLoading: isSaving || isConflictNew,
           onPress: onSave,
         },
       ]}

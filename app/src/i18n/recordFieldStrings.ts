@@ -1,7 +1,7 @@
 const en = {
   enteredValues: 'Yours',
   currentValues: 'Saved now',
-  repeatAction: 'Press the same button again to override their change.',
+  repeatAction: 'If you go ahead, you override their change.',
   empty: 'empty',
   newValue: 'new',
   yes: 'yes',
@@ -60,7 +60,7 @@ const en = {
 const tr: typeof en = {
   enteredValues: 'Sizinki',
   currentValues: 'Şu an kayıtlı',
-  repeatAction: 'Sizinkinin geçerli olması için aynı düğmeye tekrar basın.',
+  repeatAction: 'Yine de devam ederseniz sizinki geçerli olur.',
   empty: 'boş',
   newValue: 'yeni',
   yes: 'evet',

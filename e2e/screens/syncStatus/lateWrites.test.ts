@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components/TapGuard';
 import {
   advanceSale,
   createTestSale,
@@ -30,6 +31,7 @@ import {
   toggleLine,
 } from '../support/returns';
 import { chooseSaleAction, openSale } from '../support/sales';
+import { suspendTimers } from '../support/timers';
 
 const server = setUpTestServer();
 
@@ -129,6 +131,14 @@ test('a form does not overwrite a quantity that changed while it was open', asyn
   const sale = await saveOverChangedQuantity();
 
   await expectSavedLines(server, sale.id, [{ quantity: 9 }, {}]);
+});
+
+test('the second half of a double tap on Save cannot confirm a conflict', async () => {
+  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+
+  await saveOverChangedQuantity().finally(resumeTimers);
+
+  expect(screen.getByLabelText('Save')).toBeDisabled();
 });
 
 test.each(['3', '2'])(
