@@ -149,3 +149,13 @@ test('a charge waits for the earlier cancellation of another charge', () => {
     findSendableWrites([cancellation, buildFollowUpWrite('DamageCharge')]),
   ).toEqual([cancellation]);
 });
+
+test('a charge does not wait for a failed write of its parent', () => {
+  const failedSave = buildPendingWrite(
+    { type: 'saveReturnCheck', saleId: 'rental', body: { lines: [] } },
+    'return_conflict',
+  );
+  const charge = buildFollowUpWrite('DamageCharge');
+
+  expect(findSendableWrites([failedSave, charge])).toEqual([charge]);
+});

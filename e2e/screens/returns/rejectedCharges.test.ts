@@ -24,6 +24,12 @@ async function saveLinePrice(itemName, unitPrice) {
   await saveForm();
 }
 
+async function saveLineName(itemName, newName) {
+  await pressText(itemName);
+  await typeText('Item name', newName);
+  await saveForm();
+}
+
 async function launchOfflineCharge() {
   const rental = await createRentalWithLosses(server);
   const charge = await createCharge(server, rental);
@@ -91,9 +97,7 @@ test('a quantity that arrived before its return correction is accepted on Retry'
 
 test('a line of a cancelled charge moves to a new charge for the same loss', async () => {
   const { rental, charge, device } = await launchOfflineCharge();
-  await pressText('Oil lamp (missing)');
-  await typeText('Item name', 'Replacement lamp');
-  await saveForm();
+  await saveLineName('Oil lamp (missing)', 'Replacement lamp');
   await server.managerClient
     .post(`/sales/${charge.id}/cancel`)
     .send({})
@@ -105,6 +109,26 @@ test('a line of a cancelled charge moves to a new charge for the same loss', asy
   await expectLatestCharge(rental, [
     { itemName: 'Replacement lamp', chargedSaleLineId: rental.lines[1].id },
   ]);
+});
+
+test('a renamed line that was removed because its item came back is not added again', async () => {
+  const { rental, charge, device } = await launchOfflineCharge();
+  await saveLineName('Oil lamp (missing)', 'Replacement lamp');
+  await saveRemoteReturn(server, rental, {
+    'Oil lamp': { expectedVersion: 1 },
+  });
+  await server.managerClient
+    .delete(`/sales/${charge.id}/lines/${charge.lines[0].id}`)
+    .expect(200);
+  await reconnectAndOpenFailures(device);
+  await pressButton('Edit');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText(/more than the return check shows/),
+  ).toBeOnTheScreen();
+  expect((await fetchSale(server, charge.id)).lines).toHaveLength(1);
 });
 
 test('a double tap on Retry does not act on the card that moves up', async () => {

@@ -24,7 +24,12 @@ import { createRecordTarget } from '@kulis/app/src/sync/writeHandler';
 export type NewSaleLine = SaleLineInput & { id: string };
 export type LineFields = Pick<
   SaleLine,
-  'itemName' | 'quantity' | 'unitPrice' | 'photoKey'
+  | 'itemName'
+  | 'quantity'
+  | 'unitPrice'
+  | 'photoKey'
+  | 'chargedSaleLineId'
+  | 'chargedCondition'
 >;
 
 /** Lets a pending sale show what the server would join. */

@@ -179,17 +179,26 @@ export function getWrittenLine(
   { operation, subject }: LineFormWrite,
   knownLine?: LineFields,
 ): LineFields {
-  const {
-    itemName = subject,
-    quantity = 1,
-    unitPrice = ZERO_MONEY,
-    photoKey = null,
-  } = {
+  return getLineFields({
+    itemName: subject,
+    quantity: 1,
+    unitPrice: ZERO_MONEY,
+    photoKey: null,
     ...knownLine,
     ...(operation.type === 'updateSaleLine' && operation.fields),
     ...operation.body,
+  });
+}
+
+export function getLineFields(line: LineFields): LineFields {
+  return {
+    itemName: line.itemName,
+    quantity: line.quantity,
+    unitPrice: line.unitPrice,
+    photoKey: line.photoKey,
+    chargedSaleLineId: line.chargedSaleLineId,
+    chargedCondition: line.chargedCondition,
   };
-  return { itemName, quantity, unitPrice, photoKey };
 }
 
 export function isLineOperation(

@@ -17,6 +17,7 @@ import { buildLineAddition } from '@kulis/app/src/features/saleLines/lineWrites'
 import { getLastKnownSale } from '@kulis/app/src/features/sales/deletedSales';
 import type { LineFields } from '@kulis/app/src/features/sales/operations';
 import {
+  getLineFields,
   getWrittenLine,
   isLineFormWrite,
 } from '@kulis/app/src/features/sales/pendingLines';
@@ -161,26 +162,14 @@ function buildLineAdditions({
   newLineIds,
 }: Move): NewWrite[] {
   const lines = new Map<string, LineFields>(
-    oldSale?.lines.map(({ id, itemName, quantity, unitPrice, photoKey }) => [
-      id,
-      { itemName, quantity, unitPrice, photoKey },
-    ]),
+    oldSale?.lines.map(line => [line.id, getLineFields(line)]),
   );
   for (const write of source.writes.filter(isLineFormWrite)) {
     lines.set(write.entityId, getWrittenLine(write, lines.get(write.entityId)));
   }
   return [...newLineIds].flatMap(([oldId, newId]) => {
     const line = lines.get(oldId);
-    // Without its link, a renamed charge line could be billed twice.
-    const { chargedSaleLineId, chargedCondition } =
-      oldSale?.lines.find(({ id }) => id === oldId) ?? {};
-    return line
-      ? buildLineAddition(newSaleId, newId, {
-          ...line,
-          chargedSaleLineId,
-          chargedCondition,
-        })
-      : [];
+    return line ? buildLineAddition(newSaleId, newId, line) : [];
   });
 }
 

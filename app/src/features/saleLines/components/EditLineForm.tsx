@@ -48,10 +48,14 @@ export function EditLineForm({
       { ...line, ...failedWrite?.operation.body },
       language,
     ),
-    buildWrite: (fields, pickChanges) =>
-      isDeleted
-        ? buildLineAddition(sale.id, line.id, fields)
-        : buildLineUpdate(line, fields, pickChanges(fields)),
+    buildWrite(fields, pickChanges) {
+      // A charge line that is added again must still be compared with its loss.
+      const { chargedSaleLineId, chargedCondition } = line;
+      const linkedFields = { ...fields, chargedSaleLineId, chargedCondition };
+      return isDeleted
+        ? buildLineAddition(sale.id, line.id, linkedFields)
+        : buildLineUpdate(line, linkedFields, pickChanges(fields));
+    },
   });
   const isDeleted: boolean =
     !isListed ||
