@@ -7,6 +7,8 @@ import {
   uploadEmbeddedPhoto,
 } from '@kulis/dev/testing/suggestions/suggestionFactories';
 
+import { listRentalMatches } from './photoSearch';
+
 const server = setUpTestServer({ createSuggestionService });
 
 async function createRental(projectName, options) {
@@ -128,3 +130,15 @@ test.each([
     ).toHaveLength(expectedCount);
   },
 );
+
+test('a line with the recognised name and a look-alike photo is listed once', async () => {
+  const sale = await createRental('Winter Tale', { status: 'OnRent' });
+
+  const matches = await listRentalMatches(server.context.pool, {
+    bestPhotoKeys: [],
+    recognizedNames: ['velvet cape'],
+    lookAlikePhotoKeys: [sale.lines[0].photoKey],
+  });
+
+  expect(matches.map(match => match.matchKind)).toEqual(['sameName']);
+});

@@ -46,11 +46,18 @@ export async function listRentalMatches(
       ...(await selectRentedLines(client, 'photo_key', [photoKey], 1)),
     );
   }
-  return attachSales(client, [
+  const matches = [
     ...labelLines(bestLines, 'bestMatch'),
     ...labelLines(sameNameLines, 'sameName'),
     ...labelLines(lookAlikeLines, 'lookAlike'),
-  ]);
+  ];
+  // A photo can be on lines with different names, so a look-alike can be listed already.
+  return attachSales(
+    client,
+    matches.filter(
+      match => match === matches.find(({ line }) => line.id === match.line.id),
+    ),
+  );
 }
 
 function labelLines(
