@@ -26,6 +26,7 @@ export interface NewSaleFormProps extends Pick<
   warehouses: NamedReference[];
   initialValues: SaleFormValues;
   failedWrite?: PendingWrite;
+  /** Replaces the hint of a follow-up. */
   notice?: ReactNode;
 }
 
@@ -80,7 +81,7 @@ export function NewSaleForm({
       title={followUp ? t(`followUpKind.${followUp.kind}`) : t('newSale')}
       {...layoutState}
     >
-      {followUp && (
+      {followUp && !notice && (
         <Notice
           tone="blue"
           icon="link-variant"
