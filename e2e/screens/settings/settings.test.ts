@@ -48,6 +48,7 @@ test('a manager has no option to sign up or create an account', async () => {
     'Company profile',
     'Language',
     'Pending changes',
+    'Share diagnostics',
     'Change password',
     'Sign out',
   ]);
@@ -62,6 +63,7 @@ test('staff have only the settings of their phone and account', async () => {
   expect(listButtonTexts()).toEqual([
     'Language',
     'Pending changes',
+    'Share diagnostics',
     'Change password',
     'Sign out',
   ]);
