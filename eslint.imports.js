@@ -72,7 +72,7 @@ const APP_COMPOSITION_FILES = [
 
 function forbidWorkspaces(workspaces) {
   return {
-    regex: `^(@kulis/|(\\.\\./){2,})(${workspaces.join('|')})/`,
+    regex: `^(@kulis/|(\\.\\./){2,})(${workspaces.join('|')})(/|$)`,
     message: `This workspace must not import ${workspaces.join(', ')}.`,
   };
 }
@@ -122,7 +122,7 @@ const features = {
 };
 const composition = {
   regex:
-    '/(services/(appServices|userServices|writeHandlers|draftHandlers|prefetchPlan)|navigation/\\w+(Navigator|Screens))$',
+    '/(services/(appServices|userServices|writeHandlers|draftHandlers|prefetchPlan)|App|(Root|Tab)Navigator|(modal|tabStack)Screens)$',
   allowTypeImports: true,
   message:
     'This file imports the features; take what it assembles from services/contexts.',
