@@ -75,6 +75,8 @@ export function useFieldText(): FieldText {
       case 'pdfKey':
       case 'logoKey':
         return t('newValue');
+      case 'contentChecksum':
+        return t('changed');
       case 'isQuoteSent':
         return t(value ? 'yes' : 'no');
       case 'wasDispatched':

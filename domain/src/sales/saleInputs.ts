@@ -97,6 +97,7 @@ export const saleDeletionQuerySchema = z.object({
   expectedQuoteTotal: decimalSchema.optional(),
   /** Whether the sale had a quoteSentAt. */
   expectedQuoteSent: z.stringbool().optional(),
+  expectedContentChecksum: z.coerce.number().int().optional(),
 });
 export type SaleDeletionQuery = z.output<typeof saleDeletionQuerySchema>;
 

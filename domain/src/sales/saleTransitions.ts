@@ -3,7 +3,6 @@ import { type Money, ZERO_MONEY } from '../common/money';
 import {
   applyRecordChanges,
   assertExpectedValues,
-  type RecordValues,
 } from '../common/recordChanges';
 import { createValidationError, RequestError } from '../common/requestError';
 import {
@@ -22,7 +21,6 @@ import {
 } from './salePermissions';
 import type { SaleDetail, SaleState } from './sales';
 import {
-  canDeleteSale,
   canDispatch,
   canEditLines,
   canTransition,
@@ -127,28 +125,6 @@ export function markQuoteOutdated<Sale extends SaleState>(sale: Sale): Sale {
   return sale.quoteSentAt && canEditLines(sale.status)
     ? { ...sale, isQuoteOutdated: true }
     : sale;
-}
-
-/** Returns what the author of a deletion must have seen, since it erases the lines, quote files and history. */
-export function getDeletionValues({
-  lineCount,
-  quoteTotal,
-  quoteSentAt,
-}: SaleState): RecordValues {
-  return { lineCount, quoteTotal, isQuoteSent: Boolean(quoteSentAt) };
-}
-
-export function assertSaleDeletable(
-  sale: SaleState,
-  expectedValues: Partial<RecordValues> | undefined,
-): void {
-  if (!canDeleteSale(sale.status)) {
-    throw new RequestError(
-      'invalid_status',
-      `Only a Draft sale can be deleted; status is ${sale.status}`,
-    );
-  }
-  assertExpectedValues(getDeletionValues(sale), expectedValues);
 }
 
 export function applyMarkSent<Sale extends SaleState>(

@@ -83,6 +83,7 @@ export const saleWriteHandlers: WriteHandlers<HeaderOperation> = {
         expectedLineCount: expectedValues?.lineCount?.toString(),
         expectedQuoteTotal: expectedValues?.quoteTotal?.toString(),
         expectedQuoteSent: expectedValues?.isQuoteSent?.toString(),
+        expectedContentChecksum: expectedValues?.contentChecksum?.toString(),
       },
     }),
     setExpectedValues: setDeletionExpectations,

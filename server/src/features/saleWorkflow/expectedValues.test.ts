@@ -1,5 +1,7 @@
+import { getDeletionValues } from '@kulis/domain';
 import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
 import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
 import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
 import {
   createTestSale,
@@ -187,3 +189,31 @@ test('cancelling a cancelled sale succeeds whatever expectedStatus says', async 
     .send({ expectedStatus: 'QuoteSent' })
     .expect(200);
 });
+
+test.each([
+  [
+    'a photo to a line',
+    async sale => [
+      `/lines/${sale.lines[0].id}`,
+      { photoKey: await uploadTestPhoto(server) },
+    ],
+  ],
+  ['an address', async () => ['', { deliveryAddress: 'Stage 2' }]],
+])(
+  'a Draft is not deleted after a colleague has added %s',
+  async (_name, buildChange) => {
+    const sale = await createTestSale(server);
+    const [partPath, body] = await buildChange(sale);
+    await server.managerClient
+      .patch(`/sales/${sale.id}${partPath}`)
+      .send(body)
+      .expect(200);
+
+    await server.staffClient
+      .delete(`/sales/${sale.id}`)
+      .query({
+        expectedContentChecksum: getDeletionValues(sale).contentChecksum,
+      })
+      .expect(409);
+  },
+);

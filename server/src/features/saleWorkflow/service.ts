@@ -20,7 +20,11 @@ import { findOrCreateFirm } from '../directory/firmRepository';
 import { assertLinePhotos } from '../media/service';
 import { renameLinkedPurchases } from '../purchases/repository';
 import { resolveChargeLines } from '../saleLines/chargeService';
-import { insertSaleLines, updateLineDigest } from '../saleLines/repository';
+import {
+  insertSaleLines,
+  selectSaleLines,
+  updateLineDigest,
+} from '../saleLines/repository';
 import { insertSaleEvent } from '../sales/eventRepository';
 import { listFieldChanges } from '../sales/fieldChanges';
 import {
@@ -120,11 +124,16 @@ export async function deleteSale(
   await incrementFollowUpVersions(client, saleId, now);
   const sale = await lockSale(client, saleId).catch(ignoreMissingSale);
   if (sale) {
-    assertSaleDeletable(sale, {
-      lineCount: query.expectedLineCount,
-      quoteTotal: query.expectedQuoteTotal,
-      isQuoteSent: query.expectedQuoteSent,
-    });
+    const lines = await selectSaleLines(client, saleId);
+    assertSaleDeletable(
+      { ...sale, lines },
+      {
+        lineCount: query.expectedLineCount,
+        quoteTotal: query.expectedQuoteTotal,
+        isQuoteSent: query.expectedQuoteSent,
+        contentChecksum: query.expectedContentChecksum,
+      },
+    );
   }
   await deleteSaleRow(client, saleId);
   if (sale?.parentSaleId) {
