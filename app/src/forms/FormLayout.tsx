@@ -3,6 +3,7 @@ import {
   type ReactNode,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import type { WriteFailure } from '../sync/pendingWrite';
 import { SPACING } from '../theme';
 import { SaveErrorNotice } from './SaveErrorNotice';
+import { FileImportContext } from './useFileImportReport';
 import { FormScrollViewContext } from './useScrollTarget';
 
 /** Keeps the error or the completions below a focused field visible too. */
@@ -66,6 +68,7 @@ export function FormLayout({
     useHasJustChanged(JSON.stringify(conflictValues)) &&
     Boolean(conflictValues);
 
+  const [isImportingFile, setIsImportingFile] = useState(false);
   const paddingBottom = useBottomInset() + SPACING.xl;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -95,7 +98,7 @@ export function FormLayout({
         {
           label: saveLabel ?? t('save'),
           isEmphasized: true,
-          isLoading: isSaving || isConflictNew,
+          isLoading: isSaving || isConflictNew || isImportingFile,
           onPress: onSave,
         },
       ]}
@@ -116,7 +119,9 @@ export function FormLayout({
           />
         )}
         <FormScrollViewContext value={scrollViewRef}>
-          {children}
+          <FileImportContext value={setIsImportingFile}>
+            {children}
+          </FileImportContext>
         </FormScrollViewContext>
       </KeyboardAwareScrollView>
     </ScreenLayout>

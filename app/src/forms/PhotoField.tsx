@@ -10,6 +10,7 @@ import { useUserServices } from '../services/contexts';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, VIEWFINDER_COLORS } from '../theme';
 import { CameraModal } from './CameraModal';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useFileImportReport } from './useFileImportReport';
 import { useScrollTarget } from './useScrollTarget';
 
 /** The height of the two buttons, which stack beside the photo. */
@@ -38,6 +39,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   const viewRef = useScrollTarget(field.ref);
   const { localMedia } = useUserServices();
   const { progressText, importFromGallery } = useGalleryImport(importPhoto);
+  useFileImportReport(progressText !== null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const caption = subject || label;
 

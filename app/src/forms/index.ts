@@ -12,6 +12,7 @@ export * from './SelectField';
 export * from './TextField';
 export * from './useDraftForm';
 export * from './useEditedRecord';
+export * from './useFileImportReport';
 export * from './useRequestForm';
 export * from './useScrollTarget';
 export type { PickChanges } from './useSeenRecord';

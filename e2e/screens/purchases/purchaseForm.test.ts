@@ -159,6 +159,18 @@ test('a photo from the gallery replaces the stored one', async () => {
   expect(photoKey).not.toBe(purchase.photoKey);
 });
 
+test('Save is disabled while a gallery photo is still being imported', async () => {
+  await createTestPurchase(server);
+  const device = await openPurchasesTab();
+  await pressText('Brass lantern');
+  device.gallerySelection = [await createPhotoBytes()];
+  device.imageResizer.compressPhoto = () => new Promise(() => {});
+
+  await pressButton('Gallery');
+
+  await waitFor(() => expect(screen.getByLabelText('Save')).toBeDisabled());
+});
+
 test('the photo and the name survive a restart', async () => {
   await createTestWarehouse(server);
   const device = await openPurchasesTab();

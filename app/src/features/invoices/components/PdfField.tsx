@@ -11,7 +11,11 @@ import {
   Text,
 } from '@kulis/app/src/components';
 import type { PickedDocument } from '@kulis/app/src/device/deviceServices';
-import { FieldErrorText, useScrollTarget } from '@kulis/app/src/forms';
+import {
+  FieldErrorText,
+  useFileImportReport,
+  useScrollTarget,
+} from '@kulis/app/src/forms';
 import { useAnnouncement } from '@kulis/app/src/hooks/useAnnouncement';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { useUserServices } from '@kulis/app/src/services/contexts';
@@ -38,6 +42,7 @@ export function PdfField({ control, onOpen }: PdfFieldProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const viewRef = useScrollTarget(keyField.ref);
   useAnnouncement(errorMessage);
+  useFileImportReport(isPicking);
 
   async function attachDocument(document: PickedDocument): Promise<void> {
     try {
