@@ -18,6 +18,8 @@ export function createDocumentRenderer(logger: Logger): DocumentRenderer {
     minThreads: 0,
     maxThreads: EXPORT_CONCURRENCY,
     idleTimeout: Infinity,
+    // Requests and PostgreSQL get a busy processor first.
+    niceIncrement: 10,
     // V8 sizes a heap by the machine's memory, and would let the threads keep another 400 MB of garbage.
     resourceLimits: {
       maxYoungGenerationSizeMb: 24,

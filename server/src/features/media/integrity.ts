@@ -1,4 +1,5 @@
-import { subtle } from 'node:crypto';
+import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import type { MediaSize } from '@kulis/domain';
 
@@ -6,6 +7,8 @@ import type { MediaStore } from './mediaStore';
 import type { MediaRecord } from './repository';
 
 const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
+
+const HASH_CHUNK_BYTES = 256 * 1024;
 
 /** Resolves to undefined when the file is missing or damaged. */
 export async function readIntactFile(
@@ -30,9 +33,12 @@ export function isCompleteJpeg(content: Buffer): boolean {
   return content.subarray(-JPEG_END_MARKER.length).equals(JPEG_END_MARKER);
 }
 
-/** Runs in the thread pool, because an exported document can have tens of megabytes. */
+/** Yields between chunks. One call on a 25 MB export stalls other requests, as does the copy that WebCrypto makes. */
 export async function hashContent(content: Buffer): Promise<Buffer> {
-  return Buffer.from(
-    await subtle.digest('SHA-256', content as Buffer<ArrayBuffer>),
-  );
+  const hash = createHash('sha256');
+  for (let offset = 0; offset < content.length; offset += HASH_CHUNK_BYTES) {
+    hash.update(content.subarray(offset, offset + HASH_CHUNK_BYTES));
+    await setImmediate();
+  }
+  return hash.digest();
 }
