@@ -66,7 +66,11 @@ export function mergeKnownItems(
 ): KnownItem[] {
   const itemsByName = new Map<string, KnownItem>();
   for (const item of items) {
-    const firstItem = itemsByName.get(item.foldedName) ?? item;
+    const firstItem = itemsByName.get(item.foldedName);
+    if (!firstItem) {
+      itemsByName.set(item.foldedName, item);
+      continue;
+    }
     itemsByName.set(item.foldedName, {
       ...firstItem,
       examplePhotoKey: firstItem.examplePhotoKey ?? item.examplePhotoKey,
