@@ -16,5 +16,7 @@ CREATE INDEX sales_search ON sales USING gin (full_search_text gin_trgm_ops) WIT
   WHERE octet_length(full_search_text) <= 4000;
 CREATE INDEX sales_with_long_search_text ON sales (sort_key) WHERE octet_length(full_search_text) > 4000;
 
--- The planner chooses between the trigram index and the list order by the statistics of the new column.
+-- The planner chooses between the trigram index and the list order by statistics. Without these it assumes
+-- that a third of the sales have a long text, and reads the whole list to find an old project.
+CREATE STATISTICS sales_search_text_length ON (octet_length(full_search_text)) FROM sales;
 ANALYZE sales;
