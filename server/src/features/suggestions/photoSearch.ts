@@ -12,7 +12,7 @@ import {
 const MAX_BEST_MATCH_COUNT = 5;
 const MAX_SAME_NAME_COUNT = 20;
 /** Beyond this many lines of the name, only those with units outstanding or missing are listed. */
-const MAX_SETTLED_LINE_COUNT = 5;
+const MAX_UNFILTERED_LINE_COUNT = 5;
 
 /** Returns the candidates' lines with their sales, the strongest kind of match first. */
 export async function listRentalMatches(
@@ -35,7 +35,7 @@ export async function listRentalMatches(
     .filter(line => bestLines.every(({ id }) => id !== line.id))
     .filter(
       (line, index) =>
-        index < MAX_SETTLED_LINE_COUNT ||
+        index < MAX_UNFILTERED_LINE_COUNT ||
         line.isOutstanding ||
         line.missingQty > 0,
     );

@@ -6,6 +6,9 @@ import { SALE_LINE_COLUMNS } from '../saleLines/repository';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
 import { IS_RENTAL } from './rentalRepository';
 
+/** A common name is on thousands of sales. Of those without outstanding or missing units, only the newest are read. */
+const MAX_RECENT_SALE_COUNT = 20;
+
 export type RentedLine = SaleLine &
   Pick<RentalMatch, 'isOutstanding' | 'missingQty'>;
 
@@ -22,7 +25,16 @@ export async function selectRentedLines(
      FROM sale_lines
      JOIN sales ON sales.id = sale_lines.sale_id
      LEFT JOIN return_lines ON sale_line_id = sale_lines.id
-     WHERE sale_lines.${column} = ANY($1) AND ${IS_RENTAL}
+     WHERE sale_lines.${column} = ANY($1) AND ${IS_RENTAL} AND sales.id = ANY (ARRAY(
+       SELECT id FROM sales WHERE dispatched_at IS NOT NULL AND returned_at IS NULL
+       UNION SELECT sale_id FROM return_lines WHERE missing_qty > 0
+       UNION (
+         SELECT id FROM sales
+         WHERE ${IS_RENTAL} AND EXISTS (SELECT FROM sale_lines WHERE sale_id = sales.id AND ${column} = ANY($1))
+         ORDER BY sale_number DESC
+         LIMIT ${MAX_RECENT_SALE_COUNT}
+       )
+     ))
      ORDER BY "isOutstanding" DESC, coalesce(missing_qty, 0) > 0 DESC, dispatched_at IS NULL, sale_number DESC, position
      LIMIT $2`,
     [values, limit],
