@@ -57,20 +57,25 @@ export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
   const uncreatedIds = getCreatedIds(
     writes.filter(write => referencedIds.has(write.entityId)),
   );
-  return omitOvertakingWrites(candidates).filter(
+  return omitOvertakingWrites(candidates, referencedIds).filter(
     write => !write.referencedIds.some(id => uncreatedIds.has(id)),
   );
 }
 
 /** A write must not overtake an earlier change to a record that it references. candidates are in queue order. */
-function omitOvertakingWrites(candidates: PendingWrite[]): PendingWrite[] {
+function omitOvertakingWrites(
+  candidates: PendingWrite[],
+  referencedIds: Set<string>,
+): PendingWrite[] {
   const earlierKeys = new Set<string>();
   const earlierTypes = new Set<string | undefined>();
   return candidates.filter(write => {
     const isOvertaking =
       write.referencedIds.some(id => earlierKeys.has(id)) ||
       earlierTypes.has(write.awaitedPartitionType);
-    earlierKeys.add(write.partitionKey);
+    if (referencedIds.has(write.partitionKey)) {
+      earlierKeys.add(write.partitionKey);
+    }
     earlierTypes.add(write.partitionType);
     return !isOvertaking;
   });

@@ -82,12 +82,17 @@ function applyWriteChanges(
     removedWriteIds = [],
   }: WriteChanges,
 ): PendingWrite[] {
-  const removedIds = new Set(removedWriteIds);
-  const editedWritesById = new Map(
-    editedWrites.map(write => [write.id, write]),
-  );
-  return writes
-    .filter(write => !removedIds.has(write.id))
-    .map(write => editedWritesById.get(write.id) ?? write)
-    .concat(appendedWrites);
+  // Array methods are slow on the frozen original, and a save needs neither pass.
+  let changedWrites = [...writes];
+  if (removedWriteIds.length > 0) {
+    const removedIds = new Set(removedWriteIds);
+    changedWrites = changedWrites.filter(write => !removedIds.has(write.id));
+  }
+  if (editedWrites.length > 0) {
+    const editsById = new Map(editedWrites.map(write => [write.id, write]));
+    changedWrites = changedWrites.map(
+      write => editsById.get(write.id) ?? write,
+    );
+  }
+  return changedWrites.concat(appendedWrites);
 }
