@@ -64,6 +64,7 @@ const SERVER_FEATURES = [
 
 /** The only app files outside features/ that import features. They hand them to the shared code. */
 const APP_COMPOSITION_FILES = [
+  'app/index.js',
   'app/src/App.tsx',
   'app/src/i18n/namespaces.ts',
   'app/src/navigation/{TabNavigator.tsx,modalScreens.ts,tabStackScreens.ts,RootNavigator.tsx}',

@@ -8,8 +8,8 @@ const LINE_BREAKS = /\r\n?|[\v\f\x0e\x85\u2028\u2029]/g;
 const BLANK_CHARACTERS = /[\x07\u2800]/g;
 const WORD_NON_BREAKING_HYPHEN = '\x1e';
 /** Excludes tab and line feed. iOS leaves U+FFFC in place of a pasted image. */
-// eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
   /[\0-\x08\x0b-\x1f\x7f-\x9f\ufff9-\ufffc\ufffe\uffff]/g;
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 /**
