@@ -27,6 +27,7 @@ export * from './returns/returnRules';
 export * from './returns/returns';
 export * from './returns/returnSummary';
 export * from './returns/returnTransitions';
+export * from './sales/dispatchedLines';
 export * from './sales/followUpLines';
 export * from './sales/lineTransitions';
 export * from './sales/saleDeletion';

@@ -8,7 +8,7 @@ import {
 import { RequestError } from '../common/requestError';
 import type { ChargedCondition, SaleLine } from '../sales/saleLines';
 import type { SaleDetail } from '../sales/sales';
-import { canEditLines, hasGoods } from '../sales/saleStatus';
+import { canEditLines, isDamageCharge } from '../sales/saleStatus';
 import type { ReturnCheck } from './returns';
 
 /** The sale whose goods a charge bills. */
@@ -36,7 +36,7 @@ export interface Overcharge {
 export function getChargedRentalId(
   sale: Pick<SaleDetail, 'followUpKind' | 'parentSaleId'>,
 ): string | null {
-  return hasGoods(sale) ? null : sale.parentSaleId;
+  return isDamageCharge(sale) ? sale.parentSaleId : null;
 }
 
 /** The damaged and the missing units of each line of a rental, minus those that are charged. */

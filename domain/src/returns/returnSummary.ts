@@ -1,7 +1,8 @@
+import { listDispatchedLines } from '../sales/dispatchedLines';
 import type { SaleLine } from '../sales/saleLines';
 import type { ReturnLine } from './returns';
 
-/** The four quantities add up to saleLine.quantity. */
+/** The four quantities add up to saleLine.quantity, which is the dispatched quantity. */
 export interface ReturnSummaryLine {
   saleLine: SaleLine;
   /** Null when the line has not been checked yet. */
@@ -35,7 +36,7 @@ export function summarizeReturnCheck(
   const returnLinesById = new Map(
     returnLines.map(line => [line.saleLineId, line]),
   );
-  const lines = saleLines.map(saleLine =>
+  const lines = listDispatchedLines(saleLines).map(saleLine =>
     summarizeReturnLine(saleLine, returnLinesById.get(saleLine.id) ?? null),
   );
   return {

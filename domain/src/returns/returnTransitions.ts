@@ -1,5 +1,6 @@
 import type { FieldErrors } from '../common/fieldErrors';
 import { createValidationError, RequestError } from '../common/requestError';
+import { listDispatchedLines } from '../sales/dispatchedLines';
 import type { SaleLine } from '../sales/saleLines';
 import type { SaleDetail, SaleState } from '../sales/sales';
 import { canTransition } from '../sales/saleStatus';
@@ -41,8 +42,12 @@ export function applyReturnCheck<
       `Sale ${sale.id} has not been dispatched`,
     );
   }
-  const lines = mergeReturnLines(sale, input.lines);
-  const complete = isReturnCheckComplete(lines, sale.lines.length);
+  const dispatchedLines = listDispatchedLines(sale.lines);
+  const lines = mergeReturnLines(
+    { ...sale, lines: dispatchedLines },
+    input.lines,
+  );
+  const complete = isReturnCheckComplete(lines, dispatchedLines.length);
   const checkedAt = getStepTime(sale, input.occurredAt, now);
   return {
     ...sale,

@@ -11,7 +11,7 @@ import {
 import {
   CHARGED_CONDITIONS,
   type ChargedCondition,
-  type SaleLine,
+  getEnteredLineFields,
   type SaleLineInput,
 } from './saleLines';
 import type { FollowUpKind } from './sales';
@@ -36,21 +36,13 @@ export function buildFollowUpLines(
 ): SaleLineInput[] {
   switch (kind) {
     case 'RentAgain':
-      return sale.lines.map(copyLine);
+      return sale.lines.map(getEnteredLineFields);
     case 'AddItems':
+    case 'Extension':
       return [];
     case 'DamageCharge':
       return buildChargeLines(sale, language, chargedLines);
   }
-}
-
-function copyLine({
-  itemName,
-  quantity,
-  unitPrice,
-  photoKey,
-}: SaleLine): SaleLineInput {
-  return { itemName, quantity, unitPrice, photoKey };
 }
 
 /** Returns the damaged and missing units of `sale` that chargedLines, the lines of its earlier charges, do not cover. */

@@ -47,7 +47,8 @@ function calculateContentChecksum(sale: SaleWithLines): number {
     JSON.stringify([
       [sale.firmName, sale.warehouseName].map(foldName),
       HEADER_FIELDS.map(field => sale[field]),
-      sale.lines.map(line => LINE_FIELDS.map(field => line[field])),
+      // An absent isService, as release 1.0.0 cached it, equals false.
+      sale.lines.map(line => LINE_FIELDS.map(field => line[field] || null)),
     ]),
   );
 }

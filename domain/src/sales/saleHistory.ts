@@ -39,7 +39,6 @@ export const HISTORY_FIELDS = [
   'returnedQty',
   'damagedQty',
   'missingQty',
-  'note',
   ...invoiceFieldsSchema.keyof().options,
   'followUpKind',
   'saleNumber',

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import {
   idSchema,
   nameSchema,
+  optionalNameSchema,
+  optionalNoteSchema,
   quantitySchema,
   unitPriceSchema,
 } from '../common/fields';
@@ -22,7 +24,16 @@ export const saleLineSchema = z.object({
   unitPrice: z.string(),
   photoKey: z.uuid().nullable(),
   suggestedNames: z.array(z.string()),
-  /** On a DamageCharge: the parent's line whose units this line bills. A phone's copy can lack both fields. */
+  // A copy that release 1.0.0 cached on a phone lacks the fields below.
+  /** A service, such as transport, is priced but never handed over or returned. */
+  isService: z.boolean().optional(),
+  groupName: z.string().nullish(),
+  note: z.string().nullish(),
+  /** The price of replacing one unit. */
+  replacementValue: z.string().nullish(),
+  /** The quantity, unless the loading list records fewer units; 0 for a service. */
+  dispatchedQuantity: z.int().optional(),
+  /** On a DamageCharge: the parent's line whose units this line bills. */
   chargedSaleLineId: z.uuid().nullish(),
   chargedCondition: z.enum(CHARGED_CONDITIONS).nullish(),
 });
@@ -33,7 +44,27 @@ export const saleLineFieldsSchema = z.object({
   quantity: quantitySchema,
   unitPrice: unitPriceSchema,
   photoKey: idSchema.nullish(),
+  isService: z.boolean('invalid').optional(),
+  groupName: optionalNameSchema,
+  note: optionalNoteSchema,
+  replacementValue: unitPriceSchema.nullish(),
 });
+
+export type SaleLineFields = z.output<typeof saleLineFieldsSchema>;
+
+/** Returns what a user enters on a line, which is what a copy of the line takes. */
+export function getEnteredLineFields(line: SaleLineFields): SaleLineFields {
+  return {
+    itemName: line.itemName,
+    quantity: line.quantity,
+    unitPrice: line.unitPrice,
+    photoKey: line.photoKey,
+    isService: line.isService,
+    groupName: line.groupName,
+    note: line.note,
+    replacementValue: line.replacementValue,
+  };
+}
 
 export const saleLineInputSchema = saleLineFieldsSchema
   .extend({

@@ -56,14 +56,29 @@ export function isApprovedStatus(status: SaleStatus): boolean {
   return APPROVED_STATUSES.includes(status);
 }
 
-/** A charge for damage and loss bills goods of another sale, so nothing leaves the warehouse. */
-export function hasGoods(sale: Pick<SaleHeader, 'followUpKind'>): boolean {
-  return sale.followUpKind !== 'DamageCharge';
+export function isDamageCharge(
+  sale: Pick<SaleHeader, 'followUpKind'>,
+): boolean {
+  return sale.followUpKind === 'DamageCharge';
+}
+
+/** A damage charge and an extension only bill the goods of another sale. */
+export function isRental(sale: Pick<SaleHeader, 'followUpKind'>): boolean {
+  return !isDamageCharge(sale) && sale.followUpKind !== 'Extension';
+}
+
+type GoodsField = 'followUpKind' | 'lineCount' | 'serviceLineCount';
+
+/** Whether anything leaves the warehouse. A rental without lines can still get goods. */
+export function hasGoods(sale: Pick<SaleHeader, GoodsField>): boolean {
+  const hasOnlyServices =
+    sale.lineCount > 0 && sale.serviceLineCount === sale.lineCount;
+  return isRental(sale) && !hasOnlyServices;
 }
 
 /** A sale invoiced straight from Approved is dispatched without a change of status. */
 export function canDispatch(
-  sale: Pick<SaleHeader, 'status' | 'dispatchedAt' | 'followUpKind'>,
+  sale: Pick<SaleHeader, 'status' | 'dispatchedAt' | GoodsField>,
 ): boolean {
   return (
     hasGoods(sale) &&
@@ -80,10 +95,7 @@ export function isOutstanding(
 
 /** Whether staff still have work to do on the sale. Phones prefetch these. */
 export function isActiveSale(
-  sale: Pick<
-    SaleHeader,
-    'status' | 'dispatchedAt' | 'returnedAt' | 'followUpKind'
-  >,
+  sale: Pick<SaleHeader, 'status' | 'dispatchedAt' | 'returnedAt' | GoodsField>,
 ): boolean {
   return (
     canEditLines(sale.status) ||

@@ -73,6 +73,7 @@ export function createDraftSale(
     deliveryDate: input.deliveryDate,
     returnDueDate: input.returnDueDate ?? null,
     lineCount: 0,
+    serviceLineCount: 0,
     coverPhotoKey: null,
     quoteTotal: ZERO_MONEY,
     approvedAmount: null,
@@ -194,7 +195,7 @@ export function applyDispatch<Sale extends SaleState>(
   if (!hasGoods(sale)) {
     throw new RequestError(
       'no_goods',
-      `Sale ${sale.id} is a DamageCharge and cannot be dispatched`,
+      `Sale ${sale.id} has no goods and cannot be dispatched`,
     );
   }
   if (!canDispatch(sale)) {

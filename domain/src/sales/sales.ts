@@ -9,6 +9,7 @@ export const FOLLOW_UP_KINDS = [
   'RentAgain',
   'AddItems',
   'DamageCharge',
+  'Extension',
 ] as const;
 export type FollowUpKind = (typeof FOLLOW_UP_KINDS)[number];
 
@@ -28,6 +29,8 @@ export const saleHeaderSchema = z.object({
   deliveryDate: z.iso.date(),
   returnDueDate: z.iso.date().nullable(),
   lineCount: z.int(),
+  /** How many of the lines are services. A copy that release 1.0.0 cached on a phone lacks it. */
+  serviceLineCount: z.int().optional(),
   /** The photo of the first line that has one. */
   coverPhotoKey: z.uuid().nullable(),
   quoteTotal: z.string(),

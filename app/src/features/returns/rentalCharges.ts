@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
-  hasGoods,
+  isDamageCharge,
   linkChargeLines,
   listOvercharges,
   type Overcharge,
@@ -57,7 +57,7 @@ export function readRentalCharges(
     queryClient,
     user,
   ).followUpSales.filter(
-    sale => !hasGoods(sale) && sale.status !== 'Cancelled',
+    sale => isDamageCharge(sale) && sale.status !== 'Cancelled',
   );
   const loadedCharges: LocalSale[] = [];
   const chargedLines: SaleLine[] = [];

@@ -7,6 +7,7 @@ import {
   hasGoods,
   isApprovedStatus,
   isOutstanding,
+  isRental,
   needsQuoteResending,
   ZERO_MONEY,
 } from '@kulis/domain';
@@ -135,7 +136,7 @@ function getActionAvailability({
     markInvoiced: isManager && canTransition(status, 'Invoiced'),
     chargeDamage: hasDamageOrLoss,
     addItems: isApprovedStatus(status) && isRentalOpen,
-    rentAgain: hasGoods(sale) && hasLines && !canEditLines(status),
+    rentAgain: isRental(sale) && hasLines && !canEditLines(status),
     documents: hasLines,
     history: true,
     correctApproval: isManager && isApprovedStatus(status),

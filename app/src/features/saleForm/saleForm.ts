@@ -83,6 +83,7 @@ export function createFollowUpValues(
     case 'RentAgain':
       return { ...values, deliveryDate: today, returnDueDate: null };
     case 'DamageCharge':
+    case 'Extension':
       return {
         ...values,
         deliveryDate: today,

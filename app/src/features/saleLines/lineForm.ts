@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createSaleLine,
   createTypedAmountSchema,
   formatAmount,
   type Language,
@@ -12,7 +13,6 @@ import {
 } from '@kulis/domain';
 import type { LineFields } from '@kulis/app/src/features/sales/operations';
 import {
-  createLine,
   getWrittenLine,
   type LineFormWrite,
 } from '@kulis/app/src/features/sales/pendingLines';
@@ -22,6 +22,7 @@ import type { Draft } from '@kulis/app/src/storage/draftsSlice';
 import { isUnpriced } from './lineRules';
 
 export interface LineFormValues extends LineFields {
+  photoKey: string | null;
   /** The typed text. A blank price is saved as 0, to be entered later. */
   unitPrice: string;
 }
@@ -50,7 +51,7 @@ export function getLineValues(
   line: LineFields,
   language: Language,
 ): LineFormValues {
-  const { itemName, quantity, photoKey } = line;
+  const { itemName, quantity, photoKey = null } = line;
   const unitPrice = isUnpriced(line)
     ? ''
     : formatAmount(line.unitPrice, language);
@@ -75,5 +76,5 @@ export function findUnsavedLine(
         unitPrice: ZERO_MONEY,
         ...(draft.baseRecord as object),
       };
-  return createLine(saleId, { ...fields, id: saleLineId }, 0);
+  return createSaleLine(saleId, { ...fields, id: saleLineId }, 0);
 }

@@ -13,6 +13,7 @@ import type {
   SaleInput,
   SaleLine,
   SaleLineChanges,
+  SaleLineFields,
   SaleLineInput,
 } from '@kulis/domain';
 import type {
@@ -22,15 +23,8 @@ import type {
 import { createRecordTarget } from '@kulis/app/src/sync/writeHandler';
 
 export type NewSaleLine = SaleLineInput & { id: string };
-export type LineFields = Pick<
-  SaleLine,
-  | 'itemName'
-  | 'quantity'
-  | 'unitPrice'
-  | 'photoKey'
-  | 'chargedSaleLineId'
-  | 'chargedCondition'
->;
+export type LineFields = SaleLineFields &
+  Pick<SaleLine, 'chargedSaleLineId' | 'chargedCondition'>;
 
 /** Lets a pending sale show what the server would join. */
 interface ReferenceNames {

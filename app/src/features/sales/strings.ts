@@ -28,6 +28,7 @@ const en = {
     RentAgain: 'Repeat rental',
     AddItems: 'Added items',
     DamageCharge: 'Damage and loss',
+    Extension: 'Extension',
   },
   approval: {
     title: 'Approval',
@@ -59,6 +60,7 @@ const en = {
       RentAgain_other: 'A new draft with the same {{count}} lines and prices.',
       AddItems:
         'Approved lines are locked, so further items go on a linked sale with its own quote.',
+      Extension: 'The extra days are billed on a linked sale.',
       DamageCharge_zero:
         'All damage and loss has been charged, so another draft starts empty.',
       DamageCharge_one:
@@ -112,6 +114,7 @@ const tr: typeof en = {
     RentAgain: 'Yeniden kiralama',
     AddItems: 'Ek ürünler',
     DamageCharge: 'Hasar ve kayıp',
+    Extension: 'Süre uzatma',
   },
   approval: {
     title: 'Onay',
@@ -145,6 +148,7 @@ const tr: typeof en = {
         'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
       AddItems:
         'Onaylanan kalemler kilitlidir; ek ürünler, kendi teklifi olan bağlı bir satışa eklenir.',
+      Extension: 'Ek günler bağlı bir satışla faturalanır.',
       DamageCharge_zero:
         'Tüm hasar ve kayıpların bedeli oluşturuldu; yeni taslak boş başlar.',
       DamageCharge_one:

@@ -1,6 +1,6 @@
 import {
   foldName,
-  hasGoods,
+  isRental,
   type ItemSuggestion,
   type Money,
   splitSearchTerms,
@@ -45,7 +45,7 @@ export function listSaleItems(
   { isFromOpenSale = false } = {},
 ): KnownItem[] {
   const { firmName, saleNumber, deliveryDate } = sale;
-  return (hasGoods(sale) ? sale.lines : [])
+  return (isRental(sale) ? sale.lines : [])
     .map(({ itemName, photoKey, unitPrice }) =>
       createKnownItem({
         itemName,

@@ -1,9 +1,9 @@
 import { v4 as generateUuid } from 'uuid';
 
 import {
-  hasGoods,
   isApprovedStatus,
   type IsoDate,
+  isRental,
   type SaleDetail,
   type SaleInput,
 } from '@kulis/domain';
@@ -148,7 +148,7 @@ function buildSaleCreation({
 /** Goods are added to an approved rental. Otherwise the new Draft takes oldSale's link, so that a charge stays a charge. */
 function getFollowUp(oldSale: SaleDetail): SaleInput['followUp'] {
   const { id, status, parentSaleId, followUpKind: kind } = oldSale;
-  if (hasGoods(oldSale) && isApprovedStatus(status)) {
+  if (isRental(oldSale) && isApprovedStatus(status)) {
     return { parentSaleId: id, kind: 'AddItems' };
   }
   return parentSaleId && kind ? { parentSaleId, kind } : undefined;

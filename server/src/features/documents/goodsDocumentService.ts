@@ -24,10 +24,7 @@ import {
 
 function assertHasGoods(sale: SaleHeader): void {
   if (!hasGoods(sale)) {
-    throw new RequestError(
-      'no_goods',
-      `Sale ${sale.id} is a DamageCharge and has no goods`,
-    );
+    throw new RequestError('no_goods', `Sale ${sale.id} has no goods`);
   }
   assertHasLines(sale);
 }

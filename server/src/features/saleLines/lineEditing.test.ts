@@ -47,7 +47,7 @@ describe('editing', () => {
 
     expect(response.body).toMatchObject({
       quoteTotal: '250.49',
-      line: { ...cape, quantity: 1 },
+      line: { ...cape, quantity: 1, dispatchedQuantity: 1 },
     });
   });
 

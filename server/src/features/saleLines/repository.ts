@@ -14,7 +14,9 @@ import type { Database } from '../../db/pool';
 export const SALE_LINE_COLUMNS = `
   sale_lines.id, sale_lines.sale_id AS "saleId", sale_lines.position, sale_lines.item_name AS "itemName",
   sale_lines.quantity, sale_lines.unit_price AS "unitPrice", sale_lines.photo_key AS "photoKey",
-  sale_lines.suggested_names AS "suggestedNames", sale_lines.charged_sale_line_id AS "chargedSaleLineId",
+  sale_lines.suggested_names AS "suggestedNames", sale_lines.is_service AS "isService",
+  sale_lines.group_name AS "groupName", sale_lines.note, sale_lines.replacement_value AS "replacementValue",
+  get_dispatched_quantity(sale_lines) AS "dispatchedQuantity", sale_lines.charged_sale_line_id AS "chargedSaleLineId",
   sale_lines.charged_condition AS "chargedCondition"`;
 
 export async function selectSaleLines(
@@ -57,6 +59,10 @@ export async function insertSaleLines(
     unit_price: line.unitPrice,
     photo_key: line.photoKey,
     suggested_names: line.suggestedNames ?? [],
+    is_service: line.isService ?? false,
+    group_name: line.groupName,
+    note: line.note,
+    replacement_value: line.replacementValue,
     charged_sale_line_id: line.chargedSaleLineId,
     charged_condition: line.chargedCondition,
   }));
@@ -64,14 +70,15 @@ export async function insertSaleLines(
     name: 'insertSaleLines',
     text: `INSERT INTO sale_lines (
              id, sale_id, position, item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names,
-             charged_sale_line_id, charged_condition
+             is_service, group_name, note, replacement_value, charged_sale_line_id, charged_condition
            )
            SELECT id, $1, index + (SELECT coalesce(max(position) + 1, 0) FROM sale_lines WHERE sale_id = $1),
              item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names,
-             charged_sale_line_id, charged_condition
+             is_service, group_name, note, replacement_value, charged_sale_line_id, charged_condition
            FROM json_to_recordset($2) AS line (
              id uuid, index integer, item_name text, folded_item_name text, search_text text, quantity integer,
-             unit_price numeric, photo_key uuid, suggested_names text[], charged_sale_line_id uuid, charged_condition text
+             unit_price numeric, photo_key uuid, suggested_names text[], is_service boolean, group_name text, note text,
+             replacement_value numeric, charged_sale_line_id uuid, charged_condition text
            )
            RETURNING ${SALE_LINE_COLUMNS}`,
     values: [saleId, JSON.stringify(records)],
@@ -85,7 +92,8 @@ export async function updateSaleLineRow(
 ): Promise<void> {
   await client.query(
     `UPDATE sale_lines
-     SET item_name = $2, folded_item_name = $3, search_text = $4, quantity = $5, unit_price = $6, photo_key = $7
+     SET item_name = $2, folded_item_name = $3, search_text = $4, quantity = $5, unit_price = $6, photo_key = $7,
+       is_service = $8, group_name = $9, note = $10, replacement_value = $11
      WHERE id = $1`,
     [
       line.id,
@@ -95,6 +103,10 @@ export async function updateSaleLineRow(
       line.quantity,
       line.unitPrice,
       line.photoKey,
+      line.isService,
+      line.groupName,
+      line.note,
+      line.replacementValue,
     ],
   );
 }

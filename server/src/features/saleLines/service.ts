@@ -1,7 +1,7 @@
 import {
   applyLineChange,
+  applyLineEdit,
   applyLineOrder,
-  applyRecordChanges,
   assertExpectedValues,
   assertLinesEditable,
   type RecordValues,
@@ -65,7 +65,7 @@ export async function updateSaleLine(
       `Sale ${saleId} has no line ${saleLineId}`,
     );
   }
-  const line = applyRecordChanges(storedLine, changes);
+  const line = applyLineEdit(storedLine, changes);
   if (line === storedLine) {
     return { ...sale, line };
   }

@@ -13,8 +13,7 @@ export async function lockSaleDueForDispatch(
 ): Promise<string | undefined> {
   const { rows } = await client.query<{ id: string }>(
     `SELECT id FROM sales
-     WHERE dispatched_at IS NULL AND status IN ('Approved', 'Invoiced')
-       AND follow_up_kind IS DISTINCT FROM 'DamageCharge'
+     WHERE dispatched_at IS NULL AND status IN ('Approved', 'Invoiced') AND has_goods
        AND delivery_date <= $1 AND (approved_at AT TIME ZONE $2)::date < $1
      ORDER BY delivery_date
      LIMIT 1

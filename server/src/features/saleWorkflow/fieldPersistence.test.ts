@@ -71,6 +71,10 @@ test('each line field of the schema is stored when it alone changes', async () =
     quantity: 7,
     unitPrice: '1.05',
     photoKey: await uploadTestPhoto(server),
+    isService: true,
+    groupName: 'Sultan',
+    note: 'Size 38',
+    replacementValue: '900.00',
   };
 
   await patchEachField(`/sales/${id}/lines/${lines[0].id}`, values);

@@ -2,9 +2,15 @@ import {
   type FieldChange,
   HISTORY_FIELDS,
   type HistoryField,
+  type RecordValue,
 } from '@kulis/domain';
 
-type HistoryValues = Partial<Record<HistoryField, string | number | null>>;
+type HistoryValues = Partial<Record<HistoryField, RecordValue>>;
+
+/** A flag that is off counts as empty, so a new line does not report it. */
+function formatHistoryValue(value: RecordValue | undefined): string | null {
+  return value === false ? null : (value?.toString() ?? null);
+}
 
 /** Lists the HISTORY_FIELDS that differ. Pass {} as oldValues for a creation, or as newValues for a deletion. */
 export function listFieldChanges(
@@ -14,8 +20,8 @@ export function listFieldChanges(
 ): FieldChange[] {
   return HISTORY_FIELDS.map(field => ({
     field,
-    oldValue: oldValues[field]?.toString() ?? null,
-    newValue: newValues[field]?.toString() ?? null,
+    oldValue: formatHistoryValue(oldValues[field]),
+    newValue: formatHistoryValue(newValues[field]),
     itemName,
   })).filter(change => change.oldValue !== change.newValue);
 }

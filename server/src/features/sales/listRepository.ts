@@ -20,7 +20,7 @@ const IS_OUTSTANDING = 'dispatched_at IS NOT NULL AND returned_at IS NULL';
 const IS_ACTIVE = `
   status IN ('Draft', 'QuoteSent', 'Approved')
   OR (${IS_OUTSTANDING})
-  OR (status = 'Invoiced' AND dispatched_at IS NULL AND follow_up_kind IS DISTINCT FROM 'DamageCharge')`;
+  OR (status = 'Invoiced' AND dispatched_at IS NULL AND has_goods)`;
 
 export const saleSortKeySchema = z.object({
   status: z.enum(SALE_STATUSES),

@@ -42,6 +42,7 @@ const COLUMNS_BY_FIELD: Record<WritableField, string> = {
   deliveryDate: 'delivery_date',
   returnDueDate: 'return_due_date',
   lineCount: 'line_count',
+  serviceLineCount: 'service_line_count',
   quoteTotal: 'quote_total',
   approvedAmount: 'approved_amount',
   vatRate: 'vat_rate',

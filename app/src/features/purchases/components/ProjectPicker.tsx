@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   foldName,
   type FollowUpKind,
-  hasGoods,
+  isRental,
   normalizeName,
 } from '@kulis/domain';
 import {
@@ -56,7 +56,7 @@ export function ProjectPicker({
     }),
   );
   // A damage charge repeats the firm and the project of its rental.
-  const saleOptions = sales.filter(hasGoods).map(sale => ({
+  const saleOptions = sales.filter(isRental).map(sale => ({
     id: sale.id,
     project: { ...sale, saleId: sale.id },
     subtitle: `${formatSaleCaption(sale)} · ${formatDate(sale.deliveryDate)}`,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasGoods, isOverdue, type SaleState } from '@kulis/domain';
+import { isOverdue, isRental, type SaleState } from '@kulis/domain';
 import { ListSection, Text, type TextColor } from '@kulis/app/src/components';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
@@ -17,7 +17,7 @@ export function DeliverySection({ sale }: { sale: SaleState }): ReactElement {
       <View style={styles.grid}>
         <Fact
           label={t(
-            hasGoods(sale) ? 'fields.deliveryDate' : 'fields.chargeDate',
+            isRental(sale) ? 'fields.deliveryDate' : 'fields.chargeDate',
           )}
           value={formatDate(sale.deliveryDate)}
         />

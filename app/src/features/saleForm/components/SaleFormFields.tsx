@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   type FollowUpKind,
-  hasGoods,
+  isRental,
   type NamedReference,
 } from '@kulis/domain';
 import { ListSection } from '@kulis/app/src/components';
@@ -32,7 +32,7 @@ export function SaleFormFields({
 }: SaleFormFieldsProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const deliveryDate = useWatch({ control, name: 'deliveryDate' });
-  const isRental = hasGoods({ followUpKind });
+  const hasRentalFields = isRental({ followUpKind });
   return (
     <>
       <ListSection title={t('form.customer')}>
@@ -51,8 +51,8 @@ export function SaleFormFields({
           autoCapitalize="words"
         />
       </ListSection>
-      <ListSection title={isRental ? t('form.delivery') : undefined}>
-        {isRental && (
+      <ListSection title={hasRentalFields ? t('form.delivery') : undefined}>
+        {hasRentalFields && (
           <TextField
             control={control}
             name="deliveryAddress"
@@ -65,10 +65,12 @@ export function SaleFormFields({
           <DateField
             control={control}
             name="deliveryDate"
-            label={t(isRental ? 'fields.deliveryDate' : 'fields.chargeDate')}
+            label={t(
+              hasRentalFields ? 'fields.deliveryDate' : 'fields.chargeDate',
+            )}
           />
         )}
-        {isRental && (
+        {hasRentalFields && (
           <DateField
             control={control}
             name="returnDueDate"

@@ -1,4 +1,4 @@
-import { formatDate, hasGoods } from '@kulis/domain';
+import { formatDate, isDamageCharge } from '@kulis/domain';
 
 import type { DocumentData, SaleDocumentData } from './documentData';
 import { LABELS } from './labels';
@@ -93,9 +93,9 @@ export function listSaleBlocks({
       ),
     ]),
   };
-  return hasGoods(sale)
-    ? [customerBlock, projectBlock, deliveryBlock]
-    : [customerBlock, projectBlock];
+  return isDamageCharge(sale)
+    ? [customerBlock, projectBlock]
+    : [customerBlock, projectBlock, deliveryBlock];
 }
 
 /** Sales and invoice amounts exclude VAT; their labels say so while the company has a VAT rate. */

@@ -4,7 +4,7 @@ import {
   formatDate,
   formatIban,
   formatVatRate,
-  hasGoods,
+  isDamageCharge,
   type Money,
 } from '@kulis/domain';
 
@@ -23,9 +23,9 @@ export interface QuoteTotal {
 }
 
 export function getQuoteTitle({ sale, language }: QuoteData): string {
-  return hasGoods(sale)
-    ? LABELS[language].quote
-    : LABELS[language].damageCharge;
+  return isDamageCharge(sale)
+    ? LABELS[language].damageCharge
+    : LABELS[language].quote;
 }
 
 export function buildQuoteHeading(data: QuoteData): DocumentHeading {
