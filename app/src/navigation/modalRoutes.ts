@@ -1,6 +1,8 @@
 import type { FollowUpKind, IsoMonth } from '@kulis/domain';
 
 export type SaleParams = { saleId: string };
+/** With isProjectWide, the return covers every open delivery of the sale's project. */
+export type ReturnParams = SaleParams & { isProjectWide?: boolean };
 
 /** The modals above the tabs. */
 export type ModalParams = {
@@ -11,9 +13,9 @@ export type ModalParams = {
   SaleLineForm: SaleParams & { saleLineId?: string };
   ApprovalForm: SaleParams;
   InvoiceForm: SaleParams;
-  ReturnCheck: SaleParams;
+  ReturnCheck: ReturnParams;
   ReturnLineForm: SaleParams & { saleLineId: string };
-  ReturnCamera: SaleParams;
+  ReturnCamera: ReturnParams;
   PurchaseForm: { purchaseId?: string; saleId?: string };
   ExpenseForm: { expenseId?: string; month?: IsoMonth };
   WarehouseForm: { warehouseId?: string };
