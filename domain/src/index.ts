@@ -29,6 +29,7 @@ export * from './returns/returnSummary';
 export * from './returns/returnTransitions';
 export * from './sales/dispatchedLines';
 export * from './sales/followUpLines';
+export * from './sales/lineGroups';
 export * from './sales/lineTransitions';
 export * from './sales/saleDeletion';
 export * from './sales/saleHistory';
