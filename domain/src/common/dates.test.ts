@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
+  countRentalDays,
   formatDate,
   formatMonth,
   formatTimestamp,
@@ -56,5 +57,16 @@ test.each([
 test('a timestamp is formatted in the given time zone', () => {
   expect(formatTimestamp('2027-01-31T21:30:00Z', 'en', 'Europe/Istanbul')).toBe(
     '1 Feb 2027, 00:30',
+  );
+});
+
+test.each([
+  ['2027-03-02', 4],
+  ['2027-02-27', 1],
+  ['2027-02-26', 1],
+  [null, null],
+])('a rental from 2027-02-26 to %s has %s days', (returnDueDate, dayCount) => {
+  expect(countRentalDays({ deliveryDate: '2027-02-26', returnDueDate })).toBe(
+    dayCount,
   );
 });

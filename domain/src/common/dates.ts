@@ -53,6 +53,16 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
+/** Monday to Thursday is 3 days, and a return on the day of delivery is 1. Null without a returnDueDate. */
+export function countRentalDays(period: {
+  deliveryDate: IsoDate;
+  returnDueDate?: IsoDate | null;
+}): number | null {
+  return period.returnDueDate
+    ? Math.max(1, countDaysBetween(period.deliveryDate, period.returnDueDate))
+    : null;
+}
+
 export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
