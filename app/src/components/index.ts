@@ -1,5 +1,6 @@
 export * from './Badge';
 export * from './Button';
+export * from './CheckboxRow';
 export * from './Chip';
 export * from './CrashScreen';
 export * from './EmptyState';
