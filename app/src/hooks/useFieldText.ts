@@ -51,7 +51,9 @@ export function useFieldText(): FieldText {
     const text = String(value);
     switch (field) {
       case 'quoteTotal':
+      case 'offeredAmount':
       case 'approvedAmount':
+      case 'depositAmount':
       case 'unitPrice':
       case 'amount':
         return formatMoney(text);
@@ -59,6 +61,7 @@ export function useFieldText(): FieldText {
         return formatVatRate(text, language);
       case 'deliveryDate':
       case 'returnDueDate':
+      case 'depositReturnedDate':
       case 'invoiceDate':
       case 'date':
         return formatDate(text);

@@ -3,6 +3,7 @@ import { calculateQuoteTotal, subtractMoney, sumMoney } from '../common/money';
 import { applyRecordChanges } from '../common/recordChanges';
 import { RequestError } from '../common/requestError';
 import { getDispatchedQuantity } from './dispatchedLines';
+import { getOfferedAmount } from './offers';
 import type { SaleLine, SaleLineChanges, SaleLineInput } from './saleLines';
 import type { SaleState } from './sales';
 import { canEditLines } from './saleStatus';
@@ -56,6 +57,7 @@ export function applyLineChange<Sale extends SaleState>(
     lineCount,
     serviceLineCount,
     quoteTotal,
+    offeredAmount: getOfferedAmount(sale.lastOffer, quoteTotal),
   });
 }
 

@@ -32,6 +32,7 @@ export const HISTORY_FIELDS = [
   'warehouseName',
   ...saleFieldsSchema.keyof().exclude(['firmId', 'newFirmName', 'warehouseId'])
     .options,
+  'depositReturnedDate',
   'quoteTotal',
   'approvedAmount',
   ...saleLineFieldsSchema.keyof().options,

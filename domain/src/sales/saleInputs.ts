@@ -36,6 +36,8 @@ export const saleFieldsSchema = z.object({
   deliveryDate: dateSchema,
   returnDueDate: dateSchema.nullish(),
   warehouseId: idSchema,
+  offeredAmount: positiveAmountSchema.nullish(),
+  depositAmount: positiveAmountSchema.nullish(),
 });
 
 export type SaleFields = z.output<typeof saleFieldsSchema>;
@@ -67,9 +69,10 @@ export const saleInputSchema = saleFieldsSchema
   });
 export type SaleInput = z.output<typeof saleInputSchema>;
 
-export const saleChangesSchema = saleFieldsSchema
-  .partial()
-  .extend({ expectedValues: expectedValuesSchema });
+export const saleChangesSchema = saleFieldsSchema.partial().extend({
+  depositReturnedDate: dateSchema.nullish(),
+  expectedValues: expectedValuesSchema,
+});
 export type SaleChanges = z.output<typeof saleChangesSchema>;
 
 /** "active" selects the sales for which isActiveSale holds. */
@@ -112,6 +115,7 @@ export const approvalInputSchema = z.object({
   occurredAt: occurredAtSchema,
   approvedAmount: positiveAmountSchema,
   expectedQuoteTotal: decimalSchema.optional(),
+  expectedOfferedAmount: decimalSchema.nullish(),
   expectedApprovedAmount: decimalSchema.optional(),
 });
 export type ApprovalInput = z.output<typeof approvalInputSchema>;

@@ -1,10 +1,12 @@
 import type { User } from '../accounts/accounts';
-import { type Money, ZERO_MONEY } from '../common/money';
+import { calculateQuoteTotal, type Money, ZERO_MONEY } from '../common/money';
 import {
   applyRecordChanges,
   assertExpectedValues,
 } from '../common/recordChanges';
 import { createValidationError, RequestError } from '../common/requestError';
+import { applyDeposit } from './deposits';
+import { applyOffer, createOffer } from './offers';
 import {
   type ApprovalInput,
   type CancelInput,
@@ -42,6 +44,8 @@ const QUOTED_FIELDS = [
   'deliveryAddress',
   'deliveryDate',
   'returnDueDate',
+  'offeredAmount',
+  'depositAmount',
 ] as const;
 
 export interface WriteOrigin {
@@ -78,6 +82,12 @@ export function createDraftSale(
     quoteTotal: ZERO_MONEY,
     approvedAmount: null,
     vatRate: null,
+    ...createOffer(
+      input.offeredAmount ?? null,
+      calculateQuoteTotal(input.lines ?? []),
+    ),
+    depositAmount: input.depositAmount ?? null,
+    depositReturnedDate: null,
     currency: 'TRY',
     parentSaleId: input.followUp?.parentSaleId ?? null,
     followUpKind: input.followUp?.kind ?? null,
@@ -99,7 +109,10 @@ export function applySaleChanges<Sale extends SaleState>(
     Partial<SaleReferences>,
   { user }: WriteOrigin,
 ): Sale {
-  const changedSale = applyRecordChanges(sale, changes);
+  const changedSale = applyRecordChanges(
+    applyDeposit(applyOffer(sale, changes), changes),
+    changes,
+  );
   if (changedSale === sale) {
     return sale;
   }
@@ -164,6 +177,7 @@ export function applyApproval<Sale extends SaleState>(
   assertManager(user);
   assertQuoteTotal(sale, input.expectedQuoteTotal);
   if (!isApprovedStatus(sale.status)) {
+    assertOfferedAmount(sale, input.expectedOfferedAmount);
     return {
       ...applyStatus(sale, 'Approved'),
       approvedAmount,
@@ -270,6 +284,22 @@ function assertQuoteTotal(
       'quote_changed',
       `expectedQuoteTotal is ${expectedQuoteTotal}, but quoteTotal is ${sale.quoteTotal}`,
       { currentValues: { quoteTotal: sale.quoteTotal } },
+    );
+  }
+}
+
+function assertOfferedAmount(
+  { offeredAmount = null }: SaleState,
+  expectedOfferedAmount: Money | null | undefined,
+): void {
+  if (
+    expectedOfferedAmount !== undefined &&
+    expectedOfferedAmount !== offeredAmount
+  ) {
+    throw new RequestError(
+      'quote_changed',
+      `expectedOfferedAmount is ${expectedOfferedAmount}, but offeredAmount is ${offeredAmount}`,
+      { currentValues: { offeredAmount } },
     );
   }
 }

@@ -37,6 +37,15 @@ export const saleHeaderSchema = z.object({
   approvedAmount: z.string().nullable(),
   /** The company's VAT rate at approval. Null before approval, and when the company had no rate. */
   vatRate: z.string().nullable(),
+  // A copy that release 1.0.0 cached on a phone lacks the offer and the deposit.
+  /** The price offered in place of quoteTotal. Null while quoteTotal differs from that of lastOffer. */
+  offeredAmount: z.string().nullish(),
+  /** The offer as it was entered, with the total that it was made for. */
+  lastOffer: z
+    .object({ offeredAmount: z.string(), quoteTotal: z.string() })
+    .nullish(),
+  depositAmount: z.string().nullish(),
+  depositReturnedDate: z.iso.date().nullish(),
   currency: z.literal('TRY'),
   parentSaleId: z.uuid().nullable(),
   followUpKind: z.enum(FOLLOW_UP_KINDS).nullable(),

@@ -18,7 +18,12 @@ export interface FirmChoice {
 }
 
 export const saleFormSchema = saleFieldsSchema
-  .omit({ firmId: true, newFirmName: true })
+  .omit({
+    firmId: true,
+    newFirmName: true,
+    offeredAmount: true,
+    depositAmount: true,
+  })
   .extend({
     firm: z
       .custom<FirmChoice>()

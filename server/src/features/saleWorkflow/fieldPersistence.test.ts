@@ -32,6 +32,8 @@ async function buildSaleValues() {
     deliveryAddress: 'Stage 2',
     deliveryDate: '2027-03-01',
     returnDueDate: '2027-03-05',
+    offeredAmount: '340.00',
+    depositAmount: '500.00',
   };
 }
 
