@@ -5,10 +5,13 @@ import type { PoolClient } from 'pg';
 import {
   applyQuoteSending,
   assertHasLines,
+  calculateAdjustment,
   type ExportedFile,
+  getAgreedAmount,
   type Language,
   type QuoteQuery,
   RequestError,
+  type SaleHeader,
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
@@ -18,7 +21,11 @@ import { listFieldChanges } from '../sales/fieldChanges';
 import { lockSale } from '../sales/repository';
 import { saveSaleChange } from '../sales/saleChange';
 import { findLatestRevision, insertQuoteFile } from './quoteFileRepository';
-import type { QuoteData, SaleDocumentData } from './rendering/documentData';
+import type {
+  DocumentLine,
+  QuoteData,
+  SaleDocumentData,
+} from './rendering/documentData';
 import { buildQuoteHeading } from './rendering/quoteText';
 import {
   getSaleFileName,
@@ -33,6 +40,19 @@ interface Quote extends QuoteData {
 
 interface RenderedQuote extends RenderedFile {
   quote: Quote;
+}
+
+/** Empty for a quote that uses none of it, which therefore keeps the hash that release 1.0.0 stored. */
+function listOptionalContent(
+  sale: SaleHeader,
+  lines: DocumentLine[],
+): unknown[] {
+  const values = [
+    calculateAdjustment(sale.quoteTotal, getAgreedAmount(sale))?.amount,
+    sale.depositAmount,
+    ...lines.flatMap(line => [line.groupName, line.note, line.isService]),
+  ];
+  return values.some(Boolean) ? values : [];
 }
 
 /** Covers everything that a quote prints, except its language, date and cancellation mark. */
@@ -54,7 +74,10 @@ function hashQuoteContent({
       line.photoKey,
     ]),
   ];
-  return hash('sha256', JSON.stringify(content));
+  return hash(
+    'sha256',
+    JSON.stringify([...content, ...listOptionalContent(sale, lines)]),
+  );
 }
 
 async function readQuote(

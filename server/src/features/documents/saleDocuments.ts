@@ -9,6 +9,7 @@ import {
   type ExportedFile,
   getSaleVatRate,
   type Language,
+  listNumberedLines,
   type SaleHeader,
 } from '@kulis/domain';
 
@@ -71,9 +72,9 @@ export async function readSaleDocumentData(
     company: { ...company, vatRate: getSaleVatRate(sale, company.vatRate) },
     sale,
     firm: await getFirm(client, sale.firmId),
-    lines: lines.map((line, index) => ({
+    lines: listNumberedLines(lines).map(({ line, lineNumber }) => ({
       ...line,
-      lineNumber: index + 1,
+      lineNumber,
       photoPath: getThumbnailPath(context, line.photoKey),
     })),
   };

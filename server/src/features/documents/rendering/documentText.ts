@@ -1,4 +1,4 @@
-import { formatDate, isDamageCharge } from '@kulis/domain';
+import { countRentalDays, formatDate, isRental } from '@kulis/domain';
 
 import type { DocumentData, SaleDocumentData } from './documentData';
 import { LABELS } from './labels';
@@ -82,6 +82,7 @@ export function listSaleBlocks({
     headline: sale.projectName,
     lines: omitNulls([formatLabeledValue(labels.contact, sale.contactName)]),
   };
+  const dayCount = countRentalDays(sale);
   const deliveryBlock = {
     caption: labels.delivery,
     headline: formatDate(sale.deliveryDate, language),
@@ -91,11 +92,26 @@ export function listSaleBlocks({
         labels.returnDueDate,
         sale.returnDueDate && formatDate(sale.returnDueDate, language),
       ),
+      dayCount === null ? null : labels.formatRentalDays(dayCount),
     ]),
   };
-  return isDamageCharge(sale)
-    ? [customerBlock, projectBlock]
-    : [customerBlock, projectBlock, deliveryBlock];
+  return isRental(sale)
+    ? [customerBlock, projectBlock, deliveryBlock]
+    : [customerBlock, projectBlock];
+}
+
+export function getTermsBlock({
+  company,
+  language,
+}: DocumentData): TextBlock | undefined {
+  if (!company.terms) {
+    return undefined;
+  }
+  return {
+    caption: LABELS[language].terms,
+    headline: null,
+    lines: company.terms.split('\n'),
+  };
 }
 
 /** Sales and invoice amounts exclude VAT; their labels say so while the company has a VAT rate. */

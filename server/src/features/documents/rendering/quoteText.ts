@@ -1,8 +1,9 @@
 import {
   addDays,
-  calculateVat,
+  calculateQuoteAmounts,
   formatDate,
   formatIban,
+  formatMoney,
   formatVatRate,
   isDamageCharge,
   type Money,
@@ -12,20 +13,24 @@ import type { QuoteData } from './documentData';
 import {
   buildHeading,
   type DocumentHeading,
+  formatNetLabel,
   omitNulls,
   type TextBlock,
 } from './documentText';
 import { LABELS } from './labels';
 
 export interface QuoteTotal {
+  kind: 'total' | 'adjustment' | 'agreedAmount' | 'vat' | 'grandTotal';
   label: string;
   amount: Money;
 }
 
 export function getQuoteTitle({ sale, language }: QuoteData): string {
-  return isDamageCharge(sale)
-    ? LABELS[language].damageCharge
-    : LABELS[language].quote;
+  const labels = LABELS[language];
+  if (sale.followUpKind === 'Extension') {
+    return labels.extensionQuote;
+  }
+  return isDamageCharge(sale) ? labels.damageCharge : labels.quote;
 }
 
 export function buildQuoteHeading(data: QuoteData): DocumentHeading {
@@ -50,46 +55,65 @@ export function buildQuoteHeading(data: QuoteData): DocumentHeading {
   };
 }
 
-/** Returns the total alone or, with a VAT rate, the total excluding VAT, the VAT and the grand total. */
-export function listQuoteTotals({
-  sale,
-  company,
-  language,
-}: QuoteData): QuoteTotal[] {
+/** The last entry is the amount to pay. */
+export function listQuoteTotals(data: QuoteData): QuoteTotal[] {
+  const { sale, company, language } = data;
   const labels = LABELS[language];
-  if (company.vatRate === null) {
-    return [{ label: labels.total, amount: sale.quoteTotal }];
-  }
-  const { vatAmount, grandTotal } = calculateVat(
-    sale.quoteTotal,
+  const { quoteTotal, adjustment, agreedAmount, vat } = calculateQuoteAmounts(
+    sale,
     company.vatRate,
   );
-  const rateText = formatVatRate(company.vatRate, language);
-  return [
-    { label: labels.formatExcludingVat(labels.total), amount: sale.quoteTotal },
-    { label: labels.formatVat(rateText), amount: vatAmount },
-    { label: labels.grandTotal, amount: grandTotal },
-  ];
+  const totals: QuoteTotal[] = adjustment
+    ? [
+        { kind: 'total', label: labels.total, amount: quoteTotal },
+        {
+          kind: 'adjustment',
+          label: labels[adjustment.kind],
+          amount: adjustment.amount,
+        },
+        {
+          kind: 'agreedAmount',
+          label: formatNetLabel(labels.agreedAmount, data),
+          amount: agreedAmount,
+        },
+      ]
+    : [
+        {
+          kind: 'total',
+          label: formatNetLabel(labels.total, data),
+          amount: quoteTotal,
+        },
+      ];
+  if (vat) {
+    const vatLabel = labels.formatVat(formatVatRate(vat.vatRate, language));
+    totals.push(
+      { kind: 'vat', label: vatLabel, amount: vat.vatAmount },
+      { kind: 'grandTotal', label: labels.grandTotal, amount: vat.grandTotal },
+    );
+  }
+  return totals;
 }
 
-export function listQuoteClosingBlocks({
+/** The deposit and the bank account, where they are set. */
+export function listPaymentBlocks({
+  sale,
   company,
   language,
 }: QuoteData): TextBlock[] {
   const labels = LABELS[language];
   const blocks: TextBlock[] = [];
+  if (sale.depositAmount) {
+    blocks.push({
+      caption: labels.deposit,
+      headline: formatMoney(sale.depositAmount, language),
+      lines: [labels.depositNote],
+    });
+  }
   if (company.iban) {
     blocks.push({
       caption: labels.payment,
       headline: `IBAN ${formatIban(company.iban)}`,
       lines: omitNulls([company.legalName]),
-    });
-  }
-  if (company.terms) {
-    blocks.push({
-      caption: labels.terms,
-      headline: null,
-      lines: company.terms.split('\n'),
     });
   }
   return blocks;

@@ -7,6 +7,10 @@ const CONTENT_BOTTOM = A4_HEIGHT - 54;
 const FOOTER_TOP = A4_HEIGHT - 40;
 export const CONTENT_WIDTH = A4_WIDTH - 2 * PAGE_MARGIN;
 
+export function fitsOnPage(height: number, repeatedHeader?: Layout): boolean {
+  return height + (repeatedHeader?.height ?? 0) <= CONTENT_BOTTOM - PAGE_MARGIN;
+}
+
 /** Draws layouts below one another and adds pages as they fill. */
 export class PageWriter {
   private readonly pdf: PDFKit.PDFDocument;
@@ -16,12 +20,13 @@ export class PageWriter {
     this.pdf = pdf;
   }
 
-  /** Splits layout only when it is taller than a page. repeatedHeader starts each page that is added for it. */
-  writeLayout(layout: Layout, repeatedHeader?: Layout): void {
-    const maxHeight =
-      CONTENT_BOTTOM - PAGE_MARGIN - (repeatedHeader?.height ?? 0);
-    if (layout.height > maxHeight) {
-      this.writeAcrossPages(layout, repeatedHeader);
+  /**
+   * Splits layout only when it is taller than a page, and not within its last tailHeight points.
+   * repeatedHeader starts each page that is added for it.
+   */
+  writeLayout(layout: Layout, repeatedHeader?: Layout, tailHeight = 0): void {
+    if (!fitsOnPage(layout.height, repeatedHeader)) {
+      this.writeAcrossPages(layout, repeatedHeader, tailHeight);
       return;
     }
     if (this.cursorY + layout.height > CONTENT_BOTTOM) {
@@ -36,12 +41,20 @@ export class PageWriter {
     this.drawLayout(footer, FOOTER_TOP);
   }
 
-  private writeAcrossPages(layout: Layout, repeatedHeader?: Layout): void {
+  writeAcrossPages(
+    layout: Layout,
+    repeatedHeader?: Layout,
+    tailHeight = 0,
+  ): void {
     let originY = this.cursorY;
     for (const item of layout.items.toSorted(
       (left, right) => left.y - right.y,
     )) {
-      if (originY + item.y + item.height > CONTENT_BOTTOM) {
+      const isInTail =
+        item.y + item.height > layout.height - tailHeight &&
+        fitsOnPage(layout.height - item.y, repeatedHeader);
+      const bottomY = isInTail ? layout.height : item.y + item.height;
+      if (originY + bottomY > CONTENT_BOTTOM) {
         this.addPage(repeatedHeader);
         originY = this.cursorY - item.y;
       }

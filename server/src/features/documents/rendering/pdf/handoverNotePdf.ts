@@ -2,6 +2,7 @@ import { COLORS } from '../colors';
 import type { DocumentLine, SaleDocumentData } from '../documentData';
 import { buildHeading } from '../documentText';
 import { LABELS } from '../labels';
+import { listRowGroups } from '../lineText';
 import { buildBox, buildCheckbox } from './graphics';
 import { buildItemTable, listLineColumns, type TableColumn } from './itemTable';
 import { type Block, buildRow, buildSpacer, buildStack } from './layout';
@@ -52,15 +53,19 @@ export function renderHandoverNotePdf(data: SaleDocumentData): Promise<Buffer> {
       buildCell: buildCheckbox,
     },
   ];
-  const closingBlocks = [
-    buildSpacer(12),
-    buildText(countsText, { ...TEXT_STYLES.headline, alignment: 'right' }),
-    buildSpacer(16),
-    buildText(labels.handoverStatement),
-    buildSpacer(14),
-    buildSignatureBoxes(data),
-  ];
-  return renderSalePdf(data, buildHeading(labels.handoverNote, data), [
-    buildItemTable(columns, lines, closingBlocks),
-  ]);
+  return renderSalePdf(
+    data,
+    buildHeading(labels.handoverNote, data),
+    [buildItemTable(columns, listRowGroups(lines, labels))],
+    {
+      summary: buildText(countsText, {
+        ...TEXT_STYLES.headline,
+        alignment: 'right',
+      }),
+      signatures: buildStack(
+        [buildText(labels.handoverStatement), buildSignatureBoxes(data)],
+        14,
+      ),
+    },
+  );
 }

@@ -2,6 +2,7 @@ import { COLORS } from '../colors';
 import type { DocumentLine } from '../documentData';
 import type { FontWeight } from '../fonts';
 import type { Labels } from '../labels';
+import { formatLineDetails } from '../lineText';
 import { buildPhoto, buildRule } from './graphics';
 import {
   type Alignment,
@@ -16,6 +17,7 @@ import { buildText, TEXT_STYLES } from './text';
 
 const COLUMN_GAP = 10;
 const CELL_PADDING = 5;
+const GROUP_GAP = 10;
 const LINE_PHOTO_SIZE = { width: 68, height: 52 };
 
 export interface TableColumn<Row> {
@@ -24,6 +26,14 @@ export interface TableColumn<Row> {
   width?: number;
   headerAlignment?: Alignment;
   buildCell(row: Row): Block;
+}
+
+export interface RowGroup<Row> {
+  /** Stays with the first row. */
+  heading?: string;
+  rows: Row[];
+  /** Stays with the last row. */
+  footer?: Block;
 }
 
 export const LINE_NUMBER_COLUMN: TableColumn<DocumentLine> = {
@@ -64,6 +74,18 @@ export function buildPhotoColumn<Row>(
   };
 }
 
+/** The line's name, with its note below. */
+export function buildLineDescription(
+  line: Pick<DocumentLine, 'itemName' | 'isService' | 'note'>,
+  labels: Labels,
+): Block {
+  const name = buildText(line.itemName);
+  const details = formatLineDetails(line, labels);
+  return details
+    ? buildStack([name, buildText(details, TEXT_STYLES.detail)], 1)
+    : name;
+}
+
 /** The number, photo, name and quantity of a line. A sale without photos gets no photo column. */
 export function listLineColumns(
   lines: DocumentLine[],
@@ -77,7 +99,10 @@ export function listLineColumns(
   return [
     LINE_NUMBER_COLUMN,
     ...(lines.some(line => line.photoPath) ? [photoColumn] : []),
-    { header: labels.item, buildCell: line => buildText(line.itemName) },
+    {
+      header: labels.item,
+      buildCell: line => buildLineDescription(line, labels),
+    },
     buildNumberColumn(labels.quantity, 28, line => String(line.quantity)),
   ];
 }
@@ -95,14 +120,19 @@ function buildTableRow(
   ]);
 }
 
-/**
- * closingBlocks stay with the last row, so totals and signatures never stand alone on a page.
- * buildRowFooter gives a block of the table's width below a row's cells.
- */
+function buildGroupHeading(heading: string): Block {
+  return buildStack([
+    buildSpacer(GROUP_GAP),
+    buildText(heading, { ...TEXT_STYLES.headline, color: COLORS.accent }),
+    buildSpacer(CELL_PADDING),
+    buildRule(),
+  ]);
+}
+
+/** buildRowFooter gives a block of the table's width below a row's cells. */
 export function buildItemTable<Row>(
   columns: TableColumn<Row>[],
-  rows: Row[],
-  closingBlocks: Block[] = [],
+  groups: RowGroup<Row>[],
   buildRowFooter?: (row: Row) => Block,
 ): Section {
   const headerCells = columns.map(({ header, width, headerAlignment }) => ({
@@ -112,18 +142,18 @@ export function buildItemTable<Row>(
     }),
     width,
   }));
-  const rowBlocks = rows.map(row => {
-    const cells = columns.map(({ buildCell, width }) => ({
-      block: buildCell(row),
-      width,
-    }));
-    return buildTableRow(cells, COLORS.border, buildRowFooter?.(row));
-  });
-  return {
-    header: buildTableRow(headerCells, COLORS.text),
-    blocks: [
-      ...rowBlocks.slice(0, -1),
-      buildStack([...rowBlocks.slice(-1), ...closingBlocks]),
-    ],
-  };
+  const blocks = groups.flatMap(({ heading, rows, footer }) =>
+    rows.map((row, index) => {
+      const cells = columns.map(({ buildCell, width }) => ({
+        block: buildCell(row),
+        width,
+      }));
+      return buildStack([
+        ...(heading && index === 0 ? [buildGroupHeading(heading)] : []),
+        buildTableRow(cells, COLORS.border, buildRowFooter?.(row)),
+        ...(footer && index === rows.length - 1 ? [footer] : []),
+      ]);
+    }),
+  );
+  return { header: buildTableRow(headerCells, COLORS.text), blocks };
 }

@@ -7,8 +7,8 @@ import type { IsoDate, Language } from '@kulis/domain';
 
 import { FONTS } from '../fonts';
 import { LABELS } from '../labels';
-import { type Block, buildRow, buildStack } from './layout';
-import { CONTENT_WIDTH, PageWriter } from './PageWriter';
+import { type Block, buildRow, buildSpacer, buildStack } from './layout';
+import { CONTENT_WIDTH, fitsOnPage, PageWriter } from './PageWriter';
 import { buildText, TEXT_STYLES } from './text';
 
 declare global {
@@ -20,6 +20,10 @@ declare global {
   }
 }
 
+const CLOSING_GAP = 14;
+/** How much of a block that is split across pages stays with the closing: about two lines of text. */
+const MIN_TAIL_HEIGHT = 30;
+
 /** Pages break between blocks. */
 export interface Section {
   blocks: Block[];
@@ -27,11 +31,20 @@ export interface Section {
   header?: Block;
 }
 
+/** Ends a document, in this order, on the page of the last section's last block. */
+export interface Closing {
+  summary?: Block;
+  /** Printed above the last section instead when the closing would not fit on one page with it. */
+  terms?: Block;
+  signatures?: Block;
+}
+
 interface PdfFile {
   title: string;
   language: Language;
   issueDate: IsoDate;
   sections: Section[];
+  closing: Closing;
   footerText: string;
 }
 
@@ -50,19 +63,57 @@ function buildFooter(
   ]);
 }
 
+function buildClosing({ summary, terms, signatures }: Closing): Block {
+  return buildStack(
+    [summary, terms, signatures].flatMap(block =>
+      block ? [buildSpacer(CLOSING_GAP), block] : [],
+    ),
+  );
+}
+
+/** closingBlock stays on the page where the last block ends. */
 function writeSection(
   pdf: PDFKit.PDFDocument,
   writer: PageWriter,
   { blocks, header }: Section,
+  closingBlock = buildSpacer(0),
 ): void {
   const headerLayout = header?.(pdf, CONTENT_WIDTH);
+  const closingLayout = closingBlock(pdf, CONTENT_WIDTH);
   for (const [index, block] of blocks.entries()) {
+    const isLast = index === blocks.length - 1;
+    const body = isLast ? buildStack([block, () => closingLayout]) : block;
+    const tailHeight = isLast ? closingLayout.height + MIN_TAIL_HEIGHT : 0;
     if (header && index === 0) {
-      writer.writeLayout(buildStack([header, block])(pdf, CONTENT_WIDTH));
+      const layout = buildStack([header, body])(pdf, CONTENT_WIDTH);
+      writer.writeLayout(layout, undefined, tailHeight);
     } else {
-      writer.writeLayout(block(pdf, CONTENT_WIDTH), headerLayout);
+      writer.writeLayout(body(pdf, CONTENT_WIDTH), headerLayout, tailHeight);
     }
   }
+}
+
+function writeLastSection(
+  pdf: PDFKit.PDFDocument,
+  writer: PageWriter,
+  section: Section,
+  closing: Closing,
+): void {
+  const { blocks, header = buildSpacer(0) } = section;
+  const { terms, ...otherParts } = closing;
+  const lastPage = buildStack([
+    header,
+    ...blocks.slice(-1),
+    buildClosing(closing),
+  ]);
+  if (!terms || fitsOnPage(lastPage(pdf, CONTENT_WIDTH).height)) {
+    writeSection(pdf, writer, section, buildClosing(closing));
+    return;
+  }
+  writer.writeAcrossPages(
+    buildStack([terms, buildSpacer(CLOSING_GAP)])(pdf, CONTENT_WIDTH),
+  );
+  writeSection(pdf, writer, section, buildClosing(otherParts));
 }
 
 export function writePdf(file: PdfFile): Promise<Buffer> {
@@ -84,9 +135,11 @@ export function writePdf(file: PdfFile): Promise<Buffer> {
     pdf.registerFont(name, font);
   }
   const writer = new PageWriter(pdf);
-  for (const section of file.sections) {
+  const sections = file.sections.filter(({ blocks }) => blocks.length > 0);
+  for (const section of sections.slice(0, -1)) {
     writeSection(pdf, writer, section);
   }
+  writeLastSection(pdf, writer, sections[sections.length - 1], file.closing);
   const pageCount = pdf.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const footer = buildFooter(file, pageIndex + 1, pageCount);

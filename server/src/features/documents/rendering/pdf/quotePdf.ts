@@ -1,11 +1,17 @@
-import { calculateLineTotal, formatMoney } from '@kulis/domain';
+import {
+  calculateLineTotal,
+  calculateQuoteTotal,
+  formatMoney,
+  type Language,
+} from '@kulis/domain';
 
 import { COLORS } from '../colors';
 import type { DocumentLine, QuoteData } from '../documentData';
 import { LABELS } from '../labels';
+import { listRowGroups } from '../lineText';
 import {
   buildQuoteHeading,
-  listQuoteClosingBlocks,
+  listPaymentBlocks,
   listQuoteTotals,
 } from '../quoteText';
 import {
@@ -15,11 +21,12 @@ import {
   type TableColumn,
 } from './itemTable';
 import { type Block, buildRow, buildSpacer, buildStack } from './layout';
-import { buildTextBlock, renderSalePdf } from './salePdf';
-import { buildText, TEXT_STYLES } from './text';
+import { buildTerms, buildTextBlock, renderSalePdf } from './salePdf';
+import { buildText, TEXT_STYLES, type TextStyle } from './text';
 
-const TOTAL_LABEL_WIDTH = 90;
+const TOTAL_LABEL_WIDTH = 125;
 const TOTAL_AMOUNT_WIDTH = 140;
+const BLOCK_GAP = 14;
 
 function listColumns({
   lines,
@@ -43,37 +50,57 @@ function listColumns({
 function buildTotalRow(
   label: string,
   amountText: string,
-  isPayable: boolean,
+  style: TextStyle = {},
+  amountColor = COLORS.text,
 ): Block {
-  const style = isPayable ? TEXT_STYLES.total : {};
-  const color = isPayable ? COLORS.accent : COLORS.text;
   return buildRow([
     { block: buildSpacer(0) },
     { block: buildText(label, style), width: TOTAL_LABEL_WIDTH },
     {
-      block: buildText(amountText, { ...style, color, alignment: 'right' }),
+      block: buildText(amountText, {
+        ...style,
+        color: amountColor,
+        alignment: 'right',
+      }),
       width: TOTAL_AMOUNT_WIDTH,
     },
   ]);
 }
 
-export function renderQuotePdf(data: QuoteData): Promise<Buffer> {
-  const totals = listQuoteTotals(data);
-  const totalRows = totals.map(({ label, amount }, index) =>
-    buildTotalRow(
-      label,
-      formatMoney(amount, data.language),
-      index === totals.length - 1,
-    ),
-  );
-  const closingBlocks = listQuoteClosingBlocks(data).map(textBlock =>
-    buildStack([buildSpacer(14), buildTextBlock(textBlock)]),
-  );
-  return renderSalePdf(data, buildQuoteHeading(data), [
-    buildItemTable(listColumns(data), data.lines, [
-      buildSpacer(12),
-      buildStack(totalRows, 5),
-    ]),
-    { blocks: closingBlocks },
+function buildSubtotal(lines: DocumentLine[], language: Language): Block {
+  const amountText = formatMoney(calculateQuoteTotal(lines), language);
+  return buildStack([
+    buildSpacer(5),
+    buildTotalRow(LABELS[language].subtotal, amountText, { font: 'bold' }),
   ]);
+}
+
+function buildTotals(data: QuoteData): Block {
+  const totals = listQuoteTotals(data);
+  const rows = totals.map(({ label, amount }, index) => {
+    const amountText = formatMoney(amount, data.language);
+    return index === totals.length - 1
+      ? buildTotalRow(label, amountText, TEXT_STYLES.total, COLORS.accent)
+      : buildTotalRow(label, amountText);
+  });
+  return buildStack(rows, 5);
+}
+
+export function renderQuotePdf(data: QuoteData): Promise<Buffer> {
+  const { lines, language } = data;
+  const groups = listRowGroups(lines, LABELS[language]).map(group =>
+    group.heading
+      ? { ...group, footer: buildSubtotal(group.rows, language) }
+      : group,
+  );
+  const paymentBlocks = listPaymentBlocks(data).map(buildTextBlock);
+  return renderSalePdf(
+    data,
+    buildQuoteHeading(data),
+    [buildItemTable(listColumns(data), groups)],
+    {
+      summary: buildStack([buildTotals(data), ...paymentBlocks], BLOCK_GAP),
+      terms: buildTerms(data),
+    },
+  );
 }

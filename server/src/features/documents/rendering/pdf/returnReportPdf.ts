@@ -150,7 +150,7 @@ export function renderReturnReportPdf(data: ReturnReportData): Promise<Buffer> {
   return renderSalePdf(data, heading, [
     { blocks: [buildUnitTotals(summary, labels), buildSpacer(16)] },
     rows.length > 0
-      ? buildItemTable(listColumns(data), rows, [], buildRowFooter)
+      ? buildItemTable(listColumns(data), [{ rows }], buildRowFooter)
       : { blocks: [buildText(labels.allReturned, TEXT_STYLES.headline)] },
   ]);
 }

@@ -2,6 +2,7 @@ import { COLORS } from '../colors';
 import type { DocumentData, SaleDocumentData } from '../documentData';
 import {
   type DocumentHeading,
+  getTermsBlock,
   listCompanyLines,
   listSaleBlocks,
   omitNulls,
@@ -10,7 +11,7 @@ import {
 import { readLogo } from '../imageFiles';
 import { buildLogo, buildRule } from './graphics';
 import { type Block, buildRow, buildSpacer, buildStack } from './layout';
-import { type Section, writePdf } from './pdfFile';
+import { type Closing, type Section, writePdf } from './pdfFile';
 import { buildText, TEXT_STYLES } from './text';
 
 const COLUMN_GAP = 18;
@@ -27,6 +28,12 @@ export function buildTextBlock({ caption, headline, lines }: TextBlock): Block {
     ],
     2,
   );
+}
+
+/** Returns undefined when the company has no terms. */
+export function buildTerms(data: DocumentData): Block | undefined {
+  const termsBlock = getTermsBlock(data);
+  return termsBlock && buildTextBlock(termsBlock);
 }
 
 function buildTitle({ title, fields }: DocumentHeading): Block {
@@ -67,6 +74,7 @@ export async function renderSalePdf(
   data: SaleDocumentData,
   heading: DocumentHeading,
   sections: Section[],
+  closing: Closing = {},
 ): Promise<Buffer> {
   const letterheadColumns = [
     { block: buildTitle(heading) },
@@ -88,6 +96,7 @@ export async function renderSalePdf(
     language: data.language,
     issueDate: data.issueDate,
     sections: [{ blocks: openingBlocks }, ...sections],
+    closing,
     footerText: omitNulls([heading.reference, data.company.legalName]).join(
       '  ·  ',
     ),

@@ -9,7 +9,7 @@ import { getTextDirection, hasRightToLeftLetters } from './textDirection';
 const LINE_HEIGHT_RATIO = 1.35;
 const ASCENT_RATIO = FONTS.regular.ascent / FONTS.regular.unitsPerEm;
 
-interface TextStyle {
+export interface TextStyle {
   font?: FontWeight;
   size?: number;
   color?: string;

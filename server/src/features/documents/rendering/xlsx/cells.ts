@@ -97,7 +97,7 @@ export function buildTableRow(
   cells: CellObject[],
   columnWidths: number[],
   minHeight = 0,
-): Row {
+): CellObject[] {
   const fittedCells = cells.map((cell, index) =>
     fitCellText(cell, columnWidths[index]),
   );
