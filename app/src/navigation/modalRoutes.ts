@@ -17,6 +17,7 @@ export type ModalParams = {
   ReturnLineForm: SaleParams & { saleLineId: string };
   ReturnCamera: ReturnParams;
   PurchaseForm: { purchaseId?: string; saleId?: string };
+  ExpenseCopy: { month: IsoMonth };
   ExpenseForm: { expenseId?: string; month?: IsoMonth };
   WarehouseForm: { warehouseId?: string };
   FirmForm: { firmId?: string };

@@ -3,6 +3,7 @@
 export { CompanyProfileFormScreen as CompanyProfileForm } from '../features/companyProfile/screens/CompanyProfileFormScreen';
 export { FirmFormScreen as FirmForm } from '../features/directory/screens/FirmFormScreen';
 export { WarehouseFormScreen as WarehouseForm } from '../features/directory/screens/WarehouseFormScreen';
+export { ExpenseCopyScreen as ExpenseCopy } from '../features/expenses/screens/ExpenseCopyScreen';
 export { ExpenseFormScreen as ExpenseForm } from '../features/expenses/screens/ExpenseFormScreen';
 export { InvoiceFormScreen as InvoiceForm } from '../features/invoices/screens/InvoiceFormScreen';
 export { PhotoSaleScreen as PhotoSale } from '../features/photoSale/screens/PhotoSaleScreen';

@@ -14,6 +14,7 @@ export const Stack = createNativeStackNavigator();
 const MANAGER_ROUTES: string[] = [
   'ApprovalForm',
   'CompanyProfileForm',
+  'ExpenseCopy',
   'ExpenseForm',
   'ExpenseList',
   'FirmForm',

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
+  addMonths,
   DEFAULT_BUSINESS_TIME_ZONE,
   getBusinessDate,
   getMonth,
@@ -33,7 +34,10 @@ import {
 } from '../features/sales/prefetch';
 import { createSaleListQuery } from '../features/sales/queries';
 import { createKnownItemsQuery } from '../features/suggestions/queries';
-import { createSummaryQuery } from '../features/summary/queries';
+import {
+  createSummaryQuery,
+  createYearSummaryQuery,
+} from '../features/summary/queries';
 import type { PrefetchPlan, PrefetchRun } from '../sync/prefetch/PrefetchRun';
 
 const KNOWN_ITEMS_MAX_AGE_MS = 60 * 60_000;
@@ -71,7 +75,9 @@ async function fetchManagerQueries(run: PrefetchRun): Promise<void> {
     ),
   );
   await run.fetchIfOlder(createSummaryQuery(api, month));
+  await run.fetchIfOlder(createYearSummaryQuery(api, month));
   await run.fetchIfOlder(createExpenseListQuery(api, month));
+  await run.fetchIfOlder(createExpenseListQuery(api, addMonths(month, -1)));
   await run.fetchIfOlder(createExpenseCategoriesQuery(api));
   await run.fetchIfOlder(createWarehouseListQuery(api));
   await run.fetchIfOlder(createFirmListQuery(api));

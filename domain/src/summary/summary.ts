@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { monthSchema } from '../common/fields';
+import { createErrorParameters, monthSchema } from '../common/fields';
 
 export const summaryQuerySchema = z.object({ month: monthSchema });
 
@@ -18,3 +18,16 @@ export const summarySchema = totalsSchema.extend({
   ),
 });
 export type Summary = z.output<typeof summarySchema>;
+
+export const yearSummaryQuerySchema = z.object({
+  year: z.string(createErrorParameters('invalid')).regex(/^20\d\d$/),
+});
+
+export const yearSummarySchema = totalsSchema.extend({
+  year: z.string(),
+  /** January to December. */
+  months: z.array(
+    totalsSchema.omit({ netAmount: true }).extend({ month: z.string() }),
+  ),
+});
+export type YearSummary = z.output<typeof yearSummarySchema>;

@@ -91,7 +91,7 @@ test('a profile saved offline reopens with its new values', async () => {
   );
 });
 
-test('the labels of Summary say "excl. VAT" once a rate is set', async () => {
+test('with a VAT rate, Summary says "excl. VAT" once', async () => {
   await createTestWarehouse(server);
   await launchOnProfile();
   await typeText('VAT rate (%)', '20');
@@ -101,11 +101,7 @@ test('the labels of Summary say "excl. VAT" once a rate is set', async () => {
 
   expect(screen.getAllByText(/VAT/).map(label => label.props.children)).toEqual(
     [
-      'Net (excl. VAT)',
-      'Sales (excl. VAT)',
-      'Expenses (excl. VAT)',
-      'Net per warehouse (excl. VAT)',
-      'Top firms (excl. VAT)',
+      'Sales are approved amounts, by delivery date. All amounts are excl. VAT.',
     ],
   );
 });

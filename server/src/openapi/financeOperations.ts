@@ -7,6 +7,8 @@ import {
   expenseSchema,
   summaryQuerySchema,
   summarySchema,
+  yearSummaryQuerySchema,
+  yearSummarySchema,
 } from '@kulis/domain';
 
 import { createPageSchema, type Operation } from './operation';
@@ -64,5 +66,14 @@ export const FINANCE_OPERATIONS: Operation[] = [
     query: summaryQuerySchema,
     status: 200,
     response: summarySchema,
+  },
+  {
+    method: 'get',
+    path: '/summary/year',
+    summary: "Get a year's sales and expenses by month",
+    access: 'manager',
+    query: yearSummaryQuerySchema,
+    status: 200,
+    response: yearSummarySchema,
   },
 ];

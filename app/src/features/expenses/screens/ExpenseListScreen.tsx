@@ -6,6 +6,7 @@ import {
   Button,
   EmptyState,
   GroupedList,
+  IconTile,
   ListRow,
   ListSection,
   MonthPicker,
@@ -17,6 +18,7 @@ import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
 
+import { useExpenseCopies } from '../hooks/useExpenseCopies';
 import { useExpenses } from '../hooks/useExpenses';
 import { type LocalExpense, selectMonthExpenses } from '../pendingExpenses';
 
@@ -28,6 +30,7 @@ export function ExpenseListScreen({
   const { t } = useTranslation('expenses');
   const language = useLanguage();
   const { expenses, query } = useExpenses(month);
+  const copies = useExpenseCopies(month);
   const monthExpenses = selectMonthExpenses(expenses, month);
   // Without the server's list, the sum of the pending expenses is not the month's total.
   const hasTotal = query.data !== undefined && monthExpenses.length > 0;
@@ -49,6 +52,15 @@ export function ExpenseListScreen({
               onChange={newMonth => navigation.setParams({ month: newMonth })}
             />
             {hasTotal && <ExpenseTotal expenses={monthExpenses} />}
+            {copies.length > 0 && (
+              <ListSection>
+                <ListRow
+                  leading={<IconTile name="content-copy" tone="amber" />}
+                  title={t('copyLastMonth')}
+                  onPress={() => navigation.navigate('ExpenseCopy', { month })}
+                />
+              </ListSection>
+            )}
           </>
         }
         renderItem={expense => (

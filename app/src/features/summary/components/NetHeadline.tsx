@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { compareMoney, type Money, ZERO_MONEY } from '@kulis/domain';
 import { Badge, Text } from '@kulis/app/src/components';
-import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { SPACING } from '@kulis/app/src/theme';
 
@@ -15,7 +14,7 @@ const MAX_DISPLAY_LENGTH = 13;
 
 export function NetHeadline({ netAmount }: { netAmount: Money }): ReactElement {
   const { t } = useTranslation('summary');
-  const label = useVatLabel()(t('net'));
+  const label = t('net');
   const amountText = useFormatters().formatMoney(netAmount);
   const sign = compareMoney(netAmount, ZERO_MONEY);
   return (

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMonth, type Summary } from '@kulis/domain';
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
-import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import { useVatRate } from '@kulis/app/src/features/directory/hooks/useVatRate';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import { BarRow } from './BarRow';
@@ -11,11 +11,14 @@ import { NetHeadline } from './NetHeadline';
 
 interface SummaryFiguresProps {
   summary: Summary;
+  /** Shown between the month's totals and their breakdown. */
+  children: ReactNode;
   onOpenExpenses(): void;
 }
 
 export function SummaryFigures({
   summary,
+  children,
   onOpenExpenses,
 }: SummaryFiguresProps): ReactElement {
   const { month, salesTotal, expenseTotal, netAmount, warehouses, topFirms } =
@@ -23,31 +26,34 @@ export function SummaryFigures({
   const { t } = useTranslation('summary');
   const language = useLanguage();
   const { formatMoney } = useFormatters();
-  const addVatLabel = useVatLabel();
+  const vatRate = useVatRate();
   const totals = [salesTotal, expenseTotal];
   const warehouseNets = warehouses.map(warehouse => warehouse.netAmount);
   const firmTotals = topFirms.map(firm => firm.salesTotal);
 
   return (
     <>
-      <ListSection footer={t('salesHint')}>
+      <ListSection
+        footer={vatRate ? `${t('salesHint')} ${t('vatHint')}` : t('salesHint')}
+      >
         <NetHeadline netAmount={netAmount} />
         <BarRow
-          label={addVatLabel(t('sales'))}
+          label={t('sales')}
           amount={salesTotal}
           chartAmounts={totals}
           tone="green"
         />
         <BarRow
-          label={addVatLabel(t('expenses'))}
+          label={t('expenses')}
           amount={expenseTotal}
           chartAmounts={totals}
           tone="amber"
           onPress={onOpenExpenses}
         />
       </ListSection>
+      {children}
       {warehouses.length > 0 && (
-        <ListSection title={addVatLabel(t('netPerWarehouse'))}>
+        <ListSection title={t('netPerWarehouse')}>
           {warehouses.map(warehouse => (
             <BarRow
               key={warehouse.id}
@@ -63,7 +69,7 @@ export function SummaryFigures({
           ))}
         </ListSection>
       )}
-      <ListSection title={addVatLabel(t('topFirms'))}>
+      <ListSection title={t('topFirms')}>
         {topFirms.map((firm, index) => (
           <BarRow
             key={firm.id}

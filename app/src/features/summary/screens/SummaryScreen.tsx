@@ -20,8 +20,9 @@ import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
 import { SummaryFigures } from '../components/SummaryFigures';
+import { YearSection } from '../components/YearSection';
 import { useWorkbookExport } from '../hooks/useWorkbookExport';
-import { createSummaryQuery } from '../queries';
+import { createSummaryQuery, createYearSummaryQuery } from '../queries';
 import { canChangeSummary } from '../summaryWrites';
 
 export function SummaryScreen({
@@ -31,17 +32,22 @@ export function SummaryScreen({
   const currentMonth = getMonth(useToday());
   const [selectedMonth, setSelectedMonth] = useState<IsoMonth>();
   const month = selectedMonth ?? currentMonth;
-  const query = useScreenQuery(
-    createSummaryQuery(useUserServices().api, month),
-  );
-  // Without data, QueryFallback shows the error.
-  const refreshQuery = query.data ? query : { ...query, error: null };
+  const { api } = useUserServices();
+  const query = useScreenQuery(createSummaryQuery(api, month));
+  const yearQuery = useScreenQuery(createYearSummaryQuery(api, month));
+  const refreshQuery = {
+    ...query,
+    // Without data, QueryFallback shows the error.
+    error: query.data ? query.error : null,
+    refetch: () => Promise.all([query.refetch(), yearQuery.refetch()]),
+  };
   const hasUnsentWrites = useAppSelector(state =>
     state.writeQueue.writes.some(write =>
       canChangeSummary(write.operation, month),
     ),
   );
   const { progress, shareWorkbook } = useWorkbookExport(month);
+
   const openExpenses = (): void =>
     navigation.navigate('ExpenseList', { month });
 
@@ -67,11 +73,21 @@ export function SummaryScreen({
           />
         )}
         {query.data ? (
-          <SummaryFigures summary={query.data} onOpenExpenses={openExpenses} />
+          <SummaryFigures summary={query.data} onOpenExpenses={openExpenses}>
+            {yearQuery.data && (
+              <YearSection
+                summary={yearQuery.data}
+                selectedMonth={month}
+                onSelect={setSelectedMonth}
+              />
+            )}
+          </SummaryFigures>
         ) : (
           <QueryFallback query={query} />
         )}
+
         <ListSection>
+          {' '}
           <ListRow
             leading={<IconTile name="cash-minus" tone="amber" />}
             title={t('manageExpenses')}
