@@ -35,6 +35,7 @@ export * from './sales/lineTransitions';
 export * from './sales/offers';
 export * from './sales/quoteAmounts';
 export * from './sales/saleDeletion';
+export * from './sales/saleFilters';
 export * from './sales/saleHistory';
 export * from './sales/saleInputs';
 export * from './sales/saleLines';

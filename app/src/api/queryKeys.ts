@@ -5,6 +5,7 @@
 export const QUERY_ROOTS = {
   referenceData: 'referenceData',
   saleList: 'saleList',
+  saleCounts: 'saleCounts',
   saleDetail: 'saleDetail',
   saleHistory: 'saleHistory',
   knownItems: 'knownItems',

@@ -6,7 +6,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { QueryStatus } from '../api/queryHooks';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { RADIUS, SPACING, useColors } from '../theme';
-import { SectionHeading, Separator } from './ListSection';
+import { GroupHeading } from './GroupHeading';
+import { Separator } from './ListSection';
 import { QueryFallback, RefreshFailureNotice } from './QueryFallback';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -15,6 +16,10 @@ export interface ItemGroup<Item> {
   title?: string;
   detail?: string;
   items: Item[];
+  /** A collapsed group shows its heading alone, even if it has no items. */
+  isCollapsed?: boolean;
+  /** Makes the heading a button. */
+  onToggle?(): void;
 }
 
 type Cell<Item> =
@@ -60,7 +65,7 @@ export function GroupedList<Item extends { id: string }>({
   const renderCell = useCallback(
     ({ item: cell }: { item: Cell<Item> }) =>
       cell.type === 'heading' ? (
-        <SectionHeading title={cell.group.title} detail={cell.group.detail} />
+        <GroupHeading group={cell.group} />
       ) : (
         <View
           style={[
@@ -125,6 +130,10 @@ export function GroupedList<Item extends { id: string }>({
 function createCells<Item extends { id: string }>(
   group: ItemGroup<Item>,
 ): Cell<Item>[] {
+  const heading: Cell<Item> = { type: 'heading', key: group.key, group };
+  if (group.isCollapsed) {
+    return [heading];
+  }
   const itemCells = group.items.map((item, index): Cell<Item> => ({
     type: 'item',
     key: `${group.key}/${item.id}`,
@@ -132,9 +141,7 @@ function createCells<Item extends { id: string }>(
     isFirst: index === 0,
     isLast: index === group.items.length - 1,
   }));
-  return itemCells.length > 0
-    ? [{ type: 'heading', key: group.key, group }, ...itemCells]
-    : [];
+  return itemCells.length > 0 ? [heading, ...itemCells] : [];
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
-import { throwStorageError } from '@kulis/app/src/api/errors';
-import type { AppServices } from '@kulis/app/src/services/appServices';
+import { throwStorageError } from '../api/errors';
+import type { AppServices } from '../services/appServices';
 import {
   type Preferences,
   preferencesChanged,
-} from '@kulis/app/src/store/preferencesSlice';
+} from '../store/preferencesSlice';
 
 const PREFERENCES_KEY = 'preferences.v1';
 
@@ -22,10 +22,12 @@ export async function restorePreferences({
 
 export async function savePreferences(
   { device, store }: PreferenceServices,
-  preferences: Preferences,
+  changes: Partial<Preferences>,
 ): Promise<void> {
-  store.dispatch(preferencesChanged(preferences));
+  store.dispatch(preferencesChanged(changes));
   await device.keyValueStorage
-    .setMany({ [PREFERENCES_KEY]: JSON.stringify(preferences) })
+    .setMany({
+      [PREFERENCES_KEY]: JSON.stringify(store.getState().preferences),
+    })
     .catch(throwStorageError);
 }

@@ -1,20 +1,24 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Language } from '@kulis/domain';
+import type { Language, SaleStatus } from '@kulis/domain';
 
 export interface Preferences {
   /** null follows the phone's language. */
   language: Language | null;
+  /** The groups of the Sales list that show only their heading. */
+  collapsedStatuses: SaleStatus[];
 }
 
-const initialState: Preferences = { language: null };
+const initialState: Preferences = { language: null, collapsedStatuses: [] };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesChanged: (_state, { payload }: PayloadAction<Preferences>) =>
-      payload,
+    preferencesChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) => ({ ...state, ...payload }),
   },
 });
 

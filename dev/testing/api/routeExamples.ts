@@ -94,9 +94,11 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
       search: 'winter',
       warehouseId: '{warehouseId}',
       status: 'Draft',
+      excludedStatuses: 'Invoiced,Cancelled',
       filter: 'active',
     },
   },
+  'GET /sale-counts': { query: { warehouseId: '{warehouseId}' } },
   'POST /sales': {
     body: {
       ...sale,
@@ -185,6 +187,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'PATCH /expenses/{expenseId}': { body: expense },
   'DELETE /expenses/{expenseId}': {},
   'GET /expense-categories': {},
+  'GET /summary/year': { saleStatus: 'Approved', query: { year: '2027' } },
   'GET /summary': { saleStatus: 'Approved', query: { month: '2027-02' } },
 
   'GET /reference-data': {},

@@ -15,6 +15,7 @@ import {
 import { MAX_LINES_PER_SALE } from '../common/limits';
 import { pageQuerySchema } from '../common/pagination';
 import { expectedValuesSchema } from '../common/recordChanges';
+import { SALE_FILTERS } from './saleFilters';
 import { saleLineInputSchema } from './saleLines';
 import { FOLLOW_UP_KINDS } from './sales';
 import { SALE_STATUSES } from './saleStatus';
@@ -75,13 +76,16 @@ export const saleChangesSchema = saleFieldsSchema.partial().extend({
 });
 export type SaleChanges = z.output<typeof saleChangesSchema>;
 
-/** "active" selects the sales for which isActiveSale holds. */
-export const SALE_FILTERS = ['outstanding', 'overdue', 'active'] as const;
-
 export const saleListQuerySchema = pageQuerySchema.extend({
   search: shortTextSchema.optional(),
   warehouseId: idSchema.optional(),
   status: z.enum(SALE_STATUSES).optional(),
+  /** Separated by commas. */
+  excludedStatuses: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(z.enum(SALE_STATUSES)))
+    .optional(),
   filter: z.enum(SALE_FILTERS).optional(),
 });
 export type SaleListQuery = z.output<typeof saleListQuerySchema>;

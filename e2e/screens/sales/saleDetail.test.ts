@@ -19,7 +19,7 @@ test('an overdue rental shows its mark and the difference from the quote', async
 
   await openSale('Winter Tale');
 
-  expect(screen.getByText('Overdue')).toBeOnTheScreen();
+  expect(screen.getByText(/^\d+ days late$/)).toBeOnTheScreen();
   expect(screen.getByText('₺50.99 below the quote')).toBeOnTheScreen();
 });
 

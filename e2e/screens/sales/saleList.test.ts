@@ -101,7 +101,7 @@ test('the Overdue filter leaves the rentals that are past their due date', async
   await createTestSale(server, { ...OTHER_SALE, status: 'OnRent' });
   await launchWithSales();
 
-  await fireEvent.press(screen.getByLabelText('Overdue'));
+  await pressText('Overdue · 1');
 
   await expectOnlyWinterTale();
 });

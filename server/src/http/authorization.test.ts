@@ -43,6 +43,7 @@ const ACCESS_LEVELS = [
     routes: [
       'GET /reference-data',
       'GET /sales',
+      'GET /sale-counts',
       'POST /sales',
       'GET /sales/{saleId}',
       'PATCH /sales/{saleId}',
@@ -93,6 +94,7 @@ const ACCESS_LEVELS = [
       'DELETE /expenses/{expenseId}',
       'GET /expense-categories',
       'GET /summary',
+      'GET /summary/year',
       'GET /summary/workbook',
       'GET /warehouses',
       'POST /warehouses',

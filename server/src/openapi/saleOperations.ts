@@ -11,6 +11,8 @@ import {
   pageQuerySchema,
   returnCheckInputSchema,
   saleChangesSchema,
+  saleCountsQuerySchema,
+  saleCountsSchema,
   saleDeletionQuerySchema,
   saleDetailSchema,
   saleEventSchema,
@@ -32,6 +34,14 @@ export const SALE_OPERATIONS: Operation[] = [
     query: saleListQuerySchema,
     status: 200,
     response: createPageSchema(saleHeaderSchema),
+  },
+  {
+    method: 'get',
+    path: '/sale-counts',
+    summary: "Count the sales of the filters that select today's work",
+    query: saleCountsQuerySchema,
+    status: 200,
+    response: saleCountsSchema,
   },
   {
     method: 'post',

@@ -1,14 +1,23 @@
-import type { SaleDetail, SaleHeader, SaleListQuery } from '@kulis/domain';
+import type {
+  IsoDate,
+  SaleCounts,
+  SaleDetail,
+  SaleHeader,
+  SaleListQuery,
+} from '@kulis/domain';
 import type { ApiClient } from '@kulis/app/src/api/ApiClient';
 import { ApiError } from '@kulis/app/src/api/errors';
 import { createListQuery, type ListQuery } from '@kulis/app/src/api/pagedLists';
-import type { RecordQuery } from '@kulis/app/src/api/queryClient';
+import {
+  type RecordQuery,
+  TRANSIENT_QUERY_OPTIONS,
+} from '@kulis/app/src/api/queryClient';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 
 export type SaleListFilters = Pick<
   SaleListQuery,
   'search' | 'warehouseId' | 'filter'
->;
+> & { excludedStatuses?: string };
 
 export function createSaleListQuery(
   api: ApiClient,
@@ -35,5 +44,18 @@ export function createSaleDetailQuery(
         }
         throw error;
       }),
+  };
+}
+
+/** `today` is in the key, so that yesterday's counts are not shown. */
+export function createSaleCountsQuery(
+  api: ApiClient,
+  warehouseId: string | undefined,
+  today: IsoDate,
+): RecordQuery<SaleCounts> {
+  return {
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: [QUERY_ROOTS.saleCounts, { warehouseId, today }],
+    queryFn: () => api.getJson('/sale-counts', { warehouseId }),
   };
 }

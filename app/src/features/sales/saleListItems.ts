@@ -2,8 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import {
   type IsoDate,
-  isOutstanding,
-  isOverdue,
+  matchesSaleFilter,
   parseSaleSearch,
   SALE_STATUSES,
   type SaleHeader,
@@ -127,10 +126,7 @@ export function matchesSaleFilters(
   if (warehouseId && sale.warehouseId !== warehouseId) {
     return false;
   }
-  if (filter === 'overdue') {
-    return isOverdue(sale, today);
-  }
-  return filter !== 'outstanding' || isOutstanding(sale);
+  return !filter || matchesSaleFilter(sale, filter, today);
 }
 
 /** The server's order. A sale without a number is the newest. */

@@ -11,16 +11,9 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import { buildFilterCondition } from './filterConditions';
 import { SALE_HEADER_COLUMNS } from './repository';
 import { buildSearchCondition, type ValueBinder } from './searchConditions';
-
-// The SQL forms of isOutstanding and isActiveSale.
-// PostgreSQL uses the index sales_active only for expressions that match its definition.
-const IS_OUTSTANDING = 'dispatched_at IS NOT NULL AND returned_at IS NULL';
-const IS_ACTIVE = `
-  status IN ('Draft', 'QuoteSent', 'Approved')
-  OR (${IS_OUTSTANDING})
-  OR (status = 'Invoiced' AND dispatched_at IS NULL AND has_goods)`;
 
 export const saleSortKeySchema = z.object({
   status: z.enum(SALE_STATUSES),
@@ -77,10 +70,10 @@ function listFilterConditions(
     conditions.push(`status = ${bindValue(query.status)}`);
   }
   if (query.filter) {
-    conditions.push(query.filter === 'active' ? IS_ACTIVE : IS_OUTSTANDING);
+    conditions.push(buildFilterCondition(query.filter, today, bindValue));
   }
-  if (query.filter === 'overdue') {
-    conditions.push(`return_due_date < ${bindValue(today)}`);
+  if (query.excludedStatuses) {
+    conditions.push(`status <> ALL (${bindValue(query.excludedStatuses)})`);
   }
   return conditions;
 }

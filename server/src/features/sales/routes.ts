@@ -1,10 +1,11 @@
 import type { Router } from 'express';
 
-import { saleListQuerySchema } from '@kulis/domain';
+import { saleCountsQuerySchema, saleListQuerySchema } from '@kulis/domain';
 
 import { getToday, type ServerContext } from '../../context';
 import { parseInput } from '../../http/input';
 import { buildPage, decodeCursor } from '../../http/pagination';
+import { countSalesByFilter } from './countRepository';
 import {
   getSaleSortKey,
   saleSortKeySchema,
@@ -25,5 +26,12 @@ export function registerSaleListRoutes(
       getToday(context),
     );
     response.json(buildPage(sales, query.limit, getSaleSortKey));
+  });
+
+  router.get('/sale-counts', async (request, response) => {
+    const { warehouseId } = parseInput(saleCountsQuerySchema, request.query);
+    response.json(
+      await countSalesByFilter(context.pool, warehouseId, getToday(context)),
+    );
   });
 }

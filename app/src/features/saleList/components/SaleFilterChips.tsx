@@ -1,19 +1,29 @@
 import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import {
+  COUNTED_SALE_FILTERS,
+  type SaleCounts,
+  type SaleFilter,
+} from '@kulis/domain';
 import { Chip, ChipRow } from '@kulis/app/src/components';
 import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { useWarehouseLabel } from '@kulis/app/src/features/directory/hooks/useWarehouseLabel';
 import type { SaleListFilters } from '@kulis/app/src/features/sales/queries';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
+import { SPACING } from '@kulis/app/src/theme';
 
 interface SaleFilterChipsProps {
   filters: SaleListFilters;
+  counts: SaleCounts;
   onChange(filters: SaleListFilters): void;
 }
 
 export function SaleFilterChips({
   filters,
+  counts,
   onChange,
 }: SaleFilterChipsProps): ReactElement {
   const { t } = useTranslation('sales');
@@ -32,6 +42,14 @@ export function SaleFilterChips({
   const selectedWarehouse =
     warehouses.find(({ id }) => id === filters.warehouseId) ?? allWarehouses;
 
+  const { isManager } = useCurrentUser();
+  // The selected chip stays at zero, so that it can be turned off.
+  const countedFilters = COUNTED_SALE_FILTERS.filter(
+    filter =>
+      filter === filters.filter ||
+      (counts[filter] > 0 && (isManager || filter !== 'awaitingApproval')),
+  );
+
   // The chosen warehouse has been deleted.
   useEffect(() => {
     if (selectedWarehouse.id !== filters.warehouseId) {
@@ -48,27 +66,46 @@ export function SaleFilterChips({
     );
   }
 
-  return (
-    <ChipRow>
+  function renderFilterChip(filter: SaleFilter, label: string): ReactElement {
+    const isSelected = filters.filter === filter;
+    return (
       <Chip
-        label={selectedWarehouse.name}
-        trailingIcon="chevron-down"
-        isSelected={filters.warehouseId !== undefined}
-        onPress={chooseWarehouse}
+        key={filter}
+        label={label}
+        isSelected={isSelected}
+        onPress={() =>
+          onChange({ ...filters, filter: isSelected ? undefined : filter })
+        }
       />
-      {(['outstanding', 'overdue'] as const).map(filter => (
+    );
+  }
+
+  return (
+    <>
+      <ChipRow>
         <Chip
-          key={filter}
-          label={t(filter)}
-          isSelected={filters.filter === filter}
-          onPress={() =>
-            onChange({
-              ...filters,
-              filter: filters.filter === filter ? undefined : filter,
-            })
-          }
+          label={selectedWarehouse.name}
+          trailingIcon="chevron-down"
+          isSelected={filters.warehouseId !== undefined}
+          onPress={chooseWarehouse}
         />
-      ))}
-    </ChipRow>
+        {renderFilterChip('outstanding', t('outstanding'))}
+      </ChipRow>
+      <View style={styles.countedChips}>
+        {countedFilters.map(filter =>
+          renderFilterChip(filter, `${t(filter)} · ${counts[filter]}`),
+        )}
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // These wrap instead of scrolling, so that no work is out of sight.
+  countedChips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+});

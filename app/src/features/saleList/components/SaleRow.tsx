@@ -2,7 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type IsoDate, needsQuoteResending } from '@kulis/domain';
+import {
+  type IsoDate,
+  needsQuoteResending,
+  type SaleLine,
+} from '@kulis/domain';
 import {
   Badge,
   Photo,
@@ -18,10 +22,13 @@ import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { SPACING } from '@kulis/app/src/theme';
 
-interface SaleRowProps {
+export interface SaleRowProps {
   sale: SaleListItem;
   today: IsoDate;
   hasDrafts: boolean;
+  outstandingUnitCount?: number;
+  /** The line by which a search found the sale. */
+  matchingLine?: SaleLine;
   onPress(): void;
 }
 
@@ -30,6 +37,8 @@ export function SaleRow({
   sale,
   today,
   hasDrafts,
+  outstandingUnitCount,
+  matchingLine,
   onPress,
 }: SaleRowProps): ReactElement {
   const { t } = useTranslation('sales');
@@ -37,7 +46,10 @@ export function SaleRow({
   const numberPrefix = sale.saleNumber ? `#${sale.saleNumber} · ` : '';
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
-      <Photo photoKey={sale.coverPhotoKey} size={60} />
+      <Photo
+        photoKey={matchingLine ? matchingLine.photoKey : sale.coverPhotoKey}
+        size={60}
+      />
       <View style={styles.texts}>
         <Text variant="headline" numberOfLines={2}>
           {sale.projectName}
@@ -45,6 +57,13 @@ export function SaleRow({
         <Text variant="detail" color="secondaryText" numberOfLines={1}>
           {sale.firmName}
         </Text>
+        {matchingLine && (
+          <Text
+            variant="detailStrong"
+            color="accent"
+            numberOfLines={2}
+          >{`${matchingLine.quantity} × ${matchingLine.itemName}`}</Text>
+        )}
         <View style={styles.figures}>
           <Text variant="detail" color="secondaryText" style={styles.figure}>
             {numberPrefix + formatDate(sale.deliveryDate)}
@@ -54,7 +73,11 @@ export function SaleRow({
           </Text>
         </View>
         <View style={styles.badges}>
-          <OutstandingBadge sale={sale} today={today} />
+          <OutstandingBadge
+            sale={sale}
+            today={today}
+            outstandingUnitCount={outstandingUnitCount}
+          />
           <FollowUpBadge kind={sale.followUpKind} />
           {needsQuoteResending(sale) && (
             <Badge

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,7 +10,6 @@ import {
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
-import { useSaleList } from '@kulis/app/src/features/sales/hooks/useSaleList';
 import type { SaleListFilters } from '@kulis/app/src/features/sales/queries';
 import { getSaleFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { useDescribedDrafts } from '@kulis/app/src/hooks/useDescribedDrafts';
@@ -18,7 +17,9 @@ import { useToday } from '@kulis/app/src/hooks/useToday';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
 import { SaleFilterChips } from '../components/SaleFilterChips';
-import { SaleRow } from '../components/SaleRow';
+import { SaleListRow } from '../components/SaleListRow';
+import { useSaleCounts } from '../hooks/useSaleCounts';
+import { useSaleGroups } from '../hooks/useSaleGroups';
 
 export function SaleListScreen({
   navigation,
@@ -27,17 +28,11 @@ export function SaleListScreen({
   const today = useToday();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<SaleListFilters>({});
-  const { sales, query } = useSaleList({ ...filters, search });
-  // The groups follow the order of sales, so that a sale searched by its number is first whatever its status.
-  const groups = useMemo(
-    () =>
-      [...new Set(sales.map(sale => sale.status))].map(status => ({
-        key: status,
-        title: t(`status.${status}`),
-        items: sales.filter(sale => sale.status === status),
-      })),
-    [sales, t],
-  );
+  const { groups, query, appliedSearch } = useSaleGroups({
+    ...filters,
+    search,
+  });
+  const { counts, refetch: refetchCounts } = useSaleCounts(filters.warehouseId);
   const drafts = useDescribedDrafts();
   const draftSaleIds = new Set(drafts.map(draft => draft.partitionKey));
   const hasNewSaleDraft = drafts.some(
@@ -53,7 +48,10 @@ export function SaleListScreen({
     >
       <GroupedList
         groups={groups}
-        query={query}
+        query={{
+          ...query,
+          refetch: () => Promise.all([query.refetch(), refetchCounts()]),
+        }}
         header={
           <>
             <SearchField
@@ -68,7 +66,11 @@ export function SaleListScreen({
               }
               onChangeText={setSearch}
             />
-            <SaleFilterChips filters={filters} onChange={setFilters} />
+            <SaleFilterChips
+              filters={filters}
+              counts={counts}
+              onChange={setFilters}
+            />
             {hasNewSaleDraft && (
               <Notice
                 tone="amber"
@@ -81,8 +83,9 @@ export function SaleListScreen({
           </>
         }
         renderItem={sale => (
-          <SaleRow
+          <SaleListRow
             sale={sale}
+            search={appliedSearch}
             today={today}
             hasDrafts={draftSaleIds.has(sale.id)}
             onPress={() =>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  countDaysBetween,
   type FollowUpKind,
   type IsoDate,
   isOutstanding,
@@ -49,13 +50,21 @@ export function FollowUpBadge({
 export function OutstandingBadge({
   sale,
   today,
+  outstandingUnitCount,
 }: {
   sale: SaleState;
   today: IsoDate;
+  outstandingUnitCount?: number;
 }): ReactElement | null {
-  const { t } = useTranslation('sales');
-  if (isOverdue(sale, today)) {
-    return <Badge tone="red" icon="clock-alert-outline" label={t('overdue')} />;
+  const { t } = useTranslation(['sales', 'saleDetail']);
+  if (sale.returnDueDate && isOverdue(sale, today)) {
+    const delay = t('daysLate', {
+      count: countDaysBetween(sale.returnDueDate, today),
+    });
+    const label = outstandingUnitCount
+      ? `${delay} · ${t('saleDetail:unitCount', { count: outstandingUnitCount })}`
+      : delay;
+    return <Badge tone="red" icon="clock-alert-outline" label={label} />;
   }
   return isOutstanding(sale) && sale.status !== 'OnRent' ? (
     <Badge tone="amber" icon="truck-outline" label={t('outstanding')} />

@@ -20,19 +20,27 @@ import {
 } from '../saleListItems';
 import { precomputeSearchTexts } from '../saleSearchText';
 
+export interface SaleListState {
+  sales: SaleListItem[];
+  query: QueryStatus;
+  /** The search that `sales` match. It lags behind the typed one. */
+  appliedSearch: string;
+}
+
 /** Until the server answers a search or filter, and when it cannot, the sales on this phone are searched. */
 export function useSaleList({
   search: typedSearch = '',
   warehouseId,
   filter,
-}: SaleListFilters): { sales: SaleListItem[]; query: QueryStatus } {
+  excludedStatuses,
+}: SaleListFilters): SaleListState {
   const { api, queryClient } = useUserServices();
   const user = useCurrentUser();
   const writes = usePendingWrites();
   const today = useToday();
   const search = useDebouncedValue(normalizeName(typedSearch)) || undefined;
   const { items, query } = useListQuery(
-    createSaleListQuery(api, { search, warehouseId, filter }),
+    createSaleListQuery(api, { search, warehouseId, filter, excludedStatuses }),
   );
   const hasServerResult = query.data !== undefined && !query.error;
 
@@ -64,5 +72,5 @@ export function useSaleList({
     today,
   ]);
 
-  return { sales, query };
+  return { sales, query, appliedSearch: search ?? '' };
 }

@@ -11,9 +11,8 @@ import {
 } from '@kulis/app/src/components';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useAppServices } from '@kulis/app/src/services/contexts';
+import { savePreferences } from '@kulis/app/src/storage/preferences';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
-
-import { savePreferences } from '../preferences';
 
 /** Not translated, so that a user can find their language while the app shows another. */
 const LANGUAGE_NAMES: Record<Language, string> = {

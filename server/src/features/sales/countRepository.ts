@@ -1,0 +1,27 @@
+import {
+  COUNTED_SALE_FILTERS,
+  type IsoDate,
+  type SaleCounts,
+} from '@kulis/domain';
+
+import type { Database } from '../../db/pool';
+import { buildFilterCondition, IS_ACTIVE } from './filterConditions';
+import type { ValueBinder } from './searchConditions';
+
+export async function countSalesByFilter(
+  database: Database,
+  warehouseId: string | undefined,
+  today: IsoDate,
+): Promise<SaleCounts> {
+  const values: unknown[] = [warehouseId];
+  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const counts = COUNTED_SALE_FILTERS.map(
+    filter =>
+      `count(*) FILTER (WHERE ${buildFilterCondition(filter, today, bindValue)})::integer AS "${filter}"`,
+  );
+  const { rows } = await database.query<SaleCounts>(
+    `SELECT ${counts.join(', ')} FROM sales WHERE (${IS_ACTIVE}) AND ($1::uuid IS NULL OR warehouse_id = $1)`,
+    values,
+  );
+  return rows[0];
+}
