@@ -56,6 +56,24 @@ export function calculateVat(
   return { vatAmount, grandTotal: sumMoney([netTotal, vatAmount]) };
 }
 
+/** percentage is a decimal string; a negative one raises the amount. */
+export function applyDiscount(amount: Money, percentage: string): Money {
+  return roundMoney(new Big(100).minus(percentage).times(amount).div(100));
+}
+
+/** Rounds to two places. Null unless discountedAmount is at least that much below amount. */
+export function calculateDiscountPercentage(
+  amount: Money,
+  discountedAmount: Money,
+): string | null {
+  const discount = new Big(amount).minus(discountedAmount);
+  if (discount.lte(0)) {
+    return null;
+  }
+  const percentage = roundMoney(discount.times(100).div(amount));
+  return percentage === ZERO_MONEY ? null : percentage;
+}
+
 // Hermes' Intl.NumberFormat coerces a string to a double, so the digits are grouped as text.
 export function formatAmount(amount: Money, language: Language): string {
   const { thousands, decimal } = NUMBER_SEPARATORS[language];

@@ -65,6 +65,14 @@ export function parseTypedAmount(
   return rejectAmount('invalid_amount');
 }
 
+/** Parses "15", "%15" or "12,5 %" to a decimal string. Null for any other text, a sign included. */
+export function parseTypedPercentage(text: string): string | null {
+  const digits = foldName(text)
+    .replace(/^% ?| ?%$/, '')
+    .replace(',', '.');
+  return /^\d{1,3}(\.\d{0,2})?$/.test(digits) ? roundMoney(digits) : null;
+}
+
 function acceptAmount(
   integerPart: string,
   fractionPart = '',
