@@ -58,6 +58,7 @@ const SERVER_FEATURES = [
   'expenses',
   'summary',
   'saleWorkflow',
+  'projects',
   'documents',
   'suggestions',
 ];

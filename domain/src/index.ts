@@ -21,6 +21,7 @@ export * from './expenses/expenses';
 export * from './invoices/invoices';
 export * from './invoices/invoiceTransitions';
 export * from './media/media';
+export * from './projects/projects';
 export * from './purchases/purchases';
 export * from './returns/charges';
 export * from './returns/returnRules';

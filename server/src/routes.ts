@@ -13,6 +13,7 @@ import { registerExpenseRoutes } from './features/expenses/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerInvoiceRoutes } from './features/invoices/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerProjectRoutes } from './features/projects/routes';
 import { registerPurchaseRoutes } from './features/purchases/routes';
 import { registerReturnRoutes } from './features/returns/routes';
 import { registerSaleHistoryRoutes } from './features/saleHistory/routes';
@@ -44,6 +45,7 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerMediaRoutes(router, context);
   registerSuggestionRoutes(router, context);
   registerDirectoryRoutes(router, context);
+  registerProjectRoutes(router, context);
   registerPurchaseRoutes(router, context);
   registerExpenseRoutes(router, context);
   registerSummaryRoutes(router, context);

@@ -15,6 +15,7 @@ export interface QueryStatus {
   error: Error | null;
   isFetching: boolean;
   refetch(): Promise<unknown>;
+  isFetchedAfterMount?: boolean;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?(): Promise<unknown>;

@@ -8,6 +8,7 @@ export const QUERY_ROOTS = {
   saleCounts: 'saleCounts',
   saleDetail: 'saleDetail',
   saleHistory: 'saleHistory',
+  projectList: 'projectList',
   knownItems: 'knownItems',
   awaitingInvoiceList: 'awaitingInvoiceList',
   invoiceList: 'invoiceList',

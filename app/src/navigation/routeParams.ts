@@ -19,6 +19,8 @@ export type TabStackParams = {
   SaleHistory: SaleParams;
   QuoteFiles: SaleParams;
   ReturnList: SaleParams;
+  /** Any sale of the project, so that the screen follows a rename. */
+  Project: SaleParams;
   InvoiceList: undefined;
   PurchaseList: SaleParams | undefined;
   Summary: undefined;

@@ -92,6 +92,8 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     query: {
       ...page,
       search: 'winter',
+      firmId: '{firmId}',
+      projectName: 'Winter Tale',
       warehouseId: '{warehouseId}',
       status: 'Draft',
       excludedStatuses: 'Invoiced,Cancelled',
@@ -170,9 +172,15 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   },
   'POST /suggest/sales-by-photo': { body: { photoKey: '{key}' } },
 
+  'GET /projects': { query: { ...page, firmId: '{firmId}' } },
+  'PATCH /sales/{saleId}/project': {
+    body: { projectName: 'Spring', isJoinAllowed: false },
+  },
+
   'GET /project-purchases': {
     query: {
       ...page,
+      projectName: 'Winter Tale',
       search: 'lantern',
       saleId: '{saleId}',
       warehouseId: '{warehouseId}',

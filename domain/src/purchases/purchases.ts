@@ -52,6 +52,8 @@ export type PurchaseChanges = z.output<typeof purchaseChangesSchema>;
 
 export const purchaseListQuerySchema = pageQuerySchema.extend({
   search: shortTextSchema.optional(),
+  /** Compared by foldName. */
+  projectName: shortTextSchema.optional(),
   saleId: idSchema.optional(),
   warehouseId: idSchema.optional(),
 });

@@ -78,6 +78,9 @@ export type SaleChanges = z.output<typeof saleChangesSchema>;
 
 export const saleListQuerySchema = pageQuerySchema.extend({
   search: shortTextSchema.optional(),
+  firmId: idSchema.optional(),
+  /** Compared by foldName. With firmId it selects one project. */
+  projectName: shortTextSchema.optional(),
   warehouseId: idSchema.optional(),
   status: z.enum(SALE_STATUSES).optional(),
   /** Separated by commas. */

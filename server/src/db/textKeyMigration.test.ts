@@ -37,6 +37,9 @@ const RELEASED_ROWS = `
   UPDATE sale_lines SET item_name = 'T–sh\u200cirt™', folded_item_name = 't–sh\u200cirt™', search_text = 't–sh\u200cirt™'
   WHERE position = 0 AND sale_id = (SELECT id FROM sales WHERE sale_number = 1);
 
+  UPDATE sales SET project_name = 'IŞIĞIN “İzi”–Ege’de\u200c', contact_name = NULL, search_text = 'isigin "izi"–ege''de\u200c'
+  WHERE sale_number = 5;
+
   UPDATE expenses SET category = 'Rent \u200d\u0085', folded_category = 'rent \u200d\u0085';
 
   UPDATE project_purchases
@@ -95,6 +98,7 @@ test('every stored key is the foldName of its source', async () => {
      UNION SELECT name, folded_name FROM warehouses
      UNION SELECT invoice_no, folded_invoice_no FROM invoices
      UNION SELECT item_name, folded_item_name FROM sale_lines
+     UNION SELECT project_name, folded_project_name FROM sales
      UNION SELECT project_name, folded_project_name FROM project_purchases
      UNION SELECT category, folded_category FROM expenses`,
   );

@@ -69,6 +69,8 @@ const ACCESS_LEVELS = [
       'POST /suggest/item-name',
       'POST /suggest/return-match',
       'POST /suggest/sales-by-photo',
+      'GET /projects',
+      'PATCH /sales/{saleId}/project',
       'GET /project-purchases',
       'POST /project-purchases',
       'PATCH /project-purchases/{purchaseId}',

@@ -7,6 +7,7 @@ import {
 } from './fileOperations';
 import { FINANCE_OPERATIONS } from './financeOperations';
 import type { Operation } from './operation';
+import { PROJECT_OPERATIONS } from './projectOperations';
 import { PURCHASE_OPERATIONS } from './purchaseOperations';
 import { INVOICE_OPERATIONS, SALE_OPERATIONS } from './saleOperations';
 
@@ -17,6 +18,7 @@ export const OPERATIONS_BY_TAG: Record<string, Operation[]> = {
   Documents: DOCUMENT_OPERATIONS,
   Media: MEDIA_OPERATIONS,
   Suggestions: SUGGESTION_OPERATIONS,
+  Projects: PROJECT_OPERATIONS,
   'Project purchases': PURCHASE_OPERATIONS,
   'Expenses and summary': FINANCE_OPERATIONS,
   Directory: DIRECTORY_OPERATIONS,

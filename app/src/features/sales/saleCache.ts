@@ -42,6 +42,7 @@ export function listSaleQueryKeys({ saleId }: { saleId: string }): QueryKey[] {
     getSaleDetailKey(saleId),
     [QUERY_ROOTS.saleHistory, saleId],
     [QUERY_ROOTS.saleList],
+    [QUERY_ROOTS.projectList],
     [QUERY_ROOTS.saleCounts],
     [QUERY_ROOTS.awaitingInvoiceList],
     [QUERY_ROOTS.invoiceList],

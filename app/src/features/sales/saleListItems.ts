@@ -14,16 +14,15 @@ import { getCachedListItems } from '@kulis/app/src/api/pagedLists';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import {
   getSyncState,
-  groupWrites,
   type PendingWrite,
 } from '@kulis/app/src/sync/pendingWrite';
 
 import { EMPTY_SALE_PARTS, type SaleListItem } from './localSale';
-import { isSaleWrite } from './operations';
 import { applySaleWrites } from './pendingSale';
 import type { SaleListFilters } from './queries';
 import { getCachedSale, getCachedSaleDetails } from './saleCache';
 import { buildSaleSearchText } from './saleSearchText';
+import { groupSaleWrites } from './saleWrites';
 
 /** Returns the newest cached copy of every sale on this phone, with its lines where they are cached. */
 export function getAllCachedSales(
@@ -60,7 +59,7 @@ export function buildSaleListItems(
   const items = new Map<string, SaleListItem>(
     listedSales.map(sale => [sale.id, { ...sale, syncState: 'synced' }]),
   );
-  const writesBySale = groupWrites(writes.filter(isSaleWrite), 'partitionKey');
+  const writesBySale = groupSaleWrites(writes);
   const cachedSales =
     writesBySale.size > 0 ? getAllCachedSales(queryClient) : undefined;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Purchase, PurchaseListQuery } from '@kulis/domain';
+import { foldName, type Purchase, type PurchaseListQuery } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 import { buildLikePatterns } from '../../db/search';
@@ -44,6 +44,7 @@ export async function selectPurchases(
        AND ($2::uuid IS NULL OR sale_id = $2)
        AND ($3::uuid IS NULL OR warehouse_id = $3)
        AND ($4::integer IS NULL OR latest_number <= $4 AND (latest_number, sequence_number) < ($4, $5))
+       AND ($7::text IS NULL OR folded_project_name = $7)
      ORDER BY latest_number DESC, sequence_number DESC
      LIMIT $6`,
     [
@@ -53,6 +54,7 @@ export async function selectPurchases(
       after?.latestNumber,
       after?.sequenceNumber,
       query.limit + 1,
+      query.projectName ? foldName(query.projectName) : null,
     ],
   );
   return rows;

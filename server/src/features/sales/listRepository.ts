@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   dateSchema,
+  foldName,
   type IsoDate,
   parseSaleSearch,
   SALE_STATUSES,
@@ -63,6 +64,14 @@ function listFilterConditions(
   bindValue: ValueBinder,
 ): string[] {
   const conditions: string[] = [];
+  if (query.firmId) {
+    conditions.push(`firm_id = ${bindValue(query.firmId)}`);
+  }
+  if (query.projectName) {
+    conditions.push(
+      `folded_project_name = ${bindValue(foldName(query.projectName))}`,
+    );
+  }
   if (query.warehouseId) {
     conditions.push(`warehouse_id = ${bindValue(query.warehouseId)}`);
   }

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import { type FirmReference, isSameFirm } from '@kulis/domain';
+import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
+import {
+  useCurrentUser,
+  useUserServices,
+} from '@kulis/app/src/services/contexts';
+import { usePendingWrites } from '@kulis/app/src/store/hooks';
+
+import {
+  listLocalRentals,
+  listProjects,
+  type LocalProject,
+} from '../localProjects';
+import { createFirmProjectsQuery } from '../projectQueries';
+import { selectListedSales } from '../saleWrites';
+
+/** Returns the firm's projects, the latest first. Until the server answers, they are those on this phone. */
+export function useFirmProjects({ firmId, firmName }: FirmReference): {
+  projects: LocalProject[];
+  query: QueryStatus;
+} {
+  const { api, queryClient } = useUserServices();
+  const user = useCurrentUser();
+  const writes = usePendingWrites();
+  const { items, query } = useListQuery(createFirmProjectsQuery(api, firmId));
+  const isListCurrent = Boolean(query.isFetchedAfterMount) && !query.error;
+
+  const projects = useMemo(() => {
+    const rentals = listLocalRentals(writes, queryClient, user).filter(rental =>
+      isSameFirm(rental, { firmId, firmName }),
+    );
+    return listProjects(
+      isListCurrent ? selectListedSales(rentals, items, writes) : rentals,
+    );
+  }, [firmId, firmName, items, isListCurrent, writes, queryClient, user]);
+  return { projects, query };
+}
