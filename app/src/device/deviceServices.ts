@@ -52,11 +52,17 @@ export interface DocumentPicker {
   pickPdf(): Promise<PickedDocument | null>;
 }
 
-/** Both methods need a file in the "exports" directory, and resolve on cancel too. */
+/** A file must be in the "exports" directory. Every method resolves on cancel too. */
 export interface ShareSheet {
+  shareText(text: string): Promise<void>;
   shareFile(file: StoredFile, contentType: string): Promise<void>;
   /** Opens the file in the system's document viewer. */
   viewFile(file: StoredFile, contentType: string): Promise<void>;
+}
+
+export interface Dialer {
+  /** Opens the phone app, where the user starts the call. number is in the E.164 format. */
+  dialNumber(number: string): Promise<void>;
 }
 
 export interface SecureStorage {
@@ -137,6 +143,7 @@ export interface DeviceServices {
   fileTransfer: FileTransfer;
   fetch(url: string, options: RequestInit): Promise<Response>;
   shareSheet: ShareSheet;
+  dialer: Dialer;
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   connectivity: Connectivity;

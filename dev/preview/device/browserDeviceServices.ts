@@ -33,6 +33,14 @@ export const browserDeviceServices: DeviceServices = {
   fileTransfer,
   fetch: fetchUnlessOffline,
   shareSheet,
+  dialer: {
+    async dialNumber(number) {
+      await alerts.showAlert({
+        title: `Call ${number}`,
+        buttons: [{ choice: 'close', label: 'Close' }],
+      });
+    },
+  },
   secureStorage,
   keyValueStorage: openKeyValueStorage('keyValueStorage'),
   logger: createLogger(openKeyValueStorage('log')),

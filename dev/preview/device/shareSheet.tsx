@@ -42,7 +42,22 @@ async function showFile(file: StoredFile, contentType: string): Promise<void> {
   URL.revokeObjectURL(url);
 }
 
+async function showText(text: string): Promise<void> {
+  await showDialog(
+    { className: 'share-sheet', 'aria-label': 'Share sheet' },
+    <>
+      <header>
+        <p>{text}</p>
+      </header>
+      <footer>
+        <button>Close</button>
+      </footer>
+    </>,
+  );
+}
+
 export const shareSheet: ShareSheet = {
+  shareText: showText,
   shareFile: showFile,
   viewFile: showFile,
 };

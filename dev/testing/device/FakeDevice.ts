@@ -9,6 +9,7 @@ import {
 import type {
   DatePickerProps,
   DeviceServices,
+  Dialer,
   DocumentPicker,
   Gallery,
   Haptics,
@@ -41,6 +42,8 @@ export class FakeDevice implements DeviceServices {
   /** What the document picker returns; null is a cancellation. */
   documentSelection: { name: string; content: Buffer } | null = null;
   openDatePicker: DatePickerProps | null = null;
+  readonly sharedTexts: string[] = [];
+  readonly dialedNumbers: string[] = [];
   readonly sharedFiles: OpenedFile[] = [];
   readonly viewedFiles: OpenedFile[] = [];
   readonly hapticEvents: string[] = [];
@@ -96,7 +99,16 @@ export class FakeDevice implements DeviceServices {
     },
   };
 
+  readonly dialer: Dialer = {
+    dialNumber: async number => {
+      this.dialedNumbers.push(number);
+    },
+  };
+
   readonly shareSheet: ShareSheet = {
+    shareText: async text => {
+      this.sharedTexts.push(text);
+    },
     shareFile: async (file, contentType) =>
       this.recordOpenedFile(this.sharedFiles, file, contentType),
     viewFile: async (file, contentType) =>

@@ -4,6 +4,7 @@ import { appLifecycle } from './appLifecycle';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { dialer } from './dialer';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { fileTransfer } from './fileTransfer';
@@ -26,6 +27,7 @@ export const nativeDeviceServices: DeviceServices = {
   fileTransfer,
   fetch: (url, options) => fetch(url, options),
   shareSheet,
+  dialer,
   secureStorage,
   keyValueStorage,
   connectivity,

@@ -22,6 +22,15 @@ afterEach(() => {
   viewDocument.mockReset();
 });
 
+test('shareText passes the text as the message', async () => {
+  await shareSheet.shareText('Merhaba');
+
+  expect(Share.open).toHaveBeenCalledWith({
+    message: 'Merhaba',
+    failOnCancel: false,
+  });
+});
+
 test('shareFile passes an encoded URI and the content type', async () => {
   await shareSheet.shareFile(QUOTE, PDF_TYPE);
 

@@ -9,6 +9,10 @@ import type { ShareSheet } from '../deviceServices';
 import type { StoredFile } from '../fileServices';
 import { getFileUri } from './filePaths';
 
+async function shareText(text: string): Promise<void> {
+  await Share.open({ message: text, failOnCancel: false });
+}
+
 async function shareFile(file: StoredFile, contentType: string): Promise<void> {
   await Share.open({
     url: getFileUri(file),
@@ -32,4 +36,4 @@ async function viewFile(file: StoredFile, contentType: string): Promise<void> {
   }
 }
 
-export const shareSheet: ShareSheet = { shareFile, viewFile };
+export const shareSheet: ShareSheet = { shareText, shareFile, viewFile };
