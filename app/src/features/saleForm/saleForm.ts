@@ -4,11 +4,14 @@ import {
   type FollowUpKind,
   hasValidRentalPeriod,
   type IsoDate,
+  type NamedReference,
   nameSchema,
   type SaleFields,
   saleFieldsSchema,
   type SaleState,
 } from '@kulis/domain';
+import { getDefaultWarehouseId } from '@kulis/app/src/features/directory/warehouseOptions';
+import type { LocalProject } from '@kulis/app/src/features/sales/localProjects';
 import type { OperationOfType } from '@kulis/app/src/sync/pendingWrite';
 
 /** id is null for a firm that the sale creates by name. */
@@ -53,6 +56,20 @@ export function createEmptySaleValues(
     deliveryDate: today,
     returnDueDate: null,
     warehouseId,
+  };
+}
+
+/** Returns what the project's next sale repeats. Its warehouse may have been archived since. */
+export function getProjectDetails(
+  { contactName, deliveryAddress, warehouseId }: LocalProject,
+  warehouses: NamedReference[],
+): Record<'contactName' | 'deliveryAddress' | 'warehouseId', string> {
+  return {
+    contactName: contactName ?? '',
+    deliveryAddress: deliveryAddress ?? '',
+    warehouseId: warehouses.some(({ id }) => id === warehouseId)
+      ? warehouseId
+      : getDefaultWarehouseId(warehouses),
   };
 }
 

@@ -13,6 +13,7 @@ import { DateField, TextField } from '@kulis/app/src/forms';
 
 import type { SaleFormValues } from '../saleForm';
 import { FirmField } from './FirmField';
+import { ProjectNameField } from './ProjectNameField';
 
 interface SaleFormFieldsProps {
   control: Control<SaleFormValues>;
@@ -37,12 +38,7 @@ export function SaleFormFields({
     <>
       <ListSection title={t('form.customer')}>
         {!isSummaryLocked && <FirmField control={control} firms={firms} />}
-        <TextField
-          control={control}
-          name="projectName"
-          label={t('fields.projectName')}
-          autoCapitalize="words"
-        />
+        <ProjectNameField control={control} warehouses={warehouses} />
         <TextField
           control={control}
           name="contactName"
