@@ -1,4 +1,4 @@
-import type { PhotoSource } from '../media/LocalMedia';
+import type { PhotoSource } from '@kulis/domain';
 
 export interface PhotoOrigin {
   source: PhotoSource;

@@ -1,5 +1,5 @@
 import { Modal } from 'react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   SafeAreaInsetsContext,
   SafeAreaProvider,
@@ -10,6 +10,8 @@ import type { PhotoHandler } from '../camera/photoOrigin';
 
 interface CameraModalProps {
   title: string;
+  allowsMultiple?: boolean;
+  accessory?: ReactNode;
   onPhoto: PhotoHandler;
   onClose(): void;
 }

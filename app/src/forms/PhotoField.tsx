@@ -1,16 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoOrigin } from '../camera/photoOrigin';
-import { useGalleryImport } from '../camera/useGalleryImport';
-import { Button, Icon, Touchable, ViewablePhoto } from '../components';
+import { ViewablePhoto } from '../components';
 import { useUserServices } from '../services/contexts';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, VIEWFINDER_COLORS } from '../theme';
+import { SPACING } from '../theme';
 import { CameraModal } from './CameraModal';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useFileImportReport } from './useFileImportReport';
+import { PhotoSourceButtons, RemovePhotoButton } from './PhotoButtons';
 import { useScrollTarget } from './useScrollTarget';
 
 /** The height of the two buttons, which stack beside the photo. */
@@ -38,8 +37,6 @@ export function PhotoField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const viewRef = useScrollTarget(field.ref);
   const { localMedia } = useUserServices();
-  const { progressText, importFromGallery } = useGalleryImport(importPhoto);
-  useFileImportReport(progressText !== null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const caption = subject || label;
 
@@ -53,16 +50,6 @@ export function PhotoField<Values extends FieldValues, Output>({
     setIsCameraOpen(false);
   }
 
-  function openCamera(): void {
-    Keyboard.dismiss();
-    setIsCameraOpen(true);
-  }
-
-  function openGallery(): void {
-    Keyboard.dismiss();
-    void importFromGallery();
-  }
-
   return (
     <FieldFrame label={label} error={fieldState.error}>
       <View ref={viewRef} style={styles.row}>
@@ -74,25 +61,17 @@ export function PhotoField<Values extends FieldValues, Output>({
               caption={caption}
             />
             {isOptional && (
-              <RemoveButton onPress={() => field.onChange(null)} />
+              <RemovePhotoButton onPress={() => field.onChange(null)} />
             )}
           </View>
         ) : null}
         <View style={[styles.buttons, !field.value && styles.buttonRow]}>
-          <Button
-            variant="secondary"
-            icon="camera-outline"
-            label={t(field.value ? 'photoField.retake' : 'photoField.camera')}
-            style={styles.button}
-            onPress={openCamera}
-          />
-          <Button
-            variant="secondary"
-            icon="image-outline"
-            label={t('photoField.gallery')}
-            style={styles.button}
-            isLoading={progressText !== null}
-            onPress={openGallery}
+          <PhotoSourceButtons
+            cameraLabel={t(
+              field.value ? 'photoField.retake' : 'photoField.camera',
+            )}
+            onOpenCamera={() => setIsCameraOpen(true)}
+            onPhoto={importPhoto}
           />
         </View>
       </View>
@@ -107,21 +86,6 @@ export function PhotoField<Values extends FieldValues, Output>({
   );
 }
 
-function RemoveButton({ onPress }: { onPress(): void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      aria-label={t('photoField.remove')}
-      style={styles.removeButton}
-      onPress={onPress}
-    >
-      <View style={styles.removeIcon}>
-        <Icon name="close" color={VIEWFINDER_COLORS.foreground} size={18} />
-      </View>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     flex: 1,
@@ -133,19 +97,4 @@ const styles = StyleSheet.create({
   },
   buttons: { flexGrow: 1, maxWidth: '100%', gap: SPACING.sm },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  removeButton: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'flex-end',
-    padding: SPACING.xs,
-  },
-  removeIcon: {
-    padding: SPACING.xs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: VIEWFINDER_COLORS.scrim,
-  },
 });

@@ -15,7 +15,7 @@ import { useUserServices } from '../services/contexts';
 import type { Draft } from '../storage/draftsSlice';
 
 /** A form field with one of these names keeps its file on the phone while the draft exists. */
-const MEDIA_FIELDS = ['photoKey', 'pdfKey', 'logoKey'];
+const MEDIA_FIELDS = ['photoKey', 'photoKeys', 'pdfKey', 'logoKey'];
 
 export interface DraftFormOptions<Values extends FieldValues, Output> {
   /** Identifies the form and its record, such as "saleForm/new". */

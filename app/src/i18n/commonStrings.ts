@@ -69,6 +69,9 @@ const en = {
     retake: 'Retake',
     gallery: 'Gallery',
     remove: 'Remove photo',
+    count_one: '{{count}} photo',
+    count_other: '{{count}} photos',
+    full: 'At most {{maxCount}} photos can be added here.',
   },
   gallery: {
     loading: 'Loading photos',
@@ -163,6 +166,9 @@ const tr: typeof en = {
     retake: 'Tekrar çek',
     gallery: 'Galeri',
     remove: 'Fotoğrafı kaldır',
+    count_one: '{{count}} fotoğraf',
+    count_other: '{{count}} fotoğraf',
+    full: 'Buraya en fazla {{maxCount}} fotoğraf eklenebilir.',
   },
   gallery: {
     loading: 'Fotoğraflar alınıyor',

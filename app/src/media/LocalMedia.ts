@@ -5,6 +5,7 @@ import {
   hasPdfSignature,
   MAX_UPLOAD_BYTES,
   PDF_HEADER_BYTE_COUNT,
+  type PhotoSource,
 } from '@kulis/domain';
 
 import { LocalError, throwStorageError } from '../api/errors';
@@ -20,8 +21,6 @@ import {
 } from './mediaFiles';
 
 const RECENT_IMPORT_MS = 60 * 60_000;
-
-export type PhotoSource = 'camera' | 'gallery';
 
 export interface PhotoImportOptions {
   /** Defaults to "camera". */
@@ -50,7 +49,7 @@ export class LocalMedia {
    */
   async importPhoto(
     temporaryUri: string,
-    { source, subject, createDrafts }: PhotoImportOptions,
+    { source = 'camera', subject, createDrafts }: PhotoImportOptions,
   ): Promise<string> {
     const mediaKey = generateUuid();
     await this.importFile(temporaryUri, mediaKey, 'raw', async () => {
@@ -58,7 +57,7 @@ export class LocalMedia {
         await this.findPhoto(mediaKey);
       }
       await this.writeQueue.enqueueWrite(
-        { operation: { type: 'uploadPhoto', mediaKey }, subject },
+        { operation: { type: 'uploadPhoto', mediaKey, source }, subject },
         { drafts: createDrafts?.(mediaKey) },
       );
     });

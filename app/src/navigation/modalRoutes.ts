@@ -26,7 +26,7 @@ export type ModalParams = {
   PendingChanges: undefined;
   PhotoSale: SaleParams;
   PhotoSearch: undefined;
-  PhotoViewer: { photoKey: string; caption: string };
+  PhotoViewer: { photoKey: string; photoKeys?: string[]; caption: string };
 };
 
 export type ModalRoute = {

@@ -53,7 +53,7 @@ export class WriteSender {
     const { store, cachePersister } = this.options;
     await (isJsonWrite(write)
       ? this.sendJson(write)
-      : this.sendUpload(write.id, write.operation as UploadOperation));
+      : this.sendUpload(write as PendingWrite<UploadOperation>));
 
     cachePersister.addSentWrite(write.id);
     store.dispatch(writesChanged({ removedWriteIds: [write.id] }));
@@ -102,7 +102,11 @@ export class WriteSender {
     await writeQueue.changeWrites(createWrite => ({
       appendedWrites: uploads
         .filter(({ mediaKey }) => !writeQueue.findWrite(mediaKey))
-        .map(operation => createWrite({ operation, subject: write.subject })),
+        .map(operation => ({
+          ...createWrite({ operation, subject: write.subject }),
+          // The closest known time to when the photo was taken.
+          createdAt: write.createdAt,
+        })),
     }));
     return true;
   }
@@ -176,15 +180,17 @@ export class WriteSender {
     };
   }
 
-  private async sendUpload(
-    writeId: string,
-    operation: UploadOperation,
-  ): Promise<void> {
+  private async sendUpload({
+    id: writeId,
+    operation,
+    createdAt,
+  }: PendingWrite<UploadOperation>): Promise<void> {
     const { api, store, localMedia } = this.options;
     try {
       await api.uploadFile({
         method: 'POST',
         path: '/media',
+        query: { takenAt: createdAt, source: operation.source },
         idempotencyKey: writeId,
         file: await localMedia.getUploadFile(operation),
         contentType:

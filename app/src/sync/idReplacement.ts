@@ -5,16 +5,19 @@ import type { UserData } from '../store/userData';
 import type { PendingWrite } from './pendingWrite';
 import type { WriteChanges } from './writeQueueSlice';
 
-/** Replaces the id at any depth. undefined removes its field. */
+/** Replaces the id at any depth. undefined removes its field; null and undefined remove it from a list. */
 export function replaceId<Value>(
   value: Value,
   id: string,
   replacement: string | null | undefined,
 ): Value {
   return JSON.parse(
-    JSON.stringify(value, (_field, fieldValue) =>
-      fieldValue === id ? replacement : fieldValue,
-    ),
+    JSON.stringify(value, (_field, fieldValue) => {
+      if (Array.isArray(fieldValue) && !replacement) {
+        return fieldValue.filter(item => item !== id);
+      }
+      return fieldValue === id ? replacement : fieldValue;
+    }),
   );
 }
 

@@ -1,4 +1,9 @@
-import type { ErrorBody, ErrorCode, IsoTimestamp } from '@kulis/domain';
+import type {
+  ErrorBody,
+  ErrorCode,
+  IsoTimestamp,
+  PhotoSource,
+} from '@kulis/domain';
 
 import type { LocalErrorCode } from '../api/errors';
 import type { JsonOperation } from '../services/writeHandlers';
@@ -7,6 +12,7 @@ import { groupItems } from '../utils/collections';
 export interface UploadOperation {
   type: 'uploadPhoto' | 'uploadPdf';
   mediaKey: string;
+  source?: PhotoSource;
 }
 
 /** Operations are persisted, so a new field must be optional and any other change needs a migration. */

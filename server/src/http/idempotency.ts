@@ -36,8 +36,10 @@ export function getIdempotentRequest(
   if (!key) {
     return undefined;
   }
+  // The query of an upload only describes its file. An updated app adds it when it repeats an upload of app 1.0.0.
+  const url = request.file ? request.path : request.originalUrl;
   const requestHash = createHash('sha256')
-    .update(`${request.method} ${request.originalUrl}\n`)
+    .update(`${request.method} ${url}\n`)
     .update(request.file?.buffer ?? request.rawBody ?? '')
     .digest();
   return { userId: request.user.id, key, requestHash };

@@ -1,4 +1,11 @@
 const en = {
+  author: {
+    camera: 'Taken by {{name}}',
+    gallery: 'Added from the gallery by {{name}}',
+    unknown: 'Added by {{name}}',
+  },
+  previous: 'Previous photo',
+  next: 'Next photo',
   notCached:
     'This photo is not on this phone yet. Connect to the internet to see it.',
   failed: 'The photo could not be loaded.',
@@ -6,6 +13,13 @@ const en = {
 };
 
 const tr: typeof en = {
+  author: {
+    camera: 'Çeken: {{name}}',
+    gallery: 'Galeriden ekleyen: {{name}}',
+    unknown: 'Ekleyen: {{name}}',
+  },
+  previous: 'Önceki fotoğraf',
+  next: 'Sonraki fotoğraf',
   notCached:
     'Bu fotoğraf henüz bu telefonda yok. Görmek için internete bağlanın.',
   failed: 'Fotoğraf yüklenemedi.',

@@ -1,5 +1,11 @@
 import type { Client } from 'pg';
 
+import {
+  getStepTime,
+  type PhotoDetails,
+  type UploadQuery,
+} from '@kulis/domain';
+
 import type { Database } from '../../db/pool';
 import type { WriteContext } from '../../http/write';
 
@@ -16,11 +22,11 @@ export interface MediaRecord {
 /** Returns false when the key exists. Blocks while a concurrent transaction inserts the same key. */
 export async function insertMedia(
   { client, user, now }: WriteContext,
-  media: MediaRecord,
+  media: MediaRecord & UploadQuery,
 ): Promise<boolean> {
   const { rowCount } = await client.query(
-    `INSERT INTO media (key, kind, content_type, byte_count, content_hash, created_by, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `INSERT INTO media (key, kind, content_type, byte_count, content_hash, created_by, created_at, taken_at, source)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      ON CONFLICT (key) DO NOTHING`,
     [
       media.key,
@@ -30,6 +36,8 @@ export async function insertMedia(
       media.contentHash,
       user.id,
       now,
+      media.takenAt && getStepTime({}, media.takenAt, now),
+      media.source,
     ],
   );
   return rowCount === 1;
@@ -45,6 +53,19 @@ export async function findMedia(
     [key],
   );
   return rows[0];
+}
+
+export async function selectPhotoDetails(
+  database: Database,
+  keys: string[],
+): Promise<PhotoDetails[]> {
+  const { rows } = await database.query<PhotoDetails>(
+    `SELECT key, users.display_name AS "authorName", coalesce(taken_at, media.created_at) AS "takenAt", source
+     FROM media JOIN users ON users.id = media.created_by
+     WHERE key = ANY($1) AND kind = 'photo'`,
+    [keys],
+  );
+  return rows;
 }
 
 export async function selectKeysOfKind(

@@ -6,6 +6,7 @@ import {
   createValidationError,
   mediaQuerySchema,
   RequestError,
+  uploadQuerySchema,
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
@@ -30,6 +31,7 @@ export function registerMediaRoutes(
     if (!request.file) {
       throw createValidationError({ file: 'required' });
     }
+    const query = parseInput(uploadQuerySchema, request.query);
     const key = getIdempotencyKey(request) ?? randomUUID();
     const file = await inspectUpload(
       request.file,
@@ -39,7 +41,7 @@ export function registerMediaRoutes(
     // runWrite answers a repeated upload from its idempotency record, without calling storeMedia.
     await repairMedia(context.pool, context.mediaStore, key, file);
     await runWrite(context, request, write =>
-      storeMedia(write, context.mediaStore, key, file),
+      storeMedia(write, context.mediaStore, key, { ...file, ...query }),
     );
     if (file.kind === 'photo') {
       context.suggestionService.notifyPhotoStored(key);

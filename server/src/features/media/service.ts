@@ -2,6 +2,7 @@ import {
   createValidationError,
   type FieldErrors,
   RequestError,
+  type UploadQuery,
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
@@ -27,9 +28,9 @@ export async function storeMedia(
   write: WriteContext,
   mediaStore: MediaStore,
   key: string,
-  file: MediaFile,
+  file: MediaFile & UploadQuery,
 ): Promise<void> {
-  const { kind, contentType, content, thumbnail } = file;
+  const { kind, contentType, content, thumbnail, takenAt, source } = file;
   const contentHash = await hashContent(content);
   const isInserted = await insertMedia(write, {
     key,
@@ -37,6 +38,8 @@ export async function storeMedia(
     contentType,
     byteCount: content.length,
     contentHash,
+    takenAt,
+    source,
   });
   if (!isInserted) {
     const existingMedia = await findMedia(write.client, key);

@@ -1,66 +1,86 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { ViewfinderHeader } from '@kulis/app/src/camera/ViewfinderControls';
-import { Text } from '@kulis/app/src/components';
+import {
+  ViewfinderButton,
+  ViewfinderHeader,
+} from '@kulis/app/src/camera/ViewfinderControls';
 import { useBottomInset } from '@kulis/app/src/hooks/useBottomInset';
-import { usePhotoUri } from '@kulis/app/src/media/usePhotoUri';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
-import { useIsOnline } from '@kulis/app/src/store/hooks';
 import { SPACING, VIEWFINDER_COLORS } from '@kulis/app/src/theme';
 
-import { ZoomablePhoto } from '../components/ZoomablePhoto';
+import { PhotoCaption } from '../components/PhotoCaption';
+import { PhotoPage } from '../components/PhotoPage';
+
+const MAX_SCALE = 4;
+/** The open photo and its neighbours. Each decoded original takes about 8 MB. */
+const MOUNTED_PAGE_COUNT = 3;
 
 export function PhotoViewerScreen({
   route,
   navigation,
 }: ScreenProps<'PhotoViewer'>): ReactElement {
-  const { photoKey, caption } = route.params;
+  const { photoKey, caption, photoKeys = [photoKey] } = route.params;
   const { t } = useTranslation(['photoViewer', 'common']);
-  const isOnline = useIsOnline();
-  const paddingBottom = useBottomInset() + SPACING.lg;
-  const thumbnail = usePhotoUri(photoKey, 'thumbnail');
-  const original = usePhotoUri(photoKey, 'original');
-  const previewUri = thumbnail.uri ?? original.uri;
+  const paddingBottom = useBottomInset() + SPACING.md;
+  const galleryRef = useRef<GalleryRefType>(null);
+  const initialIndex = photoKeys.indexOf(photoKey);
+  const [index, setIndex] = useState(initialIndex);
+  const hasSeveralPhotos = photoKeys.length > 1;
 
-  function renderContent(): ReactElement {
-    if (previewUri) {
-      return (
-        <ZoomablePhoto
-          previewUri={previewUri}
-          originalUri={original.uri}
-          label={t('common:photoOf', { caption })}
-        />
-      );
-    }
-    if (original.hasFailed) {
-      return (
-        <Text style={styles.message}>
-          {t(isOnline ? 'failed' : 'notCached')}
-        </Text>
-      );
-    }
-    return (
-      <ActivityIndicator
-        aria-label={t('common:loading')}
-        size="large"
-        color={VIEWFINDER_COLORS.foreground}
-      />
-    );
+  function showPhoto(newIndex: number): void {
+    galleryRef.current?.setIndex(newIndex);
+    setIndex(newIndex);
   }
 
   return (
     <View style={styles.screen}>
-      <View style={[StyleSheet.absoluteFill, styles.content]}>
-        {renderContent()}
+      <View style={StyleSheet.absoluteFill}>
+        <Gallery
+          ref={galleryRef}
+          data={photoKeys}
+          initialIndex={initialIndex}
+          windowSize={MOUNTED_PAGE_COUNT}
+          maxScale={MAX_SCALE}
+          gap={SPACING.lg}
+          renderItem={key => (
+            <PhotoPage
+              photoKey={key}
+              label={t('common:photoOf', { caption })}
+            />
+          )}
+          onIndexChange={setIndex}
+        />
       </View>
-      <ViewfinderHeader title={caption} onClose={navigation.goBack} />
-      {previewUri && original.hasFailed && (
-        <Text variant="caption" style={[styles.message, { paddingBottom }]}>
-          {t('thumbnailOnly')}
-        </Text>
-      )}
+      <ViewfinderHeader
+        title={
+          hasSeveralPhotos
+            ? `${index + 1} / ${photoKeys.length} · ${caption}`
+            : caption
+        }
+        onClose={navigation.goBack}
+      />
+      <View style={[styles.footer, { paddingBottom }]}>
+        {hasSeveralPhotos && (
+          <ViewfinderButton
+            icon="chevron-left"
+            label={t('previous')}
+            disabled={index === 0}
+            onPress={() => showPhoto(index - 1)}
+          />
+        )}
+        <PhotoCaption photoKey={photoKeys[index]} />
+        {hasSeveralPhotos && (
+          <ViewfinderButton
+            icon="chevron-right"
+            label={t('next')}
+            disabled={index === photoKeys.length - 1}
+            onPress={() => showPhoto(index + 1)}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -72,11 +92,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: VIEWFINDER_COLORS.background,
   },
-  content: { justifyContent: 'center' },
-  message: {
-    padding: SPACING.lg,
-    textAlign: 'center',
-    color: VIEWFINDER_COLORS.foreground,
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
     backgroundColor: VIEWFINDER_COLORS.scrim,
   },
 });
