@@ -73,7 +73,8 @@ export async function exportSaleDocument(
     api.sendJson({
       method: 'POST',
       path: `/sales/${saleId}/${route}`,
-      query,
+      // A colleague may have changed the lines since this phone fetched the sale.
+      query: route === 'quote' ? { ...query, rejectStaleOffer: 'true' } : query,
       idempotencyKey: generateUuid(),
       timeoutMs: timing.requestTimeoutMs * EXPORT_TIMEOUT_FACTOR,
     }),

@@ -9,6 +9,10 @@ const en = {
     en: 'English',
     tr: 'Turkish',
   },
+  chooseLanguage: {
+    en: 'In English…',
+    tr: 'In Turkish…',
+  },
   downloadFailed: {
     title: 'The quote is ready, but was not downloaded',
     message:
@@ -31,6 +35,10 @@ const tr: typeof en = {
   language: {
     en: 'İngilizce',
     tr: 'Türkçe',
+  },
+  chooseLanguage: {
+    en: 'İngilizce olarak…',
+    tr: 'Türkçe olarak…',
   },
   downloadFailed: {
     title: 'Teklif hazır, ancak indirilemedi',

@@ -1,4 +1,4 @@
-import type { DocumentFormat } from '@kulis/domain';
+import type { DocumentFormat, Language } from '@kulis/domain';
 import { invalidateSale } from '@kulis/app/src/features/sales/saleCache';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useUserServices } from '@kulis/app/src/services/contexts';
@@ -10,20 +10,22 @@ import {
   useDocumentOpener,
 } from './useDocumentOpener';
 
+/** language defaults to the app's. */
 export interface SaleDocuments extends DocumentOpener {
-  shareQuote(format: DocumentFormat): Promise<void>;
-  shareHandoverNote(): Promise<void>;
-  shareReturnReport(): Promise<void>;
+  shareQuote(format: DocumentFormat, language?: Language): Promise<void>;
+  shareHandoverNote(language?: Language): Promise<void>;
+  shareReturnReport(language?: Language): Promise<void>;
 }
 
 /** Exports a sale's documents after sending the pending writes that they print. Pass progress to DocumentProgressOverlay. */
 export function useSaleDocuments(saleId: string): SaleDocuments {
   const services = useUserServices();
-  const language = useLanguage();
+  const appLanguage = useLanguage();
   const { progress, openDocument } = useDocumentOpener();
 
   async function exportDocument(
     route: SaleDocumentRoute,
+    language = appLanguage,
     format?: DocumentFormat,
   ): Promise<DocumentSource> {
     const { key, fileName } = await exportSaleDocument(
@@ -41,8 +43,11 @@ export function useSaleDocuments(saleId: string): SaleDocuments {
   }
 
   /** A failure refetches too: after a lost response the status has changed all the same. */
-  function exportQuote(format: DocumentFormat): Promise<DocumentSource> {
-    return exportDocument('quote', format).finally(() =>
+  function exportQuote(
+    format: DocumentFormat,
+    language?: Language,
+  ): Promise<DocumentSource> {
+    return exportDocument('quote', language, format).finally(() =>
       invalidateSale(services.queryClient, saleId),
     );
   }
@@ -50,10 +55,11 @@ export function useSaleDocuments(saleId: string): SaleDocuments {
   return {
     progress,
     openDocument,
-    shareQuote: format => openDocument('share', () => exportQuote(format)),
-    shareHandoverNote: () =>
-      openDocument('share', () => exportDocument('handover-note')),
-    shareReturnReport: () =>
-      openDocument('share', () => exportDocument('return-report')),
+    shareQuote: (format, language) =>
+      openDocument('share', () => exportQuote(format, language)),
+    shareHandoverNote: language =>
+      openDocument('share', () => exportDocument('handover-note', language)),
+    shareReturnReport: language =>
+      openDocument('share', () => exportDocument('return-report', language)),
   };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { FollowUpKind } from '@kulis/domain';
+import type { FollowUpKind, Language } from '@kulis/domain';
+import { useDocumentMenu } from '@kulis/app/src/features/documents/hooks/useDocumentMenu';
 import type { SaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
@@ -29,6 +30,7 @@ export function useSaleActions(
   const { t } = useTranslation('saleDetail');
   const navigation = useAppNavigation();
   const showActionMenu = useActionMenu();
+  const showDocumentMenu = useDocumentMenu();
   const commands = useSaleCommands(sale);
   const { cancelSale, cancelConfirmedSale } = useSaleCancellation(sale);
   const deleteSale = useSaleDeletion(sale, cancelConfirmedSale);
@@ -45,13 +47,23 @@ export function useSaleActions(
     );
   }
 
+  function showDocuments(actions: SaleAction[]): void {
+    showDocumentMenu(
+      actions.map(action => ({
+        label: t(`actions.${action}`),
+        isExport: action !== 'quoteFiles',
+        onPress: handlers[action],
+      })),
+    );
+  }
+
   function openFollowUpForm(kind: FollowUpKind): void {
     navigation.navigate('SaleForm', {
       followUp: { parentSaleId: saleId, kind },
     });
   }
 
-  const handlers: Record<SaleAction, () => unknown> = {
+  const handlers: Record<SaleAction, (language?: Language) => unknown> = {
     ...commands,
     cancelSale,
     deleteSale,
@@ -67,18 +79,19 @@ export function useSaleActions(
     rentAgain: () => openFollowUpForm('RentAgain'),
     addItems: () => openFollowUpForm('AddItems'),
     chargeDamage: () => openFollowUpForm('DamageCharge'),
-    exportQuote: () => showActions(['quotePdf', 'quoteXlsx']),
-    documents: () => showActions(listDocumentActions(context)),
+    exportQuote: () => showDocuments(['quotePdf', 'quoteXlsx']),
+    documents: () => showDocuments(listDocumentActions(context)),
     markSent: async () =>
       (await confirmIfIncomplete('markSent')) && commands.markSent(),
-    quotePdf: async () =>
-      (await confirmIfIncomplete('exportQuote')) && documents.shareQuote('pdf'),
-    quoteXlsx: async () =>
+    quotePdf: async language =>
       (await confirmIfIncomplete('exportQuote')) &&
-      documents.shareQuote('xlsx'),
-    handoverNote: async () =>
+      documents.shareQuote('pdf', language),
+    quoteXlsx: async language =>
+      (await confirmIfIncomplete('exportQuote')) &&
+      documents.shareQuote('xlsx', language),
+    handoverNote: async language =>
       (await confirmIfIncomplete('handoverNote')) &&
-      documents.shareHandoverNote(),
+      documents.shareHandoverNote(language),
     returnReport: documents.shareReturnReport,
   };
 
