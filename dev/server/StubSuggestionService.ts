@@ -10,7 +10,7 @@ import {
   type ReturnMatch,
   type ReturnMatchRequest,
 } from '@kulis/domain';
-import { selectSaleLines } from '@kulis/server/src/features/saleLines/repository';
+import { selectPhotographedLines } from '@kulis/server/src/features/suggestions/rentalRepository';
 import type { SuggestionService } from '@kulis/server/src/features/suggestions/suggestionService';
 
 const FIXED_NAMES: Record<Language, string[]> = {
@@ -35,19 +35,10 @@ export class StubSuggestionService implements SuggestionService {
     }));
   }
 
-  async matchReturnPhoto({
-    saleId,
-    checkedSaleLineIds = [],
-  }: ReturnMatchRequest): Promise<ReturnMatch> {
+  async matchReturnPhoto(request: ReturnMatchRequest): Promise<ReturnMatch> {
     this.assertAvailable();
-    const lines = await selectSaleLines(this.pool, saleId);
+    const lines = await selectPhotographedLines(this.pool, request);
     const candidateSaleLineIds = lines
-      .filter(line => line.photoKey)
-      .sort(
-        (left, right) =>
-          Number(checkedSaleLineIds.includes(left.id)) -
-          Number(checkedSaleLineIds.includes(right.id)),
-      )
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(line => line.id);
     return {

@@ -8,6 +8,7 @@ import {
   MAX_PAGE_SIZE,
   MAX_PASSWORD_LENGTH,
   MAX_QUANTITY,
+  MAX_RETURN_PHOTO_COUNT,
   MAX_UNIT_PRICE,
   MIN_PASSWORD_LENGTH,
 } from './limits';
@@ -44,7 +45,9 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   duplicate: 'is already in use',
   unknown_reference:
     'does not reference an existing record of the required type',
-  returned_exceeds_sent: 'must not exceed the quantity of the sale line',
+  too_many_return_photos: `must have at most ${MAX_RETURN_PHOTO_COUNT - 1} entries`,
+  returned_exceeds_sent:
+    'must not exceed the dispatched quantity of the sale line',
   returned_required: 'must be at least 1 for condition ok or damaged',
   invalid_damaged_quantity:
     'must be 0 for condition ok, at least 1 for damaged, and at most returnedQty',

@@ -8,6 +8,8 @@ export const MAX_LINES_PER_SALE = 2000;
 export const MAX_JSON_BYTES = 1024 * 1024;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
+/** Far above what one phone adds to a line, because a conflict joins the photos of several people. */
+export const MAX_RETURN_PHOTO_COUNT = 50;
 export const MAX_SUGGESTION_COUNT = 3;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;

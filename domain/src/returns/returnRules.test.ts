@@ -94,6 +94,56 @@ test.each([
   );
 });
 
+describe('a result that was counted before the loading list changed to 10', () => {
+  test.each([
+    [
+      'all 12 back',
+      { seenDispatchedQuantity: 12, returnedQty: 12 },
+      { condition: 'ok', returnedQty: 10, missingQty: 0 },
+    ],
+    [
+      '10 of 12 back and 2 missing',
+      { seenDispatchedQuantity: 12 },
+      { condition: 'ok', returnedQty: 10, missingQty: 0 },
+    ],
+    [
+      '9 of 12 back and 3 missing',
+      { seenDispatchedQuantity: 12, returnedQty: 9 },
+      { condition: 'ok', returnedQty: 9, missingQty: 1 },
+    ],
+    [
+      'all 12 missing',
+      { seenDispatchedQuantity: 12, condition: 'missing' },
+      { condition: 'missing', returnedQty: 0, missingQty: 10 },
+    ],
+    [
+      '10 of 12 back, 1 of them damaged, and 2 still out',
+      { seenDispatchedQuantity: 12, condition: null, damagedQty: 1 },
+      { condition: 'damaged', returnedQty: 10, damagedQty: 1 },
+    ],
+    [
+      'all 8 back',
+      { seenDispatchedQuantity: 8, returnedQty: 8 },
+      { condition: null, returnedQty: 8, missingQty: 0 },
+    ],
+  ])('is restated from %s', (_title, input, expectedLine) => {
+    expect(buildLine(input)).toMatchObject(expectedLine);
+  });
+
+  test('is invalid with 12 damaged units', () => {
+    const line = buildLine({
+      seenDispatchedQuantity: 12,
+      returnedQty: 12,
+      condition: 'damaged',
+      note: 'Wet',
+    });
+
+    expect(validateReturnLine(line, SENT_QUANTITY)).toEqual({
+      returnedQty: 'returned_exceeds_sent',
+    });
+  });
+});
+
 describe('mergeReturnLine', () => {
   const storedLine = buildLine({ note: 'In box 4', photoKey: 'photo' });
 

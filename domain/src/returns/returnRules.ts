@@ -1,25 +1,76 @@
 import type { FieldErrors } from '../common/fieldErrors';
 import type { ReturnLine, ReturnLineInput } from './returns';
 
-/** Derives the stored form of a return line. sentQuantity is the quantity of its sale line. */
+type ReturnPhotos = Pick<ReturnLine, 'photoKey' | 'additionalPhotoKeys'>;
+
+export function listReturnPhotoKeys(
+  line: Partial<ReturnPhotos> | null | undefined,
+): string[] {
+  return [line?.photoKey, ...(line?.additionalPhotoKeys ?? [])].filter(
+    photoKey => typeof photoKey === 'string',
+  );
+}
+
+/** Returns the photo fields of a line that has each of photoKeys once. */
+export function buildReturnPhotos(photoKeys: string[]): ReturnPhotos {
+  const [photoKey = null, ...otherKeys] = new Set(photoKeys);
+  return {
+    photoKey,
+    additionalPhotoKeys: otherKeys.length > 0 ? otherKeys : null,
+  };
+}
+
+export function joinReturnPhotos(lines: ReturnPhotos[]): ReturnPhotos {
+  return buildReturnPhotos(lines.flatMap(listReturnPhotoKeys));
+}
+
+export function hasNoteOrPhoto(line: ReturnLine): boolean {
+  return Boolean(line.note) || listReturnPhotoKeys(line).length > 0;
+}
+
+/** Derives the stored form of a return line. sentQuantity is the dispatched quantity of its sale line. */
 export function resolveReturnLine(
   input: ReturnLineInput,
   sentQuantity: number,
 ): ReturnLine {
-  const { condition } = input;
+  const { condition, seenDispatchedQuantity = sentQuantity } = input;
   const returnedQty = condition === 'missing' ? 0 : input.returnedQty;
   const defaultDamagedQty = condition === 'damaged' ? returnedQty : 0;
-  return {
+  const line = {
     saleLineId: input.saleLineId,
     returnedQty,
     damagedQty:
       condition === 'missing' ? 0 : (input.damagedQty ?? defaultDamagedQty),
-    missingQty: condition === null ? 0 : sentQuantity - returnedQty,
+    missingQty: condition === null ? 0 : seenDispatchedQuantity - returnedQty,
     condition,
     note: input.note ?? null,
-    photoKey: input.photoKey ?? null,
+    ...buildReturnPhotos(listReturnPhotoKeys(input)),
     version: input.expectedVersion + 1,
   };
+  return seenDispatchedQuantity === sentQuantity
+    ? line
+    : adjustReturnLine(line, sentQuantity);
+}
+
+/**
+ * Restates a result that was counted before the loading list changed to sentQuantity: no more units are back than
+ * left, and the others are missing only if the result had missing units. Recorded damage is never reduced, so a
+ * line with more damaged units than sentQuantity stays as it is, like any line when sentQuantity is 0.
+ */
+export function adjustReturnLine(
+  line: ReturnLine,
+  sentQuantity: number,
+): ReturnLine {
+  if (sentQuantity === 0 || line.damagedQty > sentQuantity) {
+    return line;
+  }
+  const returnedQty = Math.min(line.returnedQty, sentQuantity);
+  const missingQty = line.missingQty > 0 ? sentQuantity - returnedQty : 0;
+  if (returnedQty + missingQty < sentQuantity) {
+    return { ...line, condition: null };
+  }
+  const condition = line.condition ?? (line.damagedQty > 0 ? 'damaged' : 'ok');
+  return { ...line, returnedQty, missingQty, condition };
 }
 
 /** Returns an empty object when the line is valid. */
@@ -81,7 +132,7 @@ export function mergeReturnLine(
   return {
     ...incomingLine,
     note: incomingLine.note ?? storedLine.note,
-    photoKey: incomingLine.photoKey ?? storedLine.photoKey,
+    ...joinReturnPhotos([incomingLine, storedLine]),
     version,
   };
 }

@@ -1,12 +1,16 @@
 import type { FieldErrors } from '../common/fieldErrors';
 import { createValidationError, RequestError } from '../common/requestError';
-import { listDispatchedLines } from '../sales/dispatchedLines';
+import {
+  getDispatchedQuantity,
+  listDispatchedLines,
+} from '../sales/dispatchedLines';
 import type { SaleLine } from '../sales/saleLines';
 import type { SaleDetail, SaleState } from '../sales/sales';
 import { canTransition } from '../sales/saleStatus';
 import type { WriteOrigin } from '../sales/saleTransitions';
 import { getStepTime } from '../sales/stepTime';
 import {
+  hasNoteOrPhoto,
   isReturnCheckComplete,
   isReturnConflict,
   mergeReturnLine,
@@ -42,12 +46,11 @@ export function applyReturnCheck<
       `Sale ${sale.id} has not been dispatched`,
     );
   }
-  const dispatchedLines = listDispatchedLines(sale.lines);
-  const lines = mergeReturnLines(
-    { ...sale, lines: dispatchedLines },
-    input.lines,
+  const lines = mergeReturnLines(sale, input.lines);
+  const complete = isReturnCheckComplete(
+    lines,
+    listDispatchedLines(sale.lines).length,
   );
-  const complete = isReturnCheckComplete(lines, dispatchedLines.length);
   const checkedAt = getStepTime(sale, input.occurredAt, now);
   return {
     ...sale,
@@ -86,12 +89,13 @@ function mergeReturnLines(
   return sale.lines.flatMap(({ id }) => lines.get(id) ?? []);
 }
 
-/** As in every PATCH, an omitted note or photoKey stays unchanged and null clears it. */
+/** As in every PATCH, an omitted note or photo field stays unchanged and null clears it. */
 function fillOmittedFields(
   input: ReturnLineInput,
   storedLine: ReturnLine | undefined,
 ): ReturnLineInput {
-  return { note: storedLine?.note, photoKey: storedLine?.photoKey, ...input };
+  const { note, photoKey, additionalPhotoKeys } = storedLine ?? {};
+  return { note, photoKey, additionalPhotoKeys, ...input };
 }
 
 function resolveIncomingLines(
@@ -102,10 +106,18 @@ function resolveIncomingLines(
   const errorsByLine: FieldErrors[] = [];
   for (const input of inputs) {
     const saleLine = saleLines.get(input.saleLineId);
-    if (saleLine) {
-      const line = resolveReturnLine(input, saleLine.quantity);
+    const sentQuantity = saleLine ? getDispatchedQuantity(saleLine) : 0;
+    const line = resolveReturnLine(input, sentQuantity);
+    if (sentQuantity > 0) {
       lines.push(line);
-      errorsByLine.push(validateReturnLine(line, saleLine.quantity));
+      errorsByLine.push(validateReturnLine(line, sentQuantity));
+    } else if (
+      saleLine &&
+      input.seenDispatchedQuantity &&
+      !hasNoteOrPhoto(line)
+    ) {
+      // The item was taken off the loading list after it was counted, and its result has nothing else to keep.
+      errorsByLine.push({});
     } else {
       errorsByLine.push({ saleLineId: 'unknown_reference' });
     }

@@ -6,7 +6,11 @@ import {
   occurredAtSchema,
   optionalNoteSchema,
 } from '../common/fields';
-import { MAX_LINES_PER_SALE, MAX_QUANTITY } from '../common/limits';
+import {
+  MAX_LINES_PER_SALE,
+  MAX_QUANTITY,
+  MAX_RETURN_PHOTO_COUNT,
+} from '../common/limits';
 
 export const RETURN_CONDITIONS = ['ok', 'damaged', 'missing'] as const;
 export type ReturnCondition = (typeof RETURN_CONDITIONS)[number];
@@ -20,6 +24,8 @@ export const returnLineSchema = z.object({
   condition: z.enum(RETURN_CONDITIONS).nullable(),
   note: z.string().nullable(),
   photoKey: z.uuid().nullable(),
+  /** The photos after photoKey; null when there are none. A copy that release 1.0.0 stored lacks it. */
+  additionalPhotoKeys: z.array(z.uuid()).nullish(),
   version: z.int(),
 });
 export type ReturnLine = z.output<typeof returnLineSchema>;
@@ -50,6 +56,12 @@ export const returnLineInputSchema = z.object({
     .nullable(),
   note: optionalNoteSchema,
   photoKey: idSchema.nullish(),
+  additionalPhotoKeys: z
+    .array(idSchema)
+    .max(MAX_RETURN_PHOTO_COUNT - 1, 'too_many_return_photos')
+    .nullish(),
+  /** What the author saw as having gone out. The loading list may have been corrected since. */
+  seenDispatchedQuantity: z.int().min(1).max(MAX_QUANTITY).optional(),
   expectedVersion: z.int32().min(0).default(0),
 });
 export type ReturnLineInput = z.output<typeof returnLineInputSchema>;

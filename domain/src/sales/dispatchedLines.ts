@@ -10,17 +10,18 @@ export function getDispatchedQuantity(line: CountedLine): number {
   return line.isService ? 0 : (line.dispatchedQuantity ?? line.quantity);
 }
 
+/** Returns the line with its dispatched quantity as `quantity`. A line that left whole keeps its identity. */
+export function toDispatchedLine<Line extends CountedLine>(line: Line): Line {
+  const quantity = getDispatchedQuantity(line);
+  return quantity === line.quantity ? line : { ...line, quantity };
+}
+
 /**
  * Returns the lines as the handover, the return and the charges see them: without services and items left behind,
- * and with the dispatched quantity as `quantity`. A line that left whole keeps its identity.
+ * and with the dispatched quantity as `quantity`.
  */
 export function listDispatchedLines<Line extends CountedLine>(
   lines: Line[],
 ): Line[] {
-  return lines
-    .map(line => {
-      const quantity = getDispatchedQuantity(line);
-      return quantity === line.quantity ? line : { ...line, quantity };
-    })
-    .filter(line => line.quantity > 0);
+  return lines.map(toDispatchedLine).filter(line => line.quantity > 0);
 }

@@ -48,6 +48,8 @@ export type KnownItems = z.output<typeof knownItemsSchema>;
 export const returnMatchRequestSchema = z.object({
   photoKey: idSchema,
   saleId: idSchema,
+  /** Other sales whose lines are candidates too, such as the project's open deliveries. An unknown id is ignored. */
+  additionalSaleIds: z.array(idSchema).optional(),
   /** Lines that the phone has checked in but not yet saved; they rank after the lines still out. */
   checkedSaleLineIds: z.array(idSchema).optional(),
 });

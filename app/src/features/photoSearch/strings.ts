@@ -9,6 +9,7 @@ const en = {
   noMatchMessage:
     'Photograph it alone against a plain background, or search the sales by its name.',
   outstanding: 'Still out',
+  undispatched: 'Did not go out',
   missing: 'Missing here',
   partlyMissing: 'Missing here: {{missingQty}} of {{quantity}}',
   matchKind: {
@@ -31,6 +32,7 @@ const tr: typeof en = {
   noMatchMessage:
     'Ürünü düz bir zeminde tek başına çekin ya da satışlarda adıyla arayın.',
   outstanding: 'Hâlâ dışarıda',
+  undispatched: 'Depodan çıkmadı',
   missing: 'Burada eksik',
   partlyMissing: 'Burada eksik: {{missingQty}} / {{quantity}}',
   matchKind: {

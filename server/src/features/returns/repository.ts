@@ -40,16 +40,19 @@ export async function upsertReturnLines(
   lines: ReturnLine[],
 ): Promise<void> {
   await client.query(
-    `INSERT INTO return_lines (sale_id, sale_line_id, returned_qty, damaged_qty, missing_qty, condition, note, photo_key, version)
+    `INSERT INTO return_lines (
+       sale_id, sale_line_id, returned_qty, damaged_qty, missing_qty, condition, note, photo_key, additional_photo_keys,
+       version
+     )
      SELECT $1, line.*
      FROM json_to_recordset($2) AS line (
        "saleLineId" uuid, "returnedQty" integer, "damagedQty" integer, "missingQty" integer,
-       condition text, note text, "photoKey" uuid, version integer
+       condition text, note text, "photoKey" uuid, "additionalPhotoKeys" uuid[], version integer
      )
      ON CONFLICT (sale_line_id) DO UPDATE
      SET returned_qty = excluded.returned_qty, damaged_qty = excluded.damaged_qty,
        missing_qty = excluded.missing_qty, condition = excluded.condition, note = excluded.note,
-       photo_key = excluded.photo_key, version = excluded.version`,
+       photo_key = excluded.photo_key, additional_photo_keys = excluded.additional_photo_keys, version = excluded.version`,
     [saleId, JSON.stringify(lines)],
   );
 }

@@ -78,7 +78,7 @@ test('of ten glasses, two broken and one lost are stored with the note and photo
   const body = await saveCheck(sale, [input]);
 
   expect(body.returnCheck.lines).toEqual([
-    { ...input, missingQty: 1, version: 1 },
+    { ...input, missingQty: 1, additionalPhotoKeys: null, version: 1 },
   ]);
 });
 

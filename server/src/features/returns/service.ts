@@ -6,7 +6,7 @@ import {
 } from '@kulis/domain';
 
 import type { WriteContext } from '../../http/write';
-import { assertLinePhotos } from '../media/service';
+import { assertMediaKind } from '../media/service';
 import { selectSaleLines } from '../saleLines/repository';
 import { listFieldChanges } from '../sales/fieldChanges';
 import { lockSale } from '../sales/repository';
@@ -37,7 +37,7 @@ export async function saveReturnCheck(
     line => line !== storedLines.get(line.saleLineId),
   );
 
-  await assertLinePhotos(client, input.lines);
+  await assertMediaKind(client, 'photo', indexPhotoKeys(input));
   await upsertReturnCheck(client, saleId, returnCheck);
   await upsertReturnLines(client, saleId, savedLines);
 
@@ -54,4 +54,18 @@ export async function saveReturnCheck(
     ),
   });
   return { ...header, returnCheck };
+}
+
+/** Returns the photo keys of input by their field paths. */
+function indexPhotoKeys(
+  input: ReturnCheckInput,
+): Record<string, string | null | undefined> {
+  const entries = input.lines.flatMap((line, lineIndex) => [
+    [`lines.${lineIndex}.photoKey`, line.photoKey],
+    ...(line.additionalPhotoKeys ?? []).map((photoKey, index) => [
+      `lines.${lineIndex}.additionalPhotoKeys.${index}`,
+      photoKey,
+    ]),
+  ]);
+  return Object.fromEntries(entries);
 }

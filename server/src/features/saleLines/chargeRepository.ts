@@ -26,7 +26,8 @@ export async function selectReturnLines(
   const { rows } = await client.query<ReturnLine>({
     name: 'selectReturnLines',
     text: `SELECT sale_line_id AS "saleLineId", returned_qty AS "returnedQty", damaged_qty AS "damagedQty",
-             missing_qty AS "missingQty", condition, return_lines.note, return_lines.photo_key AS "photoKey", version
+             missing_qty AS "missingQty", condition, return_lines.note, return_lines.photo_key AS "photoKey",
+             additional_photo_keys AS "additionalPhotoKeys", version
            FROM return_lines
            JOIN sale_lines ON sale_lines.id = sale_line_id
            WHERE return_lines.sale_id = $1 AND sale_lines.sale_id = $1

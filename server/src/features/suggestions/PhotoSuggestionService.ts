@@ -77,15 +77,11 @@ export class PhotoSuggestionService implements SuggestionService {
   }
 
   matchReturnPhoto(
-    { photoKey, saleId, checkedSaleLineIds = [] }: ReturnMatchRequest,
+    request: ReturnMatchRequest,
     signal?: AbortSignal,
   ): Promise<ReturnMatch> {
-    return this.runLookup(photoKey, async photo => {
-      const lines = await selectPhotographedLines(
-        this.context.pool,
-        saleId,
-        checkedSaleLineIds,
-      );
+    return this.runLookup(request.photoKey, async photo => {
+      const lines = await selectPhotographedLines(this.context.pool, request);
       const linePhotos = await this.embeddings.getEmbeddings(
         lines.map(line => line.photoKey),
         signal,

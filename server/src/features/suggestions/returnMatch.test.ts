@@ -25,11 +25,11 @@ function saveReturnLine(sale, line) {
     .expect(200);
 }
 
-async function matchPhoto(sale, color, checkedSaleLineIds) {
+async function matchPhoto(sale, color, checkedSaleLineIds, additionalSaleIds) {
   const photoKey = await uploadEmbeddedPhoto(server, color);
   const response = await server.staffClient
     .post('/suggest/return-match')
-    .send({ photoKey, saleId: sale.id, checkedSaleLineIds });
+    .send({ photoKey, saleId: sale.id, checkedSaleLineIds, additionalSaleIds });
   return response.body;
 }
 
@@ -118,6 +118,35 @@ test('the lines of other sales are not candidates', async () => {
   const sale = await createRental(['blue']);
 
   const match = await matchPhoto(sale, 'red');
+
+  expect(match.candidateSaleLineIds).toEqual([sale.lines[0].id]);
+});
+
+test('a line of a sale in additionalSaleIds can be the best match', async () => {
+  const otherSale = await createRental(['red']);
+  const sale = await createRental(['blue']);
+
+  const match = await matchPhoto(sale, 'red', [], [otherSale.id]);
+
+  expect(match.candidateSaleLineIds).toEqual([
+    otherSale.lines[0].id,
+    sale.lines[0].id,
+  ]);
+});
+
+test('of two identical items, that of saleId ranks before that of an additional sale', async () => {
+  const otherSale = await createRental(['red']);
+  const sale = await createRental(['blue', 'red']);
+
+  expect(await matchPhoto(sale, 'red', [], [otherSale.id])).toMatchObject({
+    saleLineId: sale.lines[1].id,
+  });
+});
+
+test('repeated and unknown additionalSaleIds add no candidate', async () => {
+  const sale = await createRental(['red']);
+
+  const match = await matchPhoto(sale, 'red', [], [sale.id, randomUUID()]);
 
   expect(match.candidateSaleLineIds).toEqual([sale.lines[0].id]);
 });

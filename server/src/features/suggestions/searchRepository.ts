@@ -9,6 +9,9 @@ import { IS_RENTAL } from './rentalRepository';
 /** A common name is on thousands of sales. Of those without outstanding or missing units, only the newest are read. */
 const MAX_RECENT_SALE_COUNT = 20;
 
+const IS_DISPATCHED =
+  '(dispatched_at IS NOT NULL AND get_dispatched_quantity(sale_lines) > 0)';
+
 export type RentedLine = SaleLine &
   Pick<RentalMatch, 'isOutstanding' | 'missingQty'>;
 
@@ -21,11 +24,11 @@ export async function selectRentedLines(
 ): Promise<RentedLine[]> {
   const { rows } = await client.query<RentedLine>(
     `SELECT ${SALE_LINE_COLUMNS}, coalesce(missing_qty, 0) AS "missingQty",
-       dispatched_at IS NOT NULL AND returned_at IS NULL AND condition IS NULL AS "isOutstanding"
+       ${IS_DISPATCHED} AND returned_at IS NULL AND condition IS NULL AS "isOutstanding"
      FROM sale_lines
      JOIN sales ON sales.id = sale_lines.sale_id
      LEFT JOIN return_lines ON sale_line_id = sale_lines.id
-     WHERE sale_lines.${column} = ANY($1) AND ${IS_RENTAL} AND sales.id = ANY (ARRAY(
+     WHERE sale_lines.${column} = ANY($1) AND NOT is_service AND ${IS_RENTAL} AND sales.id = ANY (ARRAY(
        SELECT id FROM sales WHERE dispatched_at IS NOT NULL AND returned_at IS NULL
        UNION SELECT sale_id FROM return_lines WHERE missing_qty > 0
        UNION (
@@ -35,7 +38,7 @@ export async function selectRentedLines(
          LIMIT ${MAX_RECENT_SALE_COUNT}
        )
      ))
-     ORDER BY "isOutstanding" DESC, coalesce(missing_qty, 0) > 0 DESC, dispatched_at IS NULL, sale_number DESC, position
+     ORDER BY "isOutstanding" DESC, coalesce(missing_qty, 0) > 0 DESC, ${IS_DISPATCHED} DESC, sale_number DESC, position
      LIMIT $2`,
     [values, limit],
   );

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type IsoDate, isOverdue, type RentalMatch } from '@kulis/domain';
+import {
+  getDispatchedQuantity,
+  type IsoDate,
+  isOverdue,
+  type RentalMatch,
+} from '@kulis/domain';
 import { Badge, PhotoRow } from '@kulis/app/src/components';
 import {
   OutstandingBadge,
@@ -24,8 +29,10 @@ export function RentalMatchRow({
   const { t } = useTranslation('photoSearch');
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
+  const quantity = getDispatchedQuantity(line);
+  const isUndispatched = quantity === 0;
   const details = [
-    `${line.quantity} × ${line.itemName}`,
+    `${isUndispatched ? line.quantity : quantity} × ${line.itemName}`,
     sale.firmName,
     `#${sale.saleNumber} · ${formatDate(sale.deliveryDate)}`,
   ];
@@ -38,6 +45,7 @@ export function RentalMatchRow({
       onPress={() => openSaleFromModal(navigation, sale.id)}
     >
       <StatusBadge status={sale.status} />
+      {isUndispatched && <Badge tone="neutral" label={t('undispatched')} />}
       {isOutstanding && (
         <Badge tone="amber" icon="truck-outline" label={t('outstanding')} />
       )}
@@ -49,9 +57,9 @@ export function RentalMatchRow({
           tone="red"
           icon="close-circle-outline"
           label={
-            missingQty === line.quantity
+            missingQty === quantity
               ? t('missing')
-              : t('partlyMissing', { missingQty, quantity: line.quantity })
+              : t('partlyMissing', { missingQty, quantity })
           }
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   formatTimestamp,
+  listDispatchedLines,
   type ReturnGroup,
   type ReturnSummary,
 } from '@kulis/domain';
@@ -53,7 +54,7 @@ export function ReturnHeadline({
       <ListRow
         isEmphasized
         title={sale.projectName}
-        subtitle={`${sale.firmName} · ${t('list.lineCount', { count: sale.lines.length })}`}
+        subtitle={`${sale.firmName} · ${t('list.lineCount', { count: listDispatchedLines(sale.lines).length })}`}
       >
         <StatusBadge status={sale.status} />
         <SyncBadge syncState={syncState} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { summarizeReturnCheck } from '@kulis/domain';
+import { listDispatchedLines, summarizeReturnCheck } from '@kulis/domain';
 import { Badge, IconTile, ListRow } from '@kulis/app/src/components';
 import { useGroupLabel } from '@kulis/app/src/features/returns/hooks/useGroupLabel';
 import {
@@ -19,6 +19,7 @@ export function ReturnProgressRow({ sale }: { sale: LocalSale }): ReactElement {
     sale.lines,
     sale.returnCheck?.lines ?? [],
   );
+  const lineCount = listDispatchedLines(sale.lines).length;
   const groupNames = RETURN_GROUP_NAMES.filter(
     groupName => groupName !== 'ok' && summary[groupName].lineCount > 0,
   );
@@ -26,8 +27,8 @@ export function ReturnProgressRow({ sale }: { sale: LocalSale }): ReactElement {
     <ListRow
       leading={<IconTile name="clipboard-check-outline" tone="teal" />}
       title={t('returnProgress.title', {
-        checkedCount: sale.lines.length - summary.outstanding.lineCount,
-        count: sale.lines.length,
+        checkedCount: lineCount - summary.outstanding.lineCount,
+        count: lineCount,
       })}
       onPress={() => navigation.navigate('ReturnList', { saleId: sale.id })}
     >

@@ -2,7 +2,11 @@ import { View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { resolveReturnLine, type ReturnLine } from '@kulis/domain';
+import {
+  getDispatchedQuantity,
+  resolveReturnLine,
+  type ReturnLine,
+} from '@kulis/domain';
 import { Text } from '@kulis/app/src/components';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import { useUserServices } from '@kulis/app/src/services/contexts';
@@ -42,7 +46,9 @@ export function ReturnConflicts({
     const input = operation.body.lines.find(
       line => line.saleLineId === saleLineId,
     );
-    const sentQuantity = saleLine?.quantity ?? returnedQty + missingQty;
+    const sentQuantity = saleLine
+      ? getDispatchedQuantity(saleLine)
+      : returnedQty + missingQty;
     return (
       input && (
         <View key={saleLineId}>
