@@ -31,6 +31,8 @@ interface CameraViewProps {
   allowsMultiple?: boolean;
   /** The bottom safe-area inset, when nothing is shown below the camera. */
   bottomInset?: number;
+  /** Shown below the header. */
+  subheader?: ReactNode;
   /** Shown beside the shutter, or in the header while the camera is unavailable. */
   accessory?: ReactNode;
   /** Shown below the viewfinder, unless the camera is unavailable and its explanation needs the space. */
@@ -51,6 +53,7 @@ export function CameraView({
   title,
   allowsMultiple = false,
   bottomInset = 0,
+  subheader,
   accessory,
   footer,
   compactFooter,
@@ -145,6 +148,7 @@ export function CameraView({
               />
             )}
           </ViewfinderHeader>
+          {subheader}
           {isUnavailable ? (
             <CameraUnavailable
               reason={hasFailed ? 'failed' : 'denied'}

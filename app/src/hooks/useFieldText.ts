@@ -55,6 +55,7 @@ export function useFieldText(): FieldText {
       case 'approvedAmount':
       case 'depositAmount':
       case 'unitPrice':
+      case 'replacementValue':
       case 'amount':
         return formatMoney(text);
       case 'vatRate':
@@ -82,6 +83,8 @@ export function useFieldText(): FieldText {
         return t('changed');
       case 'isQuoteSent':
         return t(value ? 'yes' : 'no');
+      case 'isService':
+        return t(text === 'true' ? 'yes' : 'no');
       case 'wasDispatched':
         return t(text === 'true' ? 'dispatched' : 'notDispatched');
       default:

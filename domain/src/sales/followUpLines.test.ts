@@ -166,3 +166,37 @@ test('lines of two items with one name are linked by their quantities', () => {
 
   expect(lines.map(line => line.chargedSaleLineId)).toEqual(['pine', 'oak']);
 });
+
+test('a replacement value prices the missing units but not the damaged ones', () => {
+  const rental = {
+    lines: [
+      {
+        id: 'glass',
+        itemName: 'Glass',
+        quantity: 10,
+        replacementValue: '80.00',
+      },
+    ],
+    returnCheck: {
+      lines: [{ saleLineId: 'glass', damagedQty: 2, missingQty: 1 }],
+    },
+  };
+
+  expect(buildFollowUpLines(rental, 'DamageCharge', 'en')).toMatchObject([
+    { itemName: 'Glass (damaged)', unitPrice: '0.00' },
+    { itemName: 'Glass (missing)', unitPrice: '80.00' },
+  ]);
+});
+
+test('Rent again keeps a service, group, note and replacement value', () => {
+  const details = {
+    isService: true,
+    groupName: 'Sultan',
+    note: 'Size 38',
+    replacementValue: '80.00',
+  };
+
+  expect(buildFollowUpLines({ lines: [details] }, 'RentAgain', 'en')).toEqual([
+    details,
+  ]);
+});

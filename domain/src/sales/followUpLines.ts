@@ -52,13 +52,20 @@ export function buildChargeLines(
   chargedLines: ChargeLine[],
 ): SaleLineInput[] {
   const balance = new ChargeBalance(sale, chargedLines);
+  const replacementValues = new Map(
+    sale.lines.map(line => [line.id, line.replacementValue]),
+  );
   return listLosses(sale)
     .filter(loss => balance.getUnchargedQty(loss) > 0)
     .map(loss => ({
       ...loss,
       itemName: getChargeName(loss, language),
       quantity: balance.getUnchargedQty(loss),
-      unitPrice: ZERO_MONEY,
+      // The cost of a repair depends on the damage, so the user enters it.
+      unitPrice:
+        loss.chargedCondition === 'missing'
+          ? (replacementValues.get(loss.chargedSaleLineId) ?? ZERO_MONEY)
+          : ZERO_MONEY,
     }));
 }
 

@@ -11,6 +11,8 @@ const lastPriceSchema = z.object({
   firmName: z.string(),
   saleNumber: z.int(),
   deliveryDate: z.iso.date(),
+  /** A copy that release 1.0.0 cached on a phone lacks it. */
+  returnDueDate: z.iso.date().nullish(),
 });
 export type LastPrice = z.output<typeof lastPriceSchema>;
 
@@ -19,8 +21,20 @@ const itemSuggestionSchema = z.object({
   /** An earlier photo with this name; null for a classifier label. */
   examplePhotoKey: z.uuid().nullable(),
   lastPrice: lastPriceSchema.nullable(),
+  /** Whether the last line with this name is a service. Absent means false. */
+  isService: z.boolean().optional(),
+  /** The last one that was entered for this name. */
+  replacementValue: z.string().nullish(),
+  /** Of a known item that has been rented: the last sale with this name. */
+  lastSaleNumber: z.int().optional(),
 });
 export type ItemSuggestion = z.output<typeof itemSuggestionSchema>;
+
+/** What a name remembers besides its price. It is the same for every firm. */
+export type ItemDetails = Pick<
+  ItemSuggestion,
+  'isService' | 'replacementValue'
+>;
 
 export const itemNameRequestSchema = z.object({
   photoKey: idSchema,

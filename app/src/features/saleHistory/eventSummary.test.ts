@@ -74,3 +74,21 @@ test('an event type from a newer server is shown as an edit', () => {
     'SaleUpdated',
   );
 });
+
+test('an edit of 12 lines is collapsed to their names', () => {
+  const event = buildEvent('LineUpdated', buildLineChanges('unitPrice', 12));
+
+  expect(summarizeEvent(event, false)).toMatchObject({
+    itemName: expect.stringMatching(/^Chair 1, .*, Chair 10 \+2$/),
+    changes: [],
+    omittedChangeCount: 12,
+  });
+});
+
+test('each change of an edit of two lines names its line', () => {
+  const changes = buildLineChanges('unitPrice', 2);
+
+  expect(
+    summarizeEvent(buildEvent('LineUpdated', changes), false).changes,
+  ).toEqual(changes);
+});

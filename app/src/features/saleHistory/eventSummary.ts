@@ -5,6 +5,7 @@ import {
   type SaleEvent,
   type SaleEventType,
 } from '@kulis/domain';
+import { formatNameList } from '@kulis/app/src/utils/nameList';
 
 const MAX_COLLAPSED_CHANGE_COUNT = 4;
 const DAMAGE_FIELDS: HistoryField[] = ['damagedQty', 'missingQty'];
@@ -12,9 +13,9 @@ const DAMAGE_FIELDS: HistoryField[] = ['damagedQty', 'missingQty'];
 export type DisplayedEventType = SaleEventType | 'FollowUpDeleted';
 
 export interface EventSummary {
-  /** The line that the event is about, when there is exactly one. */
+  /** The line or lines that the event is about. */
   itemName: string | null;
-  /** The changes to list. Only those of a return check keep their itemName. */
+  /** The changes to list. Only those of a return check or of several lines keep their itemName. */
   changes: FieldChange[];
   omittedChangeCount: number;
   /** The units that a return check took back; 0 for other events. */
@@ -48,12 +49,49 @@ export function summarizeEvent(
   const impliedFields: HistoryField[] = isWholeLine
     ? ['itemName', 'photoKey']
     : [];
+  const changes = event.changes.filter(
+    change => !impliedFields.includes(change.field),
+  );
+  if (hasSeveralLines(changes)) {
+    return summarizeBulkEvent(changes, isExpanded);
+  }
   return {
     itemName: event.changes[0]?.itemName ?? null,
-    changes: event.changes
-      .filter(change => !impliedFields.includes(change.field))
-      .map(({ field, oldValue, newValue }) => ({ field, oldValue, newValue })),
+    changes: changes.map(({ field, oldValue, newValue }) => ({
+      field,
+      oldValue,
+      newValue,
+    })),
     omittedChangeCount: 0,
+    returnedUnitCount: 0,
+  };
+}
+
+/** Two lines can have one name; then a field occurs twice. */
+function hasSeveralLines(changes: FieldChange[]): boolean {
+  const [firstChange, ...otherChanges] = changes.filter(
+    change => change.itemName,
+  );
+  return otherChanges.some(
+    ({ itemName, field }) =>
+      itemName !== firstChange.itemName || field === firstChange.field,
+  );
+}
+
+/** A long event is collapsed to the names of its lines and its effect on the sale. */
+function summarizeBulkEvent(
+  changes: FieldChange[],
+  isExpanded: boolean,
+): EventSummary {
+  const itemNames = changes.flatMap(change => change.itemName ?? []);
+  const listedChanges =
+    isExpanded || itemNames.length <= MAX_COLLAPSED_CHANGE_COUNT
+      ? changes
+      : changes.filter(change => !change.itemName);
+  return {
+    itemName: formatNameList([...new Set(itemNames)]),
+    changes: listedChanges,
+    omittedChangeCount: changes.length - listedChanges.length,
     returnedUnitCount: 0,
   };
 }

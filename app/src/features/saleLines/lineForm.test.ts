@@ -47,3 +47,21 @@ test('an unpriced line opens with a blank price', () => {
 
   expect(getLineValues(line, 'en').unitPrice).toBe('');
 });
+
+test.each([
+  ['4.000,-', '4000.00'],
+  [' ', null],
+])(
+  'the typed replacement value "%s" is saved as %s',
+  (replacementValue, expectedValue) => {
+    const values = {
+      ...EMPTY_LINE_VALUES,
+      itemName: 'Kaftan',
+      replacementValue,
+    };
+
+    expect(createLineFormSchema('tr').parse(values).replacementValue).toBe(
+      expectedValue,
+    );
+  },
+);

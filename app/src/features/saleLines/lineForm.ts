@@ -5,6 +5,7 @@ import {
   createTypedAmountSchema,
   formatAmount,
   type Language,
+  type Money,
   normalizeName,
   type SaleLine,
   saleLineFieldsSchema,
@@ -25,6 +26,11 @@ export interface LineFormValues extends LineFields {
   photoKey: string | null;
   /** The typed text. A blank price is saved as 0, to be entered later. */
   unitPrice: string;
+  isService: boolean;
+  groupName: string | null;
+  note: string;
+  /** The typed text, which may be blank. */
+  replacementValue: string;
 }
 
 export const EMPTY_LINE_VALUES: LineFormValues = {
@@ -32,6 +38,10 @@ export const EMPTY_LINE_VALUES: LineFormValues = {
   quantity: 1,
   unitPrice: '',
   photoKey: null,
+  isService: false,
+  groupName: null,
+  note: '',
+  replacementValue: '',
 };
 
 export function createLineFormSchema(
@@ -44,6 +54,13 @@ export function createLineFormSchema(
       .pipe(createTypedAmountSchema(language))
       .pipe(unitPriceSchema),
     photoKey: z.string().nullable(),
+    isService: z.boolean(),
+    groupName: saleLineFieldsSchema.shape.groupName.unwrap(),
+    note: saleLineFieldsSchema.shape.note.unwrap().unwrap(),
+    replacementValue: z
+      .string()
+      .transform(text => normalizeName(text) || null)
+      .pipe(createTypedAmountSchema(language).pipe(unitPriceSchema).nullable()),
   });
 }
 
@@ -55,7 +72,23 @@ export function getLineValues(
   const unitPrice = isUnpriced(line)
     ? ''
     : formatAmount(line.unitPrice, language);
-  return { itemName, quantity, unitPrice, photoKey };
+  return {
+    itemName,
+    quantity,
+    unitPrice,
+    photoKey,
+    isService: line.isService ?? false,
+    groupName: line.groupName ?? null,
+    note: line.note ?? '',
+    replacementValue: formatOptionalAmount(line.replacementValue, language),
+  };
+}
+
+export function formatOptionalAmount(
+  amount: Money | null | undefined,
+  language: Language,
+): string {
+  return amount ? formatAmount(amount, language) : '';
 }
 
 /** Rebuilds a line from its rejected update or its draft, for when the sale no longer has it. */
@@ -72,7 +105,8 @@ export function findUnsavedLine(
   const fields = failedWrite
     ? getWrittenLine(failedWrite)
     : {
-        ...EMPTY_LINE_VALUES,
+        itemName: '',
+        quantity: 1,
         unitPrice: ZERO_MONEY,
         ...(draft.baseRecord as object),
       };

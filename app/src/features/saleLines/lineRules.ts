@@ -35,3 +35,11 @@ export function getAdditionRejection(
   const isFull = sale.lineCount >= MAX_LINES_PER_SALE;
   return getEditRejection(sale) ?? (isFull ? { code: 'too_many_lines' } : null);
 }
+
+/** A service is not a piece. */
+export function countUnits(lines: SaleLine[]): number {
+  return lines.reduce(
+    (sum, line) => sum + (line.isService ? 0 : line.quantity),
+    0,
+  );
+}

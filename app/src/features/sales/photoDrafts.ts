@@ -13,6 +13,8 @@ export interface PhotoDraft {
   saleId: string;
   /** Orders the drafts of one sale by capture. */
   sequenceNumber: number;
+  /** The camera's group when the photo was taken. */
+  groupName?: string | null;
   /** After Undo, the price that came with a chosen name. Unlike a typed price, the next choice replaces it. */
   filledUnitPrice?: Money;
 }

@@ -2,6 +2,7 @@ import {
   applyOpenSalePrice,
   createKnownItem,
   findCompletions,
+  findItemDetails,
   listSaleItems,
   mergeKnownItems,
 } from './knownItems';
@@ -93,3 +94,46 @@ test('a suggestion takes the price that its name has on the open sale', () => {
     '2.00',
   );
 });
+
+test('merging takes isService from the newer sale, and keeps an older replacement value', () => {
+  const items = [
+    {
+      ...createItem('Transport'),
+      lastSaleNumber: 5,
+      isService: false,
+      replacementValue: '9.00',
+    },
+    {
+      ...createItem('Transport'),
+      lastSaleNumber: 6,
+      isService: true,
+      replacementValue: null,
+    },
+  ];
+
+  expect(mergeKnownItems(items, 'Işık Film')).toMatchObject([
+    { isService: true, replacementValue: '9.00' },
+  ]);
+});
+
+test.each([
+  [true, '1.00'],
+  [false, '2.00'],
+])(
+  'with isFromOpenSale %s, a known replacement value of 1.00 and a suggested one of 2.00 give %s',
+  (isFromOpenSale, expectedValue) => {
+    const sale = {
+      saleNumber: 5,
+      lines: [{ itemName: 'Kaftan', replacementValue: '1.00' }],
+    };
+    const suggestion = { itemName: 'Kaftan', replacementValue: '2.00' };
+
+    const details = findItemDetails(
+      'KAFTAN',
+      [suggestion],
+      listSaleItems(sale, { isFromOpenSale }),
+    );
+
+    expect(details.replacementValue).toBe(expectedValue);
+  },
+);

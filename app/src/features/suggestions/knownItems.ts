@@ -1,6 +1,7 @@
 import {
   foldName,
   isRental,
+  type ItemDetails,
   type ItemSuggestion,
   type Money,
   splitSearchTerms,
@@ -10,6 +11,8 @@ import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { getFoldedName, getSearchText } from '@kulis/app/src/utils/foldCache';
 
 const MAX_COMPLETION_COUNT = 5;
+/** The lastSaleNumber of the open sale and of an unsent one, whose lines are newer than the server's. */
+const NEWEST_SALE_NUMBER = Infinity;
 
 /** A unit price with the sale that it came from. */
 export interface KnownPrice extends Pick<
@@ -17,6 +20,7 @@ export interface KnownPrice extends Pick<
   'firmName' | 'saleNumber' | 'deliveryDate'
 > {
   unitPrice: Money;
+  returnDueDate?: LocalSale['returnDueDate'];
   isFromOpenSale?: boolean;
 }
 
@@ -44,22 +48,34 @@ export function listSaleItems(
   sale: LocalSale,
   { isFromOpenSale = false } = {},
 ): KnownItem[] {
-  const { firmName, saleNumber, deliveryDate } = sale;
+  const { firmName, saleNumber, deliveryDate, returnDueDate } = sale;
+  const lastSaleNumber =
+    isFromOpenSale || !saleNumber ? NEWEST_SALE_NUMBER : saleNumber;
   return (isRental(sale) ? sale.lines : [])
-    .map(({ itemName, photoKey, unitPrice }) =>
+    .map(({ itemName, photoKey, unitPrice, isService, replacementValue }) =>
       createKnownItem({
         itemName,
         examplePhotoKey: photoKey,
+        isService,
+        replacementValue,
+        lastSaleNumber,
         lastPrice:
           unitPrice === ZERO_MONEY
             ? null
-            : { unitPrice, firmName, saleNumber, deliveryDate, isFromOpenSale },
+            : {
+                unitPrice,
+                firmName,
+                saleNumber,
+                deliveryDate,
+                returnDueDate,
+                isFromOpenSale,
+              },
       }),
     )
     .reverse();
 }
 
-/** Keeps one item per name, at the position of its first occurrence and with its most relevant price. */
+/** Keeps one item per name, at the position of its first occurrence, with its most relevant price and its newest details. */
 export function mergeKnownItems(
   items: KnownItem[],
   firmName: string,
@@ -71,13 +87,30 @@ export function mergeKnownItems(
       itemsByName.set(item.foldedName, item);
       continue;
     }
+    const isNewer =
+      (item.lastSaleNumber ?? 0) > (firstItem.lastSaleNumber ?? 0);
+    const newerItem = isNewer ? item : firstItem;
+    const olderItem = isNewer ? firstItem : item;
     itemsByName.set(item.foldedName, {
       ...firstItem,
+      ...mergeDetails(newerItem, olderItem),
+      lastSaleNumber: newerItem.lastSaleNumber,
       examplePhotoKey: firstItem.examplePhotoKey ?? item.examplePhotoKey,
       lastPrice: choosePrice(firstItem.lastPrice, item.lastPrice, firmName),
     });
   }
   return [...itemsByName.values()];
+}
+
+function mergeDetails(
+  newerItem?: ItemDetails,
+  olderItem?: ItemDetails,
+): ItemDetails {
+  return {
+    isService: newerItem?.isService ?? olderItem?.isService,
+    replacementValue:
+      newerItem?.replacementValue ?? olderItem?.replacementValue,
+  };
 }
 
 /** Prefers the open sale, then the firm with firmName, then the newer sale, then `first`. */
@@ -123,9 +156,27 @@ export function applyOpenSalePrice(
   suggestion: ItemOption,
   knownItems: KnownItem[],
 ): ItemOption {
-  const foldedName = foldName(suggestion.itemName);
-  const lastPrice = knownItems.find(
-    item => item.foldedName === foldedName,
-  )?.lastPrice;
+  const lastPrice = findKnownItem(knownItems, suggestion.itemName)?.lastPrice;
   return lastPrice?.isFromOpenSale ? { ...suggestion, lastPrice } : suggestion;
+}
+
+export function findKnownItem(
+  knownItems: KnownItem[],
+  itemName: string,
+): KnownItem | undefined {
+  const foldedName = foldName(itemName);
+  return knownItems.find(item => item.foldedName === foldedName);
+}
+
+/** A suggestion is newer than the cached known items, except those from lines that the server may still lack. */
+export function findItemDetails(
+  itemName: string,
+  suggestions: ItemOption[],
+  knownItems: KnownItem[],
+): ItemDetails {
+  const suggestion = findKnownItem(suggestions.map(createKnownItem), itemName);
+  const knownItem = findKnownItem(knownItems, itemName);
+  return knownItem?.lastSaleNumber === NEWEST_SALE_NUMBER
+    ? mergeDetails(knownItem, suggestion)
+    : mergeDetails(suggestion, knownItem);
 }

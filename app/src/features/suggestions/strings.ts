@@ -2,6 +2,8 @@ const en = {
   loading: 'Looking for names…',
   noSuggestion: 'No suggestion – type a name',
   lastPrice: 'Last price: {{firmName}}, {{date}}',
+  lastRentalPrice_one: 'Last price, {{count}} day: {{firmName}}, {{date}}',
+  lastRentalPrice_other: 'Last price, {{count}} days: {{firmName}}, {{date}}',
   openSalePrice: 'Price on this sale',
 };
 
@@ -9,6 +11,8 @@ const tr: typeof en = {
   loading: 'Ad aranıyor…',
   noSuggestion: 'Öneri yok – bir ad yazın',
   lastPrice: 'Son fiyat: {{firmName}}, {{date}}',
+  lastRentalPrice_one: 'Son fiyat, {{count}} gün: {{firmName}}, {{date}}',
+  lastRentalPrice_other: 'Son fiyat, {{count}} gün: {{firmName}}, {{date}}',
   openSalePrice: 'Bu satıştaki fiyat',
 };
 

@@ -21,7 +21,7 @@ import { selectExamples } from './exampleRepository';
 import { removeDuplicateNames } from './knownItems';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
 import { listRentalMatches } from './photoSearch';
-import { findLastPrice } from './priceRepository';
+import { findItemDetails, findLastPrice } from './priceRepository';
 import { selectPhotographedLines } from './rentalRepository';
 import { getMatchScore, rankReturnLines } from './returnRanking';
 import { findSearchCandidates } from './searchRanking';
@@ -71,6 +71,7 @@ export class PhotoSuggestionService implements SuggestionService {
           itemName: item.itemName,
           examplePhotoKey: item.photoKey,
           lastPrice: await findLastPrice(pool, item.itemName, firmId),
+          ...(await findItemDetails(pool, item.itemName)),
         })),
       );
     });

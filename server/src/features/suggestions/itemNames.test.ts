@@ -133,7 +133,13 @@ test('classifier labels use the language of the request', async () => {
     .send({ photoKey, language: 'tr' });
 
   expect(response.body.suggestions).toEqual([
-    { itemName: 'Pelerin', examplePhotoKey: null, lastPrice: null },
+    {
+      itemName: 'Pelerin',
+      examplePhotoKey: null,
+      lastPrice: null,
+      isService: false,
+      replacementValue: null,
+    },
   ]);
 });
 

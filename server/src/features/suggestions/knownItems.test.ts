@@ -33,7 +33,11 @@ test('a name is listed once, with its last spelling, photo and price', async () 
         firmName: 'Işık Film',
         saleNumber: 2,
         deliveryDate: '2027-02-01',
+        returnDueDate: null,
       },
+      isService: false,
+      replacementValue: null,
+      lastSaleNumber: 2,
     },
   ]);
 });

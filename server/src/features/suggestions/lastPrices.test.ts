@@ -27,7 +27,10 @@ async function fetchCapePrice(firmId) {
 
 test('a suggestion carries the last price and the sale that it came from', async () => {
   await rentCape('100.00');
-  const sale = await rentCape('120.50', { newFirmName: 'Perde Yapım' });
+  const sale = await rentCape('120.50', {
+    newFirmName: 'Perde Yapım',
+    returnDueDate: '2027-02-04',
+  });
 
   expect(await fetchCapePrice()).toEqual({
     unitPrice: '120.50',
@@ -35,6 +38,7 @@ test('a suggestion carries the last price and the sale that it came from', async
     firmName: 'Perde Yapım',
     saleNumber: 2,
     deliveryDate: '2027-02-01',
+    returnDueDate: '2027-02-04',
   });
 });
 

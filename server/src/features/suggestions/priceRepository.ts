@@ -1,6 +1,11 @@
 import type { Pool } from 'pg';
 
-import { foldName, type ItemSuggestion, type LastPrice } from '@kulis/domain';
+import {
+  foldName,
+  type ItemDetails,
+  type ItemSuggestion,
+  type LastPrice,
+} from '@kulis/domain';
 
 import { IS_RENTAL } from './rentalRepository';
 
@@ -13,7 +18,7 @@ const HAS_REUSABLE_PRICE = "unit_price > 0 AND status <> 'Cancelled'";
 
 const LAST_PRICE_OBJECT = `json_build_object(
   'unitPrice', unit_price::text, 'firmId', firm_id, 'firmName', (SELECT name FROM firms WHERE firms.id = firm_id),
-  'saleNumber', sale_number, 'deliveryDate', delivery_date
+  'saleNumber', sale_number, 'deliveryDate', delivery_date, 'returnDueDate', return_due_date
 )`;
 
 /** Prefers the last price of firmId, and falls back to the last price of any firm. */
@@ -37,6 +42,21 @@ export async function findLastPrice(
   return rows[0]?.lastPrice ?? null;
 }
 
+export async function findItemDetails(
+  pool: Pool,
+  itemName: string,
+): Promise<ItemDetails> {
+  const rentalLines = `sale_lines JOIN sales ON sales.id = sale_id WHERE folded_item_name = $1 AND ${IS_RENTAL}`;
+  const lastLine = 'ORDER BY sale_number DESC, position DESC LIMIT 1';
+  // EXISTS uses a partial index, so the lines of a name that was never a service are not read.
+  const { rows } = await pool.query<ItemDetails>(
+    `SELECT EXISTS (SELECT FROM ${rentalLines} AND is_service) AND (SELECT is_service FROM ${rentalLines} ${lastLine}) AS "isService",
+       (SELECT replacement_value FROM ${rentalLines} AND replacement_value IS NOT NULL ${lastLine}) AS "replacementValue"`,
+    [foldName(itemName)],
+  );
+  return rows[0];
+}
+
 /** Returns the most recently used names. With firmId, names and prices come from that firm's sales only. */
 export async function selectRentedItems(
   pool: Pool,
@@ -57,13 +77,16 @@ export async function selectRentedItems(
        SELECT max(ARRAY[sale_number, position]) AS last_use,
          (array_agg(item_name ORDER BY sale_number DESC, position DESC))[1] AS item_name,
          (array_agg(photo_key ORDER BY sale_number DESC, position DESC) FILTER (WHERE photo_key IS NOT NULL))[1] AS photo_key,
+         (array_agg(is_service ORDER BY sale_number DESC, position DESC))[1] AS is_service,
+         (array_agg(replacement_value ORDER BY sale_number DESC, position DESC) FILTER (WHERE replacement_value IS NOT NULL))[1] AS replacement_value,
          (array_agg(id ORDER BY sale_number DESC, position DESC) FILTER (WHERE ${HAS_REUSABLE_PRICE}))[1] AS priced_line_id
        FROM recent_lines
        GROUP BY folded_item_name COLLATE "C"
        ORDER BY last_use DESC
        LIMIT $3
      )
-     SELECT item_name AS "itemName", photo_key AS "examplePhotoKey", (
+     SELECT item_name AS "itemName", photo_key AS "examplePhotoKey", is_service AS "isService",
+       replacement_value AS "replacementValue", last_use[1] AS "lastSaleNumber", (
          SELECT ${LAST_PRICE_OBJECT} FROM sale_lines JOIN sales ON sales.id = sale_id
          WHERE sale_lines.id = priced_line_id
        ) AS "lastPrice"

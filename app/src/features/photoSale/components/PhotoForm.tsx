@@ -11,6 +11,7 @@ import { SuggestionFallback } from '@kulis/app/src/features/suggestions/componen
 import { useItemSuggestions } from '@kulis/app/src/features/suggestions/hooks/useItemSuggestions';
 import {
   applyOpenSalePrice,
+  findItemDetails,
   type KnownItem,
 } from '@kulis/app/src/features/suggestions/knownItems';
 import { MIN_ROW_HEIGHT, SPACING, useColors } from '@kulis/app/src/theme';
@@ -38,7 +39,7 @@ export function PhotoForm({
   onSubmit,
   onDiscard,
 }: PhotoFormProps): ReactElement {
-  const { photoKey } = photoDraft;
+  const { photoKey, groupName } = photoDraft;
   const { t } = useTranslation(['photoSale', 'saleLines']);
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
@@ -53,6 +54,8 @@ export function PhotoForm({
       onSubmit(
         {
           ...input,
+          ...findItemDetails(input.itemName, suggestions, knownItems),
+          groupName,
           suggestedNames: suggestions.map(suggestion => suggestion.itemName),
         },
         filledUnitPrice,
@@ -67,7 +70,9 @@ export function PhotoForm({
         <ItemNameField
           control={form.control}
           name="itemName"
-          label={t('saleLines:fields.itemName')}
+          label={[t('saleLines:fields.itemName'), groupName]
+            .filter(Boolean)
+            .join(' · ')}
           placeholder={t('namePlaceholder')}
           autoFocus={wasKeyboardVisible}
           knownItems={knownItems}

@@ -1,5 +1,5 @@
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,6 +17,7 @@ interface PhotoReviewProps {
   selectedIndex: number;
   /** The keyboard leaves no room for the controls. */
   isKeyboardVisible: boolean;
+  subheader: ReactNode;
   onSelect(photoDraft: PhotoDraft): void;
   onOpenCamera(): void;
   onClose(): void;
@@ -27,6 +28,7 @@ export function PhotoReview({
   photoDrafts,
   selectedIndex,
   isKeyboardVisible,
+  subheader,
   onSelect,
   onOpenCamera,
   onClose,
@@ -63,6 +65,7 @@ export function PhotoReview({
         })}
         onClose={onClose}
       />
+      {subheader}
       <View style={styles.controls}>
         <ViewfinderButton
           icon="chevron-left"

@@ -11,6 +11,7 @@ import { CameraView } from '@kulis/app/src/camera/CameraView';
 import type { PhotoOrigin } from '@kulis/app/src/camera/photoOrigin';
 import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
 import { TapGuard, useHasJustChanged } from '@kulis/app/src/components';
+import { GroupPicker } from '@kulis/app/src/features/saleLines/components/GroupPicker';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useKnownItems } from '@kulis/app/src/features/suggestions/hooks/useKnownItems';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
@@ -18,9 +19,11 @@ import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
+import { useCurrentGroup } from '../hooks/useCurrentGroup';
 import { useLineAddition } from '../hooks/useLineAddition';
 import { usePhotoDraftDiscard } from '../hooks/usePhotoDraftDiscard';
 import { usePhotoDraftSelection } from '../hooks/usePhotoDraftSelection';
+import { GroupButton } from './GroupButton';
 import { NamingHint } from './NamingHint';
 import { NamingPanel } from './NamingPanel';
 import { PhotoDraftThumbnail } from './PhotoDraftThumbnail';
@@ -34,9 +37,18 @@ const LARGE_FONT_SCALE = 1.3;
 interface PhotoSaleProps {
   sale: LocalSale;
   writes: PendingWrite[];
+  /** Awaited before each photo is stored. */
+  onBeforePhoto?(): Promise<void>;
+  /** Opens Edit lines by default. */
+  onDone?(): void;
 }
 
-export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
+export function PhotoSale({
+  sale,
+  writes,
+  onBeforePhoto,
+  onDone,
+}: PhotoSaleProps): ReactElement {
   const { t } = useTranslation(['photoSale', 'saleDetail', 'common']);
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
@@ -51,6 +63,8 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
     writes,
     selectDraft,
   );
+  const { currentGroupName, selectGroup } = useCurrentGroup(sale, photoDrafts);
+  const [isGroupPickerOpen, setIsGroupPickerOpen] = useState(false);
   const isJustAdded = useHasJustChanged(addedItem?.id);
   const discardDraft = usePhotoDraftDiscard();
   const [prefersReview, setPrefersReview] = useState(photoDrafts.length > 0);
@@ -58,19 +72,28 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
   const nextDraft = photoDrafts.at(selectedIndex + 1) ?? photoDrafts.at(0);
   const isCameraCovered =
     photoDraft !== undefined && (prefersReview || isKeyboardVisible);
+  // A new group applies to the photo under review, or to a single photo that is named at once. Other photos keep theirs.
+  const regroupedDraft =
+    prefersReview || photoDrafts.length === 1 ? photoDraft : undefined;
+  const shownGroupName =
+    prefersReview && photoDraft
+      ? (photoDraft.groupName ?? null)
+      : currentGroupName;
   const hasRoomForStatus = !isKeyboardVisible || fontScale < LARGE_FONT_SCALE;
   const runningTotal = `${t('saleDetail:lineCount', { count: sale.lineCount })} · ${formatMoney(sale.quoteTotal)}`;
 
   const openLines = (): void =>
     openSaleScreenFromModal(navigation, 'SaleLines', sale.id);
-  const closeScreen = addedItem ? openLines : navigation.goBack;
+  const finishScreen = onDone ?? openLines;
+  const closeScreen = addedItem ? finishScreen : navigation.goBack;
 
-  function importPhoto(
+  async function importPhoto(
     temporaryUri: string,
     origin: PhotoOrigin,
   ): Promise<void> {
     setPrefersReview(origin.source === 'gallery');
-    return createDraft(temporaryUri, origin);
+    await onBeforePhoto?.();
+    await createDraft(temporaryUri, origin, currentGroupName);
   }
 
   function toggleReview(): void {
@@ -78,6 +101,12 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
     setPrefersReview(isKeyboardVisible || !prefersReview);
   }
 
+  const groupButton = (
+    <GroupButton
+      groupName={shownGroupName}
+      onPress={() => setIsGroupPickerOpen(true)}
+    />
+  );
   const statusRow = (
     <StatusRow sale={sale} addedItem={addedItem} onUndo={undoAddition} />
   );
@@ -124,10 +153,11 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
           allowsMultiple
           title={sale.lineCount > 0 ? runningTotal : t('title')}
           isPaused={isCameraCovered && prefersReview}
+          subheader={groupButton}
           accessory={
             <ViewfinderTextButton
               label={t('common:done')}
-              onPress={openLines}
+              onPress={finishScreen}
             />
           }
           // As the footer, an empty panel gives way to the explanation of a denied permission.
@@ -144,6 +174,7 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
                 photoDrafts={photoDrafts}
                 selectedIndex={selectedIndex}
                 isKeyboardVisible={isKeyboardVisible}
+                subheader={groupButton}
                 onSelect={selectDraft}
                 onOpenCamera={() => setPrefersReview(false)}
                 onClose={closeScreen}
@@ -155,6 +186,14 @@ export function PhotoSale({ sale, writes }: PhotoSaleProps): ReactElement {
         />
       </View>
       {photoDraft && panel}
+      {isGroupPickerOpen && (
+        <GroupPicker
+          lines={[...sale.lines, ...photoDrafts]}
+          selectedName={shownGroupName}
+          onSelect={groupName => selectGroup(groupName, regroupedDraft)}
+          onClose={() => setIsGroupPickerOpen(false)}
+        />
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -84,8 +84,11 @@ function AddedLineStatus({
   const price = isUnpriced(line)
     ? t('saleLines:unpriced')
     : formatMoney(line.unitPrice);
+  const suffix = line.isService ? ` · ${t('saleLines:fields.service')}` : '';
   const amounts =
-    syncState === 'failed' ? t('common:failed') : `${line.quantity} × ${price}`;
+    syncState === 'failed'
+      ? t('common:failed')
+      : `${line.quantity} × ${price}${suffix}`;
   useAnnouncement(`${line.itemName}, ${amounts}`);
   const textProps = {
     numberOfLines: 1,

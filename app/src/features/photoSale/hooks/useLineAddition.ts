@@ -82,7 +82,11 @@ export function useLineAddition(
     const { line } = addedItem;
     // The line form may have replaced the photo.
     const photoKey = line.photoKey ?? addition.photoDraft.photoKey;
-    const photoDraft = { ...addition.photoDraft, photoKey };
+    const photoDraft = {
+      ...addition.photoDraft,
+      photoKey,
+      groupName: line.groupName,
+    };
     setAddition(null);
     try {
       await enqueueLineDeletion(writeQueue, line, {

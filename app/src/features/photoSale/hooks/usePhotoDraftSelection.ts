@@ -15,7 +15,11 @@ interface PhotoDraftSelection {
   selectedIndex: number;
   selectDraft(photoDraft: PhotoDraft): void;
   /** Persists a draft together with its upload. A photo from the camera is also selected. */
-  createDraft(temporaryUri: string, origin: PhotoOrigin): Promise<void>;
+  createDraft(
+    temporaryUri: string,
+    origin: PhotoOrigin,
+    groupName: string | null,
+  ): Promise<void>;
 }
 
 export function usePhotoDraftSelection(sale: LocalSale): PhotoDraftSelection {
@@ -28,9 +32,10 @@ export function usePhotoDraftSelection(sale: LocalSale): PhotoDraftSelection {
   async function createDraft(
     temporaryUri: string,
     { source, addedAtMs }: PhotoOrigin,
+    groupName: string | null,
   ): Promise<void> {
     latestAddedAtMs.current = Math.max(latestAddedAtMs.current, addedAtMs);
-    const fields = { saleId: sale.id, sequenceNumber: addedAtMs };
+    const fields = { saleId: sale.id, sequenceNumber: addedAtMs, groupName };
     const photoKey = await localMedia.importPhoto(temporaryUri, {
       source,
       subject: sale.projectName,

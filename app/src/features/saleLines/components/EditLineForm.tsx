@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SaleLine } from '@kulis/domain';
+import { createSaleLine, type SaleLine } from '@kulis/domain';
 import { ListRow, ListSection, Notice } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { LineFormWrite } from '@kulis/app/src/features/sales/pendingLines';
@@ -42,7 +42,8 @@ export function EditLineForm({
   const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey: getLineFormDraftKey(sale.id, line.id),
     failedWrite,
-    baseRecord: line,
+    // Adds the fields that a line cached by release 1.0.0 lacks, so that they are not sent as changes.
+    baseRecord: createSaleLine(sale.id, line, line.position),
     schema: createLineFormSchema(language),
     initialValues: getLineValues(
       { ...line, ...failedWrite?.operation.body },

@@ -22,7 +22,9 @@ import type {
 import { MoneyField, PhotoField, QuantityField } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
+import { useRememberedDetails } from '../hooks/useRememberedDetails';
 import type { LineFormValues } from '../lineForm';
+import { LineDetailFields } from './LineDetailFields';
 
 interface LineFormFieldsProps {
   sale: LocalSale;
@@ -46,6 +48,7 @@ export function LineFormFields({
   );
   const [filledPrice, setFilledPrice] = useState<KnownPrice | null>(null);
   const [chosenName, setChosenName] = useState<string>();
+  useRememberedDetails(form, knownItems, chosenName);
   const haveFieldsJustMoved = useHasJustChanged(chosenName);
   const [filledPhotoKey, setFilledPhotoKey] = useState<string | null>(null);
   const priceText = useWatch({ control, name: 'unitPrice' });
@@ -107,6 +110,7 @@ export function LineFormFields({
           autoFocus={firstEmptyField === 'unitPrice'}
         />
       </ListSection>
+      <LineDetailFields control={control} lines={sale.lines} />
       <ListSection>
         <PhotoField
           isOptional

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { countRentalDays } from '@kulis/domain';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 
 import type { KnownPrice } from '../knownItems';
@@ -8,8 +9,17 @@ import type { KnownPrice } from '../knownItems';
 export function usePriceSource(): (price: KnownPrice) => string {
   const { t } = useTranslation('suggestions');
   const { formatDate } = useFormatters();
-  return ({ isFromOpenSale, firmName, deliveryDate }) =>
-    isFromOpenSale
-      ? t('openSalePrice')
-      : t('lastPrice', { firmName, date: formatDate(deliveryDate) });
+  return price => {
+    if (price.isFromOpenSale) {
+      return t('openSalePrice');
+    }
+    const source = {
+      firmName: price.firmName,
+      date: formatDate(price.deliveryDate),
+    };
+    const dayCount = countRentalDays(price);
+    return dayCount
+      ? t('lastRentalPrice', { ...source, count: dayCount })
+      : t('lastPrice', source);
+  };
 }
