@@ -33,6 +33,8 @@ export interface WriteTarget {
   entityId: string;
   /** The records that must exist on the server first. */
   referencedIds: string[];
+  /** The other records of its partition that the write changes. The failed creation of one blocks it. */
+  partIds?: string[];
   /** The writes of one partition are sent in order. */
   partitionKey: string;
   /** The kind of record that partitionKey identifies. A feature selects its writes by it. */

@@ -19,6 +19,7 @@ export function findDependentWrites(
       blockedEntityIds.add(write.entityId);
     } else if (
       blockedEntityIds.has(write.entityId) ||
+      write.partIds?.some(id => uncreatedIds.has(id)) ||
       write.referencedIds.some(id => uncreatedIds.has(id))
     ) {
       dependentWrites.push(write);
