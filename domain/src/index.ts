@@ -16,6 +16,8 @@ export * from './common/typedAmount';
 export * from './companyProfile/companyProfile';
 export * from './companyProfile/iban';
 export * from './directory/directory';
+export * from './directory/firmMerge';
+export * from './directory/firmNames';
 export * from './documents/documents';
 export * from './expenses/expenses';
 export * from './invoices/invoices';

@@ -21,6 +21,7 @@ const en: Record<ErrorStringKey, string> = {
   sale_not_found: 'This sale has been deleted.',
   duplicate_id: 'This has already been saved.',
   duplicate_name: 'This name is already in use.',
+  firm_already_merged: 'This firm has already been merged into another one.',
   duplicate_invoice_number: 'Another invoice of the same year has this number.',
   invalid_status:
     'The sale’s status has changed, so this is no longer possible.',
@@ -86,6 +87,7 @@ const tr: typeof en = {
   sale_not_found: 'Bu satış silinmiş.',
   duplicate_id: 'Bu zaten kaydedilmiş.',
   duplicate_name: 'Bu ad zaten kullanılıyor.',
+  firm_already_merged: 'Bu firma daha önce başka bir firmayla birleştirilmiş.',
   duplicate_invoice_number:
     'Aynı yıl içinde bu numarayla başka bir fatura var.',
   invalid_status: 'Satışın durumu değiştiği için bu işlem artık yapılamıyor.',

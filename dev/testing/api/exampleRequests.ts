@@ -46,7 +46,10 @@ async function createRecords(
   const sale = await createTestSale(server, { status });
   const purchase = await createTestPurchase(server, { saleId: sale.id });
   const expense = await createTestExpense(server);
-  await createTestSale(server, { status, newFirmName: 'Yıldız Film' });
+  const otherSale = await createTestSale(server, {
+    status,
+    newFirmName: 'Yıldız Film',
+  });
   await createTestPurchase(server, {
     saleId: sale.id,
     photoKey: purchase.photoKey,
@@ -57,6 +60,7 @@ async function createRecords(
     saleId: sale.id,
     saleLineId: sale.lines[0].id,
     firmId: sale.firmId,
+    targetFirmId: otherSale.firmId,
     warehouseId: sale.warehouseId,
     purchaseId: purchase.id,
     expenseId: expense.id,

@@ -67,6 +67,7 @@ const firm = {
   ...taxDetails,
   name: 'Gölge Yapım',
   email: 'office@example.com',
+  billingAddress: 'Moda Cd. 5',
 };
 const companyProfile = {
   ...taxDetails,
@@ -208,6 +209,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'GET /firms': { query: { ...page, search: 'film' } },
   'POST /firms': { body: { ...firm, id: '{newId}' } },
   'PATCH /firms/{firmId}': { body: { ...firm, isArchived: false } },
+  'POST /firms/{firmId}/merge': { body: { targetFirmId: '{targetFirmId}' } },
   'DELETE /firms/{firmId}': {},
   'GET /company-profile': {},
   'PATCH /company-profile': { body: companyProfile },

@@ -1,3 +1,5 @@
+import type { Test } from 'supertest';
+
 import type { Firm, FirmInput } from '@kulis/domain';
 
 import type { TestClients } from '../accounts/testUsers';
@@ -11,4 +13,14 @@ export async function createTestFirm(
     .send(input)
     .expect(201);
   return response.body;
+}
+
+export function postFirmMerge(
+  server: TestClients,
+  firmId: string,
+  targetFirmId: string,
+): Test {
+  return server.managerClient
+    .post(`/firms/${firmId}/merge`)
+    .send({ targetFirmId });
 }

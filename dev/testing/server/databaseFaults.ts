@@ -91,3 +91,24 @@ async function isBlockingAnotherBackend(client: PoolClient): Promise<boolean> {
   );
   return rowCount !== 0;
 }
+
+/** Holds firstRequest at its write to the table until secondRequest waits for a lock too. */
+export async function overlapRequests(
+  pool: Pool,
+  table: string,
+  firstRequest: Test,
+  secondRequest: Test,
+): Promise<Response[]> {
+  await interruptRequest(pool, table, firstRequest, () => {
+    secondRequest.catch(() => undefined);
+    return waitUntil(async () => (await countBlockedBackends(pool)) === 2);
+  });
+  return Promise.all([firstRequest, secondRequest]);
+}
+
+async function countBlockedBackends(pool: Pool): Promise<number | null> {
+  const { rowCount } = await pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}

@@ -15,6 +15,7 @@ export const ERROR_STATUSES = {
   sale_not_found: 404,
   duplicate_id: 409,
   duplicate_name: 409,
+  firm_already_merged: 409,
   duplicate_invoice_number: 409,
   invalid_status: 409,
   lines_locked: 409,

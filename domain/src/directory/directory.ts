@@ -4,6 +4,7 @@ import {
   idSchema,
   nameSchema,
   optionalNameSchema,
+  optionalNoteSchema,
   shortTextSchema,
 } from '../common/fields';
 import { pageQuerySchema } from '../common/pagination';
@@ -36,6 +37,7 @@ export const firmSchema = z.object({
   taxNo: z.string().nullable(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  billingAddress: z.string().nullable(),
   isArchived: z.boolean(),
 });
 export type Firm = z.output<typeof firmSchema>;
@@ -49,6 +51,7 @@ export const firmFieldsSchema = z.object({
     email => !email || z.regexes.unicodeEmail.test(email),
     'invalid_email',
   ),
+  billingAddress: optionalNoteSchema,
 });
 
 export const firmInputSchema = firmFieldsSchema.extend({
@@ -70,12 +73,19 @@ export type FirmListQuery = z.output<typeof firmListQuerySchema>;
 const namedReferenceSchema = z.object({ id: z.uuid(), name: z.string() });
 export type NamedReference = z.output<typeof namedReferenceSchema>;
 
+const mergedFirmSchema = namedReferenceSchema.extend({
+  targetFirmId: z.uuid(),
+});
+export type MergedFirm = z.output<typeof mergedFirmSchema>;
+
 /** What every user's pickers need. The archived records are listed apart, so that a field can mark them. */
 export const referenceDataSchema = z.object({
   firms: z.array(namedReferenceSchema),
   warehouses: z.array(namedReferenceSchema),
   archivedFirms: z.array(namedReferenceSchema),
   archivedWarehouses: z.array(namedReferenceSchema),
+  /** The ids and names that now stand for another firm. A copy that an earlier release cached lacks it. */
+  mergedFirms: z.array(mergedFirmSchema).optional(),
   businessTimeZone: z.string(),
   /** The company profile's VAT percentage. While it is set, amount labels say that they exclude VAT. */
   vatRate: z.string().nullable(),

@@ -105,6 +105,7 @@ const ACCESS_LEVELS = [
       'GET /firms',
       'POST /firms',
       'PATCH /firms/{firmId}',
+      'POST /firms/{firmId}/merge',
       'DELETE /firms/{firmId}',
       'GET /company-profile',
       'PATCH /company-profile',

@@ -1,4 +1,5 @@
 import {
+  BLANK_FIRM_DETAILS,
   buildRecordChanges,
   hasFields,
   type NamedReference,
@@ -12,8 +13,6 @@ import type {
 } from '@kulis/app/src/sync/pendingWrite';
 import { getWrittenValues } from '@kulis/app/src/sync/useFailedWrite';
 import type { WriteChanges } from '@kulis/app/src/sync/writeQueueSlice';
-
-import { BLANK_FIRM_DETAILS } from './pendingDirectory';
 
 // A name that was free when a firm or warehouse was added offline can exist by the time that it is sent.
 

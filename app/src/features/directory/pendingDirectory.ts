@@ -1,4 +1,4 @@
-import type { Firm, Warehouse } from '@kulis/domain';
+import { BLANK_FIRM_DETAILS, type Firm, type Warehouse } from '@kulis/domain';
 import {
   applyRecordWrites,
   type LocalRecord,
@@ -6,13 +6,6 @@ import {
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
 import { sortByName } from './pendingReferenceData';
-
-export const BLANK_FIRM_DETAILS = {
-  taxOffice: null,
-  taxNo: null,
-  phone: null,
-  email: null,
-};
 
 export function applyWarehouseWrites(
   warehouses: Warehouse[],

@@ -17,6 +17,8 @@ export async function selectReferenceData(
         FROM firms WHERE is_archived) AS "archivedFirms",
        (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name) ORDER BY name), '[]')
         FROM warehouses WHERE is_archived) AS "archivedWarehouses",
+       (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name, 'targetFirmId', target_firm_id)), '[]')
+        FROM merged_firms) AS "mergedFirms",
        (SELECT vat_rate FROM company_profile) AS "vatRate"`,
   );
   return rows[0];

@@ -5,6 +5,7 @@ import {
   firmChangesSchema,
   firmInputSchema,
   firmListQuerySchema,
+  firmMergeInputSchema,
   idSchema,
   type NamedReference,
   pageQuerySchema,
@@ -21,6 +22,7 @@ import {
   sortKeyTextSchema,
 } from '../../http/pagination';
 import { runWrite } from '../../http/write';
+import { mergeFirm } from './firmMerge';
 import {
   createFirm,
   deleteOrArchiveFirm,
@@ -125,6 +127,20 @@ function registerFirmRoutes(router: Router, context: ServerContext): void {
       ),
     );
   });
+
+  router.post(
+    '/firms/:firmId/merge',
+    requireManager,
+    async (request, response) => {
+      const firmId = getIdParameter(request, 'firmId');
+      const { targetFirmId } = parseInput(firmMergeInputSchema, request.body);
+      response.json(
+        await runWrite(context, request, write =>
+          mergeFirm(write, firmId, targetFirmId),
+        ),
+      );
+    },
+  );
 
   router.delete('/firms/:firmId', requireManager, async (request, response) => {
     const firmId = getIdParameter(request, 'firmId');

@@ -2,27 +2,10 @@ import {
   createTestSale,
   fetchSale,
 } from '@kulis/dev/testing/sales/saleFactories';
-import { interruptRequest } from '@kulis/dev/testing/server/databaseFaults';
+import { overlapRequests } from '@kulis/dev/testing/server/databaseFaults';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
-import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 const server = setUpTestServer();
-
-async function countBlockedBackends() {
-  const { rowCount } = await server.context.pool.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rowCount;
-}
-
-/** Holds firstRequest at its write to the table until secondRequest waits for a lock too. */
-async function overlapRequests(table, firstRequest, secondRequest) {
-  await interruptRequest(server.context.pool, table, firstRequest, () => {
-    secondRequest.catch(() => undefined);
-    return waitUntil(async () => (await countBlockedBackends()) === 2);
-  });
-  return Promise.all([firstRequest, secondRequest]);
-}
 
 function createFollowUp({
   id,
@@ -46,6 +29,7 @@ test('a write that waited for the lock of a sale reads the firm created meanwhil
     server.staffClient.patch(`/sales/${sale.id}`).send(changes);
 
   const [, response] = await overlapRequests(
+    server.context.pool,
     'sale_events',
     patchSale({ newFirmName: 'Ay Yapım' }),
     patchSale({}),
@@ -61,6 +45,7 @@ test('pricing a follow-up while its parent is deleted does not deadlock', async 
   });
 
   const responses = await overlapRequests(
+    server.context.pool,
     'sale_lines',
     server.staffClient
       .patch(`/sales/${followUp.id}/lines/${followUp.lines[0].id}`)
@@ -75,6 +60,7 @@ test('a deletion that waited for a new follow-up updates that follow-up too', as
   const parent = await createTestSale(server);
 
   const [creation] = await overlapRequests(
+    server.context.pool,
     'sale_events',
     createFollowUp(parent),
     server.staffClient.delete(`/sales/${parent.id}`),
