@@ -1,12 +1,7 @@
 import { program } from 'commander';
-import type { Pool } from 'pg';
-import { pino } from 'pino';
 
 import type { User } from '@kulis/domain';
 
-import { readDatabaseUrl } from '../config';
-import { migrateDatabase } from '../db/migrate';
-import { createPool } from '../db/pool';
 import {
   createUser,
   disableUser,
@@ -16,21 +11,8 @@ import {
 } from '../features/accounts/administrationService';
 import { selectUsers } from '../features/accounts/userRepository';
 import { registerBackupCommands } from './backupCommands';
-
-/** Migrates first, so that the first account can be created before the server has ever started. */
-async function runWithDatabase<Result>(
-  run: (pool: Pool) => Promise<Result>,
-): Promise<Result> {
-  const databaseUrl = readDatabaseUrl(process.env);
-  const logger = pino({ level: 'warn' }, process.stderr);
-  await migrateDatabase(databaseUrl, logger);
-  const pool = createPool(databaseUrl, logger);
-  try {
-    return await run(pool);
-  } finally {
-    await pool.end();
-  }
-}
+import { registerImportCommands } from './importCommands';
+import { runWithDatabase } from './runWithDatabase';
 
 /** Scripts read the password from the last line of stdout. */
 function printTemporaryPassword(username: string, password: string): void {
@@ -54,7 +36,7 @@ function describeUser(user: User): string {
 program
   .name('npm run admin --')
   .description(
-    'Administers the accounts and backups of the Kulis database at DATABASE_URL.',
+    'Administers the accounts, backups and imports of the Kulis database at DATABASE_URL.',
   );
 
 program
@@ -129,6 +111,7 @@ program
   });
 
 registerBackupCommands(program);
+registerImportCommands(program);
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);

@@ -1,0 +1,54 @@
+import path from 'node:path';
+
+import { setUpTemporaryDirectory } from '@kulis/dev/testing/imports/temporaryDirectory';
+import { writeWorkbook } from '@kulis/dev/testing/imports/workbookFiles';
+import { runAdminCommand } from '@kulis/dev/testing/server/adminCommand';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+
+const server = setUpTestServer();
+const directory = setUpTemporaryDirectory();
+
+/** Runs the command as npm does for a user who is in the file's directory. */
+async function runFirmImport(rows, ...options) {
+  const filePath = await writeWorkbook(directory, {
+    Cariler: [['Firma', 'E-posta'], ...rows],
+  });
+  return runAdminCommand(
+    ['import-firms', path.basename(filePath), ...options],
+    {
+      DATABASE_URL: server.storage.databaseUrl,
+      INIT_CWD: directory,
+      npm_lifecycle_event: 'admin',
+    },
+  );
+}
+
+async function fetchFirmNames() {
+  const response = await server.managerClient.get('/firms');
+  return response.body.items.map(firm => firm.name);
+}
+
+test("import-firms reads a path relative to the user's directory", async () => {
+  await runFirmImport([['Ada Film']]);
+
+  expect(await fetchFirmNames()).toEqual(['Ada Film']);
+});
+
+test('--dry-run reports the rows and changes nothing', async () => {
+  const lines = await runFirmImport([['Ada Film']], '--dry-run');
+
+  expect(lines).toContain('Row 2: created "Ada Film"');
+  expect(await fetchFirmNames()).toEqual([]);
+});
+
+test('one invalid row fails the command and changes nothing', async () => {
+  const command = runFirmImport([['Ada Film'], ['Işık Yapım', 'muhasebe']]);
+
+  await expect(command).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(
+      'Sheet "Cariler", row 3: E-posta "muhasebe" must be an email address',
+    ),
+  });
+  expect(await fetchFirmNames()).toEqual([]);
+});

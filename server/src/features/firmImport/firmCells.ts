@@ -1,0 +1,106 @@
+import { type FirmInput, splitSearchTerms } from '@kulis/domain';
+
+import { CellError, type CellValues } from '../imports/importer';
+import { quoteText } from '../imports/report';
+import type { FirmColumn } from './firmHeadings';
+
+type FirmCells = CellValues<FirmColumn>;
+
+const TAX_NUMBER_LENGTH = 10;
+/** A company's tax number, or the identity number of a sole trader. */
+const TURKISH_TAX_NUMBER = /^\d{10,11}$/;
+const TAX_NUMBER_IN_TEXT = /[\s/:-]*\b(\d{10,11})\b[\s/-]*/;
+/** What remains of a long number after a spreadsheet has saved its displayed text, such as 1,23457E+09. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
+
+export function convertFirmCells(
+  cells: FirmCells,
+  addWarning: (warning: string) => void,
+): Partial<FirmInput> {
+  const { taxOffice, taxNo } = readTaxDetails(cells);
+  if (taxNo && !TURKISH_TAX_NUMBER.test(taxNo)) {
+    addWarning(`taxNo ${quoteText(taxNo)} does not have 10 or 11 digits`);
+  }
+  const [email, ...otherEmails] = splitEmails(cells.email?.toString() ?? '');
+  if (otherEmails.length > 0) {
+    addWarning(`a firm has one email; left out ${otherEmails.join(', ')}`);
+  }
+  return {
+    name: cells.name?.toString(),
+    taxOffice,
+    taxNo,
+    phone: readPhone(cells),
+    email,
+    billingAddress: joinAddress(cells),
+  };
+}
+
+/** A formula that refers to an empty cell gives 0, which counts as blank. */
+function readDigitText(cells: FirmCells, field: FirmColumn): string {
+  const value = cells[field] || '';
+  const text = value.toString();
+  if (
+    SCIENTIFIC_NOTATION.test(text) ||
+    (typeof value === 'number' && !/^\d{1,15}$/.test(text))
+  ) {
+    throw new CellError(
+      field,
+      'was changed by the spreadsheet; format the cell as text and type it again',
+    );
+  }
+  return text;
+}
+
+function readTaxDetails(
+  cells: FirmCells,
+): Pick<FirmInput, 'taxOffice' | 'taxNo'> {
+  const officeText = (cells.taxOffice || '').toString();
+  const numberText = readDigitText(cells, 'taxNo');
+  const digits = numberText.replace(/[.,]00?$|[\s.,-]/g, '');
+  // A cell that was ever a number has lost the one or two zeros that a tax number can start with.
+  if (/^\d{8,11}$/.test(digits)) {
+    return {
+      taxOffice: officeText,
+      taxNo: digits.padStart(TAX_NUMBER_LENGTH, '0'),
+    };
+  }
+  // One column can hold both, as in "Şişli / 1234567890".
+  const combinedText = officeText && numberText ? '' : officeText + numberText;
+  const match = TAX_NUMBER_IN_TEXT.exec(combinedText);
+  return match
+    ? { taxOffice: combinedText.replace(match[0], ' '), taxNo: match[1] }
+    : { taxOffice: officeText, taxNo: numberText };
+}
+
+/** Restores the 0 or the + that a cell drops when it takes a phone number for a number. */
+function readPhone(cells: FirmCells): string {
+  const text = readDigitText(cells, 'phone');
+  return typeof cells.phone === 'number'
+    ? text.replace(/^\d{10}$/, '0$&').replace(/^90\d{10}$/, '+$&')
+    : text;
+}
+
+function splitEmails(text: string): string[] {
+  const emails = text
+    .replace(/mailto:|^[^@]*<|[<>]/gi, '')
+    .split(/[\s,;/]+/)
+    .filter(part => part !== '' && part !== '-');
+  return emails.every(email => email.includes('@')) ? emails : [text];
+}
+
+/** Appends the postcode, district and city, except those that the address already ends with. */
+function joinAddress(cells: FirmCells): string {
+  const street = [cells.billingAddress, cells.secondAddressLine]
+    .filter(Boolean)
+    .join(' ');
+  const lastTerms = splitSearchTerms(street).slice(-3);
+  const postcode = cells.postcode && cells.postcode.toString().padStart(5, '0');
+  const places = [postcode, cells.district, cells.city].filter(
+    place =>
+      place &&
+      !splitSearchTerms(place.toString()).every(term =>
+        lastTerms.includes(term),
+      ),
+  );
+  return `${street}\n${places.join(' ')}`;
+}
