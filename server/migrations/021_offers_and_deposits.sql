@@ -5,3 +5,5 @@ ALTER TABLE sales
   ADD deposit_amount money_amount CHECK (deposit_amount > 0),
   ADD deposit_returned_date date,
   ADD CONSTRAINT returned_deposit_has_amount CHECK (deposit_returned_date IS NULL OR deposit_amount IS NOT NULL);
+
+ALTER TABLE quote_files ADD agreed_amount money_amount;

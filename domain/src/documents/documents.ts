@@ -18,6 +18,8 @@ export const documentQuerySchema = z.object({
 
 export const quoteQuerySchema = documentQuerySchema.extend({
   format: z.enum(DOCUMENT_FORMATS),
+  /** Rejects the export, instead of printing the full price, while getStaleOffer finds an offer. */
+  rejectStaleOffer: z.stringbool().optional(),
 });
 export type QuoteQuery = z.output<typeof quoteQuerySchema>;
 
@@ -39,6 +41,8 @@ export const quoteFileSchema = z.object({
   language: languageSchema,
   revision: z.int(),
   quoteTotal: z.string(),
+  /** A file that release 1.0.0 exported has none; it prints quoteTotal. */
+  agreedAmount: z.string().nullish(),
   fileKey: z.uuid(),
   fileName: z.string(),
   createdAt: z.iso.datetime(),

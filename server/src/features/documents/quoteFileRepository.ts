@@ -16,8 +16,9 @@ export async function insertQuoteFile(
 ): Promise<void> {
   await client.query(
     `INSERT INTO quote_files (
-       sale_id, sale_version, format, language, revision, content_hash, quote_total, file_key, file_name, created_at
-     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+       sale_id, sale_version, format, language, revision, content_hash, quote_total, file_key, file_name, created_at,
+       agreed_amount
+     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     [
       file.saleId,
       file.saleVersion,
@@ -29,6 +30,7 @@ export async function insertQuoteFile(
       file.fileKey,
       file.fileName,
       now,
+      file.agreedAmount,
     ],
   );
 }
@@ -57,7 +59,7 @@ export async function selectQuoteFiles(
 ): Promise<QuoteFile[]> {
   const { rows } = await database.query<QuoteFile>(
     `SELECT id, sale_id AS "saleId", format, language, revision, quote_total AS "quoteTotal",
-       file_key AS "fileKey", file_name AS "fileName", created_at AS "createdAt"
+       agreed_amount AS "agreedAmount", file_key AS "fileKey", file_name AS "fileName", created_at AS "createdAt"
      FROM quote_files
      WHERE sale_id = $1
        AND ($2::uuid IS NULL OR sale_version < (SELECT sale_version FROM quote_files WHERE id = $2))

@@ -44,7 +44,9 @@ export function QuoteFilesScreen({
     return {
       key: String(revision),
       title: t('revision', { revision }),
-      detail: addVatLabel(formatMoney(items[0].quoteTotal)),
+      detail: addVatLabel(
+        formatMoney(items[0].agreedAmount ?? items[0].quoteTotal),
+      ),
       items,
     };
   });

@@ -83,7 +83,7 @@ export function buildRow(
     const layouts = columns.map(({ block }, index) =>
       block(pdf, widths[index]),
     );
-    const height = Math.max(...layouts.map(layout => layout.height));
+    const height = Math.max(0, ...layouts.map(layout => layout.height));
     const items: LayoutItem[] = [];
     let x = 0;
     for (const [index, layout] of layouts.entries()) {

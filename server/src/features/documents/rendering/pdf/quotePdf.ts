@@ -93,13 +93,18 @@ export function renderQuotePdf(data: QuoteData): Promise<Buffer> {
       ? { ...group, footer: buildSubtotal(group.rows, language) }
       : group,
   );
-  const paymentBlocks = listPaymentBlocks(data).map(buildTextBlock);
+  const paymentColumns = listPaymentBlocks(data).map(textBlock => ({
+    block: buildTextBlock(textBlock),
+  }));
   return renderSalePdf(
     data,
     buildQuoteHeading(data),
     [buildItemTable(listColumns(data), groups)],
     {
-      summary: buildStack([buildTotals(data), ...paymentBlocks], BLOCK_GAP),
+      summary: buildStack(
+        [buildTotals(data), buildRow(paymentColumns, BLOCK_GAP)],
+        BLOCK_GAP,
+      ),
       terms: buildTerms(data),
     },
   );

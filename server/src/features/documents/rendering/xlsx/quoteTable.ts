@@ -113,15 +113,15 @@ function buildTotalRow(
   ];
 }
 
-/** Only a line has a number in column A, so SUMIF leaves out the subtotals. */
+/** With a label, only the rows that have it are added. */
 function buildSumFormula(
   firstRowNumber: number,
   lastRowNumber: number,
-  hasSubtotals = false,
+  label?: string,
 ): string {
   const amounts = `F${firstRowNumber}:F${lastRowNumber}`;
-  return hasSubtotals
-    ? `ROUND(SUMIF(A${firstRowNumber}:A${lastRowNumber},">0",${amounts}),2)`
+  return label
+    ? `ROUND(SUMIF(A${firstRowNumber}:A${lastRowNumber},"${label}",${amounts}),2)`
     : `ROUND(SUM(${amounts}),2)`;
 }
 
@@ -176,8 +176,11 @@ export function buildQuoteTable(
   const sumFormula = buildSumFormula(
     headerRowNumber + 1,
     getNextRowNumber() - 1,
-    hasSubtotals,
+    hasSubtotals ? labels.subtotal : undefined,
   );
+  if (hasSubtotals) {
+    rows.push([]);
+  }
   rows.push(...buildTotalRows(data, sumFormula, getNextRowNumber()));
   return { rows, images };
 }
