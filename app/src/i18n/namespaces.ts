@@ -11,6 +11,7 @@ export { returnsStrings as returns } from '../features/returns/strings';
 export { saleDetailStrings as saleDetail } from '../features/saleDetail/strings';
 export { saleHistoryStrings as saleHistory } from '../features/saleHistory/strings';
 export { saleLinesStrings as saleLines } from '../features/saleLines/strings';
+export { salePricingStrings as salePricing } from '../features/salePricing/strings';
 export { salesStrings as sales } from '../features/sales/strings';
 export { sessionStrings as session } from '../features/session/strings';
 export { settingsStrings as settings } from '../features/settings/strings';

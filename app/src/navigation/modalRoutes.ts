@@ -11,6 +11,7 @@ export type ModalParams = {
     followUp?: { parentSaleId: string; kind: FollowUpKind };
   };
   SaleLineForm: SaleParams & { saleLineId?: string };
+  PricingForm: SaleParams;
   ApprovalForm: SaleParams;
   InvoiceForm: SaleParams;
   ReturnCheck: ReturnParams;

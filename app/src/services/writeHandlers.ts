@@ -18,6 +18,7 @@ import {
 } from '../features/purchases/writeHandlers';
 import { returnWriteHandlers } from '../features/returns/writeHandlers';
 import { lineWriteHandlers } from '../features/saleLines/writeHandlers';
+import { pricingWriteHandlers } from '../features/salePricing/writeHandlers';
 import type { SaleOperation } from '../features/sales/operations';
 import { saleWriteHandlers } from '../features/sales/writeHandlers';
 import type { WriteHandlers } from '../sync/writeHandler';
@@ -33,6 +34,7 @@ export type JsonOperation =
 /** An operation type without a handler fails tsc here. */
 export const WRITE_HANDLERS: WriteHandlers = {
   ...saleWriteHandlers,
+  ...pricingWriteHandlers,
   ...lineWriteHandlers,
   ...returnWriteHandlers,
   ...invoiceWriteHandlers,

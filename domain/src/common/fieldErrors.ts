@@ -40,6 +40,7 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   wrong_password: 'does not match the stored password',
   invalid_email: 'must be an email address',
   invalid_iban: 'must be an IBAN with valid check digits',
+  invalid_discount: 'must be a percentage below 100',
   invalid_vat_rate: 'must be a percentage from 0 to 100',
   invalid_validity_days: 'must be an integer from 1 to 365',
   duplicate: 'is already in use',

@@ -20,7 +20,7 @@ test('an overdue rental shows its mark and the difference from the quote', async
   await openSale('Winter Tale');
 
   expect(screen.getByText(/^\d+ days late$/)).toBeOnTheScreen();
-  expect(screen.getByText('₺50.99 below the quote')).toBeOnTheScreen();
+  expect(screen.getByText('−₺50.99')).toBeOnTheScreen();
 });
 
 test('amounts are labelled as excluding VAT when the company has a rate', async () => {

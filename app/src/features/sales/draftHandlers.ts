@@ -17,6 +17,11 @@ export const saleDraftHandlers: DraftHandlers = {
       subject: getDraftFields<SaleFields>(draft).projectName,
     };
   },
+  pricingForm: ([saleId]) => ({
+    labelKey: 'salePricing:title',
+    route: { name: 'PricingForm', params: { saleId } },
+    partitionKey: saleId,
+  }),
   approvalForm: ([saleId]) => ({
     labelKey: 'sales:writes.saveApproval',
     route: { name: 'ApprovalForm', params: { saleId } },

@@ -45,6 +45,15 @@ export type HeaderOperation = { saleId: string } & (
   | { type: 'cancelSale'; body: CancelInput }
 );
 
+export type PricingChanges = Pick<
+  SaleChanges,
+  'offeredAmount' | 'depositAmount' | 'depositReturnedDate' | 'expectedValues'
+>;
+
+export type PricingOperation = { saleId: string; body: PricingChanges } & (
+  { type: 'savePricing' } | { type: 'saveDepositReturn' }
+);
+
 export type LineOperation = { saleId: string } & (
   | { type: 'addSaleLine'; saleLineId: string; body: SaleLineInput }
   | {
@@ -77,7 +86,11 @@ export type InvoiceOperation = { saleId: string; invoiceId: string } & (
 
 /** The writes of a sale's partition. applySaleOperation gives each its effect. */
 export type SaleOperation =
-  HeaderOperation | LineOperation | ReturnOperation | InvoiceOperation;
+  | HeaderOperation
+  | PricingOperation
+  | LineOperation
+  | ReturnOperation
+  | InvoiceOperation;
 
 export function isSaleWrite(
   write: PendingWrite,

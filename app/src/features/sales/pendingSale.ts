@@ -140,6 +140,9 @@ function applySaleOperation(
       return sale;
     case 'updateSale':
       return applyHeaderUpdate(sale, operation, origin);
+    case 'savePricing':
+    case 'saveDepositReturn':
+      return applySaleChanges(sale, operation.body, origin);
     case 'deleteSale':
       assertSaleDeletable(sale, operation.expectedValues);
       return null;

@@ -5,12 +5,11 @@ import { buildFileName, type Invoice } from '@kulis/domain';
 import { ListRow, ListSection } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import type { DocumentOpener } from '@kulis/app/src/features/documents/hooks/useDocumentOpener';
+import { PricingRows } from '@kulis/app/src/features/salePricing/components/PricingRows';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
-
-import { useQuoteDifference } from '../hooks/useQuoteDifference';
 
 interface SaleAmountsProps extends Pick<DocumentOpener, 'openDocument'> {
   sale: LocalSale;
@@ -20,13 +19,12 @@ export function SaleAmounts({
   sale,
   openDocument,
 }: SaleAmountsProps): ReactElement {
-  const { quoteTotal, approvedAmount, invoice } = sale;
+  const { invoice } = sale;
   const { t } = useTranslation(['sales', 'saleDetail']);
   const { formatMoney, formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { isManager } = useCurrentUser();
   const addVatLabel = useVatLabel(sale);
-  const quoteDifference = useQuoteDifference(approvedAmount, quoteTotal);
 
   function openInvoice({ invoiceNo, pdfKey }: Invoice): void {
     if (isManager) {
@@ -43,19 +41,7 @@ export function SaleAmounts({
 
   return (
     <ListSection title={addVatLabel(t('saleDetail:amounts'))}>
-      <ListRow
-        isEmphasized={approvedAmount === null}
-        title={t('quoteTotal')}
-        value={formatMoney(quoteTotal)}
-      />
-      {approvedAmount !== null && (
-        <ListRow
-          isEmphasized
-          title={t('approvedAmount')}
-          subtitle={quoteDifference}
-          value={formatMoney(approvedAmount)}
-        />
-      )}
+      <PricingRows sale={sale} />
       {invoice && (
         <ListRow
           title={t('saleDetail:invoice')}

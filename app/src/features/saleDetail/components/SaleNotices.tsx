@@ -8,6 +8,8 @@ import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/
 import { LineDraftNotice } from '@kulis/app/src/features/saleLines/components/LineDraftNotice';
 import { UnpricedLineNotice } from '@kulis/app/src/features/saleLines/components/LineNotices';
 import { PhotoDraftNotice } from '@kulis/app/src/features/saleLines/components/PhotoDraftNotice';
+import { DepositReturnSection } from '@kulis/app/src/features/salePricing/components/DepositReturnSection';
+import { StaleOfferNotice } from '@kulis/app/src/features/salePricing/components/StaleOfferNotice';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
@@ -34,6 +36,10 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
           onPress={() => navigation.navigate('PendingChanges')}
         />
       )}
+      <StaleOfferNotice
+        sale={sale}
+        onPress={() => navigation.navigate('PricingForm', { saleId: sale.id })}
+      />
       {needsQuoteResending(sale) && (
         <Notice
           tone="amber"
@@ -53,6 +59,7 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
           message={t('awaitingApproval')}
         />
       )}
+      <DepositReturnSection sale={sale} />
     </>
   );
 }

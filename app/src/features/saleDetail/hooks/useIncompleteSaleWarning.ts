@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverchargeWarning } from '@kulis/app/src/features/returns/hooks/useOverchargeWarning';
 import { listLinesToPrice } from '@kulis/app/src/features/saleLines/lineRules';
+import { useStaleOfferWarning } from '@kulis/app/src/features/salePricing/hooks/useStaleOfferWarning';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useDevice } from '@kulis/app/src/services/contexts';
 
@@ -9,7 +10,7 @@ import type { SaleActionContext } from '../saleActions';
 
 type WarnedAction = 'exportQuote' | 'markSent' | 'handoverNote';
 
-/** Returns a function that warns about an overcharge, unnamed photos and unpriced lines, and resolves to whether action may run. */
+/** Returns a function that warns about an overcharge, unnamed photos, unpriced lines and a stale offer, and resolves to whether action may run. */
 export function useIncompleteSaleWarning({
   sale,
   photoDraftCount,
@@ -18,6 +19,7 @@ export function useIncompleteSaleWarning({
   const navigation = useAppNavigation();
   const { alerts } = useDevice();
   const confirmIfOvercharged = useOverchargeWarning(sale);
+  const confirmIfOfferStale = useStaleOfferWarning(sale);
 
   function listWarnings(
     action: WarnedAction,
@@ -39,7 +41,7 @@ export function useIncompleteSaleWarning({
     return warnings;
   }
 
-  return async action => {
+  async function confirmLines(action: WarnedAction): Promise<boolean> {
     const continueLabel = t(
       action === 'markSent'
         ? 'incomplete.markSentAnyway'
@@ -73,5 +75,9 @@ export function useIncompleteSaleWarning({
       });
     }
     return choice === 'continue';
-  };
+  }
+
+  return async action =>
+    (await confirmLines(action)) &&
+    (action === 'handoverNote' || confirmIfOfferStale());
 }

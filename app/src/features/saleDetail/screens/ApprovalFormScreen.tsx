@@ -13,6 +13,7 @@ import {
 import { ListRow, ListSection, Notice } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { SaleOverchargeNotice } from '@kulis/app/src/features/returns/components/OverchargeNotices';
+import { StaleOfferNotice } from '@kulis/app/src/features/salePricing/components/StaleOfferNotice';
 import { SaleLoader } from '@kulis/app/src/features/sales/components/SaleLoader';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { SaleOperation } from '@kulis/app/src/features/sales/operations';
@@ -39,14 +40,16 @@ export function ApprovalFormScreen({
 }
 
 function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
-  const { t } = useTranslation(['sales', 'saleDetail']);
+  const { t } = useTranslation(['sales', 'saleDetail', 'salePricing']);
   const { queryClient } = useUserServices();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
   const addVatLabel = useVatLabel(sale);
   const failedWrite = useFailedWrite(sale.id, ['saveApproval']);
   const initialAmount =
-    failedWrite?.operation.body.approvedAmount ?? sale.approvedAmount;
+    failedWrite?.operation.body.approvedAmount ??
+    sale.approvedAmount ??
+    sale.offeredAmount;
   const amountSchema =
     createTypedAmountSchema(language).pipe(positiveAmountSchema);
   const { form, layoutState } = useWriteForm({
@@ -81,6 +84,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   return (
     <FormLayout title={t('approval.title')} {...layoutState}>
       <SaleOverchargeNotice sale={sale} />
+      <StaleOfferNotice sale={sale} />
       {needsQuoteResending(sale) && (
         <Notice
           tone="amber"
@@ -93,6 +97,12 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
           title={addVatLabel(t('quoteTotal'))}
           value={formatMoney(sale.quoteTotal)}
         />
+        {sale.offeredAmount && !sale.approvedAmount ? (
+          <ListRow
+            title={t('salePricing:agreedAmount')}
+            value={formatMoney(sale.offeredAmount)}
+          />
+        ) : null}
         {sale.approvedAmount !== null && (
           <ListRow
             title={t('approval.currentAmount')}
@@ -134,6 +144,7 @@ function buildApprovalWrite(
     approvedAmount,
     occurredAt: new Date().toISOString(),
     expectedQuoteTotal: sale.quoteTotal,
+    expectedOfferedAmount: sale.offeredAmount ?? null,
     expectedApprovedAmount: sale.approvedAmount ?? undefined,
   };
   return {

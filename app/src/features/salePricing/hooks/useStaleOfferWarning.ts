@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SaleState } from '@kulis/domain';
+import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import { useDevice } from '@kulis/app/src/services/contexts';
+import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
+
+import { buildPricingWrite } from '../pricingWrites';
+import { useStaleOfferMessage } from './useStaleOfferMessage';
+
+/** Returns a function that asks about a stale offer, and resolves to whether the quote may be sent now. */
+export function useStaleOfferWarning(sale: SaleState): () => Promise<boolean> {
+  const { t } = useTranslation(['salePricing', 'common']);
+  const navigation = useAppNavigation();
+  const { alerts } = useDevice();
+  const submitWrite = useWriteAction();
+  const message = useStaleOfferMessage(sale);
+
+  return async () => {
+    if (!message) {
+      return true;
+    }
+    const choice = await alerts.showAlert({
+      title: t('staleOffer.title'),
+      message,
+      buttons: [
+        { choice: 'cancel', label: t('common:cancel'), style: 'cancel' },
+        { choice: 'remove', label: t('useFullPrice') },
+        { choice: 'enter', label: t('staleOffer.enter') },
+      ],
+    });
+    if (choice === 'enter') {
+      navigation.navigate('PricingForm', { saleId: sale.id });
+    }
+    const removal = {
+      offeredAmount: null,
+      expectedValues: { offeredAmount: null },
+    };
+    return choice === 'remove' && submitWrite(buildPricingWrite(sale, removal));
+  };
+}
