@@ -10,6 +10,7 @@ import {
 } from '@kulis/app/src/components';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
+import { DepositReturnSection } from '@kulis/app/src/features/salePricing/components/DepositReturnSection';
 import {
   type LoadedSaleState,
   SaleLoader,
@@ -143,6 +144,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
                 onCharge={openChargeForm}
               />
             )}
+            <DepositReturnSection sale={sale} />
           </>
         }
       />

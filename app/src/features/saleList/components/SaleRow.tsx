@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  getAgreedAmount,
   type IsoDate,
   needsQuoteResending,
   type SaleLine,
@@ -69,7 +70,7 @@ export function SaleRow({
             {numberPrefix + formatDate(sale.deliveryDate)}
           </Text>
           <Text variant="detailStrong" style={styles.figure}>
-            {formatMoney(sale.approvedAmount ?? sale.quoteTotal)}
+            {formatMoney(getAgreedAmount(sale))}
           </Text>
         </View>
         <View style={styles.badges}>
