@@ -18,8 +18,10 @@ import { registerPurchaseRoutes } from './features/purchases/routes';
 import { registerReturnRoutes } from './features/returns/routes';
 import { registerSaleHistoryRoutes } from './features/saleHistory/routes';
 import { registerSaleLineRoutes } from './features/saleLines/routes';
+import { registerSaleNoteRoutes } from './features/saleNotes/routes';
 import { registerSaleListRoutes } from './features/sales/routes';
 import { registerSaleWorkflowRoutes } from './features/saleWorkflow/routes';
+import { registerSignatureRoutes } from './features/signatures/routes';
 import { registerSuggestionRoutes } from './features/suggestions/routes';
 import { registerSummaryRoutes } from './features/summary/routes';
 import {
@@ -39,6 +41,8 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerSaleWorkflowRoutes(router, context);
   registerSaleLineRoutes(router, context);
   registerSaleHistoryRoutes(router, context);
+  registerSaleNoteRoutes(router, context);
+  registerSignatureRoutes(router, context);
   registerReturnRoutes(router, context);
   registerInvoiceRoutes(router, context);
   registerDocumentRoutes(router, context);

@@ -23,6 +23,7 @@ import {
   createAwaitingInvoiceListQuery,
   createInvoiceListQuery,
 } from '../features/invoices/queries';
+import { prefetchPhotoDetails } from '../features/photoViewer/photoDetails';
 import {
   createPurchaseListQuery,
   getCachedPurchases,
@@ -61,6 +62,7 @@ async function fetchQueries(run: PrefetchRun): Promise<void> {
       KNOWN_ITEMS_MAX_AGE_MS,
     );
   }
+  await prefetchPhotoDetails(run, listPhotoKeys(run.services.queryClient));
 }
 
 async function fetchManagerQueries(run: PrefetchRun): Promise<void> {

@@ -46,6 +46,9 @@ async function createRecords(
   const sale = await createTestSale(server, { status });
   const purchase = await createTestPurchase(server, { saleId: sale.id });
   const expense = await createTestExpense(server);
+  const noteResponse = await server.staffClient
+    .post(`/sales/${sale.id}/notes`)
+    .send({ text: 'Worn hem' });
   const otherSale = await createTestSale(server, {
     status,
     newFirmName: 'Yıldız Film',
@@ -64,6 +67,7 @@ async function createRecords(
     warehouseId: sale.warehouseId,
     purchaseId: purchase.id,
     expenseId: expense.id,
+    noteId: noteResponse.body.note.id,
     key: purchase.photoKey,
     pdfKey: await uploadTestPdf(server),
     refreshToken: (await logIn(server, 'staff')).body.refreshToken,

@@ -93,7 +93,6 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     query: {
       ...page,
       search: 'winter',
-      firmId: '{firmId}',
       projectName: 'Winter Tale',
       warehouseId: '{warehouseId}',
       status: 'Draft',
@@ -135,6 +134,28 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     saleStatus: 'OnRent',
     body: { lines: [returnLine] },
   },
+  'POST /sales/{saleId}/signatures': {
+    body: {
+      signerName: 'Truck driver',
+      path: 'M10 10L80 40',
+      content: {
+        deliveryDate: '2027-02-01',
+        terms: 'Prepaid',
+        lines: [
+          {
+            saleLineId: '{saleLineId}',
+            lineNumber: 1,
+            itemName: 'Lamp',
+            quantity: 1,
+          },
+        ],
+      },
+    },
+  },
+  'POST /sales/{saleId}/notes': {
+    body: { text: 'Worn hem', photoKeys: ['{key}'] },
+  },
+  'DELETE /sales/{saleId}/notes/{noteId}': {},
   'GET /sales/{saleId}/history': { saleStatus: 'Approved', query: page },
 
   'GET /invoices/awaiting': { saleStatus: 'Approved', query: page },
@@ -157,7 +178,11 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   },
   'GET /summary/workbook': { query: { month: '2027-02', language: 'tr' } },
 
-  'POST /media': { file: createPdfBytes() },
+  'POST /media': {
+    file: createPdfBytes(),
+    query: { takenAt: '2027-01-05T09:00:00Z', source: 'camera' },
+  },
+  'GET /photo-details': { query: { keys: '{key}' } },
   'GET /media/{key}': { query: { size: 'thumbnail' } },
 
   'GET /known-items': { query: { firmId: '{firmId}' } },
@@ -173,7 +198,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   },
   'POST /suggest/sales-by-photo': { body: { photoKey: '{key}' } },
 
-  'GET /projects': { query: { ...page, firmId: '{firmId}' } },
+  'GET /projects': { query: page },
   'PATCH /sales/{saleId}/project': {
     body: { projectName: 'Spring', isJoinAllowed: false },
   },

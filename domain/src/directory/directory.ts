@@ -89,5 +89,7 @@ export const referenceDataSchema = z.object({
   businessTimeZone: z.string(),
   /** The company profile's VAT percentage. While it is set, amount labels say that they exclude VAT. */
   vatRate: z.string().nullable(),
+  /** The company profile's terms, which a signer is shown. A copy that release 1.0.0 cached lacks them. */
+  terms: z.string().nullish(),
 });
 export type ReferenceData = z.output<typeof referenceDataSchema>;

@@ -11,7 +11,8 @@ import { saleLineFieldsSchema } from './saleLines';
 import type { SaleDetail, SaleState } from './sales';
 import { canDeleteSale } from './saleStatus';
 
-type SaleWithLines = SaleState & Pick<SaleDetail, 'lines'>;
+type SaleWithParts = SaleState &
+  Pick<SaleDetail, 'lines' | 'notes' | 'signatures'>;
 
 const HEADER_FIELDS = saleFieldsSchema
   .keyof()
@@ -19,7 +20,7 @@ const HEADER_FIELDS = saleFieldsSchema
 const LINE_FIELDS = saleLineFieldsSchema.keyof().options;
 
 /** Returns what the author of a deletion must have seen, since it erases the lines, quote files and history. */
-export function getDeletionValues(sale: SaleWithLines): RecordValues {
+export function getDeletionValues(sale: SaleWithParts): RecordValues {
   return {
     lineCount: sale.lineCount,
     quoteTotal: sale.quoteTotal,
@@ -29,7 +30,7 @@ export function getDeletionValues(sale: SaleWithLines): RecordValues {
 }
 
 export function assertSaleDeletable(
-  sale: SaleWithLines,
+  sale: SaleWithParts,
   expectedValues: Partial<RecordValues> | undefined,
 ): void {
   if (!canDeleteSale(sale.status)) {
@@ -38,17 +39,24 @@ export function assertSaleDeletable(
       `Only a Draft sale can be deleted; status is ${sale.status}`,
     );
   }
+  if (sale.signatures) {
+    throw new RequestError(
+      'invalid_status',
+      `Sale ${sale.id} has a signature, so it can only be cancelled`,
+    );
+  }
   assertExpectedValues(getDeletionValues(sale), expectedValues);
 }
 
 /** Covers every entered value. It takes names for ids, because a phone does not know the id of a firm that it adds. */
-function calculateContentChecksum(sale: SaleWithLines): number {
+function calculateContentChecksum(sale: SaleWithParts): number {
   return calculateCrc32(
     JSON.stringify([
       [sale.firmName, sale.warehouseName].map(foldName),
       HEADER_FIELDS.map(field => sale[field]),
       // An absent isService, as release 1.0.0 cached it, equals false.
       sale.lines.map(line => LINE_FIELDS.map(field => line[field] || null)),
+      ...(sale.notes ?? []).map(note => note.id).sort(),
     ]),
   );
 }

@@ -44,6 +44,8 @@ export const HISTORY_FIELDS = [
   'followUpKind',
   'saleNumber',
   'wasDispatched',
+  'notePhotoCount',
+  'signerName',
 ] as const;
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { signatureSchema } from '../handover/signatures';
 import { invoiceSchema } from '../invoices/invoices';
 import { returnCheckSchema } from '../returns/returns';
+import { saleNoteSchema } from '../saleNotes/saleNotes';
 import { saleLineSchema } from './saleLines';
 import { SALE_STATUSES } from './saleStatus';
 
@@ -98,6 +100,10 @@ export const saleDetailSchema = saleHeaderSchema.extend({
   invoice: invoiceSchema.nullable(),
   parentSale: linkedSaleSchema.nullable(),
   followUpSales: z.array(linkedSaleSchema),
+  /** Oldest first. Absent when there are none. */
+  notes: z.array(saleNoteSchema).optional(),
+  /** In the order of their arrival. Absent when there are none. */
+  signatures: z.array(signatureSchema).optional(),
 });
 export type SaleDetail = z.output<typeof saleDetailSchema>;
 
@@ -105,6 +111,8 @@ export type SaleDetail = z.output<typeof saleDetailSchema>;
 export const saleWriteResponseSchema = saleHeaderSchema.extend({
   line: saleLineSchema.optional(),
   returnCheck: returnCheckSchema.optional(),
+  note: saleNoteSchema.optional(),
+  signature: signatureSchema.optional(),
   invoice: invoiceSchema.optional(),
 });
 export type SaleWriteResponse = z.output<typeof saleWriteResponseSchema>;

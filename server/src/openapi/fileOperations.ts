@@ -10,12 +10,15 @@ import {
   knownItemsSchema,
   mediaQuerySchema,
   pageQuerySchema,
+  photoDetailsQuerySchema,
+  photoDetailsSchema,
   photoSearchRequestSchema,
   photoSearchResultSchema,
   quoteFileSchema,
   quoteQuerySchema,
   returnMatchRequestSchema,
   returnMatchSchema,
+  uploadQuerySchema,
   uploadResponseSchema,
   workbookQuerySchema,
 } from '@kulis/domain';
@@ -28,9 +31,19 @@ export const MEDIA_OPERATIONS: Operation[] = [
     path: '/media',
     summary:
       'Upload a photo or PDF; its key is the Idempotency-Key when there is one',
+    query: uploadQuerySchema,
     multipartBody: z.object({ file: z.string().meta({ format: 'binary' }) }),
     status: 201,
     response: uploadResponseSchema,
+  },
+  {
+    method: 'get',
+    path: '/photo-details',
+    summary:
+      'Read who took photos and when, for up to 100 comma-separated keys',
+    query: photoDetailsQuerySchema,
+    status: 200,
+    response: z.object({ photos: z.array(photoDetailsSchema) }),
   },
   {
     method: 'get',

@@ -6,6 +6,7 @@ import {
   SUGGESTION_OPERATIONS,
 } from './fileOperations';
 import { FINANCE_OPERATIONS } from './financeOperations';
+import { HANDOVER_OPERATIONS } from './handoverOperations';
 import type { Operation } from './operation';
 import { PROJECT_OPERATIONS } from './projectOperations';
 import { PURCHASE_OPERATIONS } from './purchaseOperations';
@@ -15,6 +16,7 @@ export const OPERATIONS_BY_TAG: Record<string, Operation[]> = {
   'Health and accounts': ACCOUNT_OPERATIONS,
   Sales: SALE_OPERATIONS,
   Invoices: INVOICE_OPERATIONS,
+  'Signatures and notes': HANDOVER_OPERATIONS,
   Documents: DOCUMENT_OPERATIONS,
   Media: MEDIA_OPERATIONS,
   Suggestions: SUGGESTION_OPERATIONS,

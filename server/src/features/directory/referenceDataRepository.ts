@@ -19,6 +19,7 @@ export async function selectReferenceData(
         FROM warehouses WHERE is_archived) AS "archivedWarehouses",
        (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name, 'targetFirmId', target_firm_id)), '[]')
         FROM merged_firms) AS "mergedFirms",
+       (SELECT terms FROM company_profile) AS terms,
        (SELECT vat_rate FROM company_profile) AS "vatRate"`,
   );
   return rows[0];

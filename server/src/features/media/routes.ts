@@ -5,6 +5,7 @@ import type { Response, Router } from 'express';
 import {
   createValidationError,
   mediaQuerySchema,
+  photoDetailsQuerySchema,
   RequestError,
   uploadQuerySchema,
 } from '@kulis/domain';
@@ -17,7 +18,7 @@ import { acquireTransferSlot } from '../../http/transferSlot';
 import { runWrite } from '../../http/write';
 import { readIntactFile } from './integrity';
 import { parseMultipartFile } from './multipart';
-import { findMedia, type MediaRecord } from './repository';
+import { findMedia, type MediaRecord, selectPhotoDetails } from './repository';
 import { repairMedia, storeMedia } from './service';
 import { inspectPhoto, inspectUpload } from './uploadInspection';
 
@@ -47,6 +48,11 @@ export function registerMediaRoutes(
       context.suggestionService.notifyPhotoStored(key);
     }
     response.status(201).json({ key });
+  });
+
+  router.get('/photo-details', async (request, response) => {
+    const { keys } = parseInput(photoDetailsQuerySchema, request.query);
+    response.json({ photos: await selectPhotoDetails(context.pool, keys) });
   });
 
   router.get('/media/:key', async (request, response) => {

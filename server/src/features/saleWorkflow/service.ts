@@ -18,11 +18,7 @@ import { lockFirmsShared } from '../directory/firmLock';
 import { assertLinePhotos } from '../media/service';
 import { renameLinkedPurchases } from '../purchases/repository';
 import { resolveChargeLines } from '../saleLines/chargeService';
-import {
-  insertSaleLines,
-  selectSaleLines,
-  updateLineDigest,
-} from '../saleLines/repository';
+import { insertSaleLines, updateLineDigest } from '../saleLines/repository';
 import { insertSaleEvent } from '../sales/eventRepository';
 import { listFieldChanges } from '../sales/fieldChanges';
 import {
@@ -35,6 +31,7 @@ import {
 } from '../sales/repository';
 import { saveSaleChange } from '../sales/saleChange';
 import { lockFollowUpList } from './followUpLock';
+import { getSaleDetail } from './saleDetail';
 import {
   resolveExpectedFirm,
   resolveRequestedFirmId,
@@ -137,11 +134,10 @@ export async function deleteSale(
   await incrementFollowUpVersions(client, saleId, now);
   const sale = await lockSale(client, saleId).catch(ignoreMissingSale);
   if (sale) {
-    const lines = await selectSaleLines(client, saleId);
     assertSaleDeletable(
       await restoreSeenFirmName(
         client,
-        { ...sale, lines },
+        await getSaleDetail(client, saleId),
         query.expectedContentChecksum,
       ),
       {

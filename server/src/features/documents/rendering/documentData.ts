@@ -3,6 +3,7 @@ import type {
   DocumentFormat,
   Expense,
   Firm,
+  Handover,
   InvoiceListItem,
   IsoDate,
   Language,
@@ -10,6 +11,7 @@ import type {
   ReturnCheck,
   SaleHeader,
   SaleLine,
+  SignedHandover,
   Summary,
 } from '@kulis/domain';
 
@@ -37,6 +39,13 @@ export interface QuoteData extends SaleDocumentData {
   revision: number;
 }
 
+export interface HandoverNoteData extends SaleDocumentData {
+  handover: Handover<SignedHandover>;
+  timeZone: string;
+  /** Keyed by photo key. */
+  photoPaths: Record<string, string | null>;
+}
+
 export interface ReturnReportData extends SaleDocumentData {
   returnCheck: ReturnCheck;
   checkDate: IsoDate;
@@ -61,6 +70,6 @@ export interface WorkbookData extends DocumentData {
 
 export type RenderTask =
   | { type: 'quote'; format: DocumentFormat; data: QuoteData }
-  | { type: 'handoverNote'; data: SaleDocumentData }
+  | { type: 'handoverNote'; data: HandoverNoteData }
   | { type: 'returnReport'; data: ReturnReportData }
   | { type: 'workbook'; data: WorkbookData };

@@ -1,4 +1,10 @@
-import { countRentalDays, formatDate, isRental } from '@kulis/domain';
+import {
+  countRentalDays,
+  formatDate,
+  isRental,
+  type Language,
+  type SaleHeader,
+} from '@kulis/domain';
 
 import type { DocumentData, SaleDocumentData } from './documentData';
 import { LABELS } from './labels';
@@ -82,8 +88,18 @@ export function listSaleBlocks({
     headline: sale.projectName,
     lines: omitNulls([formatLabeledValue(labels.contact, sale.contactName)]),
   };
+  return isRental(sale)
+    ? [customerBlock, projectBlock, getDeliveryBlock(sale, language)]
+    : [customerBlock, projectBlock];
+}
+
+export function getDeliveryBlock(
+  sale: Pick<SaleHeader, 'deliveryDate' | 'returnDueDate' | 'deliveryAddress'>,
+  language: Language,
+): TextBlock {
+  const labels = LABELS[language];
   const dayCount = countRentalDays(sale);
-  const deliveryBlock = {
+  return {
     caption: labels.delivery,
     headline: formatDate(sale.deliveryDate, language),
     lines: omitNulls([
@@ -95,9 +111,6 @@ export function listSaleBlocks({
       dayCount === null ? null : labels.formatRentalDays(dayCount),
     ]),
   };
-  return isRental(sale)
-    ? [customerBlock, projectBlock, deliveryBlock]
-    : [customerBlock, projectBlock];
 }
 
 export function getTermsBlock({

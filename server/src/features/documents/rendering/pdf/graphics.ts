@@ -1,3 +1,5 @@
+import { SIGNATURE_CANVAS } from '@kulis/domain';
+
 import { COLORS } from '../colors';
 import { readThumbnail } from '../imageFiles';
 import { type Block, translateItems } from './layout';
@@ -55,6 +57,24 @@ export function buildPhoto(thumbnailPath: string, height: number): Block {
       });
     }
   });
+}
+
+/** path is in the units of SIGNATURE_CANVAS. */
+export function buildSignature(path: string, height: number): Block {
+  return buildGraphic(height, (pdf, x, y) =>
+    pdf
+      .save()
+      .translate(x, y)
+      .scale(height / SIGNATURE_CANVAS.height)
+      .rect(0, 0, SIGNATURE_CANVAS.width, SIGNATURE_CANVAS.height)
+      .clip()
+      .path(path)
+      .lineWidth(SIGNATURE_CANVAS.strokeWidth)
+      .lineCap('round')
+      .lineJoin('round')
+      .stroke(COLORS.text)
+      .restore(),
+  );
 }
 
 export function buildCheckbox(): Block {

@@ -36,7 +36,12 @@ export interface RowGroup<Row> {
   footer?: Block;
 }
 
-export const LINE_NUMBER_COLUMN: TableColumn<DocumentLine> = {
+type ItemRow = Pick<
+  DocumentLine,
+  'lineNumber' | 'photoPath' | 'itemName' | 'isService' | 'note' | 'quantity'
+>;
+
+export const LINE_NUMBER_COLUMN: TableColumn<Pick<ItemRow, 'lineNumber'>> = {
   header: '#',
   width: 22,
   buildCell: line => buildText(String(line.lineNumber), TEXT_STYLES.detail),
@@ -88,10 +93,10 @@ export function buildLineDescription(
 
 /** The number, photo, name and quantity of a line. A sale without photos gets no photo column. */
 export function listLineColumns(
-  lines: DocumentLine[],
+  lines: ItemRow[],
   labels: Labels,
-): TableColumn<DocumentLine>[] {
-  const photoColumn = buildPhotoColumn<DocumentLine>(
+): TableColumn<ItemRow>[] {
+  const photoColumn = buildPhotoColumn<ItemRow>(
     labels.photo,
     LINE_PHOTO_SIZE,
     line => line.photoPath,

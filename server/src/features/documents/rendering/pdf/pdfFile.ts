@@ -29,6 +29,8 @@ export interface Section {
   blocks: Block[];
   /** Drawn above the first block and again on every further page of the section. */
   header?: Block;
+  /** For a document of several signed parts. */
+  closing?: Closing;
 }
 
 /** Ends a document, in this order, on the page of the last section's last block. */
@@ -93,7 +95,7 @@ function writeSection(
   }
 }
 
-function writeLastSection(
+function writeClosedSection(
   pdf: PDFKit.PDFDocument,
   writer: PageWriter,
   section: Section,
@@ -136,10 +138,10 @@ export function writePdf(file: PdfFile): Promise<Buffer> {
   }
   const writer = new PageWriter(pdf);
   const sections = file.sections.filter(({ blocks }) => blocks.length > 0);
-  for (const section of sections.slice(0, -1)) {
-    writeSection(pdf, writer, section);
+  for (const section of sections) {
+    const defaultClosing = section === sections.at(-1) ? file.closing : {};
+    writeClosedSection(pdf, writer, section, section.closing ?? defaultClosing);
   }
-  writeLastSection(pdf, writer, sections[sections.length - 1], file.closing);
   const pageCount = pdf.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const footer = buildFooter(file, pageIndex + 1, pageCount);
