@@ -6,6 +6,7 @@ export { invoicesStrings as invoices } from '../features/invoices/strings';
 export { photoSaleStrings as photoSale } from '../features/photoSale/strings';
 export { photoSearchStrings as photoSearch } from '../features/photoSearch/strings';
 export { photoViewerStrings as photoViewer } from '../features/photoViewer/strings';
+export { projectsStrings as projects } from '../features/projects/strings';
 export { purchasesStrings as purchases } from '../features/purchases/strings';
 export { returnsStrings as returns } from '../features/returns/strings';
 export { saleDetailStrings as saleDetail } from '../features/saleDetail/strings';

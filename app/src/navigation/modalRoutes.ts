@@ -8,6 +8,8 @@ export type ReturnParams = SaleParams & { isProjectWide?: boolean };
 export type ModalParams = {
   SaleForm: {
     saleId?: string;
+    /** Starts the next delivery of this sale's project. */
+    previousSaleId?: string;
     followUp?: { parentSaleId: string; kind: FollowUpKind };
   };
   SaleLineForm: SaleParams & { saleLineId?: string };
@@ -17,6 +19,7 @@ export type ModalParams = {
   ReturnCheck: ReturnParams;
   ReturnLineForm: SaleParams & { saleLineId: string };
   ReturnCamera: ReturnParams;
+  ProjectForm: SaleParams;
   PurchaseForm: { purchaseId?: string; saleId?: string };
   ExpenseCopy: { month: IsoMonth };
   ExpenseForm: { expenseId?: string; month?: IsoMonth };

@@ -5,6 +5,7 @@ export { WarehouseListScreen as WarehouseList } from '../features/directory/scre
 export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';
 export { ExpenseListScreen as ExpenseList } from '../features/expenses/screens/ExpenseListScreen';
 export { InvoiceListScreen as InvoiceList } from '../features/invoices/screens/InvoiceListScreen';
+export { ProjectScreen as Project } from '../features/projects/screens/ProjectScreen';
 export { PurchaseListScreen as PurchaseList } from '../features/purchases/screens/PurchaseListScreen';
 export { ReturnListScreen as ReturnList } from '../features/returns/screens/ReturnListScreen';
 export { SaleDetailScreen as SaleDetail } from '../features/saleDetail/screens/SaleDetailScreen';

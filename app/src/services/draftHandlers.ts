@@ -2,6 +2,7 @@ import { companyProfileDraftHandlers } from '../features/companyProfile/draftHan
 import { directoryDraftHandlers } from '../features/directory/draftHandlers';
 import { expenseDraftHandlers } from '../features/expenses/draftHandlers';
 import { invoiceDraftHandlers } from '../features/invoices/draftHandlers';
+import { projectDraftHandlers } from '../features/projects/draftHandlers';
 import { purchaseDraftHandlers } from '../features/purchases/draftHandlers';
 import { returnDraftHandlers } from '../features/returns/draftHandlers';
 import { lineDraftHandlers } from '../features/saleLines/draftHandlers';
@@ -13,6 +14,7 @@ export const DRAFT_HANDLERS: DraftHandlers = {
   ...lineDraftHandlers,
   ...returnDraftHandlers,
   ...invoiceDraftHandlers,
+  ...projectDraftHandlers,
   ...purchaseDraftHandlers,
   ...expenseDraftHandlers,
   ...directoryDraftHandlers,

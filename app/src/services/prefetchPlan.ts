@@ -33,6 +33,7 @@ import {
   prefetchActiveSales,
   selectFirmIdsToPrefetch,
 } from '../features/sales/prefetch';
+import { createRecentProjectsQuery } from '../features/sales/projectQueries';
 import { createSaleListQuery } from '../features/sales/queries';
 import { createKnownItemsQuery } from '../features/suggestions/queries';
 import {
@@ -53,6 +54,7 @@ async function fetchQueries(run: PrefetchRun): Promise<void> {
   await run.fetchIfOlder(createInvoiceListQuery(api));
   await run.fetchIfOlder(createPurchaseListQuery(api));
   const activeSales = await prefetchActiveSales(run);
+  await run.fetchIfOlder(createRecentProjectsQuery(api));
   if (store.getState().session.user?.isManager) {
     await fetchManagerQueries(run);
   }

@@ -73,6 +73,11 @@ export type FirmListQuery = z.output<typeof firmListQuerySchema>;
 const namedReferenceSchema = z.object({ id: z.uuid(), name: z.string() });
 export type NamedReference = z.output<typeof namedReferenceSchema>;
 
+/** Staff call the firm, so they get its phone, if it has one. */
+const listedFirmSchema = namedReferenceSchema.extend({
+  phone: z.string().nullish(),
+});
+
 const mergedFirmSchema = namedReferenceSchema.extend({
   targetFirmId: z.uuid(),
 });
@@ -80,9 +85,9 @@ export type MergedFirm = z.output<typeof mergedFirmSchema>;
 
 /** What every user's pickers need. The archived records are listed apart, so that a field can mark them. */
 export const referenceDataSchema = z.object({
-  firms: z.array(namedReferenceSchema),
+  firms: z.array(listedFirmSchema),
   warehouses: z.array(namedReferenceSchema),
-  archivedFirms: z.array(namedReferenceSchema),
+  archivedFirms: z.array(listedFirmSchema),
   archivedWarehouses: z.array(namedReferenceSchema),
   /** The ids and names that now stand for another firm. A copy that an earlier release cached lacks it. */
   mergedFirms: z.array(mergedFirmSchema).optional(),

@@ -1,4 +1,5 @@
 import { listDispatchedLines } from '../sales/dispatchedLines';
+import { listNumberedLines, type NumberedLine } from '../sales/lineGroups';
 import type { SaleLine } from '../sales/saleLines';
 import type { ReturnLine } from './returns';
 
@@ -72,4 +73,33 @@ function buildGroup(
     lineCount: lines.length,
     unitCount: lines.reduce((sum, line) => sum + line[quantityField], 0),
   };
+}
+
+export interface OutstandingLine extends NumberedLine {
+  /** The sale line's. */
+  id: string;
+  outstandingQty: number;
+}
+
+/** Returns what a dispatched sale still has out, in the order and with the numbers of its other documents. */
+export function listOutstandingLines(
+  saleLines: SaleLine[],
+  returnLines: ReturnLine[] = [],
+): OutstandingLine[] {
+  const { lines } = summarizeReturnCheck(saleLines, returnLines).outstanding;
+  const quantitiesById = new Map(
+    lines.map(line => [line.saleLine.id, line.outstandingQty]),
+  );
+  return listNumberedLines(saleLines)
+    .map(({ lineNumber, line }) => ({
+      id: line.id,
+      lineNumber,
+      line,
+      outstandingQty: quantitiesById.get(line.id) ?? 0,
+    }))
+    .filter(line => line.outstandingQty > 0);
+}
+
+export function sumOutstandingUnits(lines: OutstandingLine[]): number {
+  return lines.reduce((sum, line) => sum + line.outstandingQty, 0);
 }

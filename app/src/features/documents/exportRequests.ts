@@ -13,7 +13,8 @@ import { waitUntilSent } from '@kulis/app/src/sync/writeOutcome';
 const EXPORT_TIMEOUT_FACTOR = 3;
 const MAX_BUSY_RETRY_COUNT = 2;
 
-export type SaleDocumentRoute = 'quote' | 'handover-note' | 'return-report';
+export type SaleDocumentRoute =
+  'quote' | 'handover-note' | 'return-report' | 'outstanding-report';
 
 /** Sends the pending writes that isPrinted selects, so that the server's document shows what the phone shows. */
 export async function sendPrintedWrites(

@@ -1,11 +1,23 @@
-import type { Purchase } from '@kulis/domain';
+import type { ProjectReference, Purchase } from '@kulis/domain';
 import {
   applyRecordWrites,
   type LocalRecord,
 } from '@kulis/app/src/sync/pendingRecords';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import { getFoldedName } from '@kulis/app/src/utils/foldCache';
 
 export type LocalPurchase = LocalRecord<Purchase>;
+
+/** A purchase without a sale has no firm, so it belongs to every project of its name. */
+export function isProjectPurchase(
+  { firmName, projectName }: Purchase,
+  project: ProjectReference,
+): boolean {
+  return (
+    getFoldedName(projectName) === getFoldedName(project.projectName) &&
+    (!firmName || getFoldedName(firmName) === getFoldedName(project.firmName))
+  );
+}
 
 export function applyPurchaseWrites(
   serverPurchases: Purchase[],

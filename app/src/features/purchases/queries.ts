@@ -14,7 +14,10 @@ import {
 } from '@kulis/app/src/api/pagedLists';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 
-export type PurchaseListFilters = Pick<PurchaseListQuery, 'search' | 'saleId'>;
+export type PurchaseListFilters = Pick<
+  PurchaseListQuery,
+  'search' | 'saleId' | 'projectName'
+>;
 
 /** Pages are large, because an offline search covers only the loaded ones. */
 export function createPurchaseListQuery(

@@ -14,10 +14,11 @@ import { applyPurchaseWrites, type LocalPurchase } from '../pendingPurchases';
 import { matchesPurchaseFilters } from '../purchaseList';
 import { createPurchaseListQuery, type PurchaseListFilters } from '../queries';
 
-/** Filters the loaded list on the phone, and asks the server only while that list has more pages. */
+/** Filters the loaded list on the phone, and asks the server only while that list has more pages. The caller filters by projectName. */
 export function usePurchaseList({
   search: typedSearch = '',
   saleId,
+  projectName,
 }: PurchaseListFilters): { purchases: LocalPurchase[]; query: QueryStatus } {
   const services = useUserServices();
   const { api } = services;
@@ -25,7 +26,9 @@ export function usePurchaseList({
   const writes = usePendingWrites();
   const search = useDebouncedValue(normalizeName(typedSearch)) || undefined;
   const fullList = useListQuery(createPurchaseListQuery(api));
-  const serverFilters = fullList.query.hasNextPage ? { search, saleId } : {};
+  const serverFilters = fullList.query.hasNextPage
+    ? { search, saleId, projectName }
+    : {};
   const filteredList = useListQuery(
     createPurchaseListQuery(api, serverFilters),
   );

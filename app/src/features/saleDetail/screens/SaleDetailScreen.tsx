@@ -9,6 +9,7 @@ import {
 } from '@kulis/app/src/components';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
+import { SaleShortcuts } from '@kulis/app/src/features/projects/components/SaleShortcuts';
 import { SaleLineRow } from '@kulis/app/src/features/saleLines/components/SaleLineRow';
 import {
   type LoadedSaleState,
@@ -101,6 +102,7 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
         header={
           <>
             <SaleHeading sale={sale} syncState={getSyncState(writes)} />
+            <SaleShortcuts sale={sale} />
             <SaleNotices sale={sale} writes={writes} />
             <DeliverySection sale={sale} />
             <SaleAmounts sale={sale} openDocument={documents.openDocument} />

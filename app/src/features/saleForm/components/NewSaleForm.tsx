@@ -26,6 +26,8 @@ export interface NewSaleFormProps extends Pick<
   warehouses: NamedReference[];
   initialValues: SaleFormValues;
   failedWrite?: PendingWrite;
+  /** For a sale that is no follow-up. */
+  draftKey?: string;
   /** Replaces the hint of a follow-up. */
   notice?: ReactNode;
 }
@@ -37,6 +39,7 @@ export function NewSaleForm({
   followUp,
   lines,
   failedWrite,
+  draftKey = getSaleFormDraftKey(),
   notice,
 }: NewSaleFormProps): ReactElement {
   const { t } = useTranslation('sales');
@@ -47,7 +50,7 @@ export function NewSaleForm({
   const { form, layoutState } = useWriteForm({
     draftKey: followUp
       ? `saleForm/${followUp.parentSaleId}/${followUp.kind}`
-      : getSaleFormDraftKey(),
+      : draftKey,
     failedWrite,
     defaultDateField: 'deliveryDate',
     schema: requireListedWarehouse(saleFormSchema, warehouses),

@@ -22,6 +22,7 @@ import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { EditSaleForm } from '../components/EditSaleForm';
 import { NewSaleForm } from '../components/NewSaleForm';
+import { NextDeliveryForm } from '../components/NextDeliveryForm';
 import { RejectedChargeForm } from '../components/RejectedChargeForm';
 import {
   applyOperationValues,
@@ -32,7 +33,7 @@ import {
 export function SaleFormScreen({
   route,
 }: ScreenProps<'SaleForm'>): ReactElement {
-  const { followUp, saleId } = route.params;
+  const { followUp, saleId, previousSaleId } = route.params;
   const { t } = useTranslation('sales');
   const { referenceData, query } = useReferenceData();
   const today = useToday();
@@ -83,6 +84,16 @@ export function SaleFormScreen({
           />
         )}
       </SaleLoader>
+    );
+  }
+  if (previousSaleId) {
+    return (
+      <NextDeliveryForm
+        previousSaleId={previousSaleId}
+        firms={firms}
+        warehouses={warehouses}
+        initialValues={emptyValues}
+      />
     );
   }
   if (followUp) {

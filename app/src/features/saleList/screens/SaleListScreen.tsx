@@ -10,6 +10,7 @@ import {
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
+import { ProjectMatches } from '@kulis/app/src/features/projects/components/ProjectMatches';
 import type { SaleListFilters } from '@kulis/app/src/features/sales/queries';
 import { getSaleFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { useDescribedDrafts } from '@kulis/app/src/hooks/useDescribedDrafts';
@@ -28,7 +29,7 @@ export function SaleListScreen({
   const today = useToday();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<SaleListFilters>({});
-  const { groups, query, appliedSearch } = useSaleGroups({
+  const { groups, sales, query, appliedSearch } = useSaleGroups({
     ...filters,
     search,
   });
@@ -71,6 +72,9 @@ export function SaleListScreen({
               counts={counts}
               onChange={setFilters}
             />
+            {appliedSearch !== '' && (
+              <ProjectMatches sales={sales} search={appliedSearch} />
+            )}
             {hasNewSaleDraft && (
               <Notice
                 tone="amber"
