@@ -57,6 +57,7 @@ export function useFieldText(): FieldText {
       case 'unitPrice':
       case 'replacementValue':
       case 'amount':
+      case 'unpaidAmount':
         return formatMoney(text);
       case 'vatRate':
         return formatVatRate(text, language);
@@ -64,6 +65,7 @@ export function useFieldText(): FieldText {
       case 'returnDueDate':
       case 'depositReturnedDate':
       case 'invoiceDate':
+      case 'dueDate':
       case 'date':
         return formatDate(text);
       case 'status':

@@ -3,7 +3,11 @@ import type { ErrorCode } from '@kulis/domain';
 import type { LocalErrorCode } from '../api/errors';
 
 export type ErrorStringKey =
-  ErrorCode | LocalErrorCode | 'no_connection' | 'unexpected';
+  | ErrorCode
+  | LocalErrorCode
+  | 'sales_conflict'
+  | 'no_connection'
+  | 'unexpected';
 
 const en: Record<ErrorStringKey, string> = {
   malformed_request:
@@ -23,6 +27,15 @@ const en: Record<ErrorStringKey, string> = {
   duplicate_name: 'This name is already in use.',
   firm_already_merged: 'This firm has already been merged into another one.',
   duplicate_invoice_number: 'Another invoice of the same year has this number.',
+  firm_mismatch: 'Sales that share an invoice must belong to the same firm.',
+  sales_conflict:
+    'Some of these sales have been invoiced, cancelled or changed in the meantime. They are marked in the form.',
+  sale_has_invoice: 'A sale cannot be cancelled while it has an invoice.',
+  invoice_has_payments:
+    'The other invoice has payments, so its last sale cannot be moved. Delete them there first, then enter them on this invoice.',
+  no_due_date: 'This invoice has no due date. Give it one to record payments.',
+  payment_exceeds_unpaid:
+    'This is more than is unpaid. Someone may have recorded the payment already.',
   invalid_status:
     'The sale’s status has changed, so this is no longer possible.',
   lines_locked:
@@ -90,6 +103,15 @@ const tr: typeof en = {
   firm_already_merged: 'Bu firma daha önce başka bir firmayla birleştirilmiş.',
   duplicate_invoice_number:
     'Aynı yıl içinde bu numarayla başka bir fatura var.',
+  firm_mismatch: 'Aynı faturadaki satışlar aynı firmaya ait olmalı.',
+  sales_conflict:
+    'Bu satışlardan bazıları bu arada faturalanmış, iptal edilmiş ya da değişmiş. Hangileri olduğu formda belirtiliyor.',
+  sale_has_invoice: 'Faturası olan satış iptal edilemez.',
+  invoice_has_payments:
+    'Diğer faturada ödeme olduğu için son satışı taşınamaz. Ödemeleri önce oradan silin, sonra bu faturaya girin.',
+  no_due_date: 'Bu faturanın vadesi yok. Ödeme kaydetmek için vade girin.',
+  payment_exceeds_unpaid:
+    'Bu, ödenmemiş tutardan fazla. Ödemeyi başka biri kaydetmiş olabilir.',
   invalid_status: 'Satışın durumu değiştiği için bu işlem artık yapılamıyor.',
   lines_locked:
     'Satış onaylandığı ya da iptal edildiği için kalemleri kilitli.',

@@ -14,6 +14,10 @@ function getErrorStringKey(error: unknown): ErrorStringKey {
   if (error instanceof NetworkError) {
     return 'no_connection';
   }
-  const { code } = error instanceof ApiError ? error.body : Object(error);
+  const { code, conflictingSaleIds } =
+    error instanceof ApiError ? error.body : Object(error);
+  if (conflictingSaleIds) {
+    return 'sales_conflict';
+  }
   return Object.hasOwn(errorStrings.en, code) ? code : 'unexpected';
 }

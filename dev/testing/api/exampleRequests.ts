@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Test } from 'supertest';
 
-import { DOCUMENT_FORMATS, type SaleStatus } from '@kulis/domain';
+import { DOCUMENT_FORMATS, type Invoice, type SaleStatus } from '@kulis/domain';
 import type { Operation } from '@kulis/server/src/openapi/operation';
 
 import { logIn } from '../accounts/accountRequests';
 import type { TestClient, TestClients } from '../accounts/testUsers';
 import { createTestExpense } from '../expenses/expenseFactories';
+import { postPayment } from '../invoices/invoiceRequests';
 import { uploadTestPdf } from '../media/mediaFactories';
 import { createTestPurchase } from '../purchases/purchaseFactories';
 import { createTestSale, createTestWarehouse } from '../sales/saleFactories';
@@ -60,6 +61,7 @@ async function createRecords(
   await createTestExpense(server);
   await createTestWarehouse(server, 'Second warehouse');
   return {
+    ...(sale.invoice && (await createPayment(server, sale.invoice))),
     saleId: sale.id,
     saleLineId: sale.lines[0].id,
     firmId: sale.firmId,
@@ -72,6 +74,19 @@ async function createRecords(
     pdfKey: await uploadTestPdf(server),
     refreshToken: (await logIn(server, 'staff')).body.refreshToken,
   };
+}
+
+async function createPayment(
+  server: TestClients,
+  { id: invoiceId, saleId }: Invoice,
+): Promise<Record<string, string>> {
+  await server.managerClient
+    .patch(`/sales/${saleId}/invoice`)
+    .send({ dueDate: '2027-03-10' });
+  const { body } = await postPayment(server, invoiceId, {
+    amount: '100.00',
+  }).expect(201);
+  return { invoiceId, paymentId: body.id };
 }
 
 export function sendExampleRequest(

@@ -43,8 +43,13 @@ const returnLine = {
 const invoice = {
   invoiceNo: '15',
   invoiceDate: '2027-02-10',
+  dueDate: '2027-03-10',
   amount: '350.00',
+  vatRate: '20',
   pdfKey: '{pdfKey}',
+  additionalSaleIds: ['{saleId}'],
+  isInterim: true,
+  expectedInvoiceIds: { '{saleId}': '{invoiceId}' },
 };
 const purchase = {
   saleId: '{saleId}',
@@ -76,6 +81,7 @@ const companyProfile = {
   address: 'İstanbul',
   iban: 'TR330006100519786457841326',
   quoteValidityDays: 14,
+  paymentTermDays: 30,
   terms: 'Prepaid',
   vatRate: '20',
 };
@@ -158,8 +164,29 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'DELETE /sales/{saleId}/notes/{noteId}': {},
   'GET /sales/{saleId}/history': { saleStatus: 'Approved', query: page },
 
-  'GET /invoices/awaiting': { saleStatus: 'Approved', query: page },
-  'GET /invoices': { saleStatus: 'Invoiced', query: page },
+  'GET /invoices/awaiting': {
+    saleStatus: 'Approved',
+    query: { ...page, includeOnRent: true },
+  },
+  'GET /invoices': {
+    saleStatus: 'Invoiced',
+    query: { ...page, search: 'inv' },
+  },
+  'GET /invoices/{invoiceId}': { saleStatus: 'Invoiced' },
+  'POST /invoices/{invoiceId}/payments': {
+    saleStatus: 'Invoiced',
+    body: {
+      id: '{newId}',
+      amount: '1.00',
+      date: '2027-02-20',
+      note: 'EFT',
+      isFinal: false,
+    },
+  },
+  'DELETE /invoices/{invoiceId}/payments/{paymentId}': {
+    saleStatus: 'Invoiced',
+  },
+  'GET /receivables': { saleStatus: 'Invoiced' },
   'POST /sales/{saleId}/invoice': {
     saleStatus: 'Approved',
     body: { ...invoice, id: '{newId}' },

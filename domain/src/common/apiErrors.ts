@@ -17,6 +17,11 @@ export const ERROR_STATUSES = {
   duplicate_name: 409,
   firm_already_merged: 409,
   duplicate_invoice_number: 409,
+  firm_mismatch: 409,
+  sale_has_invoice: 409,
+  invoice_has_payments: 409,
+  no_due_date: 409,
+  payment_exceeds_unpaid: 409,
   invalid_status: 409,
   lines_locked: 409,
   no_lines: 409,
@@ -55,6 +60,8 @@ export interface ErrorBody {
   fieldErrors?: FieldErrors;
   /** With return_conflict: the stored value of each stale line. */
   conflictingLines?: ReturnLine[];
+  /** With invalid_status and firm_mismatch, for an invoice of several sales: those that it cannot cover or release. */
+  conflictingSaleIds?: string[];
   /** With record_changed, quote_changed and approved_amount_changed: the stored value of each field that differs from the expected one. */
   currentValues?: RecordValues;
   /** With duplicate_name, for a creation: the record that has the name. */

@@ -9,6 +9,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MAX_QUANTITY,
   MAX_RETURN_PHOTO_COUNT,
+  MAX_SALES_PER_INVOICE_WRITE,
   MAX_UNIT_PRICE,
   MIN_PASSWORD_LENGTH,
 } from './limits';
@@ -43,6 +44,13 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   invalid_discount: 'must be a percentage below 100',
   invalid_vat_rate: 'must be a percentage from 0 to 100',
   invalid_validity_days: 'must be an integer from 1 to 365',
+  invalid_payment_term: 'must be an integer from 0 to 365',
+  too_many_sales: `must have at most ${MAX_SALES_PER_INVOICE_WRITE} entries`,
+  mixed_vat_rates: 'is required when the covered sales have different rates',
+  due_before_invoice: 'must not be before invoiceDate',
+  required_by_payments: 'is required while the invoice has payments',
+  below_payments: 'with VAT must not be less than the sum of the payments',
+  exceeds_unpaid: 'must not exceed the unpaid amount of the invoice',
   duplicate: 'is already in use',
   unknown_reference:
     'does not reference an existing record of the required type',

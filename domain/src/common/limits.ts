@@ -5,6 +5,7 @@ export const MAX_UNIT_PRICE = '1000000.00';
 /** Exceeds the largest possible quote: 2,000 lines × 999 × 1,000,000. */
 export const MAX_AMOUNT = '9999999999999.99';
 export const MAX_LINES_PER_SALE = 2000;
+export const MAX_SALES_PER_INVOICE_WRITE = 500;
 export const MAX_JSON_BYTES = 1024 * 1024;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;

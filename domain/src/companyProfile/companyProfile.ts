@@ -21,6 +21,8 @@ export const companyProfileSchema = z.object({
   quoteValidityDays: z.int().nullable(),
   terms: z.string().nullable(),
   vatRate: z.string().nullable(),
+  /** Prefills the due date of a new invoice. A copy that release 1.0.0 cached on a phone lacks it. */
+  paymentTermDays: z.int().nullish(),
 });
 export type CompanyProfile = z.output<typeof companyProfileSchema>;
 
@@ -37,6 +39,7 @@ export const companyProfileFieldsSchema = z.object({
   vatRate: decimalSchema
     .refine(rate => compareMoney(rate, '100') <= 0, 'invalid_vat_rate')
     .nullish(),
+  paymentTermDays: z.int('invalid_payment_term').min(0).max(365).nullish(),
 });
 
 export const companyProfileChangesSchema = companyProfileFieldsSchema.extend({

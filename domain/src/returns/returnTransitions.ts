@@ -6,7 +6,7 @@ import {
 } from '../sales/dispatchedLines';
 import type { SaleLine } from '../sales/saleLines';
 import type { SaleDetail, SaleState } from '../sales/sales';
-import { canTransition } from '../sales/saleStatus';
+import { getStatusAfterReturn } from '../sales/saleStatus';
 import type { WriteOrigin } from '../sales/saleTransitions';
 import { getStepTime } from '../sales/stepTime';
 import {
@@ -54,10 +54,7 @@ export function applyReturnCheck<
   const checkedAt = getStepTime(sale, input.occurredAt, now);
   return {
     ...sale,
-    status:
-      complete && canTransition(sale.status, 'Returned')
-        ? 'Returned'
-        : sale.status,
+    status: complete ? getStatusAfterReturn(sale) : sale.status,
     returnedAt: complete ? (sale.returnedAt ?? checkedAt) : null,
     returnCheck: {
       complete,

@@ -41,6 +41,7 @@ export const HISTORY_FIELDS = [
   'damagedQty',
   'missingQty',
   ...invoiceFieldsSchema.keyof().options,
+  'coveredSales',
   'followUpKind',
   'saleNumber',
   'wasDispatched',

@@ -56,6 +56,29 @@ export function isApprovedStatus(status: SaleStatus): boolean {
   return APPROVED_STATUSES.includes(status);
 }
 
+type InvoiceState = Pick<SaleHeader, 'status' | 'invoiceId'>;
+
+export function hasInvoice(sale: InvoiceState): boolean {
+  return sale.status === 'Invoiced' || Boolean(sale.invoiceId);
+}
+
+/** Whether the approved amount is still to be billed. Unlike the Awaiting list, this includes OnRent sales. */
+export function isUninvoiced(sale: InvoiceState): boolean {
+  return isApprovedStatus(sale.status) && !hasInvoice(sale);
+}
+
+export function canCancelSale(sale: InvoiceState): boolean {
+  return canTransition(sale.status, 'Cancelled') && !hasInvoice(sale);
+}
+
+/** The status once the return check is complete. A sale with an interim invoice passes through Returned. */
+export function getStatusAfterReturn(sale: InvoiceState): SaleStatus {
+  if (!canTransition(sale.status, 'Returned')) {
+    return sale.status;
+  }
+  return hasInvoice(sale) ? 'Invoiced' : 'Returned';
+}
+
 export function isDamageCharge(
   sale: Pick<SaleHeader, 'followUpKind'>,
 ): boolean {

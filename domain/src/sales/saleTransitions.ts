@@ -27,6 +27,7 @@ import {
   canEditLines,
   canTransition,
   hasGoods,
+  hasInvoice,
   isApprovedStatus,
   type SaleStatus,
 } from './saleStatus';
@@ -96,6 +97,7 @@ export function createDraftSale(
     approvedAt: null,
     dispatchedAt: null,
     returnedAt: null,
+    invoiceId: null,
     createdBy: user.id,
     createdAt,
     updatedAt: createdAt,
@@ -232,6 +234,12 @@ export function applyCancellation<
     return sale;
   }
   const cancelledSale = applyStatus(sale, 'Cancelled');
+  if (hasInvoice(sale)) {
+    throw new RequestError(
+      'sale_has_invoice',
+      `Sale ${sale.id} cannot be cancelled while invoice ${sale.invoiceId} covers it`,
+    );
+  }
   assertExpectedValues(sale, { status: input.expectedStatus });
   if (!canAffectSummary(user, sale)) {
     throw new RequestError(

@@ -59,6 +59,8 @@ export const saleHeaderSchema = z.object({
   dispatchedAt: z.iso.datetime().nullable(),
   /** When the return check became complete. */
   returnedAt: z.iso.datetime().nullable(),
+  /** Set on an Invoiced sale, and on an OnRent one with an interim invoice. A copy that release 1.0.0 cached lacks it. */
+  invoiceId: z.uuid().nullish(),
   createdBy: z.uuid(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
@@ -116,3 +118,10 @@ export const saleWriteResponseSchema = saleHeaderSchema.extend({
   invoice: invoiceSchema.optional(),
 });
 export type SaleWriteResponse = z.output<typeof saleWriteResponseSchema>;
+
+export const invoiceWriteResponseSchema = saleHeaderSchema.extend({
+  invoice: invoiceSchema,
+  /** The other sales of this invoice and of those that it took a sale from. A response that release 1.0.0 recorded lacks it. */
+  otherSales: z.array(saleHeaderSchema).optional(),
+});
+export type InvoiceWriteResponse = z.output<typeof invoiceWriteResponseSchema>;

@@ -6,6 +6,9 @@ import {
   expenseSchema,
   FIELD_ERROR_DESCRIPTIONS,
   firmSchema,
+  invoiceListItemSchema,
+  invoiceWriteResponseSchema,
+  paymentSchema,
   purchaseSchema,
   returnLineSchema,
   saleDetailSchema,
@@ -23,6 +26,7 @@ export const errorBodySchema = z.object({
     .record(z.string(), z.enum(Object.keys(FIELD_ERROR_DESCRIPTIONS)))
     .optional(),
   conflictingLines: z.array(returnLineSchema).optional(),
+  conflictingSaleIds: z.array(z.uuid()).optional(),
 });
 
 // Invoice and ReturnCheck stay inline: the generator writes a nullable reference as an allOf that rejects null.
@@ -31,6 +35,9 @@ const COMPONENT_SCHEMAS: Record<string, z.ZodType> = {
   Error: errorBodySchema,
   Expense: expenseSchema,
   Firm: firmSchema,
+  InvoiceListItem: invoiceListItemSchema,
+  InvoiceWriteResponse: invoiceWriteResponseSchema,
+  Payment: paymentSchema,
   Purchase: purchaseSchema,
   ReturnLine: returnLineSchema,
   SaleDetail: saleDetailSchema,

@@ -7,10 +7,11 @@ import {
 } from './fileOperations';
 import { FINANCE_OPERATIONS } from './financeOperations';
 import { HANDOVER_OPERATIONS } from './handoverOperations';
+import { INVOICE_OPERATIONS } from './invoiceOperations';
 import type { Operation } from './operation';
 import { PROJECT_OPERATIONS } from './projectOperations';
 import { PURCHASE_OPERATIONS } from './purchaseOperations';
-import { INVOICE_OPERATIONS, SALE_OPERATIONS } from './saleOperations';
+import { SALE_OPERATIONS } from './saleOperations';
 
 export const OPERATIONS_BY_TAG: Record<string, Operation[]> = {
   'Health and accounts': ACCOUNT_OPERATIONS,

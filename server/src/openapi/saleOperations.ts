@@ -3,9 +3,6 @@ import {
   cancelInputSchema,
   deletionQuerySchema,
   dispatchInputSchema,
-  invoiceChangesSchema,
-  invoiceInputSchema,
-  invoiceListItemSchema,
   lineOrderInputSchema,
   markSentInputSchema,
   pageQuerySchema,
@@ -154,42 +151,5 @@ export const SALE_OPERATIONS: Operation[] = [
     query: pageQuerySchema,
     status: 200,
     response: createPageSchema(saleEventSchema),
-  },
-];
-
-export const INVOICE_OPERATIONS: Operation[] = [
-  {
-    method: 'get',
-    path: '/invoices/awaiting',
-    summary: 'List Approved and Returned sales, longest waiting first',
-    query: pageQuerySchema,
-    status: 200,
-    response: createPageSchema(saleHeaderSchema),
-  },
-  {
-    method: 'get',
-    path: '/invoices',
-    summary: 'List invoices, newest first',
-    query: pageQuerySchema,
-    status: 200,
-    response: createPageSchema(invoiceListItemSchema),
-  },
-  {
-    method: 'post',
-    path: '/sales/{saleId}/invoice',
-    summary: 'Save the invoice of a sale',
-    access: 'manager',
-    body: invoiceInputSchema,
-    status: 201,
-    response: saleWriteResponseSchema,
-  },
-  {
-    method: 'patch',
-    path: '/sales/{saleId}/invoice',
-    summary: 'Correct the invoice of a sale',
-    access: 'manager',
-    body: invoiceChangesSchema,
-    status: 200,
-    response: saleWriteResponseSchema,
   },
 ];

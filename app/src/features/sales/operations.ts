@@ -2,6 +2,7 @@ import type {
   ApprovalInput,
   CancelInput,
   DispatchInput,
+  Invoice,
   InvoiceChanges,
   InvoiceInput,
   LineOrderInput,
@@ -15,6 +16,7 @@ import type {
   SaleLineChanges,
   SaleLineFields,
   SaleLineInput,
+  SaleState,
 } from '@kulis/domain';
 import type {
   PendingWrite,
@@ -79,9 +81,35 @@ export interface ReturnOperation {
   baseLines?: ReturnLine[];
 }
 
-export type InvoiceOperation = { saleId: string; invoiceId: string } & (
+/** What an invoice shows of a sale. */
+export type CoveredSale = Pick<
+  SaleState,
+  | 'id'
+  | 'saleNumber'
+  | 'status'
+  | 'projectName'
+  | 'approvedAmount'
+  | 'vatRate'
+  | 'invoiceId'
+> &
+  Partial<Pick<SaleState, 'deliveryDate' | 'followUpKind'>>;
+
+/** An operation of release 1.0.0 lacks the optional fields. */
+export type InvoiceOperation = {
+  saleId: string;
+  invoiceId: string;
+  /** The other sales that the invoice covers before or after the write. */
+  otherSaleIds?: string[];
+  /** The sales of body.additionalSaleIds as the author saw them. */
+  addedSales?: CoveredSale[];
+} & (
   | { type: 'createInvoice'; body: InvoiceInput }
-  | { type: 'updateInvoice'; body: InvoiceChanges }
+  | {
+      type: 'updateInvoice';
+      body: InvoiceChanges;
+      /** The invoice before the write, which the added sales do not hold. */
+      baseInvoice?: Invoice;
+    }
 );
 
 /** The writes of a sale's partition. applySaleOperation gives each its effect. */

@@ -2,12 +2,11 @@ import {
   applyApproval,
   applyCancellation,
   applyDispatch,
-  applyInvoice,
-  applyInvoiceChanges,
   applyLineChange,
   applyMarkSent,
   applyReturnCheck,
   applySaleChanges,
+  assertFirmChangeable,
   assertSaleDeletable,
   createDraftSale,
   foldName,
@@ -34,6 +33,10 @@ import {
   isLineOperation,
   LineBatch,
 } from './pendingLines';
+import {
+  applyInvoiceCorrection,
+  applyInvoiceCreation,
+} from './pendingSaleInvoice';
 
 /**
  * Returns the sale as it will be once `writes`, the sale's partition, are sent; null if it will not exist.
@@ -159,16 +162,9 @@ function applySaleOperation(
         ? sale
         : applyReturnCheck(sale, operation.body, origin);
     case 'createInvoice':
-      return applyInvoice(
-        sale,
-        { ...operation.body, id: operation.invoiceId },
-        origin,
-      );
+      return applyInvoiceCreation(sale, operation, origin);
     case 'updateInvoice':
-      return {
-        ...sale,
-        invoice: applyInvoiceChanges(sale, operation.body, origin),
-      };
+      return applyInvoiceCorrection(sale, operation, origin);
     default:
       return applyLineOperation(sale, operation);
   }
@@ -183,6 +179,9 @@ function applyHeaderUpdate(
   const changesFirm = newFirmName
     ? foldName(newFirmName) !== foldName(sale.firmName)
     : firmId !== undefined;
+  if (changesFirm && firmId !== sale.firmId) {
+    assertFirmChangeable(sale.invoice);
+  }
   return applySaleChanges(
     sale,
     {

@@ -22,6 +22,7 @@ test('every field is stored', async () => {
     quoteValidityDays: 14,
     terms: 'Peşin ödeme',
     vatRate: '20.00',
+    paymentTermDays: 30,
   };
 
   await patchProfile(profile).expect(200, profile);
@@ -59,6 +60,8 @@ test.each([
   ['vatRate', 'twenty', 'invalid_amount'],
   ['quoteValidityDays', 0, 'invalid_validity_days'],
   ['quoteValidityDays', 366, 'invalid_validity_days'],
+  ['paymentTermDays', -1, 'invalid_payment_term'],
+  ['paymentTermDays', 366, 'invalid_payment_term'],
 ])('%s %j is rejected as %s', async (field, value, code) => {
   const response = await patchProfile({ [field]: value });
 

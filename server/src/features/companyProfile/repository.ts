@@ -10,7 +10,8 @@ import type { Database } from '../../db/pool';
 
 const PROFILE_COLUMNS = `
   legal_name AS "legalName", logo_key AS "logoKey", address, phone, tax_office AS "taxOffice", tax_no AS "taxNo",
-  iban, quote_validity_days AS "quoteValidityDays", terms, vat_rate AS "vatRate"`;
+  iban, quote_validity_days AS "quoteValidityDays", terms, vat_rate AS "vatRate",
+  payment_term_days AS "paymentTermDays"`;
 
 export async function getCompanyProfile(
   database: Database,
@@ -33,7 +34,7 @@ export async function updateCompanyProfile(
   await client.query(
     `UPDATE company_profile
      SET legal_name = $1, logo_key = $2, address = $3, phone = $4, tax_office = $5, tax_no = $6, iban = $7,
-       quote_validity_days = $8, terms = $9, vat_rate = $10`,
+       quote_validity_days = $8, terms = $9, vat_rate = $10, payment_term_days = $11`,
     [
       profile.legalName,
       profile.logoKey,
@@ -45,6 +46,7 @@ export async function updateCompanyProfile(
       profile.quoteValidityDays,
       profile.terms,
       profile.vatRate,
+      profile.paymentTermDays,
     ],
   );
   if (profile.vatRate !== rows[0].vatRate) {

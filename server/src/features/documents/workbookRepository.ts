@@ -14,7 +14,7 @@ export async function selectMonthSales(
   const { rows } = await database.query<WorkbookSale>(
     `SELECT ${SALE_HEADER_COLUMNS}, invoices.invoice_no AS "invoiceNo"
      FROM sales
-     LEFT JOIN invoices ON invoices.sale_id = sales.id
+     LEFT JOIN invoices ON invoices.id = sales.invoice_id
      WHERE sales.delivery_date >= $1::date AND sales.delivery_date < $1 + interval '1 month'
        AND sales.status = ANY ($2)
      ORDER BY sales.delivery_date, sales.sale_number`,

@@ -1,5 +1,6 @@
 import { SALE_STATUSES } from '@kulis/domain';
 import { fetchAllPages } from '@kulis/dev/testing/api/fetchAllPages';
+import { createTestInvoice } from '@kulis/dev/testing/invoices/invoiceRequests';
 import {
   advanceSale,
   createTestSale,
@@ -65,9 +66,21 @@ test('an invoice is listed with its sale', async () => {
     {
       ...sale.invoice,
       saleNumber: 1,
+      firmId: sale.firmId,
       firmName: 'Işık Film',
       projectName: 'Winter Tale',
       approvedAmount: '350.00',
+      sales: [
+        {
+          id: sale.id,
+          saleNumber: 1,
+          status: 'Invoiced',
+          projectName: 'Winter Tale',
+          deliveryDate: '2027-02-01',
+          approvedAmount: '350.00',
+          vatRate: null,
+        },
+      ],
     },
   ]);
 });
@@ -87,4 +100,61 @@ test('invoices page by date, then number, newest first', async () => {
     [2, 3],
     [1, 4],
   ]);
+});
+
+test('includeOnRent adds the OnRent sales that have no invoice', async () => {
+  await createTestSale(server, { status: 'Approved' });
+  await createTestSale(server, { status: 'OnRent' });
+  const billedSale = await createTestSale(server, { status: 'OnRent' });
+  await createTestInvoice(server, [billedSale], { isInterim: true });
+
+  expect(
+    await fetchSaleNumberPages('/invoices/awaiting?includeOnRent=true'),
+  ).toEqual([[1, 2]]);
+});
+
+test.each([
+  ['/invoices', 'Invoiced'],
+  ['/invoices/awaiting', 'Approved'],
+])('%s filters by firm', async (path, status) => {
+  await createTestSale(server, { status });
+  const { firmId } = await createTestSale(server, {
+    status,
+    newFirmName: 'Ada',
+  });
+
+  expect(await fetchSaleNumberPages(`${path}?firmId=${firmId}`)).toEqual([[2]]);
+});
+
+test('a search matches the invoice number, the firm and any covered sale', async () => {
+  await createTestSale(server, { status: 'Invoiced', newFirmName: 'Ada' });
+  const sales = [
+    await createTestSale(server, { status: 'Approved' }),
+    await createTestSale(server, {
+      status: 'Approved',
+      projectName: 'Çalıkuşu',
+    }),
+  ];
+  await createTestInvoice(server, sales, { invoiceNo: 'ŞLİ-2027/0045' });
+  const expectedNumbers = {
+    'sli-2027': [2],
+    ŞLİ20270045: [2],
+    45: [2],
+    ' ISIK ': [2],
+    calikusu: [2],
+    '#3': [2],
+    winter: [2, 1],
+    '%': [],
+    lamp: [],
+  };
+
+  const numbers = {};
+  for (const search of Object.keys(expectedNumbers)) {
+    const pages = await fetchSaleNumberPages(
+      `/invoices?limit=1&search=${encodeURIComponent(search)}`,
+    );
+    numbers[search] = pages.flat();
+  }
+
+  expect(numbers).toEqual(expectedNumbers);
 });

@@ -1,16 +1,33 @@
 import { z } from 'zod';
 
 import {
+  type AwaitingListQuery,
   dateSchema,
   getAwaitingSinceTimestamp,
   type InvoiceListItem,
+  type InvoiceListQuery,
+  listInvoiceNumberTerms,
+  parseSaleSearch,
+  RequestError,
   type SaleHeader,
+  type UnpaidInvoice,
+  type User,
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import { buildLikePattern } from '../../db/search';
 import { sortKeyTextSchema } from '../../http/pagination';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
+import {
+  buildSearchCondition,
+  type ValueBinder,
+} from '../sales/searchConditions';
+import { PAYMENTS_COLUMN } from './paymentRepository';
 import { INVOICE_COLUMNS } from './repository';
+
+/** The SQL form of isUninvoiced. */
+export const IS_UNINVOICED =
+  "status IN ('Approved', 'OnRent', 'Returned') AND invoice_id IS NULL";
 
 export const awaitingSortKeySchema = z.object({
   awaitingSince: z.iso.datetime({ precision: 3 }).startsWith('20'),
@@ -25,22 +42,55 @@ export function getAwaitingSortKey(sale: SaleHeader): AwaitingSortKey {
   };
 }
 
-/** Oldest first. The filter and the order are those of the index sales_awaiting_invoice. */
+/** Oldest first. The filter and the order are those of the index sales_uninvoiced. */
 export async function selectAwaitingSales(
   database: Database,
+  { firmId, includeOnRent = false, limit }: AwaitingListQuery,
   after: AwaitingSortKey | undefined,
-  rowCount: number,
 ): Promise<SaleHeader[]> {
   const { rows } = await database.query<SaleHeader>(
     `SELECT ${SALE_HEADER_COLUMNS}
      FROM sales
-     WHERE status IN ('Approved', 'Returned')
+     WHERE ${IS_UNINVOICED} AND ($4 OR status <> 'OnRent') AND ($5::uuid IS NULL OR firm_id = $5)
        AND ($1::timestamptz IS NULL OR (coalesce(returned_at, approved_at, created_at), sale_number) > ($1, $2))
      ORDER BY coalesce(returned_at, approved_at, created_at), sale_number
      LIMIT $3`,
-    [after?.awaitingSince, after?.saleNumber, rowCount],
+    [after?.awaitingSince, after?.saleNumber, limit + 1, includeOnRent, firmId],
   );
   return rows;
+}
+
+/** Selects an InvoiceListItem without its payments from INVOICE_ITEM_SOURCE. */
+export const INVOICE_ITEM_COLUMNS = `
+  ${INVOICE_COLUMNS}, sales.sale_number AS "saleNumber", sales.project_name AS "projectName",
+  sales.firm_id AS "firmId", (SELECT name FROM firms WHERE firms.id = sales.firm_id) AS "firmName",
+  (SELECT sum(approved_amount) FROM sales WHERE invoice_id = invoices.id) AS "approvedAmount",
+  (SELECT json_agg(json_build_object(
+     'id', id, 'saleNumber', sale_number, 'status', status, 'projectName', project_name, 'deliveryDate', delivery_date,
+     'approvedAmount', approved_amount::text, 'vatRate', vat_rate::text
+   ) ORDER BY sale_number) FROM sales WHERE invoice_id = invoices.id) AS sales`;
+export const INVOICE_ITEM_SOURCE =
+  'invoices JOIN sales ON sales.id = invoices.sale_id';
+
+function listColumnsFor({ isManager }: User): string {
+  return isManager
+    ? `${INVOICE_ITEM_COLUMNS}, ${PAYMENTS_COLUMN}`
+    : INVOICE_ITEM_COLUMNS;
+}
+
+export async function getInvoiceItem(
+  database: Database,
+  invoiceId: string,
+  user: User,
+): Promise<InvoiceListItem> {
+  const { rows } = await database.query<InvoiceListItem>(
+    `SELECT ${listColumnsFor(user)} FROM ${INVOICE_ITEM_SOURCE} WHERE invoices.id = $1`,
+    [invoiceId],
+  );
+  if (rows.length === 0) {
+    throw new RequestError('not_found', `Invoice ${invoiceId} does not exist`);
+  }
+  return rows[0];
 }
 
 export const invoiceSortKeySchema = z.object({
@@ -51,23 +101,88 @@ type InvoiceSortKey = z.output<typeof invoiceSortKeySchema>;
 
 type InvoiceRow = InvoiceListItem & { sortKey: InvoiceSortKey };
 
-/** Newest first. */
+/** Returns up to query.limit + 1 invoices, newest first. */
 export async function selectInvoices(
   database: Database,
+  query: InvoiceListQuery,
   after: InvoiceSortKey | undefined,
-  rowCount: number,
+  user: User,
 ): Promise<InvoiceRow[]> {
+  const values: unknown[] = [query.limit + 1];
+  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const filters = listFilterConditions(query, after, bindValue);
+  const alternatives = query.search
+    ? await listSearchAlternatives(database, query.search, bindValue)
+    : ['true'];
+  const firstPage =
+    'ORDER BY invoice_date DESC, folded_invoice_no DESC LIMIT $1';
+  // No index serves an OR across two tables, so each alternative selects its own page.
+  const pages = alternatives.map(
+    alternative =>
+      `(SELECT id FROM invoices WHERE ${[alternative, ...filters].join(' AND ')} ${firstPage})`,
+  );
   const { rows } = await database.query<InvoiceRow>(
-    `SELECT ${INVOICE_COLUMNS}, sales.sale_number AS "saleNumber",
-       (SELECT name FROM firms WHERE firms.id = sales.firm_id) AS "firmName",
-       sales.project_name AS "projectName", sales.approved_amount AS "approvedAmount",
+    `SELECT ${listColumnsFor(user)},
        json_build_object('invoiceDate', invoice_date, 'foldedInvoiceNo', folded_invoice_no) AS "sortKey"
-     FROM invoices
-     JOIN sales ON sales.id = invoices.sale_id
-     WHERE $1::date IS NULL OR (invoice_date, folded_invoice_no) < ($1, $2)
-     ORDER BY invoice_date DESC, folded_invoice_no DESC
-     LIMIT $3`,
-    [after?.invoiceDate, after?.foldedInvoiceNo, rowCount],
+     FROM ${INVOICE_ITEM_SOURCE}
+     WHERE invoices.id IN (${pages.join(' UNION ALL ')})
+     ${firstPage}`,
+    values,
+  );
+  return rows;
+}
+
+function listFilterConditions(
+  { firmId, filter }: InvoiceListQuery,
+  after: InvoiceSortKey | undefined,
+  bindValue: ValueBinder,
+): string[] {
+  const conditions: string[] = [];
+  if (firmId) {
+    conditions.push(
+      `sale_id IN (SELECT id FROM sales WHERE firm_id = ${bindValue(firmId)})`,
+    );
+  }
+  if (filter === 'unpaid') {
+    conditions.push('unpaid_amount > 0');
+  }
+  if (after) {
+    conditions.push(
+      `(invoice_date, folded_invoice_no) < (${bindValue(after.invoiceDate)}, ${bindValue(after.foldedInvoiceNo)})`,
+    );
+  }
+  return conditions;
+}
+
+/** Returns the conditions on invoices of which one must hold: a covered sale matches, or the number does. */
+async function listSearchAlternatives(
+  database: Database,
+  search: string,
+  bindValue: ValueBinder,
+): Promise<string[]> {
+  const saleCondition = await buildSearchCondition(
+    database,
+    parseSaleSearch(search),
+    bindValue,
+    "' ' || search_text",
+  );
+  const numberConditions = listInvoiceNumberTerms(search).map(
+    term => `search_text LIKE ${bindValue(buildLikePattern(term))}`,
+  );
+  return [
+    `id IN (SELECT invoice_id FROM sales WHERE invoice_id IS NOT NULL AND (${saleCondition}))`,
+    numberConditions.join(' AND ') || 'false',
+  ];
+}
+
+export async function selectUnpaidInvoices(
+  database: Database,
+): Promise<UnpaidInvoice[]> {
+  const { rows } = await database.query<UnpaidInvoice>(
+    `SELECT firms.id AS "firmId", firms.name AS "firmName", due_date AS "dueDate", unpaid_amount AS "unpaidAmount"
+     FROM ${INVOICE_ITEM_SOURCE}
+     JOIN firms ON firms.id = sales.firm_id
+     WHERE unpaid_amount > 0`,
   );
   return rows;
 }

@@ -1,12 +1,16 @@
 import type { Router } from 'express';
 
 import {
+  assertManager,
+  awaitingListQuerySchema,
+  calculateReceivables,
   invoiceChangesSchema,
   invoiceInputSchema,
-  pageQuerySchema,
+  invoiceListQuerySchema,
+  paymentInputSchema,
 } from '@kulis/domain';
 
-import type { ServerContext } from '../../context';
+import { getToday, type ServerContext } from '../../context';
 import { requireManager } from '../../http/authentication';
 import { getIdParameter, parseInput } from '../../http/input';
 import {
@@ -18,10 +22,13 @@ import { runWrite } from '../../http/write';
 import {
   awaitingSortKeySchema,
   getAwaitingSortKey,
+  getInvoiceItem,
   invoiceSortKeySchema,
   selectAwaitingSales,
   selectInvoices,
+  selectUnpaidInvoices,
 } from './listRepository';
+import { addPayment, deletePayment } from './paymentService';
 import { correctInvoice, createInvoice } from './service';
 
 export function registerInvoiceRoutes(
@@ -29,17 +36,26 @@ export function registerInvoiceRoutes(
   context: ServerContext,
 ): void {
   router.get('/invoices/awaiting', async (request, response) => {
-    const { cursor, limit } = parseInput(pageQuerySchema, request.query);
-    const after = decodeCursor(awaitingSortKeySchema, cursor);
-    const sales = await selectAwaitingSales(context.pool, after, limit + 1);
-    response.json(buildPage(sales, limit, getAwaitingSortKey));
+    const query = parseInput(awaitingListQuerySchema, request.query);
+    const after = decodeCursor(awaitingSortKeySchema, query.cursor);
+    const sales = await selectAwaitingSales(context.pool, query, after);
+    response.json(buildPage(sales, query.limit, getAwaitingSortKey));
   });
 
   router.get('/invoices', async (request, response) => {
-    const { cursor, limit } = parseInput(pageQuerySchema, request.query);
-    const after = decodeCursor(invoiceSortKeySchema, cursor);
-    const invoices = await selectInvoices(context.pool, after, limit + 1);
-    response.json(buildPageFromKeyedRows(invoices, limit));
+    const { user } = request;
+    const query = parseInput(invoiceListQuerySchema, request.query);
+    if (query.filter === 'unpaid') {
+      assertManager(user);
+    }
+    const after = decodeCursor(invoiceSortKeySchema, query.cursor);
+    const invoices = await selectInvoices(context.pool, query, after, user);
+    response.json(buildPageFromKeyedRows(invoices, query.limit));
+  });
+
+  router.get('/invoices/:invoiceId', async (request, response) => {
+    const invoiceId = getIdParameter(request, 'invoiceId');
+    response.json(await getInvoiceItem(context.pool, invoiceId, request.user));
   });
 
   router.post(
@@ -69,6 +85,41 @@ export function registerInvoiceRoutes(
           correctInvoice(write, saleId, changes),
         ),
       );
+    },
+  );
+
+  registerPaymentRoutes(router, context);
+}
+
+function registerPaymentRoutes(router: Router, context: ServerContext): void {
+  router.get('/receivables', requireManager, async (_request, response) => {
+    const invoices = await selectUnpaidInvoices(context.pool);
+    response.json(calculateReceivables(invoices, getToday(context)));
+  });
+
+  router.post(
+    '/invoices/:invoiceId/payments',
+    requireManager,
+    async (request, response) => {
+      const invoiceId = getIdParameter(request, 'invoiceId');
+      const input = parseInput(paymentInputSchema, request.body);
+      const payment = await runWrite(context, request, write =>
+        addPayment(write, invoiceId, input),
+      );
+      response.status(201).json(payment);
+    },
+  );
+
+  router.delete(
+    '/invoices/:invoiceId/payments/:paymentId',
+    requireManager,
+    async (request, response) => {
+      const invoiceId = getIdParameter(request, 'invoiceId');
+      const paymentId = getIdParameter(request, 'paymentId');
+      await runWrite(context, request, write =>
+        deletePayment(write, invoiceId, paymentId),
+      );
+      response.status(204).end();
     },
   );
 }

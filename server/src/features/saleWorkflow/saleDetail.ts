@@ -26,8 +26,7 @@ export async function getSaleDetail(
     returnCheck: sale.dispatchedAt
       ? await findReturnCheck(client, saleId)
       : null,
-    invoice:
-      sale.status === 'Invoiced' ? await findInvoice(client, saleId) : null,
+    invoice: await findInvoice(client, sale.invoiceId),
     parentSale: linkedSales.find(({ id }) => id === sale.parentSaleId) ?? null,
     followUpSales: linkedSales.filter(({ id }) => id !== sale.parentSaleId),
     notes: hasNotes ? await selectSaleNotes(client, saleId) : undefined,

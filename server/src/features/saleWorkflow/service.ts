@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   applyLineChange,
   applySaleChanges,
+  assertFirmChangeable,
   assertSaleDeletable,
   createDraftSale,
   createValidationError,
@@ -15,6 +16,7 @@ import {
 
 import type { WriteContext } from '../../http/write';
 import { lockFirmsShared } from '../directory/firmLock';
+import { findInvoice } from '../invoices/repository';
 import { assertLinePhotos } from '../media/service';
 import { renameLinkedPurchases } from '../purchases/repository';
 import { resolveChargeLines } from '../saleLines/chargeService';
@@ -116,6 +118,9 @@ export async function updateSale(
   );
   if (changedSale === sale) {
     return sale;
+  }
+  if (changedSale.firmId !== sale.firmId) {
+    assertFirmChangeable(await findInvoice(write.client, sale.invoiceId));
   }
   await updateSearchText(write.client, changedSale);
   await renameLinkedPurchases(write.client, saleId, changedSale.projectName);

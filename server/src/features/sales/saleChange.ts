@@ -40,7 +40,7 @@ export async function saveSaleChange(
     type,
     actorId: user?.id ?? null,
     occurredAt: occurredAt ?? now.toISOString(),
-    changes: [...partChanges, ...listFieldChanges(lockedSale, sale)],
+    changes: [...partChanges, ...listHeaderChanges(lockedSale, sale)],
   });
   // The parent's detail lists these fields, and phones refetch a sale only when its version changes.
   if (
@@ -52,4 +52,19 @@ export async function saveSaleChange(
     await incrementSaleVersion(client, sale.parentSaleId, now);
   }
   return sale;
+}
+
+/** An OnRent sale with an interim invoice reaches Invoiced through Returned, and the history shows both steps. */
+function listHeaderChanges(
+  oldSale: SaleHeader,
+  newSale: SaleHeader,
+): FieldChange[] {
+  if (oldSale.status !== 'OnRent' || newSale.status !== 'Invoiced') {
+    return listFieldChanges(oldSale, newSale);
+  }
+  const returnedSale = { ...newSale, status: 'Returned' };
+  return [
+    ...listFieldChanges(oldSale, returnedSale),
+    ...listFieldChanges(returnedSale, newSale),
+  ];
 }

@@ -16,17 +16,21 @@ interface SearchTerm {
   firmIds: string[];
 }
 
+/** textExpression is the SQL of the searched text, in which every word follows a space. */
 export async function buildSearchCondition(
   database: Database,
   { saleNumber, substrings }: SaleSearch,
   bindValue: ValueBinder,
+  textExpression = 'full_search_text',
 ): Promise<string> {
   const numberCondition = `sale_number = ${bindValue(saleNumber)}`;
   if (!substrings) {
     return numberCondition;
   }
   const terms = await selectSearchTerms(database, substrings);
-  const termConditions = terms.map(term => buildTermCondition(term, bindValue));
+  const termConditions = terms.map(term =>
+    buildTermCondition(term, bindValue, textExpression),
+  );
   return `${numberCondition} OR ${[...termConditions, INDEX_PREDICATES].join(' AND ')}`;
 }
 
@@ -47,8 +51,9 @@ async function selectSearchTerms(
 function buildTermCondition(
   { pattern, firmIds }: SearchTerm,
   bindValue: ValueBinder,
+  textExpression: string,
 ): string {
-  const textCondition = `full_search_text LIKE ${bindValue(pattern)}`;
+  const textCondition = `${textExpression} LIKE ${bindValue(pattern)}`;
   return firmIds.length > 0
     ? `(firm_id = ANY (${bindValue(firmIds)}) OR ${textCondition})`
     : textCondition;
