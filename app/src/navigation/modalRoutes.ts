@@ -25,7 +25,7 @@ export type ModalParams = {
   ExpenseForm: { expenseId?: string; month?: IsoMonth };
   WarehouseForm: { warehouseId?: string };
   FirmForm: { firmId?: string };
-  CompanyProfileForm: undefined;
+  CompanyProfileForm: { isVatFocused: boolean } | undefined;
   PasswordForm: undefined;
   PendingChanges: undefined;
   PhotoSale: SaleParams;

@@ -10,6 +10,16 @@ const en = {
   iban: 'IBAN',
   quoteValidityDays: 'Quote validity (days)',
   terms: 'Terms',
+  setup: {
+    title: 'Set these first',
+    warehouse: 'Warehouse',
+    warehouseHint: 'Every sale belongs to one',
+    letterhead: 'Letterhead',
+    letterheadHint: 'Your name and logo on quotes',
+    vatRate: 'VAT rate',
+    vatRateHint: 'Added to quotes and invoices',
+    done: 'Done',
+  },
   writes: {
     updateCompanyProfile: 'Company details edited',
   },
@@ -28,6 +38,16 @@ const tr: typeof en = {
   iban: 'IBAN',
   quoteValidityDays: 'Teklif geçerliliği (gün)',
   terms: 'Koşullar',
+  setup: {
+    title: 'Önce bunları ayarlayın',
+    warehouse: 'Depo',
+    warehouseHint: 'Her satış bir depoya bağlıdır',
+    letterhead: 'Antet',
+    letterheadHint: 'Tekliflerdeki unvanınız ve logonuz',
+    vatRate: 'KDV oranı',
+    vatRateHint: 'Tekliflere ve faturalara eklenir',
+    done: 'Tamamlandı',
+  },
   writes: {
     updateCompanyProfile: 'Şirket bilgileri düzenleme',
   },

@@ -102,6 +102,10 @@ export function buildFirmRestoration(
   };
 }
 
+export function formatTaxDetails({ taxOffice, taxNo }: Firm): string {
+  return [taxOffice, taxNo].filter(Boolean).join(' · ');
+}
+
 function findArchivedId(
   records: KnownName[],
   name: string,

@@ -1,4 +1,9 @@
-import { BLANK_FIRM_DETAILS, type Firm, type Warehouse } from '@kulis/domain';
+import {
+  applyFirmMerge,
+  BLANK_FIRM_DETAILS,
+  type Firm,
+  type Warehouse,
+} from '@kulis/domain';
 import {
   applyRecordWrites,
   type LocalRecord,
@@ -24,7 +29,14 @@ export function applyFirmWrites(
   writes: PendingWrite[],
 ): LocalRecord<Firm>[] {
   const firmWrites = writes.filter(write => write.partitionType === 'firm');
-  return sortByName(applyRecordWrites(firms, firmWrites, applyFirmWrite));
+  const mergedIds = firmWrites.flatMap(({ operation, failure }) =>
+    operation.type === 'mergeFirm' && !failure ? operation.sourceFirm.id : [],
+  );
+  return sortByName(
+    applyRecordWrites(firms, firmWrites, applyFirmWrite).filter(
+      firm => !mergedIds.includes(firm.id),
+    ),
+  );
 }
 
 /** Returns the names of the firms that unsent sales will create. */
@@ -60,6 +72,9 @@ function applyFirmWrite(
       id: operation.firmId,
       isArchived: false,
     };
+  }
+  if (operation.type === 'mergeFirm') {
+    return firm && applyFirmMerge(firm, operation.sourceFirm);
   }
   return firm && operation.type === 'updateFirm'
     ? { ...firm, ...operation.body }

@@ -6,6 +6,8 @@ import {
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 
+import { applyReferenceMerge } from './mergedFirms';
+
 const ARCHIVED_LIST_NAMES = {
   firms: 'archivedFirms',
   warehouses: 'archivedWarehouses',
@@ -47,6 +49,8 @@ function applyReferenceWrite(
       return applyReferenceChanges(referenceData, 'firms', entityId, {
         isArchived: true,
       });
+    case 'mergeFirm':
+      return applyReferenceMerge(referenceData, operation.sourceFirm, entityId);
     case 'createWarehouse':
     case 'updateWarehouse':
       return applyReferenceChanges(

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { NamedReference, ReferenceData } from '@kulis/domain';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 
+import { applyReferenceMerge } from './mergedFirms';
 import { applyReferenceChanges } from './pendingReferenceData';
 
 /** A record that is null (deleted) or archived leaves the pickers. */
@@ -22,6 +23,19 @@ export function storeReference(
         recordId,
         record ?? { isArchived: true },
       ),
+  );
+}
+
+export function storeReferenceMerge(
+  queryClient: QueryClient,
+  sourceFirm: NamedReference,
+  targetFirmId: string,
+): void {
+  queryClient.setQueryData<ReferenceData>(
+    [QUERY_ROOTS.referenceData],
+    referenceData =>
+      referenceData &&
+      applyReferenceMerge(referenceData, sourceFirm, targetFirmId),
   );
 }
 

@@ -9,6 +9,7 @@ const en = {
   contact: 'Contact',
   phone: 'Phone',
   email: 'Email',
+  billingAddress: 'Billing address',
   warehouse: {
     new: 'New warehouse',
     add: 'Add a warehouse',
@@ -28,6 +29,8 @@ const en = {
     noMatchesHint: 'Check the spelling, or add the firm with +.',
     empty: 'No firms yet',
     emptyHint: 'Add your customers here, or as you record their first rental.',
+    similar: 'Similar firms',
+    similarHint: 'Save only if yours is a different firm.',
     archivedHint:
       'You can use this firm for the sale. It stays archived until a manager restores it in Settings.',
     delete: 'Delete firm',
@@ -40,6 +43,7 @@ const en = {
     deleteWarehouse: 'Warehouse deleted',
     createFirm: 'New firm',
     updateFirm: 'Firm edited',
+    mergeFirm: 'Firms merged',
     deleteFirm: 'Firm deleted',
   },
 };
@@ -55,6 +59,7 @@ const tr: typeof en = {
   contact: 'İletişim',
   phone: 'Telefon',
   email: 'E-posta',
+  billingAddress: 'Fatura adresi',
   warehouse: {
     new: 'Yeni depo',
     add: 'Depo ekle',
@@ -75,6 +80,8 @@ const tr: typeof en = {
     empty: 'Henüz firma yok',
     emptyHint:
       'Müşterilerinizi buradan ya da ilk kiralamalarını kaydederken ekleyin.',
+    similar: 'Benzer firmalar',
+    similarHint: 'Yalnızca sizinki farklı bir firmaysa kaydedin.',
     archivedHint:
       'Satışta bu firmayı kullanabilirsiniz. Bir yönetici Ayarlar’dan geri yükleyene kadar arşivde kalır.',
     delete: 'Firmayı sil',
@@ -87,6 +94,7 @@ const tr: typeof en = {
     deleteWarehouse: 'Depo silme',
     createFirm: 'Yeni firma',
     updateFirm: 'Firma düzenleme',
+    mergeFirm: 'Firma birleştirme',
     deleteFirm: 'Firma silme',
   },
 };

@@ -25,7 +25,7 @@ import {
   planExistingRecordUse,
   planRestoredRecordUse,
 } from './existingRecords';
-import { storeReference } from './referenceDataCache';
+import { storeReference, storeReferenceMerge } from './referenceDataCache';
 
 export type WarehouseOperation = { warehouseId: string } & (
   | { type: 'createWarehouse'; body: WarehouseInput }
@@ -37,6 +37,8 @@ export type FirmOperation = { firmId: string } & (
   | { type: 'createFirm'; body: FirmInput }
   | { type: 'updateFirm'; body: FirmChanges }
   | { type: 'deleteFirm' }
+  // firmId is the target, so that its later edits are sent after the merge.
+  | { type: 'mergeFirm'; sourceFirm: Firm }
 );
 
 const warehouseHandler = {
@@ -61,6 +63,15 @@ const warehouseHandler = {
   listAffectedQueryKeys: listAllQueryKeys,
 } as const;
 
+function storeFirm(
+  queryClient: QueryClient,
+  firmId: string,
+  firm: Firm | null,
+): void {
+  storeListItem(queryClient, QUERY_ROOTS.firmList, firmId, firm);
+  storeReference(queryClient, 'firms', firmId, firm);
+}
+
 const firmHandler = {
   icon: 'domain',
   getTarget: ({ type, firmId }: FirmOperation): WriteTarget => ({
@@ -72,8 +83,13 @@ const firmHandler = {
     { firmId }: FirmOperation,
     firm: Firm | null,
   ): void {
-    storeListItem(queryClient, QUERY_ROOTS.firmList, firmId, firm);
-    storeReference(queryClient, 'firms', firmId, firm);
+    // The response to an edit of a merged firm is that firm's target.
+    if (firm?.id !== firmId) {
+      storeFirm(queryClient, firmId, null);
+    }
+    if (firm) {
+      storeFirm(queryClient, firm.id, firm);
+    }
   },
   listAffectedQueryKeys: listAllQueryKeys,
 } as const;
@@ -126,6 +142,23 @@ export const directoryWriteHandlers: WriteHandlers<
       buildUpdateRequest(`/firms/${firmId}`, body),
     getEditRoute: ({ firmId }) => ({ name: 'FirmForm', params: { firmId } }),
     setExpectedValues: setUpdateExpectations,
+  },
+  mergeFirm: {
+    ...firmHandler,
+    labelKey: 'directory:writes.mergeFirm',
+    getTarget: ({ firmId, sourceFirm }) =>
+      createRecordTarget('firm', firmId, [sourceFirm.id]),
+    buildRequest: ({ firmId, sourceFirm }) => ({
+      method: 'POST',
+      path: `/firms/${sourceFirm.id}/merge`,
+      body: { targetFirmId: firmId },
+    }),
+    storeResponse(queryClient, operation, firm: Firm) {
+      const { sourceFirm } = operation;
+      storeListItem(queryClient, QUERY_ROOTS.firmList, sourceFirm.id, null);
+      firmHandler.storeResponse(queryClient, operation, firm);
+      storeReferenceMerge(queryClient, sourceFirm, firm.id);
+    },
   },
   deleteFirm: {
     ...firmHandler,

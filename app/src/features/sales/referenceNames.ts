@@ -8,7 +8,10 @@ import type { Unsubscribe } from '@kulis/app/src/device/deviceServices';
 import { getSaleDetailKey } from './queries';
 import { getCachedSaleDetails } from './saleCache';
 
-/** A rename does not raise the versions of its sales, so their cached copies take the names from the reference data. */
+/**
+ * A rename does not raise the versions of its sales, and closed sales are not fetched again after a merge.
+ * So cached copies take their firm and the names from the reference data.
+ */
 export function trackReferenceNames(queryClient: QueryClient): Unsubscribe {
   return queryClient.getQueryCache().subscribe(event => {
     const hasNewData =
@@ -21,19 +24,25 @@ export function trackReferenceNames(queryClient: QueryClient): Unsubscribe {
 
 function storeReferenceNames(
   queryClient: QueryClient,
-  { firms, warehouses }: ReferenceData,
+  { firms, warehouses, mergedFirms = [] }: ReferenceData,
 ): void {
+  const targetIdsById = new Map(
+    mergedFirms.map(({ id, targetFirmId }) => [id, targetFirmId]),
+  );
   const namesById = new Map(
     [...firms, ...warehouses].map(({ id, name }) => [id, name]),
   );
 
   /** Returns `sale` itself when its names are current. */
   function applyNames<Sale extends SaleHeader>(sale: Sale): Sale {
-    const firmName = namesById.get(sale.firmId) ?? sale.firmName;
+    const firmId = targetIdsById.get(sale.firmId) ?? sale.firmId;
+    const firmName = namesById.get(firmId) ?? sale.firmName;
     const warehouseName = namesById.get(sale.warehouseId) ?? sale.warehouseName;
-    return firmName === sale.firmName && warehouseName === sale.warehouseName
+    return firmId === sale.firmId &&
+      firmName === sale.firmName &&
+      warehouseName === sale.warehouseName
       ? sale
-      : { ...sale, firmName, warehouseName };
+      : { ...sale, firmId, firmName, warehouseName };
   }
 
   for (const sale of getCachedSaleDetails(queryClient)) {

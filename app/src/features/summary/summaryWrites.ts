@@ -28,6 +28,7 @@ export function canChangeSummary(
     case 'deleteExpense':
     case 'saveApproval':
     case 'cancelSale':
+    case 'mergeFirm':
       return true;
     default:
       return false;

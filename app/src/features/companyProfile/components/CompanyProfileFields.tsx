@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListSection } from '@kulis/app/src/components';
 import { TaxFields } from '@kulis/app/src/features/directory/components/TaxFields';
 import { PhotoField, TextField } from '@kulis/app/src/forms';
+import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
 import {
   type CompanyProfileFormValues,
@@ -17,6 +19,7 @@ export function CompanyProfileFields<Output>({
   control: Control<CompanyProfileFormValues, unknown, Output>;
 }): ReactElement {
   const { t } = useTranslation(['companyProfile', 'common', 'directory']);
+  const { params } = useRoute<ScreenProps<'CompanyProfileForm'>['route']>();
   const optionalFieldProps = { control, placeholder: t('common:optional') };
   return (
     <>
@@ -52,6 +55,7 @@ export function CompanyProfileFields<Output>({
           {...optionalFieldProps}
           name="vatRate"
           label={t('vatRate')}
+          autoFocus={params?.isVatFocused}
           keyboardType="decimal-pad"
         />
       </ListSection>

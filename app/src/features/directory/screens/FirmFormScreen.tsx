@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Firm, firmFieldsSchema } from '@kulis/domain';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
 
 import { DirectoryFormLayout } from '../components/DirectoryFormLayout';
+import { SimilarFirmsSection } from '../components/SimilarFirmsSection';
 import { TaxFields } from '../components/TaxFields';
 import {
   buildFirmOperation,
@@ -22,6 +24,7 @@ import {
 } from '../directoryForm';
 import { useFirms } from '../hooks/useDirectory';
 import { useReferenceData } from '../hooks/useReferenceData';
+import { resolveFirmId } from '../mergedFirms';
 import { listPendingFirmNames } from '../pendingDirectory';
 
 export function FirmFormScreen({
@@ -30,7 +33,12 @@ export function FirmFormScreen({
   const { firmId } = route.params;
   const { t } = useTranslation('directory');
   const { firms, query } = useFirms();
-  const edited = useEditedRecord(firms, firmId, ['createFirm', 'updateFirm']);
+  const currentId = resolveFirmId(useReferenceData().referenceData, firmId);
+  // A draft or a rejected edit of a merged firm continues on its target. The server redirects the old id.
+  const records = firms
+    .filter(firm => firm.id === currentId)
+    .map(firm => ({ ...firm, id: firmId ?? firm.id }));
+  const edited = useEditedRecord(records, firmId, ['createFirm', 'updateFirm']);
   return edited ? (
     <FirmForm edited={edited} firms={firms} />
   ) : (
@@ -68,6 +76,7 @@ function FirmForm({
       taxNo: firm?.taxNo ?? '',
       phone: firm?.phone ?? '',
       email: firm?.email ?? '',
+      billingAddress: firm?.billingAddress ?? '',
     },
     buildWrite(fields, pickChanges) {
       const operation = buildFirmOperation(fields, edited, firms, pickChanges);
@@ -75,6 +84,7 @@ function FirmForm({
     },
   });
   const { control } = form;
+  const typedName = useWatch({ control, name: 'name' });
 
   return (
     <DirectoryFormLayout
@@ -84,6 +94,13 @@ function FirmForm({
       layoutState={layoutState}
       submitDeletion={submitDeletion}
     >
+      {typedName !== edited.baseRecord?.name && (
+        <SimilarFirmsSection
+          typedName={typedName}
+          editedFirmId={edited.id}
+          firms={firms}
+        />
+      )}
       <TaxFields control={control} officeName="taxOffice" numberName="taxNo" />
       <ListSection title={t('contact')}>
         <TextField
@@ -101,7 +118,13 @@ function FirmForm({
           keyboardType="email-address"
           autoCapitalize="none"
           autoCorrect={false}
-          isLastField
+        />
+        <TextField
+          control={control}
+          name="billingAddress"
+          label={t('billingAddress')}
+          placeholder={t('common:optional')}
+          multiline
         />
       </ListSection>
     </DirectoryFormLayout>

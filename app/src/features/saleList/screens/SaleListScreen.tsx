@@ -10,12 +10,14 @@ import {
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
+import { SetupChecklist } from '@kulis/app/src/features/companyProfile/components/SetupChecklist';
 import { ProjectMatches } from '@kulis/app/src/features/projects/components/ProjectMatches';
 import type { SaleListFilters } from '@kulis/app/src/features/sales/queries';
 import { getSaleFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { useDescribedDrafts } from '@kulis/app/src/hooks/useDescribedDrafts';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
 
 import { SaleFilterChips } from '../components/SaleFilterChips';
 import { SaleListRow } from '../components/SaleListRow';
@@ -27,6 +29,7 @@ export function SaleListScreen({
 }: ScreenProps<'SaleList'>): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const today = useToday();
+  const { isManager } = useCurrentUser();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<SaleListFilters>({});
   const { groups, sales, query, appliedSearch } = useSaleGroups({
@@ -106,13 +109,16 @@ export function SaleListScreen({
               message={t('list.noMatchesHint')}
             />
           ) : (
-            <EmptyState icon="hanger" title={t('list.empty')}>
-              <Button
-                icon="plus"
-                label={t('list.addFirst')}
-                onPress={openSaleForm}
-              />
-            </EmptyState>
+            <>
+              {isManager && <SetupChecklist />}
+              <EmptyState icon="hanger" title={t('list.empty')}>
+                <Button
+                  icon="plus"
+                  label={t('list.addFirst')}
+                  onPress={openSaleForm}
+                />
+              </EmptyState>
+            </>
           )
         }
       />
