@@ -27,6 +27,8 @@ interface PhotoListFieldProps<
   /** Names the uploads on the screen of pending changes. Defaults to label. */
   subject?: string;
   maxCount: number;
+  /** Closes the camera after each photo. */
+  isSingleShot?: boolean;
 }
 
 /** The form value is a list of photo keys. The camera stays open for several photos. */
@@ -36,6 +38,7 @@ export function PhotoListField<Values extends FieldValues, Output>({
   label,
   subject,
   maxCount,
+  isSingleShot,
 }: PhotoListFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
@@ -65,7 +68,7 @@ export function PhotoListField<Values extends FieldValues, Output>({
     });
     latestKeys.current = [...latestKeys.current, photoKey].slice(0, maxCount);
     field.onChange(latestKeys.current);
-    if (latestKeys.current.length === maxCount) {
+    if (isSingleShot || latestKeys.current.length === maxCount) {
       setIsCameraOpen(false);
     }
   }

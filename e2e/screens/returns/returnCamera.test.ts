@@ -158,6 +158,29 @@ test('linking asks before it replaces a return photo', async () => {
   expect((await findAlert(device)).title).toBe('Replace the return photo?');
 });
 
+test('a damaged line takes further photos without a question', async () => {
+  const sale = await createRental(server);
+  await launchReturnCheck(server);
+  await markLine('Oil lamp', 'Damaged', 'Dented');
+  await pressButton('Camera');
+
+  await photographLine('Oil lamp');
+  await photographLine('Oil lamp');
+  await pressButton('Close');
+  await sendReturn();
+
+  expect(await fetchReturnLines(server, sale.id)).toMatchObject({
+    'Oil lamp': {
+      condition: 'damaged',
+      photoKey: expect.any(String),
+      additionalPhotoKeys: [expect.any(String)],
+    },
+  });
+  expect(
+    screen.getAllByLabelText('Photo of Oil lamp – Came back'),
+  ).toHaveLength(2);
+});
+
 test('a photo is deleted after a confirmation', async () => {
   const { device } = await openCamera();
   await pressButton('Take photo');

@@ -10,7 +10,7 @@ import {
   buildPhotoLink,
   buildUndo,
 } from './draftEdits';
-import { listChangedLines } from './returnDrafts';
+import { listChangedLines } from './lineStates';
 
 const LINE_KEY = 'returnLine/sale-1/line-1';
 const saleLine = buildSaleLine({ quantity: 2 });
@@ -94,6 +94,18 @@ test('a replaced photo stays referenced while Undo can restore it', () => {
   expect(changes[LINE_KEY].mediaKeys).toEqual(['photo-2', 'photo-1']);
 });
 
+test('undoing the link of a second photo unlinks only that one', () => {
+  const savedLine = { ...PARTLY_RETURNED, photoKey: 'photo-1' };
+  const lineState = { saleLine, savedLine, draft: null };
+  const draft = buildPhotoLink(lineState, 'photo-2', 1, ['photo-1'])[LINE_KEY]
+    .value;
+
+  expect(Object.keys(buildUndo({ ...lineState, draft }))).toEqual([
+    LINE_KEY,
+    'returnPhoto/sale-1/photo-2',
+  ]);
+});
+
 test('lowering the count of a link to a missing line makes the rest missing again', () => {
   const lineState = { saleLine, savedLine: buildLine(MISSING), draft: null };
   const draft = buildPhotoLink(lineState, 'photo-1', 2)[LINE_KEY].value;
@@ -158,3 +170,25 @@ test.each([
     ]);
   },
 );
+
+test('a tick from before the loading list rose from 2 to 3 is sent with one unit still out', () => {
+  const lineState = {
+    saleLine: buildSaleLine({ quantity: 3 }),
+    savedLine: null,
+    draft: { line: buildLine(), baseLine: null },
+  };
+
+  expect(listChangedLines([lineState])).toMatchObject([
+    { returnedQty: 2, condition: null, seenDispatchedQuantity: 3 },
+  ]);
+});
+
+test('a tick of an item that was taken off the loading list is not sent', () => {
+  const lineState = {
+    saleLine: buildSaleLine({ quantity: 0 }),
+    savedLine: null,
+    draft: { line: buildLine(), baseLine: null },
+  };
+
+  expect(listChangedLines([lineState])).toEqual([]);
+});

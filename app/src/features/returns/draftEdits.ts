@@ -1,14 +1,13 @@
-import type { ReturnLine } from '@kulis/domain';
+import {
+  buildReturnPhotos,
+  listReturnPhotoKeys,
+  type ReturnLine,
+} from '@kulis/domain';
 import type { DraftChanges } from '@kulis/app/src/storage/draftsSlice';
 
-import {
-  buildLineDraftChange,
-  buildUnlinkedPhoto,
-  getCurrentLine,
-  getUnlinkedPhotoKey,
-  type LineState,
-} from './returnDrafts';
-import { hasSameResult, isChecked, recountLine } from './returnLines';
+import { getCurrentLine, type LineState } from './lineStates';
+import { buildLineDraftChange, buildUnlinkedPhoto } from './returnDrafts';
+import { hasSameResult, isBlank, isChecked, recountLine } from './returnLines';
 
 /** Leaves no draft when `line` says what is already saved. */
 export function buildLineEdit(
@@ -25,13 +24,29 @@ export function buildLineEdit(
   );
 }
 
-export function buildCheckIn(lineState: LineState): DraftChanges {
+export function buildCheckIn(
+  lineState: LineState,
+  editedAtMs = Date.now(),
+): DraftChanges {
   return buildUndoableEdit(
     lineState,
     recountLine(lineState.saleLine, getCurrentLine(lineState), {
       returnedQty: lineState.saleLine.quantity,
     }),
+    editedAtMs,
   );
+}
+
+/** The lines share one edit time, by which Undo reverts them together. */
+export function buildBulkCheckIn(lineStates: LineState[]): DraftChanges {
+  const editedAtMs = Date.now();
+  return joinChanges(
+    lineStates.map(lineState => buildCheckIn(lineState, editedAtMs)),
+  );
+}
+
+export function joinChanges(changes: DraftChanges[]): DraftChanges {
+  return Object.fromEntries(changes.flatMap(Object.entries));
 }
 
 /** A photo of a line that has a short count could show any number of its other units, or none. */
@@ -41,20 +56,21 @@ export function needsPhotoCount(lineState: LineState): boolean {
   return quantity > 1 && returnedQty < quantity && returnedQty + missingQty > 0;
 }
 
-/** returnedQty is the line's new total. */
+/** returnedQty is the line's new total. keptPhotoKeys are its earlier photos that stay. */
 export function buildPhotoLink(
   lineState: LineState,
   photoKey: string,
   returnedQty: number,
+  keptPhotoKeys: string[] = [],
 ): DraftChanges {
   const { saleLine } = lineState;
   const line = recountLine(saleLine, getCurrentLine(lineState), {
     returnedQty,
   });
-  return {
-    ...buildUndoableEdit(lineState, { ...line, photoKey }),
-    [getUnlinkedPhotoKey(saleLine.saleId, photoKey)]: null,
-  };
+  return buildUndoableEdit(lineState, {
+    ...line,
+    ...buildReturnPhotos([...keptPhotoKeys, photoKey]),
+  });
 }
 
 /** Corrects the count of the line's last link. Undo still reverts the link itself. */
@@ -93,16 +109,21 @@ export function canUndo({ draft }: LineState): boolean {
   return draft?.undo !== undefined;
 }
 
-/** Returns the line with the latest undoable edit that was made at or after sinceMs. */
-export function findLastUndoableLine(
+/** Returns the lines of the latest undoable edit, if that was made at or after sinceMs. */
+export function findLastUndoableLines(
   lineStates: LineState[],
   sinceMs: number,
-): LineState | undefined {
+): LineState[] {
+  const undoableLines = lineStates.filter(canUndo);
   const getEditTime = ({ draft }: LineState): number =>
     draft?.undo?.editedAtMs ?? 0;
-  return lineStates
-    .filter(lineState => getEditTime(lineState) >= sinceMs)
-    .sort((left, right) => getEditTime(right) - getEditTime(left))[0];
+  const lastEditMs = undoableLines.reduce(
+    (latestMs, lineState) => Math.max(latestMs, getEditTime(lineState)),
+    sinceMs,
+  );
+  return undoableLines.filter(
+    lineState => getEditTime(lineState) === lastEditMs,
+  );
 }
 
 /** Reverts the line's last one-tap edit. A photo that it linked becomes unlinked again. */
@@ -110,38 +131,32 @@ export function buildUndo({ saleLine, draft }: LineState): DraftChanges {
   if (!draft?.undo) {
     return {};
   }
-  const { photoKey } = draft.line;
   const { previousDraft } = draft.undo;
-  const previousLine = previousDraft?.line ?? draft.baseLine;
+  const previousKeys = listReturnPhotoKeys(
+    previousDraft?.line ?? draft.baseLine,
+  );
+  const linkedKey = listReturnPhotoKeys(draft.line).find(
+    photoKey => !previousKeys.includes(photoKey),
+  );
   return {
     ...buildLineDraftChange(saleLine, previousDraft),
-    ...(photoKey &&
-      photoKey !== previousLine?.photoKey &&
-      buildUnlinkedPhoto(saleLine.saleId, photoKey)),
+    ...(linkedKey && buildUnlinkedPhoto(saleLine.saleId, linkedKey)),
   };
 }
 
 function buildUndoableEdit(
   lineState: LineState,
   line: ReturnLine,
+  editedAtMs = Date.now(),
 ): DraftChanges {
   return buildLineDraftChange(lineState.saleLine, {
     line,
     baseLine: getBaseLine(lineState),
-    undo: { previousDraft: lineState.draft, editedAtMs: Date.now() },
+    undo: { previousDraft: lineState.draft, editedAtMs },
   });
 }
 
 /** A draft hides the saved line, so a later change is still based on what the first one saw. */
 function getBaseLine({ savedLine, draft }: LineState): ReturnLine | null {
   return draft ? draft.baseLine : savedLine;
-}
-
-function isBlank({
-  condition,
-  returnedQty,
-  note,
-  photoKey,
-}: ReturnLine): boolean {
-  return !condition && returnedQty === 0 && !note && !photoKey;
 }

@@ -72,6 +72,28 @@ test('choosing the remote result keeps the only photo, which is the local one', 
   ]);
 });
 
+test.each([
+  [
+    'local',
+    { photoKey: 'local-1', additionalPhotoKeys: ['local-2', 'remote-1'] },
+  ],
+  [
+    'remote',
+    { photoKey: 'remote-1', additionalPhotoKeys: ['local-1', 'local-2'] },
+  ],
+])(
+  'choosing the %s result keeps the photos of both sides',
+  (side, expectedPhotos) => {
+    expect(
+      resolveConflict(
+        { photoKey: 'local-1', additionalPhotoKeys: ['local-2'] },
+        { ...DAMAGE, photoKey: 'remote-1' },
+        side,
+      ),
+    ).toMatchObject([expectedPhotos]);
+  },
+);
+
 test('choosing the remote result sends nothing for that line', () => {
   expect(resolveConflict({}, DAMAGE, 'remote')).toEqual([]);
 });

@@ -1,5 +1,8 @@
 import { collectFieldErrors } from '@kulis/domain';
-import { buildSaleLine } from '@kulis/dev/testing/sales/saleFixtures';
+import {
+  buildReturnCheck,
+  buildSaleLine,
+} from '@kulis/dev/testing/sales/saleFixtures';
 
 import {
   appendPhrase,
@@ -104,4 +107,12 @@ test.each([
   ['Stained, ', 'Stained, Torn'],
 ])('appending a phrase to "%s" gives "%s"', (note, expectedNote) => {
   expect(appendPhrase(note, 'Torn')).toBe(expectedNote);
+});
+
+test('the photo in a form draft of release 1.0.0 replaces the saved one', () => {
+  const [line] = buildReturnCheck({ photoKey: 'saved' }).lines;
+
+  expect(
+    getReturnLineValues(GLASSES, line, { photoKey: 'drafted' }).photoKeys,
+  ).toEqual(['drafted']);
 });

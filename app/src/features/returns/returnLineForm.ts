@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import {
+  buildReturnPhotos,
   type FieldErrors,
+  listReturnPhotoKeys,
   optionalNoteSchema,
   resolveReturnLine,
   RETURN_CONDITIONS,
@@ -25,15 +27,19 @@ const valuesSchema = z.object({
   /** What became of the units that did not come back; null until the user answers. */
   remainder: z.enum(REMAINDER_STATES).nullable(),
   note: optionalNoteSchema,
-  photoKey: z.string().nullable(),
+  photoKeys: z.array(z.string()),
 });
 
 export type ReturnLineValues = z.input<typeof valuesSchema>;
 
-/** The values of hidden fields are those that they should show when they appear. */
+/**
+ * The values of hidden fields are those that they should show when they appear. A form draft of release 1.0.0 has
+ * photoKey in draftValues, which replaces the line's first photo.
+ */
 export function getReturnLineValues(
   saleLine: SaleLine,
   line: ReturnLine | null,
+  draftValues?: { photoKey?: string | null },
 ): ReturnLineValues {
   return {
     condition: line ? getFormCondition(line) : 'ok',
@@ -41,7 +47,7 @@ export function getReturnLineValues(
     damagedQty: line?.damagedQty || 1,
     remainder: getRemainder(line),
     note: line?.note ?? '',
-    photoKey: line?.photoKey ?? null,
+    photoKeys: listReturnPhotoKeys({ ...line, ...draftValues }),
   };
 }
 
@@ -131,7 +137,8 @@ function createLine(
   const damagedQty = values.condition === 'damaged' ? values.damagedQty : 0;
   return resolveReturnLine(
     {
-      ...values,
+      ...buildReturnPhotos(values.photoKeys),
+      note: values.note,
       saleLineId: saleLine.id,
       returnedQty: hasReturnedUnits(values.condition) ? values.returnedQty : 0,
       damagedQty,

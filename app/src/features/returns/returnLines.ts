@@ -1,5 +1,8 @@
 import {
   hasFields,
+  hasNoteOrPhoto,
+  joinReturnPhotos,
+  matchesSearch,
   MAX_NOTE_LENGTH,
   pickChangedFields,
   resolveReturnLine,
@@ -8,36 +11,58 @@ import {
   type SaleLine,
 } from '@kulis/domain';
 
+/** How many photos one person can give a line. The API accepts those of two, joined after a conflict. */
+export const MAX_ADDED_PHOTO_COUNT = 20;
+
 /** Returns whether every unit of the line is accounted for. */
 export function isChecked(line: ReturnLine | null | undefined): boolean {
   return Boolean(line?.condition);
 }
 
+export function isBlank(line: ReturnLine): boolean {
+  return !line.condition && line.returnedQty === 0 && !hasNoteOrPhoto(line);
+}
+
+/** Returns what tells the line from others of its name, such as "Ophelia · size 38", after `prefix`. */
+export function formatLineDetails(
+  { groupName, note }: SaleLine,
+  prefix?: string,
+): string {
+  return [prefix, groupName, note].filter(Boolean).join(' · ');
+}
+
+export function matchesLineSearch(saleLine: SaleLine, search: string): boolean {
+  return matchesSearch(
+    `${saleLine.itemName} ${formatLineDetails(saleLine)}`,
+    search,
+  );
+}
+
 /** Compares every field except version. */
 export function hasSameResult(left: ReturnLine, right: ReturnLine): boolean {
   return !hasFields(
-    pickChangedFields(left, { ...right, version: left.version }),
+    pickChangedFields(left, {
+      additionalPhotoKeys: null,
+      ...right,
+      version: left.version,
+    }),
   );
 }
 
 export function toReturnLineInput(
-  {
-    saleLineId,
-    returnedQty,
-    damagedQty,
-    condition,
-    note,
-    photoKey,
-  }: ReturnLine,
+  saleLine: SaleLine,
+  line: ReturnLine,
   expectedVersion: number,
 ): ReturnLineInput {
+  const { returnedQty, damagedQty, condition, note } = line;
   return {
-    saleLineId,
+    saleLineId: saleLine.id,
     returnedQty,
     damagedQty,
     condition,
     note,
-    photoKey,
+    ...joinReturnPhotos([line]),
+    seenDispatchedQuantity: saleLine.quantity,
     expectedVersion,
   };
 }
@@ -63,7 +88,7 @@ interface LineCount {
   isRemainderMissing?: boolean;
 }
 
-/** Returns currentLine with another count of at least 1. It keeps its photo, and its note while that applies. */
+/** Returns currentLine with another count of at least 1. It keeps its photos, and its note while that applies. */
 export function recountLine(
   saleLine: SaleLine,
   currentLine: ReturnLine | null,
@@ -119,6 +144,6 @@ export function sumReturnLines(
   return {
     ...lines[0],
     note: Array.from(note).slice(0, MAX_NOTE_LENGTH).join('') || null,
-    photoKey: first.photoKey ?? second.photoKey,
+    ...joinReturnPhotos([first, second]),
   };
 }

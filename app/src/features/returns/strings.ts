@@ -31,11 +31,37 @@ const en = {
     nothingOutstanding: 'Nothing is still out',
     camera: 'Camera',
     discard: 'Discard unsaved changes',
-    discardMessage: 'Their notes and return photos are discarded too.',
+    discardMessage_one: 'Their notes and return photos are discarded too.',
+    discardMessage_other:
+      'They belong to {{count}} deliveries. Their notes and return photos are discarded too.',
     leaveMessage:
       'Until you save, this is a draft on this phone and nobody else sees it.',
     leave: 'Leave as draft',
     keepChecking: 'Keep checking',
+    otherGroup: 'Other',
+    otherDelivery: 'Another delivery of this project',
+    deliveryCount: '{{count}} deliveries',
+    dueDate: 'Due back {{date}}',
+    unloaded_one: '{{count}} more delivery is out, but not on this phone yet.',
+    unloaded_other:
+      '{{count}} more deliveries are out, but not on this phone yet.',
+    undispatched: 'Did not go out',
+    exceedsDispatched: 'Only {{count}} went out',
+    loadingListChanged:
+      'The loading list now says that less went out. Your changes are kept as a draft; check them and save again.',
+  },
+  bulk: {
+    label: 'Mark the rest as back',
+    searchLabel: 'Mark these as back',
+    title_one: 'Mark {{count}} line as back?',
+    title_other: 'Mark {{count}} lines as back?',
+    deliveries: 'They belong to {{count}} deliveries.',
+    search: 'Only the lines that match “{{search}}”.',
+    message_one:
+      '{{count}} piece is marked as back and undamaged. Lines that are already fully or partly checked stay as they are.',
+    message_other:
+      '{{count}} pieces are marked as back and undamaged. Lines that are already fully or partly checked stay as they are.',
+    confirm: 'Mark as back',
   },
   form: {
     title: 'Check line',
@@ -49,6 +75,10 @@ const en = {
     note: 'Note',
     notePlaceholder: 'What is damaged?',
     photo: 'Return photo',
+    damagePhotos: 'Damage photos',
+    undispatched:
+      'The loading list says that this item did not go out. If it did, correct the list; your result is kept until then.',
+    discard: 'Discard this result',
     phrases: {
       broken: 'Broken',
       torn: 'Torn',
@@ -72,7 +102,10 @@ const en = {
     deletePhoto: 'Delete photo',
     deleteTitle: 'Delete this photo?',
     replaceTitle: 'Replace the return photo?',
-    replaceMessage: '{{itemName}} already has one.',
+    replaceMessage_one: '{{itemName}} already has one.',
+    replaceMessage_other:
+      '{{itemName}} already has {{count}}. Only the last would be replaced.',
+    addPhoto: 'Add as another photo',
     replace: 'Replace',
     count: '{{returnedQty}} of {{quantity}} units back',
     countQuestion: 'How many came back now?',
@@ -83,7 +116,7 @@ const en = {
   conflict: {
     title: 'Different results',
     message:
-      'Someone else checked the same lines. Choose the right result for each. Your other lines are saved with them.',
+      'Someone else checked the same lines. Choose the right result for each. Your other lines are saved with them, and every photo is kept.',
     local: 'Yours',
     remote: 'Already saved',
     sum: 'Both counts added up',
@@ -159,11 +192,36 @@ const tr: typeof en = {
     nothingOutstanding: 'Dışarıda ürün kalmadı',
     camera: 'Kamera',
     discard: 'Kaydedilmemiş değişiklikleri sil',
-    discardMessage: 'Bunların notları ve iade fotoğrafları da silinir.',
+    discardMessage_one: 'Bunların notları ve iade fotoğrafları da silinir.',
+    discardMessage_other:
+      'Değişiklikler {{count}} teslimata ait. Notları ve iade fotoğrafları da silinir.',
     leaveMessage:
       'Siz kaydedene kadar bu telefonda taslak olarak kalır, başka kimse görmez.',
     leave: 'Taslak olarak bırak',
     keepChecking: 'Kontrole dön',
+    otherGroup: 'Diğer',
+    otherDelivery: 'Projenin başka bir teslimatı',
+    deliveryCount: '{{count}} teslimat',
+    dueDate: 'İade tarihi {{date}}',
+    unloaded_one: 'Dışarıdaki {{count}} teslimat henüz bu telefona inmedi.',
+    unloaded_other: 'Dışarıdaki {{count}} teslimat henüz bu telefona inmedi.',
+    undispatched: 'Depodan çıkmadı',
+    exceedsDispatched: 'Yalnızca {{count}} adet çıktı',
+    loadingListChanged:
+      'Yükleme listesine göre daha az ürün çıkmış. Değişiklikleriniz taslak olarak duruyor; kontrol edip yeniden kaydedin.',
+  },
+  bulk: {
+    label: 'Kalanların hepsi döndü',
+    searchLabel: 'Bunların hepsi döndü',
+    title_one: '{{count}} kalem döndü olarak işaretlensin mi?',
+    title_other: '{{count}} kalem döndü olarak işaretlensin mi?',
+    deliveries: 'Bu kalemler {{count}} teslimata ait.',
+    search: 'Yalnızca “{{search}}” aramasına uyan kalemler.',
+    message_one:
+      '{{count}} adet sağlam döndü olarak işaretlenir. Tamamen ya da kısmen kontrol edilmiş kalemler değişmez.',
+    message_other:
+      '{{count}} adet sağlam döndü olarak işaretlenir. Tamamen ya da kısmen kontrol edilmiş kalemler değişmez.',
+    confirm: 'İşaretle',
   },
   form: {
     title: 'Kalem kontrolü',
@@ -177,6 +235,10 @@ const tr: typeof en = {
     note: 'Not',
     notePlaceholder: 'Hasar nedir?',
     photo: 'İade fotoğrafı',
+    damagePhotos: 'Hasar fotoğrafları',
+    undispatched:
+      'Yükleme listesine göre bu ürün depodan çıkmadı. Çıktıysa listeyi düzeltin; girdiğiniz sonuç o zamana kadar saklanır.',
+    discard: 'Bu sonucu sil',
     phrases: {
       broken: 'Kırık',
       torn: 'Yırtık',
@@ -200,7 +262,10 @@ const tr: typeof en = {
     deletePhoto: 'Fotoğrafı sil',
     deleteTitle: 'Bu fotoğraf silinsin mi?',
     replaceTitle: 'İade fotoğrafı değiştirilsin mi?',
-    replaceMessage: '{{itemName}} için zaten bir fotoğraf var.',
+    replaceMessage_one: '{{itemName}} için zaten bir fotoğraf var.',
+    replaceMessage_other:
+      '{{itemName}} için zaten {{count}} fotoğraf var. Yalnızca sonuncusu değiştirilir.',
+    addPhoto: 'Yanına ekle',
     replace: 'Değiştir',
     count: '{{returnedQty}} / {{quantity}} adet döndü',
     countQuestion: 'Şimdi kaç adet döndü?',
@@ -211,7 +276,7 @@ const tr: typeof en = {
   conflict: {
     title: 'Farklı sonuçlar',
     message:
-      'Aynı kalemleri başka biri de kontrol etti. Her biri için doğru sonucu seçin. Diğer kalemleriniz de birlikte kaydedilir.',
+      'Aynı kalemleri başka biri de kontrol etti. Her biri için doğru sonucu seçin. Diğer kalemleriniz de birlikte kaydedilir, tüm fotoğraflar saklanır.',
     local: 'Sizinki',
     remote: 'Kayıtlı olan',
     sum: 'İki sayımın toplamı',

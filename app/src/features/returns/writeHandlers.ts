@@ -1,3 +1,4 @@
+import { listReturnPhotoKeys } from '@kulis/domain';
 import {
   createSaleStepTarget,
   type ReturnOperation,
@@ -20,7 +21,10 @@ export const returnWriteHandlers: WriteHandlers<ReturnOperation> = {
     getTarget: operation =>
       createSaleStepTarget(
         operation,
-        operation.body.lines.flatMap(line => [line.saleLineId, line.photoKey]),
+        operation.body.lines.flatMap(line => [
+          line.saleLineId,
+          ...listReturnPhotoKeys(line),
+        ]),
       ),
     buildRequest: ({ saleId, body }) =>
       buildUpdateRequest(`/sales/${saleId}/return-check`, body),

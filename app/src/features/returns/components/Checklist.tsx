@@ -2,101 +2,88 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { indexReturnLines, matchesSearch, type SaleLine } from '@kulis/domain';
 import type { QueryStatus } from '@kulis/app/src/api/queryHooks';
 import {
   Chip,
   EmptyState,
   GroupedList,
   type HeaderAction,
+  Notice,
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
-import { useDraftEdit } from '../hooks/useDraftEdit';
+import { buildChecklistGroups, type ChecklistItem } from '../checklistGroups';
+import { useDraftDiscard } from '../hooks/useDraftDiscard';
 import type { ReturnSave } from '../hooks/useReturnSave';
-import {
-  buildLineDraftDeletions,
-  buildLineStates,
-  countChangedLines,
-  findLineDrafts,
-  getCurrentLine,
-} from '../returnDrafts';
-import { isChecked } from '../returnLines';
+import { useShownLines } from '../hooks/useShownLines';
+import { findChangeKeys } from '../returnDrafts';
+import type { ReturnScope } from '../returnScope';
+import { BulkCheckInButton } from './BulkCheckInButton';
 import { ChecklistFooter } from './ChecklistFooter';
 import { ChecklistHint, ChecklistProgress } from './ChecklistProgress';
 import { ChecklistRow } from './ChecklistRow';
+import { DeliveryRow } from './DeliveryRow';
 
-interface ChecklistProps {
-  sale: LocalSale;
+export interface ChecklistProps {
+  scope: ReturnScope;
   query: QueryStatus;
+  unloadedCount: number;
   save: ReturnSave;
 }
 
-export function Checklist({ sale, query, save }: ChecklistProps): ReactElement {
+export function Checklist({
+  scope,
+  query,
+  unloadedCount,
+  save,
+}: ChecklistProps): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
   const { store } = useUserServices();
-  const { confirmAction } = useAlerts();
-  const editDrafts = useDraftEdit();
+  const discardDrafts = useDraftDiscard();
   const hasDrafts = useAppSelector(
-    state => countChangedLines(state.drafts, sale.id) > 0,
-  );
-  const savedLines = useMemo(
-    () => indexReturnLines(sale.returnCheck),
-    [sale.returnCheck],
+    state => findChangeKeys(state.drafts, ...scope.saleIds).length > 0,
   );
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [search, setSearch] = useState('');
-  // A snapshot from when the filter was turned on, so that a line stays in place after it is checked in.
-  const [outstandingLines, setOutstandingLines] = useState<SaleLine[] | null>(
-    null,
+  const { shownLines, shownListedLines, isFiltered, toggleFilter } =
+    useShownLines(scope, search);
+  const groups = useMemo(
+    () => buildChecklistGroups(scope, shownLines, t('check.otherGroup')),
+    [scope, shownLines, t],
   );
-
-  const groups = useMemo(() => {
-    // A search hides the filter's chip, so it covers every line.
-    const items = search
-      ? sale.lines.filter(line => matchesSearch(line.itemName, search))
-      : (outstandingLines ?? sale.lines);
-    return [{ key: 'lines', items }];
-  }, [outstandingLines, sale.lines, search]);
 
   const renderRow = useCallback(
-    (saleLine: SaleLine) => (
-      <ChecklistRow
-        saleLine={saleLine}
-        savedLine={savedLines.get(saleLine.id) ?? null}
-      />
-    ),
-    [savedLines],
+    (item: ChecklistItem) =>
+      'sale' in item ? (
+        <DeliveryRow item={item} scope={scope} search={search} />
+      ) : (
+        <ChecklistRow
+          saleLine={item}
+          savedLine={scope.savedLines.get(item.id) ?? null}
+        />
+      ),
+    [scope, search],
   );
 
-  function listOutstandingLines(): SaleLine[] {
-    return buildLineStates(
-      sale.lines,
-      savedLines,
-      findLineDrafts(store.getState().drafts, sale.id),
-    )
-      .filter(lineState => !isChecked(getCurrentLine(lineState)))
-      .map(({ saleLine }) => saleLine);
-  }
-
-  async function discardDrafts(): Promise<void> {
-    const confirmation = {
-      title: t('common:form.discardTitle'),
-      message: t('check.discardMessage'),
-      confirmLabel: t('common:discard'),
-      isDestructive: true,
-    };
-    if (await confirmAction(confirmation)) {
-      await editDrafts(
-        buildLineDraftDeletions(store.getState().drafts, sale.id),
-      );
-    }
-  }
+  const bulkButton = (
+    <BulkCheckInButton scope={scope} lines={shownListedLines} search={search} />
+  );
+  const header = (
+    <>
+      {unloadedCount > 0 && (
+        <Notice
+          tone="amber"
+          icon="cloud-off-outline"
+          message={t('check.unloaded', { count: unloadedCount })}
+        />
+      )}
+      {!search && shownLines.length > 0 && <ChecklistHint />}
+      {!search && bulkButton}
+    </>
+  );
 
   // The keyboard covers the footer, and raising the footer would leave a small phone no room for the rows.
   const headerAction: HeaderAction = isKeyboardVisible
@@ -109,16 +96,19 @@ export function Checklist({ sale, query, save }: ChecklistProps): ReactElement {
     : {
         icon: 'delete-outline',
         label: t('check.discard'),
-        onPress: discardDrafts,
+        onPress: () =>
+          discardDrafts(
+            findChangeKeys(store.getState().drafts, ...scope.saleIds),
+          ),
       };
 
   return (
     <ScreenLayout
       title={t('check.title')}
       actions={hasDrafts ? [headerAction] : undefined}
-      footer={<ChecklistFooter sale={sale} save={save} />}
+      footer={<ChecklistFooter scope={scope} save={save} />}
     >
-      <ChecklistProgress sale={sale} />
+      <ChecklistProgress scope={scope} />
       <SearchField
         value={search}
         placeholder={t('searchPlaceholder')}
@@ -126,23 +116,20 @@ export function Checklist({ sale, query, save }: ChecklistProps): ReactElement {
           <Chip
             label={t('condition.outstanding')}
             trailingIcon="filter-variant"
-            isSelected={outstandingLines !== null}
-            onPress={() =>
-              setOutstandingLines(
-                outstandingLines ? null : listOutstandingLines(),
-              )
-            }
+            isSelected={isFiltered}
+            onPress={toggleFilter}
           />
         }
         onChangeText={setSearch}
       />
       {/* The key starts a new search or filter at its first row. */}
       <GroupedList
-        key={`${search !== ''}/${outstandingLines !== null}`}
+        key={`${search !== ''}/${isFiltered}`}
         groups={groups}
         query={query}
         renderItem={renderRow}
-        header={!search && <ChecklistHint />}
+        header={header}
+        footer={search !== '' && bulkButton}
         emptyState={
           search ? (
             <EmptyState

@@ -11,13 +11,12 @@ import {
   type TextColor,
   useHasJustChanged,
 } from '@kulis/app/src/components';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useDevice } from '@kulis/app/src/services/contexts';
 import { MIN_TARGET_SIZE, SPACING } from '@kulis/app/src/theme';
 
-import { buildUndo, findLastUndoableLine } from '../draftEdits';
+import { buildUndo, findLastUndoableLines, joinChanges } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
 import {
   useChangeCount,
@@ -25,15 +24,15 @@ import {
   useUnsavedText,
 } from '../hooks/useReturnDrafts';
 import type { ReturnSave } from '../hooks/useReturnSave';
-import type { LineState } from '../returnDrafts';
+import type { ReturnScope } from '../returnScope';
 
 interface ChecklistFooterProps {
-  sale: LocalSale;
+  scope: ReturnScope;
   save: ReturnSave;
 }
 
 export function ChecklistFooter({
-  sale,
+  scope,
   save,
 }: ChecklistFooterProps): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
@@ -41,14 +40,14 @@ export function ChecklistFooter({
   const { haptics } = useDevice();
   const { confirmAction } = useAlerts();
   const editDrafts = useDraftEdit();
-  const lineStates = useLineStates(sale);
-  const changeCount = useChangeCount(sale.id);
-  const unsavedText = useUnsavedText(sale.id);
+  const lineStates = useLineStates(scope, scope.lines);
+  const changeCount = useChangeCount(...scope.saleIds);
+  const unsavedText = useUnsavedText(...scope.saleIds);
   // Undo does not reach back into an earlier visit, whose taps the user no longer remembers.
   const [openedAtMs] = useState(Date.now);
-  const undoableLine = findLastUndoableLine(lineStates, openedAtMs);
+  const undoableLines = findLastUndoableLines(lineStates, openedAtMs);
   const hasUndoJustChanged = useHasJustChanged(
-    undoableLine?.draft?.undo?.editedAtMs.toString(),
+    undoableLines.at(0)?.draft?.undo?.editedAtMs.toString(),
   );
 
   usePreventRemove(
@@ -66,9 +65,9 @@ export function ChecklistFooter({
     },
   );
 
-  function undoEdit(lineState: LineState): void {
+  function undoEdit(): void {
     haptics.triggerFeedback('selection');
-    void editDrafts(buildUndo(lineState));
+    void editDrafts(joinChanges(undoableLines.map(buildUndo)));
   }
 
   function getStatus(): { text: string; color: TextColor } {
@@ -93,12 +92,9 @@ export function ChecklistFooter({
         >
           {status.text}
         </Text>
-        {undoableLine && (
+        {undoableLines.length > 0 && (
           <TapGuard isActive={hasUndoJustChanged}>
-            <HeaderButton
-              label={t('common:undo')}
-              onPress={() => undoEdit(undoableLine)}
-            />
+            <HeaderButton label={t('common:undo')} onPress={undoEdit} />
           </TapGuard>
         )}
       </View>
@@ -108,9 +104,8 @@ export function ChecklistFooter({
           icon="camera-outline"
           label={t('check.camera')}
           style={styles.button}
-          onPress={() =>
-            navigation.navigate('ReturnCamera', { saleId: sale.id })
-          }
+          isDisabled={scope.sales.length === 0}
+          onPress={() => navigation.navigate('ReturnCamera', scope.params)}
         />
         <Button
           label={

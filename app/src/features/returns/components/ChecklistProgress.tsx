@@ -4,28 +4,38 @@ import { useTranslation } from 'react-i18next';
 
 import { summarizeReturnCheck } from '@kulis/domain';
 import { Text } from '@kulis/app/src/components';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
 import { useGroupLabel } from '../hooks/useGroupLabel';
 import { useLineStates } from '../hooks/useReturnDrafts';
-import { countProgress, getCurrentLine } from '../returnDrafts';
+import { countProgress, getCurrentLine } from '../lineStates';
+import type { ReturnScope } from '../returnScope';
 
 /** Its height never changes, because the rows below it must not move. */
-export function ChecklistProgress({ sale }: { sale: LocalSale }): ReactElement {
+export function ChecklistProgress({
+  scope,
+}: {
+  scope: ReturnScope;
+}): ReactElement {
   const { t } = useTranslation('returns');
   const colors = useColors();
   const getGroupLabel = useGroupLabel();
-  const lineStates = useLineStates(sale);
+  const lineStates = useLineStates(scope, scope.listedLines);
   const { lineCount, returnedCount, missingCount } = countProgress(lineStates);
-  const summary = summarizeReturnCheck(
-    sale.lines,
-    lineStates.flatMap(lineState => getCurrentLine(lineState) ?? []),
+  const shortLines = lineStates.filter(
+    lineState => getCurrentLine(lineState)?.missingQty,
   );
-  const missingPrefix =
-    summary.missing.lineCount > 0
-      ? `${getGroupLabel(summary, 'missing')} · `
-      : '';
+  const summary = summarizeReturnCheck(
+    shortLines.map(({ saleLine }) => saleLine),
+    shortLines.flatMap(lineState => getCurrentLine(lineState) ?? []),
+  );
+  const { listedSales } = scope;
+  const details = [
+    shortLines.length > 0 && getGroupLabel(summary, 'missing'),
+    listedSales.length > 1 &&
+      t('check.deliveryCount', { count: listedSales.length }),
+    listedSales.at(0)?.projectName,
+  ];
   const progressText = t('progress', { returnedCount, lineCount });
   return (
     <View style={styles.progress}>
@@ -44,7 +54,7 @@ export function ChecklistProgress({ sale }: { sale: LocalSale }): ReactElement {
           numberOfLines={1}
           maxFontSizeMultiplier={1.5}
         >
-          {missingPrefix + sale.projectName}
+          {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
 

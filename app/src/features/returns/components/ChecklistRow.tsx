@@ -11,13 +11,8 @@ import { SPACING, useColors } from '@kulis/app/src/theme';
 import { buildCheckIn, buildUndo, canUndo } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
 import { useLineResult } from '../hooks/useLineResult';
-import {
-  getCurrentLine,
-  getLineDraftKey,
-  hasInvalidDraft,
-  type LineDraft,
-  type LineState,
-} from '../returnDrafts';
+import { getCurrentLine, hasInvalidDraft, type LineState } from '../lineStates';
+import { getLineDraftKey, type LineDraft } from '../returnDrafts';
 import { RETURN_GROUP_STYLES } from '../returnGroups';
 import { isChecked } from '../returnLines';
 import { LineLabel } from './LineLabel';
@@ -48,7 +43,9 @@ export const ChecklistRow = memo(function ChecklistRowContent({
 
   /** Damage, and a result that was saved or typed, is changed only in the form, so that a stray tap cannot erase it. */
   function toggleCheckIn(): void {
-    if (!isChecked(line)) {
+    if (saleLine.quantity === 0) {
+      openForm();
+    } else if (!isChecked(line)) {
       haptics.triggerFeedback('success');
       void editDrafts(buildCheckIn(lineState));
     } else if (canUndo(lineState) && !hasInvalidDraft(lineState)) {
@@ -67,7 +64,7 @@ export const ChecklistRow = memo(function ChecklistRowContent({
         caption={itemName}
       />
       <Touchable onPress={openForm} style={styles.label}>
-        <LineLabel lineState={lineState} />
+        <LineLabel lineState={lineState} detailText={saleLine.note} />
       </Touchable>
       <Touchable
         role="checkbox"

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import type { ReturnLine } from '@kulis/domain';
+import { listReturnPhotoKeys, type ReturnLine } from '@kulis/domain';
 import {
   Icon,
   PhotoRow,
@@ -19,6 +19,7 @@ import {
   type ConflictChoice,
   type ReturnConflict,
 } from '../rejectedSaves';
+import { formatLineDetails } from '../returnLines';
 
 interface ConflictCardProps {
   conflict: ReturnConflict;
@@ -28,14 +29,18 @@ interface ConflictCardProps {
 
 export function ConflictCard(props: ConflictCardProps): ReactElement {
   const { t } = useTranslation('returns');
-  const { itemName, photoKey, quantity } = props.conflict.saleLine;
+  const { saleLine } = props.conflict;
+  const { itemName, photoKey, quantity } = saleLine;
   return (
     <View role="radiogroup" aria-label={itemName}>
       <PhotoRow
         isEmphasized
         photoKey={photoKey}
         title={itemName}
-        subtitle={t('sentQuantity', { count: quantity })}
+        subtitle={formatLineDetails(
+          saleLine,
+          t('sentQuantity', { count: quantity }),
+        )}
       />
       {CONFLICT_CHOICES.map(option => {
         const line = props.conflict[option];
@@ -93,6 +98,7 @@ function ConflictOption({
       {line.photoKey ? (
         <ViewablePhoto
           photoKey={line.photoKey}
+          photoKeys={listReturnPhotoKeys(line)}
           size={48}
           caption={`${conflict.saleLine.itemName} – ${t(`conflict.${option}`)}`}
         />

@@ -8,16 +8,26 @@ import {
   ScreenLayout,
 } from '@kulis/app/src/components';
 
+import { useDeliveryLabel } from '../hooks/useDeliveryLabel';
 import type { ReturnSave } from '../hooks/useReturnSave';
 import type { ConflictChoices } from '../rejectedSaves';
+import type { ReturnScope } from '../returnScope';
 import { ConflictCard } from './ConflictCard';
 
 /** The rejected save stays in the queue until every line is resolved, so leaving loses nothing. */
-export function ConflictForm({ save }: { save: ReturnSave }): ReactElement {
+export function ConflictForm({
+  scope,
+  save,
+}: {
+  scope: ReturnScope;
+  save: ReturnSave;
+}): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
   const [choices, setChoices] = useState<ConflictChoices>({});
+  const getDeliveryLabel = useDeliveryLabel(scope);
   const groups = save.conflicts.map(conflict => ({
     key: conflict.saleLine.id,
+    title: getDeliveryLabel(conflict.saleLine.saleId),
     items: [{ id: conflict.saleLine.id, conflict }],
   }));
   const openCount = groups.filter(({ key }) => !choices[key]).length;

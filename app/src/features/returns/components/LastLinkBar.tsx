@@ -13,7 +13,7 @@ import {
 
 import { canUndo } from '../draftEdits';
 import { useLinkActions } from '../hooks/useLinkActions';
-import type { LineState } from '../returnDrafts';
+import type { LineState } from '../lineStates';
 import { LinkedCount } from './LinkedCount';
 
 /** Offers the corrections of the last link below the viewfinder's header, while the panel shows the next photo. */

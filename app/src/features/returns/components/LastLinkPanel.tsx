@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listReturnPhotoKeys } from '@kulis/domain';
 import {
   Button,
   Icon,
@@ -13,7 +14,7 @@ import { SPACING } from '@kulis/app/src/theme';
 
 import { canUndo } from '../draftEdits';
 import { useLinkActions } from '../hooks/useLinkActions';
-import type { LineState } from '../returnDrafts';
+import type { LineState } from '../lineStates';
 import { LineLabel } from './LineLabel';
 import { LinkedCount } from './LinkedCount';
 
@@ -47,7 +48,7 @@ function LinkedLine({ lineState }: { lineState: LineState }): ReactElement {
   return (
     <>
       <Touchable onPress={openForm} style={styles.line}>
-        <Photo photoKey={draft?.line.photoKey} size={56} />
+        <Photo photoKey={listReturnPhotoKeys(draft?.line).at(-1)} size={56} />
         <Photo photoKey={saleLine.photoKey} size={56} />
         <LineLabel lineState={lineState} maxFontSizeMultiplier={1.3} />
         <Icon name="chevron-right" size={20} />

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { matchesSearch } from '@kulis/domain';
 import {
   EmptyState,
   GroupedList,
@@ -12,11 +11,13 @@ import {
 } from '@kulis/app/src/components';
 import { SPACING } from '@kulis/app/src/theme';
 
-import { getCurrentLine, type LineState } from '../returnDrafts';
-import { isChecked } from '../returnLines';
+import { getCurrentLine, type LineState } from '../lineStates';
+import { isChecked, matchesLineSearch } from '../returnLines';
+import type { ReturnScope } from '../returnScope';
 import { LineOption } from './LineOption';
 
 interface LinePickerProps {
+  scope: ReturnScope;
   photoKey: string;
   lineStates: LineState[];
   onSelect(lineState: LineState): void;
@@ -24,6 +25,7 @@ interface LinePickerProps {
 }
 
 export function LinePicker({
+  scope,
   photoKey,
   lineStates,
   onSelect,
@@ -32,9 +34,7 @@ export function LinePicker({
   const { t } = useTranslation(['returns', 'common']);
   const [search, setSearch] = useState('');
   const items = lineStates
-    .filter(
-      ({ saleLine }) => !search || matchesSearch(saleLine.itemName, search),
-    )
+    .filter(({ saleLine }) => !search || matchesLineSearch(saleLine, search))
     .map(lineState => ({ ...lineState, id: lineState.saleLine.id }));
   return (
     <PickerSheet title={t('camera.question')} onClose={onClose}>
@@ -63,7 +63,7 @@ export function LinePicker({
         ]}
         renderItem={item => (
           <View style={styles.option}>
-            <LineOption lineState={item} onSelect={onSelect} />
+            <LineOption scope={scope} lineState={item} onSelect={onSelect} />
           </View>
         )}
         emptyState={

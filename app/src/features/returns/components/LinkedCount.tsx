@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildCountCorrection } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
-import { getCurrentLine, type LineState } from '../returnDrafts';
+import { getCurrentLine, type LineState } from '../lineStates';
 import { CountRow, isInRange } from './CountRow';
 
 /** Shows and corrects the count that the last link recorded. A line of one unit has none to correct. */

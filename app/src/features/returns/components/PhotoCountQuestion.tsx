@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@kulis/app/src/components';
 import { SPACING } from '@kulis/app/src/theme';
 
-import { getCurrentLine, type LineState } from '../returnDrafts';
+import { getCurrentLine, type LineState } from '../lineStates';
 import { CountRow, isInRange } from './CountRow';
 import { LineLabel } from './LineLabel';
 

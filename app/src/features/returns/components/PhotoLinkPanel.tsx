@@ -19,11 +19,10 @@ import { SPACING } from '@kulis/app/src/theme';
 import { buildPhotoLink, needsPhotoCount } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
 import { useLineProposals } from '../hooks/useLineProposals';
-import {
-  getCurrentLine,
-  getUnlinkedPhotoKey,
-  type LineState,
-} from '../returnDrafts';
+import { usePhotoReplacement } from '../hooks/usePhotoReplacement';
+import type { LineState } from '../lineStates';
+import { buildDraftDeletions, getUnlinkedPhotoKey } from '../returnDrafts';
+import type { ReturnScope } from '../returnScope';
 import { LineOption } from './LineOption';
 import { LinePicker } from './LinePicker';
 import { PhotoCountQuestion } from './PhotoCountQuestion';
@@ -31,7 +30,7 @@ import { PhotoCountQuestion } from './PhotoCountQuestion';
 const NEW_PHOTO_SIZE = 120;
 
 interface PhotoLinkPanelProps {
-  saleId: string;
+  scope: ReturnScope;
   photoKey: string;
   /** The number of unlinked photos, this one included. */
   photoCount: number;
@@ -41,7 +40,7 @@ interface PhotoLinkPanelProps {
 
 /** Shows a new photo beside its proposed lines. Only the user's tap links it. */
 export function PhotoLinkPanel({
-  saleId,
+  scope,
   photoKey,
   photoCount,
   lineStates,
@@ -51,8 +50,13 @@ export function PhotoLinkPanel({
   const { haptics } = useDevice();
   const { confirmAction } = useAlerts();
   const editDrafts = useDraftEdit();
+  const selectKeptPhotos = usePhotoReplacement();
+  // The photo's draft can belong to another sale than the line that it is linked to.
+  const photoDeletion = buildDraftDeletions(
+    scope.saleIds.map(saleId => getUnlinkedPhotoKey(saleId, photoKey)),
+  );
   const { proposals, isLoading } = useLineProposals(
-    saleId,
+    scope,
     photoKey,
     lineStates,
   );
@@ -77,23 +81,16 @@ export function PhotoLinkPanel({
     lineState: LineState,
     returnedQty: number,
   ): Promise<void> {
-    const confirmation = {
-      title: t('camera.replaceTitle'),
-      message: t('camera.replaceMessage', {
-        itemName: lineState.saleLine.itemName,
-      }),
-      confirmLabel: t('camera.replace'),
-      isDestructive: true,
-    };
-    if (
-      getCurrentLine(lineState)?.photoKey &&
-      !(await confirmAction(confirmation))
-    ) {
+    const keptPhotoKeys = await selectKeptPhotos(lineState);
+    if (!keptPhotoKeys) {
       return;
     }
     haptics.triggerFeedback('success');
     onLinked(lineState.saleLine.id);
-    await editDrafts(buildPhotoLink(lineState, photoKey, returnedQty));
+    await editDrafts({
+      ...buildPhotoLink(lineState, photoKey, returnedQty, keptPhotoKeys),
+      ...photoDeletion,
+    });
   }
 
   async function deletePhoto(): Promise<void> {
@@ -104,7 +101,7 @@ export function PhotoLinkPanel({
         isDestructive: true,
       })
     ) {
-      await editDrafts({ [getUnlinkedPhotoKey(saleId, photoKey)]: null });
+      await editDrafts(photoDeletion);
     }
   }
 
@@ -156,6 +153,7 @@ export function PhotoLinkPanel({
             <LineOption
               key={lineState.saleLine.id}
               isCompact
+              scope={scope}
               lineState={lineState}
               maxFontSizeMultiplier={1.3}
               onSelect={selectLine}
@@ -168,6 +166,7 @@ export function PhotoLinkPanel({
       </View>
       {isPickerOpen && (
         <LinePicker
+          scope={scope}
           photoKey={photoKey}
           lineStates={lineStates}
           onSelect={selectLine}

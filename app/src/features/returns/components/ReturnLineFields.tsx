@@ -13,7 +13,8 @@ import {
   ListSection,
   PhotoRow,
 } from '@kulis/app/src/components';
-import { PhotoField, QuantityField, TextField } from '@kulis/app/src/forms';
+import { QuantityField, TextField } from '@kulis/app/src/forms';
+import { PhotoListField } from '@kulis/app/src/forms/PhotoListField';
 
 import {
   appendPhrase,
@@ -23,6 +24,7 @@ import {
   REMAINDER_STATES,
   type ReturnLineValues,
 } from '../returnLineForm';
+import { formatLineDetails, MAX_ADDED_PHOTO_COUNT } from '../returnLines';
 import { ChoiceField } from './ChoiceField';
 
 interface ReturnLineFieldsProps {
@@ -56,7 +58,10 @@ export function ReturnLineFields({
           isEmphasized
           photoKey={saleLine.photoKey}
           title={saleLine.itemName}
-          subtitle={t('sentQuantity', { count: saleLine.quantity })}
+          subtitle={formatLineDetails(
+            saleLine,
+            t('sentQuantity', { count: saleLine.quantity }),
+          )}
         />
       </ListSection>
       <ListSection
@@ -130,12 +135,13 @@ export function ReturnLineFields({
         )}
       </ListSection>
       <ListSection>
-        <PhotoField
+        <PhotoListField
           control={control}
-          name="photoKey"
-          label={t('form.photo')}
+          name="photoKeys"
+          label={t(isDamaged ? 'form.damagePhotos' : 'form.photo')}
           subject={saleLine.itemName}
-          isOptional
+          maxCount={MAX_ADDED_PHOTO_COUNT}
+          isSingleShot={!isDamaged}
         />
       </ListSection>
     </>

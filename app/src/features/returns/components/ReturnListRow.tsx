@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listReturnPhotoKeys } from '@kulis/domain';
 import {
   ListRow,
   PhotoRow,
@@ -11,23 +12,32 @@ import {
 import { SPACING } from '@kulis/app/src/theme';
 
 import type { ReturnListItem } from '../returnGroups';
+import { formatLineDetails } from '../returnLines';
+
+interface ReturnListRowProps {
+  item: Pick<ReturnListItem, 'saleLine' | 'returnLine'> & {
+    unitCount?: number;
+  };
+}
 
 export function ReturnListRow({
   item: { saleLine, returnLine, unitCount },
-}: {
-  item: ReturnListItem;
-}): ReactElement {
+}: ReturnListRowProps): ReactElement {
   const { t } = useTranslation('returns');
   const rowProps = {
     title: saleLine.itemName,
-    value: t('list.unitShare', { unitCount, quantity: saleLine.quantity }),
+    subtitle: formatLineDetails(saleLine),
+    value: unitCount
+      ? t('list.unitShare', { unitCount, quantity: saleLine.quantity })
+      : null,
   };
   const note = returnLine?.note ? (
     <Text variant="detail" color="secondaryText" style={styles.note}>
       {returnLine.note}
     </Text>
   ) : null;
-  if (!returnLine?.photoKey) {
+  const returnPhotoKeys = listReturnPhotoKeys(returnLine);
+  if (returnPhotoKeys.length === 0) {
     return (
       <>
         <PhotoRow photoKey={saleLine.photoKey} {...rowProps} />
@@ -37,18 +47,28 @@ export function ReturnListRow({
   }
 
   const labeledPhotos = [
-    { photoKey: saleLine.photoKey, label: t('outgoingPhoto') },
-    { photoKey: returnLine.photoKey, label: t('returnPhoto') },
+    {
+      photoKey: saleLine.photoKey,
+      photoKeys: undefined,
+      label: t('outgoingPhoto'),
+    },
+    ...returnPhotoKeys.map(photoKey => ({
+      photoKey,
+      photoKeys: returnPhotoKeys,
+      label: t('returnPhoto'),
+    })),
   ];
+
   return (
     <>
       <ListRow {...rowProps} />
       {note}
       <View style={styles.photos}>
-        {labeledPhotos.map(({ photoKey, label }) => (
-          <View key={label} style={styles.photo}>
+        {labeledPhotos.map(({ photoKey, photoKeys, label }) => (
+          <View key={`${label}/${photoKey}`} style={styles.photo}>
             <ViewablePhoto
               photoKey={photoKey}
+              photoKeys={photoKeys}
               size={88}
               caption={`${saleLine.itemName} – ${label}`}
             />

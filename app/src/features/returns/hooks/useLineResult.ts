@@ -13,7 +13,7 @@ interface LineResult {
   resultText: string;
   /** The parts of resultText. */
   counts: string[];
-  /** The first group in which the line has units. */
+  /** The first group in which the line has units; a line that never left has none. */
   groupName: ReturnGroupName;
 }
 
@@ -30,6 +30,6 @@ export function useLineResult(
   return {
     resultText: counts.join(' · '),
     counts,
-    groupName: groupNames[0],
+    groupName: groupNames.at(0) ?? 'outstanding',
   };
 }

@@ -1,7 +1,7 @@
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { buildDamageMark, buildUndo } from '../draftEdits';
-import type { LineState } from '../returnDrafts';
+import type { LineState } from '../lineStates';
 import { useDraftEdit } from './useDraftEdit';
 
 interface LinkActions {

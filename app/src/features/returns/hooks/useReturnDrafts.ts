@@ -2,55 +2,50 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { indexReturnLines } from '@kulis/domain';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import type { SaleLine } from '@kulis/domain';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
+import { buildLineStates, type LineState } from '../lineStates';
 import {
-  buildLineStates,
-  countChangedLines,
   findLineDrafts,
   findUnlinkedPhotos,
-  type LineDraft,
-  type LineState,
+  listChangedLineIds,
   type UnlinkedPhoto,
 } from '../returnDrafts';
+import type { ReturnScope } from '../returnScope';
 
-function useLineDrafts(saleId: string): LineDraft[] {
+export function useChangeCount(...saleIds: string[]): number {
   return useAppSelector(
-    state => findLineDrafts(state.drafts, saleId),
+    state => listChangedLineIds(state.drafts, ...saleIds).length,
+  );
+}
+
+export function useUnlinkedPhotos(...saleIds: string[]): UnlinkedPhoto[] {
+  return useAppSelector(
+    state => findUnlinkedPhotos(state.drafts, ...saleIds),
     shallowEqual,
   );
 }
 
-export function useChangeCount(saleId: string): number {
-  return useAppSelector(state => countChangedLines(state.drafts, saleId));
-}
-
-export function useUnlinkedPhotos(saleId: string): UnlinkedPhoto[] {
-  return useAppSelector(
-    state => findUnlinkedPhotos(state.drafts, saleId),
+export function useLineStates(
+  { saleIds, savedLines }: ReturnScope,
+  lines: SaleLine[],
+): LineState[] {
+  const lineDrafts = useAppSelector(
+    state => findLineDrafts(state.drafts, ...saleIds),
     shallowEqual,
   );
-}
-
-export function useLineStates({
-  id,
-  lines,
-  returnCheck,
-}: LocalSale): LineState[] {
-  const lineDrafts = useLineDrafts(id);
   return useMemo(
-    () => buildLineStates(lines, indexReturnLines(returnCheck), lineDrafts),
-    [lines, returnCheck, lineDrafts],
+    () => buildLineStates(lines, savedLines, lineDrafts),
+    [lines, savedLines, lineDrafts],
   );
 }
 
 /** Returns a text such as "3 changes not saved yet · 1 photo to link"; an empty one when the return has no draft. */
-export function useUnsavedText(saleId: string): string {
+export function useUnsavedText(...saleIds: string[]): string {
   const { t } = useTranslation('returns');
-  const changeCount = useChangeCount(saleId);
-  const photoCount = useUnlinkedPhotos(saleId).length;
+  const changeCount = useChangeCount(...saleIds);
+  const photoCount = useUnlinkedPhotos(...saleIds).length;
   return [
     ...(changeCount > 0 ? [t('unsaved', { count: changeCount })] : []),
     ...(photoCount > 0 ? [t('unlinkedPhotos', { count: photoCount })] : []),

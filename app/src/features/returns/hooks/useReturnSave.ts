@@ -1,36 +1,25 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import {
-  indexReturnLines,
-  type ReturnCheckInput,
-  type ReturnLine,
-} from '@kulis/domain';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { waitForRejection } from '@kulis/app/src/sync/writeOutcome';
-import type { EnqueueOptions } from '@kulis/app/src/sync/WriteQueue';
 
+import { findUnfinishedLine, readLineStates } from '../lineStates';
 import {
-  applyConflictChoices,
-  buildRestoredDrafts,
   type ConflictChoices,
   findRejectedSave,
+  isConflict,
   listConflicts,
+  listRejectedSaves,
   type RejectedSave,
   type ReturnConflict,
 } from '../rejectedSaves';
-import {
-  buildLineDraftDeletions,
-  buildLineStates,
-  findLineDrafts,
-  findUnfinishedLine,
-  type LineState,
-  listChangedLines,
-} from '../returnDrafts';
+import { buildDraftDeletions, findChangeKeys } from '../returnDrafts';
+import type { ReturnScope } from '../returnScope';
+import { buildDraftWrites, buildResolutionWrite } from '../returnWrites';
+import { useRejectedSaveRestore } from './useRejectedSaveRestore';
 
 export interface ReturnSave {
   status: 'editing' | 'saving' | 'saved';
@@ -41,137 +30,106 @@ export interface ReturnSave {
   resolveConflicts(choices: ConflictChoices): void;
 }
 
-/** Reads the drafts only when it saves, so a tap does not render the caller. */
-export function useReturnSave(
-  sale: LocalSale,
-  saleWrites: PendingWrite[],
-): ReturnSave {
+/**
+ * Queues one write per sale, so a rejection holds back no other sale. Reads the drafts only when it saves, so a tap
+ * does not render the caller.
+ */
+export function useReturnSave(scope: ReturnScope): ReturnSave {
   const services = useUserServices();
-  const { store, writeQueue, queryClient, device } = services;
+  const { store, writeQueue, device } = services;
   const navigation = useAppNavigation();
   const { showError } = useAlerts();
-  const rejectedSave = useMemo(
-    () => findRejectedSave(saleWrites, sale.id),
-    [saleWrites, sale.id],
-  );
+  // The rejected save of an unlisted sale concerns this screen only once it has written to that sale.
+  const [writtenSaleIds, setWrittenSaleIds] = useState<string[]>([]);
+  const ownSaleIds = [
+    ...scope.listedSales.map(sale => sale.id),
+    ...writtenSaleIds,
+  ];
+  const rejectedSaves = listRejectedSaves(scope.writes, ownSaleIds);
+  useRejectedSaveRestore(scope, rejectedSaves);
   const [status, setStatus] = useState<ReturnSave['status']>('editing');
   const [conflicts, setConflicts] = useState(() =>
-    listConflicts(rejectedSave, sale.lines),
+    collectConflicts(rejectedSaves),
   );
   // A ref, because a second tap on Save can arrive before the next render.
   const isBusy = useRef(false);
 
-  function readLineStates(): LineState[] {
-    const lineDrafts = findLineDrafts(store.getState().drafts, sale.id);
-    return buildLineStates(
-      sale.lines,
-      indexReturnLines(sale.returnCheck),
-      lineDrafts,
-    );
+  function collectConflicts(saves: RejectedSave[]): ReturnConflict[] {
+    return saves.flatMap(save => listConflicts(save, scope.lines));
   }
 
-  const restoreRejectedSave = useEffectEvent(() => {
-    if (!rejectedSave || rejectedSave.failure.code === 'return_conflict') {
-      return;
-    }
-    const serverLines = indexReturnLines(
-      getCachedSale(queryClient, sale.id)?.returnCheck,
+  async function queueDrafts(): Promise<PendingWrite[]> {
+    const { drafts } = store.getState();
+    const { appendedWrites = [] } = await writeQueue.changeWrites(
+      createWrite => ({
+        appendedWrites: buildDraftWrites(scope, drafts).map(createWrite),
+        drafts: buildDraftDeletions(findChangeKeys(drafts, ...scope.saleIds)),
+      }),
     );
-    writeQueue
-      .discardWrites(
-        rejectedSave.writeIds,
-        buildRestoredDrafts(rejectedSave, readLineStates(), serverLines),
-      )
-      .then(() => showError(rejectedSave.failure), showError);
-  });
-  useEffect(() => restoreRejectedSave(), [rejectedSave?.failure]);
-
-  /** Resolves to whether the server has not rejected the lines. */
-  async function sendLines(
-    body: ReturnCheckInput,
-    baseLines: ReturnLine[],
-    options: EnqueueOptions,
-  ): Promise<boolean> {
-    const write = await writeQueue.enqueueWrite(
-      {
-        subject: sale.projectName,
-        operation: {
-          type: 'saveReturnCheck',
-          saleId: sale.id,
-          body,
-          baseLines,
-        },
-      },
-      options,
-    );
-    return (
-      !findRejectedSave(writeQueue.getWrites(), sale.id) &&
-      !(await waitForRejection(services, write.id))
-    );
+    return appendedWrites;
   }
 
-  async function sendDrafts(): Promise<boolean> {
-    const lineStates = readLineStates();
-    const unfinishedLine = findUnfinishedLine(
-      lineStates,
-      store.getState().drafts,
-    );
-    if (unfinishedLine) {
-      navigation.navigate('ReturnLineForm', {
-        saleId: sale.id,
-        saleLineId: unfinishedLine.id,
-      });
-      return false;
-    }
-    const lines = listChangedLines(lineStates);
-    if (lines.length === 0) {
-      return !rejectedSave;
-    }
-    return sendLines(
-      { lines, occurredAt: new Date().toISOString() },
-      lineStates.flatMap(({ draft }) => draft?.baseLine ?? []),
-      { drafts: buildLineDraftDeletions(store.getState().drafts, sale.id) },
-    );
-  }
-
-  async function sendChoices(
-    save: RejectedSave,
+  async function queueChoices(
     choices: ConflictChoices,
-  ): Promise<boolean> {
-    const lines = applyConflictChoices(save, conflicts, choices);
-    if (lines.length === 0) {
-      await writeQueue.discardWrites(save.writeIds);
+  ): Promise<PendingWrite[]> {
+    const writes: PendingWrite[] = [];
+    for (const save of rejectedSaves.filter(isConflict)) {
+      const newWrite = buildResolutionWrite(save, conflicts, choices);
+      const [replacedWriteId, ...removedWriteIds] = save.writeIds;
+      if (newWrite) {
+        writes.push(
+          await writeQueue.enqueueWrite(newWrite, {
+            replacedWriteId,
+            removedWriteIds,
+          }),
+        );
+      } else {
+        await writeQueue.discardWrites(save.writeIds);
+      }
+    }
+    return writes;
+  }
+
+  /** A write behind a rejected save is not sent, and counts as rejected with it. */
+  async function isRejected({
+    id,
+    partitionKey,
+  }: PendingWrite): Promise<boolean> {
+    return Boolean(
+      findRejectedSave(writeQueue.getWrites(), partitionKey) ??
+      (await waitForRejection(services, id)),
+    );
+  }
+
+  /** Resolves to whether nothing is left to decide or to save. */
+  async function sendWrites(writes: PendingWrite[]): Promise<boolean> {
+    const saleIds = [...ownSaleIds, ...writes.map(write => write.partitionKey)];
+    setWrittenSaleIds(saleIds);
+    const rejections = await Promise.all(writes.map(isRejected));
+    const openSaves = listRejectedSaves(writeQueue.getWrites(), saleIds);
+    const isAccepted = !rejections.includes(true) && openSaves.length === 0;
+    device.haptics.triggerFeedback(isAccepted ? 'success' : 'error');
+    const { drafts } = store.getState();
+    if (isAccepted && findChangeKeys(drafts, ...scope.saleIds).length === 0) {
       return true;
     }
-    const [replacedWriteId, ...removedWriteIds] = save.writeIds;
-    const baseLines = new Map(save.baseLines);
-    conflicts.forEach(({ remote }) => baseLines.set(remote.saleLineId, remote));
-    return sendLines(
-      { lines, occurredAt: save.occurredAt },
-      [...baseLines.values()],
-      { replacedWriteId, removedWriteIds },
-    );
+    setConflicts(collectConflicts(openSaves));
+    return false;
   }
 
-  async function runSave(send: () => Promise<boolean>): Promise<void> {
+  async function runSave(
+    queueWrites: () => Promise<PendingWrite[]>,
+  ): Promise<void> {
     if (isBusy.current) {
       return;
     }
     isBusy.current = true;
     setStatus('saving');
     try {
-      const isSaved = await send();
-      device.haptics.triggerFeedback(isSaved ? 'success' : 'error');
-      if (isSaved) {
+      if (await sendWrites(await queueWrites())) {
         setStatus('saved');
         return;
       }
-      setConflicts(
-        listConflicts(
-          findRejectedSave(writeQueue.getWrites(), sale.id),
-          sale.lines,
-        ),
-      );
     } catch (error) {
       showError(error);
     }
@@ -179,12 +137,28 @@ export function useReturnSave(
     setStatus('editing');
   }
 
+  async function saveDrafts(): Promise<void> {
+    const { drafts } = store.getState();
+    const unfinishedLine = findUnfinishedLine(
+      readLineStates(scope, drafts),
+      drafts,
+    );
+    if (!unfinishedLine) {
+      await runSave(queueDrafts);
+      return;
+    }
+    device.haptics.triggerFeedback('error');
+    navigation.navigate('ReturnLineForm', {
+      saleId: unfinishedLine.saleId,
+      saleLineId: unfinishedLine.id,
+    });
+  }
+
   return {
     status,
     conflicts,
-    hasUnresolvedConflict: rejectedSave?.failure.code === 'return_conflict',
-    saveDrafts: () => runSave(sendDrafts),
-    resolveConflicts: choices =>
-      rejectedSave && runSave(() => sendChoices(rejectedSave, choices)),
+    hasUnresolvedConflict: rejectedSaves.some(isConflict),
+    saveDrafts,
+    resolveConflicts: choices => runSave(() => queueChoices(choices)),
   };
 }

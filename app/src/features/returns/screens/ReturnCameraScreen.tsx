@@ -13,8 +13,6 @@ import {
   TapGuard,
   useHasJustChanged,
 } from '@kulis/app/src/components';
-import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
-import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useBottomInset } from '@kulis/app/src/hooks/useBottomInset';
 import {
   type ScreenProps,
@@ -27,7 +25,10 @@ import { LastLinkBar } from '../components/LastLinkBar';
 import { LastLinkPanel } from '../components/LastLinkPanel';
 import { PhotoLinkPanel } from '../components/PhotoLinkPanel';
 import { useLineStates, useUnlinkedPhotos } from '../hooks/useReturnDrafts';
-import { buildUnlinkedPhoto, countProgress } from '../returnDrafts';
+import { useReturnScope } from '../hooks/useReturnScope';
+import { countProgress } from '../lineStates';
+import { buildUnlinkedPhoto } from '../returnDrafts';
+import type { ReturnScope } from '../returnScope';
 
 /** Fixed, so that the shutter never moves. */
 const PANEL_HEIGHT = 244;
@@ -35,8 +36,8 @@ const PANEL_HEIGHT = 244;
 export function ReturnCameraScreen({
   route,
 }: ScreenProps<'ReturnCamera'>): ReactElement {
-  const { sale, query } = useSale(route.params.saleId);
-  if (!sale) {
+  const { scope, query } = useReturnScope(route.params);
+  if (!scope) {
     return (
       <SafeAreaView>
         <View style={styles.fallbackHeader}>
@@ -46,17 +47,20 @@ export function ReturnCameraScreen({
       </SafeAreaView>
     );
   }
-  return <ReturnCamera sale={sale} />;
+  return <ReturnCamera scope={scope} />;
 }
 
-function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
+function ReturnCamera({ scope }: { scope: ReturnScope }): ReactElement {
   const { t } = useTranslation('returns');
   const navigation = useAppNavigation();
   const { localMedia } = useUserServices();
   const colors = useColors();
   const bottomInset = useBottomInset();
-  const lineStates = useLineStates(sale);
-  const photos = useUnlinkedPhotos(sale.id);
+  const lineStates = useLineStates(scope, scope.lines).filter(
+    ({ saleLine }) => saleLine.quantity > 0,
+  );
+  const progress = countProgress(useLineStates(scope, scope.listedLines));
+  const photos = useUnlinkedPhotos(...scope.saleIds);
   const [lastLinkedLineId, setLastLinkedLineId] = useState<string>();
   const lastLinkedLine = lineStates.find(
     ({ saleLine, draft }) =>
@@ -68,12 +72,17 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
     temporaryUri: string,
     { source, addedAtMs }: PhotoOrigin,
   ): Promise<string> {
+    const sale = scope.sales.at(0);
     setLastLinkedLineId(undefined);
     return localMedia.importPhoto(temporaryUri, {
       source,
-      subject: sale.projectName,
+      subject: sale?.projectName ?? '',
       createDrafts: photoKey =>
-        buildUnlinkedPhoto(sale.id, photoKey, addedAtMs),
+        buildUnlinkedPhoto(
+          sale?.id ?? scope.params.saleId,
+          photoKey,
+          addedAtMs,
+        ),
     });
   }
 
@@ -89,7 +98,7 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
         {photos.length > 0 ? (
           <PhotoLinkPanel
             key={photos[0].photoKey}
-            saleId={sale.id}
+            scope={scope}
             photoKey={photos[0].photoKey}
             photoCount={photos.length}
             lineStates={lineStates}
@@ -112,7 +121,7 @@ function ReturnCamera({ sale }: { sale: LocalSale }): ReactElement {
     >
       <CameraView
         allowsMultiple
-        title={t('progress', countProgress(lineStates))}
+        title={t('progress', progress)}
         accessory={
           <ViewfinderTextButton
             label={t('review')}

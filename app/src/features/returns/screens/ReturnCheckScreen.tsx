@@ -1,50 +1,64 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type LoadedSaleState,
-  SaleLoader,
-} from '@kulis/app/src/features/sales/components/SaleLoader';
+import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
 import {
   type ScreenProps,
   useAppNavigation,
 } from '@kulis/app/src/navigation/routeParams';
 
-import { Checklist } from '../components/Checklist';
+import { Checklist, type ChecklistProps } from '../components/Checklist';
 import { ConflictForm } from '../components/ConflictForm';
 import { useReturnSave } from '../hooks/useReturnSave';
+import { useReturnScope } from '../hooks/useReturnScope';
 
-/** Takes up the sale's rejected save, because it blocks every later one. */
+/** Takes up a sale's rejected save, because it blocks every later one. */
 export function ReturnCheckScreen({
   route,
 }: ScreenProps<'ReturnCheck'>): ReactElement {
   const { t } = useTranslation('returns');
-  const { saleId } = route.params;
+  const { scope, query, unloadedCount } = useReturnScope(route.params);
+  if (!scope) {
+    return (
+      <ScreenLayout title={t('check.title')}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
   return (
-    <SaleLoader saleId={saleId} title={t('check.title')}>
-      {saleState => <ReturnCheck key={saleId} {...saleState} />}
-    </SaleLoader>
+    <ReturnCheck
+      key={route.params.saleId}
+      scope={scope}
+      query={query}
+      unloadedCount={unloadedCount}
+    />
   );
 }
 
-function ReturnCheck({ sale, writes, query }: LoadedSaleState): ReactElement {
+function ReturnCheck(props: Omit<ChecklistProps, 'save'>): ReactElement {
   const navigation = useAppNavigation();
-  const save = useReturnSave(sale, writes);
+  const save = useReturnSave(props.scope);
+  const { saleId, isProjectWide } = props.scope.params;
 
   // Navigation waits for the render in which the screen stops guarding its unsaved changes.
   useEffect(() => {
-    if (save.status === 'saved') {
-      openSaleScreenFromModal(navigation, 'ReturnList', sale.id);
+    if (save.status !== 'saved') {
+      return;
     }
-  }, [navigation, sale.id, save.status]);
+    if (isProjectWide) {
+      navigation.goBack();
+    } else {
+      openSaleScreenFromModal(navigation, 'ReturnList', saleId);
+    }
+  }, [navigation, saleId, isProjectWide, save.status]);
 
   if (save.conflicts.length === 0) {
-    return <Checklist sale={sale} query={query} save={save} />;
+    return <Checklist {...props} save={save} />;
   }
   // The key clears the choices when settling meets a new conflict.
   const key = save.conflicts
     .map(({ remote }) => `${remote.saleLineId}/${remote.version}`)
     .join();
-  return <ConflictForm key={key} save={save} />;
+  return <ConflictForm key={key} scope={props.scope} save={save} />;
 }

@@ -6,6 +6,7 @@ import {
   indexReturnLines,
   type ReturnLine,
   type SaleLine,
+  toDispatchedLine,
 } from '@kulis/domain';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
@@ -18,15 +19,16 @@ import {
 import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import { ReturnLineFields } from '../components/ReturnLineFields';
+import { UndispatchedLine } from '../components/UndispatchedLine';
 import { buildLineEdit } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
 import { useOutdatedNoteRemoval } from '../hooks/useOutdatedNoteRemoval';
 import {
   getCurrentLine,
-  getFormDraftKey,
   getFormLineState,
   hasInvalidDraft,
-} from '../returnDrafts';
+} from '../lineStates';
+import { getFormDraftKey } from '../returnDrafts';
 import { createReturnLineSchema, getReturnLineValues } from '../returnLineForm';
 
 export function ReturnLineFormScreen({
@@ -34,15 +36,26 @@ export function ReturnLineFormScreen({
 }: ScreenProps<'ReturnLineForm'>): ReactElement {
   const { t } = useTranslation('returns');
   const { sale, query } = useSale(route.params.saleId);
-  const saleLine = sale?.lines.find(({ id }) => id === route.params.saleLineId);
-  if (!sale || !saleLine) {
+  const line = sale?.lines.find(({ id }) => id === route.params.saleLineId);
+  if (!sale || !line) {
     return (
       <ScreenLayout title={t('form.title')}>
         <QueryFallback query={query} />
       </ScreenLayout>
     );
   }
-  return <ReturnLineForm key={saleLine.id} sale={sale} saleLine={saleLine} />;
+  const saleLine = toDispatchedLine(line);
+  if (saleLine.quantity === 0) {
+    return <UndispatchedLine saleLine={saleLine} />;
+  }
+  // After a change of the loading list, the form opens again from its draft.
+  return (
+    <ReturnLineForm
+      key={`${saleLine.id}/${saleLine.quantity}`}
+      sale={sale}
+      saleLine={saleLine}
+    />
+  );
 }
 
 /** Done changes the draft of the return check; only the check's Save sends it. */
@@ -55,7 +68,7 @@ function ReturnLineForm({
 }): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
   const navigation = useAppNavigation();
-  const { store, device } = useUserServices();
+  const { store, draftStore, device } = useUserServices();
   const editDrafts = useDraftEdit();
   // Read once: a result that another user saves while the form is open is a conflict, not the base of this edit.
   const [lineState] = useState(() =>
@@ -65,14 +78,18 @@ function ReturnLineForm({
       store.getState().drafts,
     ),
   );
-  const initialLine = getCurrentLine(lineState);
+  const [initialLine] = useState(() => getCurrentLine(lineState));
   const draftKey = getFormDraftKey(sale.id, saleLine.id);
   const { form, hasChanges, isDraftRestored, setPersistenceEnabled } =
     useDraftForm({
       draftKey,
       baseRecord: lineState.savedLine,
       schema: createReturnLineSchema(saleLine),
-      initialValues: getReturnLineValues(saleLine, initialLine),
+      initialValues: getReturnLineValues(
+        saleLine,
+        initialLine,
+        draftStore.getDraftValue(draftKey),
+      ),
     });
   useOutdatedNoteRemoval(form, saleLine, initialLine);
   const [isDone, setIsDone] = useState(false);
