@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: SPACING.xs,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.chip,

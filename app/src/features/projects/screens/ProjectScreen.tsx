@@ -132,7 +132,7 @@ function Project({
                 {PROJECT_LIST_NAMES.map(name => (
                   <Chip
                     key={name}
-                    label={`${t(`lists.${name}`)} ${lists[name].count}`}
+                    label={`${t(`lists.${name}`)} · ${lists[name].count}`}
                     isSelected={name === listName}
                     onPress={() => setChosenListName(name)}
                   />
