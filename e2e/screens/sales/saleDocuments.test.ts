@@ -11,6 +11,7 @@ import {
   waitUntilTextDisappears,
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
+import { chooseMenuAction } from '../support/menus';
 import { suspendRequests } from '../support/photoSale';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
 import { findSharedFiles } from '../support/sharedFiles';
@@ -97,4 +98,23 @@ test.each([
 
   const [file] = await findSharedFiles(device);
   expect(file).toMatchObject({ fileName, contentType: 'application/pdf' });
+});
+
+test('each document can be exported in the other language', async () => {
+  await createTestSale(server, { status: 'Returned' });
+  const device = await launchSignedIn(server);
+  await openSale('Winter Tale');
+  const labels = ['Quote as Excel', 'Handover note', 'Return report'];
+
+  for (const [index, label] of labels.entries()) {
+    await chooseSaleAction('In Turkish…');
+    await chooseMenuAction(label);
+    await findSharedFiles(device, index + 1);
+  }
+
+  expect(device.sharedFiles.map(file => file.fileName)).toEqual([
+    'Fiyat-Teklifi-1-R1_Isik-Film_Winter-Tale.xlsx',
+    'Teslim-Tutanagi-1_Isik-Film_Winter-Tale.pdf',
+    'Iade-Raporu-1_Isik-Film_Winter-Tale.pdf',
+  ]);
 });
