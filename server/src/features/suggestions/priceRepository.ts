@@ -77,7 +77,7 @@ export async function selectRentedItems(
        SELECT max(ARRAY[sale_number, position]) AS last_use,
          (array_agg(item_name ORDER BY sale_number DESC, position DESC))[1] AS item_name,
          (array_agg(photo_key ORDER BY sale_number DESC, position DESC) FILTER (WHERE photo_key IS NOT NULL))[1] AS photo_key,
-         (array_agg(is_service ORDER BY sale_number DESC, position DESC))[1] AS is_service,
+         max(ARRAY[sale_number, position]) FILTER (WHERE is_service) AS last_service_use,
          (array_agg(replacement_value ORDER BY sale_number DESC, position DESC) FILTER (WHERE replacement_value IS NOT NULL))[1] AS replacement_value,
          (array_agg(id ORDER BY sale_number DESC, position DESC) FILTER (WHERE ${HAS_REUSABLE_PRICE}))[1] AS priced_line_id
        FROM recent_lines
@@ -85,7 +85,8 @@ export async function selectRentedItems(
        ORDER BY last_use DESC
        LIMIT $3
      )
-     SELECT item_name AS "itemName", photo_key AS "examplePhotoKey", is_service AS "isService",
+     SELECT item_name AS "itemName", photo_key AS "examplePhotoKey",
+       last_service_use IS NOT DISTINCT FROM last_use AS "isService",
        replacement_value AS "replacementValue", last_use[1] AS "lastSaleNumber", (
          SELECT ${LAST_PRICE_OBJECT} FROM sale_lines JOIN sales ON sales.id = sale_id
          WHERE sale_lines.id = priced_line_id
