@@ -38,6 +38,7 @@ export * from './returns/returnSummary';
 export * from './returns/returnTransitions';
 export * from './saleNotes/noteTransitions';
 export * from './saleNotes/saleNotes';
+export * from './sales/bulkLineEdits';
 export * from './sales/deposits';
 export * from './sales/dispatchedLines';
 export * from './sales/followUpLines';

@@ -85,6 +85,40 @@ const OPERATION_BUILDERS = {
     saleLineId: lines[1].id,
     expectedValues: { quantity: 4 },
   }),
+  'deleted lines': ({ lines }) => ({
+    type: 'deleteSaleLines',
+    bulkEditId: randomUUID(),
+    body: { deletedLines: lines.map(line => ({ saleLineId: line.id })) },
+  }),
+  'a restored service': ({ lines }) => ({
+    type: 'restoreSaleLines',
+    bulkEditId: randomUUID(),
+    body: {
+      restoredLines: [
+        {
+          saleLineId: randomUUID(),
+          index: 1,
+          line: { ...lines[0], isService: true },
+        },
+      ],
+    },
+  }),
+  'a new group': ({ lines }) => ({
+    type: 'regroupSaleLines',
+    bulkEditId: randomUUID(),
+    body: { updatedLines: [{ saleLineId: lines[1].id, groupName: 'Sultan' }] },
+  }),
+  'new prices, one of them stale': ({ lines }) => ({
+    type: 'repriceSaleLines',
+    bulkEditId: randomUUID(),
+    body: {
+      updatedLines: lines.map(line => ({
+        saleLineId: line.id,
+        unitPrice: '90.00',
+        expectedValues: { unitPrice: '150.50' },
+      })),
+    },
+  }),
   'a new order': ({ lines }) => ({
     type: 'reorderSaleLines',
     body: { saleLineIds: [lines[1].id] },

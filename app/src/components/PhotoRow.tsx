@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { SPACING } from '../theme';
+import { RADIUS, SPACING, useColors } from '../theme';
 import { ListRow } from './ListRow';
+import { Text } from './Text';
 import { ViewablePhoto } from './ViewablePhoto';
 
 interface PhotoRowProps extends Omit<
@@ -10,6 +11,8 @@ interface PhotoRowProps extends Omit<
   'leading'
 > {
   photoKey: string | null;
+  /** Shown on the photo's corner, where it takes no width from the text. */
+  lineNumber?: number;
   /** A control of its own at the end of the row. */
   control?: ReactNode;
 }
@@ -17,13 +20,31 @@ interface PhotoRowProps extends Omit<
 /** A ListRow for an item. The photo, the text and the control are separate touch targets. */
 export function PhotoRow({
   photoKey,
+  lineNumber,
   control,
   ...rowProps
 }: PhotoRowProps): ReactElement {
+  const colors = useColors();
   return (
     <View style={styles.row}>
       <View style={styles.photo}>
         <ViewablePhoto photoKey={photoKey} size={56} caption={rowProps.title} />
+        {lineNumber !== undefined && (
+          <View
+            style={[
+              styles.number,
+              { backgroundColor: colors.text, borderColor: colors.card },
+            ]}
+          >
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={1.5}
+              style={{ color: colors.card }}
+            >
+              {lineNumber}
+            </Text>
+          </View>
+        )}
       </View>
       <View style={styles.text}>
         <ListRow {...rowProps} />
@@ -39,6 +60,18 @@ const styles = StyleSheet.create({
     marginLeft: SPACING.md,
     marginRight: -SPACING.xs,
     marginVertical: SPACING.sm,
+  },
+  number: {
+    position: 'absolute',
+    top: -6,
+    left: -8,
+    minWidth: 24,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
+    pointerEvents: 'none',
   },
   text: { flex: 1 },
 });

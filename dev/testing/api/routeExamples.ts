@@ -135,6 +135,17 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'POST /sales/{saleId}/lines': { body: newLine },
   'PATCH /sales/{saleId}/lines/{saleLineId}': { body: line },
   'DELETE /sales/{saleId}/lines/{saleLineId}': {},
+  'PATCH /sales/{saleId}/lines': {
+    body: {
+      deletedLines: [
+        { saleLineId: '{newId}', expectedValues: { quantity: 1 } },
+      ],
+      updatedLines: [
+        { saleLineId: '{saleLineId}', groupName: 'Sultan', unitPrice: '5.00' },
+      ],
+      restoredLines: [{ saleLineId: '{newId}', index: 0, line }],
+    },
+  },
   'PUT /sales/{saleId}/line-order': { body: { saleLineIds: ['{saleLineId}'] } },
   'PATCH /sales/{saleId}/return-check': {
     saleStatus: 'OnRent',

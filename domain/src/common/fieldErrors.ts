@@ -42,6 +42,7 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   invalid_email: 'must be an email address',
   invalid_iban: 'must be an IBAN with valid check digits',
   invalid_discount: 'must be a percentage below 100',
+  invalid_percentage: 'must be a percentage from 0 to 100',
   invalid_vat_rate: 'must be a percentage from 0 to 100',
   invalid_validity_days: 'must be an integer from 1 to 365',
   invalid_payment_term: 'must be an integer from 0 to 365',

@@ -32,6 +32,12 @@ function createLines(lineCount: number) {
   }));
 }
 
+async function runAccessibilityAction(label: string, actionName: string) {
+  await fireEvent(await screen.findByLabelText(label), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
 function listRenderedTitles() {
   return [...new Set(photoRowSpy.mock.calls.map(([props]) => props.title))];
 }
@@ -80,11 +86,11 @@ test('Reorder shows a long sale 100 lines at a time', async () => {
   expect(await screen.findAllByTestId('dragHandle')).toHaveLength(2);
 });
 
-test('the menu of a line moves it', async () => {
+test('a screen reader moves a row of Reorder', async () => {
   const { sale } = await launchEditLines(server, { lines: createLines(3) });
+  await pressButton('Reorder');
 
-  await pressButton('Actions for Chair 3');
-  await chooseMenuAction('Move to top');
+  await runAccessibilityAction('Chair 3', 'moveToTop');
 
   await expectSavedLines(server, sale.id, [
     { itemName: 'Chair 3' },
@@ -96,11 +102,7 @@ test('the menu of a line moves it', async () => {
 test('an accessibility action moves a line', async () => {
   const { sale } = await launchEditLines(server);
 
-  await fireEvent(
-    await screen.findByLabelText('Actions for Velvet cape'),
-    'accessibilityAction',
-    { nativeEvent: { actionName: 'moveDown' } },
-  );
+  await runAccessibilityAction('Actions for Velvet cape', 'moveDown');
 
   await expectSavedLines(server, sale.id, [
     { itemName: 'Oil lamp' },
@@ -131,8 +133,7 @@ test('the lines of a sale that is cancelled meanwhile become read-only', async (
   const { sale } = await launchEditLines(server);
   await advanceSale(server, sale, 'Cancelled');
 
-  await pressButton('Actions for Oil lamp');
-  await chooseMenuAction('Move up');
+  await runAccessibilityAction('Actions for Oil lamp', 'moveUp');
 
   await screen.findByText(/its lines are locked/);
   expect(screen.queryByLabelText(/^(Add line|Reorder|Actions for)/)).toBeNull();

@@ -54,6 +54,7 @@ const ACCESS_LEVELS = [
       'POST /sales/{saleId}/lines',
       'PATCH /sales/{saleId}/lines/{saleLineId}',
       'DELETE /sales/{saleId}/lines/{saleLineId}',
+      'PATCH /sales/{saleId}/lines',
       'PUT /sales/{saleId}/line-order',
       'PATCH /sales/{saleId}/return-check',
       'GET /sales/{saleId}/history',

@@ -143,3 +143,22 @@ test('concurrent runs dispatch each sale once', async () => {
   expect(await fetchDispatchEvents(firstSale)).toHaveLength(1);
   expect(await fetchDispatchEvents(secondSale)).toHaveLength(1);
 });
+
+test('a sale of services alone stays Approved and does not delay a rental with a service', async () => {
+  const goods = { itemName: 'Kaftan', quantity: 1, unitPrice: '10.00' };
+  const service = { ...goods, itemName: 'Transport', isService: true };
+  const serviceSale = await createTestSale(server, {
+    status: 'Approved',
+    deliveryDate: '2027-01-31',
+    lines: [service],
+  });
+  const rental = await createTestSale(server, {
+    status: 'Approved',
+    lines: [goods, service],
+  });
+
+  await runJobAt('2027-02-01T09:00Z');
+
+  expect((await fetchSale(server, serviceSale.id)).status).toBe('Approved');
+  expect((await fetchSale(server, rental.id)).status).toBe('OnRent');
+});

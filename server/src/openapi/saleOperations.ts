@@ -1,5 +1,6 @@
 import {
   approvalInputSchema,
+  bulkLineEditSchema,
   cancelInputSchema,
   deletionQuerySchema,
   dispatchInputSchema,
@@ -127,6 +128,14 @@ export const SALE_OPERATIONS: Operation[] = [
     query: deletionQuerySchema,
     status: 200,
     response: saleWriteResponseSchema,
+  },
+  {
+    method: 'patch',
+    path: '/sales/{saleId}/lines',
+    summary: 'Delete, regroup, reprice or restore several lines atomically',
+    body: bulkLineEditSchema,
+    status: 200,
+    response: saleHeaderSchema,
   },
   {
     method: 'put',

@@ -1,4 +1,4 @@
-import { moveLine } from './lineOrder';
+import { applyPartialOrder, moveLine } from './lineOrder';
 
 const IDS = ['a', 'b', 'c', 'd', 'e'];
 
@@ -17,4 +17,15 @@ test.each([
   ['moveToTop', 'unknown'],
 ])('%s of line %s changes nothing', (move, saleLineId) => {
   expect(moveLine(IDS, saleLineId, move)).toBeNull();
+});
+
+test('reordering one group leaves the order of the groups', () => {
+  const lines = [
+    { id: 'a', groupName: 'Sultan' },
+    { id: 'b', groupName: 'Guard' },
+    { id: 'c', groupName: 'Sultan' },
+    { id: 'd', groupName: 'Guard' },
+  ];
+
+  expect(applyPartialOrder(lines, ['d', 'b'])).toEqual(['a', 'c', 'd', 'b']);
 });

@@ -1,3 +1,9 @@
+import {
+  groupSaleLines,
+  listNumberedLines,
+  type SaleLine,
+} from '@kulis/domain';
+
 export const LINE_MOVES = [
   'moveUp',
   'moveDown',
@@ -26,4 +32,28 @@ export function moveLine(
   const orderedIds = saleLineIds.filter(id => id !== saleLineId);
   orderedIds.splice(targetIndex, 0, saleLineId);
   return orderedIds;
+}
+
+/** Returns the ids of the group that has the line with saleLineId. */
+export function listGroupLineIds(
+  lines: SaleLine[],
+  saleLineId: string,
+): string[] {
+  return (
+    groupSaleLines(lines)
+      .map(group => group.lines.map(({ line }) => line.id))
+      .find(ids => ids.includes(saleLineId)) ?? []
+  );
+}
+
+/** Returns the ids of all lines in display order, with reorderedIds rearranged among their own indexes. */
+export function applyPartialOrder(
+  lines: SaleLine[],
+  reorderedIds: string[],
+): string[] {
+  const reorderedIdSet = new Set(reorderedIds);
+  let nextIndex = 0;
+  return listNumberedLines(lines).map(({ line }) =>
+    reorderedIdSet.has(line.id) ? reorderedIds[nextIndex++] : line.id,
+  );
 }

@@ -1,4 +1,8 @@
+import { listEditedLineIds, type RecordValues } from '@kulis/domain';
+import type { ApiRequest } from '@kulis/app/src/api/HttpClient';
+import { expandBulkWrites } from '@kulis/app/src/features/sales/bulkLineWrites';
 import {
+  type BulkLineOperation,
   createSalePartTarget,
   createSaleStepTarget,
   type LineOperation,
@@ -13,6 +17,7 @@ import type {
   OperationOfType,
   PendingWrite,
   WriteFailure,
+  WriteTarget,
 } from '@kulis/app/src/sync/pendingWrite';
 import {
   buildCreationRequest,
@@ -30,6 +35,26 @@ const lineHandler = {
   storeResponse: storeSaleResponse,
   listAffectedQueryKeys: listSaleQueryKeys,
 } as const;
+
+const bulkHandler = {
+  ...lineHandler,
+  // The server skips a line that it lacks, so the edit must not overtake the creation of one of its lines.
+  getTarget: ({
+    saleId,
+    bulkEditId,
+    body,
+  }: BulkLineOperation): WriteTarget => ({
+    ...createSalePartTarget(
+      saleId,
+      bulkEditId,
+      body.restoredLines?.map(({ line }) => line.photoKey),
+    ),
+    partIds: listEditedLineIds(body),
+  }),
+  buildRequest: ({ saleId, body }: BulkLineOperation): ApiRequest =>
+    buildUpdateRequest(`/sales/${saleId}/lines`, body),
+  setExpectedValues: setBulkExpectations,
+};
 
 export const lineWriteHandlers: WriteHandlers<LineOperation> = {
   addSaleLine: {
@@ -68,6 +93,23 @@ export const lineWriteHandlers: WriteHandlers<LineOperation> = {
       ),
     setExpectedValues: setDeletionExpectations,
   },
+  deleteSaleLines: {
+    ...bulkHandler,
+    labelKey: 'saleLines:writes.deleteSaleLines',
+    planRepair: planUndoneDeletionRemoval,
+  },
+  restoreSaleLines: {
+    ...bulkHandler,
+    labelKey: 'saleLines:writes.restoreSaleLines',
+  },
+  regroupSaleLines: {
+    ...bulkHandler,
+    labelKey: 'saleLines:writes.regroupSaleLines',
+  },
+  repriceSaleLines: {
+    ...bulkHandler,
+    labelKey: 'saleLines:writes.repriceSaleLines',
+  },
   reorderSaleLines: {
     ...lineHandler,
     labelKey: 'saleLines:writes.reorderSaleLines',
@@ -93,10 +135,47 @@ function planUndoneLineRemoval(
   _failure: WriteFailure,
   userData: UserData,
 ): WriteChanges | null {
-  const lineWrites = userData.writes.filter(
-    write => write.entityId === addition.entityId,
-  );
-  return lineWrites.at(-1)?.operation.type === 'deleteSaleLine'
-    ? planRemoval(userData, lineWrites, {})
+  const isLineWrite = (write: PendingWrite): boolean =>
+    write.entityId === addition.entityId;
+  const lastWrite = expandBulkWrites(userData.writes)
+    .filter(isLineWrite)
+    .at(-1);
+  return lastWrite?.operation.type === 'deleteSaleLine'
+    ? planRemoval(userData, userData.writes.filter(isLineWrite), {})
     : null;
+}
+
+/** A rejected deletion that its author has undone since needs no decision. */
+function planUndoneDeletionRemoval(
+  deletion: PendingWrite,
+  _failure: WriteFailure,
+  userData: UserData,
+): WriteChanges | null {
+  const editWrites = userData.writes.filter(
+    write => write.entityId === deletion.entityId,
+  );
+  return editWrites.length > 1 ? planRemoval(userData, editWrites, {}) : null;
+}
+
+/** `values` are those of the one line that values.saleLineId identifies. */
+function setBulkExpectations<Op extends BulkLineOperation>(
+  operation: Op,
+  values: RecordValues,
+): Op {
+  const { body } = operation;
+  function setExpectations<
+    Entry extends { saleLineId: string; expectedValues?: RecordValues },
+  >(entry: Entry): Entry {
+    return entry.saleLineId === values.saleLineId
+      ? setDeletionExpectations(entry, values)
+      : entry;
+  }
+  return {
+    ...operation,
+    body: {
+      ...body,
+      deletedLines: body.deletedLines?.map(setExpectations),
+      updatedLines: body.updatedLines?.map(setExpectations),
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import type {
   ApprovalInput,
+  BulkLineEdit,
   CancelInput,
   DispatchInput,
   Invoice,
@@ -56,7 +57,20 @@ export type PricingOperation = { saleId: string; body: PricingChanges } & (
   { type: 'savePricing' } | { type: 'saveDepositReturn' }
 );
 
+export type BulkLineOperation = {
+  saleId: string;
+  /** The write's entity. A deletion shares it with its Undo. */
+  bulkEditId: string;
+  body: BulkLineEdit;
+} & (
+  | { type: 'deleteSaleLines' }
+  | { type: 'restoreSaleLines' }
+  | { type: 'regroupSaleLines' }
+  | { type: 'repriceSaleLines' }
+);
+
 export type LineOperation = { saleId: string } & (
+  | BulkLineOperation
   | { type: 'addSaleLine'; saleLineId: string; body: SaleLineInput }
   | {
       type: 'updateSaleLine';

@@ -1,10 +1,12 @@
 import {
+  applyBulkLineEdit,
   applyLineChange,
   applyLineEdit,
   applyLineOrder,
   assertExpectedValues,
   assertLineCount,
   assertLinesEditable,
+  type BulkLineEdit,
   createSaleLine,
   getEnteredLineFields,
   type SaleLine,
@@ -19,6 +21,7 @@ import {
   type SyncState,
 } from '@kulis/app/src/sync/pendingWrite';
 
+import { expandBulkWrites, isBulkLineOperation } from './bulkLineWrites';
 import type { LocalSale } from './localSale';
 import type { LineFields, LineOperation } from './operations';
 
@@ -41,6 +44,9 @@ export class LineBatch {
   applyOperation(operation: LineOperation): void {
     if (operation.type === 'reorderSaleLines') {
       return this.reorderLines(operation.body.saleLineIds);
+    }
+    if (isBulkLineOperation(operation)) {
+      return this.editLines(operation.body);
     }
     const oldLine = this.linesById.get(operation.saleLineId);
     if (operation.type === 'addSaleLine' && !oldLine) {
@@ -65,14 +71,18 @@ export class LineBatch {
     };
   }
 
-  private addLine(line: SaleLine): void {
+  private assertLinesAddable(addedCount: number): void {
     const { sale, removedLines, addedLines } = this;
     assertLinesEditable(sale);
     assertLineCount(
-      sale.lineCount - removedLines.length + addedLines.length + 1,
+      sale.lineCount - removedLines.length + addedLines.length + addedCount,
     );
+  }
+
+  private addLine(line: SaleLine): void {
+    this.assertLinesAddable(1);
     this.linesById.set(line.id, line);
-    addedLines.push(line);
+    this.addedLines.push(line);
     this.hasChanges = true;
   }
 
@@ -91,6 +101,21 @@ export class LineBatch {
     this.linesById.delete(line.id);
     this.removedLines.push(line);
     this.hasChanges = true;
+  }
+
+  private editLines(edit: BulkLineEdit): void {
+    const { lines, removedLines, addedLines } = applyBulkLineEdit(
+      this.sale.id,
+      [...this.linesById.values()],
+      edit,
+    );
+    if (removedLines.length + addedLines.length > 0) {
+      this.assertLinesAddable(addedLines.length - removedLines.length);
+      this.linesById = indexLines(lines);
+      this.removedLines.push(...removedLines);
+      this.addedLines.push(...addedLines);
+      this.hasChanges = true;
+    }
   }
 
   private reorderLines(saleLineIds: string[]): void {
@@ -137,7 +162,7 @@ export function buildLineItems(
   lines: SaleLine[],
   writes: PendingWrite[],
 ): LineItem[] {
-  const writesByEntity = groupWrites(writes, 'entityId');
+  const writesByEntity = groupWrites(expandBulkWrites(writes), 'entityId');
   const lineIds = new Set(lines.map(line => line.id));
   const failedLines = writes.flatMap(({ operation, failure, entityId }) =>
     failure && operation.type === 'addSaleLine' && !lineIds.has(entityId)
@@ -193,7 +218,8 @@ export function isLineOperation(
     operation.type === 'addSaleLine' ||
     operation.type === 'updateSaleLine' ||
     operation.type === 'deleteSaleLine' ||
-    operation.type === 'reorderSaleLines'
+    operation.type === 'reorderSaleLines' ||
+    isBulkLineOperation(operation)
   );
 }
 

@@ -16,6 +16,7 @@ import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import { storeReference } from '@kulis/app/src/features/directory/referenceDataCache';
 import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 
+import { applyAcceptedBulkEdit, isBulkLineOperation } from './bulkLineWrites';
 import { EMPTY_SALE_PARTS } from './localSale';
 import type { SaleOperation } from './operations';
 import { createInitialLines } from './pendingLines';
@@ -127,6 +128,9 @@ function getAcceptedLines(
   operation: SaleOperation,
   responseLine: SaleLine | undefined,
 ): SaleLine[] {
+  if (isBulkLineOperation(operation)) {
+    return applyAcceptedBulkEdit(lines, operation);
+  }
   switch (operation.type) {
     case 'createSale':
       return lines.length > 0 ? lines : createInitialLines(operation);

@@ -131,8 +131,10 @@ export function refreshCurrentValues(
   currentValues: RecordValues,
   sale: LocalSale,
 ): RecordValues {
+  // The rejection of a bulk edit names its conflicting line.
+  const partId = currentValues.saleLineId ?? write.entityId;
   const record = [...sale.lines, sale.invoice].find(
-    part => part?.id === write.entityId,
+    part => part?.id === partId,
   ) ?? { ...sale, ...getDeletionValues(sale) };
   return {
     ...currentValues,

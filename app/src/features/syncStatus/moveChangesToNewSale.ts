@@ -19,7 +19,6 @@ import type { LineFields } from '@kulis/app/src/features/sales/operations';
 import {
   getLineFields,
   getWrittenLine,
-  isLineFormWrite,
 } from '@kulis/app/src/features/sales/pendingLines';
 import { buildPhotoDraftMoves } from '@kulis/app/src/features/sales/photoDrafts';
 import { getSaleDetailKey } from '@kulis/app/src/features/sales/queries';
@@ -164,7 +163,7 @@ function buildLineAdditions({
   const lines = new Map<string, LineFields>(
     oldSale?.lines.map(line => [line.id, getLineFields(line)]),
   );
-  for (const write of source.writes.filter(isLineFormWrite)) {
+  for (const write of source.lineWrites) {
     lines.set(write.entityId, getWrittenLine(write, lines.get(write.entityId)));
   }
   return [...newLineIds].flatMap(([oldId, newId]) => {

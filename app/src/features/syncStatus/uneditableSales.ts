@@ -1,11 +1,16 @@
 import { canEditLines, type SaleHeader } from '@kulis/domain';
 import {
+  expandBulkWrites,
+  isBulkLineOperation,
+} from '@kulis/app/src/features/sales/bulkLineWrites';
+import {
   isSaleWrite,
   type SaleOperation,
 } from '@kulis/app/src/features/sales/operations';
 import {
   isLineFormWrite,
   isLineOperation,
+  type LineFormWrite,
 } from '@kulis/app/src/features/sales/pendingLines';
 import {
   findPhotoDrafts,
@@ -34,6 +39,8 @@ export interface UneditableSale {
   hasHeaderChanges: boolean;
   photoDrafts: PhotoDraft[];
   writes: PendingWrite<SaleOperation>[];
+  /** What was saved for each line, in order, including the parts of bulk edits. */
+  lineWrites: LineFormWrite[];
   draftKeys: string[];
 }
 
@@ -84,11 +91,17 @@ export function findUneditableSale(
       (rejectionIndex >= 0 && index > rejectionIndex),
   );
   const keptLineIds = findKeptLineIds(unappliedWrites);
-  // A locked sale still has the line whose deletion it rejected, so that write is reported by itself.
-  const orphanedWrites = unappliedWrites.filter(({ operation, entityId }) =>
+  const expandedWrites = expandBulkWrites(unappliedWrites);
+  // A locked sale still has the lines whose deletion or bulk update it rejected, so that write is reported by itself.
+  const reportedWriteIds = new Set(
+    expandedWrites
+      .filter(write => !keptLineIds.has(write.entityId))
+      .map(write => write.id),
+  );
+  const orphanedWrites = unappliedWrites.filter(({ id, operation }) =>
     isDeleted
       ? isLineOperation(operation) || operation.type === 'updateSale'
-      : keptLineIds.has(entityId) || operation.type === 'reorderSaleLines',
+      : !reportedWriteIds.has(id) || operation.type === 'reorderSaleLines',
   );
   const draftDeletions = isDeleted
     ? buildSaleDraftDeletions(drafts, saleId)
@@ -105,6 +118,7 @@ export function findUneditableSale(
       orphanedWrites.some(write => write.entityId === saleId),
     photoDrafts: findPhotoDrafts(drafts, saleId),
     writes: orphanedWrites,
+    lineWrites: expandedWrites.filter(isLineFormWrite),
     draftKeys,
   };
   return countOrphanedChanges(sale) > 0 ? sale : null;
@@ -129,9 +143,15 @@ export function planOrphanDiscard(
   );
 }
 
-/** Leaves out the lines whose last write deletes them, as Undo does. */
+/** Leaves out the lines whose last write deletes them, as Undo does, and those that were only regrouped or repriced in bulk. */
 function findKeptLineIds(writes: PendingWrite[]): Set<string> {
-  const lastWrites = new Map(writes.map(write => [write.entityId, write]));
+  const lineWrites = expandBulkWrites(
+    writes.filter(
+      ({ operation }) =>
+        !(isBulkLineOperation(operation) && operation.body.updatedLines),
+    ),
+  );
+  const lastWrites = new Map(lineWrites.map(write => [write.entityId, write]));
   return new Set(
     [...lastWrites.values()]
       .filter(isLineFormWrite)

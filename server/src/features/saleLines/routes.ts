@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import {
+  bulkLineEditSchema,
   deletionQuerySchema,
   lineOrderInputSchema,
   saleLineChangesSchema,
@@ -10,6 +11,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getIdParameter, parseInput } from '../../http/input';
 import { runWrite } from '../../http/write';
+import { editSaleLines } from './bulkEditService';
 import {
   addSaleLine,
   deleteSaleLine,
@@ -31,6 +33,16 @@ export function registerSaleLineRoutes(
           addSaleLine(write, saleId, input),
         ),
       );
+  });
+
+  router.patch('/sales/:saleId/lines', async (request, response) => {
+    const saleId = getIdParameter(request, 'saleId');
+    const edit = parseInput(bulkLineEditSchema, request.body);
+    response.json(
+      await runWrite(context, request, write =>
+        editSaleLines(write, saleId, edit),
+      ),
+    );
   });
 
   router.patch(

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canEditLines } from '@kulis/domain';
@@ -10,12 +10,13 @@ import {
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
 import { SaleShortcuts } from '@kulis/app/src/features/projects/components/SaleShortcuts';
+import { GroupedLineCount } from '@kulis/app/src/features/saleLines/components/GroupedLineCount';
 import { SaleLineRow } from '@kulis/app/src/features/saleLines/components/SaleLineRow';
+import { useLineGroups } from '@kulis/app/src/features/saleLines/hooks/useLineGroups';
 import {
   type LoadedSaleState,
   SaleLoader,
 } from '@kulis/app/src/features/sales/components/SaleLoader';
-import { buildLineItems } from '@kulis/app/src/features/sales/pendingLines';
 import { usePhotoDrafts } from '@kulis/app/src/features/sales/photoDrafts';
 import {
   type ScreenProps,
@@ -53,17 +54,7 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
   const nextAction = getNextAction(context);
   const documents = useSaleDocuments(sale.id);
   const { runAction, openMenu } = useSaleActions(context, documents);
-  const groups = useMemo(() => {
-    const unitCount = sale.lines.reduce((sum, line) => sum + line.quantity, 0);
-    return [
-      {
-        key: 'lines',
-        title: t('lineCount', { count: sale.lines.length }),
-        detail: t('unitCount', { count: unitCount }),
-        items: buildLineItems(sale.lines, writes),
-      },
-    ];
-  }, [sale.lines, writes, t]);
+  const groups = useLineGroups(sale.lines, writes);
 
   return (
     <ScreenLayout
@@ -109,10 +100,16 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             <SaleLinks sale={sale} />
           </>
         }
-        footer={<PurchasesLink saleId={sale.id} />}
-        renderItem={({ line, syncState }) => (
+        footer={
+          <>
+            <GroupedLineCount lines={sale.lines} />
+            <PurchasesLink saleId={sale.id} />
+          </>
+        }
+        renderItem={({ line, lineNumber, syncState }) => (
           <SaleLineRow
             line={line}
+            lineNumber={lineNumber}
             syncState={syncState}
             isEditable={canEditLines(sale.status)}
           />

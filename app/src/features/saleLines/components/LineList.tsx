@@ -1,17 +1,20 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canEditLines } from '@kulis/domain';
 import { Button, EmptyState, GroupedList } from '@kulis/app/src/components';
 import type { LoadedSaleState } from '@kulis/app/src/features/sales/components/SaleLoader';
-import { buildLineItems } from '@kulis/app/src/features/sales/pendingLines';
 
 import type { LineActions } from '../hooks/useLineActions';
+import { useLineGroups } from '../hooks/useLineGroups';
+import { GroupedLineCount } from './GroupedLineCount';
 import { LineNotices } from './LineNotices';
 import { SaleLineRow } from './SaleLineRow';
 
 interface LineListProps extends LoadedSaleState {
   actions: LineActions;
+  /** Null outside selection mode. */
+  selectedIds: Set<string> | null;
   onAddLine(): void;
 }
 
@@ -20,29 +23,24 @@ export function LineList({
   writes,
   query,
   actions,
+  selectedIds,
   onAddLine,
 }: LineListProps): ReactElement {
   const { t } = useTranslation(['saleLines', 'saleDetail']);
   const isEditable = canEditLines(sale.status);
-  const groups = useMemo(
-    () => [
-      {
-        key: 'lines',
-        title: t('saleDetail:lineCount', { count: sale.lines.length }),
-        items: buildLineItems(sale.lines, writes),
-      },
-    ],
-    [sale.lines, writes, t],
-  );
+  const groups = useLineGroups(sale.lines, writes);
   return (
     <GroupedList
       groups={groups}
       // The server does not have an unnumbered sale, so there is nothing to refresh.
       query={sale.saleNumber ? query : undefined}
       header={<LineNotices sale={sale} />}
-      renderItem={({ line, syncState }) => (
+      footer={<GroupedLineCount lines={sale.lines} />}
+      renderItem={({ line, lineNumber, syncState }) => (
         <SaleLineRow
           line={line}
+          lineNumber={lineNumber}
+          isSelected={lineNumber ? selectedIds?.has(line.id) : undefined}
           syncState={syncState}
           isEditable={isEditable}
           actions={isEditable ? actions : undefined}

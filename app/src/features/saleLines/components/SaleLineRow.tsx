@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { calculateLineTotal, type SaleLine } from '@kulis/domain';
+import {
+  calculateLineTotal,
+  getDispatchedQuantity,
+  type SaleLine,
+} from '@kulis/domain';
 import {
   Badge,
   IconButton,
@@ -17,39 +21,62 @@ import { SPACING, useColors } from '@kulis/app/src/theme';
 
 import type { LineActions } from '../hooks/useLineActions';
 import { useLineFormOpener } from '../hooks/useLineFormOpener';
-import { LINE_MOVES, type LineMove } from '../lineOrder';
+import { useMoveActions } from '../hooks/useMoveActions';
 import { isUnpriced } from '../lineRules';
 
-const RENDERED_FIELDS = [
+/** What the row shows, and what its menu sends as a deletion's expectedValues. */
+const USED_FIELDS = [
   'id',
   'itemName',
   'quantity',
   'unitPrice',
   'photoKey',
+  'isService',
+  'groupName',
+  'note',
+  'replacementValue',
+  'dispatchedQuantity',
 ] as const;
 
 interface SaleLineRowProps {
   line: SaleLine;
+  lineNumber?: number;
   syncState: SyncState;
   isEditable: boolean;
   /** Adds a menu button. */
   actions?: LineActions;
+  /** Defined in selection mode, where a checkbox replaces the menu button. */
+  isSelected?: boolean;
 }
 
 function LineRow({
   line,
+  lineNumber,
   syncState,
   isEditable,
   actions,
+  isSelected,
 }: SaleLineRowProps): ReactElement {
   const { t } = useTranslation('saleLines');
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const openLineForm = useLineFormOpener();
   const needsPrice = isEditable && isUnpriced(line);
+  const undispatchedCount = line.isService
+    ? 0
+    : line.quantity - getDispatchedQuantity(line);
+  const hasBadge =
+    needsPrice ||
+    line.isService ||
+    undispatchedCount > 0 ||
+    syncState !== 'synced';
+  const amounts = `${line.quantity} × ${formatMoney(line.unitPrice)}`;
+  const Control = isSelected === undefined ? LineMenuButton : LineCheckbox;
 
-  function openLine(): void {
-    if (isEditable) {
+  function handlePress(): void {
+    if (isSelected !== undefined) {
+      actions?.toggleLines([line]);
+    } else if (isEditable) {
       openLineForm(line);
     } else {
       navigation.navigate('PendingChanges');
@@ -60,15 +87,32 @@ function LineRow({
     <PhotoRow
       photoKey={line.photoKey}
       title={line.itemName}
-      subtitle={`${line.quantity} × ${formatMoney(line.unitPrice)}`}
+      lineNumber={lineNumber}
+      subtitle={line.note ? `${amounts}\n${line.note}` : amounts}
       value={formatMoney(calculateLineTotal(line))}
       // The menu button takes the place of the chevron.
       trailing={actions && <View />}
-      control={actions && <LineMenuButton line={line} actions={actions} />}
-      onPress={isEditable || syncState === 'failed' ? openLine : undefined}
+      control={
+        actions && (
+          <Control
+            line={line}
+            lineNumber={lineNumber}
+            isSelected={isSelected}
+            actions={actions}
+          />
+        )
+      }
+      onPress={isEditable || syncState === 'failed' ? handlePress : undefined}
     >
-      {(needsPrice || syncState !== 'synced') && (
+      {hasBadge && (
         <>
+          {line.isService && <Badge tone="blue" label={t('fields.service')} />}
+          {undispatchedCount > 0 && (
+            <Badge
+              tone="amber"
+              label={t('leftBehind', { count: undispatchedCount })}
+            />
+          )}
           {needsPrice && (
             <Badge tone="amber" icon="tag-off-outline" label={t('unpriced')} />
           )}
@@ -79,13 +123,36 @@ function LineRow({
   );
 }
 
-function LineMenuButton({
-  line,
-  actions,
-}: {
-  line: SaleLine;
+interface LineControlProps extends Pick<
+  SaleLineRowProps,
+  'line' | 'lineNumber' | 'isSelected'
+> {
   actions: LineActions;
-}): ReactElement {
+}
+
+function LineCheckbox({
+  line,
+  lineNumber,
+  isSelected,
+  actions,
+}: LineControlProps): ReactElement {
+  const { t } = useTranslation('saleLines');
+  const colors = useColors();
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={isSelected}
+      icon={isSelected ? 'check-circle' : 'circle-outline'}
+      label={t('lineNumber', { lineNumber, itemName: line.itemName })}
+      color={isSelected ? colors.accent : colors.secondaryText}
+      style={styles.control}
+      onPress={() => actions.toggleLines([line])}
+    />
+  );
+}
+
+function LineMenuButton({ line, actions }: LineControlProps): ReactElement {
+  const moveActions = useMoveActions(move => actions.applyMove(line, move));
   const { t } = useTranslation('saleLines');
   const colors = useColors();
   return (
@@ -93,14 +160,8 @@ function LineMenuButton({
       icon="dots-vertical"
       label={t('lineActions', { itemName: line.itemName })}
       color={colors.secondaryText}
-      accessibilityActions={LINE_MOVES.map(name => ({
-        name,
-        label: t(`moves.${name}`),
-      }))}
-      onAccessibilityAction={event =>
-        actions.applyMove(line, event.nativeEvent.actionName as LineMove)
-      }
-      style={styles.menuButton}
+      {...moveActions}
+      style={styles.control}
       onPress={() => actions.openMenu(line)}
     />
   );
@@ -113,12 +174,12 @@ function arePropsEqual(
 ): boolean {
   return (
     shallowEqual(oldProps, newProps) &&
-    RENDERED_FIELDS.every(field => oldLine[field] === newLine[field])
+    USED_FIELDS.every(field => oldLine[field] === newLine[field])
   );
 }
 
 export const SaleLineRow = memo(LineRow, arePropsEqual);
 
 const styles = StyleSheet.create({
-  menuButton: { marginLeft: -SPACING.xl },
+  control: { marginLeft: -SPACING.xl },
 });

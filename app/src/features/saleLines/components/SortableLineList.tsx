@@ -6,7 +6,7 @@ import Sortable, {
   type SortableGridDragEndParams,
 } from 'react-native-sortables';
 
-import type { SaleLine } from '@kulis/domain';
+import { applyLineOrder } from '@kulis/domain';
 import {
   Chip,
   ChipRow,
@@ -19,14 +19,14 @@ import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useDevice } from '@kulis/app/src/services/contexts';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
+import { useMoveActions } from '../hooks/useMoveActions';
+import { type LineMove, moveLine } from '../lineOrder';
+import { listReorderPages, type ReorderRow } from '../reorderPages';
 import { QuoteSentNotice } from './LineNotices';
-
-/** Sortable.Grid mounts every row, so a long sale is reordered a page at a time. */
-const PAGE_SIZE = 100;
 
 interface SortableLineListProps {
   sale: LocalSale;
-  /** Lines that saleLineIds omits keep their order at the end. */
+  /** saleLineIds are the lines of one page. */
   onReorder(saleLineIds: string[]): void;
 }
 
@@ -38,36 +38,54 @@ export function SortableLineList({
   const { t } = useTranslation('saleLines');
   const { haptics } = useDevice();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const [offset, setOffset] = useState(0);
-  const pageLines = useMemo(
-    () => lines.slice(offset, offset + PAGE_SIZE),
-    [lines, offset],
+  const pages = useMemo(
+    () =>
+      listReorderPages(lines, {
+        other: t('groups.other'),
+        groups: t('groups.title'),
+      }),
+    [lines, t],
   );
-  const pageOffsets = Array.from(
-    { length: Math.ceil(lines.length / PAGE_SIZE) },
-    (_, pageIndex) => pageIndex * PAGE_SIZE,
-  );
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  // A colleague's change can remove the requested page.
+  const pageIndex = Math.min(requestedIndex, pages.length - 1);
+  const rows = pages.at(pageIndex)?.rows ?? [];
+
+  function saveRows(orderedRows: ReorderRow[]): void {
+    onReorder(orderedRows.flatMap(row => row.saleLineIds));
+  }
+
+  function moveRow(rowId: string, move: LineMove): void {
+    const rowIds = moveLine(
+      rows.map(row => row.id),
+      rowId,
+      move,
+    );
+    if (rowIds) {
+      saveRows(applyLineOrder(rows, rowIds));
+    }
+  }
 
   function handleDragEnd({
     data,
     fromIndex,
     toIndex,
-  }: SortableGridDragEndParams<SaleLine>): void {
+  }: SortableGridDragEndParams<ReorderRow>): void {
     if (fromIndex !== toIndex) {
-      onReorder([...lines.slice(0, offset), ...data].map(line => line.id));
+      saveRows(data);
     }
   }
 
   return (
     <>
-      {pageOffsets.length > 1 && (
+      {pages.length > 1 && (
         <ChipRow>
-          {pageOffsets.map(pageOffset => (
+          {pages.map((page, index) => (
             <Chip
-              key={pageOffset}
-              label={`${pageOffset + 1}–${Math.min(pageOffset + PAGE_SIZE, lines.length)}`}
-              isSelected={pageOffset === offset}
-              onPress={() => setOffset(pageOffset)}
+              key={index}
+              label={page.label}
+              isSelected={index === pageIndex}
+              onPress={() => setRequestedIndex(index)}
             />
           ))}
         </ChipRow>
@@ -80,10 +98,12 @@ export function SortableLineList({
         <SectionHeading title={t('reorderHint')} />
         <View style={styles.grid}>
           <Sortable.Grid
-            key={offset}
+            key={pageIndex}
             customHandle
-            data={pageLines}
-            renderItem={renderRow}
+            data={rows}
+            renderItem={({ item }) => (
+              <SortableRow row={item} onMove={move => moveRow(item.id, move)} />
+            )}
             rowGap={SPACING.xs}
             scrollableRef={scrollViewRef}
             overDrag="vertical"
@@ -99,17 +119,25 @@ export function SortableLineList({
   );
 }
 
-function renderRow({ item }: { item: SaleLine }): ReactElement {
-  return <SortableRow line={item} />;
-}
-
-function SortableRow({ line }: { line: SaleLine }): ReactElement {
+function SortableRow({
+  row,
+  onMove,
+}: {
+  row: ReorderRow;
+  onMove(move: LineMove): void;
+}): ReactElement {
+  const moveActions = useMoveActions(onMove);
   const colors = useColors();
   return (
-    <View style={[styles.row, { backgroundColor: colors.card }]}>
-      <Photo photoKey={line.photoKey} size={44} />
+    <View
+      accessible
+      aria-label={row.title}
+      {...moveActions}
+      style={[styles.row, { backgroundColor: colors.card }]}
+    >
+      <Photo photoKey={row.photoKey} size={44} />
       <Text numberOfLines={2} style={styles.name}>
-        {line.itemName}
+        {row.title}
       </Text>
       <Sortable.Handle>
         <View testID="dragHandle" style={styles.handle}>

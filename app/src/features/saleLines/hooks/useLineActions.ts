@@ -1,25 +1,35 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SaleLine } from '@kulis/domain';
+import { type SaleLine } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 
-import { LINE_MOVES, type LineMove, moveLine } from '../lineOrder';
+import {
+  applyPartialOrder,
+  type LineMove,
+  listGroupLineIds,
+  moveLine,
+} from '../lineOrder';
 import { enqueueLineDeletion } from '../lineWrites';
 import { useLineDeletionConfirmation } from './useLineDeletionConfirmation';
 
 export interface LineActions {
   openMenu(line: SaleLine): void;
   applyMove(line: SaleLine, move: LineMove): void;
+  /** The lines that saleLineIds omits keep their numbers. */
   saveOrder(saleLineIds: string[]): void;
+  toggleLines(lines: SaleLine[]): void;
 }
 
 /** The result keeps its identity when the sale changes, so that unchanged rows are not rendered again. */
-export function useLineActions(sale: LocalSale): LineActions {
-  const actions = useCurrentLineActions(sale);
+export function useLineActions(
+  sale: LocalSale,
+  toggleLines: LineActions['toggleLines'],
+): LineActions {
+  const actions = useCurrentLineActions(sale, toggleLines);
   const actionsRef = useRef(actions);
   useLayoutEffect(() => {
     actionsRef.current = actions;
@@ -28,17 +38,20 @@ export function useLineActions(sale: LocalSale): LineActions {
     openMenu: line => actionsRef.current.openMenu(line),
     applyMove: (line, move) => actionsRef.current.applyMove(line, move),
     saveOrder: saleLineIds => actionsRef.current.saveOrder(saleLineIds),
+    toggleLines: lines => actionsRef.current.toggleLines(lines),
   });
   return stableActions;
 }
 
-function useCurrentLineActions(sale: LocalSale): LineActions {
+function useCurrentLineActions(
+  sale: LocalSale,
+  toggleLines: LineActions['toggleLines'],
+): LineActions {
   const { t } = useTranslation('saleLines');
   const { writeQueue } = useUserServices();
   const { showError } = useAlerts();
   const showActionMenu = useActionMenu();
   const confirmDeletion = useLineDeletionConfirmation();
-  const currentIds = sale.lines.map(line => line.id);
 
   function saveOrder(saleLineIds: string[]): void {
     writeQueue
@@ -47,14 +60,18 @@ function useCurrentLineActions(sale: LocalSale): LineActions {
         operation: {
           type: 'reorderSaleLines',
           saleId: sale.id,
-          body: { saleLineIds },
+          body: { saleLineIds: applyPartialOrder(sale.lines, saleLineIds) },
         },
       })
       .catch(showError);
   }
 
   function applyMove(line: SaleLine, move: LineMove): void {
-    const saleLineIds = moveLine(currentIds, line.id, move);
+    const saleLineIds = moveLine(
+      listGroupLineIds(sale.lines, line.id),
+      line.id,
+      move,
+    );
     if (saleLineIds) {
       saveOrder(saleLineIds);
     }
@@ -67,15 +84,9 @@ function useCurrentLineActions(sale: LocalSale): LineActions {
   }
 
   function openMenu(line: SaleLine): void {
-    const moves = LINE_MOVES.filter(move =>
-      moveLine(currentIds, line.id, move),
-    );
     showActionMenu(
       [
-        ...moves.map(move => ({
-          label: t(`moves.${move}`),
-          onPress: () => applyMove(line, move),
-        })),
+        { label: t('selection.start'), onPress: () => toggleLines([line]) },
         {
           label: t('deleteLine'),
           isDestructive: true,
@@ -86,5 +97,5 @@ function useCurrentLineActions(sale: LocalSale): LineActions {
     );
   }
 
-  return { openMenu, applyMove, saveOrder };
+  return { openMenu, applyMove, saveOrder, toggleLines };
 }

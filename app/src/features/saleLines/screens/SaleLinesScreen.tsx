@@ -7,7 +7,9 @@ import {
   Button,
   type HeaderAction,
   ScreenLayout,
+  TapGuard,
   Text,
+  useHasJustChanged,
 } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import {
@@ -23,8 +25,13 @@ import {
 import { SPACING } from '@kulis/app/src/theme';
 
 import { LineList } from '../components/LineList';
+import { SelectionActions } from '../components/SelectionActions';
+import { SelectionChips } from '../components/SelectionChips';
 import { SortableLineList } from '../components/SortableLineList';
+import { UndoRow } from '../components/UndoRow';
+import { useBulkEdits } from '../hooks/useBulkEdits';
 import { useLineActions } from '../hooks/useLineActions';
+import { useLineSelection } from '../hooks/useLineSelection';
 import { getAdditionRejection } from '../lineRules';
 
 export function SaleLinesScreen({
@@ -44,7 +51,11 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
   const { formatMoney } = useFormatters();
   const { showError } = useAlerts();
   const addVatLabel = useVatLabel(sale);
-  const actions = useLineActions(sale);
+  const selection = useLineSelection(sale);
+  const edits = useBulkEdits(sale, selection);
+  const actions = useLineActions(sale, selection.toggleLines);
+  const isSelecting = selection.selectedIds !== null;
+  const hasFooterJustChanged = useHasJustChanged(String(isSelecting));
   const [isReordering, setIsReordering] = useState(false);
   const isEditable = canEditLines(sale.status);
 
@@ -57,16 +68,26 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
     }
   }
 
+  function endMode(): void {
+    setIsReordering(false);
+    selection.endSelection();
+  }
+
   function listHeaderActions(): HeaderAction[] {
-    if (isReordering) {
+    if (isReordering || isSelecting) {
       return [
         {
           label: t('common:done'),
           isEmphasized: true,
-          onPress: () => setIsReordering(false),
+          onPress: endMode,
         },
       ];
     }
+    const selectAction: HeaderAction = {
+      icon: 'checkbox-multiple-marked-circle-outline',
+      label: t('selection.start'),
+      onPress: () => selection.toggleLines([]),
+    };
     const reorderAction: HeaderAction = {
       icon: 'swap-vertical',
       label: t('reorder'),
@@ -77,15 +98,27 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
       label: t('addLine'),
       onPress: openNewLineForm,
     };
-    return sale.lineCount > 1 ? [reorderAction, addAction] : [addAction];
+    return sale.lineCount > 1
+      ? [selectAction, reorderAction, addAction]
+      : [addAction];
   }
 
   return (
     <ScreenLayout
-      title={t('title')}
+      title={
+        isSelecting
+          ? t('selection.title', { count: selection.selectedLines.length })
+          : t('title')
+      }
       actions={isEditable ? listHeaderActions() : undefined}
       footer={
-        <>
+        <TapGuard isActive={hasFooterJustChanged}>
+          {isEditable && edits.deletedLineCount > 0 && (
+            <UndoRow
+              deletedLineCount={edits.deletedLineCount}
+              onUndo={edits.undoDeletion}
+            />
+          )}
           <View accessible style={styles.total}>
             <Text
               variant="detail"
@@ -99,7 +132,14 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
               {formatMoney(sale.quoteTotal)}
             </Text>
           </View>
-          {isEditable && !isReordering && (
+          {isSelecting && (
+            <SelectionActions
+              allLines={sale.lines}
+              selectedLines={selection.selectedLines}
+              edits={edits}
+            />
+          )}
+          {isEditable && !isReordering && !isSelecting && (
             <Button
               icon="camera-outline"
               label={t('photoSale:title')}
@@ -108,9 +148,12 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
               }
             />
           )}
-        </>
+        </TapGuard>
       }
     >
+      {isSelecting && (
+        <SelectionChips lines={sale.lines} selection={selection} />
+      )}
       {isEditable && isReordering ? (
         <SortableLineList sale={sale} onReorder={actions.saveOrder} />
       ) : (
@@ -119,6 +162,7 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
           writes={writes}
           query={query}
           actions={actions}
+          selectedIds={selection.selectedIds}
           onAddLine={openNewLineForm}
         />
       )}
