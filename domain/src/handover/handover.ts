@@ -152,11 +152,11 @@ export function hasRepeatedUnits(
 }
 
 export function buildHandoverContent(
-  { deliveryDate, returnDueDate, depositAmount }: SaleState,
+  { firmName, deliveryDate, returnDueDate, depositAmount }: SaleState,
   lines: HandoverLine[],
   terms: string | null,
 ): HandoverContent {
-  return { lines, deliveryDate, returnDueDate, depositAmount, terms };
+  return { lines, firmName, deliveryDate, returnDueDate, depositAmount, terms };
 }
 
 export function createSignature(

@@ -7,6 +7,7 @@ import {
   idSchema,
   nameSchema,
   occurredAtSchema,
+  optionalNameSchema,
   optionalNoteSchema,
   shortTextSchema,
 } from '../common/fields';
@@ -57,6 +58,7 @@ const handoverContentSchema = z.object({
         new Set(lines.map(line => line.saleLineId)).size === lines.length,
       'duplicate',
     ),
+  firmName: optionalNameSchema,
   deliveryDate: dateSchema,
   returnDueDate: dateSchema.nullable().default(null),
   depositAmount: decimalSchema.nullish(),

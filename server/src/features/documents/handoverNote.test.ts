@@ -170,6 +170,18 @@ describe('a signed note', () => {
     );
   });
 
+  test('does not move the signature to the new firm of its sale', async () => {
+    const rental = await createRental();
+    await sendSignature(server, rental);
+
+    await server.managerClient
+      .patch(`/sales/${rental.id}`)
+      .send({ newFirmName: 'Gölge Yapım' })
+      .expect(200);
+
+    expect(await exportText(rental)).toContain('Received by Işık Film');
+  });
+
   test('keeps a signed quantity that the loading list has lowered, and reports the correction', async () => {
     const rental = await createRental();
     await setDispatchedQuantity(rental, 0, 4);

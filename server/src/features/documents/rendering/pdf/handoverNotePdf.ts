@@ -223,7 +223,7 @@ function buildParties(
   };
   const recipient = {
     caption: labels.receivedBy,
-    companyName: data.firm.name,
+    companyName: signature?.firmName ?? data.firm.name,
     fullName: signature?.signerName,
     dateText,
     signaturePath: signature?.path,
