@@ -42,8 +42,11 @@ export async function readPdfText(content: Uint8Array): Promise<string> {
 }
 
 /** Returns the images of the first page in drawing order. */
-export async function readPdfImages(content: Uint8Array): Promise<PdfImage[]> {
-  const images = await unpdf.extractImages(new Uint8Array(content), 1);
+export async function readPdfImages(
+  content: Uint8Array,
+  pageNumber = 1,
+): Promise<PdfImage[]> {
+  const images = await unpdf.extractImages(new Uint8Array(content), pageNumber);
   return Array.from(images, ({ width, height, data }) => ({
     width,
     height,

@@ -5,6 +5,7 @@ import {
   getBusinessDate,
   hasGoods,
   type Language,
+  listReturnPhotoKeys,
   RequestError,
   type SaleHeader,
 } from '@kulis/domain';
@@ -17,7 +18,6 @@ import { buildHeading } from './rendering/documentText';
 import { LABELS } from './rendering/labels';
 import {
   getSaleFileName,
-  getThumbnailPath,
   readSaleDocumentData,
   type RenderedFile,
 } from './saleDocuments';
@@ -51,10 +51,13 @@ async function readReturnReportData(
       new Date(returnCheck.checkedAt),
       context.businessTimeZone,
     ),
-    returnPhotoPaths: Object.fromEntries(
+    returnPhotos: Object.fromEntries(
       returnCheck.lines.map(line => [
         line.saleLineId,
-        getThumbnailPath(context, line.photoKey),
+        listReturnPhotoKeys(line).map(photoKey => ({
+          thumbnailPath: context.mediaStore.getFilePath(photoKey, 'thumbnail'),
+          originalPath: context.mediaStore.getFilePath(photoKey, 'original'),
+        })),
       ]),
     ),
   };

@@ -27,7 +27,11 @@ async function fetchErrorCode(sale, route) {
 }
 
 /** A tray that is back, ten glasses of which two broke and one is lost, and three chairs that are still out. */
-async function createCheckedSale({ beforePhotoKey, afterPhotoKey } = {}) {
+async function createCheckedSale({
+  beforePhotoKey,
+  afterPhotoKey,
+  additionalPhotoKeys,
+} = {}) {
   const sale = await createTestSale(server, {
     status: 'OnRent',
     lines: [
@@ -51,6 +55,7 @@ async function createCheckedSale({ beforePhotoKey, afterPhotoKey } = {}) {
       condition: 'damaged',
       note: 'Cracked rims',
       photoKey: afterPhotoKey,
+      additionalPhotoKeys,
     },
   ];
   await server.staffClient
@@ -143,6 +148,47 @@ describe('return report', () => {
     expect(await readPdfImages(pdf)).toMatchObject([
       { width: 100 },
       { width: 200 },
+    ]);
+  });
+
+  test('prints a damage photo at 800 pixels, not from its thumbnail', async () => {
+    const sale = await createCheckedSale({
+      afterPhotoKey: await uploadTestPhoto(
+        server,
+        await createPhotoBytes({ width: 1600 }),
+      ),
+    });
+
+    const pdf = await exportSaleDocument(server, sale.id, 'return-report');
+
+    expect(await readPdfImages(pdf, 2)).toMatchObject([{ width: 800 }]);
+  });
+
+  test('prints every photo of a damaged line under its number and name', async () => {
+    const sale = await createCheckedSale({
+      afterPhotoKey: await uploadTestPhoto(server),
+      additionalPhotoKeys: [
+        await uploadTestPhoto(server),
+        await uploadTestPhoto(server),
+      ],
+    });
+
+    const text = await exportText(sale, 'return-report');
+
+    expect(text.match(/2\. Glass/g)).toHaveLength(3);
+  });
+
+  test('has a signature box for each party', async () => {
+    const text = await exportText(
+      await createCheckedSale(),
+      'return-report?language=tr',
+    );
+
+    expect(text.match(/İade eden|Teslim alan|İmza/g)).toEqual([
+      'İade eden',
+      'Teslim alan',
+      'İmza',
+      'İmza',
     ]);
   });
 

@@ -7,13 +7,13 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
-test('a report with two notes of 2,000 characters has one page', async () => {
+test('a report with a note of 2,000 characters and the signature boxes has one page', async () => {
   const sale = await createTestSale(server, { status: 'OnRent' });
   const note = 'The hem is torn off.'.repeat(100);
   await server.staffClient
     .patch(`/sales/${sale.id}/return-check`)
     .send({
-      lines: sale.lines.map(({ id }) => ({
+      lines: sale.lines.slice(0, 1).map(({ id }) => ({
         saleLineId: id,
         returnedQty: 1,
         condition: 'damaged',

@@ -46,11 +46,16 @@ export interface HandoverNoteData extends SaleDocumentData {
   photoPaths: Record<string, string | null>;
 }
 
+export interface PhotoPaths {
+  thumbnailPath: string;
+  originalPath: string;
+}
+
 export interface ReturnReportData extends SaleDocumentData {
   returnCheck: ReturnCheck;
   checkDate: IsoDate;
   /** Keyed by sale line id. */
-  returnPhotoPaths: Record<string, string | null>;
+  returnPhotos: Record<string, PhotoPaths[] | undefined>;
 }
 
 export type WorkbookSale = SaleHeader & {

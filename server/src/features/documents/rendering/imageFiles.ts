@@ -7,6 +7,10 @@ import { openPhoto } from '../../media/photoDecoder';
 /** About 300 dpi at the printed size. A thumbnail would blur the logo's lettering. */
 const LOGO_SIZE_PIXELS = { width: 640, height: 200 };
 
+/** About 230 dpi at the printed size of a damage photo. */
+const ENLARGED_EDGE_PIXELS = 800;
+const ENLARGED_QUALITY = 72;
+
 export interface UnreadableImage {
   filePath: string;
   reason: string;
@@ -55,6 +59,25 @@ export async function readLogo(logoPath: string): Promise<Buffer | null> {
     return cachedLogo.content;
   } catch (error) {
     reportUnreadableImage(logoPath, error);
+    return null;
+  }
+}
+
+/** Returns the photo as an upright JPEG on white, or null when the file is missing or damaged. */
+export async function readEnlargedPhoto(
+  originalPath: string,
+): Promise<Buffer | null> {
+  try {
+    return await openPhoto(readFileSync(originalPath))
+      .resize(ENLARGED_EDGE_PIXELS, ENLARGED_EDGE_PIXELS, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: ENLARGED_QUALITY })
+      .toBuffer();
+  } catch (error) {
+    reportUnreadableImage(originalPath, error);
     return null;
   }
 }

@@ -58,6 +58,10 @@ const ENGLISH_LABELS = {
   checkDate: 'Checked on',
   photoBefore: 'Before',
   photoAfter: 'After',
+  damagePhotos: 'Damage photos',
+  returnStatement:
+    'The items came back in the quantities and the condition stated in this report.',
+  returnedBy: 'Returned by',
   sent: 'Sent',
   undamaged: 'Undamaged',
   damaged: 'Damaged',
@@ -154,6 +158,10 @@ const TURKISH_LABELS: Labels = {
   checkDate: 'Kontrol tarihi',
   photoBefore: 'Teslimde',
   photoAfter: 'İadede',
+  damagePhotos: 'Hasar fotoğrafları',
+  returnStatement:
+    'Ürünler, bu belgede belirtilen adet ve durumda iade edilmiştir.',
+  returnedBy: 'İade eden',
   sent: 'Giden',
   undamaged: 'Sağlam',
   damaged: 'Hasarlı',

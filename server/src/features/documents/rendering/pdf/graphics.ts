@@ -45,15 +45,19 @@ export function buildLogo(content: Buffer, height: number): Block {
   );
 }
 
-/** Scales the photo to fit without cropping it. An unreadable file leaves its space empty. */
-export function buildPhoto(thumbnailPath: string, height: number): Block {
+/** Scales a JPEG, or the thumbnail at a path, to fit without cropping it. An unreadable file leaves its space empty. */
+export function buildPhoto(
+  photo: Buffer | string,
+  height: number,
+  verticalAlignment: 'center' | 'bottom' = 'center',
+): Block {
   return buildGraphic(height, (pdf, x, y, width) => {
     // Given a path instead of the bytes, PDFKit embeds a photo of several lines only once.
-    if (readThumbnail(thumbnailPath)) {
-      pdf.image(thumbnailPath, x, y, {
+    if (typeof photo !== 'string' || readThumbnail(photo)) {
+      pdf.image(photo, x, y, {
         fit: [width, height],
         align: 'center',
-        valign: 'center',
+        valign: verticalAlignment,
       });
     }
   });

@@ -9,9 +9,12 @@ import { COLORS } from '../colors';
 import type { DocumentLine, ReturnReportData } from '../documentData';
 import { buildHeading } from '../documentText';
 import { LABELS, type Labels } from '../labels';
+import { listRowGroups } from '../lineText';
+import { buildDamagePhotoSection, type DamagePhoto } from './damagePhotos';
 import { buildBox } from './graphics';
 import {
   buildItemTable,
+  buildLineDescription,
   buildNumberColumn,
   buildPhotoColumn,
   LINE_NUMBER_COLUMN,
@@ -25,6 +28,7 @@ import {
   type Column,
 } from './layout';
 import { renderSalePdf } from './salePdf';
+import { buildSignatureBoxes } from './signatureBoxes';
 import { buildText, TEXT_STYLES } from './text';
 
 const PHOTO_SIZE = { width: 76, height: 68 };
@@ -71,8 +75,8 @@ function buildNote({ returnLine }: ReportRow): Block {
   return buildText(returnLine?.note ?? null, TEXT_STYLES.detail);
 }
 
-function buildItemCell(row: ReportRow): Block {
-  const name = buildText(row.itemName);
+function buildItemCell(row: ReportRow, labels: Labels): Block {
+  const name = buildLineDescription(row, labels);
   return hasLongNote(row) ? name : buildStack([name, buildNote(row)], 2);
 }
 
@@ -81,7 +85,7 @@ function buildRowFooter(row: ReportRow): Block {
 }
 
 function listColumns({
-  returnPhotoPaths,
+  returnPhotos,
   language,
 }: ReturnReportData): TableColumn<ReportRow>[] {
   const labels = LABELS[language];
@@ -91,10 +95,10 @@ function listColumns({
     buildPhotoColumn(
       labels.photoAfter,
       PHOTO_SIZE,
-      row => returnPhotoPaths[row.id] ?? null,
+      row => returnPhotos[row.id]?.at(0)?.thumbnailPath ?? null,
     ),
-    { header: labels.item, buildCell: buildItemCell },
-    buildNumberColumn(labels.sent, 22, row => String(row.quantity)),
+    { header: labels.item, buildCell: row => buildItemCell(row, labels) },
+    buildNumberColumn(labels.sent, 22, row => String(row.saleLine.quantity)),
     buildCountColumn(labels.damaged, row => row.damagedQty),
     buildCountColumn(labels.missing, row => row.missingQty),
     buildCountColumn(labels.outstanding, row => row.outstandingQty),
@@ -137,7 +141,35 @@ function buildUnitTotals(
   return buildBox(buildRow(columns), COLORS.surface);
 }
 
-export function renderReturnReportPdf(data: ReturnReportData): Promise<Buffer> {
+function listDamagePhotos(
+  rows: ReportRow[],
+  { returnPhotos }: ReturnReportData,
+): DamagePhoto[] {
+  return rows
+    .filter(row => row.damagedQty > 0)
+    .flatMap(({ id, lineNumber, itemName }) =>
+      (returnPhotos[id] ?? []).map(paths => ({
+        ...paths,
+        caption: `${lineNumber}. ${itemName}`,
+      })),
+    );
+}
+
+function buildSignatures({ company, firm, language }: ReturnReportData): Block {
+  const labels = LABELS[language];
+  const parties = [
+    { caption: labels.returnedBy, companyName: firm.name },
+    { caption: labels.receivedBy, companyName: company.legalName },
+  ];
+  return buildStack(
+    [buildText(labels.returnStatement), buildSignatureBoxes(parties, labels)],
+    14,
+  );
+}
+
+export async function renderReturnReportPdf(
+  data: ReturnReportData,
+): Promise<Buffer> {
   const { lines, returnCheck, checkDate, language } = data;
   const labels = LABELS[language];
   const summary = summarizeReturnCheck(lines, returnCheck.lines);
@@ -147,10 +179,23 @@ export function renderReturnReportPdf(data: ReturnReportData): Promise<Buffer> {
     { label: labels.checkDate, value: formatDate(checkDate, language) },
     { label: labels.checkedBy, value: returnCheck.checkedByName },
   );
-  return renderSalePdf(data, heading, [
+  const sections = [
     { blocks: [buildUnitTotals(summary, labels), buildSpacer(16)] },
     rows.length > 0
-      ? buildItemTable(listColumns(data), [{ rows }], buildRowFooter)
+      ? buildItemTable(
+          listColumns(data),
+          listRowGroups(rows, labels),
+          buildRowFooter,
+        )
       : { blocks: [buildText(labels.allReturned, TEXT_STYLES.headline)] },
-  ]);
+  ];
+  const damagePhotos = listDamagePhotos(rows, data);
+  if (damagePhotos.length > 0) {
+    sections.push(
+      await buildDamagePhotoSection(labels.damagePhotos, damagePhotos),
+    );
+  }
+  return renderSalePdf(data, heading, sections, {
+    signatures: buildSignatures(data),
+  });
 }
