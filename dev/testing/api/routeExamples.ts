@@ -237,6 +237,10 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'POST /suggest/sales-by-photo': { body: { photoKey: '{key}' } },
 
   'GET /projects': { query: page },
+  'POST /sales/{saleId}/outstanding-report': {
+    saleStatus: 'OnRent',
+    query: { language: 'tr' },
+  },
   'PATCH /sales/{saleId}/project': {
     body: { projectName: 'Spring', isJoinAllowed: false },
   },

@@ -76,6 +76,7 @@ const ACCESS_LEVELS = [
       'POST /suggest/return-match',
       'POST /suggest/sales-by-photo',
       'GET /projects',
+      'POST /sales/{saleId}/outstanding-report',
       'PATCH /sales/{saleId}/project',
       'GET /project-purchases',
       'POST /project-purchases',

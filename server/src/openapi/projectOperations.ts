@@ -1,4 +1,6 @@
 import {
+  documentQuerySchema,
+  exportedFileSchema,
   projectChangesSchema,
   projectListQuerySchema,
   projectSchema,
@@ -24,5 +26,13 @@ export const PROJECT_OPERATIONS: Operation[] = [
     body: projectChangesSchema,
     status: 200,
     response: projectWriteResponseSchema,
+  },
+  {
+    method: 'post',
+    path: '/sales/{saleId}/outstanding-report',
+    summary: "Export a PDF of everything that the sale's project still has out",
+    query: documentQuerySchema,
+    status: 201,
+    response: exportedFileSchema,
   },
 ];

@@ -24,6 +24,7 @@ import { runWrite } from '../../http/write';
 import { getSaleHeader } from '../sales/repository';
 import { renderReturnReport } from './goodsDocumentService';
 import { renderHandoverNote } from './handoverNoteService';
+import { renderOutstandingReport } from './outstandingReportService';
 import { selectQuoteFiles } from './quoteFileRepository';
 import { renderQuote, saveQuote } from './quoteService';
 import { storeRenderedFile } from './saleDocuments';
@@ -118,6 +119,12 @@ export function registerDocumentRoutes(
     '/sales/:saleId/return-report',
     replayExport,
     createExportHandler(context, renderReturnReport),
+  );
+
+  router.post(
+    '/sales/:saleId/outstanding-report',
+    replayExport,
+    createExportHandler(context, renderOutstandingReport),
   );
 
   // Every user can read media, so the workbook goes straight into the response.

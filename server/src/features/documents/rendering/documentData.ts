@@ -58,6 +58,17 @@ export interface ReturnReportData extends SaleDocumentData {
   returnPhotos: Record<string, PhotoPaths[] | undefined>;
 }
 
+export interface OutstandingDelivery {
+  sale: SaleHeader;
+  /** Each with the units that are still out as its quantity. */
+  lines: DocumentLine[];
+}
+
+/** `sale` is the latest of the deliveries, and `lines` are those of all. */
+export interface OutstandingReportData extends SaleDocumentData {
+  deliveries: OutstandingDelivery[];
+}
+
 export type WorkbookSale = SaleHeader & {
   approvedAmount: Money;
   invoiceNo: string | null;
@@ -77,4 +88,5 @@ export type RenderTask =
   | { type: 'quote'; format: DocumentFormat; data: QuoteData }
   | { type: 'handoverNote'; data: HandoverNoteData }
   | { type: 'returnReport'; data: ReturnReportData }
+  | { type: 'outstandingReport'; data: OutstandingReportData }
   | { type: 'workbook'; data: WorkbookData };

@@ -19,6 +19,8 @@ export interface DocumentHeading {
   /** Identifies the document in every page footer and in its file name. */
   reference: string;
   fields: LabeledValue[];
+  /** Shown below the letterhead instead of listSaleBlocks. */
+  blocks?: TextBlock[];
 }
 
 export interface TextBlock {

@@ -69,6 +69,11 @@ const ENGLISH_LABELS = {
   outstanding: 'Still out',
   allReturned: 'Every item came back undamaged.',
 
+  outstandingReport: 'Still with you',
+  nothingOutstanding: 'Nothing is still with you.',
+  formatDaysLate: (dayCount: number): string =>
+    dayCount === 1 ? '1 day late' : `${dayCount} days late`,
+
   summary: 'Summary',
   sales: 'Sales',
   invoices: 'Invoices',
@@ -168,6 +173,10 @@ const TURKISH_LABELS: Labels = {
   missing: 'Kayıp',
   outstanding: 'Dışarıda',
   allReturned: 'Tüm ürünler eksiksiz ve hasarsız olarak iade alınmıştır.',
+
+  outstandingReport: 'Sizdeki Ürünler',
+  nothingOutstanding: 'Sizde ürünümüz bulunmamaktadır.',
+  formatDaysLate: dayCount => `${dayCount} gün gecikti`,
 
   summary: 'Özet',
   sales: 'Satışlar',

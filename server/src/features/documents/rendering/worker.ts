@@ -2,6 +2,7 @@ import { move } from 'piscina';
 
 import type { RenderTask } from './documentData';
 import { renderHandoverNotePdf } from './pdf/handoverNotePdf';
+import { renderOutstandingReportPdf } from './pdf/outstandingReportPdf';
 import { renderQuotePdf } from './pdf/quotePdf';
 import { renderReturnReportPdf } from './pdf/returnReportPdf';
 import { renderQuoteXlsx } from './xlsx/quoteXlsx';
@@ -24,6 +25,8 @@ function renderDocument(task: RenderTask): Promise<Uint8Array> {
       return renderHandoverNotePdf(task.data);
     case 'returnReport':
       return renderReturnReportPdf(task.data);
+    case 'outstandingReport':
+      return renderOutstandingReportPdf(task.data);
     case 'workbook':
       return renderWorkbookXlsx(task.data);
   }

@@ -80,9 +80,11 @@ export async function renderSalePdf(
     { block: buildTitle(heading) },
     { block: await buildCompany(data), width: COMPANY_WIDTH },
   ];
-  const saleColumns = listSaleBlocks(data).map(textBlock => ({
-    block: buildTextBlock(textBlock),
-  }));
+  const saleColumns = (heading.blocks ?? listSaleBlocks(data)).map(
+    textBlock => ({
+      block: buildTextBlock(textBlock),
+    }),
+  );
   const openingBlocks = [
     buildRow(letterheadColumns, COLUMN_GAP),
     buildSpacer(14),
