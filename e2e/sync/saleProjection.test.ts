@@ -52,6 +52,18 @@ const OPERATION_BUILDERS = {
     type: 'updateSale',
     body: { projectName: 'Pilot', expectedValues: { projectName: 'Old' } },
   }),
+  'an offer and a deposit': () => ({
+    type: 'savePricing',
+    body: { offeredAmount: '340.00', depositAmount: '500.00' },
+  }),
+  'an offer for another total': () => ({
+    type: 'savePricing',
+    body: { offeredAmount: '340.00', expectedValues: { quoteTotal: '1.00' } },
+  }),
+  'the return of no deposit': () => ({
+    type: 'saveDepositReturn',
+    body: { depositReturnedDate: '2027-02-05' },
+  }),
   'a deletion': sale => ({
     type: 'deleteSale',
     expectedValues: getDeletionValues(sale),

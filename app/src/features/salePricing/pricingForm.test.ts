@@ -60,7 +60,7 @@ test('a deposit of 0 removes the deposit and its date', () => {
 });
 
 test.each([
-  ['39950.00', { discountPercentage: '', offeredAmount: '34.000,00' }],
+  ['39950.00', { discountPercentage: null, offeredAmount: '34.000,00' }],
   ['30000.00', { discountPercentage: '14,89', offeredAmount: '' }],
 ])(
   'at a total of %s an offer made for 39950.00 fills in %j',

@@ -19,8 +19,11 @@ import {
 } from '@kulis/domain';
 
 export interface PricingFormValues {
-  /** At most one of discountPercentage and offeredAmount has text. */
-  discountPercentage: string;
+  /**
+   * Overrides offeredAmount. It starts as null, so that a draft records the '' that a typed amount gives it, and a
+   * percentage proposed later cannot override that amount.
+   */
+  discountPercentage: string | null;
   offeredAmount: string;
   depositAmount: string;
   depositReturnedDate: IsoDate | null;
@@ -59,7 +62,7 @@ export function createPricingSchema(
     .object({
       discountPercentage: allowBlank(
         typedDiscountSchema.refine(leavesAmountToPay, 'invalid_discount'),
-      ),
+      ).nullable(),
       offeredAmount: allowBlank(typedAmountSchema.pipe(positiveAmountSchema)),
       depositAmount: allowBlank(
         typedAmountSchema
@@ -98,7 +101,7 @@ export function getPricingValues(
   return {
     discountPercentage: stalePercentage
       ? formatVatRate(stalePercentage, language)
-      : '',
+      : null,
     offeredAmount: isOfferCurrent
       ? formatAmount(lastOffer.offeredAmount, language)
       : '',

@@ -64,7 +64,8 @@ function hashQuoteContent({
   lines,
 }: SaleDocumentData): string {
   const content = [
-    company,
+    // A quote does not print paymentTermDays.
+    { ...company, paymentTermDays: undefined },
     [firm.name, firm.taxOffice, firm.taxNo, firm.phone, firm.email],
     [sale.projectName, sale.contactName],
     [sale.deliveryAddress, sale.deliveryDate, sale.returnDueDate],

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,13 +15,12 @@ import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel
 import { SaleOverchargeNotice } from '@kulis/app/src/features/returns/components/OverchargeNotices';
 import { StaleOfferNotice } from '@kulis/app/src/features/salePricing/components/StaleOfferNotice';
 import { SaleLoader } from '@kulis/app/src/features/sales/components/SaleLoader';
+import { useRefetchAfterRejection } from '@kulis/app/src/features/sales/hooks/useRefetchAfterRejection';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { SaleOperation } from '@kulis/app/src/features/sales/operations';
-import { invalidateSale } from '@kulis/app/src/features/sales/saleCache';
 import { FormLayout, MoneyField, useWriteForm } from '@kulis/app/src/forms';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
-import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { NewWrite } from '@kulis/app/src/sync/pendingWrite';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
@@ -41,7 +40,6 @@ export function ApprovalFormScreen({
 
 function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation(['sales', 'saleDetail', 'salePricing']);
-  const { queryClient } = useUserServices();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
   const addVatLabel = useVatLabel(sale);
@@ -68,12 +66,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   const typedAmount = amountSchema.safeParse(typedText).data ?? null;
   const quoteDifference = useQuoteDifference(typedAmount, sale.quoteTotal);
 
-  // After a rejection the form must show the amounts that the server has now.
-  useEffect(() => {
-    if (layoutState.saveError) {
-      invalidateSale(queryClient, sale.id);
-    }
-  }, [layoutState.saveError, queryClient, sale.id]);
+  useRefetchAfterRejection(sale.id, layoutState.saveError);
 
   function fillQuoteTotal(): void {
     form.setValue('approvedAmount', formatAmount(sale.quoteTotal, language), {

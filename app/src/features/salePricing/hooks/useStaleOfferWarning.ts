@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SaleState } from '@kulis/domain';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
-import { useDevice } from '@kulis/app/src/services/contexts';
+import { useDevice, useUserServices } from '@kulis/app/src/services/contexts';
 import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
 
 import { buildPricingWrite } from '../pricingWrites';
@@ -13,8 +13,20 @@ export function useStaleOfferWarning(sale: SaleState): () => Promise<boolean> {
   const { t } = useTranslation(['salePricing', 'common']);
   const navigation = useAppNavigation();
   const { alerts } = useDevice();
+  const { writeQueue } = useUserServices();
   const submitWrite = useWriteAction();
   const message = useStaleOfferMessage(sale);
+
+  function hasRejectedPricing(): boolean {
+    return writeQueue
+      .getWrites()
+      .some(
+        ({ failure, operation }) =>
+          failure &&
+          operation.type === 'savePricing' &&
+          operation.saleId === sale.id,
+      );
+  }
 
   return async () => {
     if (!message) {
@@ -29,8 +41,10 @@ export function useStaleOfferWarning(sale: SaleState): () => Promise<boolean> {
         { choice: 'enter', label: t('staleOffer.enter') },
       ],
     });
-    if (choice === 'enter') {
+    // The removal would replace a rejected write, which may hold a deposit. The form keeps that.
+    if (choice === 'enter' || (choice === 'remove' && hasRejectedPricing())) {
       navigation.navigate('PricingForm', { saleId: sale.id });
+      return false;
     }
     const removal = {
       offeredAmount: null,

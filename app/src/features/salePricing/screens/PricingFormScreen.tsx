@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,8 +13,8 @@ import {
 } from '@kulis/domain';
 import { ListSection } from '@kulis/app/src/components';
 import { SaleLoader } from '@kulis/app/src/features/sales/components/SaleLoader';
+import { useRefetchAfterRejection } from '@kulis/app/src/features/sales/hooks/useRefetchAfterRejection';
 import type { PricingChanges } from '@kulis/app/src/features/sales/operations';
-import { invalidateSale } from '@kulis/app/src/features/sales/saleCache';
 import { getPricingFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import {
   DateField,
@@ -26,7 +26,6 @@ import {
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
-import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { OfferFields } from '../components/OfferFields';
@@ -50,7 +49,6 @@ export function PricingFormScreen({
 
 function PricingForm({ sale }: { sale: SaleState }): ReactElement {
   const { t } = useTranslation(['salePricing', 'common']);
-  const { queryClient } = useUserServices();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
   const { confirmAction } = useAlerts();
@@ -81,12 +79,7 @@ function PricingForm({ sale }: { sale: SaleState }): ReactElement {
     },
   });
 
-  // After a rejection the form must show the total that the server has now.
-  useEffect(() => {
-    if (layoutState.saveError) {
-      invalidateSale(queryClient, sale.id);
-    }
-  }, [layoutState.saveError, queryClient, sale.id]);
+  useRefetchAfterRejection(sale.id, layoutState.saveError);
 
   /** An amount above the total is more often a typing error than a surcharge. */
   async function confirmNewSurcharge({
