@@ -20,6 +20,7 @@ import { registerSaleHistoryRoutes } from './features/saleHistory/routes';
 import { registerSaleLineRoutes } from './features/saleLines/routes';
 import { registerSaleNoteRoutes } from './features/saleNotes/routes';
 import { registerSaleListRoutes } from './features/sales/routes';
+import { registerDeliveryRoutes } from './features/saleWorkflow/deliveryRoutes';
 import { registerSaleWorkflowRoutes } from './features/saleWorkflow/routes';
 import { registerSignatureRoutes } from './features/signatures/routes';
 import { registerSuggestionRoutes } from './features/suggestions/routes';
@@ -39,6 +40,7 @@ export function registerRoutes(router: Router, context: ServerContext): void {
 
   registerSaleListRoutes(router, context);
   registerSaleWorkflowRoutes(router, context);
+  registerDeliveryRoutes(router, context);
   registerSaleLineRoutes(router, context);
   registerSaleHistoryRoutes(router, context);
   registerSaleNoteRoutes(router, context);

@@ -48,6 +48,14 @@ const en: Record<ErrorStringKey, string> = {
   charge_exceeds_loss:
     'This is more than the return check shows as damaged or missing, or someone has charged it already.',
   no_goods: 'A charge for damage and loss has no items to hand over.',
+  loading_list_conflict:
+    'Someone else has changed the same lines of the loading list. Saving again overrides their counts.',
+  line_has_return_result:
+    'A line’s return has been checked meanwhile, so its count is locked.',
+  nothing_dispatched:
+    'At least one piece must go out. If nothing left, a manager cancels or postpones the sale.',
+  dispatch_proven:
+    'A return check or a signature shows that the items have left.',
   no_return_check: 'No return has been checked for this sale yet.',
   return_conflict:
     'Someone else checked the same lines with a different result.',
@@ -123,6 +131,14 @@ const tr: typeof en = {
   charge_exceeds_loss:
     'Bu adet, iade kontrolündeki hasar veya kayıptan fazla ya da bedeli zaten oluşturulmuş.',
   no_goods: 'Hasar ve kayıp bedelinde teslim edilecek ürün yoktur.',
+  loading_list_conflict:
+    'Yükleme listesinde aynı kalemleri başka biri değiştirdi. Yeniden kaydederseniz sizin adetleriniz geçerli olur.',
+  line_has_return_result:
+    'Bu arada bir kalemin iadesi kontrol edildiği için adedi artık değiştirilemez.',
+  nothing_dispatched:
+    'En az bir ürün çıkmalı. Hiçbir şey çıkmadıysa bir yönetici satışı iptal eder veya erteler.',
+  dispatch_proven:
+    'İade kontrolü veya imza, ürünlerin depodan çıktığını gösteriyor.',
   no_return_check: 'Bu satış için henüz iade kontrolü yapılmadı.',
   return_conflict: 'Aynı kalemleri başka biri farklı bir sonuçla kontrol etti.',
   request_too_large: 'Bu değişiklik 1 MB’tan büyük.',

@@ -44,7 +44,10 @@ async function createRecords(
   server: TestClients,
   status: SaleStatus | undefined,
 ): Promise<Record<string, string>> {
-  const sale = await createTestSale(server, { status });
+  const sale = await createTestSale(server, {
+    status,
+    returnDueDate: '2027-02-05',
+  });
   const purchase = await createTestPurchase(server, { saleId: sale.id });
   const expense = await createTestExpense(server);
   const noteResponse = await server.staffClient

@@ -132,6 +132,31 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     saleStatus: 'OnRent',
     body: { wasDispatched: true },
   },
+  'PUT /sales/{saleId}/dispatched-quantities': {
+    saleStatus: 'OnRent',
+    body: { lines: [{ saleLineId: '{saleLineId}', dispatchedQuantity: 1 }] },
+  },
+  'POST /sales/{saleId}/direct-approval': {
+    body: { approvedAmount: '350.00', isDispatched: true },
+  },
+  'POST /sales/{saleId}/postponement': {
+    saleStatus: 'OnRent',
+    body: {
+      deliveryDate: '2027-03-01',
+      returnDueDate: '2027-03-05',
+      copyIds: { '{saleId}': '{newId}' },
+    },
+  },
+  'POST /sales/{saleId}/extension': {
+    saleStatus: 'OnRent',
+    body: {
+      id: '{newId}',
+      requestId: '{newId}',
+      returnDueDate: '2027-03-05',
+      amount: '100.00',
+      isApproved: false,
+    },
+  },
   'POST /sales/{saleId}/lines': { body: newLine },
   'PATCH /sales/{saleId}/lines/{saleLineId}': { body: line },
   'DELETE /sales/{saleId}/lines/{saleLineId}': {},

@@ -33,6 +33,10 @@ export const ERROR_STATUSES = {
   no_return_check: 409,
   return_conflict: 409,
   charge_exceeds_loss: 409,
+  loading_list_conflict: 409,
+  line_has_return_result: 409,
+  nothing_dispatched: 409,
+  dispatch_proven: 409,
   request_too_large: 413,
   file_too_large: 413,
   photo_too_large: 413,
@@ -62,7 +66,7 @@ export interface ErrorBody {
   conflictingLines?: ReturnLine[];
   /** With invalid_status and firm_mismatch, for an invoice of several sales: those that it cannot cover or release. */
   conflictingSaleIds?: string[];
-  /** With record_changed, quote_changed and approved_amount_changed: the stored value of each field that differs from the expected one. */
+  /** With record_changed, quote_changed and approved_amount_changed: the stored value of each field that differs from the expected one. With loading_list_conflict: the stored counts by line id. */
   currentValues?: RecordValues;
   /** With duplicate_name, for a creation: the record that has the name. */
   existingId?: string;

@@ -32,6 +32,10 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   invalid_date: 'must be a YYYY-MM-DD date in the years 2000 to 2099',
   invalid_month: 'must be a YYYY-MM month in the years 2000 to 2099',
   return_before_delivery: 'must not be before deliveryDate',
+  due_date_not_later:
+    "must be after the rental's returnDueDate, which must be set",
+  invalid_dispatched_quantity:
+    'must be an integer from 0 to the quantity of the sale line, and 0 for a service',
   invalid_page_size: `must be an integer from 1 to ${MAX_PAGE_SIZE}`,
   too_many_lines: `must have at most ${MAX_LINES_PER_SALE} entries`,
   password_too_short: `must have at least ${MIN_PASSWORD_LENGTH} characters`,

@@ -36,6 +36,7 @@ export function buildFollowUpLines(
 ): SaleLineInput[] {
   switch (kind) {
     case 'RentAgain':
+    case 'Postponement':
       return sale.lines.map(getEnteredLineFields);
     case 'AddItems':
     case 'Extension':

@@ -37,6 +37,7 @@ export const HISTORY_FIELDS = [
   'approvedAmount',
   ...saleLineFieldsSchema.keyof().options,
   'revision',
+  'dispatchedQty',
   'returnedQty',
   'damagedQty',
   'missingQty',

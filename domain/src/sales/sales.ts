@@ -12,6 +12,7 @@ export const FOLLOW_UP_KINDS = [
   'AddItems',
   'DamageCharge',
   'Extension',
+  'Postponement',
 ] as const;
 export type FollowUpKind = (typeof FOLLOW_UP_KINDS)[number];
 
@@ -30,9 +31,13 @@ export const saleHeaderSchema = z.object({
   deliveryAddress: z.string().nullable(),
   deliveryDate: z.iso.date(),
   returnDueDate: z.iso.date().nullable(),
+  /** The due date before the first extension, which ends the period that approvedAmount pays for. */
+  originalDueDate: z.iso.date().nullish(),
   lineCount: z.int(),
   /** How many of the lines are services. A copy that release 1.0.0 cached on a phone lacks it. */
   serviceLineCount: z.int().optional(),
+  /** How many approved units the loading list leaves in the warehouse. */
+  undispatchedUnitCount: z.int().optional(),
   /** The photo of the first line that has one. */
   coverPhotoKey: z.uuid().nullable(),
   quoteTotal: z.string(),
@@ -108,6 +113,9 @@ export const saleDetailSchema = saleHeaderSchema.extend({
   signatures: z.array(signatureSchema).optional(),
 });
 export type SaleDetail = z.output<typeof saleDetailSchema>;
+
+/** A detail as the rules see it. */
+export type SaleWithParts = SaleState & Omit<SaleDetail, keyof SaleHeader>;
 
 /** The header after a write, with the part that the write changed. */
 export const saleWriteResponseSchema = saleHeaderSchema.extend({

@@ -51,6 +51,8 @@ const ACCESS_LEVELS = [
       'POST /sales/{saleId}/mark-sent',
       'POST /sales/{saleId}/dispatch',
       'POST /sales/{saleId}/cancel',
+      'PUT /sales/{saleId}/dispatched-quantities',
+      'POST /sales/{saleId}/extension',
       'POST /sales/{saleId}/lines',
       'PATCH /sales/{saleId}/lines/{saleLineId}',
       'DELETE /sales/{saleId}/lines/{saleLineId}',
@@ -95,6 +97,8 @@ const ACCESS_LEVELS = [
     },
     routes: [
       'PUT /sales/{saleId}/approval',
+      'POST /sales/{saleId}/direct-approval',
+      'POST /sales/{saleId}/postponement',
       'POST /sales/{saleId}/invoice',
       'PATCH /sales/{saleId}/invoice',
       'POST /invoices/{invoiceId}/payments',

@@ -1,4 +1,5 @@
 import { ACCOUNT_OPERATIONS } from './accountOperations';
+import { DELIVERY_OPERATIONS } from './deliveryOperations';
 import { DIRECTORY_OPERATIONS } from './directoryOperations';
 import {
   DOCUMENT_OPERATIONS,
@@ -16,6 +17,7 @@ import { SALE_OPERATIONS } from './saleOperations';
 export const OPERATIONS_BY_TAG: Record<string, Operation[]> = {
   'Health and accounts': ACCOUNT_OPERATIONS,
   Sales: SALE_OPERATIONS,
+  Deliveries: DELIVERY_OPERATIONS,
   Invoices: INVOICE_OPERATIONS,
   'Signatures and notes': HANDOVER_OPERATIONS,
   Documents: DOCUMENT_OPERATIONS,

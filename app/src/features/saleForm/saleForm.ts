@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   type FollowUpKind,
+  getFollowUpDelivery,
   hasValidRentalPeriod,
   type IsoDate,
   type NamedReference,
@@ -93,33 +94,15 @@ export function getSaleValues(sale: SaleState): SaleFormValues {
   };
 }
 
-/** Added items share what remains of the parent's rental period; the other kinds start today. */
 export function createFollowUpValues(
   parentSale: SaleState,
   kind: FollowUpKind,
   today: IsoDate,
 ): SaleFormValues {
-  const values = getSaleValues(parentSale);
-  const { deliveryDate, returnDueDate } = parentSale;
-  switch (kind) {
-    case 'RentAgain':
-      return { ...values, deliveryDate: today, returnDueDate: null };
-    case 'DamageCharge':
-    case 'Extension':
-      return {
-        ...values,
-        deliveryDate: today,
-        returnDueDate: null,
-        deliveryAddress: null,
-      };
-    case 'AddItems':
-      return {
-        ...values,
-        deliveryDate: deliveryDate > today ? deliveryDate : today,
-        returnDueDate:
-          returnDueDate && returnDueDate >= today ? returnDueDate : null,
-      };
-  }
+  return {
+    ...getSaleValues(parentSale),
+    ...getFollowUpDelivery(parentSale, kind, today),
+  };
 }
 
 /** Returns values with the fields that the operation sends. */

@@ -34,6 +34,7 @@ const en = {
     AddItems: 'Added items',
     DamageCharge: 'Damage and loss',
     Extension: 'Extension',
+    Postponement: 'Postponed rental',
   },
   approval: {
     title: 'Approval',
@@ -60,19 +61,9 @@ const en = {
     lockedTitle: 'Locked after approval',
     lockedReason:
       'These count in the monthly summary, so only a manager can change them now.',
-    followUpHint: {
-      RentAgain_one: 'A new draft with the same line and price.',
-      RentAgain_other: 'A new draft with the same {{count}} lines and prices.',
-      AddItems:
-        'Approved lines are locked, so further items go on a linked sale with its own quote.',
-      Extension: 'The extra days are billed on a linked sale.',
-      DamageCharge_zero:
-        'All damage and loss has been charged, so another draft starts empty.',
-      DamageCharge_one:
-        'A new draft with {{count}} damaged or missing line, for you to price.',
-      DamageCharge_other:
-        'A new draft with {{count}} damaged or missing lines, for you to price.',
-    },
+    rentAgainHint_one: 'A new draft with the same line and price.',
+    rentAgainHint_other:
+      'A new draft with the same {{count}} lines and prices.',
   },
   writes: {
     createSale: 'New sale',
@@ -82,6 +73,12 @@ const en = {
     saveApproval: 'Approval',
     dispatchSale: 'Marked on rent',
     cancelSale: 'Sale cancelled',
+  },
+  undispatchedCount_one: '{{count}} piece left behind',
+  undispatchedCount_other: '{{count}} pieces left behind',
+  emptyCharge: {
+    title: 'All damage and loss has been charged',
+    confirm: 'Start an empty charge',
   },
   sendAgain: 'Send again',
   unfinished: 'Unfinished',
@@ -125,6 +122,7 @@ const tr: typeof en = {
     AddItems: 'Ek ürünler',
     DamageCharge: 'Hasar ve kayıp',
     Extension: 'Süre uzatma',
+    Postponement: 'Ertelenen kiralama',
   },
   approval: {
     title: 'Onay',
@@ -151,21 +149,10 @@ const tr: typeof en = {
     lockedTitle: 'Onaydan sonra kilitli',
     lockedReason:
       'Bu alanlar aylık özeti etkilediği için artık yalnızca bir yönetici değiştirebilir.',
-    followUpHint: {
-      RentAgain_one:
-        'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
-      RentAgain_other:
-        'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
-      AddItems:
-        'Onaylanan kalemler kilitlidir; ek ürünler, kendi teklifi olan bağlı bir satışa eklenir.',
-      Extension: 'Ek günler bağlı bir satışla faturalanır.',
-      DamageCharge_zero:
-        'Tüm hasar ve kayıpların bedeli oluşturuldu; yeni taslak boş başlar.',
-      DamageCharge_one:
-        'Hasarlı veya kayıp {{count}} kalemle yeni bir taslak oluşturulur; fiyatları siz girersiniz.',
-      DamageCharge_other:
-        'Hasarlı veya kayıp {{count}} kalemle yeni bir taslak oluşturulur; fiyatları siz girersiniz.',
-    },
+    rentAgainHint_one:
+      'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
+    rentAgainHint_other:
+      'Aynı {{count}} kalem ve fiyatlarla yeni bir taslak oluşturulur.',
   },
   writes: {
     createSale: 'Yeni satış',
@@ -175,6 +162,12 @@ const tr: typeof en = {
     saveApproval: 'Onay',
     dispatchSale: 'Kirada işareti',
     cancelSale: 'Satış iptali',
+  },
+  undispatchedCount_one: '{{count}} adet depoda kaldı',
+  undispatchedCount_other: '{{count}} adet depoda kaldı',
+  emptyCharge: {
+    title: 'Tüm hasar ve kayıpların bedeli oluşturuldu',
+    confirm: 'Boş taslak aç',
   },
   sendAgain: 'Yeniden gönderin',
   unfinished: 'Yarım kaldı',

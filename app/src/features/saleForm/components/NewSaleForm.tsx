@@ -28,7 +28,6 @@ export interface NewSaleFormProps extends Pick<
   failedWrite?: PendingWrite;
   /** For a sale that is no follow-up. */
   draftKey?: string;
-  /** Replaces the hint of a follow-up. */
   notice?: ReactNode;
 }
 
@@ -84,11 +83,11 @@ export function NewSaleForm({
       title={followUp ? t(`followUpKind.${followUp.kind}`) : t('newSale')}
       {...layoutState}
     >
-      {followUp && !notice && (
+      {followUp?.kind === 'RentAgain' && (
         <Notice
           tone="blue"
           icon="link-variant"
-          message={t(`form.followUpHint.${followUp.kind}`, {
+          message={t('form.rentAgainHint', {
             count: lines?.length ?? 0,
           })}
         />
