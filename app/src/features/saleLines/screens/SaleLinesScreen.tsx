@@ -55,7 +55,7 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
   const edits = useBulkEdits(sale, selection);
   const actions = useLineActions(sale, selection.toggleLines);
   const isSelecting = selection.selectedIds !== null;
-  const hasFooterJustChanged = useHasJustChanged(String(isSelecting));
+  const hasModeJustChanged = useHasJustChanged(String(isSelecting));
   const [isReordering, setIsReordering] = useState(false);
   const isEditable = canEditLines(sale.status);
 
@@ -84,7 +84,7 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
       ];
     }
     const selectAction: HeaderAction = {
-      icon: 'checkbox-multiple-marked-circle-outline',
+      icon: 'check-circle-outline',
       label: t('selection.start'),
       onPress: () => selection.toggleLines([]),
     };
@@ -112,7 +112,7 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
       }
       actions={isEditable ? listHeaderActions() : undefined}
       footer={
-        <TapGuard isActive={hasFooterJustChanged}>
+        <TapGuard isActive={hasModeJustChanged}>
           {isEditable && edits.deletedLineCount > 0 && (
             <UndoRow
               deletedLineCount={edits.deletedLineCount}
@@ -157,14 +157,16 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
       {isEditable && isReordering ? (
         <SortableLineList sale={sale} onReorder={actions.saveOrder} />
       ) : (
-        <LineList
-          sale={sale}
-          writes={writes}
-          query={query}
-          actions={actions}
-          selectedIds={selection.selectedIds}
-          onAddLine={openNewLineForm}
-        />
+        <TapGuard isActive={hasModeJustChanged && !isSelecting}>
+          <LineList
+            sale={sale}
+            writes={writes}
+            query={query}
+            actions={actions}
+            selectedIds={selection.selectedIds}
+            onAddLine={openNewLineForm}
+          />
+        </TapGuard>
       )}
     </ScreenLayout>
   );
