@@ -302,6 +302,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'POST /firms': { body: { ...firm, id: '{newId}' } },
   'PATCH /firms/{firmId}': { body: { ...firm, isArchived: false } },
   'POST /firms/{firmId}/merge': { body: { targetFirmId: '{targetFirmId}' } },
+  'GET /firms/{firmId}/statement': { query: { language: 'tr' } },
   'DELETE /firms/{firmId}': {},
   'GET /company-profile': {},
   'PATCH /company-profile': { body: companyProfile },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { IsoMonth } from '../common/dates';
+import type { IsoDate, IsoMonth } from '../common/dates';
 import { languageSchema, monthSchema } from '../common/fields';
 import type { Language } from '../common/language';
 
@@ -56,6 +56,11 @@ const WORKBOOK_TITLES: Record<Language, string> = {
   tr: 'Aylık Özet',
 };
 
+const STATEMENT_TITLES: Record<Language, string> = {
+  en: 'Statement',
+  tr: 'Hesap Ekstresi',
+};
+
 /** Share sheets pass a file as a URL and mail gateways re-encode names, so only ASCII letters and digits remain. */
 function formatFileNamePart(text: string): string {
   return text
@@ -84,4 +89,16 @@ export function getWorkbookFileName(
   language: Language,
 ): string {
   return buildFileName([getWorkbookTitle(language), month], 'xlsx');
+}
+
+export function getStatementTitle(language: Language): string {
+  return STATEMENT_TITLES[language];
+}
+
+export function getStatementFileName(
+  firmName: string,
+  date: IsoDate,
+  language: Language,
+): string {
+  return buildFileName([getStatementTitle(language), firmName, date], 'pdf');
 }

@@ -120,6 +120,7 @@ const ACCESS_LEVELS = [
       'POST /firms',
       'PATCH /firms/{firmId}',
       'POST /firms/{firmId}/merge',
+      'GET /firms/{firmId}/statement',
       'DELETE /firms/{firmId}',
       'GET /company-profile',
       'PATCH /company-profile',

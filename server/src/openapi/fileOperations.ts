@@ -130,6 +130,16 @@ export const DOCUMENT_OPERATIONS: Operation[] = [
   },
   {
     method: 'get',
+    path: '/firms/{firmId}/statement',
+    summary:
+      "Download a firm's unpaid invoices, uninvoiced sales and transactions",
+    access: 'manager',
+    query: documentQuerySchema,
+    status: 200,
+    fileTypes: [DOCUMENT_CONTENT_TYPES.pdf],
+  },
+  {
+    method: 'get',
     path: '/summary/workbook',
     summary: "Download a month's summary, sales, invoices and expenses",
     access: 'manager',

@@ -27,6 +27,7 @@ import type {
   QuoteData,
   SaleDocumentData,
 } from './rendering/documentData';
+import { omitNulls } from './rendering/documentText';
 import { buildQuoteHeading } from './rendering/quoteText';
 import {
   getSaleFileName,
@@ -78,7 +79,11 @@ function hashQuoteContent({
   ];
   return hash(
     'sha256',
-    JSON.stringify([...content, ...listOptionalContent(sale, lines)]),
+    JSON.stringify([
+      ...content,
+      ...listOptionalContent(sale, lines),
+      ...omitNulls([firm.billingAddress]),
+    ]),
   );
 }
 

@@ -28,6 +28,7 @@ import { renderOutstandingReport } from './outstandingReportService';
 import { selectQuoteFiles } from './quoteFileRepository';
 import { renderQuote, saveQuote } from './quoteService';
 import { storeRenderedFile } from './saleDocuments';
+import { renderStatement } from './statementService';
 import { renderWorkbook } from './workbookService';
 
 const sortKeySchema = z.object({ id: idSchema });
@@ -139,4 +140,19 @@ export function registerDocumentRoutes(
       .type(DOCUMENT_CONTENT_TYPES.xlsx)
       .send(content);
   });
+
+  // Like the workbook, it shows payments and must not be stored as media.
+  router.get(
+    '/firms/:firmId/statement',
+    requireManager,
+    async (request, response) => {
+      const firmId = getIdParameter(request, 'firmId');
+      const { language } = parseInput(documentQuerySchema, request.query);
+      const { fileName, content } = await context.queues.exports.runTask(
+        createDisconnectSignal(response),
+        () => renderStatement(context, firmId, language),
+      );
+      response.attachment(fileName).send(content);
+    },
+  );
 }

@@ -84,9 +84,23 @@ export interface WorkbookData extends DocumentData {
   expenses: Expense[];
 }
 
+export type StatementSale = Pick<
+  SaleHeader,
+  'saleNumber' | 'projectName' | 'followUpKind' | 'deliveryDate'
+> & { approvedAmount: Money };
+
+export interface StatementData extends DocumentData {
+  firm: Firm;
+  /** Earlier transactions are printed as one balance. */
+  startDate: IsoDate;
+  invoices: InvoiceListItem[];
+  uninvoicedSales: StatementSale[];
+}
+
 export type RenderTask =
   | { type: 'quote'; format: DocumentFormat; data: QuoteData }
   | { type: 'handoverNote'; data: HandoverNoteData }
   | { type: 'returnReport'; data: ReturnReportData }
   | { type: 'outstandingReport'; data: OutstandingReportData }
+  | { type: 'statement'; data: StatementData }
   | { type: 'workbook'; data: WorkbookData };

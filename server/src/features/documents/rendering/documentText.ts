@@ -1,5 +1,6 @@
 import {
   countRentalDays,
+  type Firm,
   formatDate,
   isRental,
   type Language,
@@ -69,22 +70,28 @@ export function listCompanyLines({
   ]);
 }
 
-export function listSaleBlocks({
-  sale,
-  firm,
-  language,
-}: SaleDocumentData): TextBlock[] {
+export function getCustomerBlock(firm: Firm, language: Language): TextBlock {
   const labels = LABELS[language];
-  const customerBlock = {
+  return {
     caption: labels.customer,
     headline: firm.name,
     lines: omitNulls([
+      ...(firm.billingAddress?.split('\n') ?? []),
       formatLabeledValue(labels.taxOffice, firm.taxOffice),
       formatLabeledValue(labels.taxNo, firm.taxNo),
       formatLabeledValue(labels.phone, firm.phone),
       firm.email,
     ]),
   };
+}
+
+export function listSaleBlocks({
+  sale,
+  firm,
+  language,
+}: SaleDocumentData): TextBlock[] {
+  const labels = LABELS[language];
+  const customerBlock = getCustomerBlock(firm, language);
   const projectBlock = {
     caption: labels.project,
     headline: sale.projectName,

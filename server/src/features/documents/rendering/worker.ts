@@ -5,6 +5,7 @@ import { renderHandoverNotePdf } from './pdf/handoverNotePdf';
 import { renderOutstandingReportPdf } from './pdf/outstandingReportPdf';
 import { renderQuotePdf } from './pdf/quotePdf';
 import { renderReturnReportPdf } from './pdf/returnReportPdf';
+import { renderStatementPdf } from './pdf/statementPdf';
 import { renderQuoteXlsx } from './xlsx/quoteXlsx';
 import { renderWorkbookXlsx } from './xlsx/workbookXlsx';
 
@@ -27,6 +28,8 @@ function renderDocument(task: RenderTask): Promise<Uint8Array> {
       return renderReturnReportPdf(task.data);
     case 'outstandingReport':
       return renderOutstandingReportPdf(task.data);
+    case 'statement':
+      return renderStatementPdf(task.data);
     case 'workbook':
       return renderWorkbookXlsx(task.data);
   }

@@ -69,32 +69,38 @@ async function buildCompany(data: DocumentData): Promise<Block> {
     : details;
 }
 
-/** Adds the letterhead, the sale's details and the page footers to sections. */
-export async function renderSalePdf(
-  data: SaleDocumentData,
-  heading: DocumentHeading,
-  sections: Section[],
-  closing: Closing = {},
+interface DocumentContent {
+  heading: DocumentHeading;
+  /** Follows the reference in the file's title. */
+  subject: string;
+  /** Side by side below the letterhead. */
+  textBlocks: TextBlock[];
+  sections: Section[];
+  closing?: Closing;
+}
+
+/** Adds the letterhead and the page footers. */
+export async function renderLetterheadPdf(
+  data: DocumentData,
+  { heading, subject, textBlocks, sections, closing = {} }: DocumentContent,
 ): Promise<Buffer> {
   const letterheadColumns = [
     { block: buildTitle(heading) },
     { block: await buildCompany(data), width: COMPANY_WIDTH },
   ];
-  const saleColumns = (heading.blocks ?? listSaleBlocks(data)).map(
-    textBlock => ({
-      block: buildTextBlock(textBlock),
-    }),
-  );
+  const textColumns = textBlocks.map(textBlock => ({
+    block: buildTextBlock(textBlock),
+  }));
   const openingBlocks = [
     buildRow(letterheadColumns, COLUMN_GAP),
     buildSpacer(14),
     buildRule(),
     buildSpacer(14),
-    buildRow(saleColumns, COLUMN_GAP),
+    buildRow(textColumns, COLUMN_GAP),
     buildSpacer(18),
   ];
   return writePdf({
-    title: `${heading.reference} · ${data.sale.projectName}`,
+    title: `${heading.reference} · ${subject}`,
     language: data.language,
     issueDate: data.issueDate,
     sections: [{ blocks: openingBlocks }, ...sections],
@@ -102,5 +108,21 @@ export async function renderSalePdf(
     footerText: omitNulls([heading.reference, data.company.legalName]).join(
       '  ·  ',
     ),
+  });
+}
+
+/** Adds the letterhead, the sale's details and the page footers to sections. */
+export function renderSalePdf(
+  data: SaleDocumentData,
+  heading: DocumentHeading,
+  sections: Section[],
+  closing?: Closing,
+): Promise<Buffer> {
+  return renderLetterheadPdf(data, {
+    heading,
+    subject: data.sale.projectName,
+    textBlocks: heading.blocks ?? listSaleBlocks(data),
+    sections,
+    closing,
   });
 }
