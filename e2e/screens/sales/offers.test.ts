@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import {
+  advanceSale,
+  createTestSale,
+} from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
@@ -69,6 +72,44 @@ test('a queued discount is asked for again when a colleague has changed the line
   await pressButton('Save');
 
   await expectServerSale(server, sale.id, { offeredAmount: '270.90' });
+});
+
+test("a discount overrides a colleague's offer only at the second Save", async () => {
+  const sale = await createTestSale(server);
+  await launchOnSale();
+  await pressText('Add discount or deposit');
+  await typeText('Discount (%)', '10');
+  await server.managerClient
+    .patch(`/sales/${sale.id}`)
+    .send({ offeredAmount: '300.00' });
+
+  await pressButton('Save');
+  await screen.findByText(/Agreed amount: ₺300.00/);
+  await pressButton('Save');
+
+  await expectServerSale(server, sale.id, { offeredAmount: '360.89' });
+});
+
+test('a deposit queued with a discount can still be saved after an approval', async () => {
+  const sale = await createTestSale(server, { status: 'QuoteSent' });
+  const device = await launchOnSale();
+  await setAirplaneMode(device, true);
+  await pressText('Add discount or deposit');
+  await typeText('Discount (%)', '10');
+  await typeText('Deposit', '500');
+  await pressButton('Save');
+  await advanceSale(server, sale, 'Approved');
+  await setAirplaneMode(device, false);
+  await screen.findByText('Approved amount');
+
+  await pressText('1 change was refused');
+  await pressButton('Edit');
+  await pressButton('Save');
+
+  await expectServerSale(server, sale.id, {
+    offeredAmount: null,
+    depositAmount: '500.00',
+  });
 });
 
 test('an export after a change of lines proposes the earlier percentage', async () => {
