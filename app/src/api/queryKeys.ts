@@ -12,6 +12,7 @@ export const QUERY_ROOTS = {
   knownItems: 'knownItems',
   awaitingInvoiceList: 'awaitingInvoiceList',
   invoiceList: 'invoiceList',
+  invoiceDetail: 'invoiceDetail',
   purchaseList: 'purchaseList',
   expenseList: 'expenseList',
   expenseCategories: 'expenseCategories',

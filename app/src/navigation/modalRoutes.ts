@@ -14,8 +14,16 @@ export type ModalParams = {
   };
   SaleLineForm: SaleParams & { saleLineId?: string };
   PricingForm: SaleParams;
+  PaymentForm: { invoiceId: string; paymentId?: string };
   ApprovalForm: SaleParams;
-  InvoiceForm: SaleParams;
+  InvoiceForm: SaleParams & {
+    /** The invoice to correct. Without it, the form corrects the sale's invoice or creates one. */
+    invoiceId?: string;
+    /** Ticked in a new invoice. */
+    additionalSaleIds?: string[];
+    /** The invoice that the sale leaves for a new one. */
+    sourceInvoiceId?: string;
+  };
   ReturnCheck: ReturnParams;
   ReturnLineForm: SaleParams & { saleLineId: string };
   ReturnCamera: ReturnParams;

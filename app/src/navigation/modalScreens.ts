@@ -6,6 +6,7 @@ export { WarehouseFormScreen as WarehouseForm } from '../features/directory/scre
 export { ExpenseCopyScreen as ExpenseCopy } from '../features/expenses/screens/ExpenseCopyScreen';
 export { ExpenseFormScreen as ExpenseForm } from '../features/expenses/screens/ExpenseFormScreen';
 export { InvoiceFormScreen as InvoiceForm } from '../features/invoices/screens/InvoiceFormScreen';
+export { PaymentFormScreen as PaymentForm } from '../features/invoices/screens/PaymentFormScreen';
 export { PhotoSaleScreen as PhotoSale } from '../features/photoSale/screens/PhotoSaleScreen';
 export { PhotoSearchScreen as PhotoSearch } from '../features/photoSearch/screens/PhotoSearchScreen';
 export { PhotoViewerScreen as PhotoViewer } from '../features/photoViewer/screens/PhotoViewerScreen';

@@ -22,6 +22,7 @@ export type TabStackParams = {
   /** Any sale of the project, so that the screen follows a rename. */
   Project: SaleParams;
   InvoiceList: undefined;
+  InvoiceDetail: { invoiceId: string };
   PurchaseList: SaleParams | undefined;
   Summary: undefined;
   ExpenseList: { month: IsoMonth };

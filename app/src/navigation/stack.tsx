@@ -20,6 +20,7 @@ const MANAGER_ROUTES: string[] = [
   'FirmForm',
   'FirmList',
   'InvoiceForm',
+  'PaymentForm',
   'Summary',
   'WarehouseForm',
   'WarehouseList',

@@ -22,6 +22,8 @@ import {
 import {
   createAwaitingInvoiceListQuery,
   createInvoiceListQuery,
+  createUninvoicedSaleListQuery,
+  createUnpaidInvoiceListQuery,
 } from '../features/invoices/queries';
 import { prefetchPhotoDetails } from '../features/photoViewer/photoDetails';
 import {
@@ -83,6 +85,8 @@ async function fetchManagerQueries(run: PrefetchRun): Promise<void> {
   await run.fetchIfOlder(createExpenseListQuery(api, month));
   await run.fetchIfOlder(createExpenseListQuery(api, addMonths(month, -1)));
   await run.fetchIfOlder(createExpenseCategoriesQuery(api));
+  await run.fetchIfOlder(createUninvoicedSaleListQuery(api));
+  await run.fetchIfOlder(createUnpaidInvoiceListQuery(api));
   await run.fetchIfOlder(createWarehouseListQuery(api));
   await run.fetchIfOlder(createFirmListQuery(api));
   await run.fetchIfOlder(createCompanyProfileQuery(api));

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { QUERY_ROOTS } from '../api/queryKeys';
 import type { Unsubscribe } from '../device/deviceServices';
+import { removeQueriesWithPayments } from '../features/invoices/invoiceCache';
 import type { AppStore } from '../store/store';
 import type { CacheMaintainer } from '../sync/prefetch/CacheMaintainer';
 
@@ -43,4 +44,5 @@ function removeManagerQueries(queryClient: QueryClient): void {
   for (const root of MANAGER_QUERY_ROOTS) {
     queryClient.removeQueries({ queryKey: [root] });
   }
+  removeQueriesWithPayments(queryClient);
 }

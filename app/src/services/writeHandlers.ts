@@ -11,7 +11,10 @@ import {
   type ExpenseOperation,
   expenseWriteHandlers,
 } from '../features/expenses/writeHandlers';
-import { invoiceWriteHandlers } from '../features/invoices/writeHandlers';
+import {
+  invoiceWriteHandlers,
+  type PaymentOperation,
+} from '../features/invoices/writeHandlers';
 import {
   type PurchaseOperation,
   purchaseWriteHandlers,
@@ -25,6 +28,7 @@ import type { WriteHandlers } from '../sync/writeHandler';
 
 export type JsonOperation =
   | SaleOperation
+  | PaymentOperation
   | PurchaseOperation
   | ExpenseOperation
   | WarehouseOperation

@@ -15,6 +15,16 @@ export function buildInvoice(
     firmName: 'Işık Film',
     projectName: 'Winter Tale',
     approvedAmount: '350.00',
+    firmId: 'firm-1',
+    sales: [
+      {
+        id: 'sale-1',
+        saleNumber: 1,
+        status: 'Invoiced',
+        projectName: 'Winter Tale',
+        approvedAmount: '350.00',
+      },
+    ],
     syncState: 'synced',
     ...fields,
   };

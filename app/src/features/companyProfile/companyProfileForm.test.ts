@@ -57,6 +57,7 @@ test.each(['en', 'tr'])(
       quoteValidityDays: 15,
       terms: null,
       vatRate: '18.50',
+      paymentTermDays: 0,
     };
 
     const values = getCompanyProfileValues(profile, language);

@@ -4,6 +4,7 @@ import {
   type CompanyProfile,
   type CompanyProfileChanges,
   companyProfileFieldsSchema,
+  type FieldErrorCode,
   formatIban,
   formatVatRate,
   type Language,
@@ -14,7 +15,7 @@ import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 const fieldSchemas = companyProfileFieldsSchema.shape;
 
 /** Accepts a comma or a dot as the decimal separator, and a percent sign on either side. */
-const typedVatRateSchema = z
+export const typedVatRateSchema = z
   .string()
   .overwrite(text =>
     normalizeName(text)
@@ -25,17 +26,30 @@ const typedVatRateSchema = z
   .transform((text): CompanyProfileChanges['vatRate'] => text || null)
   .pipe(fieldSchemas.vatRate);
 
-const typedValidityDaysSchema = z
-  .string()
-  .overwrite(normalizeName)
-  .regex(/^\d{0,3}$/, 'invalid_validity_days')
-  .transform((text): CompanyProfileChanges['quoteValidityDays'] =>
-    text ? Number(text) : null,
-  )
-  .pipe(fieldSchemas.quoteValidityDays);
+export function formatTypedVatRate(
+  vatRate: string | null | undefined,
+  language: Language,
+): string {
+  return vatRate ? formatVatRate(vatRate, language) : '';
+}
+
+function createTypedDayCountSchema(
+  errorCode: FieldErrorCode,
+): z.ZodType<number | null | undefined, string> {
+  return z
+    .string()
+    .overwrite(normalizeName)
+    .regex(/^\d{0,3}$/, errorCode)
+    .transform(text => (text ? Number(text) : null));
+}
 
 export const companyProfileFormSchema = companyProfileFieldsSchema.extend({
-  quoteValidityDays: typedValidityDaysSchema,
+  quoteValidityDays: createTypedDayCountSchema('invalid_validity_days').pipe(
+    fieldSchemas.quoteValidityDays,
+  ),
+  paymentTermDays: createTypedDayCountSchema('invalid_payment_term').pipe(
+    fieldSchemas.paymentTermDays,
+  ),
   vatRate: typedVatRateSchema,
 });
 export type CompanyProfileFormValues = z.input<typeof companyProfileFormSchema>;
@@ -54,7 +68,8 @@ export function getCompanyProfileValues(
     iban: formatIban(profile.iban ?? ''),
     quoteValidityDays: String(profile.quoteValidityDays ?? ''),
     terms: profile.terms ?? '',
-    vatRate: profile.vatRate ? formatVatRate(profile.vatRate, language) : '',
+    vatRate: formatTypedVatRate(profile.vatRate, language),
+    paymentTermDays: String(profile.paymentTermDays ?? ''),
   };
 }
 

@@ -6,6 +6,9 @@ const en = {
   vatRate: 'VAT rate (%)',
   vatHint:
     'With a rate, quotes add VAT to their total. Prices, approved amounts, invoices and the summary exclude VAT.',
+  paymentTermDays: 'Payment term (days)',
+  paymentTermHint:
+    'Fills in the due date of a new invoice, so that its payments are tracked.',
   quotes: 'Quotes',
   iban: 'IBAN',
   quoteValidityDays: 'Quote validity (days)',
@@ -34,6 +37,9 @@ const tr: typeof en = {
   vatRate: 'KDV oranı (%)',
   vatHint:
     'Oran girilirse tekliflerin toplamına KDV eklenir. Fiyatlar, onaylanan tutarlar, faturalar ve özet KDV hariçtir.',
+  paymentTermDays: 'Vade süresi (gün)',
+  paymentTermHint:
+    'Yeni faturaların vadesi buna göre doldurulur ve ödemeleri takip edilir.',
   quotes: 'Teklifler',
   iban: 'IBAN',
   quoteValidityDays: 'Teklif geçerliliği (gün)',

@@ -4,14 +4,20 @@ import { buildInvoice } from '@kulis/dev/testing/invoices/invoiceFixtures';
 import { buildInvoiceOperation, getInvoiceValues } from './invoiceForm';
 
 const INVOICE = buildInvoice();
-const TARGET = { ...INVOICE, invoice: INVOICE };
-const VALUES = { ...INVOICE, invoiceNo: 'INV-2', pdfName: null };
+const TARGET = { invoice: INVOICE, baseSales: INVOICE.sales };
+const VALUES = {
+  ...INVOICE,
+  invoiceNo: 'INV-2',
+  pdfName: null,
+  addedSales: [],
+  removedSaleIds: [],
+};
 
 test('a failed correction opens on top of the stored invoice', () => {
   const values = getInvoiceValues(
     TARGET,
-    { amount: '1250.50' },
-    '2027-03-01',
+    { body: { amount: '1250.50' } },
+    { invoiceDate: '2027-03-01', dueDate: '2027-03-31', vatRate: '20.00' },
     'tr',
   );
 
@@ -19,8 +25,12 @@ test('a failed correction opens on top of the stored invoice', () => {
     invoiceNo: 'INV-1',
     invoiceDate: '2027-02-01',
     amount: '1.250,50',
+    dueDate: null,
+    vatRate: '',
     pdfKey: 'pdf-1',
     pdfName: null,
+    addedSales: [],
+    removedSaleIds: [],
   });
 });
 
@@ -29,7 +39,13 @@ test('a correction carries only the changed fields', () => {
     pickChangedFields(INVOICE, fields),
   );
 
-  expect(operation.body).toEqual({ invoiceNo: 'INV-2' });
+  expect(operation.body).toEqual({
+    invoiceNo: 'INV-2',
+    additionalSaleIds: [],
+    removedSaleIds: [],
+    isInterim: true,
+    expectedInvoiceIds: { 'sale-1': 'invoice-1' },
+  });
 });
 
 test('a failed creation does not overwrite the invoice that someone else saved', () => {

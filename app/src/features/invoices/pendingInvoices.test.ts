@@ -83,3 +83,33 @@ test('a pending correction of the approved amount reaches the invoice', () => {
     { amount: '350.00', approvedAmount: '400.00' },
   ]);
 });
+
+const PAYMENT = {
+  type: 'addPayment',
+  invoiceId: 'invoice-1',
+  paymentId: 'payment-1',
+  saleIds: ['sale-1'],
+  body: { amount: '100.00', date: '2027-02-20' },
+} as const;
+
+test('a payment that the server already has counts once', () => {
+  const payments = [{ ...PAYMENT.body, id: 'payment-1', closedAmount: '0.00' }];
+  const invoice = buildInvoice({ dueDate: '2027-03-01', payments });
+
+  expect(
+    applyInvoiceWrites([invoice], [buildPendingWrite(PAYMENT)], []),
+  ).toMatchObject([{ payments }]);
+});
+
+test('a pending payment follows a pending correction of the amount', () => {
+  const invoice = buildInvoice({ dueDate: '2027-03-01', payments: [] });
+  const finalPayment = { ...PAYMENT, body: { ...PAYMENT.body, isFinal: true } };
+  const writes = [
+    buildPendingWrite(CORRECTION),
+    buildPendingWrite(finalPayment),
+  ];
+
+  expect(applyInvoiceWrites([invoice], writes, [])).toMatchObject([
+    { payments: [{ closedAmount: '260.00' }] },
+  ]);
+});

@@ -1,39 +1,50 @@
 import {
+  createPayment,
+  type FirmReference,
   type Invoice,
+  invoiceFieldsSchema,
   type InvoiceListItem,
-  type Money,
+  type Payment,
+  pickFields,
+  pickInvoiceFields,
+  RequestError,
   type SaleState,
-  ZERO_MONEY,
 } from '@kulis/domain';
+import type {
+  CoveredSale,
+  InvoiceOperation,
+} from '@kulis/app/src/features/sales/operations';
 import {
   getSyncState,
-  groupWrites,
+  type OperationOfType,
   type PendingWrite,
   type SyncState,
 } from '@kulis/app/src/sync/pendingWrite';
+import { groupItems, removeById } from '@kulis/app/src/utils/collections';
 
-/** What the invoice screens show of a sale. */
-export interface InvoiceSaleFields extends Pick<
-  SaleState,
-  'saleNumber' | 'firmName' | 'projectName'
-> {
-  approvedAmount: Money;
-}
+import {
+  type CoverageFields,
+  getCoverageFields,
+  listCoveredSales,
+  listSourceInvoiceIds,
+  omitSales,
+  pickCoveredSale,
+} from './coveredSales';
+
+/** payments is undefined for staff, and for a copy that comes from a sale. */
+type InvoiceState = Invoice &
+  FirmReference & { sales: CoveredSale[]; payments?: Payment[] };
+type InvoiceIndex = Map<string, InvoiceState>;
 
 /** An invoice with its pending writes applied. */
-export type LocalInvoice = Invoice &
-  InvoiceSaleFields & { syncState: SyncState };
+export type LocalInvoice = InvoiceState &
+  CoverageFields & { syncState: SyncState };
 
-export function getInvoiceSaleFields(
-  sale: Pick<SaleState, keyof InvoiceSaleFields>,
-): InvoiceSaleFields {
-  const { saleNumber, firmName, projectName, approvedAmount } = sale;
-  return {
-    saleNumber,
-    firmName,
-    projectName,
-    approvedAmount: approvedAmount ?? ZERO_MONEY,
-  };
+/** Returns the invoice of a write to an invoice or a payment. */
+export function getWrittenInvoiceId({
+  operation,
+}: PendingWrite): string | undefined {
+  return 'invoiceId' in operation ? operation.invoiceId : undefined;
 }
 
 /**
@@ -45,44 +56,135 @@ export function applyInvoiceWrites(
   writes: PendingWrite[],
   pendingSales: SaleState[],
 ): LocalInvoice[] {
-  const saleFieldsById = new Map(
-    pendingSales.map(sale => [sale.id, getInvoiceSaleFields(sale)]),
+  const salesById = new Map(pendingSales.map(sale => [sale.id, sale]));
+  const invoices: InvoiceIndex = new Map(
+    serverInvoices.map(item => [
+      item.id,
+      { ...item, firmId: item.firmId ?? null, sales: listCoveredSales(item) },
+    ]),
   );
-  const invoices = new Map<string, Invoice & InvoiceSaleFields>(
-    serverInvoices.map(invoice => [invoice.id, invoice]),
-  );
+  const approvedAmounts = new Map<string, string>();
 
-  for (const { operation, entityId, partitionKey, failure } of writes) {
-    const invoice = invoices.get(entityId);
-    const saleFields = saleFieldsById.get(partitionKey);
-    if (operation.type === 'createInvoice' && !invoice && saleFields) {
-      invoices.set(entityId, {
-        ...operation.body,
-        ...saleFields,
-        id: entityId,
-        saleId: operation.saleId,
-      });
-    } else if (operation.type === 'updateInvoice' && invoice && !failure) {
-      invoices.set(entityId, { ...invoice, ...operation.body });
+  for (const write of writes) {
+    const { operation, failure } = write;
+    const invoice = invoices.get(getWrittenInvoiceId(write) ?? '');
+    if (operation.type === 'createInvoice') {
+      const sale = salesById.get(operation.saleId);
+      if (sale && !invoice) {
+        applyCreation(invoices, operation, sale, Boolean(failure));
+      }
+    } else if (operation.type === 'saveApproval' && !failure) {
+      approvedAmounts.set(operation.saleId, operation.body.approvedAmount);
+    } else if (invoice && !failure) {
+      applyChange(invoices, invoice, write);
     }
   }
 
-  const writesByEntityId = groupWrites(writes, 'entityId');
-  const approvedAmounts = getPendingApprovedAmounts(writes);
-  return [...invoices.values()].map(invoice => ({
-    ...invoice,
-    approvedAmount:
-      approvedAmounts.get(invoice.saleId) ?? invoice.approvedAmount,
-    syncState: getSyncState(writesByEntityId.get(invoice.id) ?? []),
-  }));
+  const writesByInvoiceId = groupItems(
+    writes,
+    write => getWrittenInvoiceId(write) ?? '',
+  );
+  return [...invoices.values()]
+    .filter(invoice => invoice.sales.length > 0)
+    .map(invoice => {
+      const sales = invoice.sales.map(sale => ({
+        ...sale,
+        approvedAmount: approvedAmounts.get(sale.id) ?? sale.approvedAmount,
+      }));
+      return {
+        ...invoice,
+        ...getCoverageFields(invoice.saleId, sales),
+        syncState: getSyncState(writesByInvoiceId.get(invoice.id) ?? []),
+      };
+    });
 }
 
-function getPendingApprovedAmounts(writes: PendingWrite[]): Map<string, Money> {
-  const amountsBySaleId = new Map<string, Money>();
-  for (const { operation, failure } of writes) {
-    if (operation.type === 'saveApproval' && !failure) {
-      amountsBySaleId.set(operation.saleId, operation.body.approvedAmount);
+/** A rejected invoice has no payments, so it takes none and is not counted as unpaid. */
+function applyCreation(
+  invoices: InvoiceIndex,
+  operation: OperationOfType<'createInvoice'>,
+  sale: SaleState,
+  isRejected: boolean,
+): void {
+  const { invoiceId: id, saleId, body, addedSales = [] } = operation;
+  const fields = pickInvoiceFields(body);
+  const { firmId, firmName } = sale;
+  const sales = [pickCoveredSale(sale), ...addedSales];
+  const payments = isRejected ? undefined : [];
+  invoices.set(id, {
+    ...fields,
+    id,
+    saleId,
+    firmId,
+    firmName,
+    sales,
+    payments,
+  });
+  if (!isRejected) {
+    removeMovedSales(invoices, operation, sales);
+  }
+}
+
+function applyChange(
+  invoices: InvoiceIndex,
+  invoice: InvoiceState,
+  { operation }: PendingWrite,
+): void {
+  const { id, payments } = invoice;
+  if (operation.type === 'updateInvoice') {
+    const { body, addedSales = [] } = operation;
+    const keptSales = omitSales(invoice.sales, addedSales).filter(
+      sale => !body.removedSaleIds?.includes(sale.id),
+    );
+    invoices.set(id, {
+      ...invoice,
+      ...pickFields(body, invoiceFieldsSchema.keyof().options),
+      sales: [...keptSales, ...addedSales],
+    });
+    removeMovedSales(invoices, operation, addedSales);
+  } else if (operation.type === 'addPayment' && payments) {
+    invoices.set(id, {
+      ...invoice,
+      payments: [...payments, ...predictNewPayments(invoice, operation)],
+    });
+  } else if (operation.type === 'deletePayment' && payments) {
+    invoices.set(id, {
+      ...invoice,
+      payments: removeById(payments, operation.paymentId),
+    });
+  }
+}
+
+function removeMovedSales(
+  invoices: InvoiceIndex,
+  operation: InvoiceOperation,
+  movedSales: CoveredSale[],
+): void {
+  for (const id of listSourceInvoiceIds(operation)) {
+    const source = invoices.get(id);
+    if (source) {
+      invoices.set(id, {
+        ...source,
+        sales: omitSales(source.sales, movedSales),
+      });
     }
   }
-  return amountsBySaleId;
+}
+
+/** Returns none when the server has the payment already or will reject it. */
+function predictNewPayments(
+  invoice: InvoiceState,
+  { paymentId: id, body }: OperationOfType<'addPayment'>,
+): Payment[] {
+  if (invoice.payments?.some(payment => payment.id === id)) {
+    return [];
+  }
+  try {
+    return [createPayment(invoice, { ...body, id })];
+  } catch (error) {
+    if (error instanceof RequestError) {
+      return [];
+    }
+    throw error;
+  }
 }

@@ -10,6 +10,12 @@ const en = {
     awaitingEmptyHint: 'Approved and returned sales appear here.',
     invoicedEmpty: 'No invoices yet',
     invoicedEmptyHint: 'A sale moves here when a manager saves its invoice.',
+    unpaidEmpty: 'Nothing is unpaid',
+    unpaidEmptyHint:
+      'Invoices with a due date appear here until they are paid.',
+    search: 'Number, firm or project',
+    searchEmpty: 'No matching invoices',
+    searchEmptyHint: 'Try another number, firm or project.',
     invoiceActions: 'Actions for invoice {{invoiceNo}}',
   },
   aboveApproved: '{{amount}} more than approved',
@@ -19,8 +25,59 @@ const en = {
   newInvoice: 'New invoice',
   correctInvoice: 'Correct invoice',
   goToSale: 'Go to sale',
+  showDetails: 'Show details',
   invoice: 'Invoice',
+  saleCount_one: '{{count}} sale',
+  saleCount_other: '{{count}} sales',
+  detail: {
+    vat: 'VAT ({{rate}}%)',
+    gross: 'Total incl. VAT',
+    notSaved: 'A change to this invoice was not saved.',
+    review: 'Review',
+  },
+  payment: {
+    title: 'Payment',
+    payments: 'Payments',
+    record: 'Record a payment',
+    paidInFull: 'Paid in full',
+    amount: 'Amount received',
+    date: 'Payment date',
+    note: 'Note',
+    closeRemainder: 'Close the remainder',
+    closeRemainderHint:
+      '{{amount}} will not be collected, as with withheld VAT.',
+    closedRemainder: 'Closed the remainder',
+    paid: 'Paid',
+    closed: 'Closed remainder',
+    unpaid: 'Unpaid',
+    unpaidWithVat: 'Unpaid (incl. VAT)',
+    overdue: 'Overdue',
+    paidStatus: 'Paid',
+    partlyPaidStatus: 'Partly paid',
+    unpaidStatus: 'Not yet paid',
+    overdueDays_one: '{{count}} day overdue',
+    overdueDays_other: '{{count}} days overdue',
+    dueOn: 'Due {{date}}',
+    delete: 'Delete the payment of {{amount}}',
+    deleteTitle: 'Delete this payment?',
+  },
+  move: {
+    offer: 'Move a sale from another invoice',
+    showOlder: 'Show older invoices',
+    title: 'Move {{sale}} to a new invoice?',
+    message:
+      'An invoiced sale always has an invoice. To move it to an existing one, correct that invoice and tick the sale there.',
+  },
   form: {
+    alsoCovers: 'Also covers',
+    noOtherSale: 'No other sale',
+    allSales: 'All sales',
+    conflictingSale: 'Changed in the meantime',
+    dueDate: 'Due date',
+    dueDateHint: 'Payments are tracked for invoices with a due date.',
+    grossAmount: '{{amount}} with {{rate}}% VAT.',
+    mixedRates:
+      'These sales were approved at different VAT rates. Enter the one on the invoice.',
     approvedAmount: 'Approved amount',
     invoiceNo: 'Invoice number',
     invoiceDate: 'Invoice date',
@@ -34,7 +91,14 @@ const en = {
   },
   confirmation: {
     invoiceAnyway: 'Invoice anyway',
-    creationTitle: 'Invoice this sale?',
+    creationTitle_one: 'Invoice this sale?',
+    creationTitle_other: 'Invoice these {{count}} sales?',
+    coverage:
+      'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but a sale that is Invoiced can only move to another invoice.',
+    sourceKept:
+      'Invoice {{invoiceNo}} keeps its amount of {{amount}} and its payments.',
+    sourceDeleted:
+      'Invoice {{invoiceNo}} for {{amount}} is left without a sale and will be deleted.',
     creation:
       'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but not removed or moved to another sale.',
     dateTitle: 'Is the invoice date right?',
@@ -44,6 +108,8 @@ const en = {
   writes: {
     createInvoice: 'New invoice',
     updateInvoice: 'Invoice edited',
+    addPayment: 'New payment',
+    deletePayment: 'Payment deleted',
   },
 };
 
@@ -59,6 +125,11 @@ const tr: typeof en = {
     awaitingEmptyHint: 'Onaylanan ve iadesi alınan satışlar burada görünür.',
     invoicedEmpty: 'Henüz fatura yok',
     invoicedEmptyHint: 'Bir yönetici faturasını kaydedince satış buraya geçer.',
+    unpaidEmpty: 'Ödenmemiş fatura yok',
+    unpaidEmptyHint: 'Vadesi girilen faturalar ödenene kadar burada görünür.',
+    search: 'Numara, firma ya da proje',
+    searchEmpty: 'Eşleşen fatura yok',
+    searchEmptyHint: 'Başka bir numara, firma ya da proje deneyin.',
     invoiceActions: '{{invoiceNo}} numaralı faturanın işlemleri',
   },
   aboveApproved: 'Onaylanandan {{amount}} fazla',
@@ -68,8 +139,58 @@ const tr: typeof en = {
   newInvoice: 'Yeni fatura',
   correctInvoice: 'Faturayı düzelt',
   goToSale: 'Satışa git',
+  showDetails: 'Ayrıntıları göster',
   invoice: 'Fatura',
+  saleCount_one: '{{count}} satış',
+  saleCount_other: '{{count}} satış',
+  detail: {
+    vat: 'KDV (%{{rate}})',
+    gross: 'KDV dahil toplam',
+    notSaved: 'Bu faturadaki bir değişiklik kaydedilmedi.',
+    review: 'İncele',
+  },
+  payment: {
+    title: 'Ödeme',
+    payments: 'Ödemeler',
+    record: 'Ödeme kaydet',
+    paidInFull: 'Tamamı ödendi',
+    amount: 'Alınan tutar',
+    date: 'Ödeme tarihi',
+    note: 'Not',
+    closeRemainder: 'Kalanı kapat',
+    closeRemainderHint: '{{amount}} tahsil edilmeyecek (ör. KDV tevkifatı).',
+    closedRemainder: 'Kalan kapatıldı',
+    paid: 'Ödenen',
+    closed: 'Kapatılan kalan',
+    unpaid: 'Ödenmemiş',
+    unpaidWithVat: 'Ödenmemiş (KDV dahil)',
+    overdue: 'Vadesi geçen',
+    paidStatus: 'Ödendi',
+    partlyPaidStatus: 'Kısmen ödendi',
+    unpaidStatus: 'Henüz ödenmedi',
+    overdueDays_one: 'Vadesi {{count}} gün geçti',
+    overdueDays_other: 'Vadesi {{count}} gün geçti',
+    dueOn: 'Vade {{date}}',
+    delete: '{{amount}} tutarındaki ödemeyi sil',
+    deleteTitle: 'Bu ödeme silinsin mi?',
+  },
+  move: {
+    offer: 'Başka bir faturadan satış taşı',
+    showOlder: 'Daha eski faturaları göster',
+    title: '{{sale}} yeni bir faturaya taşınsın mı?',
+    message:
+      'Faturalanan satış faturasız kalamaz. Var olan bir faturaya taşımak için o faturayı düzeltin ve satışı orada seçin.',
+  },
   form: {
+    alsoCovers: 'Faturadaki diğer satışlar',
+    noOtherSale: 'Başka satış yok',
+    allSales: 'Tüm satışlar',
+    conflictingSale: 'Bu arada değişti',
+    dueDate: 'Vade',
+    dueDateHint: 'Vadesi girilen faturaların ödemeleri takip edilir.',
+    grossAmount: '%{{rate}} KDV ile {{amount}}.',
+    mixedRates:
+      'Bu satışlar farklı KDV oranlarıyla onaylanmış. Faturadaki oranı girin.',
     approvedAmount: 'Onaylanan tutar',
     invoiceNo: 'Fatura numarası',
     invoiceDate: 'Fatura tarihi',
@@ -84,7 +205,14 @@ const tr: typeof en = {
   },
   confirmation: {
     invoiceAnyway: 'Yine de faturala',
-    creationTitle: 'Fatura bu satışa kaydedilsin mi?',
+    creationTitle_one: 'Fatura bu satışa kaydedilsin mi?',
+    creationTitle_other: 'Fatura bu {{count}} satışa kaydedilsin mi?',
+    coverage:
+      '{{amount}} tutarındaki {{invoiceNo}} numaralı fatura sonradan düzeltilebilir, ancak faturalanan satış yalnızca başka bir faturaya taşınabilir.',
+    sourceKept:
+      '{{invoiceNo}} numaralı faturanın tutarı ({{amount}}) ve ödemeleri değişmez.',
+    sourceDeleted:
+      '{{amount}} tutarındaki {{invoiceNo}} numaralı faturada satış kalmadığı için o fatura silinecek.',
     creation:
       '{{amount}} tutarındaki {{invoiceNo}} numaralı fatura sonradan düzeltilebilir, ancak silinemez ve başka bir satışa taşınamaz.',
     dateTitle: 'Fatura tarihi doğru mu?',
@@ -94,6 +222,8 @@ const tr: typeof en = {
   writes: {
     createInvoice: 'Yeni fatura',
     updateInvoice: 'Fatura düzenleme',
+    addPayment: 'Yeni ödeme',
+    deletePayment: 'Ödeme silme',
   },
 };
 

@@ -1,56 +1,133 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Payment, PaymentInput } from '@kulis/domain';
+import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import {
   createSalePartTarget,
   type InvoiceOperation,
 } from '@kulis/app/src/features/sales/operations';
-import {
-  listSaleQueryKeys,
-  storeSaleResponse,
-} from '@kulis/app/src/features/sales/saleCache';
-import type { ModalRoute } from '@kulis/app/src/navigation/modalRoutes';
+import { getSaleDetailKey } from '@kulis/app/src/features/sales/queries';
+import { listSaleQueryKeys } from '@kulis/app/src/features/sales/saleCache';
 import type { WriteTarget } from '@kulis/app/src/sync/pendingWrite';
 import {
   buildCreationRequest,
+  buildDeletionRequest,
   buildUpdateRequest,
+  createRecordTarget,
   setUpdateExpectations,
   type WriteHandlers,
 } from '@kulis/app/src/sync/writeHandler';
+import { removeById, upsertById } from '@kulis/app/src/utils/collections';
+
+import { listSourceInvoiceIds } from './coveredSales';
+import { storeInvoiceResponse, updateCachedPayments } from './invoiceCache';
+
+/** A payment is sent after the earlier writes to saleIds, the invoice's sales, which include its corrections. */
+export type PaymentOperation = {
+  invoiceId: string;
+  paymentId: string;
+  saleIds: string[];
+} & ({ type: 'addPayment'; body: PaymentInput } | { type: 'deletePayment' });
+
+const INVOICE_QUERY_KEYS = [
+  [QUERY_ROOTS.invoiceList],
+  [QUERY_ROOTS.invoiceDetail],
+];
 
 const invoiceHandler = {
   icon: 'file-document-outline',
-  getTarget,
-  storeResponse: storeSaleResponse,
-  listAffectedQueryKeys: listSaleQueryKeys,
-  getEditRoute: ({ saleId }: InvoiceOperation): ModalRoute => ({
-    name: 'InvoiceForm',
-    params: { saleId },
-  }),
+  getTarget: getInvoiceTarget,
+  storeResponse: storeInvoiceResponse,
+  listAffectedQueryKeys: ({ saleId, otherSaleIds = [] }: InvoiceOperation) => [
+    ...listSaleQueryKeys({ saleId }),
+    ...otherSaleIds.map(getSaleDetailKey),
+    [QUERY_ROOTS.saleHistory],
+    ...INVOICE_QUERY_KEYS,
+  ],
 } as const;
 
-export const invoiceWriteHandlers: WriteHandlers<InvoiceOperation> = {
+const paymentHandler = {
+  icon: 'cash-check',
+  getTarget: getPaymentTarget,
+  storeResponse: storePaymentResponse,
+  listAffectedQueryKeys: () => INVOICE_QUERY_KEYS,
+} as const;
+
+export const invoiceWriteHandlers: WriteHandlers<
+  InvoiceOperation | PaymentOperation
+> = {
   createInvoice: {
     ...invoiceHandler,
     labelKey: 'invoices:writes.createInvoice',
     buildRequest: ({ saleId, invoiceId, body }) =>
       buildCreationRequest(`/sales/${saleId}/invoice`, invoiceId, body),
+    getEditRoute: ({ saleId }) => ({ name: 'InvoiceForm', params: { saleId } }),
   },
   updateInvoice: {
     ...invoiceHandler,
     labelKey: 'invoices:writes.updateInvoice',
     buildRequest: ({ saleId, body }) =>
       buildUpdateRequest(`/sales/${saleId}/invoice`, body),
+    getEditRoute: ({ saleId, invoiceId }) => ({
+      name: 'InvoiceForm',
+      params: { saleId, invoiceId },
+    }),
     setExpectedValues: setUpdateExpectations,
+  },
+  addPayment: {
+    ...paymentHandler,
+    labelKey: 'invoices:writes.addPayment',
+    buildRequest: ({ invoiceId, paymentId, body }) =>
+      buildCreationRequest(`/invoices/${invoiceId}/payments`, paymentId, body),
+    getEditRoute: ({ invoiceId, paymentId }) => ({
+      name: 'PaymentForm',
+      params: { invoiceId, paymentId },
+    }),
+    setExpectedValues: setUpdateExpectations,
+  },
+  deletePayment: {
+    ...paymentHandler,
+    labelKey: 'invoices:writes.deletePayment',
+    buildRequest: ({ invoiceId, paymentId }) =>
+      buildDeletionRequest(`/invoices/${invoiceId}/payments/${paymentId}`),
   },
 };
 
-function getTarget({
-  type,
-  saleId,
-  invoiceId,
-  body,
-}: InvoiceOperation): WriteTarget {
+/** The write follows the earlier ones to every covered sale, and the earlier payments of every invoice that it changes. */
+function getInvoiceTarget(operation: InvoiceOperation): WriteTarget {
+  const { saleId, invoiceId, otherSaleIds = [], body } = operation;
+  const isCreation = operation.type === 'createInvoice';
   return {
-    ...createSalePartTarget(saleId, invoiceId, [body.pdfKey]),
-    isCreation: type === 'createInvoice',
+    ...createSalePartTarget(saleId, invoiceId, [
+      body.pdfKey,
+      isCreation ? null : invoiceId,
+      ...otherSaleIds,
+      ...listSourceInvoiceIds(operation),
+    ]),
+    isCreation,
     requiresFile: true,
   };
+}
+
+function getPaymentTarget({
+  type,
+  invoiceId,
+  paymentId,
+  saleIds,
+}: PaymentOperation): WriteTarget {
+  return {
+    ...createRecordTarget('invoice', invoiceId, [invoiceId, ...saleIds]),
+    entityId: paymentId,
+    isCreation: type === 'addPayment',
+  };
+}
+
+function storePaymentResponse(
+  queryClient: QueryClient,
+  { invoiceId, paymentId }: PaymentOperation,
+  payment: Payment | null,
+): void {
+  updateCachedPayments(queryClient, invoiceId, payments =>
+    payment ? upsertById(payments, payment) : removeById(payments, paymentId),
+  );
 }

@@ -3,13 +3,12 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import {
   applyLineOrder,
   canTransition,
-  type InvoiceListItem,
+  hasInvoice,
   type LinkedSale,
   type SaleDetail,
   type SaleHeader,
   type SaleLine,
   type SaleWriteResponse,
-  ZERO_MONEY,
 } from '@kulis/domain';
 import { removeListItem, upsertListItem } from '@kulis/app/src/api/pagedLists';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
@@ -97,20 +96,10 @@ export function storeSaleResponse(
           : header.version,
       lines: getAcceptedLines(baseSale.lines, operation, line),
       returnCheck: returnCheck ?? baseSale.returnCheck,
-      invoice: invoice ?? baseSale.invoice,
+      invoice: hasInvoice(header) ? (invoice ?? baseSale.invoice) : null,
     });
   }
   storeSaleHeader(queryClient, header);
-  if (invoice) {
-    const { saleNumber, firmName, projectName, approvedAmount } = header;
-    upsertListItem<InvoiceListItem>(queryClient, QUERY_ROOTS.invoiceList, {
-      ...invoice,
-      saleNumber,
-      firmName,
-      projectName,
-      approvedAmount: approvedAmount ?? ZERO_MONEY,
-    });
-  }
   if (
     (operation.type === 'createSale' || operation.type === 'updateSale') &&
     operation.body.newFirmName

@@ -107,7 +107,7 @@ export function findMatchingSales(
 
 /** searchText is the result of buildSaleSearchText for the sale. */
 export function matchesSaleSearch(
-  sale: SaleState,
+  sale: Pick<SaleState, 'saleNumber'>,
   searchText: string,
   { saleNumber, substrings }: SaleSearch,
 ): boolean {

@@ -5,6 +5,8 @@ import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 const WORKBOOK_OPERATION_TYPES: Operation['type'][] = [
   'createInvoice',
   'updateInvoice',
+  'addPayment',
+  'deletePayment',
   'updateCompanyProfile',
   'updateFirm',
   'createWarehouse',

@@ -93,6 +93,7 @@ export function listFailureActions(
       }).isAccepted);
   const isEditable =
     !UNEDITABLE_CODES.includes(code) ||
+    failure.conflictingSaleIds !== undefined ||
     handler.editableCodes?.some(editableCode => editableCode === code);
   // The form takes the present amounts, but it cannot approve a sale that has left QuoteSent.
   const isApprovalImpossible =

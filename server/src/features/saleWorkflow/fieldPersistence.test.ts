@@ -90,7 +90,9 @@ test('each invoice field of the schema is stored when it alone changes', async (
   const values = {
     invoiceNo: 'B-2',
     invoiceDate: '2027-03-01',
+    dueDate: '2027-03-31',
     amount: '1.05',
+    vatRate: '10.00',
     pdfKey: await uploadTestPdf(server),
   };
 

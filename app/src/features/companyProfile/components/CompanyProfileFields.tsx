@@ -59,6 +59,14 @@ export function CompanyProfileFields<Output>({
           keyboardType="decimal-pad"
         />
       </ListSection>
+      <ListSection footer={t('paymentTermHint')}>
+        <TextField
+          {...optionalFieldProps}
+          name="paymentTermDays"
+          label={t('paymentTermDays')}
+          keyboardType="number-pad"
+        />
+      </ListSection>
       <ListSection title={t('quotes')}>
         <TextField
           {...optionalFieldProps}

@@ -16,9 +16,12 @@ import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import { SPACING } from '@kulis/app/src/theme';
 
+import { formatProjectNames } from '../coveredSales';
 import { useApprovalDifference } from '../hooks/useApprovalDifference';
 import type { InvoicePdfOpener } from '../hooks/useInvoicePdf';
+import { hasInvoiceDetails } from '../invoiceLists';
 import type { LocalInvoice } from '../pendingInvoices';
+import { PaymentBadge } from './PaymentBadge';
 
 interface InvoiceRowProps extends Pick<InvoicePdfOpener, 'openPdf'> {
   invoice: LocalInvoice;
@@ -28,7 +31,8 @@ export function InvoiceRow({
   invoice,
   openPdf,
 }: InvoiceRowProps): ReactElement {
-  const { saleId, invoiceNo } = invoice;
+  const { id: invoiceId, saleId, invoiceNo, sales } = invoice;
+  const isShared = sales.length > 1;
   const { t } = useTranslation('invoices');
   const { formatMoney, formatDate } = useFormatters();
   const navigation = useAppNavigation();
@@ -39,19 +43,29 @@ export function InvoiceRow({
     invoice.approvedAmount,
   );
 
+  function openDetail(): void {
+    navigation.navigate('InvoiceDetail', { invoiceId });
+  }
+
   function openMenu(): void {
     const actions = [
       { label: t('openPdf'), onPress: () => openPdf('view', invoice) },
       { label: t('sharePdf'), onPress: () => openPdf('share', invoice) },
-      {
+    ];
+    if (!isShared) {
+      actions.push({
         label: t('goToSale'),
         onPress: () => navigation.navigate('SaleDetail', { saleId }),
-      },
-    ];
+      });
+    }
+    if (isShared || isManager) {
+      actions.push({ label: t('showDetails'), onPress: openDetail });
+    }
     if (isManager) {
       actions.push({
         label: t('correctInvoice'),
-        onPress: () => navigation.navigate('InvoiceForm', { saleId }),
+        onPress: () =>
+          navigation.navigate('InvoiceForm', { saleId, invoiceId }),
       });
     }
     showMenu(actions, invoiceNo);
@@ -62,11 +76,19 @@ export function InvoiceRow({
       <View style={styles.text}>
         <ListRow
           isEmphasized
-          title={invoice.projectName}
+          title={formatProjectNames(sales)}
           value={formatMoney(invoice.amount)}
-          subtitle={formatSaleCaption(invoice)}
+          subtitle={
+            isShared
+              ? `${t('saleCount', { count: sales.length })} · ${invoice.firmName}`
+              : formatSaleCaption(invoice)
+          }
           trailing={<></>}
-          onPress={() => openPdf('view', invoice)}
+          onPress={
+            hasInvoiceDetails(invoice, isManager)
+              ? openDetail
+              : () => openPdf('view', invoice)
+          }
         >
           <Badge tone="violet" icon="file-document-outline" label={invoiceNo} />
           <Text variant="caption" color="secondaryText">
@@ -75,6 +97,7 @@ export function InvoiceRow({
           {difference !== null && (
             <Badge tone="amber" icon="scale-unbalanced" label={difference} />
           )}
+          <PaymentBadge invoice={invoice} />
           <SyncBadge syncState={invoice.syncState} />
         </ListRow>
       </View>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { type Control, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -21,10 +21,10 @@ import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { SPACING } from '@kulis/app/src/theme';
 
-import type { InvoiceFormValues } from '../invoiceForm';
+import type { InvoiceForm } from '../hooks/useInvoiceForm';
 
 interface PdfFieldProps {
-  control: Control<InvoiceFormValues>;
+  control: InvoiceForm['control'];
   onOpen(): void;
 }
 

@@ -22,8 +22,8 @@ import { useOverchargeActions } from './useOverchargeActions';
 
 /** Returns a function that warns when `sale` is a charge that bills too much, and resolves to whether to go on. */
 export function useOverchargeWarning(
-  sale: LocalSale | null,
-): (continueLabel: string) => Promise<boolean> {
+  defaultSale: LocalSale | null,
+): (continueLabel: string, sale?: LocalSale | null) => Promise<boolean> {
   const { t } = useTranslation(['returns', 'common']);
   const { api, queryClient, writeQueue, device } = useUserServices();
   const user = useCurrentUser();
@@ -45,7 +45,7 @@ export function useOverchargeWarning(
       : [];
   }
 
-  return async continueLabel => {
+  return async (continueLabel, sale = defaultSale) => {
     const rentalId = sale && getChargedRentalId(sale);
     if (!rentalId) {
       return true;

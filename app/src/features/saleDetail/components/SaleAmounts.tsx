@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildFileName, type Invoice } from '@kulis/domain';
-import { ListRow, ListSection } from '@kulis/app/src/components';
+import { Badge, ListRow, ListSection } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import type { DocumentOpener } from '@kulis/app/src/features/documents/hooks/useDocumentOpener';
+import { hasInvoiceDetails } from '@kulis/app/src/features/invoices/invoiceLists';
 import { PricingRows } from '@kulis/app/src/features/salePricing/components/PricingRows';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
@@ -20,15 +21,21 @@ export function SaleAmounts({
   openDocument,
 }: SaleAmountsProps): ReactElement {
   const { invoice } = sale;
-  const { t } = useTranslation(['sales', 'saleDetail']);
+  const { t } = useTranslation(['sales', 'saleDetail', 'invoices']);
   const { formatMoney, formatDate } = useFormatters();
+  const saleCount = invoice?.saleIds?.length ?? 1;
   const navigation = useAppNavigation();
   const { isManager } = useCurrentUser();
   const addVatLabel = useVatLabel(sale);
 
-  function openInvoice({ invoiceNo, pdfKey }: Invoice): void {
+  function openInvoice(saleInvoice: Invoice): void {
+    const { id: invoiceId, invoiceNo, pdfKey } = saleInvoice;
+    if (hasInvoiceDetails(saleInvoice, isManager)) {
+      navigation.navigate('InvoiceDetail', { invoiceId });
+      return;
+    }
     if (isManager) {
-      navigation.navigate('InvoiceForm', { saleId: sale.id });
+      navigation.navigate('InvoiceForm', { saleId: sale.id, invoiceId });
       return;
     }
     const fileName = buildFileName([t('saleDetail:invoice'), invoiceNo], 'pdf');
@@ -48,7 +55,14 @@ export function SaleAmounts({
           subtitle={`${invoice.invoiceNo} · ${formatDate(invoice.invoiceDate)}`}
           value={formatMoney(invoice.amount)}
           onPress={() => openInvoice(invoice)}
-        />
+        >
+          {saleCount > 1 && (
+            <Badge
+              tone="violet"
+              label={t('invoices:saleCount', { count: saleCount })}
+            />
+          )}
+        </ListRow>
       )}
     </ListSection>
   );
