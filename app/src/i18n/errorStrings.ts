@@ -73,6 +73,8 @@ const en: Record<ErrorStringKey, string> = {
   rate_limited: 'Too many attempts. Try again in 15 minutes.',
   internal_error: 'The server had a problem. Try again in a moment.',
   database_unavailable: 'The server is not available. Try again in a moment.',
+  archive_too_large:
+    'This month’s PDFs exceed 2 GB. Share them one by one from Invoices.',
   media_unavailable:
     'The server cannot reach its photos and files. Tell your administrator.',
   server_busy: 'The server is busy. Try again in a moment.',
@@ -156,6 +158,8 @@ const tr: typeof en = {
   internal_error: 'Sunucuda bir sorun oluştu. Biraz sonra tekrar deneyin.',
   database_unavailable:
     'Sunucu şu anda hizmet veremiyor. Biraz sonra tekrar deneyin.',
+  archive_too_large:
+    'Bu ayın PDF’leri 2 GB’ı aşıyor. Faturalar’dan tek tek paylaşın.',
   media_unavailable:
     'Sunucu, fotoğraf ve dosyalara erişemiyor. Sistem yöneticinize haber verin.',
   server_busy: 'Sunucu şu anda yoğun. Biraz sonra tekrar deneyin.',

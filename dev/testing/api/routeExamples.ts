@@ -239,6 +239,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     saleStatus: 'Returned',
     query: { language: 'tr' },
   },
+  'GET /summary/invoice-pdfs': { query: { month: '2027-02', language: 'tr' } },
   'GET /summary/workbook': { query: { month: '2027-02', language: 'tr' } },
 
   'POST /media': {

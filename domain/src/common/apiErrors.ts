@@ -44,6 +44,7 @@ export const ERROR_STATUSES = {
   not_a_pdf: 415,
   empty_file: 422,
   validation_failed: 422,
+  archive_too_large: 409,
   too_many_lines: 422,
   idempotency_key_reused: 422,
   app_outdated: 426,

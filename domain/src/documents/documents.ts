@@ -7,7 +7,10 @@ import type { Language } from '../common/language';
 export const DOCUMENT_FORMATS = ['pdf', 'xlsx'] as const;
 export type DocumentFormat = (typeof DOCUMENT_FORMATS)[number];
 
-export const DOCUMENT_CONTENT_TYPES: Record<DocumentFormat, string> = {
+export type FileFormat = DocumentFormat | 'zip';
+
+export const DOCUMENT_CONTENT_TYPES: Record<FileFormat, string> = {
+  zip: 'application/zip',
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
@@ -61,6 +64,11 @@ const STATEMENT_TITLES: Record<Language, string> = {
   tr: 'Hesap Ekstresi',
 };
 
+const INVOICE_ARCHIVE_TITLES: Record<Language, string> = {
+  en: 'Invoices',
+  tr: 'Faturalar',
+};
+
 /** Share sheets pass a file as a URL and mail gateways re-encode names, so only ASCII letters and digits remain. */
 function formatFileNamePart(text: string): string {
   return text
@@ -72,7 +80,7 @@ function formatFileNamePart(text: string): string {
     .replace(/^-|-$/g, '');
 }
 
-export function buildFileName(parts: string[], format: DocumentFormat): string {
+export function buildFileName(parts: string[], format: FileFormat): string {
   const baseName = parts
     .map(formatFileNamePart)
     .filter(part => part !== '')
@@ -101,4 +109,11 @@ export function getStatementFileName(
   language: Language,
 ): string {
   return buildFileName([getStatementTitle(language), firmName, date], 'pdf');
+}
+
+export function getInvoiceArchiveFileName(
+  month: IsoMonth,
+  language: Language,
+): string {
+  return buildFileName([INVOICE_ARCHIVE_TITLES[language], month], 'zip');
 }

@@ -112,6 +112,7 @@ const ACCESS_LEVELS = [
       'GET /summary',
       'GET /summary/year',
       'GET /summary/workbook',
+      'GET /summary/invoice-pdfs',
       'GET /warehouses',
       'POST /warehouses',
       'PATCH /warehouses/{warehouseId}',

@@ -147,4 +147,13 @@ export const DOCUMENT_OPERATIONS: Operation[] = [
     status: 200,
     fileTypes: [DOCUMENT_CONTENT_TYPES.xlsx],
   },
+  {
+    method: 'get',
+    path: '/summary/invoice-pdfs',
+    summary: "Download the PDFs of a month's invoices as one ZIP",
+    access: 'manager',
+    query: workbookQuerySchema,
+    status: 200,
+    fileTypes: [DOCUMENT_CONTENT_TYPES.zip],
+  },
 ];

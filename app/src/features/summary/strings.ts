@@ -15,6 +15,8 @@ const en = {
   manageExpenses: 'Manage expenses',
   shareWorkbook: 'Share monthly workbook',
   workbookHint: 'An Excel file for your accountant',
+  shareInvoicePdfs: 'Share invoice PDFs',
+  invoicePdfsHint: 'The month’s invoices in one ZIP file',
 };
 
 const tr: typeof en = {
@@ -35,6 +37,8 @@ const tr: typeof en = {
   manageExpenses: 'Giderleri yönet',
   shareWorkbook: 'Aylık raporu paylaş',
   workbookHint: 'Muhasebeciniz için Excel dosyası',
+  shareInvoicePdfs: 'Fatura PDF’lerini paylaş',
+  invoicePdfsHint: 'Ayın faturaları tek ZIP dosyasında',
 };
 
 export const summaryStrings = { en, tr };

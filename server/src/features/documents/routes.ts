@@ -2,13 +2,10 @@ import type { Request, RequestHandler, Router } from 'express';
 import { z } from 'zod';
 
 import {
-  DOCUMENT_CONTENT_TYPES,
   documentQuerySchema,
-  getWorkbookFileName,
   idSchema,
   pageQuerySchema,
   quoteQuerySchema,
-  workbookQuerySchema,
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
@@ -24,12 +21,12 @@ import { runWrite } from '../../http/write';
 import { getSaleHeader } from '../sales/repository';
 import { renderReturnReport } from './goodsDocumentService';
 import { renderHandoverNote } from './handoverNoteService';
+import { registerMonthEndRoutes } from './monthEndRoutes';
 import { renderOutstandingReport } from './outstandingReportService';
 import { selectQuoteFiles } from './quoteFileRepository';
 import { renderQuote, saveQuote } from './quoteService';
 import { storeRenderedFile } from './saleDocuments';
 import { renderStatement } from './statementService';
-import { renderWorkbook } from './workbookService';
 
 const sortKeySchema = z.object({ id: idSchema });
 
@@ -128,18 +125,7 @@ export function registerDocumentRoutes(
     createExportHandler(context, renderOutstandingReport),
   );
 
-  // Every user can read media, so the workbook goes straight into the response.
-  router.get('/summary/workbook', requireManager, async (request, response) => {
-    const query = parseInput(workbookQuerySchema, request.query);
-    const content = await context.queues.exports.runTask(
-      createDisconnectSignal(response),
-      () => renderWorkbook(context, query),
-    );
-    response
-      .attachment(getWorkbookFileName(query.month, query.language))
-      .type(DOCUMENT_CONTENT_TYPES.xlsx)
-      .send(content);
-  });
+  registerMonthEndRoutes(router, context);
 
   // Like the workbook, it shows payments and must not be stored as media.
   router.get(

@@ -141,7 +141,16 @@ test('the invoices sheet lists the invoices dated in the month', async () => {
   const sheets = await fetchSheets();
 
   expect(listItemRows(sheets.Invoices)).toEqual([
-    [new Date('2027-02-01'), 'INV-1', 'Işık Film', 1, 'Winter Tale', 1000.1],
+    [
+      new Date('2027-02-01'),
+      'INV-1',
+      'Işık Film',
+      1,
+      'Winter Tale',
+      1000.1,
+      0,
+      1000.1,
+    ],
   ]);
 });
 
@@ -163,7 +172,7 @@ test('a month without records has a zero total on each of the four sheets', asyn
   ).toEqual([
     ['Özet', 'Toplam', 0, 0, 0],
     ['Satışlar', 'Toplam', 0],
-    ['Faturalar', 'Toplam', 0],
+    ['Faturalar', 'Toplam', 0, 0, 0, 0, 0, 0],
     ['Giderler', 'Toplam', 0],
   ]);
 });

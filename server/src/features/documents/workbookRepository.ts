@@ -2,7 +2,11 @@ import { APPROVED_STATUSES, type Expense, type IsoMonth } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 import { EXPENSE_COLUMNS } from '../expenses/repository';
-import { INVOICE_COLUMNS } from '../invoices/repository';
+import {
+  INVOICE_ITEM_COLUMNS,
+  INVOICE_ITEM_SOURCE,
+} from '../invoices/listRepository';
+import { PAYMENTS_COLUMN } from '../invoices/paymentRepository';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
 import type { WorkbookInvoice, WorkbookSale } from './rendering/documentData';
 
@@ -28,10 +32,8 @@ export async function selectMonthInvoices(
   month: IsoMonth,
 ): Promise<WorkbookInvoice[]> {
   const { rows } = await database.query<WorkbookInvoice>(
-    `SELECT ${INVOICE_COLUMNS}, sales.sale_number AS "saleNumber", sales.project_name AS "projectName",
-       firms.name AS "firmName", firms.tax_office AS "taxOffice", firms.tax_no AS "taxNo"
-     FROM invoices
-     JOIN sales ON sales.id = invoices.sale_id
+    `SELECT ${INVOICE_ITEM_COLUMNS}, ${PAYMENTS_COLUMN}, firms.tax_office AS "taxOffice", firms.tax_no AS "taxNo"
+     FROM ${INVOICE_ITEM_SOURCE}
      JOIN firms ON firms.id = sales.firm_id
      WHERE invoices.invoice_date >= $1::date AND invoices.invoice_date < $1 + interval '1 month'
      ORDER BY invoices.invoice_date, invoices.invoice_no`,

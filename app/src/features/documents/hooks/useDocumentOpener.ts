@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DOCUMENT_CONTENT_TYPES, type DocumentFormat } from '@kulis/domain';
+import { DOCUMENT_CONTENT_TYPES, type FileFormat } from '@kulis/domain';
 import type { FileRequest } from '@kulis/app/src/api/HttpClient';
 import type { StoredFile } from '@kulis/app/src/device/fileServices';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
@@ -13,7 +13,7 @@ import { retryWhileBusy } from '../exportRequests';
 /** fileName is what the recipient sees, and must not contain a path separator. */
 export type DocumentSource = {
   fileName: string;
-  format: DocumentFormat;
+  format: FileFormat;
   /** The export may have changed the sale's status, so a failed download must not read as a failed export. */
   isNewQuote?: boolean;
 } & ({ mediaKey: string } | Pick<FileRequest, 'path' | 'query'>);

@@ -21,7 +21,7 @@ import { useAppSelector } from '@kulis/app/src/store/hooks';
 
 import { SummaryFigures } from '../components/SummaryFigures';
 import { YearSection } from '../components/YearSection';
-import { useWorkbookExport } from '../hooks/useWorkbookExport';
+import { useMonthExports } from '../hooks/useMonthExports';
 import { createSummaryQuery, createYearSummaryQuery } from '../queries';
 import { canChangeSummary } from '../summaryWrites';
 
@@ -46,7 +46,7 @@ export function SummaryScreen({
       canChangeSummary(write.operation, month),
     ),
   );
-  const { progress, shareWorkbook } = useWorkbookExport(month);
+  const { progress, shareWorkbook, shareInvoicePdfs } = useMonthExports(month);
 
   const openExpenses = (): void =>
     navigation.navigate('ExpenseList', { month });
@@ -98,6 +98,12 @@ export function SummaryScreen({
             title={t('shareWorkbook')}
             subtitle={t('workbookHint')}
             onPress={shareWorkbook}
+          />
+          <ListRow
+            leading={<IconTile name="folder-zip-outline" tone="violet" />}
+            title={t('shareInvoicePdfs')}
+            subtitle={t('invoicePdfsHint')}
+            onPress={shareInvoicePdfs}
           />
         </ListSection>
       </ScrollContent>

@@ -74,7 +74,7 @@ export type WorkbookSale = SaleHeader & {
   invoiceNo: string | null;
 };
 
-export type WorkbookInvoice = Omit<InvoiceListItem, 'approvedAmount'> &
+export type WorkbookInvoice = Required<InvoiceListItem> &
   Pick<Firm, 'taxOffice' | 'taxNo'>;
 
 export interface WorkbookData extends DocumentData {

@@ -88,6 +88,15 @@ const ENGLISH_LABELS = {
   invoiceNo: 'Invoice no.',
   invoiceDate: 'Invoice date',
   invoiceAmount: 'Invoice amount',
+  balanceHeaders: [
+    'VAT',
+    'Gross (incl. VAT)',
+    'Paid',
+    'Closed remainder',
+    'Unpaid',
+  ],
+  missingPdf:
+    'The PDF of this invoice is missing on the server. Attach it again in Kulis.',
   category: 'Category',
   note: 'Note',
   salesScope: 'Approved sales whose delivery date is in this month',
@@ -192,6 +201,15 @@ const TURKISH_LABELS: Labels = {
   invoiceNo: 'Fatura no',
   invoiceDate: 'Fatura tarihi',
   invoiceAmount: 'Fatura tutarı',
+  balanceHeaders: [
+    'KDV',
+    'KDV dahil tutar',
+    'Ödenen',
+    'Kapatılan kalan',
+    'Ödenmemiş',
+  ],
+  missingPdf:
+    'Bu faturanın PDF dosyası sunucuda yok. Kulis’te yeniden ekleyin.',
   category: 'Kategori',
   note: 'Not',
   salesScope: 'Teslim tarihi bu ayda olan onaylı satışlar',

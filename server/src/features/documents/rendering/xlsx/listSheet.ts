@@ -20,15 +20,17 @@ import { buildTextRows } from './letterhead';
 import type { Worksheet } from './xlsxFile';
 
 const HEADER_ROW_NUMBER = 4;
-const AMOUNT_COLUMN_WIDTH = 34;
+const MIN_AMOUNT_COLUMN_WIDTH = 18;
+/** Leaves room for a header's filter button. */
+const HEADER_PADDING = 7;
 
 interface ListSheet {
   name: string;
   description: string;
   columns: { header: string; width: number }[];
-  amountHeader: string;
-  /** cells has one entry for each of columns. */
-  items: { cells: CellObject[]; amount: Money }[];
+  amountHeaders: string[];
+  /** cells has one entry for each of columns, and amounts for each of amountHeaders. */
+  items: { cells: CellObject[]; amounts: (Money | null)[] }[];
 }
 
 /** SUBTOTAL follows the sheet's filter. The range starts at the header, so it is valid for an empty list. */
@@ -39,46 +41,51 @@ function buildTotalFormula(columnIndex: number, itemCount: number): string {
   return `SUBTOTAL(9,${firstAddress}:${lastAddress})`;
 }
 
-/** A filterable list whose last column is an amount with a total. */
+/** A filterable list whose last columns are amounts with totals. */
 export function buildListSheet(
   { summary, company, language }: WorkbookData,
   list: ListSheet,
 ): Worksheet {
-  const { name, items, columns } = list;
+  const { name, items, columns, amountHeaders } = list;
   const columnWidths = [
     ...columns.map(column => column.width),
-    AMOUNT_COLUMN_WIDTH,
+    ...amountHeaders.map(header =>
+      Math.max(header.length + HEADER_PADDING, MIN_AMOUNT_COLUMN_WIDTH),
+    ),
   ];
   const columnCount = columnWidths.length;
   const title = `${name} · ${formatMonth(summary.month, language)}`;
   const subtitle = omitNulls([company.legalName, list.description]).join(' · ');
   const headerRow = [
     ...columns.map(column => buildTextCell(column.header, HEADER_STYLE)),
-    buildTextCell(list.amountHeader, {
-      ...HEADER_STYLE,
-      align: 'right',
-      indent: 2,
-    }),
+    ...amountHeaders.map(header =>
+      buildTextCell(header, { ...HEADER_STYLE, align: 'right', indent: 2 }),
+    ),
   ];
-  const itemRows = items.map(({ cells, amount }) => {
+  const itemRows = items.map(({ cells, amounts }) => {
     const leftAlignedCells = cells.map((cell): CellObject => ({
       ...cell,
       align: 'left',
     }));
-    return buildTableRow(
-      [...leftAlignedCells, buildMoneyCell(amount)],
-      columnWidths,
+    const amountCells = amounts.map(amount =>
+      amount ? buildMoneyCell(amount) : buildTextCell(null),
     );
+    return buildTableRow([...leftAlignedCells, ...amountCells], columnWidths);
   });
   const totalRow = [
     ...spanColumns(
       buildTextCell(LABELS[language].total, TOTAL_STYLE),
       columns.length,
     ),
-    buildMoneyCell(sumMoney(items.map(item => item.amount)), {
-      ...TOTAL_STYLE,
-      formula: buildTotalFormula(columns.length, items.length),
-    }),
+    ...amountHeaders.map((_header, index) =>
+      buildMoneyCell(
+        sumMoney(items.flatMap(item => item.amounts[index] ?? [])),
+        {
+          ...TOTAL_STYLE,
+          formula: buildTotalFormula(columns.length + index, items.length),
+        },
+      ),
+    ),
   ];
   return {
     name,

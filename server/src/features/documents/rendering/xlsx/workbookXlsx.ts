@@ -4,6 +4,7 @@ import type { WorkbookData } from '../documentData';
 import { formatNetLabel } from '../documentText';
 import { LABELS } from '../labels';
 import { buildDateCell, buildIntegerCell, buildTextCell } from './cells';
+import { buildInvoicesSheet } from './invoicesSheet';
 import { buildListSheet } from './listSheet';
 import { buildSummarySheet } from './summarySheet';
 import { type Worksheet, writeXlsx } from './xlsxFile';
@@ -22,7 +23,7 @@ function buildSalesSheet(data: WorkbookData): Worksheet {
       { header: labels.status, width: 14 },
       { header: labels.invoiceNo, width: 20 },
     ],
-    amountHeader: formatNetLabel(labels.approvedAmount, data),
+    amountHeaders: [formatNetLabel(labels.approvedAmount, data)],
     items: data.sales.map(sale => ({
       cells: [
         buildDateCell(sale.deliveryDate),
@@ -33,37 +34,7 @@ function buildSalesSheet(data: WorkbookData): Worksheet {
         buildTextCell(labels.statuses[sale.status]),
         buildTextCell(sale.invoiceNo),
       ],
-      amount: sale.approvedAmount,
-    })),
-  });
-}
-
-function buildInvoicesSheet(data: WorkbookData): Worksheet {
-  const labels = LABELS[data.language];
-  return buildListSheet(data, {
-    name: labels.invoices,
-    description: labels.invoicesScope,
-    columns: [
-      { header: labels.invoiceDate, width: 16 },
-      { header: labels.invoiceNo, width: 20 },
-      { header: labels.firm, width: 30 },
-      { header: labels.taxOffice, width: 18 },
-      { header: labels.taxNo, width: 16 },
-      { header: labels.saleNumber, width: 12 },
-      { header: labels.project, width: 30 },
-    ],
-    amountHeader: formatNetLabel(labels.invoiceAmount, data),
-    items: data.invoices.map(invoice => ({
-      cells: [
-        buildDateCell(invoice.invoiceDate),
-        buildTextCell(invoice.invoiceNo),
-        buildTextCell(invoice.firmName),
-        buildTextCell(invoice.taxOffice),
-        buildTextCell(invoice.taxNo),
-        buildIntegerCell(invoice.saleNumber),
-        buildTextCell(invoice.projectName),
-      ],
-      amount: invoice.amount,
+      amounts: [sale.approvedAmount],
     })),
   });
 }
@@ -79,7 +50,7 @@ function buildExpensesSheet(data: WorkbookData): Worksheet {
       { header: labels.category, width: 30 },
       { header: labels.note, width: 72 },
     ],
-    amountHeader: labels.amount,
+    amountHeaders: [labels.amount],
     items: data.expenses.map(expense => ({
       cells: [
         buildDateCell(expense.date),
@@ -87,7 +58,7 @@ function buildExpensesSheet(data: WorkbookData): Worksheet {
         buildTextCell(expense.category),
         buildTextCell(expense.note),
       ],
-      amount: expense.amount,
+      amounts: [expense.amount],
     })),
   });
 }
