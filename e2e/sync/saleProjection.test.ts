@@ -14,6 +14,7 @@ import {
   fetchSale,
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import { buildSignatureInput } from '@kulis/dev/testing/signatures/signatureFactories';
 import {
   buildLineAddition,
   buildPendingWrite,
@@ -150,6 +151,20 @@ const OPERATION_BUILDERS = {
   'an approval correction': () => ({
     type: 'saveApproval',
     body: { approvedAmount: '300.00', expectedApprovedAmount: '350.00' },
+  }),
+  'a note': () => ({
+    type: 'addSaleNote',
+    noteId: randomUUID(),
+    body: { text: 'Worn hem' },
+  }),
+  'the deletion of a deleted note': () => ({
+    type: 'deleteSaleNote',
+    noteId: randomUUID(),
+  }),
+  'a signature': sale => ({
+    type: 'addSignature',
+    signatureId: randomUUID(),
+    body: buildSignatureInput(sale),
   }),
   'a dispatch': () => ({ type: 'dispatchSale' }),
   'a cancellation': ({ status }) => ({

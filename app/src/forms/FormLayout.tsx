@@ -44,6 +44,8 @@ interface FormLayoutProps extends FormLayoutState {
   title: string;
   /** Defaults to "Save". */
   saveLabel?: string;
+  /** Stays below the fields, outside their scroll view. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -57,6 +59,7 @@ export function FormLayout({
   saveError,
   onSave,
   onDiscard,
+  footer,
   children,
 }: FormLayoutProps): ReactElement {
   const { t } = useTranslation();
@@ -94,6 +97,7 @@ export function FormLayout({
   return (
     <ScreenLayout
       title={title}
+      footer={footer}
       actions={[
         {
           label: saveLabel ?? t('save'),

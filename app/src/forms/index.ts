@@ -6,6 +6,7 @@ export * from './MissingRecordScreen';
 export * from './MoneyField';
 export * from './PasswordField';
 export * from './PhotoField';
+export * from './PhotoListField';
 export * from './PickerRow';
 export * from './QuantityField';
 export * from './SelectField';

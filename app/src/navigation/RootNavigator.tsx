@@ -25,6 +25,8 @@ const OPTIONS_BY_ROUTE: Partial<
   Record<keyof RouteParams, NativeStackNavigationOptions>
 > = {
   Tabs: { headerShown: false },
+  // A sheet would take a downward stroke of the signature for its dismissing swipe.
+  Handover: { ...SHEET_OPTIONS, presentation: 'fullScreenModal' },
   PhotoSale: VIEWFINDER_OPTIONS,
   PhotoSearch: VIEWFINDER_OPTIONS,
   PhotoViewer: VIEWFINDER_OPTIONS,

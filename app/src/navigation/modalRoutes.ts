@@ -15,6 +15,8 @@ export type ModalParams = {
   SaleLineForm: SaleParams & { saleLineId?: string };
   PricingForm: SaleParams;
   PaymentForm: { invoiceId: string; paymentId?: string };
+  SaleNoteForm: SaleParams & { noteId?: string };
+  Handover: SaleParams;
   ApprovalForm: SaleParams;
   InvoiceForm: SaleParams & {
     /** The invoice to correct. Without it, the form corrects the sale's invoice or creates one. */

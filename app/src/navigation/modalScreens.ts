@@ -17,6 +17,8 @@ export { ReturnLineFormScreen as ReturnLineForm } from '../features/returns/scre
 export { ApprovalFormScreen as ApprovalForm } from '../features/saleDetail/screens/ApprovalFormScreen';
 export { SaleFormScreen as SaleForm } from '../features/saleForm/screens/SaleFormScreen';
 export { SaleLineFormScreen as SaleLineForm } from '../features/saleLines/screens/SaleLineFormScreen';
+export { SaleNoteFormScreen as SaleNoteForm } from '../features/saleNotes/screens/SaleNoteFormScreen';
 export { PricingFormScreen as PricingForm } from '../features/salePricing/screens/PricingFormScreen';
 export { PasswordFormScreen as PasswordForm } from '../features/settings/screens/PasswordFormScreen';
+export { HandoverScreen as Handover } from '../features/signatures/screens/HandoverScreen';
 export { PendingChangesScreen as PendingChanges } from '../features/syncStatus/screens/PendingChangesScreen';

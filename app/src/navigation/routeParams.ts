@@ -17,6 +17,7 @@ export type TabStackParams = {
   SaleDetail: SaleParams;
   SaleLines: SaleParams;
   SaleHistory: SaleParams;
+  SaleNotes: SaleParams;
   QuoteFiles: SaleParams;
   ReturnList: SaleParams;
   /** Any sale of the project, so that the screen follows a rename. */

@@ -13,5 +13,6 @@ export { SaleDetailScreen as SaleDetail } from '../features/saleDetail/screens/S
 export { SaleHistoryScreen as SaleHistory } from '../features/saleHistory/screens/SaleHistoryScreen';
 export { SaleLinesScreen as SaleLines } from '../features/saleLines/screens/SaleLinesScreen';
 export { SaleListScreen as SaleList } from '../features/saleList/screens/SaleListScreen';
+export { SaleNotesScreen as SaleNotes } from '../features/saleNotes/screens/SaleNotesScreen';
 export { SettingsScreen as Settings } from '../features/settings/screens/SettingsScreen';
 export { SummaryScreen as Summary } from '../features/summary/screens/SummaryScreen';

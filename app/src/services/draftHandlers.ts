@@ -6,12 +6,16 @@ import { projectDraftHandlers } from '../features/projects/draftHandlers';
 import { purchaseDraftHandlers } from '../features/purchases/draftHandlers';
 import { returnDraftHandlers } from '../features/returns/draftHandlers';
 import { lineDraftHandlers } from '../features/saleLines/draftHandlers';
+import { noteDraftHandlers } from '../features/saleNotes/draftHandlers';
 import { saleDraftHandlers } from '../features/sales/draftHandlers';
+import { signatureDraftHandlers } from '../features/signatures/draftHandlers';
 import type { DraftHandlers } from '../storage/draftHandler';
 
 export const DRAFT_HANDLERS: DraftHandlers = {
   ...saleDraftHandlers,
   ...lineDraftHandlers,
+  ...noteDraftHandlers,
+  ...signatureDraftHandlers,
   ...returnDraftHandlers,
   ...invoiceDraftHandlers,
   ...projectDraftHandlers,

@@ -30,6 +30,7 @@ import {
   createPurchaseListQuery,
   getCachedPurchases,
 } from '../features/purchases/queries';
+import { listActiveNotePhotoKeys } from '../features/saleNotes/prefetch';
 import {
   listActiveSalePhotoKeys,
   prefetchActiveSales,
@@ -95,6 +96,7 @@ async function fetchManagerQueries(run: PrefetchRun): Promise<void> {
 function listPhotoKeys(queryClient: QueryClient): string[] {
   return [
     ...listActiveSalePhotoKeys(queryClient),
+    ...listActiveNotePhotoKeys(queryClient),
     ...getCachedPurchases(queryClient).map(purchase => purchase.photoKey),
   ];
 }

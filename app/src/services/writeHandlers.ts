@@ -21,9 +21,11 @@ import {
 } from '../features/purchases/writeHandlers';
 import { returnWriteHandlers } from '../features/returns/writeHandlers';
 import { lineWriteHandlers } from '../features/saleLines/writeHandlers';
+import { noteWriteHandlers } from '../features/saleNotes/writeHandlers';
 import { pricingWriteHandlers } from '../features/salePricing/writeHandlers';
 import type { SaleOperation } from '../features/sales/operations';
 import { saleWriteHandlers } from '../features/sales/writeHandlers';
+import { signatureWriteHandlers } from '../features/signatures/writeHandlers';
 import type { WriteHandlers } from '../sync/writeHandler';
 
 export type JsonOperation =
@@ -40,6 +42,8 @@ export const WRITE_HANDLERS: WriteHandlers = {
   ...saleWriteHandlers,
   ...pricingWriteHandlers,
   ...lineWriteHandlers,
+  ...noteWriteHandlers,
+  ...signatureWriteHandlers,
   ...returnWriteHandlers,
   ...invoiceWriteHandlers,
   ...purchaseWriteHandlers,

@@ -6,6 +6,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
+import { waitUntilCached } from '../support/cache';
 import { openSale } from '../support/sales';
 
 const server = setUpTestServer();
@@ -56,4 +57,14 @@ test('an original that was viewed once opens offline after a restart', async () 
   await pressButton('Photo of Oil lamp');
 
   expect(await findPhotoUri('originalPhoto')).toMatch(/original\.jpg$/);
+});
+
+test('offline, the viewer names the author of a photo that was never opened', async () => {
+  const device = await openSaleWithThumbnail();
+  await waitUntilCached(device, 'prefetchedPhotoDetails');
+  await setAirplaneMode(device, true);
+
+  await pressButton('Photo of Oil lamp');
+
+  expect(await screen.findByText('Added by Test Staff')).toBeOnTheScreen();
 });

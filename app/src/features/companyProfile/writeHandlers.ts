@@ -1,6 +1,6 @@
 import type { CompanyProfile, CompanyProfileChanges } from '@kulis/domain';
 import { listAllQueryKeys, QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
-import { storeVatRate } from '@kulis/app/src/features/directory/referenceDataCache';
+import { storeProfileReferences } from '@kulis/app/src/features/directory/referenceDataCache';
 import {
   buildUpdateRequest,
   createRecordTarget,
@@ -31,7 +31,7 @@ export const companyProfileWriteHandlers: WriteHandlers<CompanyProfileOperation>
       buildRequest: ({ body }) => buildUpdateRequest('/company-profile', body),
       storeResponse(queryClient, _operation, profile: CompanyProfile) {
         queryClient.setQueryData([QUERY_ROOTS.companyProfile], profile);
-        storeVatRate(queryClient, profile.vatRate);
+        storeProfileReferences(queryClient, profile);
       },
       listAffectedQueryKeys: listAllQueryKeys,
       getEditRoute: () => ({ name: 'CompanyProfileForm', params: undefined }),

@@ -64,8 +64,9 @@ function applyReferenceWrite(
         isArchived: true,
       });
     case 'updateCompanyProfile': {
-      const { vatRate = referenceData.vatRate } = operation.body;
-      return { ...referenceData, vatRate };
+      const { vatRate = referenceData.vatRate, terms = referenceData.terms } =
+        operation.body;
+      return { ...referenceData, vatRate, terms };
     }
     default:
       return referenceData;

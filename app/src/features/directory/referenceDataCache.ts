@@ -1,6 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { NamedReference, ReferenceData } from '@kulis/domain';
+import type {
+  CompanyProfile,
+  NamedReference,
+  ReferenceData,
+} from '@kulis/domain';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 
 import { applyReferenceMerge } from './mergedFirms';
@@ -39,12 +43,12 @@ export function storeReferenceMerge(
   );
 }
 
-export function storeVatRate(
+export function storeProfileReferences(
   queryClient: QueryClient,
-  vatRate: string | null,
+  { vatRate, terms }: CompanyProfile,
 ): void {
   queryClient.setQueryData<ReferenceData>(
     [QUERY_ROOTS.referenceData],
-    referenceData => referenceData && { ...referenceData, vatRate },
+    referenceData => referenceData && { ...referenceData, vatRate, terms },
   );
 }

@@ -8,9 +8,15 @@ import {
 import { formatNameList } from '@kulis/app/src/utils/nameList';
 
 const MAX_COLLAPSED_CHANGE_COUNT = 4;
+const NOTE_FIELDS: HistoryField[] = ['note', 'notePhotoCount'];
 const DAMAGE_FIELDS: HistoryField[] = ['damagedQty', 'missingQty'];
 
-export type DisplayedEventType = SaleEventType | 'FollowUpDeleted';
+export type DisplayedEventType =
+  | SaleEventType
+  | 'FollowUpDeleted'
+  | 'HandoverSigned'
+  | 'NoteAdded'
+  | 'NoteDeleted';
 
 export interface EventSummary {
   /** The line or lines that the event is about. */
@@ -33,6 +39,15 @@ export function getDisplayedType({
     )
   ) {
     return 'FollowUpDeleted';
+  }
+  if (changes.some(({ field }) => field === 'signerName')) {
+    return 'HandoverSigned';
+  }
+  const noteChange = changes.find(
+    ({ field, itemName }) => NOTE_FIELDS.includes(field) && !itemName,
+  );
+  if (noteChange) {
+    return noteChange.newValue === null ? 'NoteDeleted' : 'NoteAdded';
   }
   return SALE_EVENT_TYPES.includes(type) ? type : 'SaleUpdated';
 }

@@ -26,6 +26,9 @@ const en = {
     InvoiceCorrected: 'Invoice corrected',
     FollowUpCreated: 'Follow-up sale created',
     FollowUpDeleted: 'Follow-up sale deleted',
+    HandoverSigned: 'Handover signed',
+    NoteAdded: 'Note added',
+    NoteDeleted: 'Note deleted',
     Cancelled: 'Sale cancelled',
   },
 };
@@ -58,6 +61,9 @@ const tr: typeof en = {
     InvoiceCorrected: 'Fatura düzeltildi',
     FollowUpCreated: 'Bağlı satış oluşturuldu',
     FollowUpDeleted: 'Bağlı satış silindi',
+    HandoverSigned: 'Teslim imzası alındı',
+    NoteAdded: 'Not eklendi',
+    NoteDeleted: 'Not silindi',
     Cancelled: 'Satış iptal edildi',
   },
 };

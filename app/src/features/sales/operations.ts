@@ -17,7 +17,9 @@ import type {
   SaleLineChanges,
   SaleLineFields,
   SaleLineInput,
+  SaleNoteInput,
   SaleState,
+  SignatureInput,
 } from '@kulis/domain';
 import type {
   PendingWrite,
@@ -126,11 +128,24 @@ export type InvoiceOperation = {
     }
 );
 
+export type NoteOperation = { saleId: string; noteId: string } & (
+  { type: 'addSaleNote'; body: SaleNoteInput } | { type: 'deleteSaleNote' }
+);
+
+export interface SignatureOperation {
+  type: 'addSignature';
+  saleId: string;
+  signatureId: string;
+  body: SignatureInput;
+}
+
 /** The writes of a sale's partition. applySaleOperation gives each its effect. */
 export type SaleOperation =
   | HeaderOperation
   | PricingOperation
   | LineOperation
+  | NoteOperation
+  | SignatureOperation
   | ReturnOperation
   | InvoiceOperation;
 

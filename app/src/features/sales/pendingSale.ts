@@ -4,11 +4,14 @@ import {
   applyDispatch,
   applyLineChange,
   applyMarkSent,
+  applyNoteDeletion,
   applyReturnCheck,
   applySaleChanges,
   assertFirmChangeable,
   assertSaleDeletable,
   createDraftSale,
+  createSaleNote,
+  createSignature,
   foldName,
   indexReturnLines,
   RequestError,
@@ -20,6 +23,7 @@ import type {
   OperationOfType,
   PendingWrite,
 } from '@kulis/app/src/sync/pendingWrite';
+import { upsertById } from '@kulis/app/src/utils/collections';
 
 import { EMPTY_SALE_PARTS, type LocalSale } from './localSale';
 import {
@@ -157,6 +161,20 @@ function applySaleOperation(
       return applyDispatch(sale, operation.body ?? {}, origin);
     case 'cancelSale':
       return applyCancellation(sale, operation.body, origin);
+    case 'addSaleNote': {
+      const note = createSaleNote(operation.noteId, operation.body, origin);
+      return { ...sale, notes: upsertById(sale.notes ?? [], note) };
+    }
+    case 'deleteSaleNote':
+      return applyNoteDeletion(sale, operation.noteId, origin);
+    case 'addSignature': {
+      const { signatureId, body } = operation;
+      const signature = createSignature(signatureId, body, origin);
+      return {
+        ...sale,
+        signatures: upsertById(sale.signatures ?? [], signature),
+      };
+    }
     case 'saveReturnCheck':
       return containsReturnSave(sale, operation.body, origin.user)
         ? sale

@@ -8,6 +8,7 @@ import {
   type SaleDetail,
   type SaleHeader,
   type SaleLine,
+  type SaleNote,
   type SaleWriteResponse,
 } from '@kulis/domain';
 import { removeListItem, upsertListItem } from '@kulis/app/src/api/pagedLists';
@@ -79,7 +80,7 @@ export function storeSaleResponse(
     return;
   }
 
-  const { line, returnCheck, invoice, ...header } = response;
+  const { line, returnCheck, invoice, note, signature, ...header } = response;
   const baseSale =
     cachedSale ??
     (operation.type === 'createSale'
@@ -96,6 +97,10 @@ export function storeSaleResponse(
           : header.version,
       lines: getAcceptedLines(baseSale.lines, operation, line),
       returnCheck: returnCheck ?? baseSale.returnCheck,
+      notes: getAcceptedNotes(baseSale.notes, operation, note),
+      signatures: signature
+        ? upsertById(baseSale.signatures ?? [], signature)
+        : baseSale.signatures,
       invoice: hasInvoice(header) ? (invoice ?? baseSale.invoice) : null,
     });
   }
@@ -167,4 +172,15 @@ function updateFollowUpSales(
       followUpSales: update(parentSale.followUpSales),
     });
   }
+}
+
+function getAcceptedNotes(
+  notes: SaleNote[] | undefined,
+  operation: SaleOperation,
+  responseNote: SaleNote | undefined,
+): SaleNote[] | undefined {
+  if (operation.type === 'deleteSaleNote') {
+    return removeById(notes ?? [], operation.noteId);
+  }
+  return responseNote ? upsertById(notes ?? [], responseNote) : notes;
 }

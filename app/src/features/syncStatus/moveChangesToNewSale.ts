@@ -24,6 +24,7 @@ import { buildPhotoDraftMoves } from '@kulis/app/src/features/sales/photoDrafts'
 import { getSaleDetailKey } from '@kulis/app/src/features/sales/queries';
 import {
   getLineFormDraftKey,
+  getNoteFormDraftKey,
   getSaleFormDraftKey,
 } from '@kulis/app/src/features/sales/saleDrafts';
 import type { UserServices } from '@kulis/app/src/services/userServices';
@@ -40,6 +41,9 @@ import type {
 } from '@kulis/app/src/sync/pendingWrite';
 
 import { findUneditableSale, type UneditableSale } from './uneditableSales';
+
+/** Stands for the entity id of the note form's draft. */
+const NEW_NOTE_ID = 'newNote';
 
 interface Move {
   source: UneditableSale;
@@ -89,6 +93,7 @@ export async function moveChangesToNewSale(
       appendedWrites: [
         { ...createWrite(buildSaleCreation(move)), failure },
         ...buildLineAdditions(move).map(createWrite),
+        ...buildNoteWrites(move).map(createWrite),
       ],
       drafts: buildDraftMoves(move, userData.drafts),
     };
@@ -172,18 +177,28 @@ function buildLineAdditions({
   });
 }
 
+function buildNoteWrites({ source, newSaleId }: Move): NewWrite[] {
+  return source.writes.flatMap(({ subject, operation }) =>
+    'noteId' in operation
+      ? { subject, operation: { ...operation, saleId: newSaleId } }
+      : [],
+  );
+}
+
 function buildDraftMoves(
   { source, newSaleId, newLineIds }: Move,
   drafts: Record<string, Draft>,
 ): DraftChanges {
   const newKeysByEntityId = new Map([
     [source.id, getSaleFormDraftKey(newSaleId)],
+    [NEW_NOTE_ID, getNoteFormDraftKey(newSaleId)],
     ...[...newLineIds].map(
       ([oldId, newId]) =>
         [oldId, getLineFormDraftKey(newSaleId, newId)] as const,
     ),
   ]);
   const oldKeys = [
+    [NEW_NOTE_ID, getNoteFormDraftKey(source.id)],
     ...(source.hasHeaderChanges
       ? [[source.id, getSaleFormDraftKey(source.id)]]
       : []),

@@ -19,6 +19,7 @@ import {
 import {
   buildLineInputDeletions,
   buildSaleDraftDeletions,
+  getNoteFormDraftKey,
   getSaleFormDraftKey,
   listLineFormIds,
 } from '@kulis/app/src/features/sales/saleDrafts';
@@ -35,7 +36,7 @@ export interface UneditableSale {
   reason: 'sale_not_found' | 'lines_locked';
   /** The added and edited lines, saved or still in a form. "new" stands for the New line form. */
   lineIds: string[];
-  /** Only for a deleted sale: the header of a locked one stays editable. */
+  /** New notes count too. Only for a deleted sale: a locked one still takes both. */
   hasHeaderChanges: boolean;
   photoDrafts: PhotoDraft[];
   writes: PendingWrite<SaleOperation>[];
@@ -52,7 +53,9 @@ export function listCandidateSaleIds(
   const candidates = [
     ...writes.filter(isClosedSaleRejection),
     ...drafts.filter(({ route }) =>
-      ['PhotoSale', 'SaleLineForm', 'SaleForm'].includes(route.name),
+      ['PhotoSale', 'SaleLineForm', 'SaleForm', 'SaleNoteForm'].includes(
+        route.name,
+      ),
     ),
   ];
   return [
@@ -100,7 +103,10 @@ export function findUneditableSale(
   );
   const orphanedWrites = unappliedWrites.filter(({ id, operation }) =>
     isDeleted
-      ? isLineOperation(operation) || operation.type === 'updateSale'
+      ? isLineOperation(operation) ||
+        operation.type === 'updateSale' ||
+        operation.type === 'addSaleNote' ||
+        operation.type === 'deleteSaleNote'
       : !reportedWriteIds.has(id) || operation.type === 'reorderSaleLines',
   );
   const draftDeletions = isDeleted
@@ -115,7 +121,11 @@ export function findUneditableSale(
     lineIds: [...new Set([...keptLineIds, ...listLineFormIds(drafts, saleId)])],
     hasHeaderChanges:
       draftKeys.includes(getSaleFormDraftKey(saleId)) ||
-      orphanedWrites.some(write => write.entityId === saleId),
+      draftKeys.includes(getNoteFormDraftKey(saleId)) ||
+      orphanedWrites.some(
+        ({ entityId, operation }) =>
+          entityId === saleId || operation.type === 'addSaleNote',
+      ),
     photoDrafts: findPhotoDrafts(drafts, saleId),
     writes: orphanedWrites,
     lineWrites: expandedWrites.filter(isLineFormWrite),

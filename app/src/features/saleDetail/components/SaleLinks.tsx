@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
+import { AddNoteRow } from '@kulis/app/src/features/saleNotes/components/NoteLinks';
 import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/LinkedSaleRow';
 import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -36,11 +37,12 @@ export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement | null {
   );
 }
 
-export function PurchasesLink({ saleId }: { saleId: string }): ReactElement {
+export function FooterLinks({ saleId }: { saleId: string }): ReactElement {
   const { t } = useTranslation('sales');
   const navigation = useAppNavigation();
   return (
     <ListSection>
+      <AddNoteRow saleId={saleId} />
       <ListRow
         leading={<IconTile name="package-variant-closed" tone="amber" />}
         title={t('projectPurchases')}

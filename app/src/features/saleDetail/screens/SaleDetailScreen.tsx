@@ -13,11 +13,13 @@ import { SaleShortcuts } from '@kulis/app/src/features/projects/components/SaleS
 import { GroupedLineCount } from '@kulis/app/src/features/saleLines/components/GroupedLineCount';
 import { SaleLineRow } from '@kulis/app/src/features/saleLines/components/SaleLineRow';
 import { useLineGroups } from '@kulis/app/src/features/saleLines/hooks/useLineGroups';
+import { NotesLink } from '@kulis/app/src/features/saleNotes/components/NoteLinks';
 import {
   type LoadedSaleState,
   SaleLoader,
 } from '@kulis/app/src/features/sales/components/SaleLoader';
 import { usePhotoDrafts } from '@kulis/app/src/features/sales/photoDrafts';
+import { SignatureSection } from '@kulis/app/src/features/signatures/components/SignatureSection';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -29,7 +31,7 @@ import { DeliverySection } from '../components/DeliverySection';
 import { SaleAmounts } from '../components/SaleAmounts';
 import { SaleFooter } from '../components/SaleFooter';
 import { SaleHeading } from '../components/SaleHeading';
-import { PurchasesLink, SaleLinks } from '../components/SaleLinks';
+import { FooterLinks, SaleLinks } from '../components/SaleLinks';
 import { SaleNotices } from '../components/SaleNotices';
 import { useSaleActions } from '../hooks/useSaleActions';
 import { getNextAction, hasCameraShortcut } from '../saleActions';
@@ -97,13 +99,18 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             <SaleNotices sale={sale} writes={writes} />
             <DeliverySection sale={sale} />
             <SaleAmounts sale={sale} openDocument={documents.openDocument} />
+            <SignatureSection
+              sale={sale}
+              onShareNote={documents.shareHandoverNote}
+            />
+            <NotesLink sale={sale} />
             <SaleLinks sale={sale} />
           </>
         }
         footer={
           <>
             <GroupedLineCount lines={sale.lines} />
-            <PurchasesLink saleId={sale.id} />
+            <FooterLinks saleId={sale.id} />
           </>
         }
         renderItem={({ line, lineNumber, syncState }) => (

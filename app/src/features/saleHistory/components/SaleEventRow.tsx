@@ -38,6 +38,9 @@ const EVENT_ICONS: Record<DisplayedEventType, { name: IconName; tone: Tone }> =
     InvoiceCorrected: { name: 'pencil-outline', tone: 'violet' },
     FollowUpCreated: { name: 'link-variant', tone: 'blue' },
     FollowUpDeleted: { name: 'link-variant-off', tone: 'neutral' },
+    HandoverSigned: { name: 'draw-pen', tone: 'blue' },
+    NoteAdded: { name: 'note-plus-outline', tone: 'neutral' },
+    NoteDeleted: { name: 'note-remove-outline', tone: 'neutral' },
     Cancelled: { name: 'cancel', tone: 'accent' },
   };
 

@@ -17,6 +17,11 @@ import { applySaleWrites } from '../pendingSale';
 import { createSaleDetailQuery } from '../queries';
 import { groupSaleWrites } from '../saleWrites';
 
+/** A sale without a version counts as newer than its cached copy. */
+type SaleReference = Pick<SaleState, 'id' | 'saleNumber'> & {
+  version?: number;
+};
+
 export interface SaleWithWrites {
   sale: LocalSale;
   /** The sale's unsent writes. */
@@ -52,19 +57,19 @@ const getExistingDetails = weakMapMemoize(
 /** Fetches the sale only while its cached copy is older than header, so that 40 deliveries are not 40 requests. */
 function createOutdatedSaleQuery(
   api: ApiClient,
-  header: SaleState,
+  header: SaleReference,
 ): UseQueryOptions<SaleDetail | null> {
   return {
     ...createSaleDetailQuery(api, header.id),
     staleTime: 0,
     enabled: ({ state }) =>
       header.saleNumber !== null &&
-      (!state.data || state.data.version < header.version),
+      (!state.data || state.data.version < (header.version ?? Infinity)),
   };
 }
 
 /** Returns these sales with their lines and pending writes, in the same order. Memoise `headers`. */
-export function useSaleDetails(headers: SaleState[]): SaleDetails {
+export function useSaleDetails(headers: SaleReference[]): SaleDetails {
   const { api } = useUserServices();
   const user = useCurrentUser();
   const writes = usePendingWrites();
