@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isOutstanding, type Language, type SaleState } from '@kulis/domain';
+import {
+  isOutstanding,
+  isUninvoiced,
+  type Language,
+  type SaleState,
+  sumMoney,
+} from '@kulis/domain';
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
+import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { useDocumentMenu } from '@kulis/app/src/features/documents/hooks/useDocumentMenu';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import { useCurrentUser } from '@kulis/app/src/services/contexts';
 
 interface ProjectLinksProps {
   sales: SaleState[];
@@ -19,10 +28,10 @@ export function ProjectLinks({
   const { t } = useTranslation('projects');
   const navigation = useAppNavigation();
   const showDocumentMenu = useDocumentMenu();
-
+  const { isManager } = useCurrentUser();
   const openSale = sales.find(isOutstanding);
-
-  if (!openSale) {
+  const uninvoicedSales = isManager ? sales.filter(isUninvoiced).reverse() : [];
+  if (!openSale && uninvoicedSales.length === 0) {
     return null;
   }
   return (
@@ -54,6 +63,28 @@ export function ProjectLinks({
           }
         />
       )}
+      {uninvoicedSales.length > 0 && <UninvoicedRow sales={uninvoicedSales} />}
     </ListSection>
+  );
+}
+
+function UninvoicedRow({ sales }: { sales: SaleState[] }): ReactElement {
+  const { t } = useTranslation('projects');
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  const getVatLabel = useVatLabel(sales[0]);
+  const [saleId, ...additionalSaleIds] = sales.map(sale => sale.id);
+  return (
+    <ListRow
+      leading={<IconTile name="receipt-text-outline" tone="violet" />}
+      title={t('uninvoiced')}
+      subtitle={getVatLabel(t('saleCount', { count: sales.length }))}
+      value={formatMoney(
+        sumMoney(sales.flatMap(sale => sale.approvedAmount ?? [])),
+      )}
+      onPress={() =>
+        navigation.navigate('InvoiceForm', { saleId, additionalSaleIds })
+      }
+    />
   );
 }
