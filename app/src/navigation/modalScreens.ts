@@ -10,6 +10,7 @@ export { PaymentFormScreen as PaymentForm } from '../features/invoices/screens/P
 export { PhotoSaleScreen as PhotoSale } from '../features/photoSale/screens/PhotoSaleScreen';
 export { PhotoSearchScreen as PhotoSearch } from '../features/photoSearch/screens/PhotoSearchScreen';
 export { PhotoViewerScreen as PhotoViewer } from '../features/photoViewer/screens/PhotoViewerScreen';
+export { ProjectFormScreen as ProjectForm } from '../features/projects/screens/ProjectFormScreen';
 export { PurchaseFormScreen as PurchaseForm } from '../features/purchases/screens/PurchaseFormScreen';
 export { ReturnCameraScreen as ReturnCamera } from '../features/returns/screens/ReturnCameraScreen';
 export { ReturnCheckScreen as ReturnCheck } from '../features/returns/screens/ReturnCheckScreen';

@@ -15,6 +15,7 @@ import {
   invoiceWriteHandlers,
   type PaymentOperation,
 } from '../features/invoices/writeHandlers';
+import { projectWriteHandlers } from '../features/projects/writeHandlers';
 import {
   type PurchaseOperation,
   purchaseWriteHandlers,
@@ -46,6 +47,7 @@ export const WRITE_HANDLERS: WriteHandlers = {
   ...signatureWriteHandlers,
   ...returnWriteHandlers,
   ...invoiceWriteHandlers,
+  ...projectWriteHandlers,
   ...purchaseWriteHandlers,
   ...expenseWriteHandlers,
   ...directoryWriteHandlers,

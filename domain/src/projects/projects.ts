@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, nameSchema } from '../common/fields';
+import { idSchema, nameSchema, occurredAtSchema } from '../common/fields';
 import { pageQuerySchema } from '../common/pagination';
 import { expectedValuesSchema } from '../common/recordChanges';
 import { foldName } from '../common/text';
@@ -34,7 +34,8 @@ export type ProjectListQuery = z.output<typeof projectListQuerySchema>;
 
 export const projectChangesSchema = z.object({
   projectName: nameSchema,
-  /** With false, the name of another project of the firm is rejected instead of joining the two. */
+  occurredAt: occurredAtSchema,
+  /** With false, the name of a project that the firm had before occurredAt is rejected instead of joining the two. */
   isJoinAllowed: z.boolean().optional(),
   expectedValues: expectedValuesSchema,
 });

@@ -30,13 +30,31 @@ export function applyPurchaseWrites(
   const firmNamesBySaleId = new Map(
     serverPurchases.map(({ saleId, firmName }) => [saleId, firmName]),
   );
-  return applyRecordWrites(serverPurchases, purchaseWrites, applyWrite).map(
-    purchase => ({
-      ...purchase,
-      firmName: firmNamesBySaleId.get(purchase.saleId) ?? null,
-      projectName:
-        projectNamesBySaleId.get(purchase.saleId) ?? purchase.projectName,
-    }),
+  const purchases = applyRecordWrites(
+    serverPurchases,
+    purchaseWrites,
+    applyWrite,
+  ).map(purchase => ({
+    ...purchase,
+    firmName: firmNamesBySaleId.get(purchase.saleId) ?? null,
+    projectName:
+      projectNamesBySaleId.get(purchase.saleId) ?? purchase.projectName,
+  }));
+  return writes.reduce(applyProjectRename, purchases);
+}
+
+function applyProjectRename(
+  purchases: LocalPurchase[],
+  { operation, failure }: PendingWrite,
+): LocalPurchase[] {
+  if (operation.type !== 'renameProject' || failure) {
+    return purchases;
+  }
+  const { projectName } = operation.body;
+  return purchases.map(purchase =>
+    isProjectPurchase(purchase, operation.project)
+      ? { ...purchase, projectName }
+      : purchase,
   );
 }
 

@@ -8,6 +8,8 @@ import type {
   InvoiceInput,
   LineOrderInput,
   MarkSentInput,
+  ProjectChanges,
+  ProjectReference,
   RecordValues,
   ReturnCheckInput,
   ReturnLine,
@@ -139,6 +141,16 @@ export interface SignatureOperation {
   body: SignatureInput;
 }
 
+export interface ProjectOperation {
+  type: 'renameProject';
+  saleId: string;
+  /** The project's other sales that the phone knows. The server renames all. */
+  otherSaleIds: string[];
+  /** Before the rename. */
+  project: ProjectReference;
+  body: ProjectChanges;
+}
+
 /** The writes of a sale's partition. applySaleOperation gives each its effect. */
 export type SaleOperation =
   | HeaderOperation
@@ -146,6 +158,7 @@ export type SaleOperation =
   | LineOperation
   | NoteOperation
   | SignatureOperation
+  | ProjectOperation
   | ReturnOperation
   | InvoiceOperation;
 

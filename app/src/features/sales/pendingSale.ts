@@ -150,6 +150,12 @@ function applySaleOperation(
     case 'savePricing':
     case 'saveDepositReturn':
       return applySaleChanges(sale, operation.body, origin);
+    case 'renameProject':
+      return applySaleChanges(
+        sale,
+        { projectName: operation.body.projectName },
+        origin,
+      );
     case 'deleteSale':
       assertSaleDeletable(sale, operation.expectedValues);
       return null;

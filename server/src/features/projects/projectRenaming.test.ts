@@ -104,6 +104,18 @@ test('a join that the author did not allow is rejected', async () => {
   expect(response.body.code).toBe('duplicate_name');
 });
 
+test('a sale entered under the new name after the rename is not a join', async () => {
+  const sale = await createTestSale(server);
+  const { createdAt } = await createTestSale(server, { projectName: 'Spring' });
+
+  await renameProject(sale, {
+    isJoinAllowed: false,
+    occurredAt: createdAt,
+  }).expect(200);
+
+  expect(await listProjectNames()).toEqual(['Spring', 'Spring']);
+});
+
 test('a change of case is not a join', async () => {
   const sale = await createTestSale(server, { projectName: 'SPRING' });
 

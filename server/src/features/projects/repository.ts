@@ -2,8 +2,10 @@ import type { PoolClient } from 'pg';
 
 import {
   foldName,
+  type IsoTimestamp,
   type Project,
   type ProjectListQuery,
+  type ProjectReference,
   type SaleHeader,
 } from '@kulis/domain';
 
@@ -69,15 +71,27 @@ export async function lockProjectSales(
   return rows.map(row => row.id);
 }
 
-/** Without firmId, the projects of every firm count. */
+/** Returns whether the project has a sale that was created before `time`. */
+export async function hasEarlierSale(
+  database: Database,
+  { firmId, projectName }: ProjectReference,
+  time: IsoTimestamp,
+): Promise<boolean> {
+  const { rows } = await database.query(
+    'SELECT FROM sales WHERE firm_id = $1 AND folded_project_name = $2 AND created_at < $3 LIMIT 1',
+    [firmId, foldName(projectName), time],
+  );
+  return rows.length > 0;
+}
+
+/** The projects of every firm count. */
 export async function isProjectNameUsed(
   database: Database,
   projectName: string,
-  firmId?: string,
 ): Promise<boolean> {
   const { rows } = await database.query(
-    'SELECT FROM sales WHERE folded_project_name = $1 AND ($2::uuid IS NULL OR firm_id = $2) LIMIT 1',
-    [foldName(projectName), firmId],
+    'SELECT FROM sales WHERE folded_project_name = $1 LIMIT 1',
+    [foldName(projectName)],
   );
   return rows.length > 0;
 }

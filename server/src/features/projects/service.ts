@@ -1,5 +1,6 @@
 import {
   applyRecordChanges,
+  getStepTime,
   isSameProject,
   type ProjectChanges,
   type ProjectWriteResponse,
@@ -11,7 +12,11 @@ import type { WriteContext } from '../../http/write';
 import { renameUnlinkedPurchases } from '../purchases/repository';
 import { getSaleHeader } from '../sales/repository';
 import { updateSale } from '../saleWorkflow/service';
-import { isProjectNameUsed, lockProjectSales } from './repository';
+import {
+  hasEarlierSale,
+  isProjectNameUsed,
+  lockProjectSales,
+} from './repository';
 
 /** Renames every sale in the project of saleId, with the project's purchases. */
 export async function renameProject(
@@ -20,7 +25,7 @@ export async function renameProject(
   changes: ProjectChanges,
 ): Promise<ProjectWriteResponse> {
   const { client } = write;
-  const { isJoinAllowed = true, ...saleChanges } = changes;
+  const { isJoinAllowed = true, occurredAt, ...saleChanges } = changes;
   const { projectName } = changes;
   const saleIds = await lockProjectSales(client, saleId);
   const sale = await getSaleHeader(client, saleId);
@@ -30,10 +35,12 @@ export async function renameProject(
   }
 
   const renamedSale = applyRecordChanges(sale, saleChanges);
+  // A phone can send the renamed project's next delivery before the rename.
+  const renamedAt = getStepTime({}, occurredAt, write.now);
   if (
     !isJoinAllowed &&
     !isSameProject(sale, renamedSale) &&
-    (await isProjectNameUsed(client, projectName, sale.firmId))
+    (await hasEarlierSale(client, renamedSale, renamedAt))
   ) {
     throw new RequestError(
       'duplicate_name',
