@@ -1,3 +1,4 @@
+import { createTestInvoice } from '@kulis/dev/testing/invoices/invoiceRequests';
 import {
   createTestSale,
   fetchSale,
@@ -163,6 +164,15 @@ describe('on rent', () => {
       returnedAt: expect.any(String),
       returnCheck: { complete: true },
     });
+  });
+
+  test('a correction that completes the return of an invoiced rental makes it Invoiced', async () => {
+    await createTestInvoice(server, [sale], { isInterim: true });
+    await saveReturnLine(glass, { returnedQty: 10 });
+
+    const response = await putCount(lamp, 0);
+
+    expect(response.body.status).toBe('Invoiced');
   });
 
   test('a line that left after all reopens the return', async () => {

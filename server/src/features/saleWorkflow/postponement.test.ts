@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import { createTestInvoice } from '@kulis/dev/testing/invoices/invoiceRequests';
 import {
   advanceSale,
   createTestSale,
   fetchSale,
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import {
+  buildSignatureInput,
+  sendSignature,
+} from '@kulis/dev/testing/signatures/signatureFactories';
 
 const server = setUpTestServer();
 
@@ -165,6 +170,38 @@ test('a return check proves that the goods left', async () => {
   const response = await postponeSale(rental);
 
   expect(response.body.code).toBe('dispatch_proven');
+});
+
+test('a signature proves that the goods left', async () => {
+  const rental = await createRental();
+  await sendSignature(server, rental);
+
+  const response = await postponeSale(rental);
+
+  expect(response.body.code).toBe('dispatch_proven');
+});
+
+test("the parent's signature proves that its added items left", async () => {
+  const rental = await createRental();
+  const addedSale = await createAddedSale(rental, 'OnRent');
+  await sendSignature(
+    server,
+    rental,
+    buildSignatureInput(rental, { addedSales: [addedSale] }),
+  );
+
+  const response = await postponeSale(addedSale);
+
+  expect(response.body.code).toBe('dispatch_proven');
+});
+
+test('a sale with an interim invoice is not postponed', async () => {
+  const rental = await createRental();
+  await createTestInvoice(server, [rental], { isInterim: true });
+
+  const response = await postponeSale(rental);
+
+  expect(response.body.code).toBe('sale_has_invoice');
 });
 
 test('two postponements at once make one copy', async () => {

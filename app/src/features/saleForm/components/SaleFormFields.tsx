@@ -66,7 +66,7 @@ export function SaleFormFields({
             )}
           />
         )}
-        {hasRentalFields && (
+        {followUpKind !== 'DamageCharge' && (
           <DateField
             control={control}
             name="returnDueDate"
