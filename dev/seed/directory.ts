@@ -55,6 +55,7 @@ export async function seedDirectory(
       taxNo: `00000000${suffix}`,
       phone: `0212 000 00 ${suffix}`,
       email: `muhasebe@yapim${suffix}.example`,
+      billingAddress: `Örnek Mah. Plato Sk. No: ${suffix}, İstanbul`,
     });
     directory.firmIds.push(response.body.id);
   }

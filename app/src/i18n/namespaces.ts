@@ -2,6 +2,7 @@ export { companyProfileStrings as companyProfile } from '../features/companyProf
 export { directoryStrings as directory } from '../features/directory/strings';
 export { documentsStrings as documents } from '../features/documents/strings';
 export { expensesStrings as expenses } from '../features/expenses/strings';
+export { firmDetailStrings as firmDetail } from '../features/firmDetail/strings';
 export { invoicesStrings as invoices } from '../features/invoices/strings';
 export { photoSaleStrings as photoSale } from '../features/photoSale/strings';
 export { photoSearchStrings as photoSearch } from '../features/photoSearch/strings';

@@ -30,6 +30,7 @@ export type TabStackParams = {
   Settings: undefined;
   WarehouseList: undefined;
   FirmList: undefined;
+  FirmDetail: { firmId: string };
 };
 
 export type TabParams = Record<

@@ -17,6 +17,7 @@ const MANAGER_ROUTES: string[] = [
   'ExpenseCopy',
   'ExpenseForm',
   'ExpenseList',
+  'FirmDetail',
   'FirmForm',
   'FirmList',
   'InvoiceForm',

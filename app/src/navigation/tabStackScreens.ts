@@ -4,6 +4,7 @@ export { FirmListScreen as FirmList } from '../features/directory/screens/FirmLi
 export { WarehouseListScreen as WarehouseList } from '../features/directory/screens/WarehouseListScreen';
 export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';
 export { ExpenseListScreen as ExpenseList } from '../features/expenses/screens/ExpenseListScreen';
+export { FirmDetailScreen as FirmDetail } from '../features/firmDetail/screens/FirmDetailScreen';
 export { InvoiceDetailScreen as InvoiceDetail } from '../features/invoices/screens/InvoiceDetailScreen';
 export { InvoiceListScreen as InvoiceList } from '../features/invoices/screens/InvoiceListScreen';
 export { ProjectScreen as Project } from '../features/projects/screens/ProjectScreen';

@@ -15,7 +15,7 @@ import { saveForm } from '../support/forms';
 import { selectSegment } from '../support/invoices';
 import { chooseMenuAction } from '../support/menus';
 import { openSale, openSaleAction } from '../support/sales';
-import { openSetting } from '../support/settings';
+import { openFirmForm, openSetting } from '../support/settings';
 import { openSummary } from '../support/summary';
 
 const server = setUpTestServer();
@@ -58,10 +58,7 @@ const FORMS = [
       createTestFirm(server, { name: 'Ada Yapım', taxOffice: 'Şişli' }),
     changeRecord: ({ id }) =>
       patchRecord(`/firms/${id}`, { taxOffice: 'Beykoz' }),
-    async openForm() {
-      await openSetting('Firms');
-      await pressText('Ada Yapım');
-    },
+    openForm: () => openFirmForm('Ada Yapım'),
     getPath: () => '/firms',
     expectedBody: { items: [{ taxOffice: 'Şişli' }] },
   },

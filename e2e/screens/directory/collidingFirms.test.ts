@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpUpgradedServer } from '@kulis/dev/testing/releases/releasedData';
 
-import { pressButton, pressText, typeText } from '../support/actions';
+import { pressButton, typeText } from '../support/actions';
 import { launchSignedIn } from '../support/app';
 import { saveForm } from '../support/forms';
-import { openSetting } from '../support/settings';
+import { openFirmForm } from '../support/settings';
 
 // The released database has both "Mavi Yapım" and this name.
 const COLLIDING_NAME = 'Mavi Yapım\u200c';
@@ -26,8 +26,7 @@ test('the firm picker offers both colliding firms', async () => {
 
 test('a colliding firm can be edited in its form', async () => {
   await launchSignedIn(server, 'manager');
-  await openSetting('Firms');
-  await pressText(COLLIDING_NAME);
+  await openFirmForm(COLLIDING_NAME);
 
   await typeText('Tax office', 'Şişli');
   await saveForm();

@@ -51,6 +51,7 @@ test('a firm can be renamed to another spelling of its own name', async () => {
   await createTestFirm(server, { name: 'IŞIK FİLM' });
   await launchOnFirms();
   await pressText('IŞIK FİLM');
+  await pressButton('Edit firm');
 
   await typeText('Firm name', 'Işık Film');
   await saveForm();
@@ -101,6 +102,7 @@ test('deleting a firm that has sales archives it, as the confirmation says', asy
   await createTestSale(server, { newFirmName: 'Ada Yapım' });
   const device = await launchOnFirms();
   await pressText('Ada Yapım');
+  await pressButton('Edit firm');
 
   await pressButton('Delete firm');
   const { message } = await findAlert(device);

@@ -7,7 +7,6 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   findAlert,
   openTab,
-  pressText,
   typeText,
   waitUntilTextDisappears,
 } from '../support/actions';
@@ -15,7 +14,7 @@ import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import { suspendRequests } from '../support/photoSale';
 import { openSaleAction } from '../support/sales';
-import { openSetting } from '../support/settings';
+import { openFirmForm, openSetting } from '../support/settings';
 import { findSharedFiles } from '../support/sharedFiles';
 
 const server = setUpTestServer();
@@ -59,8 +58,7 @@ test('a quote has the queued VAT rate', async () => {
 });
 
 test('a quote has the queued tax number of its firm', async () => {
-  await openSetting('Firms');
-  await pressText('Işık Film');
+  await openFirmForm('Işık Film');
   await saveFieldOffline('Tax number', '1234567890');
 
   const text = await exportDuringRequest(`/firms/${sale.firmId}`);

@@ -11,7 +11,7 @@ import { launchApp, setAirplaneMode, signIn } from '../support/app';
 import { scrollToText } from '../support/lists';
 import { findLineCheckbox, pressLine } from '../support/returns';
 import { openSale, openSaleAction } from '../support/sales';
-import { openSetting } from '../support/settings';
+import { openFirmForm, openSetting } from '../support/settings';
 import { openSummary } from '../support/summary';
 
 const server = setUpUpgradedServer();
@@ -90,11 +90,7 @@ test.each([
     'Unsaved depot',
     [() => openSetting('Warehouses'), () => pressButton('New warehouse')],
   ],
-  [
-    'Firm',
-    'Unsaved office',
-    [() => openSetting('Firms'), () => pressText('Işık Film')],
-  ],
+  ['Firm', 'Unsaved office', [() => openFirmForm('Işık Film')]],
   ['Company profile', 'Unsaved Ltd', [() => openSetting('Company profile')]],
   [
     'a rejected write',

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +13,14 @@ import {
 import type { LocalRecord } from '@kulis/app/src/sync/pendingRecords';
 import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
+import { SPACING } from '@kulis/app/src/theme';
 
 interface DirectoryListProps<Item> {
   records: Item[];
   query: QueryStatus;
   header?: ReactNode;
   emptyState: ReactElement;
+  canOpenArchived?: boolean;
   getSubtitle?(record: Item): string;
   buildRestoration(recordId: string, fields: { name: string }): Operation;
   onOpen(recordId: string): void;
@@ -26,6 +29,7 @@ interface DirectoryListProps<Item> {
 /** Lists warehouses or firms. The archived ones are in a group of their own, each with a Restore button. */
 export function DirectoryList<Item extends LocalRecord<Warehouse | Firm>>({
   records,
+  canOpenArchived,
   getSubtitle,
   buildRestoration,
   onOpen,
@@ -37,12 +41,21 @@ export function DirectoryList<Item extends LocalRecord<Warehouse | Firm>>({
   function renderRecord(record: Item): ReactElement {
     const { id, name, isArchived, syncState } = record;
     return (
-      <ListRow
-        title={name}
-        titleColor={isArchived ? 'secondaryText' : 'text'}
-        subtitle={getSubtitle?.(record)}
-        trailing={
-          isArchived && (
+      <View style={styles.row}>
+        <View style={styles.record}>
+          <ListRow
+            title={name}
+            titleColor={isArchived ? 'secondaryText' : 'text'}
+            subtitle={getSubtitle?.(record)}
+            onPress={
+              isArchived && !canOpenArchived ? undefined : () => onOpen(id)
+            }
+          >
+            {syncState !== 'synced' && <SyncBadge syncState={syncState} />}
+          </ListRow>
+        </View>
+        {isArchived && (
+          <View style={styles.action}>
             <Chip
               label={t('restore')}
               onPress={() =>
@@ -52,12 +65,9 @@ export function DirectoryList<Item extends LocalRecord<Warehouse | Firm>>({
                 })
               }
             />
-          )
-        }
-        onPress={isArchived ? undefined : () => onOpen(id)}
-      >
-        {syncState !== 'synced' && <SyncBadge syncState={syncState} />}
-      </ListRow>
+          </View>
+        )}
+      </View>
     );
   }
 
@@ -76,3 +86,9 @@ export function DirectoryList<Item extends LocalRecord<Warehouse | Firm>>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  record: { flex: 1 },
+  action: { marginRight: SPACING.lg },
+});

@@ -2,11 +2,11 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Firm } from '@kulis/domain';
-import { ListRow, ListSection } from '@kulis/app/src/components';
+import { ListSection } from '@kulis/app/src/components';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
-import { formatTaxDetails } from '../directoryForm';
 import { useSimilarFirms } from '../hooks/useSimilarFirms';
+import { FirmRow } from './FirmRow';
 
 interface SimilarFirmsSectionProps {
   typedName: string;
@@ -33,12 +33,9 @@ export function SimilarFirmsSection({
   return (
     <ListSection title={t('firm.similar')} footer={t('firm.similarHint')}>
       {similarFirms.map(firm => (
-        <ListRow
+        <FirmRow
           key={firm.id}
-          title={
-            firm.isArchived ? t('archivedName', { name: firm.name }) : firm.name
-          }
-          subtitle={formatTaxDetails(firm)}
+          firm={firm}
           onPress={() => navigation.replace('FirmForm', { firmId: firm.id })}
         />
       ))}

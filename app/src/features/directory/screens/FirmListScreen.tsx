@@ -1,7 +1,6 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { matchesSearch } from '@kulis/domain';
 import {
   Button,
   EmptyState,
@@ -13,6 +12,7 @@ import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { DirectoryList } from '../components/DirectoryList';
 import { buildFirmRestoration } from '../directoryForm';
 import { useFirms } from '../hooks/useDirectory';
+import { useFirmSearch } from '../hooks/useFirmSearch';
 
 export function FirmListScreen({
   navigation,
@@ -20,15 +20,8 @@ export function FirmListScreen({
   const { t } = useTranslation(['directory', 'common', 'settings']);
   const { firms, query } = useFirms();
   const [search, setSearch] = useState('');
-  const matchingFirms = useMemo(
-    () =>
-      firms.filter(firm =>
-        matchesSearch(`${firm.name} ${firm.taxNo ?? ''}`, search),
-      ),
-    [firms, search],
-  );
-  const openForm = (firmId?: string): void =>
-    navigation.navigate('FirmForm', { firmId });
+  const matchingFirms = useFirmSearch(firms, search);
+  const openForm = (): void => navigation.navigate('FirmForm', {});
 
   return (
     <ScreenLayout
@@ -47,7 +40,8 @@ export function FirmListScreen({
         }
         getSubtitle={firm => firm.phone ?? firm.email ?? ''}
         buildRestoration={buildFirmRestoration}
-        onOpen={openForm}
+        canOpenArchived
+        onOpen={firmId => navigation.navigate('FirmDetail', { firmId })}
         emptyState={
           firms.length > 0 ? (
             <EmptyState
