@@ -18,6 +18,10 @@ export type LastPrice = z.output<typeof lastPriceSchema>;
 
 const itemSuggestionSchema = z.object({
   itemName: z.string(),
+  /** Of a photo's suggestion. Absent for a classifier label. */
+  itemId: z.uuid().optional(),
+  /** Whether the photo probably shows this item, or only resembles it. Absent for a classifier label. */
+  isLikelyMatch: z.boolean().optional(),
   /** An earlier photo with this name; null for a classifier label. */
   examplePhotoKey: z.uuid().nullable(),
   lastPrice: lastPriceSchema.nullable(),
@@ -73,6 +77,8 @@ export const returnMatchSchema = z.object({
   saleLineId: z.uuid().nullable(),
   candidateSaleLineIds: z.array(z.uuid()),
   isConfidentMatch: z.boolean(),
+  /** True when the photo resembles no line; the candidates are then only the least unlike. Absent means false. */
+  isUnmatched: z.boolean().optional(),
 });
 export type ReturnMatch = z.output<typeof returnMatchSchema>;
 
