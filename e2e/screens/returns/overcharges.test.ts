@@ -201,7 +201,7 @@ test('a missing item that turns up damaged is not charged as damaged', async () 
 
   await openSaleAction('Winter Tale', 'Return list');
 
-  expect(await screen.findByText('1 unit not charged yet')).toBeOnTheScreen();
+  expect(await screen.findByText('1 piece not charged yet')).toBeOnTheScreen();
   expect(screen.getByText(WARNING)).toBeOnTheScreen();
 });
 

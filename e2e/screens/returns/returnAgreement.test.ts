@@ -44,9 +44,9 @@ function listTexts(pattern: RegExp): string[] {
 
 function readReturnList() {
   return {
-    groupTotals: listTexts(/^\d+ units?$/).map(text => parseInt(text, 10)),
+    groupTotals: listTexts(/^\d+ pieces?$/).map(text => parseInt(text, 10)),
     rowTotal: sumMatches(listTexts(/^\d+ of \d+$/), /(\d+) of/g),
-    unchargedQty: sumMatches(listTexts(/not charged yet$/), /(\d+) unit/g),
+    unchargedQty: sumMatches(listTexts(/not charged yet$/), /(\d+) piece/g),
     excessQty: sumMatches(listTexts(/more than the return check/), /(\d+) ×/g),
   };
 }

@@ -78,7 +78,7 @@ test('a tile adds the units where they differ from its lines', async () => {
 
   expect(
     screen.getAllByText(/^\d+ lines?, /).map(text => text.props.children),
-  ).toEqual(['1 line, 2 units', '2 lines, 9 units']);
+  ).toEqual(['1 line, 2 pieces', '2 lines, 9 pieces']);
 });
 
 test('an approved charge is listed with its approved amount', async () => {
@@ -131,7 +131,7 @@ test('damage found after a charge is shown as not charged', async () => {
 
   await launchReturnList();
 
-  expect(await screen.findByText('2 units not charged yet')).toBeOnTheScreen();
+  expect(await screen.findByText('2 pieces not charged yet')).toBeOnTheScreen();
   expect(screen.queryByText('Damage and loss charged')).toBeNull();
 });
 

@@ -39,7 +39,7 @@ async function sendGlassLine(sale) {
 test('a photo of a line with 4 of 10 back asks how many and adds them', async () => {
   const sale = await photographGlass({ returnedQty: 4, condition: null });
 
-  await pressButton('Increase Units back now');
+  await pressButton('Increase Pieces back now');
   await pressButton('Make it 6 of 10');
 
   expect(await sendGlassLine(sale)).toMatchObject({
@@ -62,14 +62,14 @@ test('a photo of one of ten missing units leaves nine missing', async () => {
 test('more units than are out cannot be confirmed', async () => {
   await photographGlass({ returnedQty: 4, condition: null });
 
-  await typeText('Units back now', '7');
+  await typeText('Pieces back now', '7');
 
   expect(screen.getByText('Enter 0 to 6')).toBeOnTheScreen();
 });
 
 test('the count that a photo records can be corrected in the camera', async () => {
   const sale = await photographGlass();
-  await screen.findByText('10 of 10 units back');
+  await screen.findByText('10 of 10 pieces back');
 
   await typeText('Returned quantity', '4');
 
@@ -91,7 +91,7 @@ test('the count can be corrected while another photo waits', async () => {
 
   await pressButton('Decrease Returned quantity');
 
-  expect(await screen.findByText('9 of 10 units back')).toBeOnTheScreen();
+  expect(await screen.findByText('9 of 10 pieces back')).toBeOnTheScreen();
 });
 
 test('Undo after a corrected count reverts the whole link', async () => {

@@ -9,7 +9,7 @@ const en = {
   noMatchMessage:
     'Photograph it alone against a plain background, or search the sales by its name.',
   outstanding: 'Still out',
-  undispatched: 'Did not go out',
+  undispatched: 'Left behind',
   missing: 'Missing here',
   partlyMissing: 'Missing here: {{missingQty}} of {{quantity}}',
   matchKind: {
@@ -32,7 +32,7 @@ const tr: typeof en = {
   noMatchMessage:
     'Ürünü düz bir zeminde tek başına çekin ya da satışlarda adıyla arayın.',
   outstanding: 'Hâlâ dışarıda',
-  undispatched: 'Depodan çıkmadı',
+  undispatched: 'Depoda kaldı',
   missing: 'Burada eksik',
   partlyMissing: 'Burada eksik: {{missingQty}} / {{quantity}}',
   matchKind: {

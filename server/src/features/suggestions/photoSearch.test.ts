@@ -70,6 +70,27 @@ test('a returned line is not outstanding while the rest of its sale is', async (
   expect(await findRentals('red')).toMatchObject([{ isOutstanding: false }]);
 });
 
+test('an item that was left behind is not outstanding, and follows a rental that had it', async () => {
+  await createRental('Returned', { status: 'Returned' });
+  const sale = await createRental('Left behind', { status: 'OnRent' });
+  await server.staffClient
+    .put(`/sales/${sale.id}/dispatched-quantities`)
+    .send({ lines: [{ saleLineId: sale.lines[0].id, dispatchedQuantity: 0 }] })
+    .expect(200);
+
+  expect(await findRentals('red')).toMatchObject([
+    { sale: { projectName: 'Returned' } },
+    { sale: { projectName: 'Left behind' }, isOutstanding: false },
+  ]);
+});
+
+test('a service is not listed', async () => {
+  const line = await createPhotoLine(server, 'Tailoring', 'red');
+  await createRental('Winter Tale', { lines: [{ ...line, isService: true }] });
+
+  expect(await findRentals('red')).toEqual([]);
+});
+
 test('a damage charge that repeats the line is not listed', async () => {
   const sale = await createRental('Winter Tale', { status: 'Returned' });
   const { itemName, photoKey } = sale.lines[0];

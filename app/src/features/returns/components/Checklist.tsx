@@ -40,7 +40,7 @@ export function Checklist({
   unloadedCount,
   save,
 }: ChecklistProps): ReactElement {
-  const { t } = useTranslation(['returns', 'common']);
+  const { t } = useTranslation(['returns', 'common', 'saleLines']);
   const { store } = useUserServices();
   const discardDrafts = useDraftDiscard();
   const hasDrafts = useAppSelector(
@@ -51,7 +51,7 @@ export function Checklist({
   const { shownLines, shownListedLines, isFiltered, toggleFilter } =
     useShownLines(scope, search);
   const groups = useMemo(
-    () => buildChecklistGroups(scope, shownLines, t('check.otherGroup')),
+    () => buildChecklistGroups(scope, shownLines, t('saleLines:groups.other')),
     [scope, shownLines, t],
   );
 
