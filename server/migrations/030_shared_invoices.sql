@@ -1,10 +1,18 @@
 -- sales.invoice_id says which sales an invoice covers. invoices.sale_id is the one of them that it is listed under.
-ALTER TABLE sales ADD invoice_id uuid;
-UPDATE sales SET invoice_id = invoices.id FROM invoices WHERE invoices.sale_id = sales.id;
+ALTER TABLE sales
+  ADD invoice_id uuid,
+  -- Copies of invoice_date and folded_invoice_no, so that a search reads sales in the order of the invoice list.
+  ADD invoice_sort_date date,
+  ADD invoice_sort_no text;
+UPDATE sales SET invoice_id = invoices.id, invoice_sort_date = invoice_date, invoice_sort_no = folded_invoice_no
+FROM invoices
+WHERE invoices.sale_id = sales.id;
 ALTER TABLE sales
   ADD FOREIGN KEY (invoice_id) REFERENCES invoices,
   ADD CONSTRAINT invoice_matches_status CHECK (status = 'OnRent' OR (status = 'Invoiced') = (invoice_id IS NOT NULL));
 CREATE INDEX ON sales (invoice_id) WHERE invoice_id IS NOT NULL;
+CREATE INDEX sales_in_invoice_order ON sales (invoice_sort_date, invoice_sort_no)
+  INCLUDE (invoice_id, firm_id, sale_number, search_text) WHERE invoice_id IS NOT NULL;
 CREATE INDEX sales_invoice_search ON sales USING gin ((' ' || search_text) gin_trgm_ops)
   WITH (gin_pending_list_limit = 256) WHERE invoice_id IS NOT NULL;
 -- The planner ignores the statistics of a partial index.

@@ -82,6 +82,8 @@ test('staff read the VAT rate from the reference data', async () => {
     warehouses: [],
     archivedFirms: [],
     archivedWarehouses: [],
+    mergedFirms: [],
+    terms: null,
     vatRate: '20.00',
     businessTimeZone: 'Europe/Istanbul',
   });

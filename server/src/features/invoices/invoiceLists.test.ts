@@ -158,3 +158,17 @@ test('a search matches the invoice number, the firm and any covered sale', async
 
   expect(numbers).toEqual(expectedNumbers);
 });
+
+test('a search pages by the corrected date of an invoice', async () => {
+  const sale = await createTestSale(server, { status: 'Invoiced' });
+  await createTestSale(server, { status: 'Invoiced' });
+  await createTestSale(server, { status: 'Invoiced' });
+
+  await server.managerClient
+    .patch(`/sales/${sale.id}/invoice`)
+    .send({ invoiceDate: '2027-03-01' });
+
+  expect(await fetchSaleNumberPages('/invoices?search=winter&limit=1')).toEqual(
+    [[1], [3], [2]],
+  );
+});

@@ -2,12 +2,9 @@ import { z } from 'zod';
 
 import {
   type AwaitingListQuery,
-  dateSchema,
   getAwaitingSinceTimestamp,
   type InvoiceListItem,
   type InvoiceListQuery,
-  listInvoiceNumberTerms,
-  parseSaleSearch,
   RequestError,
   type SaleHeader,
   type UnpaidInvoice,
@@ -15,13 +12,9 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
-import { buildLikePattern } from '../../db/search';
-import { sortKeyTextSchema } from '../../http/pagination';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
-import {
-  buildSearchCondition,
-  type ValueBinder,
-} from '../sales/searchConditions';
+import type { ValueBinder } from '../sales/searchConditions';
+import { buildPageIdQuery, type InvoiceSortKey } from './pageQuery';
 import { PAYMENTS_COLUMN } from './paymentRepository';
 import { INVOICE_COLUMNS } from './repository';
 
@@ -93,12 +86,6 @@ export async function getInvoiceItem(
   return rows[0];
 }
 
-export const invoiceSortKeySchema = z.object({
-  invoiceDate: dateSchema,
-  foldedInvoiceNo: sortKeyTextSchema,
-});
-type InvoiceSortKey = z.output<typeof invoiceSortKeySchema>;
-
 type InvoiceRow = InvoiceListItem & { sortKey: InvoiceSortKey };
 
 /** Returns up to query.limit + 1 invoices, newest first. */
@@ -108,71 +95,19 @@ export async function selectInvoices(
   after: InvoiceSortKey | undefined,
   user: User,
 ): Promise<InvoiceRow[]> {
-  const values: unknown[] = [query.limit + 1];
+  const values: unknown[] = [];
   const bindValue: ValueBinder = value => `$${values.push(value)}`;
-  const filters = listFilterConditions(query, after, bindValue);
-  const alternatives = query.search
-    ? await listSearchAlternatives(database, query.search, bindValue)
-    : ['true'];
-  const firstPage =
-    'ORDER BY invoice_date DESC, folded_invoice_no DESC LIMIT $1';
-  // No index serves an OR across two tables, so each alternative selects its own page.
-  const pages = alternatives.map(
-    alternative =>
-      `(SELECT id FROM invoices WHERE ${[alternative, ...filters].join(' AND ')} ${firstPage})`,
-  );
+  const idQuery = await buildPageIdQuery(database, query, after, bindValue);
   const { rows } = await database.query<InvoiceRow>(
     `SELECT ${listColumnsFor(user)},
        json_build_object('invoiceDate', invoice_date, 'foldedInvoiceNo', folded_invoice_no) AS "sortKey"
      FROM ${INVOICE_ITEM_SOURCE}
-     WHERE invoices.id IN (${pages.join(' UNION ALL ')})
-     ${firstPage}`,
+     WHERE invoices.id IN (${idQuery})
+     ORDER BY invoice_date DESC, folded_invoice_no DESC
+     LIMIT ${bindValue(query.limit + 1)}`,
     values,
   );
   return rows;
-}
-
-function listFilterConditions(
-  { firmId, filter }: InvoiceListQuery,
-  after: InvoiceSortKey | undefined,
-  bindValue: ValueBinder,
-): string[] {
-  const conditions: string[] = [];
-  if (firmId) {
-    conditions.push(
-      `sale_id IN (SELECT id FROM sales WHERE firm_id = ${bindValue(firmId)})`,
-    );
-  }
-  if (filter === 'unpaid') {
-    conditions.push('unpaid_amount > 0');
-  }
-  if (after) {
-    conditions.push(
-      `(invoice_date, folded_invoice_no) < (${bindValue(after.invoiceDate)}, ${bindValue(after.foldedInvoiceNo)})`,
-    );
-  }
-  return conditions;
-}
-
-/** Returns the conditions on invoices of which one must hold: a covered sale matches, or the number does. */
-async function listSearchAlternatives(
-  database: Database,
-  search: string,
-  bindValue: ValueBinder,
-): Promise<string[]> {
-  const saleCondition = await buildSearchCondition(
-    database,
-    parseSaleSearch(search),
-    bindValue,
-    "' ' || search_text",
-  );
-  const numberConditions = listInvoiceNumberTerms(search).map(
-    term => `search_text LIKE ${bindValue(buildLikePattern(term))}`,
-  );
-  return [
-    `id IN (SELECT invoice_id FROM sales WHERE invoice_id IS NOT NULL AND (${saleCondition}))`,
-    numberConditions.join(' AND ') || 'false',
-  ];
 }
 
 export async function selectUnpaidInvoices(

@@ -23,11 +23,11 @@ import {
   awaitingSortKeySchema,
   getAwaitingSortKey,
   getInvoiceItem,
-  invoiceSortKeySchema,
   selectAwaitingSales,
   selectInvoices,
   selectUnpaidInvoices,
 } from './listRepository';
+import { invoiceSortKeySchema } from './pageQuery';
 import { addPayment, deletePayment } from './paymentService';
 import { correctInvoice, createInvoice } from './service';
 

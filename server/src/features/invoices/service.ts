@@ -21,7 +21,12 @@ import { assertMediaKind } from '../media/service';
 import { getSaleHeader } from '../sales/repository';
 import { lockInvoiceScope, saveInvoiceScope } from './coveredSales';
 import { selectPayments } from './paymentRepository';
-import { insertInvoice, reassignInvoiceKey, updateInvoice } from './repository';
+import {
+  insertInvoice,
+  reassignInvoiceKey,
+  updateInvoice,
+  updateSaleSortKeys,
+} from './repository';
 
 export async function createInvoice(
   write: WriteContext,
@@ -44,6 +49,7 @@ export async function createInvoice(
   const headers = await saveInvoiceScope(write, scope, invoice, sale =>
     addedSales.includes(sale) ? applyInvoiceCoverage(sale, id, coverage) : sale,
   );
+  await updateSaleSortKeys(client, invoice.id);
   return buildResponse(saleId, headers, invoice);
 }
 
@@ -85,6 +91,7 @@ export async function correctInvoice(
   // After saveInvoiceScope, so that the invoice can take the number of one that it has emptied.
   await updateInvoice(client, invoice, payments);
   await reassignInvoiceKey(client, storedInvoice);
+  await updateSaleSortKeys(client, invoice.id);
   return buildResponse(saleId, headers, invoice);
 }
 

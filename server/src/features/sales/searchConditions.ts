@@ -16,12 +16,22 @@ interface SearchTerm {
   firmIds: string[];
 }
 
-/** textExpression is the SQL of the searched text, in which every word follows a space. */
+/** The SQL of a searched text, in which every word follows a space, and the conditions that its indexes need. */
+export interface SearchedText {
+  expression: string;
+  indexPredicate: string;
+}
+
+const FULL_TEXT: SearchedText = {
+  expression: 'full_search_text',
+  indexPredicate: INDEX_PREDICATES,
+};
+
 export async function buildSearchCondition(
   database: Database,
   { saleNumber, substrings }: SaleSearch,
   bindValue: ValueBinder,
-  textExpression = 'full_search_text',
+  { expression, indexPredicate } = FULL_TEXT,
 ): Promise<string> {
   const numberCondition = `sale_number = ${bindValue(saleNumber)}`;
   if (!substrings) {
@@ -29,9 +39,9 @@ export async function buildSearchCondition(
   }
   const terms = await selectSearchTerms(database, substrings);
   const termConditions = terms.map(term =>
-    buildTermCondition(term, bindValue, textExpression),
+    buildTermCondition(term, bindValue, expression),
   );
-  return `${numberCondition} OR ${[...termConditions, INDEX_PREDICATES].join(' AND ')}`;
+  return `${numberCondition} OR ${[...termConditions, indexPredicate].join(' AND ')}`;
 }
 
 /** Firm names are matched apart from the sale's own text, so renaming a firm rewrites no sale. */
