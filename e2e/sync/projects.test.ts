@@ -1,13 +1,16 @@
+import { findFirmPhone } from '@kulis/app/src/features/directory/pendingReferenceData';
 import { listLocalRentals } from '@kulis/app/src/features/sales/localProjects';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
+import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
 import {
   createTestSale,
   getDefaultWarehouseId,
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { buildSaleCreation } from '@kulis/dev/testing/sync/writeFactories';
+import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
-import { launchOfflinePhone } from './support/TestPhone';
+import { launchOfflinePhone, launchPhone } from './support/TestPhone';
 
 const server = setUpTestServer();
 
@@ -87,4 +90,24 @@ test('a project that no cached sale belongs to is prefetched for the sale form',
   expect(rentals.find(rental => rental.id === id)).toMatchObject({
     contactName: 'Can',
   });
+});
+
+test("a firm's cached phone survives a change of its name", async () => {
+  const { id: firmId } = await createTestFirm(server, {
+    name: 'Işık Film',
+    phone: '0212 251 00 00',
+  });
+  const phone = await launchPhone(server, 'manager');
+  await phone.saveOperation({
+    type: 'updateFirm',
+    firmId,
+    body: { name: 'Işık Yapım' },
+  });
+
+  await waitUntil(() => phone.isQueueDrained());
+
+  const referenceData = phone.services.queryClient.getQueryData([
+    'referenceData',
+  ]);
+  expect(findFirmPhone(referenceData, firmId)).toBe('0212 251 00 00');
 });

@@ -1,7 +1,7 @@
 import {
   compareNames,
+  type FirmChanges,
   type ReferenceData,
-  type WarehouseChanges,
 } from '@kulis/domain';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { removeById, upsertById } from '@kulis/app/src/utils/collections';
@@ -32,7 +32,7 @@ export function isReferenceWrite({ partitionType }: PendingWrite): boolean {
 }
 
 /** A deleted record counts as archived until the next fetch, because only the server knows whether it is in use. */
-function applyReferenceWrite(
+export function applyReferenceWrite(
   referenceData: ReferenceData,
   { operation, entityId }: PendingWrite,
 ): ReferenceData {
@@ -77,7 +77,7 @@ export function applyReferenceChanges(
   referenceData: ReferenceData,
   listName: 'firms' | 'warehouses',
   id: string,
-  changes: WarehouseChanges,
+  changes: Pick<FirmChanges, 'name' | 'phone' | 'isArchived'>,
 ): ReferenceData {
   const archivedListName = ARCHIVED_LIST_NAMES[listName];
   const activeRecords = referenceData[listName];
@@ -85,19 +85,29 @@ export function applyReferenceChanges(
   const {
     name = activeRecords.find(record => record.id === id)?.name,
     isArchived = archivedRecords.some(record => record.id === id),
+    phone = findFirmPhone(referenceData, id),
   } = changes;
   if (!name) {
     return referenceData;
   }
+  const changedRecord = { id, name, phone };
   return {
     ...referenceData,
     [listName]: isArchived
       ? removeById(activeRecords, id)
-      : upsertById(activeRecords, { id, name }),
+      : upsertById(activeRecords, changedRecord),
     [archivedListName]: isArchived
-      ? upsertById(archivedRecords, { id, name })
+      ? upsertById(archivedRecords, changedRecord)
       : removeById(archivedRecords, id),
   };
+}
+
+export function findFirmPhone(
+  referenceData: ReferenceData,
+  firmId: string | null,
+): string | null | undefined {
+  const { firms, archivedFirms } = addArchivedLists(referenceData);
+  return [...firms, ...archivedFirms].find(({ id }) => id === firmId)?.phone;
 }
 
 /** The reference data that release 1.0.0 cached lacks them. */
