@@ -10,6 +10,7 @@ import {
 import { ApiError, LocalError } from '@kulis/app/src/api/errors';
 import { COMPANY_PROFILE_ID } from '@kulis/app/src/features/companyProfile/writeHandlers';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
+import { listWrittenSaleIds } from '@kulis/app/src/features/sales/saleWrites';
 import type { UserServices } from '@kulis/app/src/services/userServices';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import type { SyncTiming } from '@kulis/app/src/sync/timing';
@@ -101,8 +102,11 @@ export async function exportSaleDocument(
     COMPANY_PROFILE_ID,
     getCachedSale(queryClient, saleId)?.firmId,
   ];
-  await sendPrintedWrites(services, write =>
-    printedIds.includes(write.entityId),
+  await sendPrintedWrites(
+    services,
+    write =>
+      printedIds.includes(write.entityId) ||
+      listWrittenSaleIds(write).includes(saleId),
   );
   return retryWhileBusy(timing, () =>
     api.sendJson({
