@@ -40,6 +40,8 @@ const APP_FEATURES = [
   'summary',
   'projects',
   'firmDetail',
+  'loadingList',
+  'rescheduling',
   'saleForm',
   'saleDetail',
   'saleList',

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getDeletionValues, SALE_STATUSES } from '@kulis/domain';
+import {
+  getDeletionValues,
+  planDirectApproval,
+  SALE_STATUSES,
+} from '@kulis/domain';
 import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
 import { storeSaleResponse } from '@kulis/app/src/features/sales/saleCache';
 import { WRITE_HANDLERS } from '@kulis/app/src/services/writeHandlers';
@@ -179,6 +183,18 @@ const OPERATION_BUILDERS = {
     type: 'cancelSale',
     body: { wasDispatched: false },
   }),
+  'a loading count': ({ lines }) => ({
+    type: 'saveLoadingList',
+    body: { lines: [{ saleLineId: lines[0].id, dispatchedQuantity: 1 }] },
+  }),
+  'a direct approval': sale => {
+    const body = { approvedAmount: '350.00', isDispatched: true };
+    return {
+      type: 'approveDirectly',
+      body,
+      plan: planDirectApproval(sale, body),
+    };
+  },
   'a partial return': sale =>
     buildReturnSave(sale, [{ returnedQty: 1, condition: null }]),
   'a complete return': sale =>

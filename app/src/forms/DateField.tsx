@@ -32,7 +32,7 @@ export function DateField<Values extends FieldValues, Output>({
   const colors = useColors();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const pickerDate: IsoDate = field.value ?? minimumDate ?? today;
+  const pickerDate: IsoDate = field.value || minimumDate || today;
 
   function togglePicker(): void {
     // The iOS calendar reports no change for the day that it already shows as selected.

@@ -49,19 +49,55 @@ interface FormLayoutProps extends FormLayoutState {
   children: ReactNode;
 }
 
-/** A modal form. Cancel and Save are in the header, where the keyboard cannot cover them. */
+/** A modal form whose fields scroll. */
 export function FormLayout({
+  children,
+  ...frameProps
+}: FormLayoutProps): ReactElement {
+  const [isImportingFile, setIsImportingFile] = useState(false);
+  const paddingBottom = useBottomInset() + SPACING.xl;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  return (
+    <FormFrame {...frameProps} isImportingFile={isImportingFile}>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={{ paddingBottom }}
+      >
+        {frameProps.isDraftRestored && <RestoredDraftNotice />}
+        <FormScrollViewContext value={scrollViewRef}>
+          <FileImportContext value={setIsImportingFile}>
+            {children}
+          </FileImportContext>
+        </FormScrollViewContext>
+      </KeyboardAwareScrollView>
+    </FormFrame>
+  );
+}
+
+export function RestoredDraftNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="blue" icon="history" message={t('form.draftRestored')} />
+  );
+}
+
+/** Cancel and Save are in the header, where the keyboard cannot cover them. children bring their own scrolling. */
+export function FormFrame({
   title,
   saveLabel,
   hasUnsavedChanges,
   isSaving,
-  isDraftRestored,
+  isImportingFile = false,
   saveError,
   onSave,
   onDiscard,
   footer,
   children,
-}: FormLayoutProps): ReactElement {
+}: FormLayoutProps & { isImportingFile?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useAlerts();
@@ -70,10 +106,6 @@ export function FormLayout({
   const isConflictNew =
     useHasJustChanged(JSON.stringify(conflictValues)) &&
     Boolean(conflictValues);
-
-  const [isImportingFile, setIsImportingFile] = useState(false);
-  const paddingBottom = useBottomInset() + SPACING.xl;
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   useLayoutEffect(
     () => navigation.setOptions({ headerLeft: renderCancelButton }),
@@ -108,26 +140,7 @@ export function FormLayout({
       ]}
     >
       {saveError ? <SaveErrorNotice error={saveError} /> : null}
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={{ paddingBottom }}
-      >
-        {isDraftRestored && (
-          <Notice
-            tone="blue"
-            icon="history"
-            message={t('form.draftRestored')}
-          />
-        )}
-        <FormScrollViewContext value={scrollViewRef}>
-          <FileImportContext value={setIsImportingFile}>
-            {children}
-          </FileImportContext>
-        </FormScrollViewContext>
-      </KeyboardAwareScrollView>
+      {children}
     </ScreenLayout>
   );
 }

@@ -1,6 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestError } from '@kulis/domain';
+
 import { ApiError, NetworkError } from '../api/errors';
 import { type ErrorStringKey, errorStrings } from './errorStrings';
 
@@ -14,8 +16,8 @@ function getErrorStringKey(error: unknown): ErrorStringKey {
   if (error instanceof NetworkError) {
     return 'no_connection';
   }
-  const { code, conflictingSaleIds } =
-    error instanceof ApiError ? error.body : Object(error);
+  const hasBody = error instanceof ApiError || error instanceof RequestError;
+  const { code, conflictingSaleIds } = hasBody ? error.body : Object(error);
   if (conflictingSaleIds) {
     return 'sales_conflict';
   }

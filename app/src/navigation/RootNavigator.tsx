@@ -27,6 +27,7 @@ const OPTIONS_BY_ROUTE: Partial<
   Tabs: { headerShown: false },
   // A sheet would take a downward stroke of the signature for its dismissing swipe.
   Handover: { ...SHEET_OPTIONS, presentation: 'fullScreenModal' },
+  AddItems: VIEWFINDER_OPTIONS,
   PhotoSale: VIEWFINDER_OPTIONS,
   PhotoSearch: VIEWFINDER_OPTIONS,
   PhotoViewer: VIEWFINDER_OPTIONS,

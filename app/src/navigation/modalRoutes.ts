@@ -1,4 +1,4 @@
-import type { FollowUpKind, IsoMonth } from '@kulis/domain';
+import type { FollowUpKind, IsoMonth, PlannedCreation } from '@kulis/domain';
 
 export type SaleParams = { saleId: string };
 /** With isProjectWide, the return covers every open delivery of the sale's project. */
@@ -18,6 +18,10 @@ export type ModalParams = {
   SaleNoteForm: SaleParams & { noteId?: string };
   Handover: SaleParams;
   ApprovalForm: SaleParams;
+  LoadingList: SaleParams;
+  AddItems: { parentSaleId: string; creation: PlannedCreation };
+  ExtensionForm: SaleParams & { requestId?: string };
+  PostponementForm: SaleParams;
   InvoiceForm: SaleParams & {
     /** The invoice to correct. Without it, the form corrects the sale's invoice or creates one. */
     invoiceId?: string;

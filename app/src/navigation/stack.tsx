@@ -22,6 +22,7 @@ const MANAGER_ROUTES: string[] = [
   'FirmList',
   'InvoiceForm',
   'PaymentForm',
+  'PostponementForm',
   'Summary',
   'WarehouseForm',
   'WarehouseList',

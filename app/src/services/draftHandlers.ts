@@ -2,8 +2,10 @@ import { companyProfileDraftHandlers } from '../features/companyProfile/draftHan
 import { directoryDraftHandlers } from '../features/directory/draftHandlers';
 import { expenseDraftHandlers } from '../features/expenses/draftHandlers';
 import { invoiceDraftHandlers } from '../features/invoices/draftHandlers';
+import { loadingListDraftHandlers } from '../features/loadingList/draftHandlers';
 import { projectDraftHandlers } from '../features/projects/draftHandlers';
 import { purchaseDraftHandlers } from '../features/purchases/draftHandlers';
+import { reschedulingDraftHandlers } from '../features/rescheduling/draftHandlers';
 import { returnDraftHandlers } from '../features/returns/draftHandlers';
 import { lineDraftHandlers } from '../features/saleLines/draftHandlers';
 import { noteDraftHandlers } from '../features/saleNotes/draftHandlers';
@@ -16,6 +18,8 @@ export const DRAFT_HANDLERS: DraftHandlers = {
   ...lineDraftHandlers,
   ...noteDraftHandlers,
   ...signatureDraftHandlers,
+  ...loadingListDraftHandlers,
+  ...reschedulingDraftHandlers,
   ...returnDraftHandlers,
   ...invoiceDraftHandlers,
   ...projectDraftHandlers,

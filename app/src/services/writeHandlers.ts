@@ -15,6 +15,7 @@ import {
   invoiceWriteHandlers,
   type PaymentOperation,
 } from '../features/invoices/writeHandlers';
+import { loadingListWriteHandlers } from '../features/loadingList/writeHandlers';
 import { projectWriteHandlers } from '../features/projects/writeHandlers';
 import {
   type PurchaseOperation,
@@ -25,6 +26,7 @@ import { lineWriteHandlers } from '../features/saleLines/writeHandlers';
 import { noteWriteHandlers } from '../features/saleNotes/writeHandlers';
 import { pricingWriteHandlers } from '../features/salePricing/writeHandlers';
 import type { SaleOperation } from '../features/sales/operations';
+import { planWriteHandlers } from '../features/sales/planWriteHandlers';
 import { saleWriteHandlers } from '../features/sales/writeHandlers';
 import { signatureWriteHandlers } from '../features/signatures/writeHandlers';
 import type { WriteHandlers } from '../sync/writeHandler';
@@ -45,6 +47,8 @@ export const WRITE_HANDLERS: WriteHandlers = {
   ...lineWriteHandlers,
   ...noteWriteHandlers,
   ...signatureWriteHandlers,
+  ...planWriteHandlers,
+  ...loadingListWriteHandlers,
   ...returnWriteHandlers,
   ...invoiceWriteHandlers,
   ...projectWriteHandlers,

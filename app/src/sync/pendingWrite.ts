@@ -37,6 +37,8 @@ export interface WriteTarget {
   partIds?: string[];
   /** The writes of one partition are sent in order. */
   partitionKey: string;
+  /** The other records that the write changes or creates. It is ordered among their writes too. */
+  otherPartitionKeys?: string[];
   /** The kind of record that partitionKey identifies. A feature selects its writes by it. */
   partitionType: string;
   isCreation?: boolean;
@@ -95,4 +97,8 @@ export function groupWrites(
   field: 'entityId' | 'partitionKey',
 ): Map<string, PendingWrite[]> {
   return groupItems(writes, write => write[field]);
+}
+
+export function listPartitionKeys(write: PendingWrite): string[] {
+  return [write.partitionKey, ...(write.otherPartitionKeys ?? [])];
 }

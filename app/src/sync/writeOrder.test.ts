@@ -159,3 +159,27 @@ test('a charge does not wait for a failed write of its parent', () => {
 
   expect(findSendableWrites([failedSave, charge])).toEqual([charge]);
 });
+
+function buildSharedWrite() {
+  return {
+    ...buildPendingWrite(buildLineAddition('a')),
+    otherPartitionKeys: ['b'],
+  };
+}
+
+test('a write to two partitions waits for the earlier writes of both', () => {
+  const earlierWrite = buildPendingWrite(buildLineAddition('b'));
+
+  expect(findSendableWrites([earlierWrite, buildSharedWrite()])).toEqual([
+    earlierWrite,
+  ]);
+});
+
+test('the later writes of both partitions wait for a write to two', () => {
+  const writes = [
+    buildSharedWrite(),
+    buildPendingWrite(buildLineAddition('b')),
+  ];
+
+  expect(findSendableWrites(writes)).toEqual([writes[0]]);
+});

@@ -1,4 +1,4 @@
-import type { PendingWrite } from './pendingWrite';
+import { listPartitionKeys, type PendingWrite } from './pendingWrite';
 
 /**
  * Returns the writes that cannot be sent before rootWrites, directly or through one another: later writes to
@@ -47,11 +47,13 @@ export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
   const blockedWrites = findBlockedWrites(writes);
   const firstWrites = new Map<string, PendingWrite>();
   for (const write of writes) {
-    if (!firstWrites.has(write.partitionKey) && !blockedWrites.has(write)) {
-      firstWrites.set(write.partitionKey, write);
+    for (const key of listPartitionKeys(write)) {
+      if (!firstWrites.has(key) && !blockedWrites.has(write)) {
+        firstWrites.set(key, write);
+      }
     }
   }
-  const candidates = [...firstWrites.values()];
+  const candidates = [...new Set(firstWrites.values())];
   const referencedIds = new Set(
     candidates.flatMap(write => write.referencedIds),
   );
@@ -59,7 +61,9 @@ export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
     writes.filter(write => referencedIds.has(write.entityId)),
   );
   return omitOvertakingWrites(candidates, referencedIds).filter(
-    write => !write.referencedIds.some(id => uncreatedIds.has(id)),
+    write =>
+      !write.referencedIds.some(id => uncreatedIds.has(id)) &&
+      listPartitionKeys(write).every(key => firstWrites.get(key) === write),
   );
 }
 

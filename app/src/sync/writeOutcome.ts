@@ -2,7 +2,11 @@ import { LocalError, NetworkError } from '../api/errors';
 import type { UserServices } from '../services/userServices';
 import type { RootState } from '../store/store';
 import { waitForState } from '../store/waitForState';
-import type { WriteFailure } from './pendingWrite';
+import {
+  listPartitionKeys,
+  type PendingWrite,
+  type WriteFailure,
+} from './pendingWrite';
 import { findBlockedWrites } from './writeOrder';
 
 /** Waits briefly for the first attempt of a write. Resolves to null unless the server rejected it in that time. */
@@ -23,21 +27,17 @@ export async function waitUntilSent(
   { store, writeQueue, queueProcessor, timing }: UserServices,
   partitionKey: string,
 ): Promise<void> {
+  const isInPartition = (write: PendingWrite): boolean =>
+    listPartitionKeys(write).includes(partitionKey);
   queueProcessor.prioritizePartition(partitionKey);
-  while (
-    writeQueue.getWrites().some(write => write.partitionKey === partitionKey)
-  ) {
+  while (writeQueue.getWrites().some(isInPartition)) {
     const lastState = store.getState();
     if (!lastState.connection.isOnline) {
       throw new NetworkError(
         `Partition ${partitionKey} cannot be sent offline`,
       );
     }
-    if (
-      [...findBlockedWrites(writeQueue.getWrites())].some(
-        write => write.partitionKey === partitionKey,
-      )
-    ) {
+    if ([...findBlockedWrites(writeQueue.getWrites())].some(isInPartition)) {
       throw new LocalError(
         'unsent_changes',
         `Partition ${partitionKey} has a failed write`,

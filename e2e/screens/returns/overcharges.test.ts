@@ -207,16 +207,15 @@ test('a missing item that turns up damaged is not charged as damaged', async () 
 
 test('a charge that a colleague has just made is not made again', async () => {
   const rental = await createRentalWithLosses(server);
-  await launchSignedIn(server);
+  const device = await launchSignedIn(server);
   await openSaleAction('Winter Tale', 'Return list');
-  await pressButton('Charge for damage and loss');
   await createCharge(server, rental);
 
-  await pressButton('Save');
+  await pressButton('Charge for damage and loss');
 
-  expect(
-    await screen.findByText(/someone has charged it already/),
-  ).toBeOnTheScreen();
+  expect((await findAlert(device)).message).toMatch(
+    /someone has charged it already/,
+  );
   expect((await fetchSale(server, rental.id)).followUpSales).toHaveLength(1);
 });
 
@@ -233,7 +232,6 @@ test('a charge made offline is sent after the return that waits for its photo', 
   await pressButton('Close');
   await saveReturn();
   await pressButton('Charge for damage and loss');
-  await pressButton('Save');
   await screen.findByText('Oil lamp (missing)');
 
   await setAirplaneMode(device, false);

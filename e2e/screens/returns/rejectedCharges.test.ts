@@ -46,7 +46,6 @@ async function launchOverlappingCharge() {
   await openSaleAction('Winter Tale', 'Return list');
   await setAirplaneMode(device, true);
   await pressButton('Charge for damage and loss');
-  await saveForm();
   await saveLinePrice('Tea glass (missing)', '75');
   const { id, lines } = await createCharge(server, rental);
   await server.managerClient

@@ -140,7 +140,6 @@ test('a second charge lists only the units that the first does not', async () =>
   await launchReturnList();
 
   await pressButton('Charge for damage and loss');
-  await pressButton('Save');
 
   expect(await screen.findByText('Velvet cape (damaged)')).toBeOnTheScreen();
   expect(screen.queryByText('Tea glass (damaged)')).toBeNull();
@@ -160,7 +159,6 @@ test('a charge created offline counts while it is pending', async () => {
   await setAirplaneMode(device, true);
 
   await pressButton('Charge for damage and loss');
-  await pressButton('Save');
   await screen.findByText('Tea glass (damaged)');
   await restartApp(server, device);
   await pressButton(/#1 /);

@@ -172,7 +172,7 @@ test('the menu of an Approved sale hides the actions of managers from staff', as
 
   expect(await findMenuLabels()).toEqual([
     'Start return',
-    'Add items',
+
     'Rent again',
     'Documents…',
     'History',

@@ -60,10 +60,10 @@ test.each([
     },
   },
   {
-    title: 'Add items',
+    title: 'Rent again',
     label: 'Project name',
     createRecord: () => createTestSale(server, { status: 'OnRent' }),
-    openForm: () => openSaleAction('Winter Tale', 'Add items'),
+    openForm: () => openSaleAction('Winter Tale', 'Rent again'),
   },
 ])(
   'Pending changes opens the draft of $title offline',

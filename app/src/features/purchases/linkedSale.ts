@@ -4,6 +4,7 @@ import {
   buildSaleListItems,
   getAllCachedSales,
 } from '@kulis/app/src/features/sales/saleListItems';
+import { selectSaleWrites } from '@kulis/app/src/features/sales/saleWrites';
 import type { UserServices } from '@kulis/app/src/services/userServices';
 
 import type { LocalPurchase } from './pendingPurchases';
@@ -17,10 +18,10 @@ export function findLinkedSale(
   const cachedSale = getAllCachedSales(queryClient).get(saleId);
   return buildSaleListItems(
     cachedSale ? [cachedSale] : [],
-    writeQueue.getWrites().filter(write => write.partitionKey === saleId),
+    selectSaleWrites(writeQueue.getWrites(), saleId),
     queryClient,
     user,
-  ).at(0);
+  ).find(sale => sale.id === saleId);
 }
 
 /** The server joins firmName, so the first pending purchase of a sale lacks it. */

@@ -17,6 +17,7 @@ import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { LineOperation } from '@kulis/app/src/features/sales/operations';
 import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
 import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
+import { selectSaleWrites } from '@kulis/app/src/features/sales/saleWrites';
 import type { NewWrite, PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
 const MAX_NAMED_LINE_COUNT = 5;
@@ -39,7 +40,7 @@ export function readLocalSale(
 ): LocalSale | null {
   return applySaleWrites(
     getCachedSale(queryClient, saleId),
-    writes.filter(write => write.partitionKey === saleId),
+    selectSaleWrites(writes, saleId),
     user,
   );
 }

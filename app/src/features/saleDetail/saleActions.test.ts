@@ -5,8 +5,8 @@ import {
 } from '@kulis/dev/testing/sales/saleFixtures';
 
 import {
+  getCameraShortcut,
   getNextAction,
-  hasCameraShortcut,
   listDocumentActions,
   listMenuActions,
 } from './saleActions';
@@ -16,6 +16,7 @@ const ON_RENT = {
   ...APPROVED,
   status: 'OnRent',
   dispatchedAt: TIMESTAMP,
+  returnDueDate: '2027-02-05',
 } as const;
 const RETURNED = {
   ...ON_RENT,
@@ -32,6 +33,22 @@ const SALES = {
   unpricedDraft: buildSale({ quoteTotal: '0.00' }),
   draft: buildSale(),
   quoteSent: buildSale({ status: 'QuoteSent' }),
+  addedDraft: buildSale({ followUpKind: 'AddItems' }),
+  unpricedAddedDraft: buildSale({
+    followUpKind: 'AddItems',
+    quoteTotal: '0.00',
+  }),
+  extensionRequest: buildSale({
+    followUpKind: 'Extension',
+    status: 'QuoteSent',
+    parentSaleId: 'sale-0',
+    isQuoteOutdated: true,
+  }),
+  reopened: buildSale({
+    ...RETURNED,
+    returnedAt: null,
+    returnCheck: buildReturnCheck({ damagedQty: 1 }),
+  }),
   approved: buildSale(APPROVED),
   approvedCharge: buildSale({ ...APPROVED, ...CHARGE }),
   onRent: buildSale(ON_RENT),
@@ -60,6 +77,7 @@ function createContext(saleName: SaleName, role: 'staff' | 'manager') {
     sale: SALES[saleName],
     isManager: role === 'manager',
     photoDraftCount: 0,
+    isDeliveryDue: true,
   };
 }
 
@@ -69,6 +87,9 @@ test.each([
   ['unpricedDraft', 'editLines', 'editLines'],
   ['draft', 'exportQuote', 'exportQuote'],
   ['quoteSent', 'exportQuote', 'recordApproval'],
+  ['addedDraft', 'exportQuote', 'approveAndDispatch'],
+  ['unpricedAddedDraft', 'editLines', 'editLines'],
+  ['extensionRequest', 'exportQuote', 'reviewExtension'],
   ['approved', 'markOnRent', 'markOnRent'],
   ['approvedCharge', null, 'markInvoiced'],
   ['onRent', 'startReturn', 'startReturn'],
@@ -91,6 +112,15 @@ test.each([
   },
 );
 
+test('items added to a later delivery are approved without going out', () => {
+  const context = {
+    ...createContext('addedDraft', 'manager'),
+    isDeliveryDue: false,
+  };
+
+  expect(getNextAction(context)).toBe('approveAddedItems');
+});
+
 test('photo drafts are named before a Draft is exported', () => {
   const context = { ...createContext('draft', 'staff'), photoDraftCount: 3 };
 
@@ -98,14 +128,16 @@ test('photo drafts are named before a Draft is exported', () => {
 });
 
 test.each([
-  ['emptyDraft', false],
-  ['draft', true],
-  ['quoteSent', true],
-  ['approved', false],
+  ['emptyDraft', null],
+  ['draft', 'photoSale'],
+  ['quoteSent', 'photoSale'],
+  ['approved', 'addItems'],
+  ['onRent', 'addItems'],
+  ['returned', null],
 ] as const)(
-  '%s has a camera beside its next action: %s',
+  'the camera beside the next action of %s is %s',
   (saleName, expectedResult) => {
-    expect(hasCameraShortcut(createContext(saleName, 'staff'))).toBe(
+    expect(getCameraShortcut(createContext(saleName, 'staff'))).toBe(
       expectedResult,
     );
   },
@@ -119,11 +151,17 @@ test.each([
     'editLines markSent documents history deleteSale cancelSale',
   ],
   ['quoteSent', 'staff', 'editLines documents history cancelSale'],
-  ['approved', 'staff', 'startReturn addItems rentAgain documents history'],
+  ['approved', 'staff', 'startReturn rentAgain documents history'],
   [
     'approved',
     'manager',
-    'startReturn markInvoiced addItems rentAgain documents history correctApproval cancelSale',
+    'startReturn markInvoiced rentAgain documents history correctApproval cancelSale',
+  ],
+  ['onRent', 'staff', 'extend rentAgain documents history'],
+  [
+    'onRent',
+    'manager',
+    'extend postpone rentAgain documents history correctApproval cancelSale',
   ],
   ['approvedCharge', 'staff', 'documents history'],
   ['returned', 'staff', 'rentAgain documents history'],
@@ -139,12 +177,12 @@ test.each([
   },
 );
 
-test('no menu has more than 8 actions', () => {
+test('no menu has more than 7 actions', () => {
   const actionCounts = SALE_NAMES.map(
     saleName => listMenuActions(createContext(saleName, 'manager')).length,
   );
 
-  expect(Math.max(...actionCounts)).toBe(8);
+  expect(Math.max(...actionCounts)).toBe(7);
 });
 
 test.each(['recordApproval', 'correctApproval', 'markInvoiced'])(

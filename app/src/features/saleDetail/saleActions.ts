@@ -1,11 +1,17 @@
 import {
   canAffectSummary,
+  canCancelSale,
   canDeleteSale,
   canDispatch,
   canEditLines,
+  canExtend,
+  canPostpone,
   canTransition,
+  getAgreedAmount,
+  getStaleOffer,
   hasGoods,
   isApprovedStatus,
+  isExtensionRequest,
   isOutstanding,
   isRental,
   needsQuoteResending,
@@ -25,7 +31,8 @@ const MENU_ACTIONS = [
   'returnList',
   'markInvoiced',
   'chargeDamage',
-  'addItems',
+  'extend',
+  'postpone',
   'rentAgain',
   'documents',
   'history',
@@ -42,13 +49,21 @@ const DOCUMENT_ACTIONS = [
   'returnReport',
 ] as const;
 
+export type CameraAction = 'photoSale' | 'addItems';
+export type DirectApprovalAction = 'approveAndDispatch' | 'approveAddedItems';
+
 export type SaleAction =
-  | 'photoSale'
+  | CameraAction
+  | DirectApprovalAction
+  | 'reviewExtension'
   | (typeof MENU_ACTIONS)[number]
   | (typeof DOCUMENT_ACTIONS)[number];
 
+type ListedAction = Exclude<SaleAction, DirectApprovalAction>;
+
 /** After Draft, the next action is the first available one of these. */
-const NEXT_ACTION_PRIORITY: SaleAction[] = [
+const NEXT_ACTION_PRIORITY: ListedAction[] = [
+  'reviewExtension',
   'recordApproval',
   'exportQuote',
   'markOnRent',
@@ -63,11 +78,17 @@ export interface SaleActionContext {
   sale: LocalSale;
   isManager: boolean;
   photoDraftCount: number;
+  /** Whether the delivery date has come, or the parent sale is on rent. */
+  isDeliveryDue: boolean;
 }
 
 /** Returns the footer's main action; null when this user has nothing left to do. */
 export function getNextAction(context: SaleActionContext): SaleAction | null {
   const { sale } = context;
+  const approvalAction = getDirectApprovalAction(context);
+  if (approvalAction) {
+    return approvalAction;
+  }
   if (sale.status === 'Draft') {
     return getNextDraftAction(context);
   }
@@ -89,12 +110,39 @@ function getNextDraftAction({
   return sale.quoteTotal === ZERO_MONEY ? 'editLines' : 'exportQuote';
 }
 
-/** Photographing is the main job, so the footer offers it for as long as lines can be added. */
-export function hasCameraShortcut(context: SaleActionContext): boolean {
-  return (
-    getActionAvailability(context).photoSale &&
-    getNextAction(context) !== 'photoSale'
-  );
+/** A manager approves added items without a quote, once they are named and priced. */
+export function getDirectApprovalAction({
+  sale,
+  isManager,
+  photoDraftCount,
+  isDeliveryDue,
+}: SaleActionContext): DirectApprovalAction | null {
+  const isReady =
+    sale.followUpKind === 'AddItems' &&
+    canEditLines(sale.status) &&
+    photoDraftCount === 0 &&
+    sale.lineCount > 0 &&
+    getAgreedAmount(sale) !== ZERO_MONEY &&
+    !getStaleOffer(sale);
+  if (!isManager || !isReady) {
+    return null;
+  }
+  return isDeliveryDue && hasGoods(sale)
+    ? 'approveAndDispatch'
+    : 'approveAddedItems';
+}
+
+/** Photographing is the main job, so the footer offers it for as long as items can be added. */
+export function getCameraShortcut(
+  context: SaleActionContext,
+): CameraAction | null {
+  const { photoSale, addItems } = getActionAvailability(context);
+  if (addItems) {
+    return 'addItems';
+  }
+  return photoSale && getNextAction(context) !== 'photoSale'
+    ? 'photoSale'
+    : null;
 }
 
 /** Returns the available actions that the footer does not offer. */
@@ -114,7 +162,7 @@ export function listDocumentActions(context: SaleActionContext): SaleAction[] {
 function getActionAvailability({
   sale,
   isManager,
-}: SaleActionContext): Record<SaleAction, boolean> {
+}: SaleActionContext): Record<ListedAction, boolean> {
   const { status, returnCheck } = sale;
   const hasLines = sale.lineCount > 0;
   const isRentalOpen = canDispatch(sale) || isOutstanding(sale);
@@ -134,16 +182,20 @@ function getActionAvailability({
     continueReturn: isRentalOpen && returnCheck !== null,
     returnList: returnCheck !== null,
     markInvoiced: isManager && canTransition(status, 'Invoiced'),
-    chargeDamage: hasDamageOrLoss,
+    // Until the return is complete, the return list offers it.
+    chargeDamage: hasDamageOrLoss && !isRentalOpen,
+    // A Returned sale is out only because its return check was corrected.
+    extend: canExtend(sale) && status !== 'Returned',
+    reviewExtension:
+      isManager && isExtensionRequest(sale) && sale.parentSaleId !== null,
+    postpone: isManager && canPostpone(sale),
     addItems: isApprovedStatus(status) && isRentalOpen,
     rentAgain: isRental(sale) && hasLines && !canEditLines(status),
     documents: hasLines,
     history: true,
     correctApproval: isManager && isApprovedStatus(status),
     deleteSale: canDeleteSale(status),
-    cancelSale:
-      canTransition(status, 'Cancelled') &&
-      canAffectSummary({ isManager }, sale),
+    cancelSale: canCancelSale(sale) && canAffectSummary({ isManager }, sale),
     quotePdf: hasLines,
     quoteXlsx: hasLines,
     quoteFiles: true,

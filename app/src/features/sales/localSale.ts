@@ -1,8 +1,13 @@
-import type { SaleDetail, SaleHeader, SaleState } from '@kulis/domain';
+import type {
+  SaleDetail,
+  SaleHeader,
+  SaleState,
+  SaleWithParts,
+} from '@kulis/domain';
 import type { SyncState } from '@kulis/app/src/sync/pendingWrite';
 
 /** A sale with its pending writes applied. */
-export type LocalSale = SaleState & Omit<SaleDetail, keyof SaleHeader>;
+export type LocalSale = SaleWithParts;
 
 export type SaleListItem = SaleState & { syncState: SyncState };
 

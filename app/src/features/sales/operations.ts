@@ -2,12 +2,17 @@ import type {
   ApprovalInput,
   BulkLineEdit,
   CancelInput,
+  DirectApprovalInput,
   DispatchInput,
+  ExtensionInput,
   Invoice,
   InvoiceChanges,
   InvoiceInput,
   LineOrderInput,
+  LoadingListInput,
   MarkSentInput,
+  PlannedOperation,
+  PostponementInput,
   ProjectChanges,
   ProjectReference,
   RecordValues,
@@ -151,6 +156,19 @@ export interface ProjectOperation {
   body: ProjectChanges;
 }
 
+export interface LoadingListOperation {
+  type: 'saveLoadingList';
+  saleId: string;
+  body: LoadingListInput;
+}
+
+/** plan is what the phone expects the server to do. It is shown while the write is pending, and is not sent. */
+export type PlanOperation = { saleId: string; plan: PlannedOperation[] } & (
+  | { type: 'approveDirectly'; body: DirectApprovalInput }
+  | { type: 'postponeSale'; body: PostponementInput }
+  | { type: 'extendSale'; body: ExtensionInput }
+);
+
 /** The writes of a sale's partition. applySaleOperation gives each its effect. */
 export type SaleOperation =
   | HeaderOperation
@@ -159,6 +177,8 @@ export type SaleOperation =
   | NoteOperation
   | SignatureOperation
   | ProjectOperation
+  | LoadingListOperation
+  | PlanOperation
   | ReturnOperation
   | InvoiceOperation;
 

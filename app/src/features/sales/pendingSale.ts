@@ -3,6 +3,7 @@ import {
   applyCancellation,
   applyDispatch,
   applyLineChange,
+  applyLoadingList,
   applyMarkSent,
   applyNoteDeletion,
   applyReturnCheck,
@@ -118,7 +119,7 @@ function applyUnlessRejected(
   }
 }
 
-function createLocalSale(
+export function createLocalSale(
   operation: OperationOfType<'createSale'>,
   origin: WriteOrigin,
 ): LocalSale {
@@ -181,6 +182,17 @@ function applySaleOperation(
         signatures: upsertById(sale.signatures ?? [], signature),
       };
     }
+    case 'saveLoadingList':
+      return applyLoadingList(sale, operation.body, origin);
+    case 'approveDirectly':
+    case 'postponeSale':
+    case 'extendSale':
+      return operation.plan
+        .filter(({ saleId }) => saleId === sale.id)
+        .reduce(
+          (result, part) => applySaleOperation(result, part, origin) ?? result,
+          sale,
+        );
     case 'saveReturnCheck':
       return containsReturnSave(sale, operation.body, origin.user)
         ? sale

@@ -10,6 +10,7 @@ import {
   type SaleLine,
   type SaleNote,
   type SaleWriteResponse,
+  setDispatchedQuantities,
 } from '@kulis/domain';
 import { removeListItem, upsertListItem } from '@kulis/app/src/api/pagedLists';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
@@ -65,7 +66,10 @@ export function storeSaleResponse(
   operation: SaleOperation,
   response: SaleWriteResponse | null,
 ): void {
-  const cachedSale = getCachedSale(queryClient, operation.saleId);
+  const cachedSale = getCachedSale(
+    queryClient,
+    response?.id ?? operation.saleId,
+  );
   if (!response) {
     queryClient.setQueryData(getSaleDetailKey(operation.saleId), null);
     removeListItem(queryClient, QUERY_ROOTS.saleList, operation.saleId);
@@ -105,6 +109,13 @@ export function storeSaleResponse(
     });
   }
   storeSaleHeader(queryClient, header);
+  if (header.followUpKind === 'Extension' && header.approvedAt) {
+    // Its approval and its cancellation move the due dates of other sales.
+    void queryClient.invalidateQueries({
+      queryKey: [QUERY_ROOTS.saleDetail],
+      refetchType: 'none',
+    });
+  }
   if (
     (operation.type === 'createSale' || operation.type === 'updateSale') &&
     operation.body.newFirmName
@@ -130,6 +141,8 @@ function getAcceptedLines(
       return lines.length > 0 ? lines : createInitialLines(operation);
     case 'deleteSaleLine':
       return removeById(lines, operation.saleLineId);
+    case 'saveLoadingList':
+      return setDispatchedQuantities(lines, operation.body.lines);
     case 'reorderSaleLines':
       return applyLineOrder(lines, operation.body.saleLineIds);
     default:

@@ -29,6 +29,9 @@ export function canChangeSummary(
     case 'updateExpense':
     case 'deleteExpense':
     case 'saveApproval':
+    case 'approveDirectly':
+    case 'postponeSale':
+    case 'extendSale':
     case 'cancelSale':
     case 'mergeFirm':
       return true;

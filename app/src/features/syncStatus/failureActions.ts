@@ -35,6 +35,7 @@ const UNEDITABLE_CODES: FailureCode[] = [
   'too_many_lines',
   'manager_required',
   'duplicate_id',
+  'dispatch_proven',
 ];
 
 /** Free storage or an update of the app can remove these. */
@@ -101,7 +102,9 @@ export function listFailureActions(
     sale &&
     !canTransition(sale.status, 'Approved') &&
     !isApprovedStatus(sale.status);
+  // Only the form shows a colleague's counts beside their lines.
   const confirmedOperation =
+    code !== 'loading_list_conflict' &&
     currentValues &&
     handler.setExpectedValues?.(write.operation, currentValues);
 

@@ -1,8 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQueries } from '@tanstack/react-query';
-
+import { useLinkedSaleQueries } from '@kulis/app/src/features/sales/hooks/useLinkedSaleQueries';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import {
   useCurrentUser,
   useUserServices,
@@ -13,17 +10,10 @@ import { readRentalCharges, type RentalCharges } from '../rentalCharges';
 
 /** Fetches the rental's charges, and renders again when one of them changes. */
 export function useCharges(rental: LocalSale): RentalCharges {
-  const { api, queryClient } = useUserServices();
+  const { queryClient } = useUserServices();
   const user = useCurrentUser();
   const writes = usePendingWrites();
   const rentalCharges = readRentalCharges(rental, writes, queryClient, user);
-  useQueries({
-    queries: rentalCharges.charges.map(({ id, saleNumber }) => ({
-      ...createSaleDetailQuery(api, id),
-      enabled: saleNumber !== null,
-      notifyOnChangeProps: ['data' as const],
-    })),
-    subscribed: useIsFocused(),
-  });
+  useLinkedSaleQueries(rentalCharges.charges);
   return rentalCharges;
 }

@@ -28,6 +28,7 @@ import { OverchargeNotices } from '../components/OverchargeNotices';
 import { ReturnHeadline } from '../components/ReturnHeadline';
 import { ReturnListRow } from '../components/ReturnListRow';
 import { UnsavedReturnNotice } from '../components/UnsavedReturnNotice';
+import { useChargeCreation } from '../hooks/useChargeCreation';
 import { useCharges } from '../hooks/useCharges';
 import { findRejectedSave } from '../rejectedSaves';
 import {
@@ -56,6 +57,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
   const language = useLanguage();
   const { charges, chargedLines, overcharges, isEveryChargeLoaded } =
     useCharges(sale);
+  const createCharge = useChargeCreation(sale);
   const summary = useMemo(
     () => summarizeReturnCheck(sale.lines, sale.returnCheck?.lines ?? []),
     [sale.lines, sale.returnCheck],
@@ -80,17 +82,13 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
 
   const openCheck = (): void =>
     navigation.navigate('ReturnCheck', { saleId: sale.id });
-  const openChargeForm = (): void =>
-    navigation.navigate('SaleForm', {
-      followUp: { parentSaleId: sale.id, kind: 'DamageCharge' },
-    });
 
   function renderMainAction(): ReactElement | null {
     if (!isComplete) {
       return <Button label={t('list.continueReturn')} onPress={openCheck} />;
     }
     return unchargedLines?.length ? (
-      <Button label={t('list.charge')} onPress={openChargeForm} />
+      <Button label={t('list.charge')} onPress={createCharge} />
     ) : null;
   }
 
@@ -141,7 +139,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
               <ChargeSection
                 charges={charges}
                 unchargedLines={unchargedLines}
-                onCharge={openChargeForm}
+                onCharge={createCharge}
               />
             )}
             <DepositReturnSection sale={sale} />

@@ -9,17 +9,18 @@ import {
 } from '@kulis/app/src/components';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
+import type { CameraAction } from '../saleActions';
 import {
   NextActionButton,
   type NextActionButtonProps,
 } from './NextActionButton';
 
 interface SaleFooterProps extends NextActionButtonProps {
-  hasCameraShortcut: boolean;
+  cameraAction: CameraAction | null;
 }
 
 export function SaleFooter({
-  hasCameraShortcut,
+  cameraAction,
   ...buttonProps
 }: SaleFooterProps): ReactElement {
   const { t } = useTranslation('saleDetail');
@@ -28,14 +29,14 @@ export function SaleFooter({
   return (
     <TapGuard isActive={hasActionJustChanged}>
       <View style={styles.footer}>
-        {hasCameraShortcut && (
+        {cameraAction && (
           <IconButton
             icon="camera-plus-outline"
-            label={t('actions.photoSale')}
+            label={t(`actions.${cameraAction}`)}
             color={foreground}
             disabled={buttonProps.isDisabled}
             style={[styles.cameraButton, { backgroundColor: background }]}
-            onPress={() => buttonProps.onPress('photoSale')}
+            onPress={() => buttonProps.onPress(cameraAction)}
           />
         )}
         <View style={styles.nextAction}>

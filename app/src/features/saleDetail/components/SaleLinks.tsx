@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { canDispatch, isOutstanding } from '@kulis/domain';
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
+import { LoadingListLink } from '@kulis/app/src/features/loadingList/components/LoadingListLink';
 import { AddNoteRow } from '@kulis/app/src/features/saleNotes/components/NoteLinks';
 import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/LinkedSaleRow';
 import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
@@ -10,15 +12,25 @@ import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { ReturnProgressRow } from './ReturnProgressRow';
 
-/** The sale's return check, its parent and its follow-ups. */
+/** The sale's loading list, return check, parent and follow-ups. */
 export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement | null {
   const { t } = useTranslation(['saleDetail', 'sales']);
   const { parentSale, followUpSales } = useLinkedSales(sale);
-  if (!sale.returnCheck && !parentSale && followUpSales.length === 0) {
+  const hasLoadingList =
+    canDispatch(sale) ||
+    isOutstanding(sale) ||
+    Boolean(sale.dispatchedAt && sale.undispatchedUnitCount);
+  if (
+    !hasLoadingList &&
+    !sale.returnCheck &&
+    !parentSale &&
+    followUpSales.length === 0
+  ) {
     return null;
   }
   return (
     <ListSection>
+      {hasLoadingList && <LoadingListLink sale={sale} />}
       {sale.returnCheck && <ReturnProgressRow sale={sale} />}
       {parentSale && (
         <LinkedSaleRow sale={parentSale} label={t('parentSale')} />

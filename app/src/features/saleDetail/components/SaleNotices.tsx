@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { needsQuoteResending } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
+import { PostponementNotice } from '@kulis/app/src/features/rescheduling/components/ReschedulingNotices';
 import { SaleOverchargeNotice } from '@kulis/app/src/features/returns/components/OverchargeNotices';
 import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/UnsavedReturnNotice';
 import { LineDraftNotice } from '@kulis/app/src/features/saleLines/components/LineDraftNotice';
@@ -14,6 +15,8 @@ import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+
+import { FollowUpNotices } from './FollowUpNotices';
 
 interface SaleNoticesProps {
   sale: LocalSale;
@@ -47,6 +50,8 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
           message={t('quoteOutdated')}
         />
       )}
+      <FollowUpNotices sale={sale} />
+      <PostponementNotice sale={sale} />
       <SaleOverchargeNotice sale={sale} />
       <PhotoDraftNotice sale={sale} />
       <LineDraftNotice sale={sale} />

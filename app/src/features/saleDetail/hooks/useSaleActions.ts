@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import type { FollowUpKind, Language } from '@kulis/domain';
+import type { Language } from '@kulis/domain';
 import { useDocumentMenu } from '@kulis/app/src/features/documents/hooks/useDocumentMenu';
 import type { SaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
+import { useChargeCreation } from '@kulis/app/src/features/returns/hooks/useChargeCreation';
+import { buildFollowUpCreation } from '@kulis/app/src/features/sales/followUpCreation';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
+import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import {
@@ -12,6 +15,7 @@ import {
   type SaleAction,
   type SaleActionContext,
 } from '../saleActions';
+import { useDirectApproval } from './useDirectApproval';
 import { useIncompleteSaleWarning } from './useIncompleteSaleWarning';
 import { useSaleCancellation } from './useSaleCancellation';
 import { useSaleCommands } from './useSaleCommands';
@@ -35,6 +39,9 @@ export function useSaleActions(
   const { cancelSale, cancelConfirmedSale } = useSaleCancellation(sale);
   const deleteSale = useSaleDeletion(sale, cancelConfirmedSale);
   const confirmIfIncomplete = useIncompleteSaleWarning(context);
+  const approveDirectly = useDirectApproval(sale);
+  const createCharge = useChargeCreation(sale);
+  const today = useToday();
   const saleId = sale.id;
 
   function showActions(actions: SaleAction[]): void {
@@ -57,12 +64,6 @@ export function useSaleActions(
     );
   }
 
-  function openFollowUpForm(kind: FollowUpKind): void {
-    navigation.navigate('SaleForm', {
-      followUp: { parentSaleId: saleId, kind },
-    });
-  }
-
   const handlers: Record<SaleAction, (language?: Language) => unknown> = {
     ...commands,
     cancelSale,
@@ -76,9 +77,26 @@ export function useSaleActions(
     markInvoiced: () => navigation.navigate('InvoiceForm', { saleId }),
     history: () => navigation.navigate('SaleHistory', { saleId }),
     quoteFiles: () => navigation.navigate('QuoteFiles', { saleId }),
-    rentAgain: () => openFollowUpForm('RentAgain'),
-    addItems: () => openFollowUpForm('AddItems'),
-    chargeDamage: () => openFollowUpForm('DamageCharge'),
+    rentAgain: () =>
+      navigation.navigate('SaleForm', {
+        followUp: { parentSaleId: saleId, kind: 'RentAgain' },
+      }),
+    addItems: () =>
+      navigation.navigate('AddItems', {
+        parentSaleId: saleId,
+        creation: buildFollowUpCreation(sale, 'AddItems', today),
+      }),
+    approveAndDispatch: () => approveDirectly('approveAndDispatch'),
+    approveAddedItems: () => approveDirectly('approveAddedItems'),
+    chargeDamage: createCharge,
+    extend: () => navigation.navigate('ExtensionForm', { saleId }),
+    reviewExtension: () =>
+      sale.parentSaleId &&
+      navigation.navigate('ExtensionForm', {
+        saleId: sale.parentSaleId,
+        requestId: saleId,
+      }),
+    postpone: () => navigation.navigate('PostponementForm', { saleId }),
     exportQuote: () => showDocuments(['quotePdf', 'quoteXlsx']),
     documents: () => showDocuments(listDocumentActions(context)),
     markSent: async () =>

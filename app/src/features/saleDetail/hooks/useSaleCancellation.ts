@@ -117,6 +117,9 @@ export function useSaleCancellation(sale: LocalSale): SaleCancellation {
       ({ status }) => canTransition(status, 'Cancelled'),
     );
     const paragraphs = [formatSaleName(sale)];
+    if (sale.followUpKind === 'Extension' && sale.approvedAt) {
+      paragraphs.push(t('cancellation.extension'));
+    }
     if (addedSales.length > 0) {
       paragraphs.push(
         [

@@ -20,9 +20,8 @@ export function useSaleDeletion(
 ): () => Promise<void> {
   const { t } = useTranslation(['saleDetail', 'common']);
   const navigation = useAppNavigation();
-  const { device, store, writeQueue, queryClient } = useUserServices();
-  const { showError } = useAlerts();
-  const submitWrite = useWriteAction();
+  const { device } = useUserServices();
+  const deleteSale = useUnconfirmedDeletion();
   const photoDrafts = usePhotoDrafts(sale.id);
 
   function confirmDeletion(): Promise<'keep' | 'cancelSale' | 'delete' | null> {
@@ -49,7 +48,23 @@ export function useSaleDeletion(
     });
   }
 
-  async function deleteSale(): Promise<void> {
+  return async () => {
+    const choice = await confirmDeletion();
+    if (choice === 'cancelSale') {
+      await cancelSale();
+    } else if (choice === 'delete') {
+      navigation.goBack();
+      await deleteSale(sale);
+    }
+  };
+}
+
+export function useUnconfirmedDeletion(): (sale: LocalSale) => Promise<void> {
+  const { store, writeQueue, queryClient } = useUserServices();
+  const { showError } = useAlerts();
+  const submitWrite = useWriteAction();
+
+  async function deleteSale(sale: LocalSale): Promise<void> {
     const { appendedWrites } = await writeQueue.changeWrites(createWrite =>
       planUnsentSaleDeletion(
         selectUserData(store.getState()),
@@ -73,13 +88,5 @@ export function useSaleDeletion(
     }
   }
 
-  return async () => {
-    const choice = await confirmDeletion();
-    if (choice === 'cancelSale') {
-      await cancelSale();
-    } else if (choice === 'delete') {
-      navigation.goBack();
-      await deleteSale().catch(showError);
-    }
-  };
+  return sale => deleteSale(sale).catch(showError);
 }

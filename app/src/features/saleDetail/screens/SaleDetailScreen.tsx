@@ -18,13 +18,11 @@ import {
   type LoadedSaleState,
   SaleLoader,
 } from '@kulis/app/src/features/sales/components/SaleLoader';
-import { usePhotoDrafts } from '@kulis/app/src/features/sales/photoDrafts';
 import { SignatureSection } from '@kulis/app/src/features/signatures/components/SignatureSection';
 import {
   type ScreenProps,
   useAppNavigation,
 } from '@kulis/app/src/navigation/routeParams';
-import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
 
 import { DeliverySection } from '../components/DeliverySection';
@@ -33,8 +31,9 @@ import { SaleFooter } from '../components/SaleFooter';
 import { SaleHeading } from '../components/SaleHeading';
 import { FooterLinks, SaleLinks } from '../components/SaleLinks';
 import { SaleNotices } from '../components/SaleNotices';
+import { useSaleActionContext } from '../hooks/useSaleActionContext';
 import { useSaleActions } from '../hooks/useSaleActions';
-import { getNextAction, hasCameraShortcut } from '../saleActions';
+import { getCameraShortcut, getNextAction } from '../saleActions';
 
 export function SaleDetailScreen({
   route,
@@ -50,9 +49,7 @@ export function SaleDetailScreen({
 function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
   const { t } = useTranslation(['saleDetail', 'sales', 'common']);
   const navigation = useAppNavigation();
-  const { isManager } = useCurrentUser();
-  const photoDraftCount = usePhotoDrafts(sale.id).length;
-  const context = { sale, isManager, photoDraftCount };
+  const context = useSaleActionContext(sale);
   const nextAction = getNextAction(context);
   const documents = useSaleDocuments(sale.id);
   const { runAction, openMenu } = useSaleActions(context, documents);
@@ -80,7 +77,7 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
       footer={
         nextAction && (
           <SaleFooter
-            hasCameraShortcut={hasCameraShortcut(context)}
+            cameraAction={getCameraShortcut(context)}
             action={nextAction}
             isDisabled={documents.progress !== null}
             onPress={runAction}

@@ -16,7 +16,7 @@ import type { LocalSale } from '../localSale';
 import { applySaleWrites } from '../pendingSale';
 import { createSaleDetailQuery } from '../queries';
 import { getCachedSale } from '../saleCache';
-import { listWrittenSaleIds } from '../saleWrites';
+import { selectSaleWrites } from '../saleWrites';
 
 export interface SaleQueryState {
   /** Null while the sale is not loaded, and when it does not exist. QueryFallback shows which. */
@@ -34,10 +34,7 @@ export function useSale(
   const { api, queryClient } = useUserServices();
   const user = useCurrentUser();
   const writes = useAppSelector(
-    state =>
-      state.writeQueue.writes.filter(write =>
-        listWrittenSaleIds(write).includes(saleId),
-      ),
+    state => selectSaleWrites(state.writeQueue.writes, saleId),
     shallowEqual,
   );
   const isCreationPending = writes[0]?.operation.type === 'createSale';

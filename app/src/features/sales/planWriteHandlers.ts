@@ -1,0 +1,82 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { PlanResponse } from '@kulis/domain';
+import { COMPANY_PROFILE_ID } from '@kulis/app/src/features/companyProfile/writeHandlers';
+import {
+  setUpdateExpectations,
+  type WriteHandlers,
+} from '@kulis/app/src/sync/writeHandler';
+
+import { createSaleStepTarget, type PlanOperation } from './operations';
+import { listSaleQueryKeys, storeSaleResponse } from './saleCache';
+import { resetCachedSaleVersion } from './saleVersions';
+
+const ROUTES: Record<PlanOperation['type'], string> = {
+  approveDirectly: 'direct-approval',
+  postponeSale: 'postponement',
+  extendSale: 'extension',
+};
+
+const planHandler = {
+  getTarget: (operation: PlanOperation) => ({
+    // An approval fixes the VAT rate that the profile has at that moment.
+    ...createSaleStepTarget(operation, [COMPANY_PROFILE_ID]),
+    otherPartitionKeys: operation.plan.map(({ saleId }) => saleId),
+  }),
+  buildRequest: ({ type, saleId, body }: PlanOperation) =>
+    ({
+      method: 'POST',
+      path: `/sales/${saleId}/${ROUTES[type]}`,
+      body,
+    }) as const,
+  storeResponse: storePlanResponse,
+  listAffectedQueryKeys: (operation: PlanOperation) =>
+    [operation, ...operation.plan].flatMap(listSaleQueryKeys),
+};
+
+export const planWriteHandlers: WriteHandlers<PlanOperation> = {
+  approveDirectly: {
+    ...planHandler,
+    labelKey: 'sales:writes.saveApproval',
+    icon: 'check-decagram-outline',
+  },
+  postponeSale: {
+    ...planHandler,
+    labelKey: 'rescheduling:postponement.title',
+    icon: 'calendar-arrow-right',
+    getEditRoute: ({ saleId }) => ({
+      name: 'PostponementForm',
+      params: { saleId },
+    }),
+    setExpectedValues: setUpdateExpectations,
+  },
+  extendSale: {
+    ...planHandler,
+    labelKey: 'sales:followUpKind.Extension',
+    icon: 'calendar-plus',
+    getEditRoute: ({ saleId }) => ({
+      name: 'ExtensionForm',
+      params: { saleId },
+    }),
+    // The form saves a request instead.
+    editableCodes: ['manager_required'],
+    setExpectedValues: setUpdateExpectations,
+  },
+};
+
+function storePlanResponse(
+  queryClient: QueryClient,
+  operation: PlanOperation,
+  { sales }: PlanResponse,
+): void {
+  for (const header of sales) {
+    const creation = operation.plan.find(
+      ({ type, saleId }) => type === 'createSale' && saleId === header.id,
+    );
+    storeSaleResponse(queryClient, creation ?? operation, header);
+    if (creation) {
+      // The server planned from its own data, so the sale's lines can differ from those of `creation`.
+      resetCachedSaleVersion(queryClient, header.id);
+    }
+  }
+}

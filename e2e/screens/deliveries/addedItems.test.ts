@@ -1,0 +1,92 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+
+import {
+  pressAlertButton,
+  pressButton,
+  pressText,
+  typeText,
+} from '../support/actions';
+import { launchSignedIn, setAirplaneMode } from '../support/app';
+import { expectServerSale, launchOfflineSale } from '../support/offlineSale';
+import { takePhoto } from '../support/photoSale';
+import { openSale } from '../support/sales';
+
+const server = setUpTestServer();
+
+async function launchRental(username) {
+  const sale = await createTestSale(server, { status: 'OnRent' });
+  const device = await launchSignedIn(server, username);
+  await openSale('Winter Tale');
+  return { sale, device };
+}
+
+test('a manager sends out one more item in seven taps', async () => {
+  const { sale, device } = await launchRental('manager');
+  const taps = [
+    () => pressButton('Add items'),
+    () => takePhoto(device),
+    // The suggestion focuses the price.
+    () => pressText('Top hat').then(() => typeText('Unit price', '500')),
+    () => pressButton('Add line').then(() => screen.findByText('Undo')),
+    () => pressButton('Done'),
+    () => pressText('Approve and send out'),
+    () => pressAlertButton(device, 'Approve and send out'),
+  ];
+
+  for (const performTap of taps) {
+    await performTap();
+  }
+
+  expect(taps).toHaveLength(7);
+  await expectServerSale(server, sale.id, {
+    followUpSales: [
+      { followUpKind: 'AddItems', status: 'OnRent', approvedAmount: '500.00' },
+    ],
+  });
+});
+
+test('an item that staff add offline is flagged on the parent', async () => {
+  const { device } = await launchOfflineSale(server, { status: 'OnRent' });
+  await pressButton('Add items');
+  await takePhoto(device);
+  await typeText('Item name', 'Cane');
+  await typeText('Unit price', '500');
+  await pressButton('Add line');
+  await screen.findByText('Undo');
+
+  await pressButton('Done');
+
+  expect(
+    await screen.findByText('Added items for ₺500.00 are not approved yet.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Approve and send out')).toBeNull();
+});
+
+test('closing the camera without a photo queues nothing', async () => {
+  await launchOfflineSale(server, { status: 'OnRent' });
+  await pressButton('Add items');
+
+  await pressButton('Close');
+
+  await screen.findByText('Loading list');
+  expect(screen.queryByText(/Added items|1 change/)).toBeNull();
+});
+
+test('discarding the only photo leaves no empty sale', async () => {
+  const { sale, device } = await launchRental('staff');
+  await pressButton('Add items');
+  await takePhoto(device);
+  await expectServerSale(server, sale.id, {
+    followUpSales: [{ status: 'Draft' }],
+  });
+  await pressButton('Discard photo');
+  await pressAlertButton(device, 'Discard');
+  await waitFor(() => expect(screen.queryByLabelText('Item name')).toBeNull());
+
+  await pressButton('Close');
+
+  await expectServerSale(server, sale.id, { followUpSales: [] });
+});
