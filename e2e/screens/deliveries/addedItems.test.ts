@@ -9,7 +9,7 @@ import {
   pressText,
   typeText,
 } from '../support/actions';
-import { launchSignedIn, setAirplaneMode } from '../support/app';
+import { launchSignedIn } from '../support/app';
 import { expectServerSale, launchOfflineSale } from '../support/offlineSale';
 import { takePhoto } from '../support/photoSale';
 import { openSale } from '../support/sales';

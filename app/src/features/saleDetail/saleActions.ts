@@ -194,7 +194,7 @@ function getActionAvailability({
     documents: hasLines,
     history: true,
     correctApproval: isManager && isApprovedStatus(status),
-    deleteSale: canDeleteSale(status),
+    deleteSale: canDeleteSale(status) && !sale.signatures,
     cancelSale: canCancelSale(sale) && canAffectSummary({ isManager }, sale),
     quotePdf: hasLines,
     quoteXlsx: hasLines,

@@ -62,7 +62,7 @@ function LoadedAddedSaleNotice({ sale }: { sale: LocalSale }): ReactElement {
       amount={getAgreedAmount(sale)}
       {...(action && {
         actionLabel: t(`actions.${action}`),
-        onPress: () => void approveSale(action),
+        onPress: () => approveSale(action),
       })}
     />
   );
