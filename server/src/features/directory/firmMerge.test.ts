@@ -115,18 +115,22 @@ test('the summary adds up the sales of both firms', async () => {
   ]);
 });
 
-test("the source's last prices become the target's", async () => {
-  await createTestSale(server, {
-    firmId: source.id,
-    lines: [{ itemName: 'Oil lamp', quantity: 1, unitPrice: '99.99' }],
-  });
+test.each(['source', 'target'])(
+  "the source's last prices are found by the id of the %s",
+  async role => {
+    const firmId = { source, target }[role].id;
+    await createTestSale(server, {
+      firmId: source.id,
+      lines: [{ itemName: 'Oil lamp', quantity: 1, unitPrice: '99.99' }],
+    });
 
-  await mergeSource();
+    await mergeSource();
 
-  expect(
-    (await fetchBody(`/known-items?firmId=${target.id}`)).items,
-  ).toMatchObject([{ lastPrice: { unitPrice: '99.99', firmId: target.id } }]);
-});
+    expect(
+      (await fetchBody(`/known-items?firmId=${firmId}`)).items,
+    ).toMatchObject([{ lastPrice: { unitPrice: '99.99', firmId: target.id } }]);
+  },
+);
 
 test('an active source restores an archived target', async () => {
   await server.managerClient

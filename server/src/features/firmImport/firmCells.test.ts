@@ -26,12 +26,15 @@ test.each([
   });
 });
 
-test('a foreign tax number is kept with a warning', () => {
-  expect(convertCells({ taxNo: 'DE123456789' })).toMatchObject({
-    taxNo: 'DE123456789',
-    warnings: ['taxNo "DE123456789" does not have 10 or 11 digits'],
-  });
-});
+test.each(['DE123456789', '12-3456789'])(
+  'the foreign tax number %s is kept with a warning',
+  taxNo => {
+    expect(convertCells({ taxNo })).toMatchObject({
+      taxNo,
+      warnings: [`taxNo "${taxNo}" does not have 10 or 11 digits`],
+    });
+  },
+);
 
 test.each(['1,23457E+09', 1234.5, -343])(
   'the damaged number %j is rejected',

@@ -56,7 +56,7 @@ function readTaxDetails(
 ): Pick<FirmInput, 'taxOffice' | 'taxNo'> {
   const officeText = (cells.taxOffice || '').toString();
   const numberText = readDigitText(cells, 'taxNo');
-  const digits = numberText.replace(/[.,]00?$|[\s.,-]/g, '');
+  const digits = numberText.replace(/[.,]00?$|[\s.,]/g, '');
   // A cell that was ever a number has lost the one or two zeros that a tax number can start with.
   if (/^\d{8,11}$/.test(digits)) {
     return {

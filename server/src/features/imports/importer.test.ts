@@ -80,6 +80,15 @@ test.each(['TOPLAM', 'Genel Toplam:', 'Toplam: 1 ürün', 'Not: eski liste'])(
   },
 );
 
+test('a note beside a record does not make it a footnote', async () => {
+  const inputs = await parseRows([
+    [null, 'Item'],
+    ['Not: kırık', 'Vazo'],
+  ]);
+
+  expect(inputs).toEqual([{ name: 'Vazo' }]);
+});
+
 test("a field's second column stands in for a blank first one", async () => {
   const inputs = await parseRows([
     ['Item', 'Remark', 'Açıklama'],

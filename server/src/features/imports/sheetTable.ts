@@ -109,7 +109,7 @@ function cleanCell(cell: Row[number]): Row[number] {
 function findFooterText(row: Row): string | null {
   const firstText = row.find(cell => typeof cell === 'string') ?? '';
   const foldedText = foldName(firstText);
-  return TOTAL_LABEL.test(foldedText) || FOOTNOTE.test(foldedText)
-    ? firstText
-    : null;
+  const isFootnote =
+    FOOTNOTE.test(foldedText) && row.filter(cell => cell !== null).length === 1;
+  return TOTAL_LABEL.test(foldedText) || isFootnote ? firstText : null;
 }

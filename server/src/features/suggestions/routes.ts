@@ -10,6 +10,7 @@ import {
 import type { ServerContext } from '../../context';
 import { createDisconnectSignal } from '../../http/disconnectSignal';
 import { parseInput } from '../../http/input';
+import { resolveFirmId } from '../directory/mergedFirmRepository';
 import { assertMediaKind } from '../media/service';
 import { getSaleHeader } from '../sales/repository';
 import { listKnownItems } from './knownItems';
@@ -28,14 +29,16 @@ export function registerSuggestionRoutes(
 
   router.get('/known-items', async (request, response) => {
     const { firmId } = parseInput(knownItemsQuerySchema, request.query);
-    response.json({ items: await listKnownItems(pool, firmId) });
+    const currentFirmId = firmId && (await resolveFirmId(pool, firmId));
+    response.json({ items: await listKnownItems(pool, currentFirmId) });
   });
 
   router.post('/suggest/item-name', async (request, response) => {
     const input = parseInput(itemNameRequestSchema, request.body);
     await assertMediaKind(pool, 'photo', { photoKey: input.photoKey });
+    const firmId = input.firmId && (await resolveFirmId(pool, input.firmId));
     const suggestions = await runLookup(response, () =>
-      suggestionService.suggestItems(input),
+      suggestionService.suggestItems({ ...input, firmId }),
     );
     response.json({
       suggestedNames: suggestions.map(suggestion => suggestion.itemName),
