@@ -59,7 +59,7 @@ test("a sale leads to its firm's details and figures after an offline start", as
   await restartApp(server, device);
   await openSale('Spring');
 
-  await pressButton('Open firm');
+  await pressButton('Işık Yapım');
 
   for (const text of [
     'Moda Cd. 5',

@@ -47,11 +47,11 @@ const tr: typeof en = {
   setup: {
     title: 'Önce bunları ayarlayın',
     warehouse: 'Depo',
-    warehouseHint: 'Her satış bir depoya bağlıdır',
+    warehouseHint: 'Her satış için gerekir',
     letterhead: 'Antet',
-    letterheadHint: 'Tekliflerdeki unvanınız ve logonuz',
+    letterheadHint: 'Unvanınız ve logonuz',
     vatRate: 'KDV oranı',
-    vatRateHint: 'Tekliflere ve faturalara eklenir',
+    vatRateHint: 'Tekliflere eklenir',
     done: 'Tamamlandı',
   },
   writes: {

@@ -29,7 +29,6 @@ const en = {
     noMatchesHint: 'Check the spelling, or add the firm with +.',
     empty: 'No firms yet',
     emptyHint: 'Add your customers here, or as you record their first rental.',
-    open: 'Open firm',
     similar: 'Similar firms',
     similarHint: 'Save only if yours is a different firm.',
     archivedHint:
@@ -81,7 +80,6 @@ const tr: typeof en = {
     empty: 'Henüz firma yok',
     emptyHint:
       'Müşterilerinizi buradan ya da ilk kiralamalarını kaydederken ekleyin.',
-    open: 'Firmayı aç',
     similar: 'Benzer firmalar',
     similarHint: 'Yalnızca sizinki farklı bir firmaysa kaydedin.',
     archivedHint:

@@ -6,7 +6,6 @@ import type { Firm } from '@kulis/domain';
 import {
   Button,
   Chip,
-  ChipRow,
   EmptyState,
   GroupedList,
   ScreenLayout,
@@ -35,6 +34,7 @@ import { FirmDetails } from '../components/FirmDetails';
 import { FirmSaleRow } from '../components/FirmSaleRow';
 import { FirmTotals } from '../components/FirmTotals';
 import { MergeSheet } from '../components/MergeSheet';
+import { useCloseAfterDeletion } from '../hooks/useCloseAfterDeletion';
 import {
   FIRM_LIST_NAMES,
   type FirmListName,
@@ -63,6 +63,7 @@ export function FirmDetailScreen({
     route.params.firmId,
   );
   const firm = firms.find(({ id }) => id === firmId);
+  useCloseAfterDeletion(firmId);
   return firm ? (
     <FirmDetail key={firm.id} firm={firm} />
   ) : (
@@ -87,11 +88,12 @@ function FirmDetail({ firm }: { firm: LocalRecord<Firm> }): ReactElement {
   const lists = useFirmLists(firm);
   const [isMerging, setIsMerging] = useState(false);
   const [chosenListName, setChosenListName] = useState<FirmListName>();
+  const hasItems = (name: FirmListName): boolean =>
+    lists[name].items.length > 0;
   const listName =
-    chosenListName ??
-    FIRM_LIST_NAMES.find(name => lists[name].items.length > 0) ??
-    'projects';
+    chosenListName ?? FIRM_LIST_NAMES.find(hasItems) ?? 'projects';
   const { items, query } = lists[listName];
+  const queries = FIRM_LIST_NAMES.map(name => lists[name].query);
   const openForm = (): void =>
     navigation.navigate('FirmForm', { firmId: firm.id });
 
@@ -145,10 +147,10 @@ function FirmDetail({ firm }: { firm: LocalRecord<Firm> }): ReactElement {
         groups={[{ key: listName, items }]}
         query={{
           ...query,
-          refetch: () =>
-            Promise.all(
-              FIRM_LIST_NAMES.map(name => lists[name].query.refetch()),
-            ),
+          // The totals come from the other lists too.
+          error:
+            query.error ?? queries.find(({ error }) => error)?.error ?? null,
+          refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
         }}
         header={
           <>
@@ -163,16 +165,16 @@ function FirmDetail({ firm }: { firm: LocalRecord<Firm> }): ReactElement {
             <FirmTotals {...lists} />
             <FirmDetails firm={firm} onEdit={openForm} />
             <View style={styles.listChips}>
-              <ChipRow>
-                {FIRM_LIST_NAMES.map(name => (
-                  <Chip
-                    key={name}
-                    label={`${t(LIST_LABEL_KEYS[name])} ${lists[name].items.length || ''}`.trim()}
-                    isSelected={name === listName}
-                    onPress={() => setChosenListName(name)}
-                  />
-                ))}
-              </ChipRow>
+              {FIRM_LIST_NAMES.filter(
+                name => name === listName || hasItems(name),
+              ).map(name => (
+                <Chip
+                  key={name}
+                  label={`${t(LIST_LABEL_KEYS[name])} ${lists[name].items.length || ''}`.trim()}
+                  isSelected={name === listName}
+                  onPress={() => setChosenListName(name)}
+                />
+              ))}
             </View>
           </>
         }
@@ -211,5 +213,12 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     marginHorizontal: SPACING.lg,
   },
-  listChips: { marginTop: SPACING.md, marginBottom: -SPACING.sm },
+  listChips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
 });

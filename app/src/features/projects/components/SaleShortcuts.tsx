@@ -18,11 +18,10 @@ import { CallChip, ReminderChip } from './ContactChips';
 
 /** Leads from Sale detail to the sale's project and to its customer. */
 export function SaleShortcuts({ sale }: { sale: LocalSale }): ReactElement {
-  const { t } = useTranslation(['projects', 'directory']);
+  const { t } = useTranslation('projects');
   const navigation = useAppNavigation();
   const { queryClient, writeQueue } = useUserServices();
   const user = useCurrentUser();
-  const { firmId } = sale;
 
   /** To the customer, the added items are part of the same delivery. */
   function listOpenSales(): LocalSale[] {
@@ -50,13 +49,6 @@ export function SaleShortcuts({ sale }: { sale: LocalSale }): ReactElement {
       />
       <CallChip sale={sale} />
       {isOutstanding(sale) && <ReminderChip listOpenSales={listOpenSales} />}
-      {user.isManager && firmId !== null && (
-        <Chip
-          label={t('directory:firm.open')}
-          trailingIcon="chevron-right"
-          onPress={() => navigation.push('FirmDetail', { firmId })}
-        />
-      )}
     </ChipRow>
   );
 }

@@ -19,6 +19,7 @@ import {
   ScreenLayout,
   Text,
 } from '@kulis/app/src/components';
+import { FirmLink } from '@kulis/app/src/features/directory/components/FirmLink';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import {
   type ProjectState,
@@ -116,7 +117,7 @@ function Project({
               <Text role="heading" variant="title">
                 {project.projectName}
               </Text>
-              <Text color="secondaryText">{project.firmName}</Text>
+              <FirmLink firmId={project.firmId} firmName={project.firmName} />
             </View>
             <ChipRow>
               {latestRental && <CallChip sale={latestRental} />}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { SaleState } from '@kulis/domain';
 import { SyncBadge, Text } from '@kulis/app/src/components';
+import { FirmLink } from '@kulis/app/src/features/directory/components/FirmLink';
 import {
   FollowUpBadge,
   OutstandingBadge,
@@ -27,7 +28,7 @@ export function SaleHeading({
       <Text role="heading" variant="title">
         {sale.projectName}
       </Text>
-      <Text color="secondaryText">{sale.firmName}</Text>
+      <FirmLink firmId={sale.firmId} firmName={sale.firmName} />
       <View style={styles.badges}>
         <StatusBadge status={sale.status} />
         <OutstandingBadge sale={sale} today={today} />
