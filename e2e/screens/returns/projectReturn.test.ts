@@ -113,6 +113,20 @@ describe('the return of a project', () => {
     expect(await fetchReturnLines(server, secondSale.id)).toEqual({});
   });
 
+  test('ends on the return list of a delivery whose deposit has become due', async () => {
+    await server.staffClient
+      .patch(`/sales/${secondSale.id}`)
+      .send({ depositAmount: '500.00' })
+      .expect(200);
+    await toggleLine('Chair');
+
+    await saveReturn();
+
+    expect(
+      await screen.findByRole('checkbox', { name: /Deposit given back/ }),
+    ).not.toBeChecked();
+  });
+
   test('saves one delivery while the conflict of another is settled', async () => {
     await toggleLine('Oil lamp');
     await toggleLine('Chair');

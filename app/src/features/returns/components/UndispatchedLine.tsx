@@ -26,7 +26,7 @@ export function UndispatchedLine({
 }: {
   saleLine: SaleLine;
 }): ReactElement {
-  const { t } = useTranslation('returns');
+  const { t } = useTranslation(['returns', 'loadingList']);
   const navigation = useAppNavigation();
   const discardDrafts = useDraftDiscard();
   const { id, saleId } = saleLine;
@@ -42,7 +42,12 @@ export function UndispatchedLine({
   return (
     <ScreenLayout title={t('form.title')}>
       <ScrollContent>
-        <Notice tone="amber" message={t('form.undispatched')} />
+        <Notice
+          tone="amber"
+          message={t('form.undispatched')}
+          actionLabel={t('loadingList:title')}
+          onPress={() => navigation.navigate('LoadingList', { saleId })}
+        />
         <ListSection>
           <ReturnListRow item={{ saleLine, returnLine: draft?.line ?? null }} />
         </ListSection>

@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isDepositDue } from '@kulis/domain';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
 import {
@@ -41,17 +42,24 @@ function ReturnCheck(props: Omit<ChecklistProps, 'save'>): ReactElement {
   const save = useReturnSave(props.scope);
   const { saleId, isProjectWide } = props.scope.params;
 
+  // A project's return ends on the project screen, unless it has made a deposit due, which a return list shows.
+  const closeScreen = useEffectEvent(() => {
+    const shownSaleId = isProjectWide
+      ? props.scope.sales.find(isDepositDue)?.id
+      : saleId;
+    if (shownSaleId) {
+      openSaleScreenFromModal(navigation, 'ReturnList', shownSaleId);
+    } else {
+      navigation.goBack();
+    }
+  });
+
   // Navigation waits for the render in which the screen stops guarding its unsaved changes.
   useEffect(() => {
-    if (save.status !== 'saved') {
-      return;
+    if (save.status === 'saved') {
+      closeScreen();
     }
-    if (isProjectWide) {
-      navigation.goBack();
-    } else {
-      openSaleScreenFromModal(navigation, 'ReturnList', saleId);
-    }
-  }, [navigation, saleId, isProjectWide, save.status]);
+  }, [save.status]);
 
   if (save.conflicts.length === 0) {
     return <Checklist {...props} save={save} />;
