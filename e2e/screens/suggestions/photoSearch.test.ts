@@ -57,12 +57,9 @@ test('the rentals that had the item are listed, the outstanding one first', asyn
   await takePhoto(device, 'red');
 
   await screen.findByText('Still out');
-  expect(getTexts(/^(Best match|Still out|Winter Tale|Spring Fair)$/)).toEqual([
-    'Best match',
-    'Winter Tale',
-    'Still out',
-    'Spring Fair',
-  ]);
+  expect(
+    getTexts(/^(Likely match|Still out|Winter Tale|Spring Fair)$/),
+  ).toEqual(['Likely match', 'Winter Tale', 'Still out', 'Spring Fair']);
 });
 
 test('a rental of the same name and a look-alike follow the best matches, each under its label', async () => {
@@ -79,8 +76,8 @@ test('a rental of the same name and a look-alike follow the best matches, each u
   await takePhoto(device, 'red');
 
   await screen.findByText('Look-alikes');
-  expect(getTexts(/^(Best match|Same name|Look-alikes|\d × .+)$/)).toEqual([
-    'Best match',
+  expect(getTexts(/^(Likely match|Same name|Look-alikes|\d × .+)$/)).toEqual([
+    'Likely match',
     '2 × Velvet cape',
     '2 × Velvet cape',
     'Same name',

@@ -13,7 +13,7 @@ const en = {
   missing: 'Missing here',
   partlyMissing: 'Missing here: {{missingQty}} of {{quantity}}',
   matchKind: {
-    bestMatch: 'Best match',
+    bestMatch: 'Likely match',
     sameName: 'Same name',
     lookAlike: 'Look-alikes',
   },
@@ -36,7 +36,7 @@ const tr: typeof en = {
   missing: 'Burada eksik',
   partlyMissing: 'Burada eksik: {{missingQty}} / {{quantity}}',
   matchKind: {
-    bestMatch: 'En iyi eşleşme',
+    bestMatch: 'Güçlü eşleşme',
     sameName: 'Aynı adlı ürünler',
     lookAlike: 'Benzer ürünler',
   },

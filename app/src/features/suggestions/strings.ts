@@ -5,6 +5,11 @@ const en = {
   lastRentalPrice_one: 'Last price, {{count}} day: {{firmName}}, {{date}}',
   lastRentalPrice_other: 'Last price, {{count}} days: {{firmName}}, {{date}}',
   openSalePrice: 'Price on this sale',
+  confidence: {
+    likely: 'Likely match',
+    similar: 'Only similar',
+    unmatched: 'No close match',
+  },
 };
 
 const tr: typeof en = {
@@ -14,6 +19,11 @@ const tr: typeof en = {
   lastRentalPrice_one: 'Son fiyat, {{count}} gün: {{firmName}}, {{date}}',
   lastRentalPrice_other: 'Son fiyat, {{count}} gün: {{firmName}}, {{date}}',
   openSalePrice: 'Bu satıştaki fiyat',
+  confidence: {
+    likely: 'Güçlü eşleşme',
+    similar: 'Yalnızca benzer',
+    unmatched: 'Yakın eşleşme yok',
+  },
 };
 
 export const suggestionsStrings = { en, tr };

@@ -20,7 +20,10 @@ import { useDevice } from '@kulis/app/src/services/contexts';
 interface PhotoForm {
   form: UseFormReturn<LineFormValues, unknown, LineFields>;
   submitForm(): void;
-  /** Submits with the option's last price. Without one, or after a price was typed, it focuses the price. */
+  /**
+   * Submits with the option's last price; a look-alike only fills the form.
+   * Without a last price, or after a price was typed, it focuses the price.
+   */
   chooseOption(option: ItemOption): void;
 }
 
@@ -38,6 +41,7 @@ export function usePhotoForm(
   });
   // A ref, because a second tap can arrive before the next render.
   const hasSubmitted = useRef(false);
+  const lastFilledPrice = useRef(filledUnitPrice);
 
   const formatPrice = (unitPrice?: Money): string =>
     unitPrice ? formatAmount(unitPrice, language) : '';
@@ -64,18 +68,23 @@ export function usePhotoForm(
     )();
   }
 
-  function chooseOption({ itemName, lastPrice }: ItemOption): void {
+  function chooseOption({
+    itemName,
+    lastPrice,
+    isLikelyMatch,
+  }: ItemOption): void {
     form.setValue('itemName', itemName, { shouldValidate: true });
-    const isPriceTyped = !['', formatPrice(filledUnitPrice)].includes(
+    const isPriceTyped = !['', formatPrice(lastFilledPrice.current)].includes(
       form.getValues('unitPrice').trim(),
     );
     if (!isPriceTyped) {
+      lastFilledPrice.current = lastPrice?.unitPrice;
       form.setValue('unitPrice', formatPrice(lastPrice?.unitPrice));
     }
-    if (lastPrice && !isPriceTyped) {
-      submitForm(lastPrice.unitPrice);
-    } else {
+    if (!lastPrice || isPriceTyped) {
       form.setFocus('unitPrice');
+    } else if (isLikelyMatch !== false) {
+      submitForm(lastPrice.unitPrice);
     }
   }
 

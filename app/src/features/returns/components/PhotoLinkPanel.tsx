@@ -11,10 +11,11 @@ import {
   useHasJustChanged,
   ViewablePhoto,
 } from '@kulis/app/src/components';
+import { MatchLabel } from '@kulis/app/src/features/suggestions/components/MatchLabel';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useDevice } from '@kulis/app/src/services/contexts';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
-import { SPACING } from '@kulis/app/src/theme';
+import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
 import { buildPhotoLink, needsPhotoCount } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
@@ -47,6 +48,7 @@ export function PhotoLinkPanel({
   onLinked,
 }: PhotoLinkPanelProps): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
+  const colors = useColors();
   const { haptics } = useDevice();
   const { confirmAction } = useAlerts();
   const editDrafts = useDraftEdit();
@@ -55,7 +57,7 @@ export function PhotoLinkPanel({
   const photoDeletion = buildDraftDeletions(
     scope.saleIds.map(saleId => getUnlinkedPhotoKey(saleId, photoKey)),
   );
-  const { proposals, isLoading } = useLineProposals(
+  const { proposals, confidence, isLoading } = useLineProposals(
     scope,
     photoKey,
     lineStates,
@@ -105,6 +107,19 @@ export function PhotoLinkPanel({
     }
   }
 
+  function renderProposal(lineState: LineState): ReactElement {
+    return (
+      <LineOption
+        key={lineState.saleLine.id}
+        isCompact
+        scope={scope}
+        lineState={lineState}
+        maxFontSizeMultiplier={1.3}
+        onSelect={selectLine}
+      />
+    );
+  }
+
   if (countedLine) {
     return (
       <TapGuard isActive={hasQuestionJustChanged}>
@@ -149,17 +164,22 @@ export function PhotoLinkPanel({
           style={styles.growing}
           contentContainerStyle={styles.proposals}
         >
-          {proposals.map(lineState => (
-            <LineOption
-              key={lineState.saleLine.id}
-              isCompact
-              scope={scope}
-              lineState={lineState}
-              maxFontSizeMultiplier={1.3}
-              onSelect={selectLine}
-            />
-          ))}
-          {proposals.length === 0 && (
+          {proposals.length > 0 ? (
+            <>
+              <View
+                style={[
+                  styles.firstProposal,
+                  confidence === 'likely' && { borderColor: colors.success },
+                ]}
+              >
+                <View aria-live="polite" style={styles.confidence}>
+                  <MatchLabel confidence={confidence} />
+                </View>
+                {renderProposal(proposals[0])}
+              </View>
+              {proposals.slice(1).map(renderProposal)}
+            </>
+          ) : (
             <ProposalFallback isLoading={isLoading} onChooseLine={openPicker} />
           )}
         </ScrollView>
@@ -227,6 +247,13 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
   },
   proposals: { flexGrow: 1 },
+  firstProposal: {
+    marginRight: SPACING.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.card,
+  },
+  confidence: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
   fallback: {
     flexGrow: 1,
     justifyContent: 'center',

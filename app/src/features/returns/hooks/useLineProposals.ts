@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useQuery } from '@tanstack/react-query';
 
+import type { ReturnMatch } from '@kulis/domain';
+import type { MatchConfidence } from '@kulis/app/src/features/suggestions/components/MatchLabel';
 import { useIsUploaded } from '@kulis/app/src/features/suggestions/hooks/useIsUploaded';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector, useIsOnline } from '@kulis/app/src/store/hooks';
@@ -12,6 +14,8 @@ import type { ReturnScope } from '../returnScope';
 interface LineProposals {
   /** Best first. Empty while loading, offline and after a failure. */
   proposals: LineState[];
+  /** Of the first proposal. */
+  confidence: MatchConfidence;
   isLoading: boolean;
 }
 
@@ -50,11 +54,26 @@ export function useLineProposals(
     [queueProcessor, photoKey],
   );
 
+  const proposals = (data?.candidateSaleLineIds ?? []).flatMap(
+    saleLineId =>
+      lineStates.find(({ saleLine }) => saleLine.id === saleLineId) ?? [],
+  );
   return {
-    proposals: (data?.candidateSaleLineIds ?? []).flatMap(
-      saleLineId =>
-        lineStates.find(({ saleLine }) => saleLine.id === saleLineId) ?? [],
-    ),
+    proposals,
+    confidence: getConfidence(data, proposals[0]?.saleLine.id),
     isLoading: isPending && isOnline && !hasUploadFailed,
   };
+}
+
+/** saleLineId differs from match.saleLineId when the phone's copy of the sale lacks that line. */
+function getConfidence(
+  match?: ReturnMatch,
+  saleLineId?: string,
+): MatchConfidence {
+  if (match?.isUnmatched) {
+    return 'unmatched';
+  }
+  return match?.isConfidentMatch && match.saleLineId === saleLineId
+    ? 'likely'
+    : 'similar';
 }

@@ -31,7 +31,7 @@ import { buildUnlinkedPhoto } from '../returnDrafts';
 import type { ReturnScope } from '../returnScope';
 
 /** Fixed, so that the shutter never moves. */
-const PANEL_HEIGHT = 244;
+const PANEL_HEIGHT = 264;
 
 export function ReturnCameraScreen({
   route,

@@ -7,6 +7,7 @@ import { MIN_ROW_HEIGHT, SPACING, useColors } from '@kulis/app/src/theme';
 
 import { usePriceSource } from '../hooks/usePriceSource';
 import type { ItemOption } from '../knownItems';
+import { MatchLabel } from './MatchLabel';
 
 interface ItemOptionRowProps {
   option: ItemOption;
@@ -20,7 +21,8 @@ export function ItemOptionRow({
   isSelected,
   onPress,
 }: ItemOptionRowProps): ReactElement {
-  const { itemName, examplePhotoKey, lastPrice } = option;
+  const { itemName, examplePhotoKey, lastPrice, isLikelyMatch } = option;
+  const isLookAlike = isLikelyMatch === false;
   const colors = useColors();
   const { formatMoney } = useFormatters();
   const describeSource = usePriceSource();
@@ -37,16 +39,29 @@ export function ItemOptionRow({
             {itemName}
           </Text>
           {lastPrice && (
-            <Text variant="headline" color="accent">
+            <Text
+              variant={isLookAlike ? 'body' : 'headline'}
+              color={isLookAlike ? 'secondaryText' : 'accent'}
+            >
               {formatMoney(lastPrice.unitPrice)}
             </Text>
           )}
         </View>
-        {lastPrice && (
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {describeSource(lastPrice)}
-          </Text>
-        )}
+        <View style={styles.captionLine}>
+          {isLikelyMatch !== undefined && (
+            <MatchLabel confidence={isLikelyMatch ? 'likely' : 'similar'} />
+          )}
+          {lastPrice && (
+            <Text
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={1}
+              style={styles.texts}
+            >
+              {describeSource(lastPrice)}
+            </Text>
+          )}
+        </View>
       </View>
       {isSelected && <Icon name="check" color={colors.accent} />}
     </Touchable>
@@ -69,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  captionLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { maxWidth: '100%' },
 });
