@@ -92,3 +92,16 @@ test('each change of an edit of two lines names its line', () => {
     summarizeEvent(buildEvent('LineUpdated', changes), false).changes,
   ).toEqual(changes);
 });
+
+test.each([
+  [
+    'SaleUpdated',
+    { field: 'signerName', newValue: 'Driver' },
+    'HandoverSigned',
+  ],
+  ['SaleUpdated', { field: 'notePhotoCount', newValue: '2' }, 'NoteAdded'],
+  ['SaleUpdated', { field: 'note', newValue: null }, 'NoteDeleted'],
+  ['LineUpdated', { field: 'note', itemName: 'Gown' }, 'LineUpdated'],
+])('%s with the change %j is shown as %s', (type, change, expectedType) => {
+  expect(getDisplayedType({ type, changes: [change] })).toBe(expectedType);
+});

@@ -40,7 +40,11 @@ import type {
   WriteFailure,
 } from '@kulis/app/src/sync/pendingWrite';
 
-import { findUneditableSale, type UneditableSale } from './uneditableSales';
+import {
+  findUneditableSale,
+  isAttachmentOperation,
+  type UneditableSale,
+} from './uneditableSales';
 
 /** Stands for the entity id of the note form's draft. */
 const NEW_NOTE_ID = 'newNote';
@@ -93,7 +97,7 @@ export async function moveChangesToNewSale(
       appendedWrites: [
         { ...createWrite(buildSaleCreation(move)), failure },
         ...buildLineAdditions(move).map(createWrite),
-        ...buildNoteWrites(move).map(createWrite),
+        ...buildAttachmentWrites(move).map(createWrite),
       ],
       drafts: buildDraftMoves(move, userData.drafts),
     };
@@ -177,9 +181,9 @@ function buildLineAdditions({
   });
 }
 
-function buildNoteWrites({ source, newSaleId }: Move): NewWrite[] {
+function buildAttachmentWrites({ source, newSaleId }: Move): NewWrite[] {
   return source.writes.flatMap(({ subject, operation }) =>
-    'noteId' in operation
+    isAttachmentOperation(operation)
       ? { subject, operation: { ...operation, saleId: newSaleId } }
       : [],
   );

@@ -36,7 +36,7 @@ export interface UneditableSale {
   reason: 'sale_not_found' | 'lines_locked';
   /** The added and edited lines, saved or still in a form. "new" stands for the New line form. */
   lineIds: string[];
-  /** New notes count too. Only for a deleted sale: a locked one still takes both. */
+  /** Notes and signatures count too. Only for a deleted sale: a locked one still takes all three. */
   hasHeaderChanges: boolean;
   photoDrafts: PhotoDraft[];
   writes: PendingWrite<SaleOperation>[];
@@ -105,8 +105,7 @@ export function findUneditableSale(
     isDeleted
       ? isLineOperation(operation) ||
         operation.type === 'updateSale' ||
-        operation.type === 'addSaleNote' ||
-        operation.type === 'deleteSaleNote'
+        isAttachmentOperation(operation)
       : !reportedWriteIds.has(id) || operation.type === 'reorderSaleLines',
   );
   const draftDeletions = isDeleted
@@ -124,7 +123,7 @@ export function findUneditableSale(
       draftKeys.includes(getNoteFormDraftKey(saleId)) ||
       orphanedWrites.some(
         ({ entityId, operation }) =>
-          entityId === saleId || operation.type === 'addSaleNote',
+          entityId === saleId || isAttachmentOperation(operation),
       ),
     photoDrafts: findPhotoDrafts(drafts, saleId),
     writes: orphanedWrites,
@@ -132,6 +131,14 @@ export function findUneditableSale(
     draftKeys,
   };
   return countOrphanedChanges(sale) > 0 ? sale : null;
+}
+
+export function isAttachmentOperation({ type }: SaleOperation): boolean {
+  return (
+    type === 'addSaleNote' ||
+    type === 'deleteSaleNote' ||
+    type === 'addSignature'
+  );
 }
 
 export function countOrphanedChanges(sale: UneditableSale): number {
