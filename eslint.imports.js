@@ -71,6 +71,8 @@ const SERVER_FEATURES = [
   'saleWorkflow',
   'projects',
   'documents',
+  'items',
+  'itemImport',
   'suggestions',
 ];
 

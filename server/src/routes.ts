@@ -12,6 +12,7 @@ import { registerDocumentRoutes } from './features/documents/routes';
 import { registerExpenseRoutes } from './features/expenses/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerInvoiceRoutes } from './features/invoices/routes';
+import { registerItemRoutes } from './features/items/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerProjectRoutes } from './features/projects/routes';
 import { registerPurchaseRoutes } from './features/purchases/routes';
@@ -49,6 +50,7 @@ export function registerRoutes(router: Router, context: ServerContext): void {
   registerInvoiceRoutes(router, context);
   registerDocumentRoutes(router, context);
   registerMediaRoutes(router, context);
+  registerItemRoutes(router, context);
   registerSuggestionRoutes(router, context);
   registerDirectoryRoutes(router, context);
   registerProjectRoutes(router, context);

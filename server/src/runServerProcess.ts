@@ -6,6 +6,7 @@ import { readServerConfig } from './config';
 import { systemClock } from './context';
 import { migrateDatabase } from './db/migrate';
 import { startDispatchJob } from './jobs/dispatchJob';
+import { startItemRefreshJob } from './jobs/itemRefreshJob';
 import { startPurgeJob } from './jobs/purgeJob';
 import { startRestoreCheckJob } from './jobs/restoreCheckJob';
 import { type ServerDependencies, startServer } from './startServer';
@@ -28,6 +29,7 @@ export async function runServerProcess(
     const requestShutdown = (reason: string): void => shutdown.abort(reason);
     const jobs = [
       startDispatchJob(server.context),
+      startItemRefreshJob(server.context),
       startPurgeJob(server.context),
       startRestoreCheckJob(server.context, () => {
         process.exitCode = 1;

@@ -26,6 +26,7 @@ const en: Record<ErrorStringKey, string> = {
   duplicate_id: 'This has already been saved.',
   duplicate_name: 'This name is already in use.',
   firm_already_merged: 'This firm has already been merged into another one.',
+  item_already_merged: 'This item has already been merged into another one.',
   duplicate_invoice_number: 'Another invoice of the same year has this number.',
   firm_mismatch: 'Sales that share an invoice must belong to the same firm.',
   sales_conflict:
@@ -111,6 +112,7 @@ const tr: typeof en = {
   duplicate_id: 'Bu zaten kaydedilmiş.',
   duplicate_name: 'Bu ad zaten kullanılıyor.',
   firm_already_merged: 'Bu firma daha önce başka bir firmayla birleştirilmiş.',
+  item_already_merged: 'Bu ürün daha önce başka bir ürünle birleştirilmiş.',
   duplicate_invoice_number:
     'Aynı yıl içinde bu numarayla başka bir fatura var.',
   firm_mismatch: 'Aynı faturadaki satışlar aynı firmaya ait olmalı.',

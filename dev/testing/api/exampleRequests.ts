@@ -63,6 +63,8 @@ async function createRecords(
   });
   await createTestExpense(server);
   await createTestWarehouse(server, 'Second warehouse');
+  const { body: itemPage } = await server.staffClient.get('/items');
+  const [targetItem, item] = itemPage.items;
   return {
     ...(sale.invoice && (await createPayment(server, sale.invoice))),
     saleId: sale.id,
@@ -70,6 +72,8 @@ async function createRecords(
     firmId: sale.firmId,
     targetFirmId: otherSale.firmId,
     warehouseId: sale.warehouseId,
+    itemId: item.id,
+    targetItemId: targetItem.id,
     purchaseId: purchase.id,
     expenseId: expense.id,
     noteId: noteResponse.body.note.id,

@@ -249,6 +249,20 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'GET /photo-details': { query: { keys: '{key}' } },
   'GET /media/{key}': { query: { size: 'thumbnail' } },
 
+  'GET /items': {
+    query: { ...page, search: 'l', sort: 'earnings', isRetired: false },
+  },
+  'GET /items/{itemId}': { saleStatus: 'OnRent' },
+  'POST /items/availability': {
+    saleStatus: 'OnRent',
+    body: { itemNames: ['Oil lamp'] },
+  },
+  'PATCH /items/{itemId}': {
+    body: { itemName: 'Lamp', ownedQuantity: 4, isRetired: false },
+  },
+  'POST /items/{itemId}/merge': { body: { targetItemId: '{targetItemId}' } },
+  'DELETE /items/{itemId}/photos/{key}': {},
+
   'GET /known-items': { query: { firmId: '{firmId}' } },
   'POST /suggest/item-name': {
     body: { photoKey: '{key}', language: 'tr', firmId: '{firmId}' },

@@ -40,11 +40,13 @@ export async function clearDatabase(pool: Pool): Promise<void> {
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename NOT IN ('migrations', 'installation')",
   );
   // Foreign keys are checked at the end of a statement, so one statement can empty the tables in any order.
+  // Its triggers then fill item_changes again.
   const deletions = rows.map(
     ({ tablename }) => `cleared_${tablename} AS (DELETE FROM ${tablename})`,
   );
   await pool.query(
     `WITH ${deletions.join(', ')} SELECT;
+     DELETE FROM item_changes;
      INSERT INTO company_profile DEFAULT VALUES;
      SELECT setval('sales_sale_number_seq', 1, false)`,
   );

@@ -16,6 +16,7 @@ export const ERROR_STATUSES = {
   duplicate_id: 409,
   duplicate_name: 409,
   firm_already_merged: 409,
+  item_already_merged: 409,
   duplicate_invoice_number: 409,
   firm_mismatch: 409,
   sale_has_invoice: 409,
@@ -69,7 +70,7 @@ export interface ErrorBody {
   conflictingSaleIds?: string[];
   /** With record_changed, quote_changed and approved_amount_changed: the stored value of each field that differs from the expected one. With loading_list_conflict: the stored counts by line id. */
   currentValues?: RecordValues;
-  /** With duplicate_name, for a creation: the record that has the name. */
+  /** With duplicate_name, for a creation and for the rename of an item: the record that has the name. */
   existingId?: string;
 }
 

@@ -5,6 +5,7 @@ import {
   MAX_LINES_PER_SALE,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_OWNED_QUANTITY,
   MAX_PAGE_SIZE,
   MAX_PASSWORD_LENGTH,
   MAX_QUANTITY,
@@ -22,6 +23,7 @@ export const FIELD_ERROR_DESCRIPTIONS = {
   name_too_long: `must have at most ${MAX_NAME_LENGTH} characters`,
   note_too_long: `must have at most ${MAX_NOTE_LENGTH} characters`,
   invalid_quantity: `must be an integer from 1 to ${MAX_QUANTITY}`,
+  invalid_owned_quantity: `must be an integer from 0 to ${MAX_OWNED_QUANTITY}`,
   invalid_amount: 'must be a decimal string such as "150.50"',
   ambiguous_amount:
     'has a separator that can be read as thousands or as decimals',

@@ -1,6 +1,7 @@
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_QUANTITY = 999;
+export const MAX_OWNED_QUANTITY = 99_999;
 export const MAX_UNIT_PRICE = '1000000.00';
 /** Exceeds the largest possible quote: 2,000 lines × 999 × 1,000,000. */
 export const MAX_AMOUNT = '9999999999999.99';

@@ -5,7 +5,7 @@ import { saleLineSchema } from '../sales/saleLines';
 import { saleHeaderSchema } from '../sales/sales';
 
 /** The last unit price of an item, with the sale that it came from. */
-const lastPriceSchema = z.object({
+export const lastPriceSchema = z.object({
   unitPrice: z.string(),
   firmId: z.uuid(),
   firmName: z.string(),
@@ -18,7 +18,7 @@ export type LastPrice = z.output<typeof lastPriceSchema>;
 
 const itemSuggestionSchema = z.object({
   itemName: z.string(),
-  /** Of a photo's suggestion. Absent for a classifier label. */
+  /** Absent for a service and for a classifier label that is not an item. */
   itemId: z.uuid().optional(),
   /** Whether the photo probably shows this item, or only resembles it. Absent for a classifier label. */
   isLikelyMatch: z.boolean().optional(),
@@ -31,6 +31,10 @@ const itemSuggestionSchema = z.object({
   replacementValue: z.string().nullish(),
   /** Of a known item that has been rented: the last sale with this name. */
   lastSaleNumber: z.int().optional(),
+  // As in an Item, but absent when empty.
+  aliases: z.array(z.string()).optional(),
+  ownedQuantity: z.int().optional(),
+  listPrice: z.string().optional(),
 });
 export type ItemSuggestion = z.output<typeof itemSuggestionSchema>;
 

@@ -78,7 +78,9 @@ function createPathParameterSchema(path: string): z.ZodObject {
 }
 
 function isIdempotentWrite({ method, path }: Operation): boolean {
-  return method !== 'get' && !/^\/(auth|suggest)\//.test(path);
+  return (
+    method !== 'get' && !/^\/(auth\/|suggest\/|items\/availability)/.test(path)
+  );
 }
 
 function describeRequestBody({

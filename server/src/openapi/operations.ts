@@ -9,6 +9,7 @@ import {
 import { FINANCE_OPERATIONS } from './financeOperations';
 import { HANDOVER_OPERATIONS } from './handoverOperations';
 import { INVOICE_OPERATIONS } from './invoiceOperations';
+import { ITEM_OPERATIONS } from './itemOperations';
 import type { Operation } from './operation';
 import { PROJECT_OPERATIONS } from './projectOperations';
 import { PURCHASE_OPERATIONS } from './purchaseOperations';
@@ -22,6 +23,7 @@ export const OPERATIONS_BY_TAG: Record<string, Operation[]> = {
   'Signatures and notes': HANDOVER_OPERATIONS,
   Documents: DOCUMENT_OPERATIONS,
   Media: MEDIA_OPERATIONS,
+  Items: ITEM_OPERATIONS,
   Suggestions: SUGGESTION_OPERATIONS,
   Projects: PROJECT_OPERATIONS,
   'Project purchases': PURCHASE_OPERATIONS,

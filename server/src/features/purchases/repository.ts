@@ -30,6 +30,7 @@ function listFieldValues(fields: PurchaseFields): unknown[] {
     fields.saleId,
     ...listProjectValues(fields.projectName),
     fields.itemName,
+    foldName(fields.itemName),
     foldSearchText(`${fields.itemName} ${fields.note ?? ''}`),
     fields.quantity,
     fields.warehouseId,
@@ -74,9 +75,9 @@ export async function insertPurchase(
 ): Promise<Purchase> {
   const { rows } = await client.query<Purchase>(
     `INSERT INTO project_purchases (
-       id, sale_id, project_name, folded_project_name, project_search_text, item_name, item_search_text,
-       quantity, warehouse_id, photo_key, note, created_at
-     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+       id, sale_id, project_name, folded_project_name, project_search_text, item_name, folded_item_name,
+       item_search_text, quantity, warehouse_id, photo_key, note, created_at
+     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      RETURNING ${PURCHASE_COLUMNS}`,
     [...listFieldValues(fields), now],
   );
@@ -90,7 +91,7 @@ export async function updatePurchaseFields(
   const { rows } = await client.query<Purchase>(
     `UPDATE project_purchases
      SET sale_id = $2, project_name = $3, folded_project_name = $4, project_search_text = $5, item_name = $6,
-       item_search_text = $7, quantity = $8, warehouse_id = $9, photo_key = $10, note = $11
+       folded_item_name = $7, item_search_text = $8, quantity = $9, warehouse_id = $10, photo_key = $11, note = $12
      WHERE id = $1
      RETURNING ${PURCHASE_COLUMNS}`,
     listFieldValues(fields),

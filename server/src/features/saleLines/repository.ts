@@ -70,11 +70,11 @@ export async function insertSaleLines(
     name: 'insertSaleLines',
     text: `INSERT INTO sale_lines (
              id, sale_id, position, item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names,
-             is_service, group_name, note, replacement_value, charged_sale_line_id, charged_condition
+             is_service, group_name, note, replacement_value, charged_sale_line_id, charged_condition, rental_number
            )
            SELECT id, $1, index + (SELECT coalesce(max(position) + 1, 0) FROM sale_lines WHERE sale_id = $1),
              item_name, folded_item_name, search_text, quantity, unit_price, photo_key, suggested_names,
-             is_service, group_name, note, replacement_value, charged_sale_line_id, charged_condition
+             is_service, group_name, note, replacement_value, charged_sale_line_id, charged_condition, (SELECT get_rental_number($1))
            FROM json_to_recordset($2) AS line (
              id uuid, index integer, item_name text, folded_item_name text, search_text text, quantity integer,
              unit_price numeric, photo_key uuid, suggested_names text[], is_service boolean, group_name text, note text,

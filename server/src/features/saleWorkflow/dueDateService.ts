@@ -6,6 +6,7 @@ import {
 
 import type { WriteContext } from '../../http/write';
 import { deleteDueDateMoves, insertDueDateMove } from './dueDateRepository';
+import { insertExtendedLines } from './extendedLineRepository';
 import { lockRentalWithAdditions } from './followUpRepository';
 import { updateSale } from './service';
 
@@ -27,6 +28,11 @@ export async function moveDueDates(
     await insertDueDateMove(write.client, id, move.saleId, returnDueDate);
     await updateSale(write, move.saleId, move.body);
   }
+  await insertExtendedLines(
+    write.client,
+    id,
+    [rental, ...addedSales].map(sale => sale.id),
+  );
 }
 
 /** Undoes moveDueDates for each sale whose due date has not changed since. */

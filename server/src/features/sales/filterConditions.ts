@@ -5,7 +5,7 @@ import type { ValueBinder } from './searchConditions';
 // PostgreSQL uses the indexes sales_active and sales_awaiting_dispatch only for expressions that match their definitions.
 export const IS_OUTSTANDING =
   'dispatched_at IS NOT NULL AND returned_at IS NULL';
-const CAN_DISPATCH =
+export const CAN_DISPATCH =
   "status IN ('Approved', 'Invoiced') AND dispatched_at IS NULL AND has_goods";
 export const IS_ACTIVE = `
   status IN ('Draft', 'QuoteSent', 'Approved')

@@ -21,7 +21,7 @@ import { selectExamples } from './exampleRepository';
 import { removeDuplicateNames } from './knownItems';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
 import { listRentalMatches } from './photoSearch';
-import { findItemDetails, findLastPrice } from './priceRepository';
+import { findItemDetails } from './priceRepository';
 import { selectPhotographedLines } from './rentalRepository';
 import { getMatchScore, rankReturnLines } from './returnRanking';
 import { findSearchCandidates } from './searchRanking';
@@ -70,8 +70,7 @@ export class PhotoSuggestionService implements SuggestionService {
         items.slice(0, MAX_SUGGESTION_COUNT).map(async item => ({
           itemName: item.itemName,
           examplePhotoKey: item.photoKey,
-          lastPrice: await findLastPrice(pool, item.itemName, firmId),
-          ...(await findItemDetails(pool, item.itemName)),
+          ...(await findItemDetails(pool, item.itemName, firmId)),
         })),
       );
     });

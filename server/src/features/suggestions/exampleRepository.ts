@@ -1,11 +1,7 @@
 import type { Pool } from 'pg';
 
-import type { ItemSuggestion } from '@kulis/domain';
-
 import type { ModelOutput } from './embeddings/photoEmbedder';
 import { IS_RENTAL } from './rentalRepository';
-
-const RECENT_PURCHASE_COUNT = 500;
 
 /** A photo with a name that staff gave it. */
 export interface Example extends ModelOutput {
@@ -36,17 +32,6 @@ export async function selectExamples(
      ORDER BY neighbor.number
      LIMIT $2`,
     [embeddingIds, limit],
-  );
-  return rows;
-}
-
-export async function selectPurchasedItems(
-  pool: Pool,
-): Promise<ItemSuggestion[]> {
-  const { rows } = await pool.query<ItemSuggestion>(
-    `SELECT item_name AS "itemName", photo_key AS "examplePhotoKey", NULL AS "lastPrice"
-     FROM project_purchases ORDER BY sequence_number DESC LIMIT $1`,
-    [RECENT_PURCHASE_COUNT],
   );
   return rows;
 }

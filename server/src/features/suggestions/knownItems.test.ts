@@ -25,6 +25,7 @@ test('a name is listed once, with its last spelling, photo and price', async () 
 
   expect(await fetchKnownItems()).toEqual([
     {
+      itemId: expect.any(String),
       itemName: 'Velvet cape',
       examplePhotoKey: photoKey,
       lastPrice: {
@@ -83,7 +84,14 @@ test('a purchased item that was never rented is listed without a price', async (
   });
 
   expect(await fetchKnownItems()).toEqual([
-    { itemName: 'Brass lantern', examplePhotoKey: photoKey, lastPrice: null },
+    {
+      itemId: expect.any(String),
+      itemName: 'Brass lantern',
+      examplePhotoKey: photoKey,
+      lastPrice: null,
+      isService: false,
+      replacementValue: null,
+    },
   ]);
 });
 

@@ -2,22 +2,15 @@ import type { Pool } from 'pg';
 
 import { foldName, type ItemSuggestion } from '@kulis/domain';
 
-import { selectPurchasedItems } from './exampleRepository';
-import { selectRentedItems } from './priceRepository';
+import { refreshItems } from '../items/refresh';
+import { selectFirmItems, selectRecentItems } from './knownItemRepository';
 
-/** Returns the rented items, followed by the purchased ones unless firmId is set. */
 export async function listKnownItems(
   pool: Pool,
   firmId?: string,
 ): Promise<ItemSuggestion[]> {
-  const rentedItems = await selectRentedItems(pool, firmId);
-  if (firmId) {
-    return rentedItems;
-  }
-  return removeDuplicateNames([
-    ...rentedItems,
-    ...(await selectPurchasedItems(pool)),
-  ]);
+  await refreshItems(pool);
+  return firmId ? selectFirmItems(pool, firmId) : selectRecentItems(pool);
 }
 
 /** Keeps the first item of each name. */

@@ -4,13 +4,21 @@ import type { RentalMatch, SaleHeader, SaleLine } from '@kulis/domain';
 
 import { SALE_LINE_COLUMNS } from '../saleLines/repository';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
-import { IS_RENTAL } from './rentalRepository';
 
 /** A common name is on thousands of sales. Of those without outstanding or missing units, only the newest are read. */
 const MAX_RECENT_SALE_COUNT = 20;
 
 const IS_DISPATCHED =
   '(dispatched_at IS NOT NULL AND get_dispatched_quantity(sale_lines) > 0)';
+
+/** A name also finds the lines under the other names of its item. */
+const SEARCHED_VALUES = {
+  photo_key: '$1::uuid[]',
+  folded_item_name: `ARRAY(
+    SELECT unnest($1::text[])
+    UNION SELECT other.folded_name FROM item_names JOIN item_names AS other USING (item_id) WHERE item_names.folded_name = ANY($1)
+  )`,
+};
 
 export type RentedLine = SaleLine &
   Pick<RentalMatch, 'isOutstanding' | 'missingQty'>;
@@ -28,16 +36,17 @@ export async function selectRentedLines(
      FROM sale_lines
      JOIN sales ON sales.id = sale_lines.sale_id
      LEFT JOIN return_lines ON sale_line_id = sale_lines.id
-     WHERE sale_lines.${column} = ANY($1) AND NOT is_service AND ${IS_RENTAL} AND sales.id = ANY (ARRAY(
-       SELECT id FROM sales WHERE dispatched_at IS NOT NULL AND returned_at IS NULL
-       UNION SELECT sale_id FROM return_lines WHERE missing_qty > 0
-       UNION (
-         SELECT id FROM sales
-         WHERE ${IS_RENTAL} AND EXISTS (SELECT FROM sale_lines WHERE sale_id = sales.id AND ${column} = ANY($1))
-         ORDER BY sale_number DESC
-         LIMIT ${MAX_RECENT_SALE_COUNT}
-       )
-     ))
+     WHERE sale_lines.${column} = ANY(${SEARCHED_VALUES[column]}) AND NOT is_service AND rental_number IS NOT NULL
+       AND sale_lines.sale_id = ANY (ARRAY(
+         SELECT id FROM sales WHERE dispatched_at IS NOT NULL AND returned_at IS NULL
+         UNION SELECT sale_id FROM return_lines WHERE missing_qty > 0
+         UNION SELECT sale_id FROM unnest(${SEARCHED_VALUES[column]}) AS value, LATERAL (
+           SELECT DISTINCT ON (rental_number) sale_id FROM sale_lines
+           WHERE ${column} = value AND rental_number IS NOT NULL
+           ORDER BY rental_number DESC
+           LIMIT ${MAX_RECENT_SALE_COUNT}
+         ) AS recent_sales
+       ))
      ORDER BY "isOutstanding" DESC, coalesce(missing_qty, 0) > 0 DESC, ${IS_DISPATCHED} DESC, sale_number DESC, position
      LIMIT $2`,
     [values, limit],

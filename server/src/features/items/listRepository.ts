@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import type { Item, ItemListQuery, ItemSort } from '@kulis/domain';
+
+import type { Database } from '../../db/pool';
+import { buildLikePatterns } from '../../db/search';
+import { sortKeyTextSchema } from '../../http/pagination';
+import type { ValueBinder } from '../sales/searchConditions';
+import { ITEM_COLUMNS } from './repository';
+
+/** Items of equal rank are sorted by name. */
+const RANKS_BY_SORT: Record<ItemSort, string> = {
+  name: '0::numeric',
+  recent: 'recency_rank',
+  earnings: 'earnings_rank',
+  unused: 'usage_rank',
+};
+
+export const itemSortKeySchema = z.object({
+  rank: z.string().regex(/^-?\d{1,20}(\.\d{1,20})?$/),
+  itemName: sortKeyTextSchema,
+});
+type ItemSortKey = z.output<typeof itemSortKeySchema>;
+
+/** Returns up to query.limit + 1 items that sort after `after`. */
+export async function selectItems(
+  database: Database,
+  query: ItemListQuery,
+  after: ItemSortKey | undefined,
+): Promise<(Item & { sortKey: ItemSortKey })[]> {
+  const rank = RANKS_BY_SORT[query.sort];
+  const values: unknown[] = [query.limit + 1];
+  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const conditions = [
+    `is_listed AND is_retired = ${bindValue(query.isRetired)}`,
+    ...buildLikePatterns(query.search).map(
+      pattern => `search_text LIKE ${bindValue(pattern)}`,
+    ),
+  ];
+  if (after) {
+    const itemName = bindValue(after.itemName);
+    conditions.push(
+      query.sort === 'name'
+        ? `item_name > ${itemName}`
+        : `(${rank}, item_name) > (${bindValue(after.rank)}, ${itemName})`,
+    );
+  }
+  const { rows } = await database.query<Item & { sortKey: ItemSortKey }>(
+    `SELECT ${ITEM_COLUMNS}, json_build_object('rank', ${rank}::text, 'itemName', item_name) AS "sortKey"
+     FROM (SELECT * FROM items WHERE ${conditions.join(' AND ')} ORDER BY ${rank}, item_name LIMIT $1) AS items
+     ORDER BY ${rank}, item_name`,
+    values,
+  );
+  return rows;
+}
