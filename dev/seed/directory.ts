@@ -13,6 +13,7 @@ export const COMPANY_PROFILE = {
   taxNo: '0000000000',
   iban: 'TR33 0006 1005 1978 6457 8413 26',
   quoteValidityDays: 15,
+  paymentTermDays: 30,
   terms:
     'Fiyatlar belirtilen kiralama süresi içindir. Nakliye kiracıya aittir. Hasarlı ve eksik ürünler ayrıca faturalanır.',
   vatRate: '20',

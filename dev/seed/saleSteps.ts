@@ -1,5 +1,10 @@
-import type { SaleDetail, SaleLine } from '@kulis/domain';
+import {
+  calculateInvoiceBalance,
+  type SaleDetail,
+  type SaleLine,
+} from '@kulis/domain';
 
+import { COMPANY_PROFILE } from './directory';
 import { uploadInvoicePdf, uploadPhoto } from './media';
 import type { SalePlan, SaleStep } from './salePlans';
 import type { SeedApi } from './SeedApi';
@@ -113,7 +118,20 @@ async function invoiceSale(
     amount: getApprovedAmount(sale),
   };
   const pdfKey = await uploadInvoicePdf(client, sale, invoice);
-  await client.post(`/sales/${sale.id}/invoice`).send({ ...invoice, pdfKey });
+  const dueDay = invoiceDay + COMPANY_PROFILE.paymentTermDays;
+  const { body } = await client
+    .post(`/sales/${sale.id}/invoice`)
+    .send({ ...invoice, pdfKey, dueDate: api.getDate(dueDay) });
+  // Of the invoices that are due, every fourth stays unpaid.
+  if (dueDay < 0 && sale.saleNumber % 4 !== 0) {
+    await client
+      .post(`/invoices/${body.invoice.id}/payments`)
+      .send({
+        amount: calculateInvoiceBalance(body.invoice).grossAmount,
+        date: api.getDate(dueDay),
+        note: 'Havale',
+      });
+  }
 }
 
 export const STEP_HANDLERS: Record<

@@ -52,7 +52,6 @@ test('an invoice waits for the queued approval of a covered sale, and its paymen
     type: 'addPayment',
     invoiceId,
     paymentId: randomUUID(),
-    saleIds: [sale.id, draft.id],
     body: { amount: '200.00', date: '2027-02-20' },
   });
 
@@ -62,6 +61,36 @@ test('an invoice waits for the queued approval of a covered sale, and its paymen
     approvedAmount: '700.00',
     payments: [{ amount: '200.00' }],
   });
+});
+
+test('a cancellation waits for the correction that takes its sale off the invoice', async () => {
+  const sale = await createTestSale(server, { status: 'Returned' });
+  const rental = await createTestSale(server, { status: 'OnRent' });
+  const invoice = await createTestInvoice(server, [sale, rental], {
+    isInterim: true,
+  });
+  const phone = await launchOfflinePhone(server, 'manager');
+  await phone.saveOperation({
+    type: 'updateSale',
+    saleId: sale.id,
+    body: { contactName: 'Producer' },
+  });
+  await phone.saveOperation({
+    type: 'updateInvoice',
+    saleId: sale.id,
+    invoiceId: invoice.id,
+    otherSaleIds: [rental.id],
+    body: { removedSaleIds: [rental.id] },
+  });
+  await phone.saveOperation({
+    type: 'cancelSale',
+    saleId: rental.id,
+    body: {},
+  });
+
+  await phone.sendQueue();
+
+  expect((await fetchSale(server, rental.id)).status).toBe('Cancelled');
 });
 
 test('a sale that goes on rent while its invoice is queued is still billed', async () => {

@@ -40,6 +40,19 @@ function buildReturnSave(sale, results) {
   return { type: 'saveReturnCheck', body: { lines } };
 }
 
+async function buildInvoiceCreation(fields) {
+  return {
+    type: 'createInvoice',
+    invoiceId: randomUUID(),
+    body: {
+      ...INVOICE,
+      ...fields,
+      invoiceNo: randomUUID(),
+      pdfKey: await uploadTestPdf(server),
+    },
+  };
+}
+
 const OPERATION_BUILDERS = {
   'a new address': () => ({
     type: 'updateSale',
@@ -203,15 +216,9 @@ const OPERATION_BUILDERS = {
     buildReturnSave(sale, [{ condition: 'damaged' }]),
   'a stale missing line': sale =>
     buildReturnSave(sale, [{ condition: 'missing', expectedVersion: 0 }]),
-  'an invoice': async () => ({
-    type: 'createInvoice',
-    invoiceId: randomUUID(),
-    body: {
-      ...INVOICE,
-      invoiceNo: randomUUID(),
-      pdfKey: await uploadTestPdf(server),
-    },
-  }),
+  'an invoice': () => buildInvoiceCreation({}),
+  'an interim invoice': () =>
+    buildInvoiceCreation({ isInterim: true, dueDate: '2027-03-05' }),
   'an invoice correction': ({ invoice }) => ({
     type: 'updateInvoice',
     invoiceId: invoice?.id ?? randomUUID(),

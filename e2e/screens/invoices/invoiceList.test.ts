@@ -60,6 +60,16 @@ test('Awaiting shows the sum of the approved amounts', async () => {
   expect(await screen.findByText('₺300.30')).toBeOnTheScreen();
 });
 
+test('Awaiting shows staff no total', async () => {
+  await createAwaitingSales(2);
+  await launchSignedIn(server, 'staff');
+
+  await openTab('Invoices');
+
+  await screen.findByText('To invoice');
+  expect(screen.queryByText('₺200.20')).toBeNull();
+});
+
 test('Awaiting does not show the sum of its first page as the total', async () => {
   await createAwaitingSales(51);
   await launchSignedIn(server, 'manager');

@@ -7,7 +7,6 @@ import {
   createTypedAmountSchema,
   formatMoney,
   type Language,
-  listCoveredSaleIds,
   type Money,
   type Payment,
   paymentAmountCheck,
@@ -57,7 +56,7 @@ export function buildPaymentAddition(
       type: 'addPayment',
       invoiceId: invoice.id,
       paymentId,
-      saleIds: listCoveredSaleIds(invoice),
+
       body: { ...fields, expectedValues: { unpaidAmount } },
     },
   };
@@ -74,7 +73,6 @@ export function buildPaymentDeletion(
       type: 'deletePayment',
       invoiceId: invoice.id,
       paymentId: payment.id,
-      saleIds: listCoveredSaleIds(invoice),
     },
   };
 }

@@ -88,7 +88,6 @@ const PAYMENT = {
   type: 'addPayment',
   invoiceId: 'invoice-1',
   paymentId: 'payment-1',
-  saleIds: ['sale-1'],
   body: { amount: '100.00', date: '2027-02-20' },
 } as const;
 

@@ -70,7 +70,7 @@ const en = {
   },
   form: {
     alsoCovers: 'Also covers',
-    noOtherSale: 'No other sale',
+    noOtherSale: 'None ticked',
     allSales: 'All sales',
     conflictingSale: 'Changed in the meantime',
     dueDate: 'Due date',
@@ -183,7 +183,7 @@ const tr: typeof en = {
   },
   form: {
     alsoCovers: 'Faturadaki diğer satışlar',
-    noOtherSale: 'Başka satış yok',
+    noOtherSale: 'Seçilmedi',
     allSales: 'Tüm satışlar',
     conflictingSale: 'Bu arada değişti',
     dueDate: 'Vade',

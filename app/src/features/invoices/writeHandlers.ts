@@ -22,11 +22,9 @@ import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 import { listSourceInvoiceIds } from './coveredSales';
 import { storeInvoiceResponse, updateCachedPayments } from './invoiceCache';
 
-/** A payment is sent after the earlier writes to saleIds, the invoice's sales, which include its corrections. */
 export type PaymentOperation = {
   invoiceId: string;
   paymentId: string;
-  saleIds: string[];
 } & ({ type: 'addPayment'; body: PaymentInput } | { type: 'deletePayment' });
 
 const INVOICE_QUERY_KEYS = [
@@ -93,18 +91,18 @@ export const invoiceWriteHandlers: WriteHandlers<
   },
 };
 
-/** The write follows the earlier ones to every covered sale, and the earlier payments of every invoice that it changes. */
+/** The write is ordered among those of every covered sale, and among the payments of every invoice that it changes. */
 function getInvoiceTarget(operation: InvoiceOperation): WriteTarget {
   const { saleId, invoiceId, otherSaleIds = [], body } = operation;
-  const isCreation = operation.type === 'createInvoice';
+
   return {
-    ...createSalePartTarget(saleId, invoiceId, [
-      body.pdfKey,
-      isCreation ? null : invoiceId,
+    ...createSalePartTarget(saleId, invoiceId, [body.pdfKey, ...otherSaleIds]),
+    otherPartitionKeys: [
       ...otherSaleIds,
+      invoiceId,
       ...listSourceInvoiceIds(operation),
-    ]),
-    isCreation,
+    ],
+    isCreation: operation.type === 'createInvoice',
     requiresFile: true,
   };
 }
@@ -113,10 +111,9 @@ function getPaymentTarget({
   type,
   invoiceId,
   paymentId,
-  saleIds,
 }: PaymentOperation): WriteTarget {
   return {
-    ...createRecordTarget('invoice', invoiceId, [invoiceId, ...saleIds]),
+    ...createRecordTarget('invoice', invoiceId, [invoiceId]),
     entityId: paymentId,
     isCreation: type === 'addPayment',
   };

@@ -48,6 +48,7 @@ const PHONE_STATE_CODES: FailureCode[] = [
 const SALE_STATE_CODES: FailureCode[] = [
   'invalid_status',
   'no_lines',
+  'sale_has_invoice',
   'not_dispatched',
   'charge_exceeds_loss',
   'too_many_lines',

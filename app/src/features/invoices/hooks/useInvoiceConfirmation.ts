@@ -120,7 +120,7 @@ function useChargeConfirmation(): (sales: CoveredSale[]) => Promise<boolean> {
   const { api, queryClient, writeQueue } = useUserServices();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const confirmIfOvercharged = useOverchargeWarning(null);
+  const confirmIfOvercharged = useOverchargeWarning();
 
   return async sales => {
     const headers = getAllCachedSales(queryClient);

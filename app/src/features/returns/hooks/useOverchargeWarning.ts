@@ -21,9 +21,10 @@ import {
 import { useOverchargeActions } from './useOverchargeActions';
 
 /** Returns a function that warns when `sale` is a charge that bills too much, and resolves to whether to go on. */
-export function useOverchargeWarning(
-  defaultSale: LocalSale | null,
-): (continueLabel: string, sale?: LocalSale | null) => Promise<boolean> {
+export function useOverchargeWarning(): (
+  continueLabel: string,
+  sale: LocalSale | null,
+) => Promise<boolean> {
   const { t } = useTranslation(['returns', 'common']);
   const { api, queryClient, writeQueue, device } = useUserServices();
   const user = useCurrentUser();
@@ -45,7 +46,7 @@ export function useOverchargeWarning(
       : [];
   }
 
-  return async (continueLabel, sale = defaultSale) => {
+  return async (continueLabel, sale) => {
     const rentalId = sale && getChargedRentalId(sale);
     if (!rentalId) {
       return true;

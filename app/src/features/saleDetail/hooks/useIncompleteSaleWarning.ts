@@ -18,7 +18,7 @@ export function useIncompleteSaleWarning({
   const { t } = useTranslation(['saleDetail', 'saleLines', 'common']);
   const navigation = useAppNavigation();
   const { alerts } = useDevice();
-  const confirmIfOvercharged = useOverchargeWarning(sale);
+  const confirmIfOvercharged = useOverchargeWarning();
   const confirmIfOfferStale = useStaleOfferWarning(sale);
 
   function listWarnings(
@@ -47,7 +47,7 @@ export function useIncompleteSaleWarning({
         ? 'incomplete.markSentAnyway'
         : 'incomplete.exportAnyway',
     );
-    if (!(await confirmIfOvercharged(continueLabel))) {
+    if (!(await confirmIfOvercharged(continueLabel, sale))) {
       return false;
     }
     const warnings = listWarnings(action);
