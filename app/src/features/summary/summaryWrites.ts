@@ -1,12 +1,13 @@
 import { getMonth, type IsoMonth, SUMMARY_FIELDS } from '@kulis/domain';
 import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 
-/** The workbook also prints invoices, the company profile, and the details of firms and warehouses. */
+/** The workbook also prints invoices, projects, the company profile, and the details of firms and warehouses. */
 const WORKBOOK_OPERATION_TYPES: Operation['type'][] = [
   'createInvoice',
   'updateInvoice',
   'addPayment',
   'deletePayment',
+  'renameProject',
   'updateCompanyProfile',
   'updateFirm',
   'createWarehouse',
