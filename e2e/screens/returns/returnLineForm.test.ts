@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
@@ -68,6 +68,22 @@ test('ten glasses with two broken and one lost are saved as 9 returned, 2 damage
   });
   expect(screen.getByText('2 of 10')).toBeOnTheScreen();
   expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+});
+
+test('the camera of an undamaged line closes after one photo, which survives an app kill', async () => {
+  const { sale, device } = await openGlassForm();
+  await pressButton('Camera');
+  await pressButton('Take photo');
+  await waitFor(() => expect(screen.queryByLabelText('Take photo')).toBeNull());
+
+  await restartApp(server, device);
+  await openSaleAction('Winter Tale', 'Start return');
+  await pressLine('Tea glass');
+  await submitLineForm();
+  await sendReturn();
+
+  const { 'Tea glass': line } = await fetchReturnLines(server, sale.id);
+  await server.staffClient.get(`/media/${line.photoKey}`).expect(200);
 });
 
 test('a short count needs an answer about the rest', async () => {

@@ -53,9 +53,10 @@ export function useReturnScope(params: ReturnParams): ReturnScopeState {
   const { details, unloadedCount, isLoading, fetchUnloaded } = useSaleDetails(
     useOpenDeliveries(sales, isProjectWide),
   );
+  const isListLoading = query.isFetching && !query.data;
   const isProjectLoaded =
     details.length > 0 ||
-    (project !== undefined && unloadedCount === 0 && !query.isFetching);
+    (project !== undefined && unloadedCount === 0 && !isListLoading);
 
   const scope = useMemo(() => {
     if (params.isProjectWide) {
