@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { setUpTemporaryDirectory } from '@kulis/dev/testing/imports/temporaryDirectory';
 import { writeWorkbook } from '@kulis/dev/testing/imports/workbookFiles';
+import { fetchItemNames } from '@kulis/dev/testing/items/itemRequests';
 import { runAdminCommand } from '@kulis/dev/testing/server/adminCommand';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -39,6 +40,21 @@ test('--dry-run reports the rows and changes nothing', async () => {
 
   expect(lines).toContain('Row 2: created "Ada Film"');
   expect(await fetchFirmNames()).toEqual([]);
+});
+
+test('import-items adds the items of a price list', async () => {
+  const filePath = await writeWorkbook(directory, {
+    Fiyatlar: [
+      ['Ürün', 'Fiyat'],
+      ['Gaz lambası', 250],
+    ],
+  });
+
+  await runAdminCommand(['import-items', filePath], {
+    DATABASE_URL: server.storage.databaseUrl,
+  });
+
+  expect(await fetchItemNames(server)).toEqual(['Gaz lambası']);
 });
 
 test('one invalid row fails the command and changes nothing', async () => {

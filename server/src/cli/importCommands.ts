@@ -8,6 +8,7 @@ import {
   parseImportFile,
   saveImportFile,
 } from '../features/imports/importer';
+import { ITEM_IMPORTER } from '../features/itemImport/itemImporter';
 import { runWithDatabase } from './runWithDatabase';
 
 export function registerImportCommands(program: Command): void {
@@ -18,6 +19,14 @@ export function registerImportCommands(program: Command): void {
         'add the firms of a spreadsheet, and fill the blank details of existing ones',
       ),
     FIRM_IMPORTER,
+  );
+  addImportAction(
+    program
+      .command('import-items')
+      .description(
+        'add the items of a price list, and replace the prices, quantities and replacement values of existing ones',
+      ),
+    ITEM_IMPORTER,
   );
 }
 

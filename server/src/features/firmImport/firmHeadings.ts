@@ -1,6 +1,4 @@
-function splitHeadings(text: string): string[] {
-  return text.split(',').map(heading => heading.trim());
-}
+import { splitHeadings } from '../imports/headings';
 
 export const FIRM_HEADINGS = {
   name: splitHeadings(`Firma Adı, Firma İsmi, Firma Ünvanı, Firma Ünvan, Firm name, Company name, Şirket Adı,

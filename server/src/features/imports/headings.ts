@@ -20,6 +20,10 @@ export interface Column<Field extends string> {
   rank: number;
 }
 
+export function splitHeadings(text: string): string[] {
+  return text.split(',').map(heading => heading.trim());
+}
+
 function foldHeading(heading: string): string {
   return splitSearchTerms(heading).join('');
 }

@@ -20,7 +20,15 @@ export async function refreshItems(pool: Pool): Promise<void> {
   const { rows } = await pool.query('SELECT FROM item_changes LIMIT 1');
   let hasChanges = rows.length > 0;
   while (hasChanges) {
-    hasChanges = (await runTransaction(pool, applyChanges)) === ITEM_BATCH_SIZE;
+    hasChanges = await runTransaction(pool, applyChanges);
+  }
+}
+
+/** Has the effects of refreshItems and lockItems, inside one transaction. */
+export async function lockRefreshedItems(client: PoolClient): Promise<void> {
+  let hasChanges = true;
+  while (hasChanges) {
+    hasChanges = await applyChanges(client);
   }
 }
 
@@ -32,12 +40,12 @@ export async function lockItems(client: PoolClient): Promise<void> {
   );
 }
 
-/** Applies one batch and returns the number of its names. */
-async function applyChanges(client: PoolClient): Promise<number> {
+/** Applies one batch and returns whether more may remain. */
+async function applyChanges(client: PoolClient): Promise<boolean> {
   await lockItems(client);
   const changes = await deleteChanges(client);
   if (changes.length === 0) {
-    return 0;
+    return false;
   }
   const idsByName = await resolveItemIds(
     client,
@@ -45,7 +53,7 @@ async function applyChanges(client: PoolClient): Promise<number> {
   );
   await updateItemDigests(client, [...idsByName.values()]);
   await accumulateChanges(client, changes);
-  return changes.length;
+  return changes.length === ITEM_BATCH_SIZE;
 }
 
 async function deleteChanges(client: PoolClient): Promise<NameChange[]> {
