@@ -9,11 +9,12 @@ import { usePendingWrites } from '@kulis/app/src/store/hooks';
 export function useCloseAfterDeletion(firmId: string): void {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
+  const pendingDeletion = usePendingWrites().find(
+    ({ entityId, operation, failure }) =>
+      entityId === firmId && operation.type === 'deleteFirm' && !failure,
+  );
   const deletion = useFirstLoadedValue(
-    usePendingWrites().find(
-      ({ entityId, operation, failure }) =>
-        entityId === firmId && operation.type === 'deleteFirm' && !failure,
-    ) ?? null,
+    pendingDeletion && !isFocused ? pendingDeletion : null,
   );
   useEffect(() => {
     if (deletion && isFocused) {
