@@ -10,7 +10,7 @@ const server = setUpTestServer();
 const directory = setUpTemporaryDirectory();
 
 /** Runs the command as npm does for a user who is in the file's directory. */
-async function runFirmImport(rows, ...options) {
+async function runFirmImport(rows, options = [], environment = {}) {
   const filePath = await writeWorkbook(directory, {
     Cariler: [['Firma', 'E-posta'], ...rows],
   });
@@ -20,6 +20,7 @@ async function runFirmImport(rows, ...options) {
       DATABASE_URL: server.storage.databaseUrl,
       INIT_CWD: directory,
       npm_lifecycle_event: 'admin',
+      ...environment,
     },
   );
 }
@@ -35,12 +36,18 @@ test("import-firms reads a path relative to the user's directory", async () => {
   expect(await fetchFirmNames()).toEqual(['Ada Film']);
 });
 
-test('--dry-run reports the rows and changes nothing', async () => {
-  const lines = await runFirmImport([['Ada Film']], '--dry-run');
+test.each([
+  ['--dry-run', ['--dry-run'], {}],
+  ["npm's own --dry-run", [], { npm_config_dry_run: 'true' }],
+])(
+  '%s reports the rows and changes nothing',
+  async (_label, options, environment) => {
+    const lines = await runFirmImport([['Ada Film']], options, environment);
 
-  expect(lines).toContain('Row 2: created "Ada Film"');
-  expect(await fetchFirmNames()).toEqual([]);
-});
+    expect(lines).toContain('Row 2: created "Ada Film"');
+    expect(await fetchFirmNames()).toEqual([]);
+  },
+);
 
 test('import-items adds the items of a price list', async () => {
   const filePath = await writeWorkbook(directory, {

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Command } from 'commander';
+import { type Command, Option } from 'commander';
 
 import { FIRM_IMPORTER } from '../features/firmImport/firmImporter';
 import {
@@ -36,7 +36,12 @@ function addImportAction<Field extends string, Input>(
 ): void {
   command
     .argument('<file.xlsx>')
-    .option('--dry-run', 'print the report and change nothing')
+    .addOption(
+      // Without "--" before it, npm takes --dry-run as its own option and passes only this variable.
+      new Option('--dry-run', 'print the report and change nothing').env(
+        'npm_config_dry_run',
+      ),
+    )
     .option('--sheet <name>', 'read only this sheet (default: every sheet)')
     .action(
       async (
