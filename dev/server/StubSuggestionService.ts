@@ -10,7 +10,7 @@ import {
   type ReturnMatch,
   type ReturnMatchRequest,
 } from '@kulis/domain';
-import { selectPhotographedLines } from '@kulis/server/src/features/suggestions/rentalRepository';
+import { selectCandidateLines } from '@kulis/server/src/features/suggestions/rentalRepository';
 import type { SuggestionService } from '@kulis/server/src/features/suggestions/suggestionService';
 
 const FIXED_NAMES: Record<Language, string[]> = {
@@ -37,8 +37,9 @@ export class StubSuggestionService implements SuggestionService {
 
   async matchReturnPhoto(request: ReturnMatchRequest): Promise<ReturnMatch> {
     this.assertAvailable();
-    const lines = await selectPhotographedLines(this.pool, request);
+    const lines = await selectCandidateLines(this.pool, request);
     const candidateSaleLineIds = lines
+      .filter(line => line.photoKey)
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(line => line.id);
     return {

@@ -27,6 +27,7 @@ export class FakePhotoEmbedder implements PhotoEmbedder {
     const vector = quantizeVector(histogram);
     return {
       vector,
+      textureVector: vector,
       colorHistogram: vector,
       labelProbabilities: this.labelProbabilities,
     };

@@ -50,8 +50,8 @@ export async function insertPhotoCopies(
        FROM media, generate_series(1, $2) WHERE key = $1
        RETURNING key
      )
-     INSERT INTO photo_embeddings (photo_key, model_version, vector, color_histogram, label_probabilities)
-     SELECT copies.key, model_version, set_byte(vector, number % 12, 10 + number / 4), color_histogram, label_probabilities
+     INSERT INTO photo_embeddings (photo_key, model_version, vector, texture_vector, color_histogram, label_probabilities)
+     SELECT copies.key, model_version, set_byte(vector, number % 12, 10 + number / 4), texture_vector, color_histogram, label_probabilities
      FROM (SELECT key, row_number() OVER ()::integer AS number FROM copies) AS copies, photo_embeddings
      WHERE photo_key = $1`,
     [photoKey, copyCount],

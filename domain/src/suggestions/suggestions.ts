@@ -20,7 +20,7 @@ const itemSuggestionSchema = z.object({
   itemName: z.string(),
   /** Absent for a service and for a classifier label that is not an item. */
   itemId: z.uuid().optional(),
-  /** Whether the photo probably shows this item, or only resembles it. Absent for a classifier label. */
+  /** Whether the photo probably shows this item, or only resembles it. Absent for a new name. */
   isLikelyMatch: z.boolean().optional(),
   /** An earlier photo with this name; null for a classifier label. */
   examplePhotoKey: z.uuid().nullable(),

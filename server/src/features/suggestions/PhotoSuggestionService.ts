@@ -9,21 +9,23 @@ import {
 } from '@kulis/domain';
 
 import { readSnapshot } from '../../db/transaction';
+import { refreshItems } from '../items/refresh';
 import { EmbeddingStore } from './embeddings/EmbeddingStore';
 import type { PhotoEmbedder } from './embeddings/photoEmbedder';
 import type { PhotoEmbedding } from './embeddings/repository';
+import { rankItems, scoreExamples } from './exampleRanking';
 import {
-  rankExampleNames,
-  type ScoredExample,
-  scoreExamples,
-} from './exampleRanking';
-import { selectExamples } from './exampleRepository';
+  type Example,
+  selectExamples,
+  selectLabelNames,
+} from './exampleRepository';
 import { removeDuplicateNames } from './knownItems';
+import { addTypedLineViews, loadLineViews } from './lineViews';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
 import { listRentalMatches } from './photoSearch';
 import { findItemDetails } from './priceRepository';
-import { selectPhotographedLines } from './rentalRepository';
-import { getMatchScore, rankReturnLines } from './returnRanking';
+import { selectCandidateLines } from './rentalRepository';
+import { rankReturnLines } from './returnRanking';
 import { findSearchCandidates } from './searchRanking';
 import type { SuggestionContext, SuggestionService } from './suggestionService';
 import { getLabelNames } from './vocabulary/labelNames';
@@ -59,17 +61,35 @@ export class PhotoSuggestionService implements SuggestionService {
     return this.runLookup(photoKey, async photo => {
       // During a rebuild, names come from the part of the index that is loaded.
       await this.index.loadNewEntries();
-      const examples = rankExampleNames(
-        await this.findNearestExamples(photo, NAMING_EXAMPLE_COUNT),
+      const examples = await this.findNearestExamples(
+        photo,
+        NAMING_EXAMPLE_COUNT,
       );
-      const labels = getLabelNames(photo.labelProbabilities, language).map(
-        itemName => ({ itemName, photoKey: null }),
+      const matches = rankItems(
+        scoreExamples(
+          photo,
+          examples.filter(example => !example.isRetired),
+        ),
       );
-      const items = removeDuplicateNames([...examples, ...labels]);
+      const labels = await selectLabelNames(
+        pool,
+        getLabelNames(photo.labelProbabilities, language),
+      );
+      const items = removeDuplicateNames([
+        ...matches.map(match => ({
+          itemName: match.itemName,
+          examplePhotoKey: match.photoKey,
+          isLikelyMatch: match.isLikelyMatch,
+        })),
+        ...labels.map(label => ({
+          itemName: label.itemName,
+          examplePhotoKey: null,
+          ...(label.isKnownItem && { isLikelyMatch: false }),
+        })),
+      ]);
       return Promise.all(
         items.slice(0, MAX_SUGGESTION_COUNT).map(async item => ({
-          itemName: item.itemName,
-          examplePhotoKey: item.photoKey,
+          ...item,
           ...(await findItemDetails(pool, item.itemName, firmId)),
         })),
       );
@@ -80,21 +100,23 @@ export class PhotoSuggestionService implements SuggestionService {
     request: ReturnMatchRequest,
     signal?: AbortSignal,
   ): Promise<ReturnMatch> {
+    const { pool } = this.context;
     return this.runLookup(request.photoKey, async photo => {
-      const lines = await selectPhotographedLines(this.context.pool, request);
-      const linePhotos = await this.embeddings.getEmbeddings(
-        lines.map(line => line.photoKey),
+      const lines = await loadLineViews(
+        { pool, store: this.embeddings },
+        photo,
+        await selectCandidateLines(pool, request),
         signal,
       );
-      return rankReturnLines(
-        lines.map(line => {
-          const linePhoto = linePhotos.get(line.photoKey);
-          return {
-            ...line,
-            score: linePhoto ? getMatchScore(photo, linePhoto) : 0,
-          };
-        }),
+      if (lines.every(line => line.photoKey)) {
+        return rankReturnLines(photo, lines);
+      }
+      await this.index.loadNewEntries();
+      const examples = await this.findNearestExamples(
+        photo,
+        NAMING_EXAMPLE_COUNT,
       );
+      return rankReturnLines(photo, addTypedLineViews(lines, examples));
     });
   }
 
@@ -104,9 +126,11 @@ export class PhotoSuggestionService implements SuggestionService {
       if (!(await this.index.loadNewEntries())) {
         throw new Error('The photo index is being rebuilt');
       }
-      const candidates = findSearchCandidates(
-        await this.findNearestExamples(photo, SEARCH_EXAMPLE_COUNT),
+      const examples = await this.findNearestExamples(
+        photo,
+        SEARCH_EXAMPLE_COUNT,
       );
+      const candidates = findSearchCandidates(scoreExamples(photo, examples));
       return {
         matches: await readSnapshot(this.context.pool, client =>
           listRentalMatches(client, candidates),
@@ -124,7 +148,7 @@ export class PhotoSuggestionService implements SuggestionService {
     photo: PhotoEmbedding,
     exampleCount: number,
     neighborCount = INITIAL_NEIGHBOR_COUNT,
-  ): Promise<ScoredExample[]> {
+  ): Promise<Example[]> {
     const ids = await this.index.findNearestIds({
       vector: photo.vector,
       count: neighborCount,
@@ -137,8 +161,7 @@ export class PhotoSuggestionService implements SuggestionService {
         neighborCount * NEIGHBOR_COUNT_FACTOR,
       );
     }
-    // The index's 8-bit vectors are coarse, so the examples are scored again from their stored vectors.
-    return scoreExamples(photo, examples);
+    return examples;
   }
 
   /** Reports every failure as suggestions_unavailable, on which the app falls back to manual entry. */
@@ -147,7 +170,11 @@ export class PhotoSuggestionService implements SuggestionService {
     lookup: (photo: PhotoEmbedding) => Promise<Result>,
   ): Promise<Result> {
     try {
-      return await lookup(await this.embeddings.getEmbedding(photoKey));
+      const [photo] = await Promise.all([
+        this.embeddings.getEmbedding(photoKey),
+        refreshItems(this.context.pool),
+      ]);
+      return await lookup(photo);
     } catch (error) {
       this.context.logger.warn(
         { photoKey, stack: (error as Error).stack },

@@ -1,13 +1,14 @@
-import { foldName } from '@kulis/domain';
-
-import type {
-  LabelProbabilities,
-  ModelOutput,
-} from './embeddings/photoEmbedder';
-import { getCosineSimilarity } from './embeddings/vectors';
+import type { LabelProbabilities } from './embeddings/photoEmbedder';
+import type { PhotoEmbedding } from './embeddings/repository';
 import type { Example } from './exampleRepository';
+import {
+  compareSimilarities,
+  isLikelyMatch,
+  scoreViews,
+  sumWeights,
+  type ViewScore,
+} from './viewScores';
 
-// With ResNet-50, two photos of one object have a similarity of about 0.78, and unrelated objects about 0.43.
 const SAME_KIND_SIMILARITY = 0.6;
 const WEAK_SIMILARITY = 0.5;
 const MIN_LABEL_OVERLAP = 0.05;
@@ -15,48 +16,54 @@ const MIN_LABEL_OVERLAP = 0.05;
 const MAX_SIMILARITY_GAP = 0.15;
 /** Higher values mean a copy of the same shot, which must not hide other shots of the object. */
 const MAX_REFERENCE_SIMILARITY = 0.9;
-const SCORED_EXAMPLE_COUNT = 5;
 const MAX_SCORE_PENALTY = 0.08;
+const REGRESSION_FACTOR = 0.25;
 
-export interface ScoredExample {
-  photoKey: string;
-  itemName: string;
-  similarity: number;
+export interface ScoredExample extends Example, ViewScore {
   /** The probability mass that the classifier gives to the same labels in both photos. */
   labelOverlap: number;
 }
 
-/** Returns the most similar example first. The other functions expect that order. */
+/** Returns the examples of each item. Both levels have the most similar first, which the rankings expect. */
 export function scoreExamples(
-  photo: ModelOutput,
+  photo: PhotoEmbedding,
   examples: Example[],
-): ScoredExample[] {
-  return examples
-    .map(({ photoKey, itemName, vector, labelProbabilities }) => ({
-      photoKey,
-      itemName,
-      similarity: getCosineSimilarity(photo.vector, vector),
-      labelOverlap: getLabelOverlap(
-        photo.labelProbabilities,
-        labelProbabilities,
-      ),
-    }))
-    .sort((left, right) => right.similarity - left.similarity);
+): ScoredExample[][] {
+  const examplesByItem = new Map<string, Example[]>();
+  for (const example of examples) {
+    const { itemId } = example;
+    examplesByItem.set(itemId, [
+      ...(examplesByItem.get(itemId) ?? []),
+      example,
+    ]);
+  }
+  return scoreViews(photo, [...examplesByItem.values()])
+    .map(group =>
+      group.map(example => ({
+        ...example,
+        labelOverlap: getLabelOverlap(
+          photo.labelProbabilities,
+          example.labelProbabilities,
+        ),
+      })),
+    )
+    .sort((left, right) => compareSimilarities(left[0], right[0]));
 }
 
-/** Returns the most similar example of each plausible name, best name first. */
-export function rankExampleNames(examples: ScoredExample[]): ScoredExample[] {
-  const examplesByName = new Map<string, ScoredExample[]>();
-  for (const example of examples) {
-    const name = foldName(example.itemName);
-    examplesByName.set(name, [...(examplesByName.get(name) ?? []), example]);
-  }
-  return [...examplesByName.values()]
+/** Returns the most similar example of each plausible item, best item first. */
+export function rankItems(
+  groups: ScoredExample[][],
+): (ScoredExample & { isLikelyMatch: boolean })[] {
+  return groups
     .filter(
-      group => group.some(isSameKind) && isNearBestMatch(group[0], examples[0]),
+      group =>
+        group.some(isSameKind) && isNearBestMatch(group[0], groups[0][0]),
     )
-    .sort((left, right) => getNameScore(right) - getNameScore(left))
-    .map(group => group[0]);
+    .sort((left, right) => getItemScore(right) - getItemScore(left))
+    .map(group => ({
+      ...group[0],
+      isLikelyMatch: isLikelyMatch(group, groups),
+    }));
 }
 
 function getLabelOverlap(
@@ -90,11 +97,12 @@ function isSameKind({ similarity, labelOverlap }: ScoredExample): boolean {
  * The mean outvotes one chance resemblance. Its effect is bounded because a name such as "Vase"
  * covers unlike objects, whose photos must not bury the photo of this one.
  */
-function getNameScore(examples: ScoredExample[]): number {
-  const similarities = examples
-    .slice(0, SCORED_EXAMPLE_COUNT)
-    .map(example => example.similarity);
+function getItemScore(examples: ScoredExample[]): number {
+  const similarities = examples.map(example => example.similarity);
   const mean =
     similarities.reduce((sum, value) => sum + value) / similarities.length;
-  return Math.max(mean, similarities[0] - MAX_SCORE_PENALTY);
+  return (
+    Math.max(mean, similarities[0] - MAX_SCORE_PENALTY) +
+    REGRESSION_FACTOR * sumWeights(examples)
+  );
 }

@@ -1,17 +1,33 @@
 import type { Pool } from 'pg';
 
-import type { ModelOutput } from './embeddings/photoEmbedder';
-import { IS_RENTAL } from './rentalRepository';
+import { foldName } from '@kulis/domain';
 
-/** A photo with a name that staff gave it. */
-export interface Example extends ModelOutput {
-  photoKey: string;
+import { buildExampleCondition } from '../items/sqlFragments';
+import {
+  EMBEDDING_COLUMNS,
+  type PhotoEmbedding,
+} from './embeddings/repository';
+import { IS_KNOWN } from './knownItemRepository';
+import { IS_RETURN_VIEW } from './rentalRepository';
+
+/** A photo of an item, from a line, a return or a purchase. */
+export interface Example extends PhotoEmbedding {
+  itemId: string;
+  /** The item's current name. */
   itemName: string;
+  isRetired: boolean;
+  /** For a return photo, the photo of its line if there is one; otherwise photoKey. */
+  linePhotoKey: string;
+}
+
+interface LabelName {
+  itemName: string;
+  isKnownItem: boolean;
 }
 
 /**
- * Returns the first examples in the order of embeddingIds; photos without a name are skipped.
- * Names are read on every lookup, so a rename or a deletion applies at once on every server.
+ * Returns the first examples in the order of embeddingIds; photos without an item are skipped.
+ * Items are read on every lookup, so a rename or a deletion applies at once on every server.
  */
 export async function selectExamples(
   pool: Pool,
@@ -19,19 +35,46 @@ export async function selectExamples(
   limit: number,
 ): Promise<Example[]> {
   const { rows } = await pool.query<Example>(
-    `SELECT embedding.photo_key AS "photoKey", names.item_name AS "itemName", vector,
-       label_probabilities AS "labelProbabilities"
+    `SELECT ${EMBEDDING_COLUMNS}, item.*
      FROM unnest($1::integer[]) WITH ORDINALITY AS neighbor (id, number)
-     JOIN photo_embeddings AS embedding USING (id)
+     JOIN photo_embeddings USING (id)
      CROSS JOIN LATERAL (
-       SELECT item_name FROM sale_lines JOIN sales ON sales.id = sale_id
-       WHERE photo_key = embedding.photo_key AND ${IS_RENTAL}
-       UNION
-       SELECT item_name FROM project_purchases WHERE photo_key = embedding.photo_key
-     ) AS names
+       SELECT DISTINCT ON (items.id) items.id AS "itemId", item_name AS "itemName", NOT ${IS_KNOWN} AS "isRetired",
+         line_photo_key AS "linePhotoKey"
+       FROM (
+         SELECT folded_item_name, photo_key FROM sale_lines
+         WHERE photo_key = photo_embeddings.photo_key AND rental_number IS NOT NULL
+         UNION
+         SELECT folded_item_name, coalesce(sale_lines.photo_key, return_lines.photo_key)
+         FROM return_lines JOIN sale_lines ON sale_lines.id = sale_line_id
+         WHERE return_lines.photo_key = photo_embeddings.photo_key AND ${IS_RETURN_VIEW}
+         UNION
+         SELECT folded_item_name, photo_key FROM project_purchases WHERE photo_key = photo_embeddings.photo_key
+       ) AS sources (folded_name, line_photo_key)
+       JOIN item_names USING (folded_name)
+       JOIN items ON items.id = item_id
+       WHERE ${buildExampleCondition('photo_embeddings.photo_key')}
+     ) AS item
      ORDER BY neighbor.number
      LIMIT $2`,
     [embeddingIds, limit],
+  );
+  return rows;
+}
+
+/** Replaces each classifier label that names an item with the item's current name, and omits retired items. */
+export async function selectLabelNames(
+  pool: Pool,
+  labels: string[],
+): Promise<LabelName[]> {
+  const { rows } = await pool.query<LabelName>(
+    `SELECT CASE WHEN is_name_fixed THEN item_name ELSE label END AS "itemName", ${IS_KNOWN} IS TRUE AS "isKnownItem"
+     FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS labels (label, folded_name, number)
+     LEFT JOIN item_names USING (folded_name)
+     LEFT JOIN items ON items.id = item_id
+     WHERE is_retired IS NOT TRUE
+     ORDER BY number`,
+    [labels, labels.map(foldName)],
   );
   return rows;
 }

@@ -7,7 +7,7 @@ const MAX_KNOWN_ITEM_COUNT = 2000;
 const RECENT_LINE_COUNT = 5000;
 
 /** A name that was retired as an item can live on as a service. */
-const IS_KNOWN = '(is_service OR (is_listed AND NOT is_retired))';
+export const IS_KNOWN = '(is_service OR (is_listed AND NOT is_retired))';
 
 const KNOWN_ITEM_COLUMNS = `
   item_name AS "itemName", cover_photo_key AS "examplePhotoKey", is_service AS "isService",

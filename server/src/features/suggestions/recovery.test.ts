@@ -23,6 +23,14 @@ function startService(embedder = new FakePhotoEmbedder()) {
   server.context.suggestionService = service;
 }
 
+function createFailingEmbedder() {
+  const embedder = new FakePhotoEmbedder();
+  jest
+    .spyOn(embedder, 'embedPixels')
+    .mockRejectedValue(new Error('worker exited'));
+  return embedder;
+}
+
 async function createCapeSale(lineCount = 1) {
   const lines = [];
   for (let count = 0; count < lineCount; count++) {
@@ -91,6 +99,51 @@ test('a new model version computes the embeddings again', async () => {
   ]);
 });
 
+describe('an embedding without a texture vector, as release 1.0.0 stored it', () => {
+  let sale;
+  let photoKey;
+  let storedIds;
+
+  beforeEach(async () => {
+    sale = await createCapeSale();
+    photoKey = sale.lines[0].photoKey;
+    startService();
+    await waitForEmbedding(server.context.pool, photoKey);
+    await service.close();
+    ({ rows: storedIds } = await server.context.pool.query(
+      'UPDATE photo_embeddings SET texture_vector = NULL RETURNING id',
+    ));
+  });
+
+  test('is completed in the background under the same id', async () => {
+    const selectCompleteIds = () =>
+      server.context.pool.query(
+        'SELECT id FROM photo_embeddings WHERE texture_vector IS NOT NULL',
+      );
+
+    startService();
+    await waitUntil(async () => (await selectCompleteIds()).rowCount > 0);
+
+    expect((await selectCompleteIds()).rows).toEqual(storedIds);
+  });
+
+  test('gives a name without inference', async () => {
+    startService(createFailingEmbedder());
+
+    expect(
+      await service.suggestItems({ photoKey, language: 'en' }),
+    ).toMatchObject([{ itemName: 'Velvet cape', isLikelyMatch: true }]);
+  });
+
+  test('gives a return match without inference', async () => {
+    startService(createFailingEmbedder());
+
+    expect(
+      await service.matchReturnPhoto({ photoKey, saleId: sale.id }),
+    ).toMatchObject({ isConfidentMatch: true });
+  });
+});
+
 test.each([
   ['a missing', filePath => rm(filePath)],
   ['an undecodable', filePath => writeFile(filePath, 'not an image')],
@@ -122,11 +175,7 @@ test('a return match ranks a line with a missing photo file last', async () => {
 });
 
 test('a failed inference is reported as suggestions_unavailable', async () => {
-  const embedder = new FakePhotoEmbedder();
-  jest
-    .spyOn(embedder, 'embedPixels')
-    .mockRejectedValue(new Error('worker exited'));
-  startService(embedder);
+  startService(createFailingEmbedder());
 
   await expect(suggestForNewPhoto()).rejects.toMatchObject({
     body: { code: 'suggestions_unavailable' },

@@ -41,6 +41,7 @@ test('the line with the same item is a confident match and leads three candidate
     saleLineId: redLine.id,
     candidateSaleLineIds: [redLine.id, blueLine.id, greenLine.id],
     isConfidentMatch: true,
+    isUnmatched: false,
   });
 });
 
@@ -57,6 +58,15 @@ test("an unrelated item is not a confident match for a sale's only line", async 
 
   expect(await matchPhoto(sale, 'blue')).toMatchObject({
     isConfidentMatch: false,
+  });
+});
+
+test('a photo that resembles no line is unmatched and still has candidates', async () => {
+  const sale = await createRental(['red']);
+
+  expect(await matchPhoto(sale, 'blue')).toMatchObject({
+    isUnmatched: true,
+    candidateSaleLineIds: [sale.lines[0].id],
   });
 });
 
@@ -158,6 +168,7 @@ test('a sale without photos has no match', async () => {
     saleLineId: null,
     candidateSaleLineIds: [],
     isConfidentMatch: false,
+    isUnmatched: true,
   });
 });
 

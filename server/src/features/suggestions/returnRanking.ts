@@ -1,28 +1,46 @@
 import { MAX_SUGGESTION_COUNT, type ReturnMatch } from '@kulis/domain';
 
 import type { PhotoEmbedding } from './embeddings/repository';
-import { getCosineSimilarity } from './embeddings/vectors';
+import type { LineViews } from './lineViews';
+import {
+  hasCloseView,
+  isLikelyMatch,
+  scoreViews,
+  sumWeights,
+  type ViewScore,
+} from './viewScores';
 
-const COLOR_WEIGHT = 0.2;
-const CONFIDENT_SCORE = 0.65;
-const CONFIDENT_MARGIN = 0.08;
+/** Identical objects divide their regression weight, so the similarity has to keep them ahead of unrelated lines. */
+const SIMILARITY_FACTOR = 0.5;
+/** Of two similar items, the outstanding one is the likelier. */
+const CHECKED_IN_PENALTY = 0.3;
 
-export interface ScoredLine {
+interface ScoredLine {
   id: string;
   isCheckedIn: boolean;
-  score: number;
+  views: ViewScore[];
 }
 
-/** Scores whether two photos show the same object. Colour separates objects of one kind. */
-export function getMatchScore(
-  left: PhotoEmbedding,
-  right: PhotoEmbedding,
-): number {
-  return (
-    (1 - COLOR_WEIGHT) * getCosineSimilarity(left.vector, right.vector) +
-    COLOR_WEIGHT *
-      getCosineSimilarity(left.colorHistogram, right.colorHistogram)
+export function rankReturnLines(
+  photo: PhotoEmbedding,
+  lines: LineViews[],
+): ReturnMatch {
+  const viewsByLine = scoreViews(
+    photo,
+    lines.map(line => line.views),
   );
+  const rankedLines = sortLines(
+    lines.map((line, index) => ({ ...line, views: viewsByLine[index] })),
+  );
+  const bestLine = rankedLines.at(0);
+  return {
+    saleLineId: bestLine?.id ?? null,
+    candidateSaleLineIds: rankedLines
+      .slice(0, MAX_SUGGESTION_COUNT)
+      .map(line => line.id),
+    isConfidentMatch: isLikelyMatch(bestLine?.views ?? [], viewsByLine),
+    isUnmatched: !viewsByLine.some(hasCloseView),
+  };
 }
 
 /** The best checked-in line competes with the outstanding ones, because an item can be photographed again. */
@@ -37,25 +55,13 @@ function sortLines(lines: ScoredLine[]): ScoredLine[] {
 }
 
 function compareLines(left: ScoredLine, right: ScoredLine): number {
-  return getRankingScore(right) - getRankingScore(left);
+  return getLineScore(right) - getLineScore(left);
 }
 
-/** Of two similar items, the outstanding one is the likelier. */
-function getRankingScore({ score, isCheckedIn }: ScoredLine): number {
-  return isCheckedIn ? score - CONFIDENT_MARGIN : score;
-}
-
-export function rankReturnLines(lines: ScoredLine[]): ReturnMatch {
-  const rankedLines = sortLines(lines);
-  const [bestLine, ...otherLines] = rankedLines;
-  return {
-    saleLineId: bestLine?.id ?? null,
-    candidateSaleLineIds: rankedLines
-      .slice(0, MAX_SUGGESTION_COUNT)
-      .map(line => line.id),
-    isConfidentMatch:
-      bestLine !== undefined &&
-      bestLine.score >= CONFIDENT_SCORE &&
-      otherLines.every(line => bestLine.score - line.score >= CONFIDENT_MARGIN),
-  };
+function getLineScore({ views, isCheckedIn }: ScoredLine): number {
+  if (views.length === 0) {
+    return -Number.MAX_VALUE;
+  }
+  const score = sumWeights(views) + SIMILARITY_FACTOR * views[0].similarity;
+  return isCheckedIn ? score - CHECKED_IN_PENALTY : score;
 }

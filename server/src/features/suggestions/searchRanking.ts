@@ -1,38 +1,47 @@
 import { foldName } from '@kulis/domain';
 
 import { isNearBestMatch, type ScoredExample } from './exampleRanking';
+import {
+  CLOSE_SIMILARITY,
+  compareSimilarities,
+  isLikelyMatch,
+} from './viewScores';
 
-/** No two different objects of the measured sets reach it. */
-const CERTAIN_SIMILARITY = 0.9;
-const RECOGNITION_SIMILARITY = 0.7;
-const RECOGNITION_MARGIN = 0.1;
 /** A smaller difference between two photos is noise. */
 const TIE_MARGIN = 0.03;
-const LOOK_ALIKE_SIMILARITY = 0.65;
 const MAX_LOOK_ALIKE_COUNT = 5;
 
+/** The photo keys are each an Example's linePhotoKey. */
 export interface SearchCandidates {
   bestPhotoKeys: string[];
   /** The folded names of bestPhotoKeys. */
   recognizedNames: string[];
-  /** Similar photos with other names, the most similar first. */
+  /** Similar photos of other items, the most similar first. */
   lookAlikePhotoKeys: string[];
 }
 
-/** examples must be ordered by descending similarity. */
+/** groups is the result of scoreExamples. */
 export function findSearchCandidates(
-  examples: ScoredExample[],
+  groups: ScoredExample[][],
 ): SearchCandidates {
-  const bestExamples = findRecognizedExamples(examples);
-  const recognizedNames = listFoldedNames(bestExamples);
-  const lookAlikes = excludeNames(examples, recognizedNames).filter(
-    example =>
-      example.similarity >= LOOK_ALIKE_SIMILARITY &&
-      isNearBestMatch(example, examples[0]),
+  const likelyGroups = groups.filter(group => isLikelyMatch(group, groups));
+  const bestExamples = likelyGroups.flatMap(group =>
+    group.filter(
+      example => example.similarity >= group[0].similarity - TIE_MARGIN,
+    ),
   );
+  const lookAlikes = groups
+    .filter(group => !likelyGroups.includes(group))
+    .flat()
+    .filter(
+      example =>
+        example.similarity >= CLOSE_SIMILARITY &&
+        isNearBestMatch(example, groups[0][0]),
+    )
+    .sort(compareSimilarities);
   return {
     bestPhotoKeys: listPhotoKeys(bestExamples),
-    recognizedNames,
+    recognizedNames: likelyGroups.map(group => foldName(group[0].itemName)),
     lookAlikePhotoKeys: listPhotoKeys(lookAlikes).slice(
       0,
       MAX_LOOK_ALIKE_COUNT,
@@ -40,40 +49,6 @@ export function findSearchCandidates(
   };
 }
 
-/** An unknown item resembles several names about equally, so recognition also needs a margin over the next name. */
-function findRecognizedExamples(examples: ScoredExample[]): ScoredExample[] {
-  const bestExample = examples.at(0);
-  if (!bestExample || bestExample.similarity < RECOGNITION_SIMILARITY) {
-    return [];
-  }
-  const { photoKey, similarity } = bestExample;
-  // Lines that share a photo can have different names.
-  const photoNames = listFoldedNames(
-    examples.filter(example => example.photoKey === photoKey),
-  );
-  const nextSimilarity =
-    excludeNames(examples, photoNames).at(0)?.similarity ?? 0;
-  const isRecognized =
-    similarity >= CERTAIN_SIMILARITY ||
-    similarity - nextSimilarity >= RECOGNITION_MARGIN;
-  return isRecognized
-    ? examples.filter(example => example.similarity >= similarity - TIE_MARGIN)
-    : [];
-}
-
-function excludeNames(
-  examples: ScoredExample[],
-  foldedNames: string[],
-): ScoredExample[] {
-  return examples.filter(
-    example => !foldedNames.includes(foldName(example.itemName)),
-  );
-}
-
-function listFoldedNames(examples: ScoredExample[]): string[] {
-  return [...new Set(examples.map(example => foldName(example.itemName)))];
-}
-
 function listPhotoKeys(examples: ScoredExample[]): string[] {
-  return [...new Set(examples.map(example => example.photoKey))];
+  return [...new Set(examples.map(example => example.linePhotoKey))];
 }

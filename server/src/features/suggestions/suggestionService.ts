@@ -17,7 +17,7 @@ export interface SuggestionService {
   /** Starts background work on a new photo and returns at once. */
   notifyPhotoStored(photoKey: string): void;
   suggestItems(request: ItemNameRequest): Promise<ItemSuggestion[]>;
-  /** Can embed every photo of the sale first; signal stops that. */
+  /** Can embed photos of the sale first; signal stops that. */
   matchReturnPhoto(
     request: ReturnMatchRequest,
     signal?: AbortSignal,

@@ -7,11 +7,13 @@ import { type Priority, PriorityTaskQueue } from './PriorityTaskQueue';
 import {
   insertEmbedding,
   type PhotoEmbedding,
+  selectBacklogPhotoKeys,
   selectEmbeddings,
-  selectPhotoKeysWithoutEmbedding,
 } from './repository';
 
 const BACKLOG_INTERVAL_MS = 60_000;
+/** Bounds how long getEmbeddings waits after a burst of uploads or a change of model. */
+const MAX_INFERENCES_PER_REQUEST = 20;
 
 /** Reads embeddings from PostgreSQL and computes the missing ones. */
 export class EmbeddingStore {
@@ -35,25 +37,43 @@ export class EmbeddingStore {
 
   /** Computes a missing embedding ahead of all background work. */
   async getEmbedding(photoKey: string): Promise<PhotoEmbedding> {
-    const [embedding] = await this.getStoredEmbeddings([photoKey]);
-    return embedding ?? this.queue.enqueueTask(photoKey, 'request');
+    const embeddings = await this.getStoredEmbeddings([photoKey]);
+    return (
+      embeddings.get(photoKey) ?? this.queue.enqueueTask(photoKey, 'request')
+    );
   }
 
-  /** Like getEmbedding, by photo key. A photo that cannot be embedded maps to undefined. */
+  /** Like getEmbedding, by photo key. Omits the photos that fail or exceed MAX_INFERENCES_PER_REQUEST. */
   async getEmbeddings(
     photoKeys: string[],
     signal?: AbortSignal,
-  ): Promise<Map<string, PhotoEmbedding | undefined>> {
-    const embeddings = new Map<string, PhotoEmbedding | undefined>();
-    for (const embedding of await this.getStoredEmbeddings(photoKeys)) {
-      embeddings.set(embedding.photoKey, embedding);
-    }
+  ): Promise<Map<string, PhotoEmbedding>> {
+    const embeddings = await this.getStoredEmbeddings(photoKeys);
+    const missingKeys = [...new Set(photoKeys)].filter(
+      key => !embeddings.has(key),
+    );
     // One at a time, so that another user's request does not wait for all of them.
-    for (const photoKey of photoKeys.filter(key => !embeddings.has(key))) {
+    for (const photoKey of missingKeys.slice(0, MAX_INFERENCES_PER_REQUEST)) {
       signal?.throwIfAborted();
-      embeddings.set(photoKey, await this.tryEmbedPhoto(photoKey, 'request'));
+      const embedding = await this.tryEmbedPhoto(photoKey, 'request');
+      if (embedding) {
+        embeddings.set(photoKey, embedding);
+      }
     }
     return embeddings;
+  }
+
+  async getStoredEmbeddings(
+    photoKeys: string[],
+  ): Promise<Map<string, PhotoEmbedding>> {
+    const embeddings = await selectEmbeddings(
+      this.context.pool,
+      this.embedder.modelVersion,
+      photoKeys,
+    );
+    return new Map(
+      embeddings.map(embedding => [embedding.photoKey, embedding]),
+    );
   }
 
   /** Logs a failure and resolves to undefined. The next run of the backlog job retries the photo. */
@@ -82,16 +102,8 @@ export class EmbeddingStore {
     await this.embedder.close();
   }
 
-  private getStoredEmbeddings(photoKeys: string[]): Promise<PhotoEmbedding[]> {
-    return selectEmbeddings(
-      this.context.pool,
-      this.embedder.modelVersion,
-      photoKeys,
-    );
-  }
-
   private async embedBacklog(): Promise<void> {
-    const photoKeys = await selectPhotoKeysWithoutEmbedding(
+    const photoKeys = await selectBacklogPhotoKeys(
       this.context.pool,
       this.embedder.modelVersion,
     );
@@ -108,8 +120,9 @@ export class EmbeddingStore {
       throw new Error('EmbeddingStore is closed');
     }
     // Another server may have stored it while the task was queued.
-    const [storedEmbedding] = await this.getStoredEmbeddings([photoKey]);
-    if (storedEmbedding) {
+    const storedEmbeddings = await this.getStoredEmbeddings([photoKey]);
+    const storedEmbedding = storedEmbeddings.get(photoKey);
+    if (storedEmbedding?.textureVector) {
       return storedEmbedding;
     }
     const { pool, mediaStore } = this.context;

@@ -4,7 +4,7 @@ import { WorkerThread } from '../WorkerThread';
 import type { PhotoEmbedder, PhotoFeatures } from './photoEmbedder';
 import { INPUT_EDGE_PIXELS } from './photoPixels';
 
-/** Change it with the weights, readPhotoPixels, poolFeatures or computeColorHistogram. */
+/** Change it with the weights, the layers, readPhotoPixels, poolFeatures or computeColorHistogram. */
 export const RESNET_MODEL_VERSION = 'resnet50-1';
 
 /** Runs ResNet-50 in a worker thread. */

@@ -3,6 +3,8 @@ export type LabelProbabilities = Record<string, number>;
 
 export interface ModelOutput {
   vector: Uint8Array;
+  /** From an earlier layer than vector, which keeps more of the pattern and the material. */
+  textureVector: Uint8Array;
   labelProbabilities: LabelProbabilities;
 }
 

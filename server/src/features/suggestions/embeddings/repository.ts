@@ -2,9 +2,16 @@ import type { Pool, PoolClient } from 'pg';
 
 import type { PhotoFeatures } from './photoEmbedder';
 
-export interface PhotoEmbedding extends PhotoFeatures {
+export interface PhotoEmbedding extends Omit<PhotoFeatures, 'textureVector'> {
   photoKey: string;
+  /** Null in an embedding of release 1.0.0, until the backlog job computes it. */
+  textureVector: Uint8Array | null;
 }
+
+/** Selects a PhotoEmbedding. */
+export const EMBEDDING_COLUMNS = `
+  photo_embeddings.photo_key AS "photoKey", vector, texture_vector AS "textureVector",
+  color_histogram AS "colorHistogram", label_probabilities AS "labelProbabilities"`;
 
 export interface IndexEntry {
   id: number;
@@ -24,15 +31,16 @@ export async function insertEmbedding(
     "SELECT pg_advisory_xact_lock('photo_embeddings'::regclass::oid::bigint)",
   );
   await client.query(
-    `INSERT INTO photo_embeddings (photo_key, model_version, vector, color_histogram, label_probabilities)
-     VALUES ($1, $2, $3, $4, $5)
-     ON CONFLICT (photo_key, model_version) DO NOTHING`,
+    `INSERT INTO photo_embeddings (photo_key, model_version, vector, color_histogram, label_probabilities, texture_vector)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (photo_key, model_version) DO UPDATE SET texture_vector = excluded.texture_vector`,
     [
       embedding.photoKey,
       modelVersion,
       embedding.vector,
       embedding.colorHistogram,
       embedding.labelProbabilities,
+      embedding.textureVector,
     ],
   );
 }
@@ -43,9 +51,7 @@ export async function selectEmbeddings(
   photoKeys: string[],
 ): Promise<PhotoEmbedding[]> {
   const { rows } = await pool.query<PhotoEmbedding>(
-    `SELECT photo_key AS "photoKey", vector, color_histogram AS "colorHistogram",
-       label_probabilities AS "labelProbabilities"
-     FROM photo_embeddings WHERE model_version = $1 AND photo_key = ANY($2)`,
+    `SELECT ${EMBEDDING_COLUMNS} FROM photo_embeddings WHERE model_version = $1 AND photo_key = ANY($2)`,
     [modelVersion, photoKeys],
   );
   return rows;
@@ -64,16 +70,19 @@ export async function selectIndexEntries(
   return rows;
 }
 
-/** Returns the newest photos first, because their rentals are the most likely to be open. */
-export async function selectPhotoKeysWithoutEmbedding(
+/**
+ * Returns the photos without an embedding, then those whose embedding lacks only texture_vector.
+ * Each part has the newest first, because their rentals are the most likely to be open.
+ */
+export async function selectBacklogPhotoKeys(
   pool: Pool,
   modelVersion: string,
 ): Promise<string[]> {
   const { rows } = await pool.query<{ key: string }>(
     `SELECT key FROM media
-     WHERE kind = 'photo'
-       AND NOT EXISTS (SELECT FROM photo_embeddings WHERE photo_key = media.key AND model_version = $1)
-     ORDER BY created_at DESC`,
+     LEFT JOIN photo_embeddings ON photo_key = key AND model_version = $1
+     WHERE kind = 'photo' AND texture_vector IS NULL
+     ORDER BY photo_key IS NOT NULL, created_at DESC`,
     [modelVersion],
   );
   return rows.map(row => row.key);

@@ -15,10 +15,24 @@ import type { LabelProbabilities, ModelOutput } from './photoEmbedder';
 import { createCenterWeights, INPUT_EDGE_PIXELS } from './photoPixels';
 import { quantizeVector } from './vectors';
 
-const FEATURE_LAYER = 'activation_48';
-const CLASSIFIER_LAYER = 'fc1000';
-const FEATURE_CHANNEL_COUNT = 2048;
-const FEATURE_CELL_WEIGHTS = createCenterWeights(7);
+interface FeatureLayer {
+  name: string;
+  cellWeights: Float32Array;
+  /** The p of the generalised mean over the cells. */
+  exponent: number;
+}
+
+const VECTOR_LAYER: FeatureLayer = {
+  name: 'activation_48',
+  cellWeights: createCenterWeights(7),
+  exponent: 3,
+};
+const TEXTURE_LAYER: FeatureLayer = {
+  name: 'activation_39',
+  cellWeights: createCenterWeights(14),
+  exponent: 1,
+};
+const CLASSIFIER_LAYER_NAME = 'fc1000';
 const BGR_MEANS = [103.939, 116.779, 123.68];
 const MIN_STORED_PROBABILITY = 0.005;
 
@@ -47,7 +61,7 @@ export async function loadResNetModel(): Promise<LayersModel> {
   const classifier = await loadLayersModel(tf.io.fromMemory(artifacts));
   return createModel({
     inputs: classifier.inputs,
-    outputs: [FEATURE_LAYER, CLASSIFIER_LAYER].map(
+    outputs: [VECTOR_LAYER.name, TEXTURE_LAYER.name, CLASSIFIER_LAYER_NAME].map(
       name => classifier.getLayer(name).output as SymbolicTensor,
     ),
   });
@@ -58,12 +72,13 @@ export function runResNetModel(
   model: LayersModel,
   pixels: Uint8Array,
 ): ModelOutput {
-  const [features, probabilities] = tf.tidy(() => {
+  const [features, textureFeatures, probabilities] = tf.tidy(() => {
     const outputs = model.predict(createInputTensor(pixels)) as tf.Tensor[];
     return outputs.map(output => output.dataSync<'float32'>());
   });
   return {
-    vector: quantizeVector(poolFeatures(features)),
+    vector: poolFeatures(features, VECTOR_LAYER),
+    textureVector: poolFeatures(textureFeatures, TEXTURE_LAYER),
     labelProbabilities: getLabelProbabilities(probabilities),
   };
 }
@@ -79,16 +94,20 @@ function createInputTensor(pixels: Uint8Array): tf.Tensor4D {
   return tf.tensor4d(input, [1, INPUT_EDGE_PIXELS, INPUT_EDGE_PIXELS, 3]);
 }
 
-/** Returns each channel's centre-weighted generalised mean (p = 3), up to a constant factor. */
-function poolFeatures(features: Float32Array): Float32Array {
-  const sums = new Float32Array(FEATURE_CHANNEL_COUNT);
-  FEATURE_CELL_WEIGHTS.forEach((weight, cellIndex) => {
-    for (let channel = 0; channel < FEATURE_CHANNEL_COUNT; channel++) {
+/** Returns each channel's centre-weighted generalised mean, up to a constant factor. */
+function poolFeatures(
+  features: Float32Array,
+  { cellWeights, exponent }: FeatureLayer,
+): Uint8Array {
+  const channelCount = features.length / cellWeights.length;
+  const sums = new Float32Array(channelCount);
+  cellWeights.forEach((weight, cellIndex) => {
+    for (let channel = 0; channel < channelCount; channel++) {
       sums[channel] +=
-        weight * features[cellIndex * FEATURE_CHANNEL_COUNT + channel] ** 3;
+        weight * features[cellIndex * channelCount + channel] ** exponent;
     }
   });
-  return sums.map(Math.cbrt);
+  return quantizeVector(sums.map(sum => sum ** (1 / exponent)));
 }
 
 function getLabelProbabilities(

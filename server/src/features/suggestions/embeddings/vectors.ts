@@ -18,3 +18,11 @@ export function getCosineSimilarity(
   }
   return dotProduct / Math.sqrt(leftSquareSum * rightSquareSum);
 }
+
+export function getDotProduct(left: Uint8Array, right: Uint8Array): number {
+  let sum = 0;
+  for (let index = 0; index < left.length; index++) {
+    sum += left[index] * right[index];
+  }
+  return sum;
+}

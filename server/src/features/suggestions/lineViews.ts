@@ -1,0 +1,110 @@
+import type { Pool } from 'pg';
+
+import type { EmbeddingStore } from './embeddings/EmbeddingStore';
+import type { PhotoEmbedding } from './embeddings/repository';
+import { getCosineSimilarity } from './embeddings/vectors';
+import type { Example } from './exampleRepository';
+import { findObjectViews } from './objectViews';
+import { type CandidateLine, selectEarlierLines } from './rentalRepository';
+import { compareSimilarities, removeDuplicatePhotos } from './viewScores';
+
+/** The number of lines whose earlier rentals are read, whatever the size of the sales. */
+const SHORTLIST_LINE_COUNT = 16;
+
+export interface LineViews extends CandidateLine {
+  /** The known photos of the line's object. */
+  views: PhotoEmbedding[];
+}
+
+type EmbeddingsByKey = Map<string, PhotoEmbedding>;
+
+/** Gives each line its own photos, and the lines most similar to photo those of earlier rentals too. */
+export async function loadLineViews(
+  { pool, store }: { pool: Pool; store: EmbeddingStore },
+  photo: PhotoEmbedding,
+  lines: CandidateLine[],
+  signal?: AbortSignal,
+): Promise<LineViews[]> {
+  const embeddings = await store.getEmbeddings(
+    lines.flatMap(line => line.viewKeys),
+    signal,
+  );
+  const photographedLines = lines.flatMap(line => {
+    const linePhoto = line.photoKey && embeddings.get(line.photoKey);
+    return linePhoto
+      ? {
+          ...line,
+          linePhoto,
+          similarity: getCosineSimilarity(photo.vector, linePhoto.vector),
+        }
+      : [];
+  });
+  const shortlist = photographedLines
+    .toSorted(compareSimilarities)
+    .slice(0, SHORTLIST_LINE_COUNT);
+
+  const earlierLines = await selectEarlierLines(
+    pool,
+    shortlist.flatMap(line => line.itemId ?? []),
+    [...new Set(lines.map(line => line.saleId))],
+  );
+  const earlierEmbeddings = await store.getStoredEmbeddings(
+    earlierLines.flatMap(line => line.viewKeys),
+  );
+  const rentals = earlierLines.map(line => ({
+    ...line,
+    views: listViews(line.viewKeys, earlierEmbeddings),
+  }));
+
+  const earlierViews = new Map<string, PhotoEmbedding[]>();
+  for (const { id, itemId, photoKey, linePhoto } of shortlist) {
+    const otherLinePhotos = photographedLines
+      .filter(line => line.itemId === itemId && line.photoKey !== photoKey)
+      .map(line => line.linePhoto);
+    const itemRentals = rentals.filter(rental => rental.itemId === itemId);
+    earlierViews.set(
+      id,
+      findObjectViews(linePhoto, otherLinePhotos, itemRentals),
+    );
+  }
+  return lines.map(line => ({
+    ...line,
+    views: removeDuplicatePhotos([
+      ...listViews(line.viewKeys, embeddings),
+      ...(earlierViews.get(line.id) ?? []),
+    ]),
+  }));
+}
+
+/**
+ * A line without a photo can be any object of its item, so it gets the examples that no other line has.
+ * Without any view it is no candidate.
+ */
+export function addTypedLineViews(
+  lines: LineViews[],
+  examples: Example[],
+): LineViews[] {
+  const assignedKeys = new Set(
+    lines.flatMap(line => line.views.map(view => view.photoKey)),
+  );
+  const unassignedExamples = examples.filter(
+    example => !assignedKeys.has(example.photoKey),
+  );
+  return lines.flatMap(line => {
+    if (line.photoKey) {
+      return line;
+    }
+    const views = [
+      ...line.views,
+      ...unassignedExamples.filter(example => example.itemId === line.itemId),
+    ];
+    return views.length > 0 ? { ...line, views } : [];
+  });
+}
+
+function listViews(
+  photoKeys: string[],
+  embeddings: EmbeddingsByKey,
+): PhotoEmbedding[] {
+  return photoKeys.flatMap(photoKey => embeddings.get(photoKey) ?? []);
+}
