@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { pressButton, pressText, typeText } from '../support/actions';
-import { setAirplaneMode } from '../support/app';
+import { openTab, pressButton, pressText, typeText } from '../support/actions';
+import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
   expectServerSale,
@@ -61,4 +62,18 @@ test("an older list overrides a colleague's count only after showing it", async 
   await saveForm();
 
   await expectServerSale(server, sale.id, { undispatchedUnitCount: 1 });
+});
+
+test('the invoice form says that less left than was approved', async () => {
+  await saveRemoteCapeCount(
+    await createTestSale(server, { status: 'Approved' }),
+    0,
+  );
+  await launchSignedIn(server, 'manager');
+  await openTab('Invoices');
+
+  await pressText('2 pieces left behind');
+
+  await screen.findByLabelText('Invoice number');
+  expect(screen.getByText('2 pieces left behind')).toBeOnTheScreen();
 });

@@ -22,6 +22,7 @@ export function pickCoveredSale(sale: SaleState): CoveredSale {
     projectName,
     deliveryDate,
     followUpKind,
+    undispatchedUnitCount,
     approvedAmount,
     vatRate,
   } = sale;
@@ -32,6 +33,7 @@ export function pickCoveredSale(sale: SaleState): CoveredSale {
     projectName,
     deliveryDate,
     followUpKind,
+    undispatchedUnitCount,
     approvedAmount,
     vatRate,
   };

@@ -32,8 +32,6 @@ const en = {
       'Type the name of a character or a set. The quote shows a subtotal for each group.',
   },
   lineNumber: 'Line {{lineNumber}}, {{itemName}}',
-  leftBehind_one: '{{count}} left behind',
-  leftBehind_other: '{{count}} left behind',
   selection: {
     start: 'Select',
     title_zero: 'Select lines',
@@ -120,8 +118,6 @@ const tr: typeof en = {
       'Bir karakterin ya da setin adını yazın. Teklifte her grubun ara toplamı görünür.',
   },
   lineNumber: '{{lineNumber}}. kalem, {{itemName}}',
-  leftBehind_one: '{{count}} adet depoda kaldı',
-  leftBehind_other: '{{count}} adet depoda kaldı',
   selection: {
     start: 'Seç',
     title_zero: 'Kalem seçin',

@@ -115,7 +115,9 @@ export type CoveredSale = Pick<
   | 'vatRate'
   | 'invoiceId'
 > &
-  Partial<Pick<SaleState, 'deliveryDate' | 'followUpKind'>>;
+  Partial<
+    Pick<SaleState, 'deliveryDate' | 'followUpKind' | 'undispatchedUnitCount'>
+  >;
 
 /** An operation of release 1.0.0 lacks the optional fields. */
 export type InvoiceOperation = {

@@ -6,6 +6,7 @@ import {
   FollowUpBadge,
   StatusBadge,
 } from '@kulis/app/src/features/sales/components/StatusBadge';
+import { UndispatchedBadge } from '@kulis/app/src/features/sales/components/UndispatchedBadge';
 import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
 import { formatSaleCaption } from '@kulis/app/src/features/sales/saleCaption';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
@@ -50,6 +51,7 @@ export function AwaitingSaleRow({
             : t('list.waitingDays', { count: waitingDayCount })
         }
       />
+      <UndispatchedBadge unitCount={sale.undispatchedUnitCount} />
       <FollowUpBadge kind={sale.followUpKind} />
       <SyncBadge syncState={sale.syncState} />
     </ListRow>

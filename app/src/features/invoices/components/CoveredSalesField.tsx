@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatAmount, isSameFirm, parseTypedAmount } from '@kulis/domain';
 import { Icon, ListRow, ListSection } from '@kulis/app/src/components';
+import { UndispatchedBadge } from '@kulis/app/src/features/sales/components/UndispatchedBadge';
 import type { CoveredSale } from '@kulis/app/src/features/sales/operations';
 import { formatSaleCaption } from '@kulis/app/src/features/sales/saleCaption';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
@@ -64,6 +65,10 @@ export function CoveredSalesField({
       ...(isMoveOffered ? movableSales : []),
     ],
     ownSales,
+  );
+  const undispatchedCount = selectedSales.reduce(
+    (sum, { undispatchedUnitCount = 0 }) => sum + undispatchedUnitCount,
+    0,
   );
   const hasChoice =
     ownSales.length + offeredSales.length + movableSales.length > 1;
@@ -140,7 +145,11 @@ export function CoveredSalesField({
         <ListRow
           title={t('form.approvedAmount')}
           value={formatMoney(sumApprovedAmounts(selectedSales))}
-        />
+        >
+          {undispatchedCount > 0 && (
+            <UndispatchedBadge unitCount={undispatchedCount} />
+          )}
+        </ListRow>
       </ListSection>
       {isExpanded && (
         <SaleChecklist

@@ -7,6 +7,7 @@ import {
   FollowUpBadge,
   StatusBadge,
 } from '@kulis/app/src/features/sales/components/StatusBadge';
+import { UndispatchedBadge } from '@kulis/app/src/features/sales/components/UndispatchedBadge';
 import type { CoveredSale } from '@kulis/app/src/features/sales/operations';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
@@ -71,6 +72,7 @@ export function SaleChecklist({
         ) : (
           <StatusBadge status={sale.status} />
         )}
+        <UndispatchedBadge unitCount={sale.undispatchedUnitCount} />
         <FollowUpBadge kind={sale.followUpKind ?? null} />
         {source && (
           <Badge

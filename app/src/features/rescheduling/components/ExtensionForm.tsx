@@ -33,6 +33,7 @@ import {
   MoneyField,
   useWriteForm,
 } from '@kulis/app/src/forms';
+import { useFirstLoadedValue } from '@kulis/app/src/hooks/useFirstLoadedValue';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
@@ -61,10 +62,11 @@ export function ExtensionForm({
   const addVatLabel = useVatLabel();
   const failedWrite = useFailedWrite(rental.id, ['extendSale']);
   const failedInput = failedWrite?.operation.body;
+  const initialRequest = useFirstLoadedValue(request ?? null);
   const initialAmount =
-    failedInput?.amount ?? (request && getAgreedAmount(request));
+    failedInput?.amount ?? (initialRequest && getAgreedAmount(initialRequest));
   const oldDueDate = rental.returnDueDate ?? rental.deliveryDate;
-  const toText = (amount?: Money): string =>
+  const toText = (amount?: Money | null): string =>
     amount ? formatAmount(amount, language) : '';
 
   function buildWrite(values: {
@@ -102,7 +104,7 @@ export function ExtensionForm({
       amount: createTypedAmountSchema(language).pipe(unitPriceSchema),
     }),
     initialValues: {
-      returnDueDate: (failedInput ?? request)?.returnDueDate ?? '',
+      returnDueDate: (failedInput ?? initialRequest)?.returnDueDate ?? '',
       amount: toText(initialAmount),
     },
     buildWrite,

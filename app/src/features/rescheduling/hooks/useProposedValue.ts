@@ -6,7 +6,7 @@ import type {
   UseFormReturn,
 } from 'react-hook-form';
 
-/** Gives the field each new proposedValue, for as long as it holds the previous one. */
+/** Gives the field each new proposedValue, for as long as it holds the previous one. An empty one is ignored. */
 export function useProposedValue<
   Values extends FieldValues,
   Output,
@@ -18,6 +18,9 @@ export function useProposedValue<
 ): void {
   const previousValue = useRef(proposedValue);
   useEffect(() => {
+    if (!proposedValue) {
+      return;
+    }
     if (
       proposedValue !== previousValue.current &&
       getValues(name) === previousValue.current

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import {
   calculateLineTotal,
-  getDispatchedQuantity,
+  getUndispatchedQuantity,
   type SaleLine,
 } from '@kulis/domain';
 import {
@@ -14,6 +14,7 @@ import {
   PhotoRow,
   SyncBadge,
 } from '@kulis/app/src/components';
+import { UndispatchedBadge } from '@kulis/app/src/features/sales/components/UndispatchedBadge';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import type { SyncState } from '@kulis/app/src/sync/pendingWrite';
@@ -62,9 +63,7 @@ function LineRow({
   const { formatMoney } = useFormatters();
   const openLineForm = useLineFormOpener();
   const needsPrice = isEditable && isUnpriced(line);
-  const undispatchedCount = line.isService
-    ? 0
-    : line.quantity - getDispatchedQuantity(line);
+  const undispatchedCount = getUndispatchedQuantity(line);
   const hasBadge =
     needsPrice ||
     line.isService ||
@@ -107,12 +106,7 @@ function LineRow({
       {hasBadge && (
         <>
           {line.isService && <Badge tone="blue" label={t('fields.service')} />}
-          {undispatchedCount > 0 && (
-            <Badge
-              tone="amber"
-              label={t('leftBehind', { count: undispatchedCount })}
-            />
-          )}
+          <UndispatchedBadge unitCount={undispatchedCount} />
           {needsPrice && (
             <Badge tone="amber" icon="tag-off-outline" label={t('unpriced')} />
           )}
