@@ -111,6 +111,8 @@ test('after a colleague has invoiced its first sale, the invoice is saved for th
   await createTestInvoice(server, [sales[0]]);
   await setAirplaneMode(device, false);
   await pressText(/1 change not saved/);
+  await screen.findByText(/They are marked in the form/);
+  expect(screen.queryByText('Retry')).toBeNull();
   await pressButton(/^Edit/);
 
   await toggleSale(/Changed in the meantime/);

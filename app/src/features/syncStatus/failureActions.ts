@@ -93,9 +93,11 @@ export function listFailureActions(
         user,
         now: new Date(),
       }).isAccepted);
+  // isAccepted sees only the write's own sale, and the form can untick the others.
+  const hasConflictingSales = failure.conflictingSaleIds !== undefined;
   const isEditable =
     !UNEDITABLE_CODES.includes(code) ||
-    failure.conflictingSaleIds !== undefined ||
+    hasConflictingSales ||
     handler.editableCodes?.some(editableCode => editableCode === code);
   // The form takes the present amounts, but it cannot approve a sale that has left QuoteSent.
   const isApprovalImpossible =
@@ -126,7 +128,9 @@ export function listFailureActions(
       (code === 'duplicate_name' &&
         Boolean(write.isCreation) &&
         context.hasDependentWrites) ||
-      (SALE_STATE_CODES.includes(code) && isAccepted(write.operation)),
+      (SALE_STATE_CODES.includes(code) &&
+        !hasConflictingSales &&
+        isAccepted(write.operation)),
   };
 }
 
