@@ -1,15 +1,10 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { QueryStatus } from '../api/queryHooks';
-import { useBottomInset } from '../hooks/useBottomInset';
 import { RADIUS, SPACING, useColors } from '../theme';
 import { GroupHeading } from './GroupHeading';
 import { Separator } from './ListSection';
-import { QueryFallback, RefreshFailureNotice } from './QueryFallback';
-import { useRefreshControl } from './useRefreshControl';
+import { type ListContentProps, VirtualList } from './VirtualList';
 
 export interface ItemGroup<Item> {
   key: string;
@@ -32,34 +27,20 @@ type Cell<Item> =
       isLast: boolean;
     };
 
-interface GroupedListProps<Item> {
+interface GroupedListProps<Item> extends ListContentProps {
   /** Groups without items are left out. */
   groups: ItemGroup<Item>[];
   /** Rows are recycled, so the element must keep no state of its own. */
   renderItem(item: Item): ReactElement;
-  /** Adds paging, pull to refresh, and the loading, failed and not-cached states. */
-  query?: QueryStatus;
-  header?: ReactNode;
-  footer?: ReactNode;
-  emptyState?: ReactElement;
 }
 
 /** A virtualised list that looks like a series of ListSections. */
 export function GroupedList<Item extends { id: string }>({
   groups,
   renderItem,
-  query,
-  header,
-  footer,
-  emptyState,
+  ...contentProps
 }: GroupedListProps<Item>): ReactElement {
   const colors = useColors();
-  // Neither platform resizes the window for the keyboard, which would cover the last search results.
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
-  const paddingBottom = Math.max(useBottomInset(), keyboardHeight) + SPACING.xl;
-  const refreshControl = useRefreshControl(query);
   const cells = useMemo(() => groups.flatMap(createCells), [groups]);
 
   const renderCell = useCallback(
@@ -82,47 +63,13 @@ export function GroupedList<Item extends { id: string }>({
     [colors, renderItem],
   );
 
-  function loadNextPage(): void {
-    if (query?.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage?.();
-    }
-  }
-
   return (
-    <FlashList
+    <VirtualList
       data={cells}
       renderItem={renderCell}
       keyExtractor={cell => cell.key}
       getItemType={cell => cell.type}
-      ListHeaderComponent={
-        <>
-          {header}
-          {query && cells.length > 0 && <RefreshFailureNotice query={query} />}
-        </>
-      }
-      ListEmptyComponent={
-        query && !query.data ? <QueryFallback query={query} /> : emptyState
-      }
-      ListFooterComponent={
-        <>
-          {footer}
-          {query?.isFetchingNextPage && (
-            <ActivityIndicator
-              color={colors.secondaryText}
-              style={styles.pageSpinner}
-            />
-          )}
-        </>
-      }
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      refreshControl={refreshControl}
-      // With the default, a row added at the top would appear outside the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={{ paddingBottom }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...contentProps}
     />
   );
 }
@@ -154,5 +101,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  pageSpinner: { marginTop: SPACING.lg },
 });

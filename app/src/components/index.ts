@@ -29,3 +29,4 @@ export * from './Text';
 export * from './TextInput';
 export * from './Touchable';
 export * from './ViewablePhoto';
+export * from './VirtualList';

@@ -86,6 +86,7 @@ export function useFieldText(): FieldText {
       case 'isQuoteSent':
         return t(value ? 'yes' : 'no');
       case 'isService':
+      case 'isRetired':
         return t(text === 'true' ? 'yes' : 'no');
       case 'wasDispatched':
         return t(text === 'true' ? 'dispatched' : 'notDispatched');

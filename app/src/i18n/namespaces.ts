@@ -1,9 +1,11 @@
+export { catalogStrings as catalog } from '../features/catalog/strings';
 export { companyProfileStrings as companyProfile } from '../features/companyProfile/strings';
 export { directoryStrings as directory } from '../features/directory/strings';
 export { documentsStrings as documents } from '../features/documents/strings';
 export { expensesStrings as expenses } from '../features/expenses/strings';
 export { firmDetailStrings as firmDetail } from '../features/firmDetail/strings';
 export { invoicesStrings as invoices } from '../features/invoices/strings';
+export { itemsStrings as items } from '../features/items/strings';
 export { loadingListStrings as loadingList } from '../features/loadingList/strings';
 export { photoSaleStrings as photoSale } from '../features/photoSale/strings';
 export { photoSearchStrings as photoSearch } from '../features/photoSearch/strings';

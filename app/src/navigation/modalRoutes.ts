@@ -13,6 +13,8 @@ export type ModalParams = {
     followUp?: { parentSaleId: string; kind: FollowUpKind };
   };
   SaleLineForm: SaleParams & { saleLineId?: string };
+  ItemPicker: SaleParams;
+  ItemForm: { itemId: string };
   PricingForm: SaleParams;
   PaymentForm: { invoiceId: string; paymentId?: string };
   SaleNoteForm: SaleParams & { noteId?: string };
@@ -43,7 +45,8 @@ export type ModalParams = {
   PasswordForm: undefined;
   PendingChanges: undefined;
   PhotoSale: SaleParams;
-  PhotoSearch: undefined;
+  /** Finds rentals, or with isItemSearch items. */
+  PhotoSearch: { isItemSearch: boolean } | undefined;
   PhotoViewer: { photoKey: string; photoKeys?: string[]; caption: string };
 };
 

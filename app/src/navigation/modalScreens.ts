@@ -1,5 +1,7 @@
 // Each export is named after its route in ModalParams.
 
+export { ItemFormScreen as ItemForm } from '../features/catalog/screens/ItemFormScreen';
+export { ItemPickerScreen as ItemPicker } from '../features/catalog/screens/ItemPickerScreen';
 export { CompanyProfileFormScreen as CompanyProfileForm } from '../features/companyProfile/screens/CompanyProfileFormScreen';
 export { FirmFormScreen as FirmForm } from '../features/directory/screens/FirmFormScreen';
 export { WarehouseFormScreen as WarehouseForm } from '../features/directory/screens/WarehouseFormScreen';

@@ -22,6 +22,9 @@ export type TabStackParams = {
   ReturnList: SaleParams;
   /** Any sale of the project, so that the screen follows a rename. */
   Project: SaleParams;
+  ItemList: { search: string } | undefined;
+  /** Without itemId, the item is looked up by its name. */
+  ItemDetail: { itemId?: string; itemName: string };
   InvoiceList: undefined;
   InvoiceDetail: { invoiceId: string };
   PurchaseList: SaleParams | undefined;

@@ -21,6 +21,7 @@ const MANAGER_ROUTES: string[] = [
   'FirmForm',
   'FirmList',
   'InvoiceForm',
+  'ItemForm',
   'PaymentForm',
   'PostponementForm',
   'Summary',

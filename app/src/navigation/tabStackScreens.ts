@@ -1,5 +1,7 @@
 // Each export is named after its route in TabStackParams.
 
+export { ItemDetailScreen as ItemDetail } from '../features/catalog/screens/ItemDetailScreen';
+export { ItemListScreen as ItemList } from '../features/catalog/screens/ItemListScreen';
 export { FirmListScreen as FirmList } from '../features/directory/screens/FirmListScreen';
 export { WarehouseListScreen as WarehouseList } from '../features/directory/screens/WarehouseListScreen';
 export { QuoteFilesScreen as QuoteFiles } from '../features/documents/screens/QuoteFilesScreen';

@@ -1,3 +1,4 @@
+import { itemDraftHandlers } from '../features/catalog/draftHandlers';
 import { companyProfileDraftHandlers } from '../features/companyProfile/draftHandlers';
 import { directoryDraftHandlers } from '../features/directory/draftHandlers';
 import { expenseDraftHandlers } from '../features/expenses/draftHandlers';
@@ -23,6 +24,7 @@ export const DRAFT_HANDLERS: DraftHandlers = {
   ...returnDraftHandlers,
   ...invoiceDraftHandlers,
   ...projectDraftHandlers,
+  ...itemDraftHandlers,
   ...purchaseDraftHandlers,
   ...expenseDraftHandlers,
   ...directoryDraftHandlers,

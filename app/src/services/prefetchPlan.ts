@@ -25,6 +25,7 @@ import {
   createUninvoicedSaleListQuery,
   createUnpaidInvoiceListQuery,
 } from '../features/invoices/queries';
+import { listRecentCoverPhotoKeys } from '../features/items/itemCache';
 import { prefetchPhotoDetails } from '../features/photoViewer/photoDetails';
 import {
   createPurchaseListQuery,
@@ -98,5 +99,6 @@ function listPhotoKeys(queryClient: QueryClient): string[] {
     ...listActiveSalePhotoKeys(queryClient),
     ...listActiveNotePhotoKeys(queryClient),
     ...getCachedPurchases(queryClient).map(purchase => purchase.photoKey),
+    ...listRecentCoverPhotoKeys(queryClient),
   ];
 }

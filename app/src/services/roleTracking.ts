@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { QUERY_ROOTS } from '../api/queryKeys';
 import type { Unsubscribe } from '../device/deviceServices';
 import { removeQueriesWithPayments } from '../features/invoices/invoiceCache';
+import { removeQueriesWithEarnings } from '../features/items/itemCache';
 import type { AppStore } from '../store/store';
 import type { CacheMaintainer } from '../sync/prefetch/CacheMaintainer';
 
@@ -45,4 +46,5 @@ function removeManagerQueries(queryClient: QueryClient): void {
     queryClient.removeQueries({ queryKey: [root] });
   }
   removeQueriesWithPayments(queryClient);
+  removeQueriesWithEarnings(queryClient);
 }

@@ -15,6 +15,10 @@ import {
   invoiceWriteHandlers,
   type PaymentOperation,
 } from '../features/invoices/writeHandlers';
+import {
+  type ItemOperation,
+  itemWriteHandlers,
+} from '../features/items/writeHandlers';
 import { loadingListWriteHandlers } from '../features/loadingList/writeHandlers';
 import { projectWriteHandlers } from '../features/projects/writeHandlers';
 import {
@@ -34,6 +38,7 @@ import type { WriteHandlers } from '../sync/writeHandler';
 export type JsonOperation =
   | SaleOperation
   | PaymentOperation
+  | ItemOperation
   | PurchaseOperation
   | ExpenseOperation
   | WarehouseOperation
@@ -52,6 +57,7 @@ export const WRITE_HANDLERS: WriteHandlers = {
   ...returnWriteHandlers,
   ...invoiceWriteHandlers,
   ...projectWriteHandlers,
+  ...itemWriteHandlers,
   ...purchaseWriteHandlers,
   ...expenseWriteHandlers,
   ...directoryWriteHandlers,

@@ -8,6 +8,7 @@ import { setManagerFlag } from '@kulis/server/src/features/accounts/administrati
 import { openTab, pressButton, typeText } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { readStoredText, waitUntilCached } from '../support/cache';
+import { openItem } from '../support/items';
 import { openSaleAction } from '../support/sales';
 import { openSetting } from '../support/settings';
 
@@ -58,6 +59,22 @@ test("a revoked manager's data leaves the phone's storage", async () => {
   await waitFor(async () =>
     expect(await readStoredText(device)).not.toContain(TAX_NUMBER),
   );
+});
+
+test("a revoked manager's item earnings leave the screen and the phone's storage", async () => {
+  const device = await launchManagerWithCachedFirm();
+  await openItem('Oil lamp');
+  await screen.findByText('Earned');
+  await waitUntilCached(device, 'earnedAmount');
+
+  await setAirplaneMode(device, true);
+  await setManagerFlag(server.context.pool, 'manager', false);
+  await setAirplaneMode(device, false);
+
+  await waitFor(async () =>
+    expect(await readStoredText(device)).not.toContain('earnedAmount'),
+  );
+  expect(screen.queryByText('Earned')).toBeNull();
 });
 
 test('Firms, left open in another tab, no longer lists the firms', async () => {

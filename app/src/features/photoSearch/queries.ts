@@ -1,4 +1,4 @@
-import type { PhotoSearchResult } from '@kulis/domain';
+import type { ItemNameResponse, PhotoSearchResult } from '@kulis/domain';
 import {
   type RecordQuery,
   TRANSIENT_QUERY_OPTIONS,
@@ -10,14 +10,29 @@ export function createPhotoSearchQuery(
   services: UserServices,
   photoKey: string,
 ): RecordQuery<PhotoSearchResult> {
+  return createPhotoQuery(services, '/suggest/sales-by-photo', photoKey);
+}
+
+export function createItemSearchQuery(
+  services: UserServices,
+  photoKey: string,
+): RecordQuery<ItemNameResponse> {
+  return createPhotoQuery(services, '/suggest/item-name', photoKey);
+}
+
+function createPhotoQuery<Data>(
+  services: UserServices,
+  path: string,
+  photoKey: string,
+): RecordQuery<Data> {
   return {
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: ['photoSearch', photoKey],
+    queryKey: ['photoSearch', photoKey, path],
     async queryFn() {
       await waitUntilSent(services, photoKey);
       return services.api.sendJson({
         method: 'POST',
-        path: '/suggest/sales-by-photo',
+        path,
         body: { photoKey },
       });
     },

@@ -1,6 +1,10 @@
 const en = {
   title: 'Find by photo',
   hint: 'Photograph a stray item to see who rented it.',
+  itemHint: 'Photograph an item to find it in Items.',
+  noItemTitle: 'No matching item found',
+  noItemMessage:
+    'Photograph it alone against a plain background, or search by its name.',
   searchedItem: 'Searched item',
   offlineTitle: 'Find by photo needs a connection',
   offlineMessage: 'The search starts as soon as you are online.',
@@ -24,6 +28,9 @@ const en = {
 const tr: typeof en = {
   title: 'Fotoğrafla bul',
   hint: 'Sahipsiz bir ürünün fotoğrafını çekin, hangi kiralamalarda olduğunu görün.',
+  itemHint: 'Aradığınız ürünün fotoğrafını çekin.',
+  noItemTitle: 'Eşleşen ürün bulunamadı',
+  noItemMessage: 'Ürünü düz bir zeminde tek başına çekin ya da adıyla arayın.',
   searchedItem: 'Aranan ürün',
   offlineTitle: 'Fotoğrafla bulmak için bağlantı gerekir',
   offlineMessage: 'Bağlantı gelir gelmez arama başlar.',

@@ -35,6 +35,12 @@ export interface KnownItem extends ItemOption {
   searchText: string;
 }
 
+export function getOptionPrice(
+  option: Pick<ItemOption, 'lastPrice'> & { listPrice?: Money | null },
+): Money | undefined {
+  return option.lastPrice?.unitPrice ?? option.listPrice ?? undefined;
+}
+
 export function createKnownItem(option: ItemOption): KnownItem {
   return {
     ...option,
@@ -96,6 +102,7 @@ export function mergeKnownItems(
       ...mergeDetails(newerItem, olderItem),
       lastSaleNumber: newerItem.lastSaleNumber,
       examplePhotoKey: firstItem.examplePhotoKey ?? item.examplePhotoKey,
+      listPrice: firstItem.listPrice ?? item.listPrice,
       lastPrice: choosePrice(firstItem.lastPrice, item.lastPrice, firmName),
     });
   }
@@ -114,7 +121,7 @@ function mergeDetails(
 }
 
 /** Prefers the open sale, then the firm with firmName, then the newer sale, then `first`. */
-function choosePrice(
+export function choosePrice(
   first: KnownPrice | null,
   second: KnownPrice | null,
   firmName: string,

@@ -5,6 +5,7 @@ const en = {
   lastRentalPrice_one: 'Last price, {{count}} day: {{firmName}}, {{date}}',
   lastRentalPrice_other: 'Last price, {{count}} days: {{firmName}}, {{date}}',
   openSalePrice: 'Price on this sale',
+  listPrice: 'List price',
   confidence: {
     likely: 'Likely match',
     similar: 'Only similar',
@@ -19,6 +20,7 @@ const tr: typeof en = {
   lastRentalPrice_one: 'Son fiyat, {{count}} gün: {{firmName}}, {{date}}',
   lastRentalPrice_other: 'Son fiyat, {{count}} gün: {{firmName}}, {{date}}',
   openSalePrice: 'Bu satıştaki fiyat',
+  listPrice: 'Liste fiyatı',
   confidence: {
     likely: 'Güçlü eşleşme',
     similar: 'Yalnızca benzer',

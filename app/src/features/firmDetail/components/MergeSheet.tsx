@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Firm, haveDifferentTaxNumbers } from '@kulis/domain';
@@ -13,7 +13,7 @@ import { FirmRow } from '@kulis/app/src/features/directory/components/FirmRow';
 import { useFirms } from '@kulis/app/src/features/directory/hooks/useDirectory';
 import { useFirmSearch } from '@kulis/app/src/features/directory/hooks/useFirmSearch';
 import { useSimilarFirms } from '@kulis/app/src/features/directory/hooks/useSimilarFirms';
-import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { useSingleConfirmation } from '@kulis/app/src/hooks/useSingleConfirmation';
 import { useWriteAction } from '@kulis/app/src/sync/useWriteAction';
 
 interface MergeSheetProps {
@@ -27,11 +27,10 @@ export function MergeSheet({
   onClose,
 }: MergeSheetProps): ReactElement {
   const { t } = useTranslation(['firmDetail', 'directory', 'common']);
-  const { confirmAction } = useAlerts();
+  const confirmAction = useSingleConfirmation();
   const submitWrite = useWriteAction();
   const { firms } = useFirms();
   const [search, setSearch] = useState('');
-  const isConfirming = useRef(false);
   const otherFirms = useMemo(
     () => firms.filter(firm => firm.id !== sourceFirm.id),
     [firms, sourceFirm.id],
@@ -59,13 +58,7 @@ export function MergeSheet({
   }
 
   async function chooseTarget(targetFirm: Firm): Promise<void> {
-    if (isConfirming.current) {
-      return;
-    }
-    isConfirming.current = true;
-    const isConfirmed = await confirmMerge(targetFirm);
-    isConfirming.current = false;
-    if (isConfirmed) {
+    if (await confirmMerge(targetFirm)) {
       onClose();
       await submitWrite({
         subject: `${sourceFirm.name} → ${targetFirm.name}`,

@@ -5,6 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { Money, SaleLineInput } from '@kulis/domain';
 import { IconButton, Separator } from '@kulis/app/src/components';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { PhotoDraft } from '@kulis/app/src/features/sales/photoDrafts';
 import { ItemNameField } from '@kulis/app/src/features/suggestions/components/ItemNameField';
 import { SuggestionFallback } from '@kulis/app/src/features/suggestions/components/SuggestionFallback';
@@ -22,7 +23,7 @@ import { AmountFields } from './AmountFields';
 interface PhotoFormProps {
   photoDraft: PhotoDraft;
   nextPhotoKey: string | undefined;
-  firmId: string | undefined;
+  sale: LocalSale;
   knownItems: KnownItem[];
   thumbnail: ReactNode;
   onSubmit(input: SaleLineInput, filledUnitPrice?: Money): Promise<boolean>;
@@ -33,7 +34,7 @@ interface PhotoFormProps {
 export function PhotoForm({
   photoDraft,
   nextPhotoKey,
-  firmId,
+  sale,
   knownItems,
   thumbnail,
   onSubmit,
@@ -46,7 +47,7 @@ export function PhotoForm({
   const { suggestions, isLoading } = useItemSuggestions({
     photoKey,
     nextPhotoKey,
-    firmId,
+    firmId: sale.firmId ?? undefined,
   });
   const { form, submitForm, chooseOption } = usePhotoForm(
     photoDraft,
@@ -76,6 +77,7 @@ export function PhotoForm({
           placeholder={t('namePlaceholder')}
           autoFocus={wasKeyboardVisible}
           knownItems={knownItems}
+          sale={sale}
           suggestions={suggestions.map(suggestion =>
             applyOpenSalePrice(suggestion, knownItems),
           )}

@@ -119,7 +119,7 @@ export function PhotoSale({
             key={photoDraft.photoKey}
             photoDraft={photoDraft}
             nextPhotoKey={nextDraft?.photoKey}
-            firmId={sale.firmId ?? undefined}
+            sale={sale}
             knownItems={knownItems}
             thumbnail={
               <PhotoDraftThumbnail

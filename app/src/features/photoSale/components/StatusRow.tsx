@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
 } from '@kulis/app/src/components';
+import { useAvailability } from '@kulis/app/src/features/items/hooks/useAvailability';
 import { useLineFormOpener } from '@kulis/app/src/features/saleLines/hooks/useLineFormOpener';
 import { isUnpriced } from '@kulis/app/src/features/saleLines/lineRules';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -39,7 +40,7 @@ export function StatusRow({
   onUndo,
 }: StatusRowProps): ReactElement {
   return addedItem ? (
-    <AddedLineStatus item={addedItem} onUndo={onUndo} />
+    <AddedLineStatus sale={sale} item={addedItem} onUndo={onUndo} />
   ) : (
     <SaleStatus sale={sale} />
   );
@@ -69,9 +70,11 @@ function SaleStatus({ sale }: { sale: LocalSale }): ReactElement {
 }
 
 function AddedLineStatus({
+  sale,
   item,
   onUndo,
 }: {
+  sale: LocalSale;
   item: LineItem;
   onUndo(): void;
 }): ReactElement {
@@ -79,12 +82,17 @@ function AddedLineStatus({
   const { t } = useTranslation(['photoSale', 'saleLines', 'common']);
   const { formatMoney } = useFormatters();
   const openLineForm = useLineFormOpener();
-  const { tone, icon } = getAppearance(item);
+  const getWarning = useAvailability(sale, [line.itemName]);
+  const warning = line.isService ? undefined : getWarning(line.itemName);
+  const { tone, icon } = getAppearance(item, warning?.isOverbooked);
   const { foreground: color, background } = useColors().tones[tone];
   const price = isUnpriced(line)
     ? t('saleLines:unpriced')
     : formatMoney(line.unitPrice);
-  const suffix = line.isService ? ` · ${t('saleLines:fields.service')}` : '';
+  const remark = line.isService
+    ? t('saleLines:fields.service')
+    : warning?.label;
+  const suffix = remark ? ` · ${remark}` : '';
   const amounts =
     syncState === 'failed'
       ? t('common:failed')
@@ -121,12 +129,18 @@ function AddedLineStatus({
   );
 }
 
-function getAppearance({ line, syncState }: LineItem): {
+function getAppearance(
+  { line, syncState }: LineItem,
+  isOverbooked = false,
+): {
   tone: Tone;
   icon: IconName;
 } {
   if (syncState === 'failed') {
     return { tone: 'red', icon: 'cloud-alert-outline' };
+  }
+  if (isOverbooked) {
+    return { tone: 'amber', icon: 'calendar-alert' };
   }
   return { tone: isUnpriced(line) ? 'amber' : 'green', icon: 'check-circle' };
 }

@@ -12,7 +12,10 @@ import {
   getPhotoFormDraftKey,
   type PhotoDraft,
 } from '@kulis/app/src/features/sales/photoDrafts';
-import type { ItemOption } from '@kulis/app/src/features/suggestions/knownItems';
+import {
+  getOptionPrice,
+  type ItemOption,
+} from '@kulis/app/src/features/suggestions/knownItems';
 import { useDraftForm } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useDevice } from '@kulis/app/src/services/contexts';
@@ -68,23 +71,21 @@ export function usePhotoForm(
     )();
   }
 
-  function chooseOption({
-    itemName,
-    lastPrice,
-    isLikelyMatch,
-  }: ItemOption): void {
+  function chooseOption(option: ItemOption): void {
+    const { itemName, isLikelyMatch } = option;
+    const optionPrice = getOptionPrice(option);
     form.setValue('itemName', itemName, { shouldValidate: true });
     const isPriceTyped = !['', formatPrice(lastFilledPrice.current)].includes(
       form.getValues('unitPrice').trim(),
     );
     if (!isPriceTyped) {
-      lastFilledPrice.current = lastPrice?.unitPrice;
-      form.setValue('unitPrice', formatPrice(lastPrice?.unitPrice));
+      lastFilledPrice.current = optionPrice;
+      form.setValue('unitPrice', formatPrice(optionPrice));
     }
-    if (!lastPrice || isPriceTyped) {
+    if (!optionPrice || isPriceTyped) {
       form.setFocus('unitPrice');
     } else if (isLikelyMatch !== false) {
-      submitForm(lastPrice.unitPrice);
+      submitForm(optionPrice);
     }
   }
 

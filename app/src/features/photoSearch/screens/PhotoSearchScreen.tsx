@@ -21,11 +21,16 @@ import {
   VIEWFINDER_COLORS,
 } from '@kulis/app/src/theme';
 
+import { ItemMatches } from '../components/ItemMatches';
 import { RentalMatches } from '../components/RentalMatches';
 
 export function PhotoSearchScreen({
   navigation,
+  route,
 }: ScreenProps<'PhotoSearch'>): ReactElement {
+  const isItemSearch = route.params?.isItemSearch;
+  const Matches = isItemSearch ? ItemMatches : RentalMatches;
+  const hintKey = isItemSearch ? 'itemHint' : 'hint';
   const { t } = useTranslation('photoSearch');
   const { localMedia } = useUserServices();
   const isOnline = useIsOnline();
@@ -54,7 +59,7 @@ export function PhotoSearchScreen({
             variant="detail"
             style={[styles.hint, { paddingBottom }]}
           >
-            {t(isOnline ? 'hint' : 'offlineTitle')}
+            {t(isOnline ? hintKey : 'offlineTitle')}
           </Text>
         }
         onPhoto={importPhoto}
@@ -80,7 +85,7 @@ export function PhotoSearchScreen({
           caption={t('searchedItem')}
         />
       </ViewfinderHeader>
-      <RentalMatches photoKey={photoKey} />
+      <Matches photoKey={photoKey} />
     </ScreenLayout>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { needsQuoteResending } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
+import { OverbookingNotice } from '@kulis/app/src/features/items/components/OverbookingNotice';
 import { PostponementNotice } from '@kulis/app/src/features/rescheduling/components/ReschedulingNotices';
 import { SaleOverchargeNotice } from '@kulis/app/src/features/returns/components/OverchargeNotices';
 import { UnsavedReturnNotice } from '@kulis/app/src/features/returns/components/UnsavedReturnNotice';
@@ -11,6 +12,7 @@ import { UnpricedLineNotice } from '@kulis/app/src/features/saleLines/components
 import { PhotoDraftNotice } from '@kulis/app/src/features/saleLines/components/PhotoDraftNotice';
 import { DepositReturnSection } from '@kulis/app/src/features/salePricing/components/DepositReturnSection';
 import { StaleOfferNotice } from '@kulis/app/src/features/salePricing/components/StaleOfferNotice';
+import { FailedWritesNotice } from '@kulis/app/src/features/sales/components/FailedWritesNotice';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
@@ -27,18 +29,9 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
   const { t } = useTranslation('saleDetail');
   const navigation = useAppNavigation();
   const { isManager } = useCurrentUser();
-  const failedWriteCount = writes.filter(write => write.failure).length;
   return (
     <>
-      {failedWriteCount > 0 && (
-        <Notice
-          tone="red"
-          icon="cloud-alert-outline"
-          message={t('failedWrites.count', { count: failedWriteCount })}
-          actionLabel={t('failedWrites.review')}
-          onPress={() => navigation.navigate('PendingChanges')}
-        />
-      )}
+      <FailedWritesNotice writes={writes} />
       <StaleOfferNotice
         sale={sale}
         onPress={() => navigation.navigate('PricingForm', { saleId: sale.id })}
@@ -53,6 +46,7 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
       <FollowUpNotices sale={sale} />
       <PostponementNotice sale={sale} />
       <SaleOverchargeNotice sale={sale} />
+      <OverbookingNotice sale={sale} />
       <PhotoDraftNotice sale={sale} />
       <LineDraftNotice sale={sale} />
       <UnpricedLineNotice sale={sale} />

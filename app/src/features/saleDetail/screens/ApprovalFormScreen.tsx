@@ -12,6 +12,7 @@ import {
 } from '@kulis/domain';
 import { ListRow, ListSection, Notice } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import { OverbookingNotice } from '@kulis/app/src/features/items/components/OverbookingNotice';
 import { SaleOverchargeNotice } from '@kulis/app/src/features/returns/components/OverchargeNotices';
 import { StaleOfferNotice } from '@kulis/app/src/features/salePricing/components/StaleOfferNotice';
 import { SaleLoader } from '@kulis/app/src/features/sales/components/SaleLoader';
@@ -77,6 +78,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   return (
     <FormLayout title={t('approval.title')} {...layoutState}>
       <SaleOverchargeNotice sale={sale} />
+      <OverbookingNotice sale={sale} />
       <StaleOfferNotice sale={sale} />
       {needsQuoteResending(sale) && (
         <Notice

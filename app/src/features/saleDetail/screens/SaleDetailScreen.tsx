@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canEditLines } from '@kulis/domain';
+import { canEditLines, isRental } from '@kulis/domain';
 import {
+  Button,
   EmptyState,
   GroupedList,
   ScreenLayout,
 } from '@kulis/app/src/components';
 import { DocumentProgressOverlay } from '@kulis/app/src/features/documents/components/DocumentProgressOverlay';
 import { useSaleDocuments } from '@kulis/app/src/features/documents/hooks/useSaleDocuments';
+import { useLineAvailability } from '@kulis/app/src/features/items/hooks/useAvailability';
 import { SaleShortcuts } from '@kulis/app/src/features/projects/components/SaleShortcuts';
 import { GroupedLineCount } from '@kulis/app/src/features/saleLines/components/GroupedLineCount';
 import { SaleLineRow } from '@kulis/app/src/features/saleLines/components/SaleLineRow';
@@ -47,13 +49,14 @@ export function SaleDetailScreen({
 }
 
 function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
-  const { t } = useTranslation(['saleDetail', 'sales', 'common']);
+  const { t } = useTranslation(['saleDetail', 'sales', 'common', 'catalog']);
   const navigation = useAppNavigation();
   const context = useSaleActionContext(sale);
   const nextAction = getNextAction(context);
   const documents = useSaleDocuments(sale.id);
   const { runAction, openMenu } = useSaleActions(context, documents);
   const groups = useLineGroups(sale.lines, writes);
+  const getWarning = useLineAvailability(sale);
 
   return (
     <ScreenLayout
@@ -115,6 +118,7 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             line={line}
             lineNumber={lineNumber}
             syncState={syncState}
+            warning={getWarning(line)}
             isEditable={canEditLines(sale.status)}
           />
         )}
@@ -123,7 +127,17 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             icon="camera-outline"
             title={t('noLines')}
             message={nextAction === 'photoSale' ? t('noLinesHint') : undefined}
-          />
+          >
+            {nextAction === 'photoSale' && isRental(sale) && (
+              <Button
+                variant="plain"
+                label={t('catalog:pickItems')}
+                onPress={() =>
+                  navigation.navigate('ItemPicker', { saleId: sale.id })
+                }
+              />
+            )}
+          </EmptyState>
         }
       />
       <DocumentProgressOverlay progress={documents.progress} />

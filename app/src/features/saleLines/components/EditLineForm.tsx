@@ -78,7 +78,7 @@ export function EditLineForm({
         />
       )}
       <QuoteSentNotice sale={sale} />
-      <LineFormFields sale={sale} form={form} />
+      <LineFormFields sale={sale} saleLineId={line.id} form={form} />
       <ListSection>
         <ListRow
           titleColor="danger"

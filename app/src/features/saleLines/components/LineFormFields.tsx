@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,24 +15,28 @@ import type { LineFields } from '@kulis/app/src/features/sales/operations';
 import { ItemNameField } from '@kulis/app/src/features/suggestions/components/ItemNameField';
 import { useKnownItems } from '@kulis/app/src/features/suggestions/hooks/useKnownItems';
 import { usePriceSource } from '@kulis/app/src/features/suggestions/hooks/usePriceSource';
-import type {
-  ItemOption,
-  KnownPrice,
+import {
+  getOptionPrice,
+  type ItemOption,
 } from '@kulis/app/src/features/suggestions/knownItems';
 import { MoneyField, PhotoField, QuantityField } from '@kulis/app/src/forms';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import { useRememberedDetails } from '../hooks/useRememberedDetails';
 import type { LineFormValues } from '../lineForm';
+import { LineAvailabilityNotice } from './LineAvailabilityNotice';
 import { LineDetailFields } from './LineDetailFields';
 
 interface LineFormFieldsProps {
   sale: LocalSale;
+  /** The edited line, whose stored quantity the form's replaces. */
+  saleLineId?: string;
   form: UseFormReturn<LineFormValues, unknown, LineFields>;
 }
 
 export function LineFormFields({
   sale,
+  saleLineId,
   form,
 }: LineFormFieldsProps): ReactElement {
   const { control } = form;
@@ -46,23 +50,29 @@ export function LineFormFields({
       name => form.getValues(name) === '',
     ),
   );
-  const [filledPrice, setFilledPrice] = useState<KnownPrice | null>(null);
+  const [pricedOption, setPricedOption] = useState<ItemOption>();
   const [chosenName, setChosenName] = useState<string>();
   useRememberedDetails(form, knownItems, chosenName);
   const haveFieldsJustMoved = useHasJustChanged(chosenName);
   const [filledPhotoKey, setFilledPhotoKey] = useState<string | null>(null);
   const priceText = useWatch({ control, name: 'unitPrice' });
-  const formatPrice = (price: KnownPrice | null): string =>
-    price ? formatAmount(price.unitPrice, language) : '';
+  const formatPrice = (unitPrice?: string): string =>
+    unitPrice ? formatAmount(unitPrice, language) : '';
+  const filledPrice = pricedOption && getOptionPrice(pricedOption);
   const isPriceFilled =
-    filledPrice !== null && priceText === formatPrice(filledPrice);
+    filledPrice !== undefined && priceText === formatPrice(filledPrice);
+  const saleWithoutLine = useMemo(
+    () => ({
+      ...sale,
+      lines: sale.lines.filter(line => line.id !== saleLineId),
+    }),
+    [sale, saleLineId],
+  );
 
   /** A price or a photo that the user entered, or that the line already had, stays. */
-  function chooseOption({
-    itemName,
-    examplePhotoKey,
-    lastPrice,
-  }: ItemOption): void {
+  function chooseOption(option: ItemOption): void {
+    const { itemName, examplePhotoKey } = option;
+    const optionPrice = getOptionPrice(option);
     setChosenName(itemName);
     form.setValue('itemName', itemName, { shouldValidate: true });
     if ([null, filledPhotoKey].includes(form.getValues('photoKey'))) {
@@ -70,12 +80,12 @@ export function LineFormFields({
       setFilledPhotoKey(examplePhotoKey);
     }
     if (priceText.trim() === '' || isPriceFilled) {
-      form.setValue('unitPrice', formatPrice(lastPrice), {
+      form.setValue('unitPrice', formatPrice(optionPrice), {
         shouldValidate: true,
       });
-      setFilledPrice(lastPrice);
+      setPricedOption(option);
     }
-    if (!lastPrice) {
+    if (!optionPrice) {
       form.setFocus('unitPrice');
     }
   }
@@ -83,7 +93,9 @@ export function LineFormFields({
   return (
     <TapGuard isActive={haveFieldsJustMoved}>
       <ListSection
-        footer={isPriceFilled ? describeSource(filledPrice) : undefined}
+        footer={
+          isPriceFilled ? describeSource(pricedOption?.lastPrice) : undefined
+        }
       >
         <View>
           <ItemNameField
@@ -92,6 +104,7 @@ export function LineFormFields({
             label={t('fields.itemName')}
             autoFocus={firstEmptyField === 'itemName'}
             knownItems={knownItems}
+            sale={saleWithoutLine}
             onChoose={chooseOption}
             onSubmitEditing={() => form.setFocus('unitPrice')}
           />
@@ -110,6 +123,7 @@ export function LineFormFields({
           autoFocus={firstEmptyField === 'unitPrice'}
         />
       </ListSection>
+      <LineAvailabilityNotice sale={saleWithoutLine} control={control} />
       <LineDetailFields control={control} lines={sale.lines} />
       <ListSection>
         <PhotoField

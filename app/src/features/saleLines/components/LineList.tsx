@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canEditLines } from '@kulis/domain';
 import { Button, EmptyState, GroupedList } from '@kulis/app/src/components';
+import { useLineAvailability } from '@kulis/app/src/features/items/hooks/useAvailability';
 import type { LoadedSaleState } from '@kulis/app/src/features/sales/components/SaleLoader';
 
 import type { LineActions } from '../hooks/useLineActions';
@@ -29,6 +30,7 @@ export function LineList({
   const { t } = useTranslation(['saleLines', 'saleDetail']);
   const isEditable = canEditLines(sale.status);
   const groups = useLineGroups(sale.lines, writes);
+  const getWarning = useLineAvailability(sale);
   return (
     <GroupedList
       groups={groups}
@@ -42,6 +44,7 @@ export function LineList({
           lineNumber={lineNumber}
           isSelected={lineNumber ? selectedIds?.has(line.id) : undefined}
           syncState={syncState}
+          warning={getWarning(line)}
           isEditable={isEditable}
           actions={isEditable ? actions : undefined}
         />

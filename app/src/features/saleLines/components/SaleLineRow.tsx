@@ -14,6 +14,8 @@ import {
   PhotoRow,
   SyncBadge,
 } from '@kulis/app/src/components';
+import { AvailabilityBadge } from '@kulis/app/src/features/items/components/AvailabilityBadge';
+import type { AvailabilityWarning } from '@kulis/app/src/features/items/hooks/useAvailability';
 import { UndispatchedBadge } from '@kulis/app/src/features/sales/components/UndispatchedBadge';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
@@ -43,6 +45,7 @@ interface SaleLineRowProps {
   line: SaleLine;
   lineNumber?: number;
   syncState: SyncState;
+  warning?: AvailabilityWarning;
   isEditable: boolean;
   /** Adds a menu button. */
   actions?: LineActions;
@@ -54,6 +57,7 @@ function LineRow({
   line,
   lineNumber,
   syncState,
+  warning,
   isEditable,
   actions,
   isSelected,
@@ -68,6 +72,7 @@ function LineRow({
     needsPrice ||
     line.isService ||
     undispatchedCount > 0 ||
+    warning !== undefined ||
     syncState !== 'synced';
   const amounts = `${line.quantity} × ${formatMoney(line.unitPrice)}`;
   const Control = isSelected === undefined ? LineMenuButton : LineCheckbox;
@@ -110,6 +115,7 @@ function LineRow({
           {needsPrice && (
             <Badge tone="amber" icon="tag-off-outline" label={t('unpriced')} />
           )}
+          {warning && <AvailabilityBadge {...warning} />}
           <SyncBadge syncState={syncState} />
         </>
       )}
@@ -163,11 +169,12 @@ function LineMenuButton({ line, actions }: LineControlProps): ReactElement {
 
 /** A pending line is a new object after every write, and a deletion changes the position of later lines. */
 function arePropsEqual(
-  { line: oldLine, ...oldProps }: SaleLineRowProps,
-  { line: newLine, ...newProps }: SaleLineRowProps,
+  { line: oldLine, warning: oldWarning, ...oldProps }: SaleLineRowProps,
+  { line: newLine, warning: newWarning, ...newProps }: SaleLineRowProps,
 ): boolean {
   return (
     shallowEqual(oldProps, newProps) &&
+    shallowEqual(oldWarning, newWarning) &&
     USED_FIELDS.every(field => oldLine[field] === newLine[field])
   );
 }

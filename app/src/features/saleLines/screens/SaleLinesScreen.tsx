@@ -2,22 +2,19 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { canEditLines } from '@kulis/domain';
+import { canEditLines, isRental } from '@kulis/domain';
 import {
   Button,
   type HeaderAction,
   ScreenLayout,
   TapGuard,
-  Text,
   useHasJustChanged,
 } from '@kulis/app/src/components';
-import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import {
   type LoadedSaleState,
   SaleLoader,
 } from '@kulis/app/src/features/sales/components/SaleLoader';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
-import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -25,6 +22,7 @@ import {
 import { SPACING } from '@kulis/app/src/theme';
 
 import { LineList } from '../components/LineList';
+import { RunningTotal } from '../components/RunningTotal';
 import { SelectionActions } from '../components/SelectionActions';
 import { SelectionChips } from '../components/SelectionChips';
 import { SortableLineList } from '../components/SortableLineList';
@@ -46,11 +44,9 @@ export function SaleLinesScreen({
 }
 
 function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
-  const { t } = useTranslation(['saleLines', 'sales', 'photoSale', 'common']);
+  const { t } = useTranslation(['saleLines', 'catalog', 'photoSale', 'common']);
   const navigation = useAppNavigation();
-  const { formatMoney } = useFormatters();
   const { showError } = useAlerts();
-  const addVatLabel = useVatLabel(sale);
   const selection = useLineSelection(sale);
   const edits = useBulkEdits(sale, selection);
   const actions = useLineActions(sale, selection.toggleLines);
@@ -119,19 +115,7 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
               onUndo={edits.undoDeletion}
             />
           )}
-          <View accessible style={styles.total}>
-            <Text
-              variant="detail"
-              maxFontSizeMultiplier={1.5}
-              color="secondaryText"
-              style={styles.totalLabel}
-            >
-              {addVatLabel(t('sales:quoteTotal'))}
-            </Text>
-            <Text testID="runningTotal" variant="headline">
-              {formatMoney(sale.quoteTotal)}
-            </Text>
-          </View>
+          <RunningTotal sale={sale} />
           {isSelecting && (
             <SelectionActions
               allLines={sale.lines}
@@ -140,13 +124,26 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
             />
           )}
           {isEditable && !isReordering && !isSelecting && (
-            <Button
-              icon="camera-outline"
-              label={t('photoSale:title')}
-              onPress={() =>
-                navigation.navigate('PhotoSale', { saleId: sale.id })
-              }
-            />
+            <View style={styles.buttons}>
+              {isRental(sale) && (
+                <Button
+                  variant="secondary"
+                  label={t('catalog:pickItems')}
+                  style={styles.button}
+                  onPress={() =>
+                    navigation.navigate('ItemPicker', { saleId: sale.id })
+                  }
+                />
+              )}
+              <Button
+                icon="camera-outline"
+                label={t('photoSale:title')}
+                style={styles.button}
+                onPress={() =>
+                  navigation.navigate('PhotoSale', { saleId: sale.id })
+                }
+              />
+            </View>
           )}
         </TapGuard>
       }
@@ -173,12 +170,6 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  totalLabel: { maxWidth: '100%' },
-  total: {
-    alignItems: 'baseline',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
 });

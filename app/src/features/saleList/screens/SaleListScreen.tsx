@@ -10,6 +10,7 @@ import {
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
+import { ItemSearchLink } from '@kulis/app/src/features/catalog/components/ItemSearchLink';
 import { SetupChecklist } from '@kulis/app/src/features/companyProfile/components/SetupChecklist';
 import { ProjectMatches } from '@kulis/app/src/features/projects/components/ProjectMatches';
 import type { SaleListFilters } from '@kulis/app/src/features/sales/queries';
@@ -27,7 +28,7 @@ import { useSaleGroups } from '../hooks/useSaleGroups';
 export function SaleListScreen({
   navigation,
 }: ScreenProps<'SaleList'>): ReactElement {
-  const { t } = useTranslation(['sales', 'common']);
+  const { t } = useTranslation(['sales', 'common', 'catalog']);
   const today = useToday();
   const { isManager } = useCurrentUser();
   const [search, setSearch] = useState('');
@@ -48,7 +49,14 @@ export function SaleListScreen({
   return (
     <ScreenLayout
       title={t('common:tabs.sales')}
-      actions={[{ icon: 'plus', label: t('newSale'), onPress: openSaleForm }]}
+      actions={[
+        {
+          icon: 'view-grid-outline',
+          label: t('catalog:title'),
+          onPress: () => navigation.navigate('ItemList'),
+        },
+        { icon: 'plus', label: t('newSale'), onPress: openSaleForm },
+      ]}
     >
       <GroupedList
         groups={groups}
@@ -76,7 +84,10 @@ export function SaleListScreen({
               onChange={setFilters}
             />
             {appliedSearch !== '' && (
-              <ProjectMatches sales={sales} search={appliedSearch} />
+              <>
+                <ItemSearchLink search={appliedSearch} />
+                <ProjectMatches sales={sales} search={appliedSearch} />
+              </>
             )}
             {hasNewSaleDraft && (
               <Notice

@@ -38,7 +38,7 @@ export interface SaleDetails {
   fetchUnloaded(): Promise<unknown>;
 }
 
-const getSaleWithWrites = weakMapMemoize(
+export const getSaleWithWrites = weakMapMemoize(
   (
     user: User,
     serverSale: SaleDetail | null,

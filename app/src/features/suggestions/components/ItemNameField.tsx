@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { type FieldValues, useWatch } from 'react-hook-form';
 
 import { Separator } from '@kulis/app/src/components';
+import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { type FieldProps, TextField } from '@kulis/app/src/forms';
 
 import {
@@ -10,13 +11,15 @@ import {
   type ItemOption,
   type KnownItem,
 } from '../knownItems';
-import { ItemOptionRow } from './ItemOptionRow';
+import { ItemOptionList } from './ItemOptionList';
 
 interface ItemNameFieldProps<
   Values extends FieldValues,
   Output,
 > extends FieldProps<Values, Output> {
   knownItems: KnownItem[];
+  /** Adds each option's availability during this sale. */
+  sale?: LocalSale;
   /** Listed until the user types, so suggestions that arrive late displace no completion. */
   suggestions?: ItemOption[];
   /** Shown instead of an empty list of suggestions. */
@@ -33,6 +36,7 @@ interface ItemNameFieldProps<
 /** A text field that completes earlier item names. Its list scrolls when the parent limits its height. */
 export function ItemNameField<Values extends FieldValues, Output>({
   knownItems,
+  sale,
   suggestions = [],
   suggestionFallback,
   leading,
@@ -70,14 +74,14 @@ export function ItemNameField<Values extends FieldValues, Output>({
         alwaysBounceVertical={false}
         contentContainerStyle={styles.options}
       >
-        {options.map(option => (
-          <ItemOptionRow
-            key={option.itemName}
-            option={option}
-            isSelected={!isTyping && option.itemName === itemName}
-            onPress={() => chooseOption(option)}
+        {options.length > 0 && (
+          <ItemOptionList
+            options={options}
+            selectedName={isTyping ? undefined : itemName}
+            sale={sale}
+            onChoose={chooseOption}
           />
-        ))}
+        )}
         {!isTyping && options.length === 0 && suggestionFallback}
       </ScrollView>
     </>

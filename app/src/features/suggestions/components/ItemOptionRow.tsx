@@ -2,15 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { Icon, Photo, Text, Touchable } from '@kulis/app/src/components';
+import type { AvailabilityWarning } from '@kulis/app/src/features/items/hooks/useAvailability';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { MIN_ROW_HEIGHT, SPACING, useColors } from '@kulis/app/src/theme';
 
 import { usePriceSource } from '../hooks/usePriceSource';
-import type { ItemOption } from '../knownItems';
+import { getOptionPrice, type ItemOption } from '../knownItems';
 import { MatchLabel } from './MatchLabel';
 
 interface ItemOptionRowProps {
   option: ItemOption;
+  warning: AvailabilityWarning | undefined;
   isSelected: boolean;
   onPress(): void;
 }
@@ -18,11 +20,13 @@ interface ItemOptionRowProps {
 /** Lower than a ListRow with a subtitle, so that three fit between the camera and the keyboard. */
 export function ItemOptionRow({
   option,
+  warning,
   isSelected,
   onPress,
 }: ItemOptionRowProps): ReactElement {
   const { itemName, examplePhotoKey, lastPrice, isLikelyMatch } = option;
   const isLookAlike = isLikelyMatch === false;
+  const unitPrice = getOptionPrice(option);
   const colors = useColors();
   const { formatMoney } = useFormatters();
   const describeSource = usePriceSource();
@@ -38,12 +42,12 @@ export function ItemOptionRow({
           <Text numberOfLines={2} style={styles.name}>
             {itemName}
           </Text>
-          {lastPrice && (
+          {unitPrice && (
             <Text
               variant={isLookAlike ? 'body' : 'headline'}
               color={isLookAlike ? 'secondaryText' : 'accent'}
             >
-              {formatMoney(lastPrice.unitPrice)}
+              {formatMoney(unitPrice)}
             </Text>
           )}
         </View>
@@ -51,7 +55,18 @@ export function ItemOptionRow({
           {isLikelyMatch !== undefined && (
             <MatchLabel confidence={isLikelyMatch ? 'likely' : 'similar'} />
           )}
-          {lastPrice && (
+          {/* In the source's line, so that a late warning does not move the rows below. */}
+          {warning && (
+            <Text
+              variant="label"
+              color={warning.isOverbooked ? 'danger' : 'warning'}
+              numberOfLines={1}
+              style={styles.warning}
+            >
+              {warning.label}
+            </Text>
+          )}
+          {unitPrice && (
             <Text
               variant="caption"
               color="secondaryText"
@@ -86,4 +101,5 @@ const styles = StyleSheet.create({
   },
   captionLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { maxWidth: '100%' },
+  warning: { flexShrink: 1 },
 });

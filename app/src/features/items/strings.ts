@@ -1,0 +1,35 @@
+const en = {
+  outstandingUnits: '{{quantity}} out',
+  bookedUnits: '{{quantity}} booked',
+  ownedUnits: '{{quantity}} owned',
+  until: '{{units}} until {{date}}',
+  undated: '{{units}}, no return date',
+  overdue: '{{units}}, overdue',
+  partlyOverdue: '{{units}}, {{quantity}} overdue',
+  overbooked: '{{quantity}} short · {{reason}}',
+  overbookingNotice: 'Not enough for these dates: {{itemNames}}',
+  writes: {
+    updateItem: 'Item edited',
+    mergeItem: 'Items merged',
+    removeItemPhoto: 'Item photo removed',
+  },
+};
+
+const tr: typeof en = {
+  outstandingUnits: '{{quantity}} adet dışarıda',
+  bookedUnits: '{{quantity}} adet rezerve',
+  ownedUnits: 'toplam {{quantity}} adet var',
+  until: '{{units}}, iade {{date}}',
+  undated: '{{units}}, iade tarihi yok',
+  overdue: '{{units}}, gecikmiş',
+  partlyOverdue: '{{units}}, {{quantity}} adedi gecikmiş',
+  overbooked: '{{quantity}} eksik · {{reason}}',
+  overbookingNotice: 'Bu tarihlerde yeterli adet yok: {{itemNames}}',
+  writes: {
+    updateItem: 'Ürün düzenleme',
+    mergeItem: 'Ürün birleştirme',
+    removeItemPhoto: 'Ürün fotoğrafı kaldırma',
+  },
+};
+
+export const itemsStrings = { en, tr };
