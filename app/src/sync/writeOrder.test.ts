@@ -175,6 +175,14 @@ test('a write to two partitions waits for the earlier writes of both', () => {
   ]);
 });
 
+test('a follow-up waits for a write that has its parent among otherPartitionKeys', () => {
+  const parentWrite = { ...buildSharedWrite(), otherPartitionKeys: ['rental'] };
+
+  expect(
+    findSendableWrites([parentWrite, buildFollowUpWrite('AddItems')]),
+  ).toEqual([parentWrite]);
+});
+
 test('the later writes of both partitions wait for a write to two', () => {
   const writes = [
     buildSharedWrite(),

@@ -78,8 +78,10 @@ function omitOvertakingWrites(
     const isOvertaking =
       write.referencedIds.some(id => earlierKeys.has(id)) ||
       earlierTypes.has(write.awaitedPartitionType);
-    if (referencedIds.has(write.partitionKey)) {
-      earlierKeys.add(write.partitionKey);
+    for (const key of listPartitionKeys(write)) {
+      if (referencedIds.has(key)) {
+        earlierKeys.add(key);
+      }
     }
     earlierTypes.add(write.partitionType);
     return !isOvertaking;

@@ -22,6 +22,7 @@ export const projectWriteHandlers: WriteHandlers<ProjectOperation> = {
     icon: 'movie-open-outline',
     getTarget: operation => ({
       ...createSaleStepTarget(operation),
+      otherPartitionKeys: operation.otherSaleIds,
       // A sale that an earlier write creates under the old name must be renamed too.
       awaitedPartitionType: 'sale',
     }),
