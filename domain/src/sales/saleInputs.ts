@@ -47,6 +47,8 @@ export const saleInputSchema = saleFieldsSchema
   .extend({
     id: idSchema.optional(),
     occurredAt: occurredAtSchema,
+    /** A sale that had projectName on the author's phone. The new sale follows a rename of its project. */
+    projectSaleId: idSchema.optional(),
     followUp: z
       .object({ parentSaleId: idSchema, kind: z.enum(FOLLOW_UP_KINDS) })
       .optional(),

@@ -21,6 +21,7 @@ export function buildFollowUpCreation(
     ...getFollowUpDelivery(parentSale, kind, today),
     occurredAt: new Date().toISOString(),
     followUp: { parentSaleId: parentSale.id, kind },
+    projectSaleId: parentSale.id,
     lines: lines.map(line => ({ ...line, id: generateUuid() })),
   });
 }

@@ -3,8 +3,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import {
   compareSaleNumbers,
   getProjectKey,
+  isActiveSale,
   isRental,
+  isSameProject,
   type Project,
+  type ProjectReference,
   type SaleState,
   type User,
 } from '@kulis/domain';
@@ -55,4 +58,22 @@ export function findCachedProject(
       ({ id }) => id === saleId,
     ) ?? getLastKnownSale(queryClient, saleId)
   );
+}
+
+/** Returns the projectSaleId of a new sale. Only active sales count, because prefetch keeps their names current. */
+export function findProjectSaleId(
+  project: ProjectReference,
+  writes: PendingWrite[],
+  queryClient: QueryClient,
+  author: User,
+): string | undefined {
+  const cachedSales = [...getAllCachedSales(queryClient).values()].filter(
+    sale => isActiveSale(sale) && isSameProject(sale, project),
+  );
+  // A pending rename can reach the server before or after the new sale, so the name must hold with and without it.
+  return buildSaleListItems(cachedSales, writes, queryClient, author).find(
+    sale =>
+      isSameProject(sale, project) &&
+      cachedSales.some(({ id }) => id === sale.id),
+  )?.id;
 }

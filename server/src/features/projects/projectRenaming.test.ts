@@ -155,3 +155,40 @@ test('concurrent renames leave the project whole', async () => {
 
   expect(new Set(await listProjectNames()).size).toBe(1);
 });
+
+describe('a new sale under the old name', () => {
+  let sale;
+  beforeEach(async () => {
+    sale = await createTestSale(server);
+    await renameProject(sale).expect(200);
+  });
+
+  test('takes the present name of projectSaleId', async () => {
+    await createTestSale(server, { projectSaleId: sale.id });
+
+    expect(await listProjectNames()).toEqual(['Spring', 'Spring']);
+  });
+
+  test('starts a project without projectSaleId', async () => {
+    await createTestSale(server);
+
+    expect(await listProjectNames()).toEqual(['Spring', 'Winter Tale']);
+  });
+
+  test('keeps a name that another sale of its firm has', async () => {
+    await createTestSale(server);
+
+    const newSale = await createTestSale(server, { projectSaleId: sale.id });
+
+    expect(newSale.projectName).toBe('Winter Tale');
+  });
+
+  test("ignores another firm's projectSaleId", async () => {
+    const newSale = await createTestSale(server, {
+      projectSaleId: sale.id,
+      newFirmName: 'Mavi Yapım',
+    });
+
+    expect(newSale.projectName).toBe('Winter Tale');
+  });
+});

@@ -33,6 +33,7 @@ import {
 } from '../sales/repository';
 import { saveSaleChange } from '../sales/saleChange';
 import { lockFollowUpList } from './followUpLock';
+import { resolveProjectName } from './projectNameRepository';
 import { getSaleDetail } from './saleDetail';
 import {
   resolveExpectedFirm,
@@ -56,10 +57,11 @@ export async function createSale(
     throw createValidationError({ firmId: 'required' });
   }
   const { id: saleId = randomUUID(), lines = [] } = input;
+  const projectName = await resolveProjectName(client, firmId, input);
   // The names are not stored; getSaleHeader joins them.
   const draft = createDraftSale(
     saleId,
-    input,
+    { ...input, projectName },
     { firmId, firmName: '', warehouseName: '' },
     write,
   );

@@ -8,10 +8,15 @@ import {
   getWarehouseName,
   requireListedWarehouse,
 } from '@kulis/app/src/features/directory/warehouseOptions';
+import { findProjectSaleId } from '@kulis/app/src/features/sales/localProjects';
 import { getSaleFormDraftKey } from '@kulis/app/src/features/sales/saleDrafts';
 import { FormLayout, useWriteForm } from '@kulis/app/src/forms';
 import { openSaleFromModal } from '@kulis/app/src/navigation/openSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
+import {
+  useCurrentUser,
+  useUserServices,
+} from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
 import { useFirmRejection } from '../hooks/useFirmRejection';
@@ -43,6 +48,8 @@ export function NewSaleForm({
 }: NewSaleFormProps): ReactElement {
   const { t } = useTranslation('sales');
   const navigation = useAppNavigation();
+  const { queryClient, writeQueue } = useUserServices();
+  const user = useCurrentUser();
   // The writes queued after a failed creation reference its id.
   const [saleId] = useState(() => failedWrite?.entityId ?? generateUuid());
 
@@ -63,6 +70,16 @@ export function NewSaleForm({
           ...toSaleFields(values),
           occurredAt: new Date().toISOString(),
           followUp,
+          projectSaleId: findProjectSaleId(
+            {
+              firmId: values.firm.id,
+              firmName: values.firm.name,
+              projectName: values.projectName,
+            },
+            writeQueue.getWrites(),
+            queryClient,
+            user,
+          ),
           lines: lines?.map(line => ({
             ...line,
             id: line.id ?? generateUuid(),
