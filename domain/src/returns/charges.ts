@@ -39,6 +39,12 @@ export function getChargedRentalId(
   return isDamageCharge(sale) ? sale.parentSaleId : null;
 }
 
+export function hasDamageOrLoss({ returnCheck }: Rental): boolean {
+  return (returnCheck?.lines ?? []).some(
+    line => line.damagedQty > 0 || line.missingQty > 0,
+  );
+}
+
 /** The damaged and the missing units of each line of a rental, minus those that are charged. */
 export class ChargeBalance {
   private readonly unchargedQuantities = new Map<

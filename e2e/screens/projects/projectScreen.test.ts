@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
 import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
@@ -18,6 +18,7 @@ import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
 import { saveForm } from '../support/forms';
 import { chooseMenuAction, findMenuLabels } from '../support/menus';
+import { saveRemoteReturn } from '../support/returns';
 
 const server = setUpTestServer();
 
@@ -98,6 +99,30 @@ test('a manager sees what is approved and not invoiced', async () => {
   expect(await screen.findByText('₺1,050.00')).toBeOnTheScreen();
 });
 
+test('a loss that has been charged is not pointed out', async () => {
+  const sales = [
+    await createTestSale(server, { status: 'OnRent' }),
+    await createTestSale(server, { status: 'OnRent' }),
+  ];
+  for (const sale of sales) {
+    await saveRemoteReturn(server, sale, {
+      'Oil lamp': { condition: 'missing' },
+    });
+  }
+  await createTestSale(server, {
+    followUp: { parentSaleId: sales[0].id, kind: 'DamageCharge' },
+    lines: [{ itemName: 'Oil lamp (missing)', quantity: 1, unitPrice: '90' }],
+  });
+  await launchSignedIn(server);
+
+  await pressText('#1 · 1 Feb 2027');
+  await pressButton('Open project');
+
+  expect(
+    await screen.findByText(/^1 delivery has damage or loss/),
+  ).toBeOnTheScreen();
+});
+
 test('the next delivery takes two taps', async () => {
   await createProject();
   const device = await openProjectOffline();
@@ -154,6 +179,23 @@ describe('renaming', () => {
     expect(await fetchProjectNames()).toEqual(Array(4).fill('SPRING'));
   });
 
+  test("a delivery saved offline follows a colleague's rename", async () => {
+    const { id } = await createProject();
+    const device = await openProjectOffline();
+    await server.managerClient
+      .patch(`/sales/${id}/project`)
+      .send({ projectName: 'Spring' })
+      .expect(200);
+    await pressButton('Next delivery');
+    await saveForm();
+
+    await setAirplaneMode(device, false);
+
+    await waitFor(async () =>
+      expect(await fetchProjectNames()).toEqual(Array(4).fill('Spring')),
+    );
+  });
+
   test('a name that a colleague took meanwhile is not joined unasked', async () => {
     await createProject();
     const device = await typeNewName();
@@ -185,14 +227,17 @@ describe('chasing', () => {
     expect(device.dialedNumbers).toEqual(['+902122510000']);
   });
 
-  test("a sale's reminder lists its own and its added items", async () => {
+  test("a sale's reminder lists its own and its added items at any depth", async () => {
     await createProject();
     const response = await server.staffClient.get('/sales?search=%233');
-    await createTestSale(server, {
-      status: 'OnRent',
-      followUp: { parentSaleId: response.body.items[0].id, kind: 'AddItems' },
-      lines: [{ itemName: 'Stool', quantity: 1, unitPrice: '20' }],
-    });
+    let [parentSale] = response.body.items;
+    for (const itemName of ['Stool', 'Rug']) {
+      parentSale = await createTestSale(server, {
+        status: 'OnRent',
+        followUp: { parentSaleId: parentSale.id, kind: 'AddItems' },
+        lines: [{ itemName, quantity: 1, unitPrice: '20' }],
+      });
+    }
     const device = await openLatestSaleOffline();
 
     await pressButton('Remind');
@@ -200,6 +245,7 @@ describe('chasing', () => {
     expect(device.sharedTexts[0].match(/•.*/g)).toEqual([
       '• Chair × 4',
       '• Stool × 1',
+      '• Rug × 1',
     ]);
   });
 });

@@ -227,7 +227,6 @@ test('a charge made offline is sent after the return that waits for its photo', 
   await toggleLine('Tea glass');
   await pressButton('Camera');
   await pressButton('Take photo');
-  await pressButton('Choose line');
   await pressLine('Velvet cape');
   await pressButton('Close');
   await saveReturn();

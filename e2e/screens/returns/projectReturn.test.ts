@@ -11,15 +11,18 @@ import {
   findAlert,
   pressAlertButton,
   pressButton,
+  pressText,
   typeText,
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
+import { saveForm } from '../support/forms';
+import { chooseMenuAction } from '../support/menus';
 import {
   fetchReturnLines,
+  markLine,
   photographLine,
   pressButtonWithAlert,
-  pressLine,
   pressRadio,
   saveRemoteReturn,
   saveReturn,
@@ -68,14 +71,12 @@ describe('the return of one sale', () => {
     expect(await fetchReturnLines(server, firstSale.id)).toEqual({});
   });
 
-  test('offers that line in its picker offline, and then lists it under its delivery', async () => {
+  test('links that line in two taps offline, and then lists it under its delivery', async () => {
     await setAirplaneMode(device, true);
     await pressButton('Start return');
     await pressButton('Camera');
-    await pressButton('Take photo');
 
-    await pressButton('Choose line');
-    await pressLine('Chair');
+    await photographLine('Chair');
     await pressButton('Close');
 
     expect(
@@ -113,18 +114,34 @@ describe('the return of a project', () => {
     expect(await fetchReturnLines(server, secondSale.id)).toEqual({});
   });
 
-  test('ends on the return list of a delivery whose deposit has become due', async () => {
-    await server.staffClient
-      .patch(`/sales/${secondSale.id}`)
-      .send({ depositAmount: '500.00' })
-      .expect(200);
-    await toggleLine('Chair');
+  test('leads to each deposit that has become due', async () => {
+    for (const { id } of [firstSale, secondSale]) {
+      await server.staffClient
+        .patch(`/sales/${id}`)
+        .send({ depositAmount: '500.00' })
+        .expect(200);
+    }
+    await pressButtonWithAlert('Mark the rest as back');
+    await pressAlertButton(device, 'Mark as back');
 
-    await saveReturn();
+    await saveForm();
+    await pressText('2 deposits are not given back yet.');
+    await chooseMenuAction('#2 · 8 Feb 2027');
 
     expect(
       await screen.findByRole('checkbox', { name: /Deposit given back/ }),
     ).not.toBeChecked();
+  });
+
+  test('leads to the charge for a loss, offline too', async () => {
+    await setAirplaneMode(device, true);
+    await markLine('Chair', 'Missing');
+
+    await saveForm();
+    await pressText('1 delivery has damage or loss that is not charged yet.');
+    await pressButton('Charge for damage and loss');
+
+    expect(await screen.findByText('Chair (missing)')).toBeOnTheScreen();
   });
 
   test('saves one delivery while the conflict of another is settled', async () => {

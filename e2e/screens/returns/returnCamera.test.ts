@@ -91,9 +91,12 @@ test('when matching fails the line is chosen by search', async () => {
   await pressButton('Take photo');
   await screen.findByText('No suggestion – choose the line');
 
-  await pressButton('Choose line');
+  await pressButton('All lines');
   await typeText('Search items', 'glass');
-  await pressButton(/still out/);
+  // The panel below the picker lists the lines too.
+  await fireEvent.press(
+    screen.getAllByRole('button', { name: /still out/ }).at(-1),
+  );
 
   expect(await screen.findByText('10 OK · not saved')).toBeOnTheScreen();
 });
@@ -127,7 +130,6 @@ test('an unlinked photo survives an offline restart and is sent once linked', as
   await openSaleAction('Winter Tale', 'Start return');
   await screen.findByText('1 photo to link');
   await pressButton('Camera');
-  await pressButton('Choose line');
   await pressLine('Oil lamp');
   await pressButton('Close');
   await saveReturn();

@@ -19,6 +19,13 @@ const en = {
     purchases: 'This project has left nothing behind',
   },
   dueOn: 'Due back {{date}}',
+  uncharged_one:
+    '{{count}} delivery has damage or loss that is not charged yet.',
+  uncharged_other:
+    '{{count}} deliveries have damage or loss that is not charged yet.',
+  depositDue_one: '{{count}} deposit is not given back yet.',
+  depositDue_other: '{{count}} deposits are not given back yet.',
+  openSale: 'Open',
   unloaded_one:
     'The items of {{count}} delivery are not on this phone yet, so the list is incomplete.',
   unloaded_other:
@@ -63,6 +70,13 @@ const tr: typeof en = {
     purchases: 'Bu projeden kalan ürün yok',
   },
   dueOn: 'İade tarihi {{date}}',
+  uncharged_one:
+    '{{count}} teslimatın hasar ve kayıp bedeli henüz oluşturulmadı.',
+  uncharged_other:
+    '{{count}} teslimatın hasar ve kayıp bedeli henüz oluşturulmadı.',
+  depositDue_one: '{{count}} depozito henüz geri verilmedi.',
+  depositDue_other: '{{count}} depozito henüz geri verilmedi.',
+  openSale: 'Aç',
   unloaded_one:
     '{{count}} teslimatın ürünleri henüz bu telefonda yok; liste eksik.',
   unloaded_other:

@@ -63,9 +63,9 @@ export function CallChip({ sale }: { sale: SaleState }): ReactElement | null {
 }
 
 export function ReminderChip({
-  listOpenSales,
+  openSales,
 }: {
-  listOpenSales(): LocalSale[];
+  openSales: LocalSale[];
 }): ReactElement {
   const { t } = useTranslation(['projects', 'sales']);
   const { shareSheet } = useDevice();
@@ -78,7 +78,7 @@ export function ReminderChip({
       trailingIcon="message-text-outline"
       onPress={() =>
         shareSheet
-          .shareText(formatReminder(listOpenSales(), { t, language, today }))
+          .shareText(formatReminder(openSales, { t, language, today }))
           .catch(showError)
       }
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isActiveSale } from '@kulis/domain';
+import { getAgreedAmount, hasGoods, isActiveSale } from '@kulis/domain';
 import { ListRow, PhotoRow, SyncBadge, Text } from '@kulis/app/src/components';
 import { PurchaseRow } from '@kulis/app/src/features/purchases/components/PurchaseRow';
 import {
@@ -24,7 +24,9 @@ export function ProjectItemRow({ item }: { item: ProjectItem }): ReactElement {
         photoKey={photoKey}
         title={itemName}
         subtitle={[groupName, note].filter(Boolean).join(' · ')}
-        trailing={<Text color="secondaryText">{`× ${item.outstandingQty}`}</Text>}
+        trailing={
+          <Text color="secondaryText">{`× ${item.outstandingQty}`}</Text>
+        }
       />
     );
   }
@@ -47,13 +49,13 @@ function DeliveryRow({ sale }: { sale: Delivery }): ReactElement {
       isEmphasized={outstandingUnitCount !== undefined}
       title={formatDeliveryName(sale, language)}
       subtitle={
-        returnDueDate && isActiveSale(sale)
+        returnDueDate && hasGoods(sale) && isActiveSale(sale)
           ? t('dueOn', { date: formatDate(returnDueDate) })
           : null
       }
       value={
         outstandingUnitCount === undefined
-          ? formatMoney(sale.approvedAmount ?? sale.quoteTotal)
+          ? formatMoney(getAgreedAmount(sale))
           : t('saleDetail:unitCount', { count: outstandingUnitCount })
       }
       onPress={() => navigation.push('SaleDetail', { saleId: sale.id })}

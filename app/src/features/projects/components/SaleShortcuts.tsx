@@ -3,16 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { isOutstanding } from '@kulis/domain';
 import { Chip, ChipRow } from '@kulis/app/src/components';
-import { getLinkedSales } from '@kulis/app/src/features/sales/linkedSales';
+import { useAddedSales } from '@kulis/app/src/features/returns/hooks/useAddedSales';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
-import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
-import { groupSaleWrites } from '@kulis/app/src/features/sales/saleWrites';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
-import {
-  useCurrentUser,
-  useUserServices,
-} from '@kulis/app/src/services/contexts';
 
 import { CallChip, ReminderChip } from './ContactChips';
 
@@ -20,26 +13,6 @@ import { CallChip, ReminderChip } from './ContactChips';
 export function SaleShortcuts({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation('projects');
   const navigation = useAppNavigation();
-  const { queryClient, writeQueue } = useUserServices();
-  const user = useCurrentUser();
-
-  /** To the customer, the added items are part of the same delivery. */
-  function listOpenSales(): LocalSale[] {
-    const writes = writeQueue.getWrites();
-    const writesBySaleId = groupSaleWrites(writes);
-    const addedSales = getLinkedSales(sale, writes, queryClient, user)
-      .followUpSales.filter(({ followUpKind }) => followUpKind === 'AddItems')
-      .flatMap(
-        ({ id }) =>
-          applySaleWrites(
-            getCachedSale(queryClient, id),
-            writesBySaleId.get(id) ?? [],
-            user,
-          ) ?? [],
-      );
-    return [sale, ...addedSales.filter(isOutstanding)];
-  }
-
   return (
     <ChipRow>
       <Chip
@@ -48,7 +21,13 @@ export function SaleShortcuts({ sale }: { sale: LocalSale }): ReactElement {
         onPress={() => navigation.navigate('Project', { saleId: sale.id })}
       />
       <CallChip sale={sale} />
-      {isOutstanding(sale) && <ReminderChip listOpenSales={listOpenSales} />}
+      {isOutstanding(sale) && <SaleReminderChip sale={sale} />}
     </ChipRow>
   );
+}
+
+/** To the customer, the added items are part of the same delivery. */
+function SaleReminderChip({ sale }: { sale: LocalSale }): ReactElement {
+  const addedSales = useAddedSales(sale).filter(isOutstanding);
+  return <ReminderChip openSales={[sale, ...addedSales]} />;
 }

@@ -35,6 +35,7 @@ import { SPACING } from '@kulis/app/src/theme';
 import { CallChip, ReminderChip } from '../components/ContactChips';
 import { ProjectItemRow } from '../components/ProjectItemRow';
 import { ProjectLinks } from '../components/ProjectLinks';
+import { ProjectNotices } from '../components/ProjectNotices';
 import { useOutstandingReport } from '../hooks/useOutstandingReport';
 import {
   PROJECT_LIST_NAMES,
@@ -122,11 +123,10 @@ function Project({
             <ChipRow>
               {latestRental && <CallChip sale={latestRental} />}
               {openSales.length > 0 && unloadedCount === 0 && (
-                <ReminderChip
-                  listOpenSales={() => openSales.map(({ sale }) => sale)}
-                />
+                <ReminderChip openSales={openSales.map(({ sale }) => sale)} />
               )}
             </ChipRow>
+            <ProjectNotices sales={sales} openSales={openSales} />
             <ProjectLinks sales={sales} onShareReport={report.shareReport} />
             <View style={styles.listChips}>
               <ChipRow>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isExtensionRequest } from '@kulis/domain';
+import { useAddedSales } from '@kulis/app/src/features/returns/hooks/useAddedSales';
 import { SaleLoader } from '@kulis/app/src/features/sales/components/SaleLoader';
 import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
@@ -9,7 +10,6 @@ import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
 import { ExtensionForm } from '../components/ExtensionForm';
-import { useAddedSales } from '../hooks/useAddedSales';
 
 export function ExtensionFormScreen({
   route,

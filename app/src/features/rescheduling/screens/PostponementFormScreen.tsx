@@ -13,6 +13,7 @@ import {
   selectMovableSales,
 } from '@kulis/domain';
 import { ListSection, Notice } from '@kulis/app/src/components';
+import { useAddedSales } from '@kulis/app/src/features/returns/hooks/useAddedSales';
 import { SaleLoader } from '@kulis/app/src/features/sales/components/SaleLoader';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import type { PlanOperation } from '@kulis/app/src/features/sales/operations';
@@ -27,7 +28,6 @@ import {
 import type { NewWrite } from '@kulis/app/src/sync/pendingWrite';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
-import { useAddedSales } from '../hooks/useAddedSales';
 import { useProposedValue } from '../hooks/useProposedValue';
 
 export function PostponementFormScreen({

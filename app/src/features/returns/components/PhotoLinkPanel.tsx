@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   HeaderButton,
   IconButton,
   TapGuard,
@@ -14,7 +13,6 @@ import {
 import { MatchLabel } from '@kulis/app/src/features/suggestions/components/MatchLabel';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useDevice } from '@kulis/app/src/services/contexts';
-import { useIsOnline } from '@kulis/app/src/store/hooks';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
 import { buildPhotoLink, needsPhotoCount } from '../draftEdits';
@@ -27,6 +25,7 @@ import type { ReturnScope } from '../returnScope';
 import { LineOption } from './LineOption';
 import { LinePicker } from './LinePicker';
 import { PhotoCountQuestion } from './PhotoCountQuestion';
+import { ProposalFallback } from './ProposalFallback';
 
 const NEW_PHOTO_SIZE = 120;
 
@@ -160,29 +159,28 @@ export function PhotoLinkPanel({
           />
           <HeaderButton label={t('camera.allLines')} onPress={openPicker} />
         </View>
-        <ScrollView
-          style={styles.growing}
-          contentContainerStyle={styles.proposals}
-        >
-          {proposals.length > 0 ? (
-            <>
-              <View
-                style={[
-                  styles.firstProposal,
-                  confidence === 'likely' && { borderColor: colors.success },
-                ]}
-              >
-                <View aria-live="polite" style={styles.confidence}>
-                  <MatchLabel confidence={confidence} />
-                </View>
-                {renderProposal(proposals[0])}
+        {proposals.length > 0 ? (
+          <ScrollView style={styles.growing}>
+            <View
+              style={[
+                styles.firstProposal,
+                confidence === 'likely' && { borderColor: colors.success },
+              ]}
+            >
+              <View aria-live="polite" style={styles.confidence}>
+                <MatchLabel confidence={confidence} />
               </View>
-              {proposals.slice(1).map(renderProposal)}
-            </>
-          ) : (
-            <ProposalFallback isLoading={isLoading} onChooseLine={openPicker} />
-          )}
-        </ScrollView>
+              {renderProposal(proposals[0])}
+            </View>
+            {proposals.slice(1).map(renderProposal)}
+          </ScrollView>
+        ) : (
+          <ProposalFallback
+            isLoading={isLoading}
+            lineStates={lineStates}
+            renderLine={renderProposal}
+          />
+        )}
       </View>
       {isPickerOpen && (
         <LinePicker
@@ -194,35 +192,6 @@ export function PhotoLinkPanel({
         />
       )}
     </TapGuard>
-  );
-}
-
-/** Has no button while loading, because a proposal could replace it under the finger. */
-function ProposalFallback({
-  isLoading,
-  onChooseLine,
-}: {
-  isLoading: boolean;
-  onChooseLine(): void;
-}): ReactElement {
-  const { t } = useTranslation('returns');
-  const failureKey = useIsOnline() ? 'camera.noProposal' : 'camera.offline';
-  return (
-    <View style={styles.fallback}>
-      {isLoading && <ActivityIndicator />}
-      <Text
-        aria-live="polite"
-        variant="detail"
-        color="secondaryText"
-        maxFontSizeMultiplier={1.3}
-        style={styles.message}
-      >
-        {t(isLoading ? 'camera.matching' : failureKey)}
-      </Text>
-      {!isLoading && (
-        <Button label={t('camera.chooseLine')} onPress={onChooseLine} />
-      )}
-    </View>
   );
 }
 
@@ -246,7 +215,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingTop: SPACING.xs,
   },
-  proposals: { flexGrow: 1 },
   firstProposal: {
     marginRight: SPACING.xs,
     borderWidth: 1,
@@ -254,11 +222,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   confidence: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
-  fallback: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-  },
-  message: { textAlign: 'center' },
 });

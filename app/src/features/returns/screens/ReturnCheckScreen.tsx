@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isDepositDue } from '@kulis/domain';
 import { QueryFallback, ScreenLayout } from '@kulis/app/src/components';
 import { openSaleScreenFromModal } from '@kulis/app/src/navigation/openSale';
 import {
@@ -42,15 +41,11 @@ function ReturnCheck(props: Omit<ChecklistProps, 'save'>): ReactElement {
   const save = useReturnSave(props.scope);
   const { saleId, isProjectWide } = props.scope.params;
 
-  // A project's return ends on the project screen, unless it has made a deposit due, which a return list shows.
   const closeScreen = useEffectEvent(() => {
-    const shownSaleId = isProjectWide
-      ? props.scope.sales.find(isDepositDue)?.id
-      : saleId;
-    if (shownSaleId) {
-      openSaleScreenFromModal(navigation, 'ReturnList', shownSaleId);
-    } else {
+    if (isProjectWide) {
       navigation.goBack();
+    } else {
+      openSaleScreenFromModal(navigation, 'ReturnList', saleId);
     }
   });
 

@@ -1,4 +1,3 @@
-import { readLocalSale } from '@kulis/app/src/features/returns/rentalCharges';
 import { useLinkedSaleQueries } from '@kulis/app/src/features/sales/hooks/useLinkedSaleQueries';
 import {
   getLinkedSales,
@@ -10,6 +9,8 @@ import {
   useUserServices,
 } from '@kulis/app/src/services/contexts';
 import { usePendingWrites } from '@kulis/app/src/store/hooks';
+
+import { readLocalSale } from '../rentalCharges';
 
 interface Addition {
   link: LocalLinkedSale;
