@@ -44,6 +44,10 @@ const SALES = {
     parentSaleId: 'sale-0',
     isQuoteOutdated: true,
   }),
+  editedExtensionRequest: buildSale({
+    followUpKind: 'Extension',
+    parentSaleId: 'sale-0',
+  }),
   reopened: buildSale({
     ...RETURNED,
     returnedAt: null,
@@ -90,6 +94,7 @@ test.each([
   ['addedDraft', 'exportQuote', 'approveAndDispatch'],
   ['unpricedAddedDraft', 'editLines', 'editLines'],
   ['extensionRequest', 'exportQuote', 'reviewExtension'],
+  ['editedExtensionRequest', 'exportQuote', 'reviewExtension'],
   ['approved', 'markOnRent', 'markOnRent'],
   ['approvedCharge', null, 'markInvoiced'],
   ['onRent', 'startReturn', 'startReturn'],
@@ -131,6 +136,7 @@ test.each([
   ['emptyDraft', null],
   ['draft', 'photoSale'],
   ['quoteSent', 'photoSale'],
+  ['extensionRequest', null],
   ['approved', 'addItems'],
   ['onRent', 'addItems'],
   ['returned', null],

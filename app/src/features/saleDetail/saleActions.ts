@@ -9,6 +9,7 @@ import {
   canTransition,
   getAgreedAmount,
   getStaleOffer,
+  hasDamageOrLoss,
   hasGoods,
   isApprovedStatus,
   isExtensionRequest,
@@ -89,10 +90,10 @@ export function getNextAction(context: SaleActionContext): SaleAction | null {
   if (approvalAction) {
     return approvalAction;
   }
-  if (sale.status === 'Draft') {
+  const availability = getActionAvailability(context);
+  if (sale.status === 'Draft' && !availability.reviewExtension) {
     return getNextDraftAction(context);
   }
-  const availability = getActionAvailability(context);
   const nextAction = NEXT_ACTION_PRIORITY.find(action => availability[action]);
   // An invoiced or cancelled rental has no use for its return list.
   return nextAction === 'returnList' && sale.status !== 'Returned'
@@ -166,11 +167,9 @@ function getActionAvailability({
   const { status, returnCheck } = sale;
   const hasLines = sale.lineCount > 0;
   const isRentalOpen = canDispatch(sale) || isOutstanding(sale);
-  const hasDamageOrLoss = (returnCheck?.lines ?? []).some(
-    line => line.damagedQty > 0 || line.missingQty > 0,
-  );
   return {
-    photoSale: canEditLines(status),
+    // Goods on an extension would be billed, but never dispatched or checked in.
+    photoSale: canEditLines(status) && !isExtensionRequest(sale),
     editLines: canEditLines(status),
     exportQuote: canEditLines(status) && hasLines,
     markSent:
@@ -183,11 +182,14 @@ function getActionAvailability({
     returnList: returnCheck !== null,
     markInvoiced: isManager && canTransition(status, 'Invoiced'),
     // Until the return is complete, the return list offers it.
-    chargeDamage: hasDamageOrLoss && !isRentalOpen,
+    chargeDamage: hasDamageOrLoss(sale) && !isRentalOpen,
     // A Returned sale is out only because its return check was corrected.
     extend: canExtend(sale) && status !== 'Returned',
     reviewExtension:
-      isManager && isExtensionRequest(sale) && sale.parentSaleId !== null,
+      isManager &&
+      isExtensionRequest(sale) &&
+      hasLines &&
+      sale.parentSaleId !== null,
     postpone: isManager && canPostpone(sale),
     addItems: isApprovedStatus(status) && isRentalOpen,
     rentAgain: isRental(sale) && hasLines && !canEditLines(status),
