@@ -34,8 +34,11 @@ CREATE TABLE items (
   replacement_value money_amount,
   cover_photo_key uuid,
   outstanding_quantity integer NOT NULL DEFAULT 0,
+  -- The quantity of each booking, by sale id.
+  booked_quantities jsonb NOT NULL DEFAULT '{}',
 
-  is_listed boolean NOT NULL GENERATED ALWAYS AS (has_goods OR is_imported OR owned_quantity IS NOT NULL) STORED,
+  is_listed boolean NOT NULL
+    GENERATED ALWAYS AS (has_goods OR (is_imported AND NOT is_service) OR owned_quantity IS NOT NULL) STORED,
   -- All three ascend, because an index cannot seek to a cursor in a sort with mixed directions.
   earnings_rank numeric NOT NULL GENERATED ALWAYS AS (-earned_amount) STORED,
   recency_rank numeric NOT NULL GENERATED ALWAYS AS (-extract(EPOCH FROM last_entered_at AT TIME ZONE 'UTC')) STORED,
@@ -145,10 +148,10 @@ BEGIN
   WHERE sale_id = NEW.id;
   RETURN NULL;
 END $$;
-CREATE TRIGGER log_sale_change AFTER UPDATE OF status, dispatched_at, returned_at ON sales FOR EACH ROW
+CREATE TRIGGER log_sale_change AFTER UPDATE OF status, approved_at, dispatched_at, returned_at ON sales FOR EACH ROW
 WHEN (
-  (OLD.status = 'Cancelled', OLD.dispatched_at, OLD.returned_at)
-  IS DISTINCT FROM (NEW.status = 'Cancelled', NEW.dispatched_at, NEW.returned_at)
+  (OLD.status = 'Cancelled', OLD.approved_at, OLD.dispatched_at, OLD.returned_at)
+  IS DISTINCT FROM (NEW.status = 'Cancelled', NEW.approved_at, NEW.dispatched_at, NEW.returned_at)
 )
 EXECUTE FUNCTION log_sale_change();
 
@@ -190,19 +193,21 @@ END $$;
 CREATE TRIGGER log_purchase_change AFTER INSERT OR UPDATE OF item_name, photo_key OR DELETE ON project_purchases FOR EACH ROW
 EXECUTE FUNCTION log_purchase_change();
 
--- The existing records.
+-- Does the triggers' work for records that were stored without them. It needs the tables of this file to be empty.
+CREATE PROCEDURE log_existing_records()
+LANGUAGE sql AS $$
+  INSERT INTO item_losses
+  SELECT id, folded_item_name, rental_number, damaged_qty, missing_qty
+  FROM return_lines
+  JOIN sale_lines ON id = sale_line_id
+  WHERE damaged_qty > 0 OR missing_qty > 0;
 
-INSERT INTO item_losses
-SELECT id, folded_item_name, rental_number, damaged_qty, missing_qty
-FROM return_lines
-JOIN sale_lines ON id = sale_line_id
-WHERE damaged_qty > 0 OR missing_qty > 0;
+  INSERT INTO item_changes (folded_name, used_at) SELECT folded_name, max(used_at) FROM line_uses GROUP BY folded_name;
 
-INSERT INTO item_changes (folded_name, used_at) SELECT folded_name, max(used_at) FROM line_uses GROUP BY folded_name;
+  INSERT INTO item_changes (folded_name, earned_amount)
+  SELECT folded_name, sum(amount) FROM sales, list_item_shares(id, status, quote_total, approved_amount) GROUP BY folded_name;
 
-INSERT INTO item_changes (folded_name, earned_amount)
-SELECT folded_name, sum(amount) FROM sales, list_item_shares(id, status, quote_total, approved_amount) GROUP BY folded_name;
-
-INSERT INTO item_changes (folded_name) SELECT DISTINCT folded_item_name FROM project_purchases;
-
+  INSERT INTO item_changes (folded_name) SELECT DISTINCT folded_item_name FROM project_purchases;
+$$;
+CALL log_existing_records();
 ANALYZE item_losses, item_changes;

@@ -48,7 +48,7 @@ export const itemDetailSchema = itemSchema.extend({
   /** Every booking: the outstanding ones by due date, then the others by delivery date. */
   bookings: z.array(bookingSchema),
   /** The latest prices, newest first. */
-  prices: z.array(lastPriceSchema),
+  prices: z.array(lastPriceSchema.extend({ saleId: z.uuid() })),
   /** The latest losses, newest first. The two totals also count the earlier ones. */
   losses: z.array(itemLossSchema),
   damagedQuantity: z.int(),

@@ -81,6 +81,15 @@ test('an imported item outlives its only line', async () => {
   expect(await fetchItems(server)).toMatchObject([{ itemName: 'Sofa' }]);
 });
 
+test('a service takes its imported price without becoming an item', async () => {
+  await createItemSale(server, [{ itemName: 'Transport', isService: true }]);
+
+  await importRows([['Transport', 900]]);
+
+  const [{ listPrice, itemId }] = await fetchKnownItems(server);
+  expect([listPrice, itemId]).toEqual(['900.00', undefined]);
+});
+
 test('a dry run changes nothing', async () => {
   await createItemSale(server, ['Sofa']);
 

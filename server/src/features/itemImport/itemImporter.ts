@@ -103,13 +103,13 @@ function applyEntry(
   }
   if (foldName(row.itemName) !== foldName(item.itemName)) {
     result.warnings.push(`the item is now named ${quoteText(item.itemName)}`);
-  } else if (!item.isListed) {
+  } else if (item.isNew) {
     item.itemName = row.itemName;
   }
   if (item.isRetired) {
     result.warnings.push('the item stays retired');
   }
-  if (!item.isListed) {
+  if (item.isNew) {
     result.outcome = 'created';
   }
   return result.outcome === 'unchanged' && item.isImported ? undefined : item;

@@ -7,7 +7,7 @@ import type { ItemRow } from './itemCells';
 /** replacementValue is the imported one, which a later line may have replaced. */
 export interface ImportedItem extends ItemRow {
   id: string;
-  isListed: boolean;
+  isNew: boolean;
   isImported: boolean;
   isRetired: boolean;
 }
@@ -18,8 +18,8 @@ export async function selectImportedItems(
 ): Promise<ImportedItem[]> {
   const { rows } = await client.query<ImportedItem>(
     `SELECT id, item_name AS "itemName", list_price AS "listPrice", owned_quantity AS "ownedQuantity",
-       list_replacement_value AS "replacementValue", is_listed AS "isListed", is_imported AS "isImported",
-       is_retired AS "isRetired"
+       list_replacement_value AS "replacementValue", NOT (is_listed OR is_imported) AS "isNew",
+       is_imported AS "isImported", is_retired AS "isRetired"
      FROM items
      WHERE id = ANY ($1)`,
     [itemIds],

@@ -106,6 +106,19 @@ describe.each([
   },
 );
 
+test('an approval books an unpriced line too', async () => {
+  const sale = await createItemSale(server, [{ unitPrice: '0' }, 'Lamp'], {
+    status: 'QuoteSent',
+  });
+  await fetchItem(server, 'Sofa');
+
+  await advanceSale(server, sale, 'Approved');
+
+  expect((await fetchItem(server, 'Sofa')).bookings).toMatchObject([
+    { quantity: 1 },
+  ]);
+});
+
 test('a prepaid sale is a booking', async () => {
   await advanceSale(
     server,

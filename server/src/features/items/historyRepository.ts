@@ -35,9 +35,9 @@ const PHOTO_KEYS_QUERY = `
   ORDER BY min(sort_key)`;
 
 const PRICES_QUERY = `
-  SELECT ${buildPriceObject('unit_price', 'rental_number')}
-  FROM (${buildLatestLinesQuery('unit_price', HAS_REUSABLE_PRICE, ENTRY_COUNT)}) AS lines
-  GROUP BY rental_number, unit_price
+  SELECT ${buildPriceObject('unit_price', 'rental_number')}::jsonb || jsonb_build_object('saleId', sale_id)
+  FROM (${buildLatestLinesQuery('sale_id, unit_price', HAS_REUSABLE_PRICE, ENTRY_COUNT)}) AS lines
+  GROUP BY rental_number, sale_id, unit_price
   ORDER BY rental_number DESC, max(position) DESC`;
 
 const LOSSES_QUERY = `

@@ -44,7 +44,7 @@ test('the photos are those of lines, purchases and returns, each once', async ()
 });
 
 test('the prices are newest first, without unpriced lines and cancelled sales', async () => {
-  await createItemSale(server, [{ unitPrice: '100.00' }]);
+  const firstSale = await createItemSale(server, [{ unitPrice: '100.00' }]);
   await createItemSale(server, [{ unitPrice: '120.50' }, { unitPrice: '0' }]);
   await createItemSale(server, [{ unitPrice: '900.00' }], {
     status: 'Cancelled',
@@ -52,7 +52,7 @@ test('the prices are newest first, without unpriced lines and cancelled sales', 
 
   expect((await fetchItem(server, 'Sofa')).prices).toMatchObject([
     { unitPrice: '120.50', saleNumber: 2, firmName: 'Işık Film' },
-    { unitPrice: '100.00', saleNumber: 1 },
+    { unitPrice: '100.00', saleNumber: 1, saleId: firstSale.id },
   ]);
 });
 

@@ -45,10 +45,14 @@ export async function selectItems(
         : `(${rank}, item_name) > (${bindValue(after.rank)}, ${itemName})`,
     );
   }
+  // The matches of a search can all lie at the end of the list's index, so they are found first and then sorted.
+  const materialization = query.search ? 'MATERIALIZED' : 'NOT MATERIALIZED';
   const { rows } = await database.query<Item & { sortKey: ItemSortKey }>(
-    `SELECT ${ITEM_COLUMNS}, json_build_object('rank', ${rank}::text, 'itemName', item_name) AS "sortKey"
-     FROM (SELECT * FROM items WHERE ${conditions.join(' AND ')} ORDER BY ${rank}, item_name LIMIT $1) AS items
-     ORDER BY ${rank}, item_name`,
+    `WITH matches AS ${materialization} (SELECT id, ${rank} AS rank, item_name FROM items WHERE ${conditions.join(' AND ')})
+     SELECT ${ITEM_COLUMNS}, json_build_object('rank', rank::text, 'itemName', item_name) AS "sortKey"
+     FROM (SELECT id, rank FROM matches ORDER BY rank, item_name LIMIT $1) AS page
+     JOIN items USING (id)
+     ORDER BY rank, item_name`,
     values,
   );
   return rows;

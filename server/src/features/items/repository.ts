@@ -1,6 +1,6 @@
 import type { PoolClient } from 'pg';
 
-import { foldSearchText, type Item } from '@kulis/domain';
+import { foldName, foldSearchText, type Item } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 import { buildPriceObject } from './sqlFragments';
@@ -25,6 +25,17 @@ export async function findItem(
     values: [itemId, includeUnlisted],
   });
   return rows[0];
+}
+
+export async function selectItemIds(
+  database: Database,
+  itemNames: string[],
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT item_id AS id FROM item_names WHERE folded_name = ANY ($1)',
+    [itemNames.map(foldName)],
+  );
+  return rows.map(row => row.id);
 }
 
 /** Returns the item id of each name, after adding an unlisted item for each unknown one. Call lockItems first. */

@@ -18,10 +18,12 @@ import { requireManager } from '../../http/authentication';
 import { getIdParameter, parseInput } from '../../http/input';
 import { buildPageFromKeyedRows, decodeCursor } from '../../http/pagination';
 import { runWrite } from '../../http/write';
+import { selectItemStocks } from './bookingRepository';
 import { mergeItem, removeItemPhoto, updateItem } from './editService';
-import { getItemDetail, listItemStocks } from './itemDetail';
+import { getItemDetail } from './itemDetail';
 import { itemSortKeySchema, selectItems } from './listRepository';
 import { refreshItems } from './refresh';
+import { selectItemIds } from './repository';
 
 export function registerItemRoutes(
   router: Router,
@@ -65,8 +67,8 @@ function registerReadRoutes(router: Router, { pool }: ServerContext): void {
   router.post('/items/availability', async (request, response) => {
     const { itemNames } = parseInput(availabilityRequestSchema, request.body);
     await refreshItems(pool);
-    const items = await readSnapshot(pool, client =>
-      listItemStocks(client, itemNames),
+    const items = await readSnapshot(pool, async client =>
+      selectItemStocks(client, await selectItemIds(client, itemNames)),
     );
     response.json({ items });
   });

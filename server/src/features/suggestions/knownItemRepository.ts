@@ -3,7 +3,10 @@ import type { Pool } from 'pg';
 import type { ItemSuggestion, LastPrice } from '@kulis/domain';
 
 const MAX_KNOWN_ITEM_COUNT = 2000;
-/** Bounds the work of selectFirmItems, whatever the size of the firm's history. */
+/** A phone stores the lists of up to 20 firms. */
+const MAX_FIRM_ITEM_COUNT = 1000;
+// These bound the work of selectFirmItems, whatever the size of the firm's history.
+const RECENT_SALE_COUNT = 500;
 const RECENT_LINE_COUNT = 5000;
 
 /** A name that was retired as an item can live on as a service. */
@@ -65,27 +68,34 @@ export async function selectFirmItems(
   const { rows } = await pool.query<KnownItemRow>(
     `WITH recent_lines AS (
        SELECT folded_item_name, rental_number, position, unit_price, status
-       FROM (SELECT id, sale_number, status FROM sales WHERE firm_id = $1 ORDER BY sale_number DESC) AS sale
+       FROM (SELECT id, sale_number, status FROM sales WHERE firm_id = $1 ORDER BY sale_number DESC LIMIT $2) AS sale
        JOIN sale_lines ON sale_id = sale.id
        WHERE rental_number IS NOT NULL
        ORDER BY sale_number DESC
-       LIMIT $2
-     ), firm_items AS (
-       SELECT item_id, max(ARRAY[rental_number, position]) AS last_line,
+       LIMIT $3
+     ), firm_names AS (
+       SELECT folded_item_name, max((rental_number::bigint << 32) + position) AS last_line,
          max(ARRAY[rental_number, position, unit_price]) FILTER (WHERE unit_price > 0 AND status <> 'Cancelled') AS priced_line
        FROM recent_lines
-       JOIN item_names ON folded_name = folded_item_name
-       GROUP BY item_id
+       GROUP BY folded_item_name
        ORDER BY last_line DESC
-       LIMIT $3
+       LIMIT $4
+     ), firm_items AS (
+       SELECT (SELECT item_id FROM item_names WHERE folded_name = folded_item_name),
+         max(last_line) AS last_line, max(priced_line) AS priced_line
+       FROM firm_names
+       GROUP BY item_id
      )
-     SELECT ${KNOWN_ITEM_COLUMNS}, priced_line[3] AS "unitPrice",
-       CASE WHEN priced_line[1] > list_price_sale_number THEN priced_line[1]::integer END AS "priceSaleNumber"
-     FROM firm_items
-     JOIN items ON id = item_id
-     WHERE ${IS_KNOWN}
+     SELECT item.*
+     FROM firm_items, LATERAL (
+       SELECT ${KNOWN_ITEM_COLUMNS}, priced_line[3] AS "unitPrice",
+         CASE WHEN priced_line[1] > list_price_sale_number THEN priced_line[1]::integer END AS "priceSaleNumber"
+       FROM items
+       WHERE id = item_id AND ${IS_KNOWN}
+       LIMIT 1
+     ) AS item
      ORDER BY last_line DESC`,
-    [firmId, RECENT_LINE_COUNT, MAX_KNOWN_ITEM_COUNT],
+    [firmId, RECENT_SALE_COUNT, RECENT_LINE_COUNT, MAX_FIRM_ITEM_COUNT],
   );
   return completeRows(pool, rows);
 }
