@@ -140,6 +140,7 @@ test.each([
   ['approved', 'addItems'],
   ['onRent', 'addItems'],
   ['returned', null],
+  ['extensionRequest', null],
 ] as const)(
   'the camera beside the next action of %s is %s',
   (saleName, expectedResult) => {

@@ -1,5 +1,5 @@
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDispatchedQuantity, type NumberedLine } from '@kulis/domain';
@@ -17,10 +17,10 @@ interface LoadingRowProps extends NumberedLine {
   count: number | null;
   /** A colleague's count that the next Save overrides. */
   conflictingCount: number | undefined;
-  onChange(count: number): void;
+  onChange(saleLineId: string, count: number): void;
 }
 
-export function LoadingRow({
+function Row({
   line,
   lineNumber,
   count,
@@ -48,7 +48,7 @@ export function LoadingRow({
             value={count}
             min={0}
             max={quantity}
-            onChange={onChange}
+            onChange={newCount => onChange(line.id, newCount)}
           />
         )}
         <Text color="secondaryText">/ {quantity}</Text>
@@ -75,3 +75,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
 });
+
+export const LoadingRow = memo(Row);

@@ -124,7 +124,7 @@ function LoadingList({ sale }: { sale: LocalSale }): ReactElement {
             lineNumber={lineNumber}
             count={id in savedCounts ? (counts[id] ?? NaN) : null}
             conflictingCount={conflictingCounts?.[id]}
-            onChange={count => form.setValue(id, count)}
+            onChange={form.setValue}
           />
         )}
       />
