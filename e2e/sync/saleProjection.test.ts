@@ -348,3 +348,45 @@ test('a stale ok return keeps the stored note on both sides', async () => {
   ]);
   expect(projectedSale).toEqual(serverSale);
 });
+
+test.each([
+  ['a deletion', saleLineId => ({ type: 'deleteSaleLine', saleLineId })],
+  [
+    'a change of group',
+    saleLineId => ({
+      type: 'updateSaleLine',
+      saleLineId,
+      body: { groupName: 'Guard' },
+    }),
+  ],
+  [
+    'a bulk deletion',
+    saleLineId => ({
+      type: 'deleteSaleLines',
+      bulkEditId: randomUUID(),
+      body: { deletedLines: [{ saleLineId }] },
+    }),
+  ],
+])(
+  "%s of a group's first line keeps the group first on both sides",
+  async (_name, buildOperation) => {
+    const sale = await createTestSale(server, {
+      lines: ['Sultan', 'Guard', 'Sultan'].map(groupName => ({
+        itemName: 'Kaftan',
+        quantity: 1,
+        unitPrice: '10.00',
+        groupName,
+      })),
+    });
+    const operation = { saleId: sale.id, ...buildOperation(sale.lines[0].id) };
+
+    const { projectedSale, serverSale } = await runOnBothSides(
+      sale,
+      operation,
+      'staff',
+    );
+
+    expect(serverSale.lines[0].id).toBe(sale.lines[2].id);
+    expect(projectedSale).toEqual(serverSale);
+  },
+);

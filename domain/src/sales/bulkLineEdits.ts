@@ -7,6 +7,7 @@ import {
   expectedValuesSchema,
 } from '../common/recordChanges';
 import { RequestError } from '../common/requestError';
+import { restoreGroupOrder } from './lineGroups';
 import { applyLineEdit, createSaleLine } from './lineTransitions';
 import {
   type SaleLine,
@@ -100,7 +101,7 @@ export function applyBulkLineEdit(
   }
   const lines = insertRestoredLines(
     saleId,
-    [...linesById.values()],
+    restoreGroupOrder(oldLines, [...linesById.values()]),
     restoredLines.filter(({ saleLineId }) => !linesById.has(saleLineId)),
   );
   return {

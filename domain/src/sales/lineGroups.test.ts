@@ -3,6 +3,7 @@ import {
   groupDispatchedLines,
   groupSaleLines,
   hasNamedGroup,
+  restoreGroupOrder,
 } from './lineGroups';
 
 function buildLine(itemName, groupName, fields = {}) {
@@ -64,4 +65,44 @@ test('dispatched lines keep the numbers of the quote', () => {
   ]);
 
   expect(describeGroups(groups)).toEqual([['Sultan', '2 Turban']]);
+});
+
+describe('restoreGroupOrder', () => {
+  const kaftan = buildLine('Kaftan', 'Sultan');
+  const helmet = buildLine('Helmet', 'Guard');
+  const turban = buildLine('Turban', 'Sultan');
+  const apron = buildLine('Apron', 'Cook');
+  const oldLines = [kaftan, helmet, turban, apron];
+
+  function listGroupNames(lines) {
+    return groupSaleLines(restoreGroupOrder(oldLines, lines)).map(
+      group => group.groupName,
+    );
+  }
+
+  test('a group keeps its index when its first line is deleted', () => {
+    expect(listGroupNames([helmet, turban, apron])).toEqual([
+      'Sultan',
+      'Guard',
+      'Cook',
+    ]);
+  });
+
+  test('a group keeps its index when an earlier line joins it', () => {
+    const lines = [{ ...kaftan, groupName: 'Cook' }, helmet, turban, apron];
+
+    expect(listGroupNames(lines)).toEqual(['Sultan', 'Guard', 'Cook']);
+  });
+
+  test('a renamed group keeps its index', () => {
+    const lines = [kaftan, { ...helmet, groupName: 'Soldier' }, turban, apron];
+
+    expect(listGroupNames(lines)).toEqual(['Sultan', 'Soldier', 'Cook']);
+  });
+
+  test('lines whose groups are in order are not moved', () => {
+    const lines = [kaftan, helmet, turban];
+
+    expect(restoreGroupOrder(oldLines, lines)).toBe(lines);
+  });
 });

@@ -57,6 +57,40 @@ function partitionLines<Line extends GroupedLine>(lines: Line[]): Line[][] {
   );
 }
 
+/**
+ * Deleting or regrouping a line can give a group another first line, and so another index. Returns `lines`, the
+ * result of such an edit, with their groups in the order of oldLines; `lines` itself when they have that order.
+ */
+export function restoreGroupOrder<Line extends GroupedLine>(
+  oldLines: Line[],
+  lines: Line[],
+): Line[] {
+  const groups = indexGroups(lines);
+  const oldGroups = indexGroups(oldLines);
+  const keptNames = [...oldGroups.keys()].filter(name => groups.has(name));
+  const names = [...groups.keys()];
+  let keptIndex = 0;
+  // A new group keeps its index.
+  const orderedNames = names.map(name =>
+    oldGroups.has(name) ? keptNames[keptIndex++] : name,
+  );
+  return orderedNames.every((name, index) => name === names[index])
+    ? lines
+    : orderedNames.flatMap(name => groups.get(name) ?? []);
+}
+
+/** The keys are the folded group names, in display order. */
+function indexGroups<Line extends GroupedLine>(
+  lines: Line[],
+): Map<string, Line[]> {
+  return new Map(
+    partitionLines(lines).map(groupLines => [
+      foldName(groupLines[0].groupName ?? ''),
+      groupLines,
+    ]),
+  );
+}
+
 /** Returns the groups of listDispatchedLines(lines), with the line numbers that the quote prints. */
 export function groupDispatchedLines<
   Line extends Pick<

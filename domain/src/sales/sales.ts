@@ -97,6 +97,7 @@ const linkedSaleSchema = saleHeaderSchema.pick({
   status: true,
   followUpKind: true,
   quoteTotal: true,
+  offeredAmount: true,
   approvedAmount: true,
 });
 export type LinkedSale = z.output<typeof linkedSaleSchema>;

@@ -1,6 +1,12 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { BulkLineEdit, Money, SaleLine } from '@kulis/domain';
+import {
+  type BulkLineEdit,
+  listNumberedLines,
+  type Money,
+  restoreGroupOrder,
+  type SaleLine,
+} from '@kulis/domain';
 import type { BulkLineOperation } from '@kulis/app/src/features/sales/operations';
 import { getLineFields } from '@kulis/app/src/features/sales/pendingLines';
 import type { NewWrite } from '@kulis/app/src/sync/pendingWrite';
@@ -23,7 +29,7 @@ function buildBulkWrite(
   };
 }
 
-/** Returns the deletion, and the restoration that puts `lines` back at their indexes in allLines. */
+/** Returns the deletion, and the restoration that gives `lines` their numbers in allLines again. */
 export function buildBulkDeletion(
   lines: SaleLine[],
   allLines: SaleLine[],
@@ -34,7 +40,13 @@ export function buildBulkDeletion(
   }));
   const deletion = buildBulkWrite('deleteSaleLines', lines, { deletedLines });
   const deletedIds = new Set(lines.map(line => line.id));
-  const restoredLines = allLines.flatMap((line, index) =>
+  const keptLines = allLines.filter(line => !deletedIds.has(line.id));
+  // A deletion that would move a group leaves the lines in display order.
+  const orderedLines =
+    restoreGroupOrder(allLines, keptLines) === keptLines
+      ? allLines
+      : listNumberedLines(allLines).map(({ line }) => line);
+  const restoredLines = orderedLines.flatMap((line, index) =>
     deletedIds.has(line.id)
       ? {
           saleLineId: line.id,

@@ -9,6 +9,7 @@ import {
   type BulkLineEdit,
   createSaleLine,
   getEnteredLineFields,
+  restoreGroupOrder,
   type SaleLine,
   ZERO_MONEY,
 } from '@kulis/domain';
@@ -27,7 +28,7 @@ import type { LineFields, LineOperation } from './operations';
 
 /**
  * Applies consecutive line operations to a sale. The lines are copied and the header is calculated once for the
- * whole batch, so the cost is linear.
+ * whole batch, so the cost is linear. Only a deletion from a group and a change of group read the other lines.
  */
 export class LineBatch {
   /** In the order of the lines. */
@@ -67,8 +68,21 @@ export class LineBatch {
     }
     return {
       ...applyLineChange(sale, { removedLines, addedLines }),
-      lines: [...this.linesById.values()],
+      lines: this.listLines(),
     };
+  }
+
+  private listLines(): SaleLine[] {
+    return [...this.linesById.values()];
+  }
+
+  /** oldLines is null after an edit that cannot move a group. */
+  private restoreOrder(oldLines: SaleLine[] | null): void {
+    if (oldLines) {
+      this.linesById = indexLines(
+        restoreGroupOrder(oldLines, this.listLines()),
+      );
+    }
   }
 
   private assertLinesAddable(addedCount: number): void {
@@ -89,7 +103,10 @@ export class LineBatch {
   private replaceLine(oldLine: SaleLine, line: SaleLine): void {
     if (line !== oldLine) {
       assertLinesEditable(this.sale);
+      const oldLines =
+        line.groupName === oldLine.groupName ? null : this.listLines();
       this.linesById.set(line.id, line);
+      this.restoreOrder(oldLines);
       this.removedLines.push(oldLine);
       this.addedLines.push(line);
       this.hasChanges = true;
@@ -98,7 +115,9 @@ export class LineBatch {
 
   private removeLine(line: SaleLine): void {
     assertLinesEditable(this.sale);
+    const oldLines = line.groupName ? this.listLines() : null;
     this.linesById.delete(line.id);
+    this.restoreOrder(oldLines);
     this.removedLines.push(line);
     this.hasChanges = true;
   }
@@ -106,7 +125,7 @@ export class LineBatch {
   private editLines(edit: BulkLineEdit): void {
     const { lines, removedLines, addedLines } = applyBulkLineEdit(
       this.sale.id,
-      [...this.linesById.values()],
+      this.listLines(),
       edit,
     );
     if (removedLines.length + addedLines.length > 0) {
@@ -119,7 +138,7 @@ export class LineBatch {
   }
 
   private reorderLines(saleLineIds: string[]): void {
-    const lines = [...this.linesById.values()];
+    const lines = this.listLines();
     const orderedLines = applyLineOrder(lines, saleLineIds);
     if (orderedLines.some((line, index) => line !== lines[index])) {
       assertLinesEditable(this.sale);

@@ -5,6 +5,7 @@ import {
   canTransition,
   hasInvoice,
   type LinkedSale,
+  restoreGroupOrder,
   type SaleDetail,
   type SaleHeader,
   type SaleLine,
@@ -140,7 +141,11 @@ function getAcceptedLines(
     case 'createSale':
       return lines.length > 0 ? lines : createInitialLines(operation);
     case 'deleteSaleLine':
-      return removeById(lines, operation.saleLineId);
+      return restoreGroupOrder(lines, removeById(lines, operation.saleLineId));
+    case 'updateSaleLine':
+      return responseLine
+        ? restoreGroupOrder(lines, upsertById(lines, responseLine))
+        : lines;
     case 'saveLoadingList':
       return setDispatchedQuantities(lines, operation.body.lines);
     case 'reorderSaleLines':
@@ -157,16 +162,15 @@ function storeSaleHeader(queryClient: QueryClient, header: SaleHeader): void {
   } else {
     removeListItem(queryClient, QUERY_ROOTS.awaitingInvoiceList, header.id);
   }
-  const { id, saleNumber, status, followUpKind, quoteTotal, approvedAmount } =
-    header;
   updateFollowUpSales(queryClient, header.parentSaleId, sales =>
     upsertById(sales, {
-      id,
-      saleNumber,
-      status,
-      followUpKind,
-      quoteTotal,
-      approvedAmount,
+      id: header.id,
+      saleNumber: header.saleNumber,
+      status: header.status,
+      followUpKind: header.followUpKind,
+      quoteTotal: header.quoteTotal,
+      offeredAmount: header.offeredAmount,
+      approvedAmount: header.approvedAmount,
     }),
   );
 }

@@ -181,3 +181,20 @@ test('removing a deposit removes its depositReturnedDate', async () => {
 
   expect(response.body.depositReturnedDate).toBeNull();
 });
+
+test("a follow-up's offer is listed in a new version of its parent", async () => {
+  const { id: parentSaleId } = await createTestSale(server, {
+    status: 'OnRent',
+  });
+  const followUp = await createTestSale(server, {
+    followUp: { parentSaleId, kind: 'AddItems' },
+  });
+  const { version } = await fetchSale(server, parentSaleId);
+
+  await patchSale(followUp, { offeredAmount: '340.00' });
+
+  expect(await fetchSale(server, parentSaleId)).toMatchObject({
+    version: version + 1,
+    followUpSales: [{ offeredAmount: '340.00' }],
+  });
+});

@@ -202,7 +202,7 @@ export async function selectLinkedSales(
   const { rows } = await database.query<LinkedSale>({
     name: 'selectLinkedSales',
     text: `SELECT id, sale_number AS "saleNumber", status, follow_up_kind AS "followUpKind", quote_total AS "quoteTotal",
-             approved_amount AS "approvedAmount"
+             offered_amount AS "offeredAmount", approved_amount AS "approvedAmount"
            FROM sales
            WHERE parent_sale_id = $1 OR id = $2
            ORDER BY sale_number`,

@@ -47,6 +47,7 @@ export async function saveSaleChange(
     sale.parentSaleId &&
     (sale.status !== lockedSale.status ||
       sale.quoteTotal !== lockedSale.quoteTotal ||
+      sale.offeredAmount !== lockedSale.offeredAmount ||
       sale.approvedAmount !== lockedSale.approvedAmount)
   ) {
     await incrementSaleVersion(client, sale.parentSaleId, now);

@@ -48,7 +48,7 @@ function AddedSaleLoader({ link }: { link: LocalLinkedSale }): ReactElement {
   return sale ? (
     <LoadedAddedSaleNotice sale={sale} />
   ) : (
-    <AddedSaleNotice saleId={link.id} amount={link.quoteTotal} />
+    <AddedSaleNotice saleId={link.id} amount={getAgreedAmount(link)} />
   );
 }
 

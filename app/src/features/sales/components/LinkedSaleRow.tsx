@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getAgreedAmount } from '@kulis/domain';
 import { IconTile, ListRow, SyncBadge } from '@kulis/app/src/components';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
@@ -20,7 +21,7 @@ export function LinkedSaleRow({
     <ListRow
       leading={<IconTile name="link-variant" tone="blue" />}
       title={sale.saleNumber ? `${label} #${sale.saleNumber}` : label}
-      value={formatMoney(sale.approvedAmount ?? sale.quoteTotal)}
+      value={formatMoney(getAgreedAmount(sale))}
       onPress={() => navigation.push('SaleDetail', { saleId: sale.id })}
     >
       <StatusBadge status={sale.status} />
