@@ -148,6 +148,26 @@ function listLosses({ lines, returnCheck }: Rental): Loss[] {
   );
 }
 
+/** Returns the line's name with the suffix that buildChargeLines gives it in `language`. Any other name stays as it is. */
+export function translateChargeName(
+  {
+    itemName,
+    chargedCondition,
+  }: Pick<SaleLineInput, 'itemName' | 'chargedCondition'>,
+  language: Language,
+): string {
+  if (!chargedCondition) {
+    return itemName;
+  }
+  const oldSuffix = Object.values(CHARGE_SUFFIXES)
+    .map(suffixes => suffixes[chargedCondition])
+    .find(suffix => itemName.endsWith(suffix));
+  return oldSuffix
+    ? itemName.slice(0, -oldSuffix.length) +
+        CHARGE_SUFFIXES[language][chargedCondition]
+    : itemName;
+}
+
 function getChargeName(
   { itemName, chargedCondition }: Loss,
   language: Language,

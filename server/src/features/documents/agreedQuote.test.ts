@@ -116,9 +116,9 @@ test('the PDF numbers the lines by group, with notes and subtotals', async () =>
 
   expect(text).toContain(
     [
-      'Sultan 1 Kaftan Size 38 2 ₺10,000.00 ₺20,000.00 2 Turban 1 ₺6,000.00 ₺6,000.00 Subtotal ₺26,000.00',
-      'Guard 3 Sword 3 ₺4,000.00 ₺12,000.00 Subtotal ₺12,000.00',
-      'Other 4 Transport Service 1 ₺1,950.00 ₺1,950.00 Subtotal ₺1,950.00',
+      'Sultan 1 Kaftan Size 38 2 ₺10,000.00 ₺20,000.00 2 Turban 1 ₺6,000.00 ₺6,000.00 Sultan · Subtotal ₺26,000.00',
+      'Guard 3 Sword 3 ₺4,000.00 ₺12,000.00 Guard · Subtotal ₺12,000.00',
+      'Other 4 Transport Service 1 ₺1,950.00 ₺1,950.00 Other · Subtotal ₺1,950.00',
     ].join(' '),
   );
 });
@@ -230,4 +230,26 @@ test('rejectStaleOffer rejects an export after a change of lines has cleared the
   const response = await exportQuote(sale, { rejectStaleOffer: true });
 
   expect(response.body.code).toBe('quote_changed');
+});
+
+test('a charge that was made in English prints its conditions in the language of the export', async () => {
+  const rental = await createTestSale(server, { status: 'OnRent' });
+  await server.staffClient
+    .patch(`/sales/${rental.id}/return-check`)
+    .send({
+      lines: [
+        {
+          saleLineId: rental.lines[1].id,
+          returnedQty: 0,
+          condition: 'missing',
+        },
+      ],
+    })
+    .expect(200);
+  const charge = await createTestSale(server, {
+    followUp: { parentSaleId: rental.id, kind: 'DamageCharge' },
+    lines: [{ itemName: 'Oil lamp (missing)', quantity: 1, unitPrice: '900' }],
+  });
+
+  expect(await readQuoteText(charge, 'tr')).toContain('Oil lamp (kayıp)');
 });

@@ -13,6 +13,7 @@ import {
   type QuoteQuery,
   RequestError,
   type SaleHeader,
+  translateChargeName,
 } from '@kulis/domain';
 
 import type { ServerContext } from '../../context';
@@ -100,7 +101,12 @@ async function readQuote(
     latest?.contentHash === contentHash
       ? latest.revision
       : (latest?.revision ?? 0) + 1;
-  return { ...data, contentHash, revision };
+  // After hashing, because the language does not make a new revision.
+  const lines = data.lines.map(line => ({
+    ...line,
+    itemName: translateChargeName(line, language),
+  }));
+  return { ...data, lines, contentHash, revision };
 }
 
 export async function renderQuote(

@@ -67,11 +67,20 @@ function buildTotalRow(
   ]);
 }
 
-function buildSubtotal(lines: DocumentLine[], language: Language): Block {
+/** Repeats the heading, which can be on an earlier page. */
+function buildSubtotal(
+  heading: string,
+  lines: DocumentLine[],
+  language: Language,
+): Block {
+  const style: TextStyle = { font: 'bold', alignment: 'right' };
   const amountText = formatMoney(calculateQuoteTotal(lines), language);
   return buildStack([
     buildSpacer(5),
-    buildTotalRow(LABELS[language].subtotal, amountText, { font: 'bold' }),
+    buildRow([
+      { block: buildText(`${heading} · ${LABELS[language].subtotal}`, style) },
+      { block: buildText(amountText, style), width: TOTAL_AMOUNT_WIDTH },
+    ]),
   ]);
 }
 
@@ -90,7 +99,7 @@ export function renderQuotePdf(data: QuoteData): Promise<Buffer> {
   const { lines, language } = data;
   const groups = listRowGroups(lines, LABELS[language]).map(group =>
     group.heading
-      ? { ...group, footer: buildSubtotal(group.rows, language) }
+      ? { ...group, footer: buildSubtotal(group.heading, group.rows, language) }
       : group,
   );
   const paymentColumns = listPaymentBlocks(data).map(textBlock => ({
