@@ -126,6 +126,32 @@ test('a late deletion names the line that a colleague changed, and can be applie
   ]);
 });
 
+test('a late deletion asks about each conflicting line in turn', async () => {
+  const { sale, device } = await launchEditLines(server, { lines: LINES });
+  await setAirplaneMode(device, true);
+  await selectLines(['Line 1, Kaftan', 'Line 2, Turban']);
+  await pressButton('Delete');
+  await changeTurban(sale, { quantity: 3 });
+  await server.managerClient
+    .patch(`/sales/${sale.id}/lines/${sale.lines[1].id}`)
+    .send({ quantity: 5 });
+  await reconnectAndOpenFailures(device);
+
+  for (const text of [
+    'Name: Kaftan\nQuantity: 5',
+    'Name: Turban\nQuantity: 3',
+  ]) {
+    await screen.findByText(text);
+    await pressButton('Apply anyway');
+    await pressAlertButton(device, 'Apply anyway');
+  }
+
+  await expectSavedLines(server, sale.id, [
+    { itemName: 'Transport' },
+    { itemName: 'Helmet' },
+  ]);
+});
+
 test('a new draft takes an added line at its lowered price, and no line that was deleted or only repriced', async () => {
   const { sale, device } = await launchEditLines(server, {
     lines: LINES,

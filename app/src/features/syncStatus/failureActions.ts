@@ -1,4 +1,5 @@
 import {
+  canEditLines,
   canTransition,
   getDeletionValues,
   isApprovedStatus,
@@ -6,6 +7,7 @@ import {
   type RecordValues,
   type User,
 } from '@kulis/domain';
+import { isBulkLineOperation } from '@kulis/app/src/features/sales/bulkLineWrites';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import {
   isSaleWrite,
@@ -111,9 +113,13 @@ export function listFailureActions(
     currentValues &&
     handler.setExpectedValues?.(write.operation, currentValues);
 
+  // A rejection names one line of a bulk edit, so its conflicting lines are confirmed in turn.
+  const isOpenBulkEdit =
+    isBulkLineOperation(write.operation) && sale && canEditLines(sale.status);
+
   return {
     confirmedOperation:
-      confirmedOperation && isAccepted(confirmedOperation)
+      confirmedOperation && (isOpenBulkEdit || isAccepted(confirmedOperation))
         ? confirmedOperation
         : null,
     editRoute:
