@@ -63,3 +63,18 @@ test('the date on which the deposit was given back can be corrected', async () =
     depositReturnedDate: '2027-02-03',
   });
 });
+
+test('added items take a discount but no deposit of their own', async () => {
+  const rental = await createTestSale(server, { status: 'OnRent' });
+  await createTestSale(server, {
+    projectName: 'Extras',
+    followUp: { parentSaleId: rental.id, kind: 'AddItems' },
+  });
+  await launchSignedIn(server);
+  await openSale('Extras');
+
+  await pressText('Add discount');
+
+  await screen.findByLabelText('Discount (%)');
+  expect(screen.queryByLabelText('Deposit')).toBeNull();
+});

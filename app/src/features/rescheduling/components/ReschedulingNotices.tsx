@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canPostpone } from '@kulis/domain';
+import { canPostpone, getAgreedAmount } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
 import type { LocalLinkedSale } from '@kulis/app/src/features/sales/linkedSales';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -25,7 +25,7 @@ export function ExtensionRequestNotice({
       tone="amber"
       icon="calendar-plus"
       message={t('extension.requested', {
-        amount: formatMoney(request.quoteTotal),
+        amount: formatMoney(getAgreedAmount(request)),
       })}
       actionLabel={t('extension.review')}
       onPress={() =>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canDispatch, isOutstanding } from '@kulis/domain';
+import { canEditLines, canHaveDeposit, isActiveSale } from '@kulis/domain';
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
-import { LoadingListLink } from '@kulis/app/src/features/loadingList/components/LoadingListLink';
-import { AddNoteRow } from '@kulis/app/src/features/saleNotes/components/NoteLinks';
+import {
+  AddNoteRow,
+  NotesLink,
+} from '@kulis/app/src/features/saleNotes/components/NoteLinks';
 import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/LinkedSaleRow';
 import { useLinkedSales } from '@kulis/app/src/features/sales/hooks/useLinkedSales';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -12,16 +14,13 @@ import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { ReturnProgressRow } from './ReturnProgressRow';
 
-/** The sale's loading list, return check, parent and follow-ups. */
+/** The sale's return check, notes, parent and follow-ups. */
 export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement | null {
   const { t } = useTranslation(['saleDetail', 'sales']);
   const { parentSale, followUpSales } = useLinkedSales(sale);
-  const hasLoadingList =
-    canDispatch(sale) ||
-    isOutstanding(sale) ||
-    Boolean(sale.dispatchedAt && sale.undispatchedUnitCount);
+  const hasNotes = Boolean(sale.notes?.length);
   if (
-    !hasLoadingList &&
+    !hasNotes &&
     !sale.returnCheck &&
     !parentSale &&
     followUpSales.length === 0
@@ -30,8 +29,8 @@ export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement | null {
   }
   return (
     <ListSection>
-      {hasLoadingList && <LoadingListLink sale={sale} />}
       {sale.returnCheck && <ReturnProgressRow sale={sale} />}
+      {hasNotes && <NotesLink sale={sale} />}
       {parentSale && (
         <LinkedSaleRow sale={parentSale} label={t('parentSale')} />
       )}
@@ -49,12 +48,26 @@ export function SaleLinks({ sale }: { sale: LocalSale }): ReactElement | null {
   );
 }
 
-export function FooterLinks({ saleId }: { saleId: string }): ReactElement {
-  const { t } = useTranslation('sales');
+export function FooterLinks({ sale }: { sale: LocalSale }): ReactElement {
+  const { t } = useTranslation(['sales', 'salePricing']);
   const navigation = useAppNavigation();
+  const saleId = sale.id;
+  // Before approval, PricingRows offers the deposit.
+  const canAddDeposit =
+    !canEditLines(sale.status) &&
+    isActiveSale(sale) &&
+    canHaveDeposit(sale) &&
+    !sale.depositAmount;
   return (
     <ListSection>
       <AddNoteRow saleId={saleId} />
+      {canAddDeposit && (
+        <ListRow
+          leading={<IconTile name="cash" tone="green" />}
+          title={t('salePricing:addDeposit')}
+          onPress={() => navigation.navigate('PricingForm', { saleId })}
+        />
+      )}
       <ListRow
         leading={<IconTile name="package-variant-closed" tone="amber" />}
         title={t('projectPurchases')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { needsQuoteResending } from '@kulis/domain';
+import { getStaleOffer, needsQuoteResending } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
 import { OverbookingNotice } from '@kulis/app/src/features/items/components/OverbookingNotice';
 import { PostponementNotice } from '@kulis/app/src/features/rescheduling/components/ReschedulingNotices';
@@ -36,7 +36,7 @@ export function SaleNotices({ sale, writes }: SaleNoticesProps): ReactElement {
         sale={sale}
         onPress={() => navigation.navigate('PricingForm', { saleId: sale.id })}
       />
-      {needsQuoteResending(sale) && (
+      {needsQuoteResending(sale) && !getStaleOffer(sale) && (
         <Notice
           tone="amber"
           icon="email-alert-outline"

@@ -65,7 +65,11 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
   });
   const typedText = useWatch({ control: form.control, name: 'approvedAmount' });
   const typedAmount = amountSchema.safeParse(typedText).data ?? null;
-  const quoteDifference = useQuoteDifference(typedAmount, sale.quoteTotal);
+  // The offer is what the customer was quoted, so it needs no warning.
+  const quoteDifference = useQuoteDifference(
+    typedAmount === sale.offeredAmount ? null : typedAmount,
+    sale.quoteTotal,
+  );
 
   useRefetchAfterRejection(sale.id, layoutState.saveError);
 

@@ -15,12 +15,10 @@ import { SaleShortcuts } from '@kulis/app/src/features/projects/components/SaleS
 import { GroupedLineCount } from '@kulis/app/src/features/saleLines/components/GroupedLineCount';
 import { SaleLineRow } from '@kulis/app/src/features/saleLines/components/SaleLineRow';
 import { useLineGroups } from '@kulis/app/src/features/saleLines/hooks/useLineGroups';
-import { NotesLink } from '@kulis/app/src/features/saleNotes/components/NoteLinks';
 import {
   type LoadedSaleState,
   SaleLoader,
 } from '@kulis/app/src/features/sales/components/SaleLoader';
-import { SignatureSection } from '@kulis/app/src/features/signatures/components/SignatureSection';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -28,6 +26,7 @@ import {
 import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
 
 import { DeliverySection } from '../components/DeliverySection';
+import { HandoverSection } from '../components/HandoverSection';
 import { SaleAmounts } from '../components/SaleAmounts';
 import { SaleFooter } from '../components/SaleFooter';
 import { SaleHeading } from '../components/SaleHeading';
@@ -98,19 +97,18 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             <SaleShortcuts sale={sale} />
             <SaleNotices sale={sale} writes={writes} />
             <DeliverySection sale={sale} />
-            <SaleAmounts sale={sale} openDocument={documents.openDocument} />
-            <SignatureSection
+            <HandoverSection
               sale={sale}
               onShareNote={documents.shareHandoverNote}
             />
-            <NotesLink sale={sale} />
+            <SaleAmounts sale={sale} openDocument={documents.openDocument} />
             <SaleLinks sale={sale} />
           </>
         }
         footer={
           <>
             <GroupedLineCount lines={sale.lines} />
-            <FooterLinks saleId={sale.id} />
+            <FooterLinks sale={sale} />
           </>
         }
         renderItem={({ line, lineNumber, syncState }) => (

@@ -28,6 +28,9 @@ export function LineDetailFields({
     name: ['isService', 'groupName', 'note', 'replacementValue'],
   });
   const { field: serviceField } = useController({ control, name: 'isService' });
+  const replacementText = useWatch({ control, name: 'replacementValue' });
+  // A service cannot be lost. Typed text stays visible, because it can be invalid.
+  const hasReplacementField = !serviceField.value || replacementText !== '';
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded && values.some(Boolean)) {
     setIsExpanded(true);
@@ -45,7 +48,9 @@ export function LineDetailFields({
     );
   }
   return (
-    <ListSection footer={t('replacementValueHint')}>
+    <ListSection
+      footer={hasReplacementField ? t('replacementValueHint') : undefined}
+    >
       <GroupField control={control} lines={lines} />
       <TextField
         multiline
@@ -60,13 +65,15 @@ export function LineDetailFields({
         isChecked={serviceField.value}
         onChange={serviceField.onChange}
       />
-      <MoneyField
-        isLastField
-        control={control}
-        name="replacementValue"
-        label={t('fields.replacementValue')}
-        placeholder={t('common:optional')}
-      />
+      {hasReplacementField && (
+        <MoneyField
+          isLastField
+          control={control}
+          name="replacementValue"
+          label={t('fields.replacementValue')}
+          placeholder={t('common:optional')}
+        />
+      )}
     </ListSection>
   );
 }

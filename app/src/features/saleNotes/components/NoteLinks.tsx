@@ -1,26 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
+import { IconTile, ListRow } from '@kulis/app/src/components';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
-/** Renders nothing for a sale without notes. */
-export function NotesLink({ sale }: { sale: LocalSale }): ReactElement | null {
+export function NotesLink({ sale }: { sale: LocalSale }): ReactElement {
   const { t } = useTranslation('saleNotes');
   const navigation = useAppNavigation();
-  if (!sale.notes?.length) {
-    return null;
-  }
   return (
-    <ListSection>
-      <ListRow
-        leading={<IconTile name="note-text-outline" tone="violet" />}
-        title={t('title')}
-        value={String(sale.notes.length)}
-        onPress={() => navigation.navigate('SaleNotes', { saleId: sale.id })}
-      />
-    </ListSection>
+    <ListRow
+      leading={<IconTile name="note-text-outline" tone="violet" />}
+      title={t('title')}
+      value={String(sale.notes?.length ?? 0)}
+      onPress={() => navigation.navigate('SaleNotes', { saleId: sale.id })}
+    />
   );
 }
 

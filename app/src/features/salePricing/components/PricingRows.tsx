@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   canEditLines,
-  hasGoods,
-  isActiveSale,
+  canHaveDeposit,
   isApprovedStatus,
   type SaleState,
   ZERO_MONEY,
@@ -63,16 +62,15 @@ export function PricingRows({ sale }: { sale: SaleState }): ReactElement {
   );
 }
 
+/** After approval, FooterLinks offers the deposit. */
 function getAdditionLabelKey(
   sale: SaleState,
 ): 'addBoth' | 'addDiscount' | 'addDeposit' | null {
-  if (sale.quoteTotal === ZERO_MONEY && !sale.approvedAmount) {
+  if (sale.quoteTotal === ZERO_MONEY || !canEditLines(sale.status)) {
     return null;
   }
-  const canAddDiscount = canEditLines(sale.status) && !sale.offeredAmount;
-  const canAddDeposit =
-    hasGoods(sale) && isActiveSale(sale) && !sale.depositAmount;
-  if (canAddDiscount) {
+  const canAddDeposit = canHaveDeposit(sale) && !sale.depositAmount;
+  if (!sale.offeredAmount) {
     return canAddDeposit ? 'addBoth' : 'addDiscount';
   }
   return canAddDeposit ? 'addDeposit' : null;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   calculateAdjustment,
   canEditLines,
+  canHaveDeposit,
   createOffer,
   getStaleOffer,
   hasFields,
-  hasGoods,
   type Money,
   type SaleState,
 } from '@kulis/domain';
@@ -55,7 +55,7 @@ function PricingForm({ sale }: { sale: SaleState }): ReactElement {
   const failedWrite = useFailedWrite(sale.id, ['savePricing']);
   const hasOfferFields = canEditLines(sale.status);
   const hasDepositFields =
-    hasGoods(sale) || Boolean(sale.depositAmount) || !hasOfferFields;
+    canHaveDeposit(sale) || Boolean(sale.depositAmount) || !hasOfferFields;
   const { form, layoutState } = useWriteForm({
     draftKey: getPricingFormDraftKey(sale.id),
     failedWrite,

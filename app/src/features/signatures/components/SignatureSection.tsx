@@ -22,21 +22,26 @@ import { SignatureDrawing } from './SignatureDrawing';
 interface SignatureSectionProps {
   sale: LocalSale;
   onShareNote(): void;
+  /** Shares the section with the signatures. */
+  leadingRow: ReactElement | null;
 }
 
 export function SignatureSection(
   props: SignatureSectionProps,
 ): ReactElement | null {
-  const { sale } = props;
+  const { sale, leadingRow } = props;
   // A quote that is being edited must not rebuild its handover after every line.
   return canRequestSignature(sale) || isAddedSale(sale) || sale.signatures ? (
     <SignatureRows {...props} />
-  ) : null;
+  ) : (
+    leadingRow && <ListSection>{leadingRow}</ListSection>
+  );
 }
 
 function SignatureRows({
   sale,
   onShareNote,
+  leadingRow,
 }: SignatureSectionProps): ReactElement | null {
   const { t } = useTranslation('signatures');
   const navigation = useAppNavigation();
@@ -49,7 +54,7 @@ function SignatureRows({
     canRequestSignature(sale) &&
     handover.areSignaturesLoaded &&
     unsignedLines.length > 0;
-  if (!canSign && signatures.length === 0) {
+  if (!leadingRow && !canSign && signatures.length === 0) {
     return null;
   }
   return (
@@ -60,6 +65,7 @@ function SignatureRows({
           : undefined
       }
     >
+      {leadingRow}
       {signatures.map(({ id, path, signerName, signedAt, lines }) => (
         <ListRow
           key={id}
