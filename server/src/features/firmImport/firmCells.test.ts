@@ -18,6 +18,7 @@ test.each([
   ['123 456 7890', '1234567890'],
   ['1.234.567.000', '1234567000'],
   ['1234567890.0', '1234567890'],
+  ['TR 1234567890', '1234567890'],
   [0, null],
 ])('the tax number %j becomes %j', (taxNo, expectedTaxNo) => {
   expect(convertCells({ taxNo })).toMatchObject({
@@ -46,6 +47,8 @@ test.each(['1,23457E+09', 1234.5, -343])(
 test.each([
   { taxOffice: 'Şişli / 0123456789' },
   { taxNo: '0123456789 - Şişli' },
+  { taxOffice: 'Şişli No: 0123456789' },
+  { taxOffice: 'Şişli 012 345 67 89' },
 ])('the combined cell %j is split', cells => {
   expect(convertCells(cells)).toMatchObject({
     taxOffice: 'Şişli',
@@ -66,8 +69,19 @@ test.each([
   'mailto:ada@example.com',
   'Ada Film <ada@example.com>',
   'ada@example.com;',
+  'ada@example.com.',
 ])('the email %j gives its address', email => {
   expect(convertCells({ email }).email).toBe('ada@example.com');
+});
+
+test('an email typed in Turkish capitals gets a plain I', () => {
+  expect(convertCells({ email: 'İNFO@EXAMPLE.COM' }).email).toBe(
+    'INFO@EXAMPLE.COM',
+  );
+});
+
+test('the 0 of a formula is not an email', () => {
+  expect(convertCells({ email: 0 }).email).toBeUndefined();
 });
 
 test('a second email is left out with a warning', () => {

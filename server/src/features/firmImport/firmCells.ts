@@ -9,7 +9,9 @@ type FirmCells = CellValues<FirmColumn>;
 const TAX_NUMBER_LENGTH = 10;
 /** A company's tax number, or the identity number of a sole trader. */
 const TURKISH_TAX_NUMBER = /^\d{10,11}$/;
-const TAX_NUMBER_IN_TEXT = /[\s/:-]*\b(\d{10,11})\b[\s/-]*/;
+/** With the label or country code before it. Ten digits can be grouped as on a stamp: 123 456 7890. */
+const TAX_NUMBER_IN_TEXT =
+  /[\s/:-]*(?:\b(?:(?:vergi |v\. ?)?no|vkn|tckn|tr)[\s.:]*|\b)(\d{11}|\d{3} ?\d{3} ?\d{2} ?\d{2})\b[\s/-]*/i;
 /** What remains of a long number after a spreadsheet has saved its displayed text, such as 1,23457E+09. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
 
@@ -21,12 +23,12 @@ export function convertFirmCells(
   if (taxNo && !TURKISH_TAX_NUMBER.test(taxNo)) {
     addWarning(`taxNo ${quoteText(taxNo)} does not have 10 or 11 digits`);
   }
-  const [email, ...otherEmails] = splitEmails(cells.email?.toString() ?? '');
+  const [email, ...otherEmails] = splitEmails(readText(cells, 'email'));
   if (otherEmails.length > 0) {
     addWarning(`a firm has one email; left out ${otherEmails.join(', ')}`);
   }
   return {
-    name: cells.name?.toString(),
+    name: `${readText(cells, 'name')} ${readText(cells, 'secondNameLine')}`,
     taxOffice,
     taxNo,
     phone: readPhone(cells),
@@ -36,12 +38,15 @@ export function convertFirmCells(
 }
 
 /** A formula that refers to an empty cell gives 0, which counts as blank. */
+function readText(cells: FirmCells, field: FirmColumn): string {
+  return (cells[field] || '').toString();
+}
+
 function readDigitText(cells: FirmCells, field: FirmColumn): string {
-  const value = cells[field] || '';
-  const text = value.toString();
+  const text = readText(cells, field);
   if (
     SCIENTIFIC_NOTATION.test(text) ||
-    (typeof value === 'number' && !/^\d{1,15}$/.test(text))
+    (typeof cells[field] === 'number' && !/^\d{0,15}$/.test(text))
   ) {
     throw new CellError(
       field,
@@ -54,7 +59,7 @@ function readDigitText(cells: FirmCells, field: FirmColumn): string {
 function readTaxDetails(
   cells: FirmCells,
 ): Pick<FirmInput, 'taxOffice' | 'taxNo'> {
-  const officeText = (cells.taxOffice || '').toString();
+  const officeText = readText(cells, 'taxOffice');
   const numberText = readDigitText(cells, 'taxNo');
   const digits = numberText.replace(/[.,]00?$|[\s.,]/g, '');
   // A cell that was ever a number has lost the one or two zeros that a tax number can start with.
@@ -68,7 +73,10 @@ function readTaxDetails(
   const combinedText = officeText && numberText ? '' : officeText + numberText;
   const match = TAX_NUMBER_IN_TEXT.exec(combinedText);
   return match
-    ? { taxOffice: combinedText.replace(match[0], ' '), taxNo: match[1] }
+    ? {
+        taxOffice: combinedText.replace(match[0], ' '),
+        taxNo: match[1].replaceAll(' ', ''),
+      }
     : { taxOffice: officeText, taxNo: numberText };
 }
 
@@ -83,6 +91,8 @@ function readPhone(cells: FirmCells): string {
 function splitEmails(text: string): string[] {
   const emails = text
     .replace(/mailto:|^[^@]*<|[<>]/gi, '')
+    .replaceAll('İ', 'I')
+    .replace(/\.$/, '')
     .split(/[\s,;/]+/)
     .filter(part => part !== '' && part !== '-');
   return emails.every(email => email.includes('@')) ? emails : [text];

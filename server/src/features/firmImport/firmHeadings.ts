@@ -6,9 +6,15 @@ export const FIRM_HEADINGS = {
     Müşteri Ünvanı, Ticari Ünvan, Ticari Ünvanı, Ticaret Ünvanı, Firma, Firm, Company, Şirket, Yapım Şirketi,
     Production company, Kurum Adı, Kurum, Müşteri Adı, Müşteri İsmi, Customer name, Client name, Legal name,
     Business name, Account name, Müşteri, Customer, Client, Cari Hesap, Cari, Ünvan, Ünvanı, Fatura Ünvanı,
-    Firmalar, Müşteriler, Cariler, Firms, Companies, Customers, Clients, Name, Adı, Ad, İsim`),
+    Hesap Adı, Hesap İsmi, Hesap Ünvanı, C/H Ünvanı, Firmalar, Müşteriler, Cariler, Firms, Companies, Customers,
+    Clients, Name, Adı, Ad, İsim, Adı Soyadı, Ad Soyad`),
+  /** Accounting programs continue a long name in a second column. */
+  secondNameLine: splitHeadings(
+    'Ünvan 2, Ünvanı 2, Cari Ünvan 2, Cari Ünvanı 2',
+  ),
   taxOffice: splitHeadings(
-    `Vergi Dairesi, Vergi Dairesi Adı, Vergi Daire, Vergi D., V. Dairesi, V.D., Tax office`,
+    `Vergi Dairesi, Vergi Dairesi Adı, Vergi Daire, Vergi D., V. Dairesi, V.D., Tax office, Vergi Dairesi ve No,
+    Vergi Dairesi ve Nosu, Vergi Dairesi ve Numarası, Vergi Dairesi No, V.D. ve No`,
   ),
   taxNo:
     splitHeadings(`Vergi No, Vergi Nosu, Vergi Numarası, Vergi Kimlik No, Vergi Kimlik Numarası, V. No, V.D. No,
@@ -17,7 +23,7 @@ export const FIRM_HEADINGS = {
   phone:
     splitHeadings(`Telefon, Telefonu, Telefon No, Telefon Numarası, Tel, Tel No, Tlf, Firma Telefonu, İş Telefonu,
     İş Tel, Sabit Telefon, Phone, Phone no, Phone number, Telephone, Cep, Cep Telefonu, Cep Tel, Cep No, GSM, GSM No,
-    Mobil, Mobile, Mobile phone`),
+    Mobil, Mobile, Mobile phone, İrtibat Tel, İrtibat Telefonu, İrtibat No`),
   email:
     splitHeadings(`E-posta, E-posta Adresi, Elektronik Posta, E-mail, E-mail Adresi, Email address, Mail,
     Mail Adresi`),

@@ -189,3 +189,23 @@ test('two imports at the same time create each firm once', async () => {
 
   expect(await fetchFirms()).toHaveLength(1);
 });
+
+test('a name that continues in a second column is joined', async () => {
+  await importRows(
+    [['ADA TELEVİZYON VE', 'FİLMCİLİK A.Ş.']],
+    ['Ünvan 1', 'Ünvan 2'],
+  );
+
+  expect(await fetchFirms()).toMatchObject([
+    { name: 'ADA TELEVİZYON VE FİLMCİLİK A.Ş.' },
+  ]);
+});
+
+test("a bookkeeper's closing lines are not firms", async () => {
+  await importRows(
+    [['120.01', 'Ada Film'], ['YEKÜN'], [null, 'Hazırlayan: Muhasebe']],
+    ['HESAP KODU', 'HESAP ADI'],
+  );
+
+  expect(await fetchFirms()).toMatchObject([{ name: 'Ada Film' }]);
+});

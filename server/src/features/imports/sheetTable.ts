@@ -6,8 +6,10 @@ import { type Column, HeadingMatcher, type TableFormat } from './headings';
 
 // These three are matched against foldName's result.
 const BLANK_MARKER = /^([-_.?*\s]*|yok|n\/a|none|null)$/;
-const TOTAL_LABEL = /^(genel |ara |grand |sub)?(toplam|total)\W*(\d+( \S+)?)?$/;
-const FOOTNOTE = /^(\* |(not|notlar|notes?|kaynak|source) ?:)/;
+const TOTAL_LABEL =
+  /^(genel |ara |nakli |grand |sub)?(toplam|yek[uüû]n|total)\W*(\d+( \S+)?)?$/;
+const FOOTNOTE =
+  /^(\* |(not|notlar|notes?|kaynak|source|hazirlayan|düzenleyen|prepared by|(rapor )?tarihi?) ?:)/;
 
 export interface TableCell {
   heading: string;
