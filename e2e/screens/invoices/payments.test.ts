@@ -165,3 +165,15 @@ test('staff see neither the Unpaid filter nor whether an invoice is paid', async
   await screen.findByText('KLS-1');
   expect(screen.queryByText(/paid|overdue/i)).toBeNull();
 });
+
+test('without a payment term, the empty Unpaid list leads to setting one', async () => {
+  await createTestSale(server, { status: 'Invoiced' });
+  await launchInvoicedList();
+  await pressText('Unpaid');
+
+  await pressButton('Set a payment term');
+  await typeText('Payment term (days)', '30');
+  await saveForm();
+
+  expect(await screen.findByText('Nothing is unpaid')).toBeOnTheScreen();
+});

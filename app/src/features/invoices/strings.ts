@@ -13,6 +13,10 @@ const en = {
     unpaidEmpty: 'Nothing is unpaid',
     unpaidEmptyHint:
       'Invoices with a due date appear here until they are paid.',
+    noPaymentTerm: 'No payment term is set',
+    noPaymentTermHint:
+      'Only invoices with a due date appear here. A payment term gives new invoices one; add it to older ones with Correct invoice.',
+    setPaymentTerm: 'Set a payment term',
     search: 'Number, firm or project',
     searchEmpty: 'No matching invoices',
     searchEmptyHint: 'Try another number, firm or project.',
@@ -127,6 +131,10 @@ const tr: typeof en = {
     invoicedEmptyHint: 'Bir yönetici faturasını kaydedince satış buraya geçer.',
     unpaidEmpty: 'Ödenmemiş fatura yok',
     unpaidEmptyHint: 'Vadesi girilen faturalar ödenene kadar burada görünür.',
+    noPaymentTerm: 'Vade süresi belirlenmemiş',
+    noPaymentTermHint:
+      'Burada yalnızca vadesi girilen faturalar görünür. Vade süresi yeni faturaların vadesini doldurur; eskilere “Faturayı düzelt” ile vade ekleyin.',
+    setPaymentTerm: 'Vade süresini belirle',
     search: 'Numara, firma ya da proje',
     searchEmpty: 'Eşleşen fatura yok',
     searchEmptyHint: 'Başka bir numara, firma ya da proje deneyin.',

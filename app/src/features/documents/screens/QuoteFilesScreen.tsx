@@ -41,12 +41,11 @@ export function QuoteFilesScreen({
   const revisions = [...new Set(files.map(file => file.revision))];
   const groups = revisions.map(revision => {
     const items = files.filter(file => file.revision === revision);
+    const amount = formatMoney(items[0].agreedAmount ?? items[0].quoteTotal);
     return {
       key: String(revision),
       title: t('revision', { revision }),
-      detail: addVatLabel(
-        formatMoney(items[0].agreedAmount ?? items[0].quoteTotal),
-      ),
+      detail: revision === revisions[0] ? addVatLabel(amount) : amount,
       items,
     };
   });

@@ -24,7 +24,13 @@ export function FirmTotals({ unpaid, uninvoiced }: FirmLists): ReactElement {
     uninvoiced.items.flatMap(sale => sale.approvedAmount ?? []),
   );
   return (
-    <ListSection>
+    <ListSection
+      footer={
+        unpaid.query.data && unpaid.items.length === 0
+          ? t('invoices:form.dueDateHint')
+          : undefined
+      }
+    >
       <ListRow
         isEmphasized
         title={t('invoices:payment.unpaidWithVat')}

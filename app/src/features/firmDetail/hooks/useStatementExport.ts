@@ -14,7 +14,11 @@ import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 const STATEMENT_OPERATION_TYPES: Operation['type'][] = [
   'updateSale',
   'saveApproval',
+  'approveDirectly',
+  'postponeSale',
+  'extendSale',
   'cancelSale',
+  'renameProject',
   'createInvoice',
   'updateInvoice',
   'addPayment',

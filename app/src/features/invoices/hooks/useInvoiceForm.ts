@@ -2,16 +2,11 @@ import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { addDays, hasSameInvoiceNumber } from '@kulis/domain';
-import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
-import { applyCompanyProfileWrites } from '@kulis/app/src/features/companyProfile/companyProfileForm';
-import { createCompanyProfileQuery } from '@kulis/app/src/features/companyProfile/queries';
 import { useVatRate } from '@kulis/app/src/features/directory/hooks/useVatRate';
 import type { InvoiceOperation } from '@kulis/app/src/features/sales/operations';
 import { type FormLayoutState, useWriteForm } from '@kulis/app/src/forms';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
-import { useUserServices } from '@kulis/app/src/services/contexts';
-import { usePendingWrites } from '@kulis/app/src/store/hooks';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
@@ -27,6 +22,7 @@ import {
 } from '../invoiceForm';
 import { useInvoiceConfirmation } from './useInvoiceConfirmation';
 import { useInvoices } from './useInvoiceLists';
+import { usePaymentTermDays } from './usePaymentTermDays';
 
 export type InvoiceForm = UseFormReturn<
   InvoiceFormValues,
@@ -52,7 +48,7 @@ export function useInvoiceForm({
   const language = useLanguage();
   const today = useToday();
   const companyVatRate = useVatRate();
-  const paymentTermDays = usePaymentTermDays();
+  const paymentTermDays = usePaymentTermDays() ?? null;
   const failedCorrection = useFailedWrite(invoice?.id, ['updateInvoice']);
   const failedWrite = failedCreation ?? failedCorrection;
   const otherInvoices = useInvoices().invoices.filter(
@@ -98,15 +94,4 @@ export function useInvoiceForm({
     setTermStartDate(invoiceDate);
   }
   return { form, layoutState };
-}
-
-function usePaymentTermDays(): number | null {
-  const { data: profile } = useScreenQuery(
-    createCompanyProfileQuery(useUserServices().api),
-  );
-  const writes = usePendingWrites();
-  return (
-    (profile && applyCompanyProfileWrites(profile, writes).paymentTermDays) ??
-    null
-  );
 }

@@ -9,6 +9,7 @@ import {
 import type { QueryStatus } from '@kulis/app/src/api/queryHooks';
 import type { ItemGroup } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
+import { useVatRate } from '@kulis/app/src/features/directory/hooks/useVatRate';
 import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
@@ -53,16 +54,21 @@ export function useAwaitingContent(): ListContent {
 }
 
 export function useInvoicedContent(search: string | undefined): ListContent {
+  const { t } = useTranslation(['invoices', 'common']);
   const language = useLanguage();
   const { invoices, query } = useInvoices({ search });
+  const vatNote = useVatRate()
+    ? t('common:excludingVat', { label: t('form.amount') })
+    : undefined;
   const groups = useMemo(
     () =>
-      [...groupInvoicesByMonth(invoices)].map(([month, items]) => ({
+      [...groupInvoicesByMonth(invoices)].map(([month, items], index) => ({
         key: month,
         title: formatMonth(month, language),
+        detail: index === 0 ? vatNote : undefined,
         items,
       })),
-    [invoices, language],
+    [invoices, language, vatNote],
   );
   return { groups, query };
 }

@@ -21,6 +21,7 @@ import { useCurrentUser } from '@kulis/app/src/services/contexts';
 
 import { AwaitingSaleRow } from '../components/AwaitingSaleRow';
 import { InvoiceRow } from '../components/InvoiceRow';
+import { UnpaidEmptyState } from '../components/UnpaidEmptyState';
 import { UnpaidInvoiceRow } from '../components/UnpaidInvoiceRow';
 import { useInvoicePdf } from '../hooks/useInvoicePdf';
 import {
@@ -37,7 +38,6 @@ type Segment = (typeof SEGMENTS)[number];
 const EMPTY_ICONS = {
   awaiting: 'check-all',
   invoiced: 'file-document-outline',
-  unpaid: 'check-all',
   search: 'magnify',
 } as const;
 
@@ -127,11 +127,15 @@ export function InvoiceListScreen(): ReactElement {
         }
         renderItem={renderItem}
         emptyState={
-          <EmptyState
-            icon={EMPTY_ICONS[emptyKey]}
-            title={t(`list.${emptyKey}Empty`)}
-            message={t(`list.${emptyKey}EmptyHint`)}
-          />
+          emptyKey === 'unpaid' ? (
+            <UnpaidEmptyState />
+          ) : (
+            <EmptyState
+              icon={EMPTY_ICONS[emptyKey]}
+              title={t(`list.${emptyKey}Empty`)}
+              message={t(`list.${emptyKey}EmptyHint`)}
+            />
+          )
         }
       />
       <DocumentProgressOverlay progress={progress} />

@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 
 import { type FirmReference, isSameFirm } from '@kulis/domain';
 import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
+import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useReferenceData';
+import { resolveFirmId } from '@kulis/app/src/features/directory/mergedFirms';
 import {
   useCurrentUser,
   useUserServices,
@@ -24,16 +26,34 @@ export function useFirmProjects({ firmId, firmName }: FirmReference): {
   const { api, queryClient } = useUserServices();
   const user = useCurrentUser();
   const writes = usePendingWrites();
+  const { referenceData } = useReferenceData();
   const { items, query } = useListQuery(createFirmProjectsQuery(api, firmId));
   const isListCurrent = Boolean(query.isFetchedAfterMount) && !query.error;
 
   const projects = useMemo(() => {
-    const rentals = listLocalRentals(writes, queryClient, user).filter(rental =>
-      isSameFirm(rental, { firmId, firmName }),
-    );
+    const rentals = listLocalRentals(writes, queryClient, user)
+      .map(rental => ({
+        ...rental,
+        firmId: resolveFirmId(referenceData, rental.firmId),
+      }))
+      .filter(rental =>
+        isSameFirm(rental, {
+          firmId: resolveFirmId(referenceData, firmId),
+          firmName,
+        }),
+      );
     return listProjects(
       isListCurrent ? selectListedSales(rentals, items, writes) : rentals,
     );
-  }, [firmId, firmName, items, isListCurrent, writes, queryClient, user]);
+  }, [
+    firmId,
+    firmName,
+    items,
+    isListCurrent,
+    writes,
+    queryClient,
+    user,
+    referenceData,
+  ]);
   return { projects, query };
 }

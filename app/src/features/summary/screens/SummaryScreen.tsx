@@ -87,7 +87,6 @@ export function SummaryScreen({
         )}
 
         <ListSection>
-          {' '}
           <ListRow
             leading={<IconTile name="cash-minus" tone="amber" />}
             title={t('manageExpenses')}
