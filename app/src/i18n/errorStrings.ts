@@ -34,6 +34,9 @@ const en: Record<ErrorStringKey, string> = {
   sale_has_invoice: 'A sale cannot be cancelled while it has an invoice.',
   invoice_has_payments:
     'The other invoice has payments, so its last sale cannot be moved. Delete them there first, then enter them on this invoice.',
+  invoice_not_deletable:
+    'This invoice now has a payment or a sale that is not on rent, so it can only be corrected.',
+  no_invoices: 'This month has no invoices.',
   no_due_date: 'This invoice has no due date. Give it one to record payments.',
   payment_exceeds_unpaid:
     'This is more than is unpaid. Someone may have recorded the payment already.',
@@ -121,6 +124,9 @@ const tr: typeof en = {
   sale_has_invoice: 'Faturası olan satış iptal edilemez.',
   invoice_has_payments:
     'Diğer faturada ödeme olduğu için son satışı taşınamaz. Ödemeleri önce oradan silin, sonra bu faturaya girin.',
+  invoice_not_deletable:
+    'Bu faturada artık bir ödeme ya da kirada olmayan bir satış var; fatura yalnızca düzeltilebilir.',
+  no_invoices: 'Bu aya ait fatura yok.',
   no_due_date: 'Bu faturanın vadesi yok. Ödeme kaydetmek için vade girin.',
   payment_exceeds_unpaid:
     'Bu, ödenmemiş tutardan fazla. Ödemeyi başka biri kaydetmiş olabilir.',

@@ -209,6 +209,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     query: { ...page, search: 'inv' },
   },
   'GET /invoices/{invoiceId}': { saleStatus: 'Invoiced' },
+  'DELETE /invoices/{invoiceId}': {},
   'POST /invoices/{invoiceId}/payments': {
     saleStatus: 'Invoiced',
     body: {
@@ -239,7 +240,10 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
     saleStatus: 'Returned',
     query: { language: 'tr' },
   },
-  'GET /summary/invoice-pdfs': { query: { month: '2027-02', language: 'tr' } },
+  'GET /summary/invoice-pdfs': {
+    saleStatus: 'Invoiced',
+    query: { month: '2027-02', language: 'tr' },
+  },
   'GET /summary/workbook': { query: { month: '2027-02', language: 'tr' } },
 
   'POST /media': {

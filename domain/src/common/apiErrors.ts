@@ -21,6 +21,8 @@ export const ERROR_STATUSES = {
   firm_mismatch: 409,
   sale_has_invoice: 409,
   invoice_has_payments: 409,
+  invoice_not_deletable: 409,
+  no_invoices: 409,
   no_due_date: 409,
   payment_exceeds_unpaid: 409,
   invalid_status: 409,

@@ -1,7 +1,18 @@
+import { z } from 'zod';
+
 import { RequestError } from '../common/requestError';
-import type { SaleState } from '../sales/sales';
+import { saleHeaderSchema, type SaleState } from '../sales/sales';
 import { hasInvoice, isUninvoiced } from '../sales/saleStatus';
 import type { InvoiceCoverage } from './invoices';
+import type { Payment } from './payments';
+
+export const invoiceDeletionResponseSchema = z.object({
+  /** The sales that the invoice covered; none when it was deleted already. */
+  sales: z.array(saleHeaderSchema),
+});
+export type InvoiceDeletionResponse = z.output<
+  typeof invoiceDeletionResponseSchema
+>;
 
 /** A sale leaves another invoice only if expectedInvoiceIds is absent or names that invoice. */
 function canCoverSale(
@@ -52,6 +63,14 @@ export function applyInvoiceRemoval<Sale extends SaleState>(
     );
   }
   return { ...sale, invoiceId: null };
+}
+
+/** Only an interim invoice can be deleted, since an Invoiced sale cannot be left without one. */
+export function canDeleteInvoice(
+  sales: Pick<SaleState, 'status'>[],
+  payments: Payment[] = [],
+): boolean {
+  return payments.length === 0 && sales.every(sale => sale.status === 'OnRent');
 }
 
 /** Checks all the sales that join an invoice of firmId at once, so that the rejection names every obstacle. */

@@ -163,6 +163,20 @@ test('unticking an OnRent sale takes it off the invoice', async () => {
   await expectInvoiceNumbers(sales, [undefined, 'KLS-1']);
 });
 
+test('an interim invoice that is deleted offline leaves the list, and later its sales', async () => {
+  const sales = await createSales('OnRent', 'OnRent');
+  await createTestInvoice(server, sales, { isInterim: true });
+  const device = await launchCorrection('KLS-1');
+  await setAirplaneMode(device, true);
+
+  await pressText('Delete invoice');
+  await pressAlertButton(device, 'Delete');
+
+  await screen.findByText('No invoices yet');
+  await setAirplaneMode(device, false);
+  await expectInvoiceNumbers(sales, [undefined, undefined]);
+});
+
 test('offline, a search finds an invoice by the project of any of its sales', async () => {
   await createSales('Invoiced');
   await createTestInvoice(server, [

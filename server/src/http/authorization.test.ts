@@ -104,6 +104,7 @@ const ACCESS_LEVELS = [
       'POST /sales/{saleId}/postponement',
       'POST /sales/{saleId}/invoice',
       'PATCH /sales/{saleId}/invoice',
+      'DELETE /invoices/{invoiceId}',
       'POST /invoices/{invoiceId}/payments',
       'DELETE /invoices/{invoiceId}/payments/{paymentId}',
       'GET /receivables',

@@ -1,6 +1,8 @@
 import {
   awaitingListQuerySchema,
+  deletionQuerySchema,
   invoiceChangesSchema,
+  invoiceDeletionResponseSchema,
   invoiceInputSchema,
   invoiceListItemSchema,
   invoiceListQuerySchema,
@@ -55,6 +57,15 @@ export const INVOICE_OPERATIONS: Operation[] = [
     body: invoiceChangesSchema,
     status: 200,
     response: invoiceWriteResponseSchema,
+  },
+  {
+    method: 'delete',
+    path: '/invoices/{invoiceId}',
+    summary: 'Delete an invoice that has only OnRent sales and no payments',
+    access: 'manager',
+    query: deletionQuerySchema,
+    status: 200,
+    response: invoiceDeletionResponseSchema,
   },
   {
     method: 'post',

@@ -2,6 +2,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 
 import {
   type Invoice,
+  type InvoiceDeletionResponse,
   type InvoiceListItem,
   type InvoiceWriteResponse,
   listCoveredSaleIds,
@@ -15,7 +16,10 @@ import {
   storeListItem,
 } from '@kulis/app/src/api/pagedLists';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
-import type { InvoiceOperation } from '@kulis/app/src/features/sales/operations';
+import type {
+  InvoiceDeletion,
+  InvoiceOperation,
+} from '@kulis/app/src/features/sales/operations';
 import {
   getCachedSale,
   getCachedSaleDetails,
@@ -154,6 +158,17 @@ export function storeInvoiceResponse(
       );
     }
   }
+}
+
+export function storeInvoiceDeletion(
+  queryClient: QueryClient,
+  operation: InvoiceDeletion,
+  { sales }: InvoiceDeletionResponse,
+): void {
+  for (const sale of sales) {
+    storeSaleResponse(queryClient, operation, sale);
+  }
+  storeInvoice(queryClient, operation.invoiceId, null);
 }
 
 export function updateCachedPayments(

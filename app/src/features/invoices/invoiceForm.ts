@@ -48,6 +48,7 @@ export interface InvoiceTarget extends FirmReference {
   invoice: Invoice | null;
   /** The sales of that invoice, or those that the form was opened for. The write addresses the first ticked one. */
   baseSales: CoveredSale[];
+  isDeletable?: boolean;
 }
 
 /** otherInvoices are the ones that the phone holds; the server checks the number against the rest. */

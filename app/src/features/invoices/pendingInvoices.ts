@@ -1,4 +1,5 @@
 import {
+  canDeleteInvoice,
   createPayment,
   type FirmReference,
   type Invoice,
@@ -142,6 +143,11 @@ function applyChange(
       sales: [...keptSales, ...addedSales],
     });
     removeMovedSales(invoices, operation, addedSales);
+  } else if (
+    operation.type === 'deleteInvoice' &&
+    canDeleteInvoice(invoice.sales, payments)
+  ) {
+    invoices.delete(id);
   } else if (operation.type === 'addPayment' && payments) {
     invoices.set(id, {
       ...invoice,

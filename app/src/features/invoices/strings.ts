@@ -105,13 +105,22 @@ const en = {
       'Invoice {{invoiceNo}} for {{amount}} is left without a sale and will be deleted.',
     creation:
       'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but not removed or moved to another sale.',
+    interim:
+      'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but deleted only while the goods are out.',
     dateTitle: 'Is the invoice date right?',
     futureDate: 'Its date, {{date}}, is {{daysAhead}} days from today.',
     save: 'Save invoice',
   },
+  deletion: {
+    action: 'Delete invoice',
+    title: 'Delete this invoice?',
+    message:
+      '{{invoiceNo}} · {{amount}}. Its sales stay on rent and can be invoiced again.',
+  },
   writes: {
     createInvoice: 'New invoice',
     updateInvoice: 'Invoice edited',
+    deleteInvoice: 'Invoice deleted',
     addPayment: 'New payment',
     deletePayment: 'Payment deleted',
   },
@@ -223,13 +232,22 @@ const tr: typeof en = {
       '{{amount}} tutarındaki {{invoiceNo}} numaralı faturada satış kalmadığı için o fatura silinecek.',
     creation:
       '{{amount}} tutarındaki {{invoiceNo}} numaralı fatura sonradan düzeltilebilir, ancak silinemez ve başka bir satışa taşınamaz.',
+    interim:
+      '{{amount}} tutarındaki {{invoiceNo}} numaralı fatura sonradan düzeltilebilir, ancak yalnızca ürünler kiradayken silinebilir.',
     dateTitle: 'Fatura tarihi doğru mu?',
     futureDate: 'Fatura tarihi ({{date}}) bugünden {{daysAhead}} gün sonra.',
     save: 'Faturayı kaydet',
   },
+  deletion: {
+    action: 'Faturayı sil',
+    title: 'Bu fatura silinsin mi?',
+    message:
+      '{{invoiceNo}} · {{amount}}. Faturadaki satışlar kirada kalır ve yeniden faturalanabilir.',
+  },
   writes: {
     createInvoice: 'Yeni fatura',
     updateInvoice: 'Fatura düzenleme',
+    deleteInvoice: 'Fatura silme',
     addPayment: 'Yeni ödeme',
     deletePayment: 'Ödeme silme',
   },

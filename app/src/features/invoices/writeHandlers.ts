@@ -4,6 +4,7 @@ import type { Payment, PaymentInput } from '@kulis/domain';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import {
   createSalePartTarget,
+  type InvoiceDeletion,
   type InvoiceOperation,
 } from '@kulis/app/src/features/sales/operations';
 import { getSaleDetailKey } from '@kulis/app/src/features/sales/queries';
@@ -14,13 +15,18 @@ import {
   buildDeletionRequest,
   buildUpdateRequest,
   createRecordTarget,
+  setDeletionExpectations,
   setUpdateExpectations,
   type WriteHandlers,
 } from '@kulis/app/src/sync/writeHandler';
 import { removeById, upsertById } from '@kulis/app/src/utils/collections';
 
 import { listSourceInvoiceIds } from './coveredSales';
-import { storeInvoiceResponse, updateCachedPayments } from './invoiceCache';
+import {
+  storeInvoiceDeletion,
+  storeInvoiceResponse,
+  updateCachedPayments,
+} from './invoiceCache';
 
 export type PaymentOperation = {
   invoiceId: string;
@@ -36,7 +42,10 @@ const invoiceHandler = {
   icon: 'file-document-outline',
   getTarget: getInvoiceTarget,
   storeResponse: storeInvoiceResponse,
-  listAffectedQueryKeys: ({ saleId, otherSaleIds = [] }: InvoiceOperation) => [
+  listAffectedQueryKeys: ({
+    saleId,
+    otherSaleIds = [],
+  }: InvoiceOperation | InvoiceDeletion) => [
     ...listSaleQueryKeys({ saleId }),
     ...otherSaleIds.map(getSaleDetailKey),
     [QUERY_ROOTS.saleHistory],
@@ -52,7 +61,7 @@ const paymentHandler = {
 } as const;
 
 export const invoiceWriteHandlers: WriteHandlers<
-  InvoiceOperation | PaymentOperation
+  InvoiceOperation | InvoiceDeletion | PaymentOperation
 > = {
   createInvoice: {
     ...invoiceHandler,
@@ -71,6 +80,18 @@ export const invoiceWriteHandlers: WriteHandlers<
       params: { saleId, invoiceId },
     }),
     setExpectedValues: setUpdateExpectations,
+  },
+  deleteInvoice: {
+    ...invoiceHandler,
+    labelKey: 'invoices:writes.deleteInvoice',
+    getTarget: ({ saleId, invoiceId, otherSaleIds }) => ({
+      ...createSalePartTarget(saleId, invoiceId),
+      otherPartitionKeys: [...otherSaleIds, invoiceId],
+    }),
+    buildRequest: ({ invoiceId, expectedValues }) =>
+      buildDeletionRequest(`/invoices/${invoiceId}`, expectedValues),
+    storeResponse: storeInvoiceDeletion,
+    setExpectedValues: setDeletionExpectations,
   },
   addPayment: {
     ...paymentHandler,

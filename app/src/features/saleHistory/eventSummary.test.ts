@@ -101,6 +101,11 @@ test.each([
   ],
   ['SaleUpdated', { field: 'notePhotoCount', newValue: '2' }, 'NoteAdded'],
   ['SaleUpdated', { field: 'note', newValue: null }, 'NoteDeleted'],
+  [
+    'InvoiceCorrected',
+    { field: 'invoiceNo', newValue: null },
+    'InvoiceRemoved',
+  ],
   ['LineUpdated', { field: 'note', itemName: 'Gown' }, 'LineUpdated'],
 ])('%s with the change %j is shown as %s', (type, change, expectedType) => {
   expect(getDisplayedType({ type, changes: [change] })).toBe(expectedType);

@@ -15,6 +15,7 @@ export type DisplayedEventType =
   | SaleEventType
   | 'FollowUpDeleted'
   | 'HandoverSigned'
+  | 'InvoiceRemoved'
   | 'NoteAdded'
   | 'NoteDeleted';
 
@@ -33,12 +34,14 @@ export function getDisplayedType({
   type,
   changes,
 }: SaleEvent): DisplayedEventType {
-  if (
-    changes.some(
-      ({ field, newValue }) => field === 'saleNumber' && newValue === null,
-    )
-  ) {
+  const removedFields = changes
+    .filter(change => change.newValue === null)
+    .map(change => change.field);
+  if (removedFields.includes('saleNumber')) {
     return 'FollowUpDeleted';
+  }
+  if (removedFields.includes('invoiceNo')) {
+    return 'InvoiceRemoved';
   }
   if (changes.some(({ field }) => field === 'signerName')) {
     return 'HandoverSigned';

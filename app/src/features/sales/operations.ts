@@ -137,6 +137,14 @@ export type InvoiceOperation = {
     }
 );
 
+export interface InvoiceDeletion {
+  type: 'deleteInvoice';
+  saleId: string;
+  invoiceId: string;
+  otherSaleIds: string[];
+  expectedValues?: RecordValues;
+}
+
 export type NoteOperation = { saleId: string; noteId: string } & (
   { type: 'addSaleNote'; body: SaleNoteInput } | { type: 'deleteSaleNote' }
 );
@@ -182,7 +190,8 @@ export type SaleOperation =
   | LoadingListOperation
   | PlanOperation
   | ReturnOperation
-  | InvoiceOperation;
+  | InvoiceOperation
+  | InvoiceDeletion;
 
 export function isSaleWrite(
   write: PendingWrite,

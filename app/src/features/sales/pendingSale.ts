@@ -41,6 +41,7 @@ import {
 import {
   applyInvoiceCorrection,
   applyInvoiceCreation,
+  removeSaleInvoice,
 } from './pendingSaleInvoice';
 
 /**
@@ -201,6 +202,8 @@ function applySaleOperation(
       return applyInvoiceCreation(sale, operation, origin);
     case 'updateInvoice':
       return applyInvoiceCorrection(sale, operation, origin);
+    case 'deleteInvoice':
+      return removeSaleInvoice(sale, operation.invoiceId);
     default:
       return applyLineOperation(sale, operation);
   }

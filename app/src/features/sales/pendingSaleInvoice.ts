@@ -10,7 +10,7 @@ import type { OperationOfType } from '@kulis/app/src/sync/pendingWrite';
 
 import type { LocalSale } from './localSale';
 
-// In both functions, sale is the operation's own or one of its otherSaleIds.
+// In each function, sale is the operation's own or one of its otherSaleIds.
 
 export function applyInvoiceCreation(
   sale: LocalSale,
@@ -38,12 +38,19 @@ export function applyInvoiceCorrection(
   const isAdded =
     sale.invoice?.id !== invoiceId && body.additionalSaleIds?.includes(sale.id);
   if (body.removedSaleIds?.includes(sale.id)) {
-    const releasedSale = applyInvoiceRemoval(sale, invoiceId);
-    return releasedSale === sale ? sale : { ...releasedSale, invoice: null };
+    return removeSaleInvoice(sale, invoiceId);
   }
   const invoice = isAdded ? (baseInvoice ?? null) : sale.invoice;
   return {
     ...(isAdded ? applyInvoiceCoverage(sale, invoiceId, body) : sale),
     invoice: applyInvoiceChanges({ id: saleId, invoice }, body, origin),
   };
+}
+
+export function removeSaleInvoice(
+  sale: LocalSale,
+  invoiceId: string,
+): LocalSale {
+  const releasedSale = applyInvoiceRemoval(sale, invoiceId);
+  return releasedSale === sale ? sale : { ...releasedSale, invoice: null };
 }

@@ -5,6 +5,7 @@ import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 const WORKBOOK_OPERATION_TYPES: Operation['type'][] = [
   'createInvoice',
   'updateInvoice',
+  'deleteInvoice',
   'addPayment',
   'deletePayment',
   'renameProject',

@@ -43,6 +43,12 @@ export async function selectMonthPdfs(
 }
 
 export function assertArchiveSize(pdfs: InvoicePdf[]): void {
+  if (pdfs.length === 0) {
+    throw new RequestError(
+      'no_invoices',
+      'No invoice has an invoiceDate in month',
+    );
+  }
   const byteCount = pdfs.reduce((sum, pdf) => sum + pdf.byteCount, 0);
   if (byteCount > MAX_ARCHIVE_BYTES) {
     throw new RequestError(

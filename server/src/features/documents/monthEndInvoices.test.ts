@@ -109,6 +109,14 @@ describe('archive', () => {
     ]);
   });
 
+  test('a month without invoices has none', async () => {
+    const response = await server.managerClient.get(
+      '/summary/invoice-pdfs?month=2027-02',
+    );
+
+    expect(response.body.code).toBe('no_invoices');
+  });
+
   test('more than 2 GB of PDFs are rejected', async () => {
     await createInvoice();
     await createInvoice();

@@ -13,7 +13,7 @@ import { saveSaleChange } from '../sales/saleChange';
 import { lockSales } from '../sales/saleLocks';
 import { selectPayments } from './paymentRepository';
 import {
-  deleteInvoice,
+  deleteInvoiceRow,
   lockInvoices,
   selectSaleInvoices,
   updateInvoice,
@@ -126,5 +126,5 @@ async function saveSourceInvoice(
       `Invoice ${invoice.id} has payments and cannot lose its last sale`,
     );
   }
-  await deleteInvoice(client, invoice);
+  await deleteInvoiceRow(client, invoice);
 }

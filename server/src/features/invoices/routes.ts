@@ -4,6 +4,7 @@ import {
   assertManager,
   awaitingListQuerySchema,
   calculateReceivables,
+  deletionQuerySchema,
   invoiceChangesSchema,
   invoiceInputSchema,
   invoiceListQuerySchema,
@@ -29,7 +30,7 @@ import {
 } from './listRepository';
 import { invoiceSortKeySchema } from './pageQuery';
 import { addPayment, deletePayment } from './paymentService';
-import { correctInvoice, createInvoice } from './service';
+import { correctInvoice, createInvoice, deleteInvoice } from './service';
 
 export function registerInvoiceRoutes(
   router: Router,
@@ -83,6 +84,20 @@ export function registerInvoiceRoutes(
       response.json(
         await runWrite(context, request, write =>
           correctInvoice(write, saleId, changes),
+        ),
+      );
+    },
+  );
+
+  router.delete(
+    '/invoices/:invoiceId',
+    requireManager,
+    async (request, response) => {
+      const invoiceId = getIdParameter(request, 'invoiceId');
+      const { expectedValues } = parseInput(deletionQuerySchema, request.query);
+      response.json(
+        await runWrite(context, request, write =>
+          deleteInvoice(write, invoiceId, expectedValues),
         ),
       );
     },

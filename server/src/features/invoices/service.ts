@@ -4,15 +4,20 @@ import {
   applyInvoiceChanges,
   applyInvoiceCoverage,
   applyInvoiceRemoval,
+  assertExpectedValues,
   assertPaymentsFit,
   assertSalesCoverable,
   assertVatRateKnown,
+  canDeleteInvoice,
   createInvoiceRecord,
   getCreationCoverage,
   type Invoice,
   type InvoiceChanges,
+  type InvoiceDeletionResponse,
   type InvoiceInput,
   type InvoiceWriteResponse,
+  type RecordValues,
+  RequestError,
   type SaleHeader,
 } from '@kulis/domain';
 
@@ -22,7 +27,10 @@ import { getSaleHeader } from '../sales/repository';
 import { lockInvoiceScope, saveInvoiceScope } from './coveredSales';
 import { selectPayments } from './paymentRepository';
 import {
+  deleteInvoiceRow,
+  findInvoice,
   insertInvoice,
+  lockInvoices,
   reassignInvoiceKey,
   updateInvoice,
   updateSaleSortKeys,
@@ -93,6 +101,34 @@ export async function correctInvoice(
   await reassignInvoiceKey(client, storedInvoice);
   await updateSaleSortKeys(client, invoice.id);
   return buildResponse(saleId, headers, invoice);
+}
+
+/** Succeeds when the invoice is already deleted. */
+export async function deleteInvoice(
+  write: WriteContext,
+  invoiceId: string,
+  expectedValues: RecordValues | undefined,
+): Promise<InvoiceDeletionResponse> {
+  const { client } = write;
+  await lockInvoices(client);
+  const invoice = await findInvoice(client, invoiceId);
+  if (!invoice) {
+    return { sales: [] };
+  }
+  const scope = await lockInvoiceScope(client, [invoice.saleId]);
+  if (!canDeleteInvoice(scope.sales, await selectPayments(client, invoiceId))) {
+    throw new RequestError(
+      'invoice_not_deletable',
+      `Invoice ${invoiceId} has a payment, or a sale that is not OnRent`,
+    );
+  }
+  assertExpectedValues(invoice, expectedValues);
+
+  const sales = await saveInvoiceScope(write, scope, invoice, sale =>
+    applyInvoiceRemoval(sale, invoiceId),
+  );
+  await deleteInvoiceRow(client, invoice);
+  return { sales };
 }
 
 function buildResponse(

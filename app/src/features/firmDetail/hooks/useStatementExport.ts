@@ -21,6 +21,7 @@ const STATEMENT_OPERATION_TYPES: Operation['type'][] = [
   'renameProject',
   'createInvoice',
   'updateInvoice',
+  'deleteInvoice',
   'addPayment',
   'deletePayment',
   'updateCompanyProfile',

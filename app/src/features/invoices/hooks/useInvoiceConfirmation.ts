@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { countDaysBetween, isDamageCharge, type IsoDate } from '@kulis/domain';
+import {
+  canDeleteInvoice,
+  countDaysBetween,
+  isDamageCharge,
+  type IsoDate,
+} from '@kulis/domain';
 import { useOverchargeWarning } from '@kulis/app/src/features/returns/hooks/useOverchargeWarning';
 import { readLocalSale } from '@kulis/app/src/features/returns/rentalCharges';
 import type { CoveredSale } from '@kulis/app/src/features/sales/operations';
@@ -100,10 +105,10 @@ export function useInvoiceConfirmation(
     const title = t('confirmation.creationTitle', { count: newSales.length });
     const message = [
       formatSales(newSales),
-      t(
-        sales.length === 1 ? 'confirmation.creation' : 'confirmation.coverage',
-        { invoiceNo, amount: formatMoney(amount) },
-      ),
+      t(`confirmation.${getConsequenceKey(sales)}`, {
+        invoiceNo,
+        amount: formatMoney(amount),
+      }),
       ...listMoveWarnings(newSales),
       ...dateWarnings,
     ].join('\n\n');
@@ -112,6 +117,15 @@ export function useInvoiceConfirmation(
       confirmAction({ title, message, confirmLabel })
     );
   };
+}
+
+function getConsequenceKey(
+  sales: CoveredSale[],
+): 'interim' | 'creation' | 'coverage' {
+  if (canDeleteInvoice(sales)) {
+    return 'interim';
+  }
+  return sales.length === 1 ? 'creation' : 'coverage';
 }
 
 /** Returns a function that warns about each damage charge among `sales` that bills too much. */

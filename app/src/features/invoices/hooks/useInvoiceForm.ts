@@ -7,7 +7,7 @@ import type { InvoiceOperation } from '@kulis/app/src/features/sales/operations'
 import { type FormLayoutState, useWriteForm } from '@kulis/app/src/forms';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
-import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
+import type { NewWrite, PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
 import { formatProjectNames } from '../coveredSales';
@@ -43,6 +43,7 @@ export function useInvoiceForm({
 }: InvoiceFormOptions): {
   form: InvoiceForm;
   layoutState: FormLayoutState;
+  submitDeletion(write: NewWrite): Promise<void>;
 } {
   const { invoice } = target;
   const language = useLanguage();
@@ -65,7 +66,7 @@ export function useInvoiceForm({
     paymentTermDays === null ? null : addDays(termStartDate, paymentTermDays);
   const [{ vatRate = companyVatRate }] = target.baseSales;
 
-  const { form, layoutState } = useWriteForm({
+  const { form, layoutState, submitDeletion } = useWriteForm({
     draftKey,
     failedWrite,
     baseRecord: invoice,
@@ -93,5 +94,5 @@ export function useInvoiceForm({
   if (invoiceDate !== termStartDate) {
     setTermStartDate(invoiceDate);
   }
-  return { form, layoutState };
+  return { form, layoutState, submitDeletion };
 }

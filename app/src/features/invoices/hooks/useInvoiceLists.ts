@@ -156,8 +156,10 @@ export function useInvoice(invoiceId: string | undefined): {
   const invoices = useLocalInvoices(
     useMemo(() => (copy ? [copy] : []), [copy]),
   );
+  const invoice = invoices.find(({ id }) => id === invoiceId) ?? null;
+  const isDeletionPending = copy !== undefined && !invoice;
   return {
-    invoice: invoices.find(({ id }) => id === invoiceId) ?? null,
-    query,
+    invoice,
+    query: isDeletionPending ? { ...query, data: null } : query,
   };
 }

@@ -1,4 +1,5 @@
 import {
+  canDeleteInvoice,
   hasInvoice,
   listCoveredSaleIds,
   pickInvoiceFields,
@@ -113,5 +114,6 @@ function getCorrectionTarget(localInvoice: LocalInvoice): InvoiceTarget {
       saleIds: listCoveredSaleIds(localInvoice),
     },
     baseSales: [...omitSales(sales, otherSales), ...otherSales],
+    isDeletable: canDeleteInvoice(sales, localInvoice.payments),
   };
 }

@@ -15,6 +15,7 @@ import type { WriteFailure } from '@kulis/app/src/sync/pendingWrite';
 
 import { AmountFields } from '../components/AmountFields';
 import { CoveredSalesField } from '../components/CoveredSalesField';
+import { InvoiceDeleteSection } from '../components/InvoiceDeleteSection';
 import { PdfField } from '../components/PdfField';
 import { getInvoiceDraftKey } from '../draftHandlers';
 import {
@@ -54,7 +55,7 @@ function LoadedInvoiceForm(options: InvoiceFormOptions): ReactElement {
   const { target } = options;
   const { t } = useTranslation('invoices');
   const { progress, openPdf } = useInvoicePdf();
-  const { form, layoutState } = useInvoiceForm(options);
+  const { form, layoutState, submitDeletion } = useInvoiceForm(options);
   const { control } = form;
   const [invoiceDate, dueDate, addedSales, removedSaleIds] = useWatch({
     control,
@@ -105,6 +106,12 @@ function LoadedInvoiceForm(options: InvoiceFormOptions): ReactElement {
           control={control}
           onOpen={() => openPdf('view', form.getValues())}
         />
+        {target.invoice && target.isDeletable && (
+          <InvoiceDeleteSection
+            invoice={target.invoice}
+            submitDeletion={submitDeletion}
+          />
+        )}
       </FormLayout>
       <DocumentProgressOverlay progress={progress} />
     </>

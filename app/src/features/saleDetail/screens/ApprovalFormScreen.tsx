@@ -92,10 +92,7 @@ function ApprovalForm({ sale }: { sale: LocalSale }): ReactElement {
         />
       )}
       <ListSection title={`${sale.projectName} · ${sale.firmName}`}>
-        <ListRow
-          title={addVatLabel(t('quoteTotal'))}
-          value={formatMoney(sale.quoteTotal)}
-        />
+        <ListRow title={t('quoteTotal')} value={formatMoney(sale.quoteTotal)} />
         {sale.offeredAmount && !sale.approvedAmount ? (
           <ListRow
             title={t('salePricing:agreedAmount')}

@@ -40,6 +40,7 @@ const EVENT_ICONS: Record<DisplayedEventType, { name: IconName; tone: Tone }> =
     FollowUpDeleted: { name: 'link-variant-off', tone: 'neutral' },
     HandoverSigned: { name: 'draw-pen', tone: 'blue' },
     NoteAdded: { name: 'note-plus-outline', tone: 'neutral' },
+    InvoiceRemoved: { name: 'file-remove-outline', tone: 'neutral' },
     NoteDeleted: { name: 'note-remove-outline', tone: 'neutral' },
     Cancelled: { name: 'cancel', tone: 'accent' },
   };
