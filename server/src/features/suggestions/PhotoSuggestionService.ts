@@ -20,7 +20,7 @@ import {
   selectLabelNames,
 } from './exampleRepository';
 import { removeDuplicateNames } from './knownItems';
-import { addTypedLineViews, loadLineViews } from './lineViews';
+import { addEarlierViews, addTypedLineViews, loadLineViews } from './lineViews';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
 import { listRentalMatches } from './photoSearch';
 import { findItemDetails } from './priceRepository';
@@ -58,7 +58,8 @@ export class PhotoSuggestionService implements SuggestionService {
     firmId,
   }: ItemNameRequest): Promise<ItemSuggestion[]> {
     const { pool } = this.context;
-    return this.runLookup(photoKey, async photo => {
+    return this.runLookup(photoKey, async () => {
+      const photo = await this.embeddings.getEmbedding(photoKey);
       // During a rebuild, names come from the part of the index that is loaded.
       await this.index.loadNewEntries();
       const examples = await this.findNearestExamples(
@@ -100,14 +101,14 @@ export class PhotoSuggestionService implements SuggestionService {
     request: ReturnMatchRequest,
     signal?: AbortSignal,
   ): Promise<ReturnMatch> {
-    const { pool } = this.context;
-    return this.runLookup(request.photoKey, async photo => {
-      const lines = await loadLineViews(
-        { pool, store: this.embeddings },
-        photo,
-        await selectCandidateLines(pool, request),
-        signal,
-      );
+    const sources = { pool: this.context.pool, store: this.embeddings };
+    return this.runLookup(request.photoKey, async () => {
+      // The lines are read while the worker thread embeds the photo.
+      const [photo, ownViews] = await Promise.all([
+        this.embeddings.getEmbedding(request.photoKey),
+        loadLineViews(sources, request, signal),
+      ]);
+      const lines = await addEarlierViews(sources, ownViews, photo);
       if (lines.every(line => line.photoKey)) {
         return rankReturnLines(photo, lines);
       }
@@ -121,7 +122,8 @@ export class PhotoSuggestionService implements SuggestionService {
   }
 
   findSalesByPhoto(photoKey: string): Promise<PhotoSearchResult> {
-    return this.runLookup(photoKey, async photo => {
+    return this.runLookup(photoKey, async () => {
+      const photo = await this.embeddings.getEmbedding(photoKey);
       // A partial index lacks the newest rentals, so it would report that nobody has the item.
       if (!(await this.index.loadNewEntries())) {
         throw new Error('The photo index is being rebuilt');
@@ -153,6 +155,7 @@ export class PhotoSuggestionService implements SuggestionService {
       vector: photo.vector,
       count: neighborCount,
     });
+    await refreshItems(this.context.pool);
     const examples = await selectExamples(this.context.pool, ids, exampleCount);
     if (examples.length < exampleCount && ids.length === neighborCount) {
       return this.findNearestExamples(
@@ -167,14 +170,10 @@ export class PhotoSuggestionService implements SuggestionService {
   /** Reports every failure as suggestions_unavailable, on which the app falls back to manual entry. */
   private async runLookup<Result>(
     photoKey: string,
-    lookup: (photo: PhotoEmbedding) => Promise<Result>,
+    lookup: () => Promise<Result>,
   ): Promise<Result> {
     try {
-      const [photo] = await Promise.all([
-        this.embeddings.getEmbedding(photoKey),
-        refreshItems(this.context.pool),
-      ]);
-      return await lookup(photo);
+      return await lookup();
     } catch (error) {
       this.context.logger.warn(
         { photoKey, stack: (error as Error).stack },

@@ -18,6 +18,8 @@ const MAX_SIMILARITY_GAP = 0.15;
 const MAX_REFERENCE_SIMILARITY = 0.9;
 const MAX_SCORE_PENALTY = 0.08;
 const REGRESSION_FACTOR = 0.25;
+/** Differences between smaller regression weights are noise. */
+const MIN_SCORED_WEIGHT = 0.1;
 
 export interface ScoredExample extends Example, ViewScore {
   /** The probability mass that the classifier gives to the same labels in both photos. */
@@ -103,6 +105,6 @@ function getItemScore(examples: ScoredExample[]): number {
     similarities.reduce((sum, value) => sum + value) / similarities.length;
   return (
     Math.max(mean, similarities[0] - MAX_SCORE_PENALTY) +
-    REGRESSION_FACTOR * sumWeights(examples)
+    REGRESSION_FACTOR * Math.max(sumWeights(examples), MIN_SCORED_WEIGHT)
   );
 }

@@ -1,11 +1,18 @@
 import type { Pool } from 'pg';
 
+import type { ReturnMatchRequest } from '@kulis/domain';
+
+import { refreshItems } from '../items/refresh';
 import type { EmbeddingStore } from './embeddings/EmbeddingStore';
 import type { PhotoEmbedding } from './embeddings/repository';
 import { getCosineSimilarity } from './embeddings/vectors';
 import type { Example } from './exampleRepository';
 import { findObjectViews } from './objectViews';
-import { type CandidateLine, selectEarlierLines } from './rentalRepository';
+import {
+  type CandidateLine,
+  selectCandidateLines,
+  selectEarlierLines,
+} from './rentalRepository';
 import { compareSimilarities, removeDuplicatePhotos } from './viewScores';
 
 /** The number of lines whose earlier rentals are read, whatever the size of the sales. */
@@ -16,21 +23,37 @@ export interface LineViews extends CandidateLine {
   views: PhotoEmbedding[];
 }
 
-type EmbeddingsByKey = Map<string, PhotoEmbedding>;
+interface ViewSources {
+  pool: Pool;
+  store: EmbeddingStore;
+}
 
-/** Gives each line its own photos, and the lines most similar to photo those of earlier rentals too. */
+/** Returns the lines of the request's sales with their own photos. */
 export async function loadLineViews(
-  { pool, store }: { pool: Pool; store: EmbeddingStore },
-  photo: PhotoEmbedding,
-  lines: CandidateLine[],
+  { pool, store }: ViewSources,
+  request: ReturnMatchRequest,
   signal?: AbortSignal,
 ): Promise<LineViews[]> {
+  await refreshItems(pool);
+  const lines = await selectCandidateLines(pool, request);
   const embeddings = await store.getEmbeddings(
     lines.flatMap(line => line.viewKeys),
     signal,
   );
+  return lines.map(line => ({
+    ...line,
+    views: listViews(line.viewKeys, embeddings),
+  }));
+}
+
+/** Gives the lines most similar to photo the views of their objects' earlier rentals. */
+export async function addEarlierViews(
+  { pool, store }: ViewSources,
+  lines: LineViews[],
+  photo: PhotoEmbedding,
+): Promise<LineViews[]> {
   const photographedLines = lines.flatMap(line => {
-    const linePhoto = line.photoKey && embeddings.get(line.photoKey);
+    const linePhoto = line.views.find(view => view.photoKey === line.photoKey);
     return linePhoto
       ? {
           ...line,
@@ -48,12 +71,12 @@ export async function loadLineViews(
     shortlist.flatMap(line => line.itemId ?? []),
     [...new Set(lines.map(line => line.saleId))],
   );
-  const earlierEmbeddings = await store.getStoredEmbeddings(
+  const embeddings = await store.getStoredEmbeddings(
     earlierLines.flatMap(line => line.viewKeys),
   );
   const rentals = earlierLines.map(line => ({
     ...line,
-    views: listViews(line.viewKeys, earlierEmbeddings),
+    views: listViews(line.viewKeys, embeddings),
   }));
 
   const earlierViews = new Map<string, PhotoEmbedding[]>();
@@ -70,7 +93,7 @@ export async function loadLineViews(
   return lines.map(line => ({
     ...line,
     views: removeDuplicatePhotos([
-      ...listViews(line.viewKeys, embeddings),
+      ...line.views,
       ...(earlierViews.get(line.id) ?? []),
     ]),
   }));
@@ -104,7 +127,7 @@ export function addTypedLineViews(
 
 function listViews(
   photoKeys: string[],
-  embeddings: EmbeddingsByKey,
+  embeddings: Map<string, PhotoEmbedding>,
 ): PhotoEmbedding[] {
   return photoKeys.flatMap(photoKey => embeddings.get(photoKey) ?? []);
 }

@@ -33,6 +33,15 @@ test('photos of several items that are about equally similar are look-alikes', (
   });
 });
 
+test('the small weights of five photos with one name do not add up to a recognition', () => {
+  const candidates = findSearchCandidates([
+    [...'abcde'].map(key => createExample(key, 'Dress', 0.7, 0.12)),
+    [createExample('f', 'Skirt', 0.66, 0.1)],
+  ]);
+
+  expect(candidates.bestPhotoKeys).toEqual([]);
+});
+
 test('a close photo of another item is a look-alike beside the recognised one', () => {
   const candidates = findSearchCandidates([
     [createExample('a', 'Blouse', 0.96, 0.6)],

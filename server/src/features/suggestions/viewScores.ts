@@ -8,6 +8,8 @@ const MAX_REGRESSION_PHOTO_COUNT = 64;
 /** With ResNet-50, two photos of one object have a similarity of about 0.78, and unrelated objects about 0.43. */
 export const CLOSE_SIMILARITY = 0.65;
 const LIKELY_MARGIN = 0.2;
+/** The small weights of many objects with one name, such as "Dress", must not add up to a likely match. */
+const TOP_WEIGHT_COUNT = 2;
 
 /** A view is a known photo of a candidate, which is an item or a sale line. */
 export interface ViewScore {
@@ -50,6 +52,14 @@ export function sumWeights(views: ViewScore[]): number {
   return views.reduce((sum, view) => sum + view.weight, 0);
 }
 
+function sumTopWeights(views: ViewScore[]): number {
+  return sumWeights(
+    views
+      .toSorted((left, right) => right.weight - left.weight)
+      .slice(0, TOP_WEIGHT_COUNT),
+  );
+}
+
 export function hasCloseView(views: ViewScore[]): boolean {
   return views.some(view => view.similarity >= CLOSE_SIMILARITY);
 }
@@ -64,11 +74,11 @@ export function isLikelyMatch(
 ): boolean {
   const photoKeys = new Set(views.map(view => view.photoKey));
   const otherWeights = viewsByCandidate.map(otherViews =>
-    sumWeights(otherViews.filter(view => !photoKeys.has(view.photoKey))),
+    sumTopWeights(otherViews.filter(view => !photoKeys.has(view.photoKey))),
   );
   return (
     hasCloseView(views) &&
-    sumWeights(views) - Math.max(0, ...otherWeights) >= LIKELY_MARGIN
+    sumTopWeights(views) - Math.max(0, ...otherWeights) >= LIKELY_MARGIN
   );
 }
 
