@@ -185,7 +185,7 @@ function planExtensionSale(
   });
 }
 
-/** Returns the first extra day. An overdue rental is booked today instead, so that no past month changes. */
+/** Returns the first extra day. An overdue rental is booked today instead, or on newDueDate if that has passed. */
 export function getExtensionBookingDate(
   oldDueDate: IsoDate,
   newDueDate: IsoDate,

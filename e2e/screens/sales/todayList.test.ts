@@ -65,6 +65,16 @@ test('a chip filters the list offline', async () => {
   expect(screen.getByText('Pilot')).toBeOnTheScreen();
 });
 
+test('a chip has no count during a search', async () => {
+  await createRental('Pilot', 0);
+  await launchSignedIn(server);
+  await screen.findByText('Due back · 1');
+
+  await typeText('Firm, project or item', 'finale');
+
+  expect(await screen.findByText('Due back')).toBeOnTheScreen();
+});
+
 test('an overdue row gives its days and the pieces that are out', async () => {
   await createRental('Pilot', -11);
 

@@ -77,6 +77,6 @@ export function useReturnScope(params: ReturnParams): ReturnScopeState {
       isFetching: query.isFetching || isLoading,
       refetch: () => Promise.all([query.refetch(), fetchUnloaded()]),
     },
-    unloadedCount: isLoading ? 0 : unloadedCount,
+    unloadedCount,
   };
 }

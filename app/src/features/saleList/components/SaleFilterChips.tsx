@@ -18,12 +18,15 @@ import { SPACING } from '@kulis/app/src/theme';
 interface SaleFilterChipsProps {
   filters: SaleListFilters;
   counts: SaleCounts;
+  /** counts ignore the search, so the chips omit them during one. */
+  hasSearch: boolean;
   onChange(filters: SaleListFilters): void;
 }
 
 export function SaleFilterChips({
   filters,
   counts,
+  hasSearch,
   onChange,
 }: SaleFilterChipsProps): ReactElement {
   const { t } = useTranslation('sales');
@@ -93,7 +96,10 @@ export function SaleFilterChips({
       </ChipRow>
       <View style={styles.countedChips}>
         {countedFilters.map(filter =>
-          renderFilterChip(filter, `${t(filter)} · ${counts[filter]}`),
+          renderFilterChip(
+            filter,
+            hasSearch ? t(filter) : `${t(filter)} · ${counts[filter]}`,
+          ),
         )}
       </View>
     </>

@@ -81,6 +81,7 @@ export function SaleListScreen({
             <SaleFilterChips
               filters={filters}
               counts={counts}
+              hasSearch={appliedSearch !== ''}
               onChange={setFilters}
             />
             {appliedSearch !== '' && (
