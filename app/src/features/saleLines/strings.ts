@@ -1,5 +1,5 @@
 const en = {
-  title: 'Edit lines',
+  title: 'Lines',
   newLine: 'New line',
   editLine: 'Edit line',
   addLine: 'Add line',
