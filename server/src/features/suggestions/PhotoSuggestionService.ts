@@ -24,7 +24,6 @@ import { addEarlierViews, addTypedLineViews, loadLineViews } from './lineViews';
 import { PhotoIndex } from './photoIndex/PhotoIndex';
 import { listRentalMatches } from './photoSearch';
 import { findItemDetails } from './priceRepository';
-import { selectCandidateLines } from './rentalRepository';
 import { rankReturnLines } from './returnRanking';
 import { findSearchCandidates } from './searchRanking';
 import type { SuggestionContext, SuggestionService } from './suggestionService';
