@@ -28,6 +28,19 @@ import { expectServerItems } from '../support/serverItems';
 
 const server = setUpTestServer({ createSuggestionService });
 
+test('a search of the sales continues in Items, where a past price leads to its sale', async () => {
+  await createTestSale(server, { status: 'Returned' });
+  await launchSignedIn(server);
+  await typeText('Firm, project or item', 'CAPE');
+
+  await pressText('Search Items for “CAPE”');
+  await pressText('Velvet cape');
+  await screen.findByText('Past prices');
+  await pressText('₺150.50');
+
+  expect(await screen.findByText('Winter Tale')).toBeOnTheScreen();
+});
+
 test('a photo finds its item', async () => {
   const lines = [await createPhotoLine(server, 'Red sofa', 'red')];
   await createTestSale(server, { status: 'OnRent', lines });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fetchItems } from '@kulis/dev/testing/items/itemRequests';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
@@ -7,9 +8,14 @@ import {
   createSuggestionService,
 } from '@kulis/dev/testing/suggestions/suggestionFactories';
 
-import { pressButton, pressText } from '../support/actions';
+import { pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, restartApp } from '../support/app';
-import { launchPrefetchedOffline, updateItem } from '../support/items';
+import {
+  chooseItemAction,
+  launchPrefetchedOffline,
+  openItem,
+  updateItem,
+} from '../support/items';
 import {
   addLine,
   expectSavedLines,
@@ -115,5 +121,40 @@ test('repeated taps change the quantity of one line', async () => {
 
   await expectSavedLines(server, sale.id, [
     { itemName: 'Oil lamp', quantity: 2 },
+  ]);
+});
+
+test('an item that is retired offline is no longer offered as a name', async () => {
+  await createTestSale(server, OTHER_SALE);
+  await createTestSale(server, { lines: [] });
+  const device = await launchPrefetchedOffline(server, 'manager');
+  await openItem('Oil lamp');
+  await chooseItemAction('Retire item');
+  await screen.findByText(/^Retired:/);
+  await restartApp(server, device);
+  await openSaleAction('Winter Tale', 'Photo sale');
+  await takePhoto(device);
+
+  await typeText('Item name', 'l');
+
+  await screen.findByText('Velvet cape');
+  expect(screen.queryByText('Oil lamp')).toBeNull();
+});
+
+test('an item without a last price is added at its list price', async () => {
+  await createTestSale(server, {
+    ...OTHER_SALE,
+    lines: [{ itemName: 'Oil lamp', quantity: 1, unitPrice: '0.00' }],
+  });
+  await fetchItems(server);
+  await server.context.pool.query('UPDATE items SET list_price = 120');
+  const { sale, device } = await launchPhotoSale(server);
+  await takePhoto(device);
+  await typeText('Item name', 'oil');
+
+  await pressText('List price');
+
+  await expectSavedLines(server, sale.id, [
+    { itemName: 'Oil lamp', unitPrice: '120.00' },
   ]);
 });

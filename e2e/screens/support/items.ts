@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Item, ItemChanges } from '@kulis/domain';
+import type { ItemChanges } from '@kulis/domain';
 import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
+import { fetchItem, patchItem } from '@kulis/dev/testing/items/itemRequests';
 import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, pressText } from './actions';
@@ -9,23 +10,14 @@ import { launchSignedIn, restartApp, setAirplaneMode } from './app';
 import { waitUntilCached } from './cache';
 import { chooseMenuAction } from './menus';
 
-export async function fetchItem(
-  server: TestServer,
-  itemName: string,
-): Promise<Item> {
-  const response = await server.managerClient
-    .get('/items')
-    .query({ search: itemName });
-  return response.body.items[0];
-}
-
 export async function updateItem(
   server: TestServer,
   itemName: string,
   changes: ItemChanges,
 ) {
-  const { id } = await fetchItem(server, itemName);
-  await server.managerClient.patch(`/items/${id}`).send(changes).expect(200);
+  await patchItem(server, await fetchItem(server, itemName), changes).expect(
+    200,
+  );
 }
 
 /** Starts the app offline, with only what it has prefetched. */

@@ -87,7 +87,9 @@ export function buildItemHistory(
       bookings.filter(booking => !booking.isOutstanding),
       'deliveryDate',
     ),
-    prices: rentals.flatMap(listPrices).sort(compareNewestFirst),
+    prices: mergeRows(rentals.flatMap(listPrices), detail?.prices).sort(
+      compareNewestFirst,
+    ),
     losses: losses.sort(compareNewestFirst),
     damagedQuantity: sumLosses(
       'damagedQty',

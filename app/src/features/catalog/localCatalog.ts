@@ -58,6 +58,26 @@ export function indexUncachedItems(
   return itemsByName;
 }
 
+/** Returns the sales that have pending writes, each with only the lines that the server may lack. */
+export function selectUnsentLines(
+  sales: LocalSale[],
+  writes: PendingWrite[],
+): LocalSale[] {
+  const writtenIds = new Set(
+    writes.flatMap(write => [write.partitionKey, write.entityId]),
+  );
+  return sales
+    .filter(sale => writtenIds.has(sale.id))
+    .map(sale =>
+      sale.saleNumber === null
+        ? sale
+        : {
+            ...sale,
+            lines: sale.lines.filter(line => writtenIds.has(line.id)),
+          },
+    );
+}
+
 /** A sale without a number has not reached the server, so it is the newest. */
 export function compareNewestFirst(
   left: Pick<LocalSale, 'saleNumber'>,

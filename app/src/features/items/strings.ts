@@ -16,8 +16,8 @@ const en = {
 };
 
 const tr: typeof en = {
-  outstandingUnits: '{{quantity}} adet dışarıda',
-  bookedUnits: '{{quantity}} adet rezerve',
+  outstandingUnits: '{{quantity}} dışarıda',
+  bookedUnits: '{{quantity}} rezerve',
   ownedUnits: 'toplam {{quantity}} adet var',
   until: '{{units}}, iade {{date}}',
   undated: '{{units}}, iade tarihi yok',

@@ -21,20 +21,21 @@ export function PickedCount({
   const colors = useColors();
   return (
     <View style={[styles.count, { backgroundColor: colors.accent }]}>
+      <Text
+        aria-live="polite"
+        aria-label={`${quantity} × ${itemName}`}
+        variant="headline"
+        color="onAccent"
+        style={styles.quantity}
+      >
+        {quantity}
+      </Text>
       <IconButton
         icon="minus-circle-outline"
         label={t('decrease', { label: itemName })}
         color={colors.onAccent}
         onPress={onRemove}
       />
-      <Text
-        aria-live="polite"
-        aria-label={`${quantity} × ${itemName}`}
-        variant="headline"
-        color="onAccent"
-      >
-        {quantity}
-      </Text>
     </View>
   );
 }
@@ -43,7 +44,10 @@ const styles = StyleSheet.create({
   count: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.lg,
+    paddingLeft: SPACING.md,
+    // A tap beside the button reaches the tile below.
+    pointerEvents: 'box-none',
     borderRadius: RADIUS.pill,
   },
+  quantity: { pointerEvents: 'none' },
 });

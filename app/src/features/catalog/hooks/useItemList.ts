@@ -25,7 +25,11 @@ import {
 import { useIsOnline, usePendingWrites } from '@kulis/app/src/store/hooks';
 import { getFoldedName } from '@kulis/app/src/utils/foldCache';
 
-import { indexUncachedItems, searchItems } from '../localCatalog';
+import {
+  indexUncachedItems,
+  searchItems,
+  selectUnsentLines,
+} from '../localCatalog';
 
 export interface ItemListState {
   items: LocalItem[];
@@ -69,9 +73,9 @@ export function useItemList({
     if (isServerRanked) {
       return listedItems;
     }
-    const sales = knownSales.sales.filter(
-      sale => isLocal || knownSales.updateTimesMs.get(sale.id) === Infinity,
-    );
+    const sales = isLocal
+      ? knownSales.sales
+      : selectUnsentLines(knownSales.sales, writes);
     const uncachedItems = [
       ...indexUncachedItems(sales, writes, cachedItems).values(),
     ];

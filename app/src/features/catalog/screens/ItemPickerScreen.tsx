@@ -7,6 +7,8 @@ import {
   EmptyState,
   ScreenLayout,
   SearchField,
+  TapGuard,
+  useHasJustChanged,
 } from '@kulis/app/src/components';
 import { AvailabilityBadge } from '@kulis/app/src/features/items/components/AvailabilityBadge';
 import { useAvailability } from '@kulis/app/src/features/items/hooks/useAvailability';
@@ -77,6 +79,8 @@ function ItemPicker({ sale, writes }: LoadedSaleState): ReactElement {
       .slice(blockStartIndex, blockStartIndex + 2 * AVAILABILITY_BLOCK_SIZE)
       .map(item => item.itemName),
   );
+  // The first pick turns a sent quote into a Draft, and the tiles move up as its notice goes.
+  const haveTilesJustMoved = useHasJustChanged(sale.status);
   const buildNewLine = useNewLines(sale);
   const { addUnit, removeUnit } = usePickedLines(sale.id);
 
@@ -120,25 +124,27 @@ function ItemPicker({ sale, writes }: LoadedSaleState): ReactElement {
         </>
       }
     >
-      <ItemGrid
-        list={list}
-        isFiltered={search !== ''}
-        header={
-          <>
-            <SearchField
-              value={search}
-              placeholder={t('searchPlaceholder')}
-              onChangeText={setSearch}
-            />
-            <FailedWritesNotice writes={writes} />
-            <QuoteSentNotice sale={sale} />
-          </>
-        }
-        renderTile={renderTile}
-        onScrollToIndex={index =>
-          setBlockStartIndex(index - (index % AVAILABILITY_BLOCK_SIZE))
-        }
-      />
+      <TapGuard isActive={haveTilesJustMoved}>
+        <ItemGrid
+          list={list}
+          isFiltered={search !== ''}
+          header={
+            <>
+              <SearchField
+                value={search}
+                placeholder={t('searchPlaceholder')}
+                onChangeText={setSearch}
+              />
+              <FailedWritesNotice writes={writes} />
+              <QuoteSentNotice sale={sale} />
+            </>
+          }
+          renderTile={renderTile}
+          onScrollToIndex={index =>
+            setBlockStartIndex(index - (index % AVAILABILITY_BLOCK_SIZE))
+          }
+        />
+      </TapGuard>
     </ScreenLayout>
   );
 }

@@ -27,7 +27,7 @@ export function useAvailabilityLabel(
     return Math.abs(countDaysBetween(today, date)) >
       MAX_SHORT_DATE_DISTANCE_DAYS
       ? formatDate(date, language)
-      : `${new Date(date).getUTCDate()} ${formatMonthName(getMonth(date), language)}`;
+      : `${new Date(date).getUTCDate()}\u00a0${formatMonthName(getMonth(date), language)}`;
   }
 
   function describeBookings({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   IconButton,
   TapGuard,
   useHasJustChanged,
@@ -17,13 +18,15 @@ import {
 
 interface SaleFooterProps extends NextActionButtonProps {
   cameraAction: CameraAction | null;
+  onPickItems?(): void;
 }
 
 export function SaleFooter({
   cameraAction,
+  onPickItems,
   ...buttonProps
 }: SaleFooterProps): ReactElement {
-  const { t } = useTranslation('saleDetail');
+  const { t } = useTranslation(['saleDetail', 'catalog']);
   const { foreground, background } = useColors().tones.accent;
   const hasActionJustChanged = useHasJustChanged(buttonProps.action);
   return (
@@ -39,6 +42,14 @@ export function SaleFooter({
             onPress={() => buttonProps.onPress(cameraAction)}
           />
         )}
+        {onPickItems && (
+          <Button
+            variant="secondary"
+            label={t('catalog:pickItems')}
+            style={styles.pickButton}
+            onPress={onPickItems}
+          />
+        )}
         <View style={styles.nextAction}>
           <NextActionButton {...buttonProps} />
         </View>
@@ -50,5 +61,6 @@ export function SaleFooter({
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: SPACING.sm },
   cameraButton: { width: 64, height: 'auto', borderRadius: RADIUS.button },
+  pickButton: { maxWidth: '40%', paddingHorizontal: SPACING.md },
   nextAction: { flex: 1 },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { canEditLines, isRental } from '@kulis/domain';
 import {
-  Button,
   EmptyState,
   GroupedList,
   ScreenLayout,
@@ -48,7 +47,7 @@ export function SaleDetailScreen({
 }
 
 function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
-  const { t } = useTranslation(['saleDetail', 'sales', 'common', 'catalog']);
+  const { t } = useTranslation(['saleDetail', 'sales', 'common']);
   const navigation = useAppNavigation();
   const context = useSaleActionContext(sale);
   const nextAction = getNextAction(context);
@@ -83,6 +82,11 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             action={nextAction}
             isDisabled={documents.progress !== null}
             onPress={runAction}
+            onPickItems={
+              nextAction === 'photoSale' && isRental(sale)
+                ? () => navigation.navigate('ItemPicker', { saleId: sale.id })
+                : undefined
+            }
           />
         )
       }
@@ -125,17 +129,7 @@ function SaleDetail({ sale, writes, query }: LoadedSaleState): ReactElement {
             icon="camera-outline"
             title={t('noLines')}
             message={nextAction === 'photoSale' ? t('noLinesHint') : undefined}
-          >
-            {nextAction === 'photoSale' && isRental(sale) && (
-              <Button
-                variant="plain"
-                label={t('catalog:pickItems')}
-                onPress={() =>
-                  navigation.navigate('ItemPicker', { saleId: sale.id })
-                }
-              />
-            )}
-          </EmptyState>
+          />
         }
       />
       <DocumentProgressOverlay progress={documents.progress} />
