@@ -18,6 +18,7 @@ import {
 } from '@kulis/domain';
 
 import type { WriteContext } from '../../http/write';
+import { copySaleNotes } from '../saleNotes/repository';
 import { lockSale } from '../sales/repository';
 import { selectSignedHandovers } from '../signatures/repository';
 import { lockFollowUpList } from './followUpLock';
@@ -59,7 +60,14 @@ export async function postponeSale(
     input,
     originalId => (copyIds[originalId] ??= randomUUID()),
   );
-  return runPlan(write, plan);
+  const response = await runPlan(write, plan);
+  // The photos of existing wear are needed at the return of the copy.
+  for (const { id, status } of response.sales) {
+    if (status === 'Cancelled') {
+      await copySaleNotes(client, id, copyIds[id]);
+    }
+  }
+  return response;
 }
 
 /** A signature for added items is stored on their parent. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestInvoice } from '@kulis/dev/testing/invoices/invoiceRequests';
+import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
 import {
   advanceSale,
   createTestSale,
@@ -101,6 +102,18 @@ test('the deposit moves to the copy', async () => {
     { depositAmount: null },
     { depositAmount: '1000.00' },
   ]);
+});
+
+test("the copy has the sale's notes with their photos, authors and times", async () => {
+  const rental = await createRental();
+  const { body } = await server.staffClient
+    .post(`/sales/${rental.id}/notes`)
+    .send({ text: 'Worn hem', photoKeys: [await uploadTestPhoto(server)] })
+    .expect(201);
+
+  const copy = await postponeAndFetchCopy(rental);
+
+  expect(copy.notes).toEqual([{ ...body.note, id: expect.any(String) }]);
 });
 
 test('the copy keeps the VAT rate of the first approval', async () => {
