@@ -64,7 +64,11 @@ export function buildHandover<Signed extends Pick<Signature, 'lines'>>({
   const lines = [sale, ...addedSales.filter(isHandedOver)].flatMap(
     listHandoverLines,
   );
-  const ownLineIds = new Set(sale.lines.map(line => line.id));
+  const ownLineIds = new Set(
+    [sale, ...addedSales].flatMap(ownSale =>
+      ownSale.lines.map(line => line.id),
+    ),
+  );
   const isOwnLine = (line: { saleLineId: string }): boolean =>
     ownLineIds.has(line.saleLineId);
   const signedQuantities = countSignedUnits([

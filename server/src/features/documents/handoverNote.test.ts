@@ -256,6 +256,24 @@ describe('a signed note', () => {
     ]);
   });
 
+  test('covers the added items of added items, on both notes', async () => {
+    const rental = await createRental();
+    const addedSale = await addItems(rental, 'OnRent');
+    const addedSales = [addedSale, await addItems(addedSale)];
+    await sendSignature(
+      server,
+      rental,
+      buildSignatureInput(rental, { addedSales }),
+    );
+
+    const text = `${await exportText(rental)} ${await exportText(addedSale)}`;
+
+    expect(text.match(/Signed for by|Not signed|Corrected/g)).toEqual([
+      'Signed for by',
+      'Signed for by',
+    ]);
+  });
+
   test('of a cancelled sale says so and keeps the signature', async () => {
     const rental = await createRental();
     await server.managerClient

@@ -61,7 +61,8 @@ function HandoverLineRow({ line }: { line: HandoverLine }): ReactElement {
   return (
     <PhotoRow
       photoKey={line.photoKey ?? null}
-      title={`${line.lineNumber}. ${line.itemName}`}
+      lineNumber={line.lineNumber}
+      title={line.itemName}
       subtitle={[note, valueText].filter(Boolean).join('\n')}
       trailing={<Text variant="headline">× {line.quantity}</Text>}
     />
