@@ -7,7 +7,10 @@ import type { TestPhone } from '../support/TestPhone';
 import type { SaveModel } from './SaveModel';
 
 /** The sales that both phones write to, which causes rejections. */
-export type SharedSales = Record<'draft' | 'onRent' | 'returned', SaleDetail>;
+export type SharedSales = Record<
+  'draft' | 'approved' | 'onRent' | 'returned',
+  SaleDetail
+>;
 
 export interface ActionContext {
   phone: TestPhone;
@@ -43,6 +46,8 @@ export function getSeenRow(operation) {
       item_name: itemName,
       line_count: lineCount,
       status: operation.body?.expectedStatus,
+      dispatched_quantity:
+        operation.body?.lines?.[0]?.expectedDispatchedQuantity,
     },
   );
 }
@@ -65,7 +70,8 @@ export function getShownSale({ phone, sales }: ActionContext, saleId: string) {
   const cachedSale = phone.services.queryClient.getQueryData(
     getSaleDetailKey(saleId),
   );
-  const initialSale = saleId === sales.draft.id ? sales.draft : null;
+  const initialSale =
+    Object.values(sales).find(({ id }) => id === saleId) ?? null;
   return applySaleWrites(
     cachedSale === undefined ? initialSale : cachedSale,
     phone.getWrites().filter(write => write.partitionKey === saleId),

@@ -1,15 +1,19 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import {
+  createTestSale,
+  fetchSale,
+} from '@kulis/dev/testing/sales/saleFactories';
 import type { TestServer } from '@kulis/dev/testing/server/testServer';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { injectFaults, type NetworkFault } from '../support/networkFaults';
 import { killPhones, TestPhone } from '../support/TestPhone';
+import type { SharedSales } from './actionContext';
 import { installEffectLog, readEffectLog } from './effectLog';
 import { SaveModel } from './SaveModel';
 import type { Step } from './schedule';
-import { type SharedSales, USER_ACTIONS } from './userActions';
+import { USER_ACTIONS } from './userActions';
 import { findViolations } from './violations';
 
 interface Participant {
@@ -34,6 +38,7 @@ export async function runSchedule(
   const model = new SaveModel();
   const sales = {
     draft: await createTestSale(server),
+    approved: await createLoadedSale(server),
     onRent: await createTestSale(server, { status: 'OnRent' }),
     returned: await createTestSale(server, { status: 'Returned' }),
   };
@@ -61,6 +66,22 @@ export async function runSchedule(
   } finally {
     killPhones();
   }
+}
+
+/** The first line's stored count is above any marker's, and the second line lets that count be 0. */
+async function createLoadedSale(server: TestServer) {
+  const line = { itemName: 'Chair', quantity: 200, unitPrice: '1.00' };
+  const sale = await createTestSale(server, {
+    status: 'Approved',
+    lines: [line, line],
+  });
+  await server.staffClient
+    .put(`/sales/${sale.id}/dispatched-quantities`)
+    .send({
+      lines: [{ saleLineId: sale.lines[0].id, dispatchedQuantity: 199 }],
+    })
+    .expect(200);
+  return fetchSale(server, sale.id);
 }
 
 async function readMediaKeys(server: TestServer): Promise<string[]> {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SaleDetail } from '@kulis/domain';
 import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 import { createPdfBytes } from '@kulis/dev/testing/media/mediaFactories';
+import { buildSignatureInput } from '@kulis/dev/testing/signatures/signatureFactories';
 import {
   buildExpenseCreation,
   buildLineAddition,
@@ -10,30 +10,24 @@ import {
   buildSaleCreation,
 } from '@kulis/dev/testing/sync/writeFactories';
 
-import type { TestPhone } from '../support/TestPhone';
-import { chooseItem, chooseSaleId, saveOperation } from './actionContext';
+import {
+  type ActionContext,
+  chooseItem,
+  chooseSaleId,
+  getShownSale,
+  saveOperation,
+} from './actionContext';
 import { CONFLICT_ACTIONS } from './conflictActions';
-import { type SaveModel, waitForOutcome } from './SaveModel';
-
-/** The sales that both phones write to, which causes rejections. */
-export type SharedSales = Record<'draft' | 'onRent' | 'returned', SaleDetail>;
-
-interface ActionContext {
-  phone: TestPhone;
-  model: SaveModel;
-  sales: SharedSales;
-  /** Chooses among the records that the action can apply to. */
-  targetIndex: number;
-  /** A text that no other save uses. */
-  marker: string;
-}
+import { waitForOutcome } from './SaveModel';
 
 export const USER_ACTIONS = {
   createSale,
   addLine,
   takePhoto,
   namePhoto,
-
+  addNote,
+  addSignature,
+  correctLoadingList,
   checkReturn,
   addInvoice,
   addPurchase,
@@ -76,6 +70,44 @@ function namePhoto(context: ActionContext) {
   return saveWithPhoto(context, photoKey =>
     buildLineAddition(chooseSaleId(context), context.marker, photoKey),
   );
+}
+
+function addNote(context: ActionContext) {
+  return saveWithPhoto(context, photoKey => ({
+    type: 'addSaleNote',
+    saleId: chooseSaleId(context),
+    noteId: randomUUID(),
+    body: { text: context.marker, photoKeys: [photoKey] },
+  }));
+}
+
+function addSignature(context: ActionContext) {
+  const { sales, marker } = context;
+  return saveOperation(context, {
+    type: 'addSignature',
+    saleId: sales.onRent.id,
+    signatureId: randomUUID(),
+    body: { ...buildSignatureInput(sales.onRent), signerName: marker },
+  });
+}
+
+/** A loading list has no text, so its marker is a count that no other save uses. */
+function correctLoadingList(context: ActionContext) {
+  const { model, sales } = context;
+  const [line] = getShownSale(context, sales.approved.id).lines;
+  return saveOperation(context, {
+    type: 'saveLoadingList',
+    saleId: line.saleId,
+    body: {
+      lines: [
+        {
+          saleLineId: line.id,
+          dispatchedQuantity: model.saves.length,
+          expectedDispatchedQuantity: line.dispatchedQuantity,
+        },
+      ],
+    },
+  });
 }
 
 function checkReturn(context: ActionContext) {

@@ -41,7 +41,10 @@ function dropStoredExpectations({ device }: TestPhone) {
   storage.setMany = entries =>
     setMany(
       JSON.parse(
-        JSON.stringify(entries).replaceAll('expectedValues', 'ignoredValues'),
+        JSON.stringify(entries).replace(
+          /expected(Values|DispatchedQuantity)/g,
+          'ignored$1',
+        ),
       ),
     );
 }
@@ -64,34 +67,36 @@ test('an unnamed photo whose draft is not stored is reported', async () => {
   );
 });
 
-test('a photo whose file is not stored is reported', async () => {
-  const violations = await runOfflineAction('namePhoto', ({ device }) => {
-    device.fileStore.importFile = async () => undefined;
-  });
+test.each(['namePhoto', 'addNote'] as const)(
+  'a photo of %s whose file is not stored is reported',
+  async actionName => {
+    const violations = await runOfflineAction(actionName, ({ device }) => {
+      device.fileStore.importFile = async () => undefined;
+    });
 
-  expect(violations).toEqual([
-    expect.stringMatching(/^photo .+ was not uploaded$/),
-  ]);
-});
+    expect(violations).toEqual([
+      expect.stringMatching(/^photo .+ was not uploaded$/),
+    ]);
+  },
+);
 
-test('a late write that overrides an unseen value is reported', async () => {
-  const rename = {
-    type: 'userAction',
-    actionName: 'renameSharedLine',
-    targetIndex: 0,
-  };
+test.each(['renameSharedLine', 'correctLoadingList'])(
+  'a late %s that overrides an unseen value is reported',
+  async actionName => {
+    const action = { type: 'userAction', actionName, targetIndex: 0 };
 
-  const violations = await runSchedule(
-    server,
-    [0, 1].flatMap(phoneIndex => [
-      { phoneIndex, type: 'goOffline' },
-      { ...rename, phoneIndex },
-      { phoneIndex, type: 'killApp', afterStepCount: 0 },
-    ]),
-    dropStoredExpectations,
-  );
+    const violations = await runSchedule(
+      server,
+      [0, 1].flatMap(phoneIndex => [
+        { phoneIndex, type: 'goOffline' },
+        { ...action, phoneIndex },
+        { phoneIndex, type: 'killApp', afterStepCount: 0 },
+      ]),
+      dropStoredExpectations,
+    );
 
-  expect(violations).toEqual([
-    expect.stringMatching(/overrode values that its author never saw$/),
-  ]);
-});
+    expect(violations).toEqual([
+      expect.stringMatching(/overrode values that its author never saw$/),
+    ]);
+  },
+);

@@ -9,6 +9,7 @@ import type { Save, SaveModel } from './SaveModel';
 const EXPECTED_FAILURE_CODES = [
   'invalid_status',
   'lines_locked',
+  'loading_list_conflict',
   'manager_required',
   'not_found',
   'record_changed',
