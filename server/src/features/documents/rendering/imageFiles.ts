@@ -10,6 +10,8 @@ const LOGO_SIZE_PIXELS = { width: 640, height: 200 };
 /** About 230 dpi at the printed size of a damage photo. */
 const ENLARGED_EDGE_PIXELS = 800;
 const ENLARGED_QUALITY = 72;
+/** Enough for the dimensions that an encoder records. A camera's EXIF data is larger, and can hold its position. */
+const MAX_EMBEDDED_EXIF_BYTES = 200;
 
 export interface UnreadableImage {
   filePath: string;
@@ -63,12 +65,39 @@ export async function readLogo(logoPath: string): Promise<Buffer | null> {
   }
 }
 
-/** Returns the photo as an upright JPEG on white, or null when the file is missing or damaged. */
+async function canEmbedUnchanged(content: Buffer): Promise<boolean> {
+  const {
+    format,
+    space,
+    orientation = 1,
+    exif = [],
+  } = await openPhoto(content).metadata();
+  return (
+    format === 'jpeg' &&
+    space === 'srgb' &&
+    orientation === 1 &&
+    exif.length <= MAX_EMBEDDED_EXIF_BYTES &&
+    isCompleteJpeg(content)
+  );
+}
+
+/**
+ * Returns the photo as an upright JPEG on white, or null when the file is missing or damaged.
+ * Scaling dominates a report's rendering time, so a suitable file of up to maxUnchangedBytes is returned as it is.
+ */
 export async function readEnlargedPhoto(
   originalPath: string,
+  maxUnchangedBytes: number,
 ): Promise<Buffer | null> {
   try {
-    return await openPhoto(readFileSync(originalPath))
+    const content = readFileSync(originalPath);
+    if (
+      content.length <= maxUnchangedBytes &&
+      (await canEmbedUnchanged(content))
+    ) {
+      return content;
+    }
+    return await openPhoto(content)
       .resize(ENLARGED_EDGE_PIXELS, ENLARGED_EDGE_PIXELS, {
         fit: 'inside',
         withoutEnlargement: true,

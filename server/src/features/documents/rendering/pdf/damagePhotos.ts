@@ -11,6 +11,8 @@ const PHOTO_GAP = 12;
 const PHOTO_HEIGHT = 210;
 /** Later photos are printed from their thumbnails, which bounds the rendering time and the file size. */
 const MAX_ENLARGED_PHOTO_COUNT = 40;
+/** The enlarged photos share it equally. One that exceeds its share is scaled down. */
+const PHOTO_BYTE_BUDGET = 5_000_000;
 
 export interface DamagePhoto extends PhotoPaths {
   caption: string;
@@ -19,8 +21,11 @@ export interface DamagePhoto extends PhotoPaths {
 async function buildPhotoCell(
   { caption, originalPath, thumbnailPath }: DamagePhoto,
   isEnlarged: boolean,
+  maxUnchangedBytes: number,
 ): Promise<Block> {
-  const content = isEnlarged ? await readEnlargedPhoto(originalPath) : null;
+  const content = isEnlarged
+    ? await readEnlargedPhoto(originalPath, maxUnchangedBytes)
+    : null;
   return buildStack(
     [
       buildPhoto(content ?? thumbnailPath, PHOTO_HEIGHT, 'bottom'),
@@ -34,12 +39,20 @@ export async function buildDamagePhotoSection(
   title: string,
   photos: DamagePhoto[],
 ): Promise<Section> {
+  const maxUnchangedBytes =
+    PHOTO_BYTE_BUDGET / Math.min(photos.length, MAX_ENLARGED_PHOTO_COUNT);
   const blocks: Block[] = [];
   for (let index = 0; index < photos.length; index += COLUMN_COUNT) {
     const cells = await Promise.all(
       photos
         .slice(index, index + COLUMN_COUNT)
-        .map(photo => buildPhotoCell(photo, index < MAX_ENLARGED_PHOTO_COUNT)),
+        .map(photo =>
+          buildPhotoCell(
+            photo,
+            index < MAX_ENLARGED_PHOTO_COUNT,
+            maxUnchangedBytes,
+          ),
+        ),
     );
     const columns = Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => ({
       block: cells[columnIndex] ?? buildSpacer(0),
