@@ -42,6 +42,8 @@ export interface WriteTarget {
   /** The kind of record that partitionKey identifies. A feature selects its writes by it. */
   partitionType: string;
   isCreation?: boolean;
+  /** The records that the write creates besides entityId. Its failure blocks their writes. */
+  otherCreatedIds?: string[];
   /** Sent after the earlier writes of every partition of this type, because their order changes the result. */
   awaitedPartitionType?: string;
   /** The record cannot be saved without the file that it references. */

@@ -11,7 +11,9 @@ export function findDependentWrites(
   const rootIds = new Set(rootWrites.map(write => write.id));
   // An edited write keeps its position, so it can reference an upload that was queued after it.
   const uncreatedIds = getCreatedIds(rootWrites);
-  const blockedEntityIds = new Set<string>();
+  const blockedEntityIds = new Set(
+    rootWrites.flatMap(write => write.otherCreatedIds ?? []),
+  );
   const dependentWrites: PendingWrite[] = [];
 
   for (const write of writes) {
@@ -24,9 +26,7 @@ export function findDependentWrites(
     ) {
       dependentWrites.push(write);
       blockedEntityIds.add(write.entityId);
-      if (write.isCreation) {
-        uncreatedIds.add(write.entityId);
-      }
+      listCreatedIds(write).forEach(id => uncreatedIds.add(id));
     }
   }
   return dependentWrites;
@@ -100,7 +100,13 @@ export function isPartitionDrained(
 }
 
 function getCreatedIds(writes: PendingWrite[]): Set<string> {
-  return new Set(
-    writes.filter(write => write.isCreation).map(write => write.entityId),
-  );
+  return new Set(writes.flatMap(listCreatedIds));
+}
+
+function listCreatedIds({
+  isCreation,
+  entityId,
+  otherCreatedIds = [],
+}: PendingWrite): string[] {
+  return isCreation ? [entityId, ...otherCreatedIds] : otherCreatedIds;
 }

@@ -75,6 +75,15 @@ test('its author deletes a note after a confirmation', async () => {
   expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
 });
 
+test('the card of a deleted Draft shows the note that Discard would lose', async () => {
+  const { sale, device } = await saveOfflineNote();
+  await server.managerClient.delete(`/sales/${sale.id}`).expect(204);
+
+  await reconnectAndOpenFailures(device);
+
+  expect(await screen.findByText('New note')).toBeOnTheScreen();
+});
+
 test('the note of a Draft that was deleted meanwhile moves to a new Draft', async () => {
   const { sale, device } = await saveOfflineNote();
   await server.managerClient.delete(`/sales/${sale.id}`).expect(204);

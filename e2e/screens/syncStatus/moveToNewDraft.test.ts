@@ -171,6 +171,23 @@ test('the rejected deletion of a line stays listed after the other lines have mo
   expect(await screen.findByText('Oil lamp')).toBeOnTheScreen();
 });
 
+test('a late line of approved added items is added to their rental', async () => {
+  const rental = await createTestSale(server, {
+    status: 'OnRent',
+    projectName: 'Harbour',
+  });
+  const { sale, device } = await launchOfflineSale(server, {
+    followUp: { parentSaleId: rental.id, kind: 'AddItems' },
+  });
+  await saveLineQuantity('Velvet cape', '3');
+  await approveSale(sale);
+  await reconnectAndOpenFailures(device);
+
+  await pressButton('Move to a new draft');
+
+  await expectNewDraft({ followUpKind: 'AddItems', parentSaleId: rental.id });
+});
+
 test('the move warns that an approved sale keeps its copy of an edited line', async () => {
   const { sale, device } = await launchOfflineSale(server);
   await saveLineQuantity('Velvet cape', '3');

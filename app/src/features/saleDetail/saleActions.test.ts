@@ -34,6 +34,7 @@ const SALES = {
   draft: buildSale(),
   quoteSent: buildSale({ status: 'QuoteSent' }),
   addedDraft: buildSale({ followUpKind: 'AddItems' }),
+  addedOnRent: buildSale({ ...ON_RENT, followUpKind: 'AddItems' }),
   unpricedAddedDraft: buildSale({
     followUpKind: 'AddItems',
     quoteTotal: '0.00',
@@ -139,6 +140,7 @@ test.each([
   ['extensionRequest', null],
   ['approved', 'addItems'],
   ['onRent', 'addItems'],
+  ['addedOnRent', null],
   ['returned', null],
   ['extensionRequest', null],
 ] as const)(

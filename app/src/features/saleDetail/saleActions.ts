@@ -11,6 +11,7 @@ import {
   getStaleOffer,
   hasDamageOrLoss,
   hasGoods,
+  isAddedSale,
   isApprovedStatus,
   isExtensionRequest,
   isOutstanding,
@@ -191,7 +192,8 @@ function getActionAvailability({
       hasLines &&
       sale.parentSaleId !== null,
     postpone: isManager && canPostpone(sale),
-    addItems: isApprovedStatus(status) && isRentalOpen,
+    // More items are added to the parent, whose handover covers all of them.
+    addItems: isApprovedStatus(status) && isRentalOpen && !isAddedSale(sale),
     rentAgain: isRental(sale) && hasLines && !canEditLines(status),
     documents: hasLines,
     history: true,

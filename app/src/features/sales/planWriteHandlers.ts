@@ -2,14 +2,23 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { PlanResponse } from '@kulis/domain';
 import { COMPANY_PROFILE_ID } from '@kulis/app/src/features/companyProfile/writeHandlers';
+import type {
+  OperationOfType,
+  PendingWrite,
+} from '@kulis/app/src/sync/pendingWrite';
 import {
   setUpdateExpectations,
   type WriteHandlers,
 } from '@kulis/app/src/sync/writeHandler';
 
-import { createSaleStepTarget, type PlanOperation } from './operations';
+import {
+  createSaleStepTarget,
+  isSaleWrite,
+  type PlanOperation,
+} from './operations';
 import { listSaleQueryKeys, storeSaleResponse } from './saleCache';
 import { resetCachedSaleVersion } from './saleVersions';
+import { isAttachmentOperation } from './saleWrites';
 
 const ROUTES: Record<PlanOperation['type'], string> = {
   approveDirectly: 'direct-approval',
@@ -22,6 +31,9 @@ const planHandler = {
     // An approval fixes the VAT rate that the profile has at that moment.
     ...createSaleStepTarget(operation, [COMPANY_PROFILE_ID]),
     otherPartitionKeys: operation.plan.map(({ saleId }) => saleId),
+    otherCreatedIds: operation.plan
+      .filter(({ type }) => type === 'createSale')
+      .map(({ saleId }) => saleId),
   }),
   buildRequest: ({ type, saleId, body }: PlanOperation) =>
     ({
@@ -44,6 +56,7 @@ export const planWriteHandlers: WriteHandlers<PlanOperation> = {
     ...planHandler,
     labelKey: 'rescheduling:postponement.title',
     icon: 'calendar-arrow-right',
+    listEditsAfterDiscard: moveAttachmentsToOriginals,
     getEditRoute: ({ saleId }) => ({
       name: 'PostponementForm',
       params: { saleId },
@@ -63,6 +76,33 @@ export const planWriteHandlers: WriteHandlers<PlanOperation> = {
     setExpectedValues: setUpdateExpectations,
   },
 };
+
+/** The copies will never exist, so their notes and signatures go to the sales and lines that they were copied from. */
+function moveAttachmentsToOriginals(
+  { operation }: PendingWrite<OperationOfType<'postponeSale'>>,
+  writes: PendingWrite[],
+): PendingWrite[] {
+  const originalIds = new Map(
+    Object.entries(operation.body.copyIds ?? {}).map(([originalId, copyId]) => [
+      copyId,
+      originalId,
+    ]),
+  );
+  return writes
+    .filter(isSaleWrite)
+    .filter(
+      write =>
+        originalIds.has(write.partitionKey) &&
+        isAttachmentOperation(write.operation),
+    )
+    .map(write => ({
+      ...write,
+      operation: JSON.parse(
+        JSON.stringify(write.operation),
+        (_field, value) => originalIds.get(value) ?? value,
+      ),
+    }));
+}
 
 function storePlanResponse(
   queryClient: QueryClient,

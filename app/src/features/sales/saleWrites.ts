@@ -2,7 +2,15 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
-import { isSaleWrite } from './operations';
+import { isSaleWrite, type SaleOperation } from './operations';
+
+export function isAttachmentOperation({ type }: SaleOperation): boolean {
+  return (
+    type === 'addSaleNote' ||
+    type === 'deleteSaleNote' ||
+    type === 'addSignature'
+  );
+}
 
 /** Memoised, because selectors compare writes by identity. */
 const expandPlan = weakMapMemoize((write: PendingWrite): PendingWrite[] =>

@@ -1,6 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 
 import {
+  isAddedSale,
   isApprovedStatus,
   type IsoDate,
   isRental,
@@ -27,6 +28,7 @@ import {
   getNoteFormDraftKey,
   getSaleFormDraftKey,
 } from '@kulis/app/src/features/sales/saleDrafts';
+import { isAttachmentOperation } from '@kulis/app/src/features/sales/saleWrites';
 import type { UserServices } from '@kulis/app/src/services/userServices';
 import {
   type Draft,
@@ -40,11 +42,7 @@ import type {
   WriteFailure,
 } from '@kulis/app/src/sync/pendingWrite';
 
-import {
-  findUneditableSale,
-  isAttachmentOperation,
-  type UneditableSale,
-} from './uneditableSales';
+import { findUneditableSale, type UneditableSale } from './uneditableSales';
 
 /** Stands for the entity id of the note form's draft. */
 const NEW_NOTE_ID = 'newNote';
@@ -153,10 +151,14 @@ function buildSaleCreation({
   };
 }
 
-/** Goods are added to an approved rental. Otherwise the new Draft takes oldSale's link, so that a charge stays a charge. */
+/**
+ * Goods are added to an approved rental. Otherwise the new Draft takes oldSale's link, so that a charge stays a charge
+ * and added items stay on their rental's handover.
+ */
 function getFollowUp(oldSale: SaleDetail): SaleInput['followUp'] {
   const { id, status, parentSaleId, followUpKind: kind } = oldSale;
-  if (isRental(oldSale) && isApprovedStatus(status)) {
+  const isAddition = isAddedSale(oldSale) && parentSaleId !== null;
+  if (isRental(oldSale) && isApprovedStatus(status) && !isAddition) {
     return { parentSaleId: id, kind: 'AddItems' };
   }
   return parentSaleId && kind ? { parentSaleId, kind } : undefined;

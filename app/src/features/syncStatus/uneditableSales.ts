@@ -23,6 +23,7 @@ import {
   getSaleFormDraftKey,
   listLineFormIds,
 } from '@kulis/app/src/features/sales/saleDrafts';
+import { isAttachmentOperation } from '@kulis/app/src/features/sales/saleWrites';
 import type { DescribedDraft } from '@kulis/app/src/storage/draftHandler';
 import type { UserData } from '@kulis/app/src/store/userData';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
@@ -131,14 +132,6 @@ export function findUneditableSale(
     draftKeys,
   };
   return countOrphanedChanges(sale) > 0 ? sale : null;
-}
-
-export function isAttachmentOperation({ type }: SaleOperation): boolean {
-  return (
-    type === 'addSaleNote' ||
-    type === 'deleteSaleNote' ||
-    type === 'addSignature'
-  );
 }
 
 export function countOrphanedChanges(sale: UneditableSale): number {

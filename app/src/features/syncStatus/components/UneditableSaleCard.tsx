@@ -6,6 +6,7 @@ import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
 import { IconTile, ListRow, Text } from '@kulis/app/src/components';
 import { getLastKnownSale } from '@kulis/app/src/features/sales/deletedSales';
 import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
+import { isAttachmentOperation } from '@kulis/app/src/features/sales/saleWrites';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useErrorMessage } from '@kulis/app/src/i18n/useErrorMessage';
@@ -20,7 +21,7 @@ import { moveChangesToNewSale } from '../moveChangesToNewSale';
 import { planOrphanDiscard, type UneditableSale } from '../uneditableSales';
 import { FailureDetails } from './FailureDetails';
 import { ValueList } from './ValueList';
-import { THUMBNAIL_SIZE } from './WriteRow';
+import { THUMBNAIL_SIZE, WriteRow } from './WriteRow';
 
 /** The new Draft shows the rest. */
 const MAX_SHOWN_EDIT_COUNT = 5;
@@ -50,6 +51,9 @@ export function UneditableSaleCard({
       write => !write.isCreation && hasFields(getWrittenValues(write).values),
     )
     .slice(0, MAX_SHOWN_EDIT_COUNT);
+  const attachments = sale.writes.filter(write =>
+    isAttachmentOperation(write.operation),
+  );
   const unsent = summarizeUnsent({
     lineCount: sale.lineIds.length,
     unnamedPhotoCount: sale.photoDrafts.length,
@@ -69,7 +73,8 @@ export function UneditableSaleCard({
   async function discardAll(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('discard.orphansTitle', {
-        unsent: unsent || summarizeUnsent({ changeCount: 1 }),
+        unsent:
+          unsent || summarizeUnsent({ changeCount: attachments.length || 1 }),
       }),
       message: t('discard.irreversible'),
       confirmLabel: t('common:discard'),
@@ -96,6 +101,9 @@ export function UneditableSaleCard({
           .filter(Boolean)
           .join(' ')}
       />
+      {attachments.map(write => (
+        <WriteRow key={write.id} write={write} />
+      ))}
       <FailureDetails
         reason={getErrorMessage({ code: sale.reason })}
         actions={[

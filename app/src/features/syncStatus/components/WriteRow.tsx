@@ -47,6 +47,9 @@ export function WriteRow({
 }
 
 function findPhotoKey(write: PendingWrite): string | undefined {
+  if (write.operation.type === 'addSaleNote') {
+    return write.operation.body.photoKeys?.[0];
+  }
   return write.operation.type === 'uploadPhoto'
     ? write.id
     : getWrittenValues(write).values.photoKey?.toString();
