@@ -5,9 +5,15 @@ import {
   DEFAULT_BUSINESS_TIME_ZONE,
   getBusinessDate,
   getMonth,
+  MAX_PAGE_SIZE,
   type ReferenceData,
 } from '@kulis/domain';
 
+import {
+  getListItems,
+  type ListQuery,
+  type PagedList,
+} from '../api/pagedLists';
 import { QUERY_ROOTS } from '../api/queryKeys';
 import { createReferenceDataQuery } from '../api/referenceDataQuery';
 import { createCompanyProfileQuery } from '../features/companyProfile/queries';
@@ -47,6 +53,7 @@ import {
 import type { PrefetchPlan, PrefetchRun } from '../sync/prefetch/PrefetchRun';
 
 const KNOWN_ITEMS_MAX_AGE_MS = 60 * 60_000;
+const LONG_LIST_MAX_AGE_MS = 60 * 60_000;
 
 export const PREFETCH_PLAN: PrefetchPlan = { fetchQueries, listPhotoKeys };
 
@@ -87,11 +94,23 @@ async function fetchManagerQueries(run: PrefetchRun): Promise<void> {
   await run.fetchIfOlder(createExpenseListQuery(api, month));
   await run.fetchIfOlder(createExpenseListQuery(api, addMonths(month, -1)));
   await run.fetchIfOlder(createExpenseCategoriesQuery(api));
-  await run.fetchIfOlder(createUninvoicedSaleListQuery(api));
-  await run.fetchIfOlder(createUnpaidInvoiceListQuery(api));
+  await fetchCompleteList(run, createUninvoicedSaleListQuery(api));
+  await fetchCompleteList(run, createUnpaidInvoiceListQuery(api));
   await run.fetchIfOlder(createWarehouseListQuery(api));
   await run.fetchIfOlder(createFirmListQuery(api));
   await run.fetchIfOlder(createCompanyProfileQuery(api));
+}
+
+/** A list of several requests is prefetched less often. Its screens still fetch it when they open. */
+function fetchCompleteList<Item extends { id: string }>(
+  run: PrefetchRun,
+  query: ListQuery<Item>,
+): Promise<void> {
+  const list = run.services.queryClient.getQueryData<PagedList<Item>>(
+    query.queryKey,
+  );
+  const isLong = getListItems(list).length > MAX_PAGE_SIZE;
+  return run.fetchIfOlder(query, isLong ? LONG_LIST_MAX_AGE_MS : undefined);
 }
 
 function listPhotoKeys(queryClient: QueryClient): string[] {

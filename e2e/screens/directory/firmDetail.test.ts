@@ -125,17 +125,21 @@ test("an offline merge shows both firms' debt at once, and is sent later", async
   await expectServerItems(server, '/firms', [{ name: 'Işık Yapım' }]);
 });
 
-test("an offline merge lists the duplicate's projects at once", async () => {
-  await createTestFirm(server, { name: 'Işık Yapım' });
-  await createIndebtedFirm({ name: 'Isik Yapim A.S.' });
+test("an offline merge lists both firms' projects at once", async () => {
+  await createIndebtedFirm({ name: 'Işık Yapım' });
+  const duplicateFirm = await createIndebtedFirm({ name: 'Isik Yapim A.S.' });
+  await createTestSale(server, {
+    firmId: duplicateFirm.id,
+    projectName: 'Spring',
+  });
   const device = await launchSignedIn(server, 'manager');
   await openFirm('Isik Yapim A.S.');
-  await screen.findByText('Projects 1');
+  await screen.findByText('Projects 2');
   await setAirplaneMode(device, true);
 
   await chooseMergeTarget('Işık Yapım');
   await pressAlertButton(device, 'Merge');
 
   await screen.findByRole('heading', { name: 'Işık Yapım' });
-  expect(screen.getByText('Projects 1')).toBeOnTheScreen();
+  expect(screen.getByText('Projects 2')).toBeOnTheScreen();
 });

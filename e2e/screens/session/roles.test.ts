@@ -1,6 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
+import {
+  createTestInvoice,
+  postPayment,
+} from '@kulis/dev/testing/invoices/invoiceRequests';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { setManagerFlag } from '@kulis/server/src/features/accounts/administrationService';
@@ -75,6 +79,25 @@ test("a revoked manager's item earnings leave the screen and the phone's storage
     expect(await readStoredText(device)).not.toContain('earnedAmount'),
   );
   expect(screen.queryByText('Earned')).toBeNull();
+});
+
+test("a revoked manager's payments leave the phone's storage", async () => {
+  const sale = await createTestSale(server, { status: 'Returned' });
+  const invoice = await createTestInvoice(server, [sale], {
+    dueDate: '2027-03-10',
+  });
+  await postPayment(server, invoice.id, { amount: '123.45' });
+  const device = await launchSignedIn(server, 'manager');
+  await waitUntilCached(device, '123.45');
+
+  await setAirplaneMode(device, true);
+  await setManagerFlag(server.context.pool, 'manager', false);
+  await setAirplaneMode(device, false);
+  await openTab('Invoices');
+
+  await waitFor(async () =>
+    expect(await readStoredText(device)).not.toContain('123.45'),
+  );
 });
 
 test('Firms, left open in another tab, no longer lists the firms', async () => {

@@ -49,6 +49,7 @@ export function listSaleQueryKeys({ saleId }: { saleId: string }): QueryKey[] {
     [QUERY_ROOTS.saleCounts],
     [QUERY_ROOTS.awaitingInvoiceList],
     [QUERY_ROOTS.invoiceList],
+    [QUERY_ROOTS.invoiceDetail],
     [QUERY_ROOTS.purchaseList],
     [QUERY_ROOTS.summary],
   ];

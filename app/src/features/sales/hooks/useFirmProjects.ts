@@ -31,17 +31,16 @@ export function useFirmProjects({ firmId, firmName }: FirmReference): {
   const isListCurrent = Boolean(query.isFetchedAfterMount) && !query.error;
 
   const projects = useMemo(() => {
+    const firm = { firmId: resolveFirmId(referenceData, firmId), firmName };
+    // A cached rental keeps its old firm while a merge is pending.
     const rentals = listLocalRentals(writes, queryClient, user)
-      .map(rental => ({
-        ...rental,
-        firmId: resolveFirmId(referenceData, rental.firmId),
-      }))
       .filter(rental =>
-        isSameFirm(rental, {
-          firmId: resolveFirmId(referenceData, firmId),
-          firmName,
+        isSameFirm(firm, {
+          firmId: resolveFirmId(referenceData, rental.firmId),
+          firmName: rental.firmName,
         }),
-      );
+      )
+      .map(rental => ({ ...rental, firmName }));
     return listProjects(
       isListCurrent ? selectListedSales(rentals, items, writes) : rentals,
     );
