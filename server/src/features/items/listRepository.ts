@@ -1,12 +1,19 @@
 import { z } from 'zod';
 
-import type { Item, ItemListQuery, ItemSort } from '@kulis/domain';
+import {
+  type Item,
+  type ItemListQuery,
+  type ItemSort,
+  splitSearchTerms,
+} from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
 import { buildLikePatterns } from '../../db/search';
 import { sortKeyTextSchema } from '../../http/pagination';
 import type { ValueBinder } from '../sales/searchConditions';
 import { ITEM_COLUMNS } from './repository';
+
+const TRIGRAM_LENGTH = 3;
 
 /** Items of equal rank are sorted by name. */
 const RANKS_BY_SORT: Record<ItemSort, string> = {
@@ -46,7 +53,12 @@ export async function selectItems(
     );
   }
   // The matches of a search can all lie at the end of the list's index, so they are found first and then sorted.
-  const materialization = query.search ? 'MATERIALIZED' : 'NOT MATERIALIZED';
+  // A term too short for the trigram index can match nearly every item, and is faster in the list's order.
+  const materialization = splitSearchTerms(query.search ?? '').some(
+    term => term.length >= TRIGRAM_LENGTH,
+  )
+    ? 'MATERIALIZED'
+    : 'NOT MATERIALIZED';
   const { rows } = await database.query<Item & { sortKey: ItemSortKey }>(
     `WITH matches AS ${materialization} (SELECT id, ${rank} AS rank, item_name FROM items WHERE ${conditions.join(' AND ')})
      SELECT ${ITEM_COLUMNS}, json_build_object('rank', rank::text, 'itemName', item_name) AS "sortKey"
