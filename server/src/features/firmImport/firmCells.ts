@@ -37,9 +37,8 @@ export function convertFirmCells(
   };
 }
 
-/** A formula that refers to an empty cell gives 0, which counts as blank. */
 function readText(cells: FirmCells, field: FirmColumn): string {
-  return (cells[field] || '').toString();
+  return cells[field]?.toString() ?? '';
 }
 
 function readDigitText(cells: FirmCells, field: FirmColumn): string {

@@ -209,3 +209,17 @@ test("a bookkeeper's closing lines are not firms", async () => {
 
   expect(await fetchFirms()).toMatchObject([{ name: 'Ada Film' }]);
 });
+
+test('the 0 of a formula counts as an empty cell', async () => {
+  await importRows(
+    [
+      ['Ada Film', 0, 12345678902, 0],
+      [0, 0, 0, 0],
+    ],
+    ['Firma', 'Vergi No', 'TC No', 'E-posta'],
+  );
+
+  expect(await fetchFirms()).toMatchObject([
+    { taxNo: '12345678902', email: null },
+  ]);
+});

@@ -27,6 +27,7 @@ import { FirmIndex } from './FirmIndex';
 export const FIRM_IMPORTER: Importer<FirmColumn, FirmInput> = {
   headings: FIRM_HEADINGS,
   nameField: 'name',
+  isZeroBlank: true,
   convertCells: convertFirmCells,
   schema: firmFieldsSchema,
   saveRecords: saveFirms,

@@ -10,6 +10,8 @@ export interface TableFormat<Field extends string> {
   headings: Record<Field, string[]>;
   /** A sheet without this column holds no table. */
   nameField: Field;
+  /** A formula that refers to an empty cell gives 0. Set this when no field can be 0. */
+  isZeroBlank?: boolean;
 }
 
 export interface Column<Field extends string> {

@@ -53,7 +53,7 @@ export function readSheetTable<Field extends string>(
   for (let index = headingRowIndex + 1; index < data.length; index++) {
     const row = data[index];
     const repeatedColumns = findRepeatedColumns(matcher, row, columns);
-    const cells = readCells(row, columns);
+    const cells = readCells(row, columns, format);
     if (repeatedColumns) {
       columns = repeatedColumns;
     } else if (Object.keys(cells).length > 0) {
@@ -87,11 +87,12 @@ function findRepeatedColumns<Field extends string>(
 function readCells<Field extends string>(
   row: Row,
   columns: Column<Field>[],
+  { isZeroBlank }: TableFormat<Field>,
 ): TableRow<Field>['cells'] {
   const cells: TableRow<Field>['cells'] = {};
   for (const { field, index, heading } of columns) {
     const value = cleanCell(row[index]);
-    if (value !== null) {
+    if (value !== null && !(isZeroBlank && value === 0)) {
       cells[field] ??= { heading, value };
     }
   }
