@@ -12,6 +12,7 @@ import {
 import { launchSignedIn } from '../support/app';
 import { expectServerSale, launchOfflineSale } from '../support/offlineSale';
 import { takePhoto } from '../support/photoSale';
+import { sendReturn, toggleLine } from '../support/returns';
 import { openSale } from '../support/sales';
 
 const server = setUpTestServer();
@@ -89,4 +90,23 @@ test('discarding the only photo leaves no empty sale', async () => {
   await pressButton('Close');
 
   await expectServerSale(server, sale.id, { followUpSales: [] });
+});
+
+test("a rental's return lists its added items", async () => {
+  const rental = await createTestSale(server, { status: 'OnRent' });
+  const addedSale = await createTestSale(server, {
+    status: 'OnRent',
+    approvedAmount: '500.00',
+    followUp: { parentSaleId: rental.id, kind: 'AddItems' },
+    lines: [{ itemName: 'Cane', quantity: 1, unitPrice: '500.00' }],
+  });
+  await launchSignedIn(server);
+  await pressText('₺350.00');
+  await pressButton('Start return');
+  await screen.findByText('0 of 3 back');
+
+  await toggleLine('Cane');
+  await sendReturn();
+
+  await expectServerSale(server, addedSale.id, { status: 'Returned' });
 });

@@ -4,6 +4,7 @@ import {
   assertHasLines,
   getBusinessDate,
   hasGoods,
+  isAddedSale,
   type Language,
   listReturnPhotoKeys,
   RequestError,
@@ -13,6 +14,7 @@ import {
 import type { ServerContext } from '../../context';
 import { readSnapshot } from '../../db/transaction';
 import { findReturnCheck } from '../returns/repository';
+import { selectLinkedSales } from '../sales/repository';
 import type { ReturnReportData } from './rendering/documentData';
 import { buildHeading } from './rendering/documentText';
 import { LABELS } from './rendering/labels';
@@ -44,9 +46,17 @@ async function readReturnReportData(
       `Sale ${saleId} has no return check`,
     );
   }
+  const linkedSales = await selectLinkedSales(client, data.sale);
+  const addedSales = linkedSales.filter(
+    sale =>
+      isAddedSale(sale) &&
+      sale.id !== data.sale.parentSaleId &&
+      sale.status !== 'Cancelled',
+  );
   return {
     ...data,
     returnCheck,
+    addedSaleNumbers: addedSales.map(sale => sale.saleNumber),
     checkDate: getBusinessDate(
       new Date(returnCheck.checkedAt),
       context.businessTimeZone,

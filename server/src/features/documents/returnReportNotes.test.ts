@@ -1,6 +1,7 @@
 import {
   exportSaleDocument,
   readPdfPages,
+  readPdfText,
 } from '@kulis/dev/testing/documents/documentReaders';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
@@ -25,4 +26,18 @@ test('a report with a note of 2,000 characters and the signature boxes has one p
   const pdf = await exportSaleDocument(server, sale.id, 'return-report');
 
   expect(await readPdfPages(pdf)).toHaveLength(1);
+});
+
+test('a report says that it leaves out the added items', async () => {
+  const sale = await createTestSale(server, { status: 'Returned' });
+  await createTestSale(server, {
+    status: 'OnRent',
+    followUp: { parentSaleId: sale.id, kind: 'AddItems' },
+  });
+
+  const pdf = await exportSaleDocument(server, sale.id, 'return-report');
+
+  expect(await readPdfText(pdf)).toContain(
+    'The added items of sale #2 are not part of this report.',
+  );
 });

@@ -21,7 +21,7 @@ export function DeliveryRow({
   scope,
   search,
 }: DeliveryRowProps): ReactElement {
-  const { t } = useTranslation('returns');
+  const { t } = useTranslation(['returns', 'sales']);
   const { formatDate } = useFormatters();
   const title = useDeliveryLabel(scope)(sale.id) ?? '';
   const { isAvailable, confirmAndCheckIn } = useBulkCheckIn({
@@ -30,9 +30,10 @@ export function DeliveryRow({
     search,
   });
   if (!scope.params.isProjectWide) {
-    return (
-      <ListRow isEmphasized title={title} subtitle={t('check.otherDelivery')} />
-    );
+    const subtitle = scope.listedSales.includes(sale)
+      ? t('sales:followUpKind.AddItems')
+      : t('check.otherDelivery');
+    return <ListRow isEmphasized title={title} subtitle={subtitle} />;
   }
   return (
     <ListRow

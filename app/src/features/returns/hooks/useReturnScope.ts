@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { isOutstanding, type SaleState } from '@kulis/domain';
+import { isAddedSale, isOutstanding, type SaleState } from '@kulis/domain';
 import type { QueryStatus } from '@kulis/app/src/api/queryHooks';
 import { useProjectSales } from '@kulis/app/src/features/sales/hooks/useProjectSales';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
@@ -62,8 +62,21 @@ export function useReturnScope(params: ReturnParams): ReturnScopeState {
     if (params.isProjectWide) {
       return isProjectLoaded ? buildReturnScope(params, details) : null;
     }
-    const otherDetails = details.filter(other => other.sale.id !== sale?.id);
-    return sale && buildReturnScope(params, [{ sale, writes }], otherDetails);
+    // Added items are on the sale's handover note, so its return lists them too.
+    const addedDetails = details.filter(
+      other => isAddedSale(other.sale) && other.sale.parentSaleId === sale?.id,
+    );
+    const otherDetails = details.filter(
+      other => other.sale.id !== sale?.id && !addedDetails.includes(other),
+    );
+    return (
+      sale &&
+      buildReturnScope(
+        params,
+        [{ sale, writes }, ...addedDetails],
+        otherDetails,
+      )
+    );
   }, [params, sale, writes, details, isProjectLoaded]);
 
   if (!isProjectWide) {

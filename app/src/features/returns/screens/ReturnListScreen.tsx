@@ -23,6 +23,7 @@ import {
 } from '@kulis/app/src/navigation/routeParams';
 import { getSyncState } from '@kulis/app/src/sync/pendingWrite';
 
+import { AddedSaleSection } from '../components/AddedSaleSection';
 import { ChargeSection } from '../components/ChargeSection';
 import { OverchargeNotices } from '../components/OverchargeNotices';
 import { ReturnHeadline } from '../components/ReturnHeadline';
@@ -142,6 +143,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
                 onCharge={createCharge}
               />
             )}
+            <AddedSaleSection sale={sale} />
             <DepositReturnSection sale={sale} />
           </>
         }

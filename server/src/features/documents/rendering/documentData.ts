@@ -54,6 +54,8 @@ export interface PhotoPaths {
 export interface ReturnReportData extends SaleDocumentData {
   returnCheck: ReturnCheck;
   checkDate: IsoDate;
+  /** The Added items sales, which the handover note lists and this report does not. */
+  addedSaleNumbers: number[];
   /** Keyed by sale line id. */
   returnPhotos: Record<string, PhotoPaths[] | undefined>;
 }

@@ -61,6 +61,8 @@ const ENGLISH_LABELS = {
   damagePhotos: 'Damage photos',
   returnStatement:
     'The items came back in the quantities and the condition stated in this report.',
+  formatExcludedSale: (saleNumber: number): string =>
+    `The added items of sale #${saleNumber} are not part of this report.`,
   returnedBy: 'Returned by',
   sent: 'Sent',
   undamaged: 'Undamaged',
@@ -175,6 +177,8 @@ const TURKISH_LABELS: Labels = {
   damagePhotos: 'Hasar fotoğrafları',
   returnStatement:
     'Ürünler, bu belgede belirtilen adet ve durumda iade edilmiştir.',
+  formatExcludedSale: saleNumber =>
+    `#${saleNumber} numaralı satıştaki ek ürünler bu rapora dahil değildir.`,
   returnedBy: 'İade eden',
   sent: 'Giden',
   undamaged: 'Sağlam',

@@ -179,8 +179,15 @@ export async function renderReturnReportPdf(
     { label: labels.checkDate, value: formatDate(checkDate, language) },
     { label: labels.checkedBy, value: returnCheck.checkedByName },
   );
+  const exclusions = data.addedSaleNumbers.map(saleNumber =>
+    buildText(labels.formatExcludedSale(saleNumber)),
+  );
+  const totals = buildStack(
+    [buildUnitTotals(summary, labels), ...exclusions],
+    6,
+  );
   const sections = [
-    { blocks: [buildUnitTotals(summary, labels), buildSpacer(16)] },
+    { blocks: [totals, buildSpacer(16)] },
     rows.length > 0
       ? buildItemTable(
           listColumns(data),
