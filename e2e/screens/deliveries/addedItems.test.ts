@@ -6,6 +6,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import {
   pressAlertButton,
   pressButton,
+  pressButtonWithoutWaiting,
   pressText,
   typeText,
 } from '../support/actions';
@@ -33,7 +34,7 @@ test('a manager sends out one more item in seven taps', async () => {
     () => pressText('Top hat').then(() => typeText('Unit price', '500')),
     () => pressButton('Add line').then(() => screen.findByText('Undo')),
     () => pressButton('Done'),
-    () => pressText('Approve and send out'),
+    () => pressButtonWithoutWaiting(/Approve and send out/),
     () => pressAlertButton(device, 'Approve and send out'),
   ];
 

@@ -12,7 +12,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 /** For a button whose handler waits for an alert; pressButton would wait for that handler. */
-export async function pressButtonWithoutWaiting(name: string) {
+export async function pressButtonWithoutWaiting(name: string | RegExp) {
   // Pressable's onClick calls onPress and drops its promise.
   await fireEvent(
     await screen.findByRole('button', { name, disabled: false }),
