@@ -51,7 +51,8 @@ const en: Record<ErrorStringKey, string> = {
   not_dispatched: 'The items of this sale have not gone out yet.',
   charge_exceeds_loss:
     'This is more than the return check shows as damaged or missing, or someone has charged it already.',
-  no_goods: 'A charge for damage and loss has no items to hand over.',
+  no_goods:
+    'An extension, a charge or a sale of services has no items to hand over.',
   loading_list_conflict:
     'Someone else has changed the same lines of the loading list. Saving again overrides their counts.',
   line_has_return_result:
@@ -140,13 +141,14 @@ const tr: typeof en = {
   not_dispatched: 'Bu satışın ürünleri henüz çıkmadı.',
   charge_exceeds_loss:
     'Bu adet, iade kontrolündeki hasar veya kayıptan fazla ya da bedeli zaten oluşturulmuş.',
-  no_goods: 'Hasar ve kayıp bedelinde teslim edilecek ürün yoktur.',
+  no_goods:
+    'Süre uzatmada, hasar ve kayıp bedelinde ya da hizmet satışında teslim edilecek ürün olmaz.',
   loading_list_conflict:
     'Yükleme listesinde aynı kalemleri başka biri değiştirdi. Yeniden kaydederseniz sizin adetleriniz geçerli olur.',
   line_has_return_result:
     'Bu arada bir kalemin iadesi kontrol edildiği için adedi artık değiştirilemez.',
   nothing_dispatched:
-    'En az bir ürün çıkmalı. Hiçbir şey çıkmadıysa bir yönetici satışı iptal eder veya erteler.',
+    'En az bir adet çıkmalı. Hiçbir şey çıkmadıysa bir yönetici satışı iptal eder veya erteler.',
   dispatch_proven:
     'İade kontrolü veya imza, ürünlerin depodan çıktığını gösteriyor.',
   no_return_check: 'Bu satış için henüz iade kontrolü yapılmadı.',

@@ -17,7 +17,7 @@ const en: Record<FieldErrorCode, string> = {
   invalid_date: 'Choose a date between 2000 and 2099',
   invalid_month: 'Choose a month between 2000 and 2099',
   return_before_delivery: 'The return cannot be due before the delivery',
-  due_date_not_later: 'Choose a date after the present due date',
+  due_date_not_later: 'Choose a date after the current return due date',
   invalid_owned_quantity: 'Enter a whole number from 0 to 99,999',
   invalid_dispatched_quantity: 'No more can go out than was approved',
   invalid_page_size: 'This value is not valid',

@@ -108,7 +108,7 @@ const tr: typeof en = {
     isService: 'Hizmet',
     groupName: 'Grup',
     replacementValue: 'Kayıp bedeli',
-    ownedQuantity: 'Toplam adet',
+    ownedQuantity: 'Stok adedi',
     isRetired: 'Kullanım dışı',
     revision: 'Revizyon',
     dispatchedQty: 'Yüklenen',

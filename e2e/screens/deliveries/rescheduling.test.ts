@@ -31,7 +31,7 @@ const RENTAL = {
 async function extendOffline(username, saveLabel) {
   const { sale, device } = await launchOfflineSale(server, RENTAL, username);
   await chooseSaleAction('Extend');
-  await pickDate(device, 'New due date', '2099-02-16');
+  await pickDate(device, 'New return due date', '2099-02-16');
   await pressButton(saveLabel);
   await screen.findByText('Loading list');
   return { sale, device };

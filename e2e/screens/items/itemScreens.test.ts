@@ -65,7 +65,7 @@ test('offline, an item says who has it and until when', async () => {
   await openItem('Velvet cape');
 
   expect(screen.getByRole('button', { name: /Winter Tale/ })).toHaveTextContent(
-    /2 pieces.*Until 25 Mar 2047/,
+    /2 pieces.*Due back 25 Mar 2047/,
   );
 });
 

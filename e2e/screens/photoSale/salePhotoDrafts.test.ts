@@ -52,7 +52,7 @@ test('deleting a sale counts its photos without a name and deletes them', async 
 
   await pressAlertButton(device, 'Delete');
 
-  expect(message).toContain('2 photos without a name are deleted too');
+  expect(message).toContain('2 unnamed photos are deleted too');
   await waitFor(() => expect(countStoredPhotoDrafts(device)).toBe(0));
 });
 

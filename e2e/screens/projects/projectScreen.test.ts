@@ -170,8 +170,8 @@ describe('renaming', () => {
     const device = await typeNewName();
 
     await pressButtonWithoutWaiting('Save');
-    expect((await findAlert(device)).title).toBe('Join the two projects?');
-    await pressAlertButton(device, 'Join');
+    expect((await findAlert(device)).title).toBe('Merge the two projects?');
+    await pressAlertButton(device, 'Merge');
 
     await screen.findByText('Deliveries · 4');
     await setAirplaneMode(device, false);

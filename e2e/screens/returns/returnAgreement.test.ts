@@ -86,7 +86,7 @@ test.each(SEEDS)(
         await exportSaleDocument(server, rental.id, 'return-report'),
       ),
     ).toContain(
-      `Undamaged ${ok} Damaged ${damaged} Missing ${missing} Still out ${outstanding}`,
+      `OK ${ok} Damaged ${damaged} Missing ${missing} Still out ${outstanding}`,
     );
 
     await removeOvercharges();

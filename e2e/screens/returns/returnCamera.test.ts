@@ -45,12 +45,8 @@ test('shutter and one confirmation check a line in with its photo', async () => 
   const { 'Oil lamp': line } = await fetchReturnLines(server, sale.id);
   expect(line).toMatchObject({ condition: 'ok', returnedQty: 1 });
   await server.staffClient.get(`/media/${line.photoKey}`).expect(200);
-  expect(
-    screen.getByLabelText('Photo of Oil lamp – Went out'),
-  ).toBeOnTheScreen();
-  expect(
-    screen.getByLabelText('Photo of Oil lamp – Came back'),
-  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Photo of Oil lamp – Before')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Photo of Oil lamp – After')).toBeOnTheScreen();
 });
 
 test('a confident match is not linked automatically', async () => {
@@ -178,17 +174,15 @@ test('a damaged line takes further photos without a question', async () => {
       additionalPhotoKeys: [expect.any(String)],
     },
   });
-  expect(
-    screen.getAllByLabelText('Photo of Oil lamp – Came back'),
-  ).toHaveLength(2);
+  expect(screen.getAllByLabelText('Photo of Oil lamp – After')).toHaveLength(2);
 });
 
 test('a photo is deleted after a confirmation', async () => {
   const { device } = await openCamera();
   await pressButton('Take photo');
 
-  await pressButtonWithAlert('Delete photo');
-  await pressAlertButton(device, 'Delete');
+  await pressButtonWithAlert('Discard photo');
+  await pressAlertButton(device, 'Discard');
 
   expect(await screen.findByText(/^Photograph an item/)).toBeOnTheScreen();
 });

@@ -141,7 +141,7 @@ test('a conflict that was left open is resolved from Pending changes after a res
   await screen.findByText('Already saved');
   await restartApp(server, device);
   await openSale('Winter Tale');
-  await pressButton(/was refused/);
+  await pressButton(/change was not saved/);
 
   await pressButton('Review');
   await pressRadio('Already saved');

@@ -66,7 +66,7 @@ test('a queued discount is asked for again when a colleague has changed the line
   await deleteSecondLine(sale);
   await setAirplaneMode(device, false);
 
-  await pressText('1 change was refused');
+  await pressText('1 change was not saved');
   await pressButton('Edit');
   await screen.findByText('₺270.90');
   await pressButton('Save');
@@ -102,7 +102,7 @@ test('a deposit queued with a discount can still be saved after an approval', as
   await setAirplaneMode(device, false);
   await screen.findByText('Approved amount');
 
-  await pressText('1 change was refused');
+  await pressText('1 change was not saved');
   await pressButton('Edit');
   await pressButton('Save');
 

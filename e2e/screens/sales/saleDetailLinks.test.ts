@@ -36,7 +36,7 @@ test('the invoice row opens its form for a manager', async () => {
 test('the notice of a rejected change opens Pending changes', async () => {
   await launchSaleWithRejectedWrite(server);
 
-  await pressText('1 change was refused');
+  await pressText('1 change was not saved');
 
   expect(await screen.findByText('Needs your attention')).toBeOnTheScreen();
 });

@@ -87,7 +87,7 @@ test('an offline edit that an approval made invalid is saved again without the l
   await pressButton('Save');
   await advanceSale(server, sale, 'Approved');
   await setAirplaneMode(device, false);
-  await screen.findByText('1 change was refused');
+  await screen.findByText('1 change was not saved');
 
   await pressButton('Edit sale');
   await screen.findByText('Locked after approval');
@@ -112,7 +112,7 @@ test('a rejected creation is corrected in the form and keeps its lines', async (
   await pressButton('Save');
   await server.managerClient.delete(`/warehouses/${annex.id}`);
   await setAirplaneMode(device, false);
-  await screen.findByText('1 change was refused');
+  await screen.findByText('1 change was not saved');
 
   await pressButton('Edit sale');
   await pressButton('Warehouse');

@@ -44,6 +44,6 @@ export async function launchSaleWithRejectedWrite(server: TestServer) {
     `/sales/${sale.id}/lines/${sale.lines[0].id}`,
   );
   await setAirplaneMode(device, false);
-  await screen.findByText('1 change was refused');
+  await screen.findByText('1 change was not saved');
   return device;
 }

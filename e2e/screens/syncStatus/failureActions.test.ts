@@ -60,7 +60,7 @@ test('marking the quote sent again replaces the rejected write', async () => {
   await chooseSaleAction('Mark sent');
 
   await expectServerItems(server, '/sales', [{ status: 'QuoteSent' }]);
-  await waitUntilTextDisappears('1 change was refused');
+  await waitUntilTextDisappears('1 change was not saved');
 });
 
 test('a rejected approval is saved again against the new quote', async () => {

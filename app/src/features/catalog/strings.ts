@@ -30,9 +30,9 @@ const en = {
     losses: 'Damage and loss',
     prices: 'Past prices',
   },
-  dueOn: 'Until {{date}}',
+  dueOn: 'Due back {{date}}',
   overdueSince: 'Overdue, was due {{date}}',
-  noDueDate: 'No return date',
+  noDueDate: 'No return due date',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   damagedUnits: '{{quantity}} damaged',
@@ -43,7 +43,7 @@ const en = {
   form: {
     title: 'Edit item',
     nameHint:
-      'Past sales keep their wording. To join two items, use Merge in the item’s menu.',
+      'Past sales keep their wording. To merge two items, use the item’s menu.',
     ownedQuantityHint:
       'With a quantity, Kulis warns when more is booked than you own.',
   },
@@ -79,7 +79,7 @@ const tr: typeof en = {
     'Çevrimdışı: yalnızca son kullanılan ürünler ve bu telefondaki satışların ürünleri.',
   localHistoryOnly: 'Çevrimdışı: yalnızca bu telefondaki bilgiler.',
   views: {
-    recent: 'En yeni',
+    recent: 'Son kullanılan',
     name: 'A–Z',
     earnings: 'En çok kazandıran',
     unused: 'En uzun süredir boşta',
@@ -99,7 +99,7 @@ const tr: typeof en = {
     losses: 'Hasar ve kayıp',
     prices: 'Geçmiş fiyatlar',
   },
-  dueOn: 'İade {{date}}',
+  dueOn: 'İade tarihi {{date}}',
   overdueSince: 'Gecikmiş, iade tarihi {{date}}',
   noDueDate: 'İade tarihi yok',
   dayCount_one: '{{count}} gün',
@@ -122,7 +122,7 @@ const tr: typeof en = {
     hint: '“{{itemName}}” hangi ürüne katılsın?',
     confirmationTitle: '“{{source}}”, “{{target}}” ile birleştirilsin mi?',
     confirmationMessage:
-      'Fotoğrafları, rezervasyonları ve geçmişi “{{target}}” ürününe taşınır. Geçmiş satışlardaki adlar değişmez, toplam adetler birbirine eklenmez. Bu işlem geri alınamaz.',
+      'Fotoğrafları, rezervasyonları ve geçmişi “{{target}}” ürününe taşınır. Geçmiş satışlardaki adlar değişmez, stok adetleri birbirine eklenmez. Bu işlem geri alınamaz.',
     confirm: 'Birleştir',
   },
   photoRemoval: {

@@ -24,7 +24,7 @@ const en = {
     done: 'Done',
   },
   writes: {
-    updateCompanyProfile: 'Company details edited',
+    updateCompanyProfile: 'Company profile edited',
   },
 };
 

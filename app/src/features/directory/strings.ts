@@ -51,7 +51,7 @@ const en = {
 const tr: typeof en = {
   archived: 'Arşivlenenler',
   archivedName: '{{name}} (arşivde)',
-  restore: 'Geri yükle',
+  restore: 'Arşivden çıkar',
   deleteTitle: '{{name}} silinsin mi?',
   taxDetails: 'Vergi bilgileri',
   taxOffice: 'Vergi dairesi',
@@ -68,7 +68,7 @@ const tr: typeof en = {
     emptyHint: 'Her satış, alım ve gider bir depoya bağlıdır.',
     delete: 'Depoyu sil',
     deleteMessage:
-      'Bu depo bir satışta, alımda ya da giderde kullanılıyorsa silinmez, arşivlenir: o kayıtlarda kalır ve geri yüklenebilir.',
+      'Bu depo bir satışta, alımda ya da giderde kullanılıyorsa silinmez, arşivlenir: o kayıtlarda kalır ve arşivden çıkarılabilir.',
   },
   firm: {
     new: 'Yeni firma',
@@ -83,10 +83,10 @@ const tr: typeof en = {
     similar: 'Benzer firmalar',
     similarHint: 'Yalnızca sizinki farklı bir firmaysa kaydedin.',
     archivedHint:
-      'Satışta bu firmayı kullanabilirsiniz. Bir yönetici Ayarlar’dan geri yükleyene kadar arşivde kalır.',
+      'Satışta bu firmayı kullanabilirsiniz. Bir yönetici Ayarlar’dan çıkarana kadar arşivde kalır.',
     delete: 'Firmayı sil',
     deleteMessage:
-      'Bu firmanın satışı varsa silinmez, arşivlenir: o satışlarda kalır ve geri yüklenebilir.',
+      'Bu firmanın satışı varsa silinmez, arşivlenir: o satışlarda kalır ve arşivden çıkarılabilir.',
   },
   writes: {
     createWarehouse: 'Yeni depo',

@@ -35,7 +35,7 @@ const en = {
   saleCount_other: '{{count}} sales',
   detail: {
     vat: 'VAT ({{rate}}%)',
-    gross: 'Total incl. VAT',
+    gross: 'Gross (incl. VAT)',
     notSaved: 'A change to this invoice was not saved.',
     review: 'Review',
   },
@@ -106,7 +106,7 @@ const en = {
     creation:
       'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but not removed or moved to another sale.',
     interim:
-      'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but deleted only while the goods are out.',
+      'Invoice {{invoiceNo}} for {{amount}} can be corrected later, but deleted only while the items are out.',
     dateTitle: 'Is the invoice date right?',
     futureDate: 'Its date, {{date}}, is {{daysAhead}} days from today.',
     save: 'Save invoice',

@@ -3,7 +3,7 @@ const en = {
   bookedUnits: '{{quantity}} booked',
   ownedUnits: '{{quantity}} owned',
   until: '{{units}} until {{date}}',
-  undated: '{{units}}, no return date',
+  undated: '{{units}}, no return due date',
   overdue: '{{units}}, overdue',
   partlyOverdue: '{{units}}, {{quantity}} overdue',
   overbooked: '{{quantity}} short · {{reason}}',
@@ -18,12 +18,12 @@ const en = {
 const tr: typeof en = {
   outstandingUnits: '{{quantity}} dışarıda',
   bookedUnits: '{{quantity}} rezerve',
-  ownedUnits: 'toplam {{quantity}} adet var',
+  ownedUnits: 'stok {{quantity}} adet',
   until: '{{units}}, iade {{date}}',
   undated: '{{units}}, iade tarihi yok',
   overdue: '{{units}}, gecikmiş',
   partlyOverdue: '{{units}}, {{quantity}} adedi gecikmiş',
-  overbooked: '{{quantity}} eksik · {{reason}}',
+  overbooked: '{{quantity}} adet eksik · {{reason}}',
   overbookingNotice: 'Bu tarihlerde yeterli adet yok: {{itemNames}}',
   writes: {
     updateItem: 'Ürün düzenleme',

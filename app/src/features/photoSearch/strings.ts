@@ -38,10 +38,10 @@ const tr: typeof en = {
   noMatchTitle: 'Eşleşen kiralama bulunamadı',
   noMatchMessage:
     'Ürünü düz bir zeminde tek başına çekin ya da satışlarda adıyla arayın.',
-  outstanding: 'Hâlâ dışarıda',
+  outstanding: 'Dışarıda',
   undispatched: 'Depoda kaldı',
-  missing: 'Burada eksik',
-  partlyMissing: 'Burada eksik: {{missingQty}} / {{quantity}}',
+  missing: 'Bu satışta kayıp',
+  partlyMissing: 'Bu satışta kayıp: {{missingQty}} / {{quantity}}',
   matchKind: {
     bestMatch: 'Güçlü eşleşme',
     sameName: 'Aynı adlı ürünler',

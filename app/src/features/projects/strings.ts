@@ -36,8 +36,8 @@ const en = {
     hint: 'All sales and purchases of the project get the new name.',
     joinNotice:
       '{{firmName}} already has a project “{{projectName}}”. The two become one project, and this cannot be undone.',
-    joinTitle: 'Join the two projects?',
-    join: 'Join',
+    joinTitle: 'Merge the two projects?',
+    join: 'Merge',
   },
   call: 'Call',
   reminder: {
@@ -55,7 +55,7 @@ const tr: typeof en = {
   openProject: 'Projeyi aç',
   nextDelivery: 'Yeni teslimat',
   startReturn: 'İade kontrolü',
-  shareReport: '“Sizdeki ürünler” PDF’i',
+  shareReport: 'Sizdeki ürünler (PDF)',
   uninvoiced: 'Faturalanmamış',
   saleCount_one: '{{count}} satış',
   saleCount_other: '{{count}} satış',
@@ -90,7 +90,7 @@ const tr: typeof en = {
     joinTitle: 'İki proje birleştirilsin mi?',
     join: 'Birleştir',
   },
-  call: 'Ara',
+  call: 'Telefon et',
   reminder: {
     share: 'Hatırlat',
     opening:

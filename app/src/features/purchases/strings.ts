@@ -43,7 +43,7 @@ const tr: typeof en = {
   editPurchase: 'Alımı düzenle',
   list: {
     searchPlaceholder: 'Ürün, proje veya not',
-    empty: 'Henüz proje alımı yok',
+    empty: 'Henüz alım yok',
     saleEmpty: 'Bu projeden henüz alım yok',
     emptyHint: 'Bir projenin depoya bıraktığı ürünlerin fotoğrafını çekin.',
     addFirst: 'Alım ekle',
@@ -70,9 +70,9 @@ const tr: typeof en = {
     empty: 'Projenin adını yazın',
   },
   writes: {
-    createPurchase: 'Yeni proje alımı',
-    updatePurchase: 'Proje alımı düzenleme',
-    deletePurchase: 'Proje alımı silme',
+    createPurchase: 'Yeni alım',
+    updatePurchase: 'Alım düzenleme',
+    deletePurchase: 'Alım silme',
   },
 };
 

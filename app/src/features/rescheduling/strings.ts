@@ -1,9 +1,9 @@
 const en = {
   extension: {
     title: 'Extend',
-    currentDueDate: 'Now due',
+    currentDueDate: 'Now due back',
     outstanding: 'Still out',
-    newDueDate: 'New due date',
+    newDueDate: 'New return due date',
     amount: 'Amount',
     useProposal: 'Use {{amount}}',
     proposal_one:
@@ -11,8 +11,8 @@ const en = {
     proposal_other:
       '{{count}} more days for what is still out, at the agreed price',
     waive: 'No charge',
-    booking: 'The amount is booked as a linked sale in {{month}}.',
-    requestHint: 'The due date moves once a manager approves.',
+    booking: 'The amount is booked as a follow-up sale in {{month}}.',
+    requestHint: 'The return due date moves once a manager approves.',
     approve: 'Approve',
     request: 'Request',
     openRequest: 'Open request',
@@ -34,7 +34,7 @@ const tr: typeof en = {
   extension: {
     title: 'Süreyi uzat',
     currentDueDate: 'Şu anki iade tarihi',
-    outstanding: 'Hâlâ dışarıda',
+    outstanding: 'Dışarıda',
     newDueDate: 'Yeni iade tarihi',
     amount: 'Tutar',
     useProposal: '{{amount}} kullan',

@@ -43,8 +43,8 @@ const en = {
     'Photograph each item that goes out, and Kulis suggests its name.',
   awaitingApproval: 'A manager records the customer’s approval.',
   failedWrites: {
-    count_one: '{{count}} change was refused',
-    count_other: '{{count}} changes were refused',
+    count_one: '{{count}} change was not saved',
+    count_other: '{{count}} changes were not saved',
     review: 'Review',
   },
   photoDrafts: {
@@ -53,7 +53,7 @@ const en = {
     name: 'Name photos',
   },
   incomplete: {
-    photoDrafts: 'A photo without a name is not a line yet, so it is left out.',
+    photoDrafts: 'An unnamed photo is not a line yet, so it is left out.',
     unpricedLines: 'A line without a price is quoted as free.',
     enterPrices: 'Enter prices',
     exportAnyway: 'Export anyway',
@@ -94,8 +94,8 @@ const en = {
     quoteSent:
       'Its quote has been sent to the customer. Cancel the sale instead to keep its quote files and history.',
     message: 'Deleting removes the sale and its lines for everyone.',
-    photoDrafts_one: 'Its {{count}} photo without a name is deleted too.',
-    photoDrafts_other: 'Its {{count}} photos without a name are deleted too.',
+    photoDrafts_one: 'Its {{count}} unnamed photo is deleted too.',
+    photoDrafts_other: 'Its {{count}} unnamed photos are deleted too.',
   },
   quoteOutdated: 'Changed since it was sent. The quote must be sent again.',
 };
@@ -116,7 +116,7 @@ const tr: typeof en = {
     markInvoiced: 'Faturayı gir',
     chargeDamage: 'Hasar ve kayıp bedeli oluştur',
     addItems: 'Ürün ekle',
-    approveAndDispatch: 'Onayla ve çıkış yap',
+    approveAndDispatch: 'Onayla ve kiraya ver',
     approveAddedItems: 'Onayla',
     extend: 'Süreyi uzat',
     reviewExtension: 'Süre uzatmayı incele',
@@ -144,18 +144,18 @@ const tr: typeof en = {
   noLinesHint: 'Çıkan her ürünün fotoğrafını çekin; Kulis adını önersin.',
   awaitingApproval: 'Müşterinin onayını bir yönetici kaydeder.',
   failedWrites: {
-    count_one: '{{count}} değişiklik reddedildi',
-    count_other: '{{count}} değişiklik reddedildi',
+    count_one: 'Bu satışta {{count}} değişiklik kaydedilmedi',
+    count_other: 'Bu satışta {{count}} değişiklik kaydedilmedi',
     review: 'İncele',
   },
   photoDrafts: {
-    count_one: 'Adı bekleyen {{count}} fotoğraf',
-    count_other: 'Adı bekleyen {{count}} fotoğraf',
+    count_one: '{{count}} adsız fotoğraf',
+    count_other: '{{count}} adsız fotoğraf',
     name: 'Adlandır',
   },
   incomplete: {
     photoDrafts:
-      'Adı olmayan fotoğraflar henüz kalem sayılmadığı için listede yer almaz.',
+      'Adsız fotoğraflar henüz kalem sayılmadığı için listede yer almaz.',
     unpricedLines: 'Fiyatı olmayan kalemler teklifte ücretsiz görünür.',
     enterPrices: 'Fiyatları gir',
     exportAnyway: 'Yine de paylaş',
@@ -197,8 +197,8 @@ const tr: typeof en = {
     quoteSent:
       'Bu satışın teklifi müşteriye gönderildi. Teklif dosyaları ve geçmişi kalsın istiyorsanız silmek yerine iptal edin.',
     message: 'Silerseniz satış ve kalemleri herkes için kaldırılır.',
-    photoDrafts_one: 'Adı olmayan {{count}} fotoğrafı da silinir.',
-    photoDrafts_other: 'Adı olmayan {{count}} fotoğrafı da silinir.',
+    photoDrafts_one: '{{count}} adsız fotoğrafı da silinir.',
+    photoDrafts_other: '{{count}} adsız fotoğrafı da silinir.',
   },
   quoteOutdated: 'Gönderildikten sonra değişti. Teklif yeniden gönderilmeli.',
 };

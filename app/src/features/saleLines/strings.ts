@@ -61,7 +61,7 @@ const en = {
   quoteSentWarning: 'Changing the lines moves this sent quote back to Draft.',
   lineActions: 'Actions for {{itemName}}',
   reorder: 'Reorder',
-  reorderHint: 'Drag a row by its handle.',
+  reorderHint: 'Drag a line by its handle.',
   moves: {
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -106,7 +106,7 @@ const tr: typeof en = {
   moreFields: 'Grup, not, hizmet…',
   notePlaceholder: 'Teklifte görünür, ör. 38 beden',
   serviceHint: 'Nakliye gibi: ücretlendirilir, ama teslim ve iade edilmez.',
-  replacementValueHint: 'Kayıp bedeli, dönmeyen her adet için alınır.',
+  replacementValueHint: 'Kayıp bedeli, kaybolan her adet için alınır.',
   groups: {
     title: 'Gruplar',
     other: 'Diğer',
@@ -148,7 +148,7 @@ const tr: typeof en = {
     'Kalemler değişirse gönderilen teklif Taslak durumuna döner.',
   lineActions: '{{itemName}} için işlemler',
   reorder: 'Sırala',
-  reorderHint: 'Satırı tutamacından sürükleyin.',
+  reorderHint: 'Kalemi tutamacından sürükleyin.',
   moves: {
     moveUp: 'Yukarı taşı',
     moveDown: 'Aşağı taşı',
@@ -165,7 +165,7 @@ const tr: typeof en = {
     regroupSaleLines: 'Grup değişikliği',
     repriceSaleLines: 'Fiyat değişikliği',
   },
-  unnamedPhotos: 'Adı bekleyen fotoğraflar',
+  unnamedPhotos: 'Adsız fotoğraflar',
   deletedLine: 'Kaydederseniz kalem yeniden eklenir.',
   unsavedLines_one: '{{count}} kalem henüz kaydedilmedi',
   unsavedLines_other: '{{count}} kalem henüz kaydedilmedi',

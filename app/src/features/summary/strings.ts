@@ -25,7 +25,7 @@ const tr: typeof en = {
   loss: 'Zarar',
   sales: 'Satışlar',
   expenses: 'Giderler',
-  salesHint: 'Satışlar, teslim tarihine göre onaylanan tutarlardır.',
+  salesHint: 'Satışlar, teslimat tarihine göre onaylanan tutarlardır.',
   vatHint: 'Tüm tutarlar KDV hariçtir.',
   year: '{{year}} yılı',
   yearNet: 'Yıllık net',
@@ -35,7 +35,7 @@ const tr: typeof en = {
   unsentChanges:
     'Bu telefondaki gönderilmemiş değişiklikler henüz bu rakamlara yansımadı.',
   manageExpenses: 'Giderleri yönet',
-  shareWorkbook: 'Aylık raporu paylaş',
+  shareWorkbook: 'Aylık özeti paylaş',
   workbookHint: 'Muhasebeciniz için Excel dosyası',
   shareInvoicePdfs: 'Fatura PDF’lerini paylaş',
   invoicePdfsHint: 'Ayın faturaları tek ZIP dosyasında',

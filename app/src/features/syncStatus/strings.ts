@@ -118,7 +118,7 @@ const tr: typeof en = {
   conflict: {
     ownValue: 'Sizinki: {{value}}',
     storedValue: 'Kayıtlı: {{value}}',
-    returned: '{{count}} geldi',
+    returned: '{{count}} döndü',
     damaged: '{{count}} hasarlı',
     missing: '{{count}} kayıp',
     stillOut: 'kalanı dışarıda',

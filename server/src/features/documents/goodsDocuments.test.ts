@@ -121,7 +121,7 @@ describe('return report', () => {
     const text = await exportText(await createCheckedSale(), 'return-report');
 
     expect(text).toContain(
-      'Total quantity 14 Undamaged 8 Damaged 2 Missing 1 Still out 3',
+      'Total quantity 14 OK 8 Damaged 2 Missing 1 Still out 3',
     );
   });
 

@@ -135,7 +135,7 @@ test('the return report counts only what left', async () => {
   );
 
   expect(text).toContain(
-    'Total quantity 8 Undamaged 5 Damaged 0 Missing 0 Still out 3',
+    'Total quantity 8 OK 5 Damaged 0 Missing 0 Still out 3',
   );
   expect(text).toContain('Glass 8 – – 3');
   expect(text).not.toMatch(/Lamp|Transport/);

@@ -94,11 +94,11 @@ export function PhotoLinkPanel({
     });
   }
 
-  async function deletePhoto(): Promise<void> {
+  async function discardPhoto(): Promise<void> {
     if (
       await confirmAction({
-        title: t('camera.deleteTitle'),
-        confirmLabel: t('common:delete'),
+        title: t('camera.discardTitle'),
+        confirmLabel: t('common:discard'),
         isDestructive: true,
       })
     ) {
@@ -146,8 +146,8 @@ export function PhotoLinkPanel({
         </Text>
         <IconButton
           icon="delete-outline"
-          label={t('camera.deletePhoto')}
-          onPress={deletePhoto}
+          label={t('camera.discardPhoto')}
+          onPress={discardPhoto}
         />
       </View>
       <View style={styles.body}>

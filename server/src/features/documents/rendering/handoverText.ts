@@ -15,7 +15,7 @@ const ENGLISH_LABELS = {
   unsignedExplanation: 'No signature above covers these items.',
   correctionsTitle: 'Corrected after signing',
   correctionsExplanation:
-    'The records now show fewer of these items as sent. The signed list below is unchanged.',
+    'The records now show that fewer of these items went out. The signed list below is unchanged.',
   signedQuantity: 'Signed for',
 };
 
@@ -29,7 +29,7 @@ const TURKISH_LABELS: typeof ENGLISH_LABELS = {
   unsignedExplanation: 'Yukarıdaki hiçbir imza bu ürünleri kapsamaz.',
   correctionsTitle: 'İmzadan sonra düzeltilenler',
   correctionsExplanation:
-    'Güncel kayıtlara göre bu ürünlerden daha az gönderilmiştir. Aşağıdaki imzalı liste değiştirilmemiştir.',
+    'Güncel kayıtlara göre bu ürünlerden daha az çıkmıştır. Aşağıdaki imzalı liste değiştirilmemiştir.',
   signedQuantity: 'İmzalanan',
 };
 
