@@ -31,8 +31,7 @@ import { getLabelNames } from './vocabulary/labelNames';
 
 const INITIAL_NEIGHBOR_COUNT = 500;
 const NEIGHBOR_COUNT_FACTOR = 4;
-const NAMING_EXAMPLE_COUNT = 100;
-const SEARCH_EXAMPLE_COUNT = 250;
+const EXAMPLE_COUNT = 100;
 
 /** Suggests by comparing a photo with the company's earlier photos. */
 export class PhotoSuggestionService implements SuggestionService {
@@ -61,10 +60,7 @@ export class PhotoSuggestionService implements SuggestionService {
       const photo = await this.embeddings.getEmbedding(photoKey);
       // During a rebuild, names come from the part of the index that is loaded.
       await this.index.loadNewEntries();
-      const examples = await this.findNearestExamples(
-        photo,
-        NAMING_EXAMPLE_COUNT,
-      );
+      const examples = await this.findNearestExamples(photo);
       const matches = rankItems(
         scoreExamples(
           photo,
@@ -112,10 +108,7 @@ export class PhotoSuggestionService implements SuggestionService {
         return rankReturnLines(photo, lines);
       }
       await this.index.loadNewEntries();
-      const examples = await this.findNearestExamples(
-        photo,
-        NAMING_EXAMPLE_COUNT,
-      );
+      const examples = await this.findNearestExamples(photo);
       return rankReturnLines(photo, addTypedLineViews(lines, examples));
     });
   }
@@ -127,10 +120,7 @@ export class PhotoSuggestionService implements SuggestionService {
       if (!(await this.index.loadNewEntries())) {
         throw new Error('The photo index is being rebuilt');
       }
-      const examples = await this.findNearestExamples(
-        photo,
-        SEARCH_EXAMPLE_COUNT,
-      );
+      const examples = await this.findNearestExamples(photo);
       const candidates = findSearchCandidates(scoreExamples(photo, examples));
       return {
         matches: await readSnapshot(this.context.pool, client =>
@@ -144,10 +134,9 @@ export class PhotoSuggestionService implements SuggestionService {
     await Promise.all([this.embeddings.close(), this.index.close()]);
   }
 
-  /** The index also holds photos without a name, so the search widens until it has exampleCount named ones. */
+  /** The index also holds photos without a name, so the search widens until it has EXAMPLE_COUNT named ones. */
   private async findNearestExamples(
     photo: PhotoEmbedding,
-    exampleCount: number,
     neighborCount = INITIAL_NEIGHBOR_COUNT,
   ): Promise<Example[]> {
     const ids = await this.index.findNearestIds({
@@ -155,11 +144,14 @@ export class PhotoSuggestionService implements SuggestionService {
       count: neighborCount,
     });
     await refreshItems(this.context.pool);
-    const examples = await selectExamples(this.context.pool, ids, exampleCount);
-    if (examples.length < exampleCount && ids.length === neighborCount) {
+    const examples = await selectExamples(
+      this.context.pool,
+      ids,
+      EXAMPLE_COUNT,
+    );
+    if (examples.length < EXAMPLE_COUNT && ids.length === neighborCount) {
       return this.findNearestExamples(
         photo,
-        exampleCount,
         neighborCount * NEIGHBOR_COUNT_FACTOR,
       );
     }
