@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fetchItems } from '@kulis/dev/testing/items/itemRequests';
 import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -36,4 +37,18 @@ test('typed text is completed from earlier purchases', async () => {
   expect(screen.getByLabelText('Item name')).toHaveDisplayValue(
     'Pirinç şamdan',
   );
+});
+
+test('a completion shows no list price', async () => {
+  await createTestPurchase(server, { itemName: 'Pirinç şamdan' });
+  await fetchItems(server);
+  await server.context.pool.query('UPDATE items SET list_price = 120');
+  await openNewPurchase();
+
+  await typeText('Item name', 'sam');
+
+  const completion = await screen.findByRole('button', {
+    name: /Pirinç şamdan/,
+  });
+  expect(completion).not.toHaveTextContent(/₺/);
 });

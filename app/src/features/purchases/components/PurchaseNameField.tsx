@@ -56,5 +56,5 @@ export function PurchaseNameField({
 }
 
 function omitRentalPrice(suggestion: ItemSuggestion): ItemOption {
-  return { ...suggestion, lastPrice: null };
+  return { ...suggestion, lastPrice: null, listPrice: undefined };
 }
