@@ -38,7 +38,7 @@ import { useStartedServices } from './services/useStartedServices';
 import { useAppSelector } from './store/hooks';
 import { ThemeProvider } from './theme';
 
-export interface AppProps {
+interface AppProps {
   deviceServices: DeviceServices;
   apiBaseUrl: string;
 }

@@ -1,3 +1,6 @@
+import type { ErrorCode } from '@kulis/domain';
+
+import { ApiError } from './errors';
 import type { ApiRequest, FileRequest, HttpClient } from './HttpClient';
 import type { SessionManager } from './SessionManager';
 
@@ -13,6 +16,21 @@ export class ApiClient {
 
   getJson<Body>(path: string, query?: ApiRequest['query']): Promise<Body> {
     return this.sendJson({ method: 'GET', path, query });
+  }
+
+  /** Resolves to null when the server answers with notFoundCode. */
+  async findJson<Body>(
+    path: string,
+    notFoundCode: ErrorCode = 'not_found',
+  ): Promise<Body | null> {
+    try {
+      return await this.getJson<Body>(path);
+    } catch (error) {
+      if (error instanceof ApiError && error.body.code === notFoundCode) {
+        return null;
+      }
+      throw error;
+    }
   }
 
   sendJson<Body>(request: ApiRequest): Promise<Body> {

@@ -40,7 +40,7 @@ export interface FileRequest extends Omit<ApiRequest, 'method' | 'body'> {
   onProgress?(fraction: number): void;
 }
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   device: Pick<DeviceServices, 'fetch' | 'fileTransfer' | 'fileStore'>;
   apiBaseUrl: string;
   /** For a file transfer, the time without progress. */

@@ -21,6 +21,11 @@ export interface QueryStatus {
   fetchNextPage?(): Promise<unknown>;
 }
 
+/** Whether the server has answered since the screen opened. */
+export function hasCurrentData(query: QueryStatus): boolean {
+  return Boolean(query.isFetchedAfterMount) && !query.error;
+}
+
 // A screen subscribes only while it is focused, so coming back to it refetches stale data.
 
 export function useScreenQuery<Data>(

@@ -14,6 +14,7 @@ export * from './ListRow';
 export * from './ListSection';
 export * from './Logo';
 export * from './MonthPicker';
+export * from './NoResults';
 export * from './Notice';
 export * from './Photo';
 export * from './PhotoRow';

@@ -100,7 +100,7 @@ export interface DatePickerProps {
   onClose(): void;
 }
 
-export interface AlertButton<Choice extends string> {
+interface AlertButton<Choice extends string> {
   choice: Choice;
   label: string;
   style?: 'cancel' | 'destructive';

@@ -31,7 +31,7 @@ export interface DraftFormOptions<Values extends FieldValues, Output> {
   onFieldEdited?(field: string): void;
 }
 
-export interface DraftForm<Values extends FieldValues, Output> {
+interface DraftForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   hasChanges: boolean;
   isDraftRestored: boolean;

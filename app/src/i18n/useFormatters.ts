@@ -9,7 +9,7 @@ import {
   type Money,
 } from '@kulis/domain';
 
-export interface Formatters {
+interface Formatters {
   formatMoney(amount: Money): string;
   formatDate(date: IsoDate): string;
 }

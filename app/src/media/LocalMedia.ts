@@ -22,7 +22,7 @@ import {
 
 const RECENT_IMPORT_MS = 60 * 60_000;
 
-export interface PhotoImportOptions {
+interface PhotoImportOptions {
   /** Defaults to "camera". */
   source?: PhotoSource;
   /** Names the upload on the screen of pending changes. */

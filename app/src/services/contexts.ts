@@ -11,7 +11,7 @@ export const AppServicesContext = createContext<AppServices | null>(null);
 export const UserServicesContext = createContext<UserServices | null>(null);
 export const UserContext = createContext<User | null>(null);
 
-export function useRequiredContext<Value>(
+function useRequiredContext<Value>(
   context: Context<Value | null>,
   contextName: string,
 ): Value {

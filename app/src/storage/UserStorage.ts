@@ -12,10 +12,10 @@ const COLLECTION_PREFIXES = {
   account: 'account.v1',
 };
 
-export type Collection = keyof typeof COLLECTION_PREFIXES;
+type Collection = keyof typeof COLLECTION_PREFIXES;
 
 /** New values by collection and record id. null deletes the record. */
-export type StorageChanges = Partial<
+type StorageChanges = Partial<
   Record<Collection, Record<string, object | null>>
 >;
 

@@ -25,7 +25,7 @@ import { type WriteChanges, writesChanged } from './writeQueueSlice';
 import { collectReferences } from './writeReferences';
 
 /** Changes that are persisted atomically with a write, so that an app kill neither loses nor repeats it. */
-export interface EnqueueOptions {
+interface EnqueueOptions {
   drafts?: DraftChanges;
   /** A failed write whose key and position the new one takes. */
   replacedWriteId?: string;

@@ -1,4 +1,4 @@
-export interface TonePair {
+interface TonePair {
   foreground: string;
   background: string;
 }

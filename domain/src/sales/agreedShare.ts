@@ -22,6 +22,6 @@ export function calculateAgreedShare(
   return roundMoney(new Big(getAgreedAmount(sale)).times(part).div(whole));
 }
 
-function sumQuantities(lines: PricedLine[]): number {
+export function sumQuantities(lines: { quantity: number }[]): number {
   return lines.reduce((sum, line) => sum + line.quantity, 0);
 }

@@ -1,6 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { type SaleLine, splitSearchTerms } from '@kulis/domain';
+import {
+  compareSaleNumbers,
+  type SaleLine,
+  splitSearchTerms,
+} from '@kulis/domain';
 import type { CachedItems } from '@kulis/app/src/features/items/itemCache';
 import {
   createLocalItem,
@@ -78,15 +82,11 @@ export function selectUnsentLines(
     );
 }
 
-/** A sale without a number has not reached the server, so it is the newest. */
 export function compareNewestFirst(
   left: Pick<LocalSale, 'saleNumber'>,
   right: Pick<LocalSale, 'saleNumber'>,
 ): number {
-  return (
-    (right.saleNumber ?? Number.MAX_SAFE_INTEGER) -
-    (left.saleNumber ?? Number.MAX_SAFE_INTEGER)
-  );
+  return compareSaleNumbers(right, left);
 }
 
 const getItemSearchText = weakMapMemoize(({ itemName, aliases }: LocalItem) =>

@@ -1,4 +1,5 @@
 import {
+  compareSaleNumbers,
   foldName,
   formatDate,
   type Invoice,
@@ -57,15 +58,10 @@ export function sumApprovedAmounts(
   return sumMoney(sales.flatMap(sale => sale.approvedAmount ?? []));
 }
 
-/** A sale without a number is the newest. */
 export function sortBySaleNumber<Sale extends CoveredSale>(
   sales: Sale[],
 ): Sale[] {
-  return [...sales].sort(
-    (left, right) =>
-      (left.saleNumber ?? Number.MAX_SAFE_INTEGER) -
-      (right.saleNumber ?? Number.MAX_SAFE_INTEGER),
-  );
+  return [...sales].sort(compareSaleNumbers);
 }
 
 /** The fields of a listed invoice that follow from its sales. */

@@ -28,7 +28,7 @@ import type { PickChanges } from '@kulis/app/src/forms';
 import { omitSales, sumApprovedAmounts } from './coveredSales';
 
 /** The ticks are kept as differences from baseSales, which can change while the form is open. */
-export interface SaleSelection {
+interface SaleSelection {
   /** Each has the invoiceId that it had when it was ticked. */
   addedSales: CoveredSale[];
   removedSaleIds: string[];

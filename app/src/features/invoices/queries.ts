@@ -5,7 +5,6 @@ import type {
 } from '@kulis/domain';
 import type { ApiClient } from '@kulis/app/src/api/ApiClient';
 import { createCompleteListQuery } from '@kulis/app/src/api/completeLists';
-import { ApiError } from '@kulis/app/src/api/errors';
 import { createListQuery, type ListQuery } from '@kulis/app/src/api/pagedLists';
 import type { RecordQuery } from '@kulis/app/src/api/queryClient';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
@@ -56,12 +55,6 @@ export function createInvoiceQuery(
 ): RecordQuery<InvoiceListItem | null> {
   return {
     queryKey: [QUERY_ROOTS.invoiceDetail, invoiceId],
-    queryFn: () =>
-      api.getJson<InvoiceListItem>(`/invoices/${invoiceId}`).catch(error => {
-        if (error instanceof ApiError && error.body.code === 'not_found') {
-          return null;
-        }
-        throw error;
-      }),
+    queryFn: () => api.findJson(`/invoices/${invoiceId}`),
   };
 }

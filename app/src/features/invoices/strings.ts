@@ -31,8 +31,6 @@ const en = {
   goToSale: 'Go to sale',
   showDetails: 'Show details',
   invoice: 'Invoice',
-  saleCount_one: '{{count}} sale',
-  saleCount_other: '{{count}} sales',
   detail: {
     vat: 'VAT ({{rate}}%)',
     gross: 'Gross (incl. VAT)',
@@ -158,8 +156,6 @@ const tr: typeof en = {
   goToSale: 'Satışa git',
   showDetails: 'Ayrıntıları göster',
   invoice: 'Fatura',
-  saleCount_one: '{{count}} satış',
-  saleCount_other: '{{count}} satış',
   detail: {
     vat: 'KDV (%{{rate}})',
     gross: 'KDV dahil toplam',

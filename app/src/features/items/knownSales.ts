@@ -91,7 +91,3 @@ export function getLocalBookings({
     sales.filter(sale => isActiveSale(sale) && !canEditLines(sale.status)),
   );
 }
-
-export function sumBookedUnits(bookings: Booking[]): number {
-  return bookings.reduce((sum, booking) => sum + booking.quantity, 0);
-}

@@ -5,7 +5,6 @@ import type {
   ItemSort,
 } from '@kulis/domain';
 import type { ApiClient } from '@kulis/app/src/api/ApiClient';
-import { ApiError } from '@kulis/app/src/api/errors';
 import { createListQuery, type ListQuery } from '@kulis/app/src/api/pagedLists';
 import {
   type RecordQuery,
@@ -43,13 +42,7 @@ export function createItemDetailQuery(
 ): RecordQuery<ItemDetail | null> {
   return {
     queryKey: [QUERY_ROOTS.itemDetail, itemId],
-    queryFn: () =>
-      api.getJson<ItemDetail>(`/items/${itemId}`).catch(error => {
-        if (error instanceof ApiError && error.body.code === 'not_found') {
-          return null;
-        }
-        throw error;
-      }),
+    queryFn: () => api.findJson(`/items/${itemId}`),
     staleTime: 0,
   };
 }

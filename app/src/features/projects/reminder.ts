@@ -10,23 +10,15 @@ import {
   type SaleState,
 } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
+import { formatDeliveryName } from '@kulis/app/src/features/sales/saleCaption';
 
 /** Messaging apps cut a longer text, at about 65,000 characters. */
 const MAX_LINE_COUNT = 400;
 
-export interface ReminderContext {
+interface ReminderContext {
   t: TFunction<['projects', 'sales']>;
   language: Language;
   today: IsoDate;
-}
-
-/** Names a delivery within its project, such as "#12 · 4 Jan 2027". */
-export function formatDeliveryName(
-  { saleNumber, deliveryDate }: SaleState,
-  language: Language,
-): string {
-  const date = formatDate(deliveryDate, language);
-  return saleNumber ? `#${saleNumber} · ${date}` : date;
 }
 
 function formatHeading(

@@ -6,8 +6,6 @@ const en = {
   startReturn: 'Return check',
   shareReport: '“Still with you” PDF',
   uninvoiced: 'Not invoiced yet',
-  saleCount_one: '{{count}} sale',
-  saleCount_other: '{{count}} sales',
   lists: {
     outstanding: 'Still out',
     deliveries: 'Deliveries',
@@ -57,8 +55,6 @@ const tr: typeof en = {
   startReturn: 'İade kontrolü',
   shareReport: 'Sizdeki ürünler (PDF)',
   uninvoiced: 'Faturalanmamış',
-  saleCount_one: '{{count}} satış',
-  saleCount_other: '{{count}} satış',
   lists: {
     outstanding: 'Dışarıda',
     deliveries: 'Teslimatlar',

@@ -6,7 +6,7 @@ import type { PurchaseListFilters } from './queries';
 
 const MAX_RECENT_PROJECT_COUNT = 3;
 
-export interface ProjectGroup {
+interface ProjectGroup {
   key: string;
   title: string;
   /** The firm; undefined for a project without a sale. */

@@ -124,10 +124,6 @@ const en = {
   },
   list: {
     title: 'Return list',
-    lineCount_one: '{{count}} line',
-    lineCount_other: '{{count}} lines',
-    unitCount_one: '{{count}} piece',
-    unitCount_other: '{{count}} pieces',
     unitShare: '{{unitCount}} of {{quantity}}',
     checkedBy: 'Last checked by {{name}}, {{time}}',
     share: 'Share return report',
@@ -282,10 +278,6 @@ const tr: typeof en = {
   },
   list: {
     title: 'İade listesi',
-    lineCount_one: '{{count}} kalem',
-    lineCount_other: '{{count}} kalem',
-    unitCount_one: '{{count}} adet',
-    unitCount_other: '{{count}} adet',
     unitShare: '{{unitCount}} / {{quantity}} adet',
     checkedBy: 'Son kontrol: {{name}}, {{time}}',
     share: 'İade raporunu paylaş',

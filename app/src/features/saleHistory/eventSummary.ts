@@ -19,7 +19,7 @@ export type DisplayedEventType =
   | 'NoteAdded'
   | 'NoteDeleted';
 
-export interface EventSummary {
+interface EventSummary {
   /** The line or lines that the event is about. */
   itemName: string | null;
   /** The changes to list. Only those of a return check or of several lines keep their itemName. */

@@ -11,7 +11,7 @@ export interface ReorderRow {
   saleLineIds: string[];
 }
 
-export interface ReorderPage {
+interface ReorderPage {
   label: string;
   rows: ReorderRow[];
 }

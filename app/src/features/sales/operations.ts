@@ -34,7 +34,7 @@ import type {
 } from '@kulis/app/src/sync/pendingWrite';
 import { createRecordTarget } from '@kulis/app/src/sync/writeHandler';
 
-export type NewSaleLine = SaleLineInput & { id: string };
+type NewSaleLine = SaleLineInput & { id: string };
 export type LineFields = SaleLineFields &
   Pick<SaleLine, 'chargedSaleLineId' | 'chargedCondition'>;
 

@@ -6,7 +6,6 @@ import type {
   SaleListQuery,
 } from '@kulis/domain';
 import type { ApiClient } from '@kulis/app/src/api/ApiClient';
-import { ApiError } from '@kulis/app/src/api/errors';
 import { createListQuery, type ListQuery } from '@kulis/app/src/api/pagedLists';
 import {
   type RecordQuery,
@@ -37,13 +36,7 @@ export function createSaleDetailQuery(
 ): RecordQuery<SaleDetail | null> {
   return {
     queryKey: getSaleDetailKey(saleId),
-    queryFn: () =>
-      api.getJson<SaleDetail>(`/sales/${saleId}`).catch(error => {
-        if (error instanceof ApiError && error.body.code === 'sale_not_found') {
-          return null;
-        }
-        throw error;
-      }),
+    queryFn: () => api.findJson(`/sales/${saleId}`, 'sale_not_found'),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
+  compareSaleNumbers,
   type IsoDate,
   matchesSaleFilter,
   parseSaleSearch,
@@ -133,8 +134,7 @@ export function compareSales(left: SaleState, right: SaleState): number {
   return (
     SALE_STATUSES.indexOf(left.status) - SALE_STATUSES.indexOf(right.status) ||
     Date.parse(right.deliveryDate) - Date.parse(left.deliveryDate) ||
-    (right.saleNumber ?? Number.MAX_SAFE_INTEGER) -
-      (left.saleNumber ?? Number.MAX_SAFE_INTEGER)
+    compareSaleNumbers(right, left)
   );
 }
 

@@ -12,7 +12,7 @@ import { findDependentWrites } from '@kulis/app/src/sync/writeOrder';
 import type { WriteChanges } from '@kulis/app/src/sync/writeQueueSlice';
 import { planRemoval } from '@kulis/app/src/sync/writeRemoval';
 
-export interface DiscardPlan {
+interface DiscardPlan {
   changes: WriteChanges;
   /** The other writes that are discarded, uploads included. */
   discardedWrites: PendingWrite[];

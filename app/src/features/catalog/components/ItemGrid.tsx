@@ -2,7 +2,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Notice, VirtualList } from '@kulis/app/src/components';
+import {
+  EmptyState,
+  NoResults,
+  Notice,
+  VirtualList,
+} from '@kulis/app/src/components';
 import type { LocalItem } from '@kulis/app/src/features/items/localItem';
 import { useIsOnline } from '@kulis/app/src/store/hooks';
 import { SPACING } from '@kulis/app/src/theme';
@@ -30,7 +35,7 @@ export function ItemGrid({
   renderTile,
   onScrollToIndex,
 }: ItemGridProps): ReactElement {
-  const { t } = useTranslation(['catalog', 'common']);
+  const { t } = useTranslation('catalog');
   const { width, fontScale } = useWindowDimensions();
   const isOffline = !useIsOnline() && list.isLocal;
   const gridWidth = width - 2 * SPACING.lg + TILE_GAP;
@@ -73,11 +78,7 @@ export function ItemGrid({
       }
       emptyState={
         isFiltered ? (
-          <EmptyState
-            icon="magnify"
-            tone="neutral"
-            title={t('common:noResults')}
-          />
+          <NoResults />
         ) : (
           <EmptyState
             icon="view-grid-outline"

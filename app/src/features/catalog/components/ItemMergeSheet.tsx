@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  EmptyState,
   GroupedList,
   ListRow,
+  NoResults,
   Notice,
   Photo,
   PickerSheet,
@@ -29,7 +29,7 @@ export function ItemMergeSheet({
   onClose,
 }: ItemMergeSheetProps): ReactElement {
   const { id, itemName, aliases, ownedQuantity } = sourceItem;
-  const { t } = useTranslation(['catalog', 'common']);
+  const { t } = useTranslation('catalog');
   const confirmAction = useSingleConfirmation();
   const submitWrite = useWriteAction();
   const [search, setSearch] = useState('');
@@ -86,13 +86,7 @@ export function ItemMergeSheet({
             }}
           />
         )}
-        emptyState={
-          <EmptyState
-            icon="magnify"
-            tone="neutral"
-            title={t('common:noResults')}
-          />
-        }
+        emptyState={<NoResults />}
       />
     </PickerSheet>
   );

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sumQuantities } from '@kulis/domain';
 import {
   Badge,
   ListRow,
@@ -10,7 +11,6 @@ import {
   Text,
   ViewablePhoto,
 } from '@kulis/app/src/components';
-import { sumBookedUnits } from '@kulis/app/src/features/items/knownSales';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 import { SPACING } from '@kulis/app/src/theme';
@@ -71,7 +71,7 @@ export function ItemSummary({ item, onEdit }: ItemSummaryProps): ReactElement {
         )}
         <ListRow
           title={t('outstandingQuantity')}
-          value={String(sumBookedUnits(item.outstandingBookings))}
+          value={String(sumQuantities(item.outstandingBookings))}
         />
         {listPrice ? (
           <ListRow

@@ -13,7 +13,7 @@ import type { ItemHistory, SaleLoss, SalePrice } from '../itemHistory';
 export function useHistoryGroups(
   history: ItemHistory,
 ): ItemGroup<HistoryRowProps & { id: string }>[] {
-  const { t } = useTranslation(['catalog', 'saleDetail']);
+  const { t } = useTranslation(['catalog', 'common', 'returns']);
   const { formatDate, formatMoney } = useFormatters();
   const today = useToday();
 
@@ -39,7 +39,7 @@ export function useHistoryGroups(
       saleId: booking.saleId,
       title: booking.projectName,
       subtitle: formatSaleCaption(booking),
-      value: t('saleDetail:unitCount', { count: booking.quantity }),
+      value: t('common:unitCount', { count: booking.quantity }),
       badge: createBookingBadge(booking),
     };
   }
@@ -52,7 +52,7 @@ export function useHistoryGroups(
       subtitle: joinTexts([
         price.saleNumber !== null && `#${price.saleNumber}`,
         formatDate(price.deliveryDate),
-        dayCount ? t('dayCount', { count: dayCount }) : false,
+        dayCount ? t('common:dayCount', { count: dayCount }) : false,
       ]),
       value: formatMoney(price.unitPrice),
     };
@@ -63,8 +63,10 @@ export function useHistoryGroups(
     missingQuantity: number,
   ): string {
     return joinTexts([
-      damagedQuantity > 0 && t('damagedUnits', { quantity: damagedQuantity }),
-      missingQuantity > 0 && t('missingUnits', { quantity: missingQuantity }),
+      damagedQuantity > 0 &&
+        t('returns:counts.damaged', { count: damagedQuantity }),
+      missingQuantity > 0 &&
+        t('returns:counts.missing', { count: missingQuantity }),
     ]);
   }
 

@@ -1,13 +1,17 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { compareNames, MANAGER_ITEM_SORTS, normalizeName } from '@kulis/domain';
+import {
+  compareNames,
+  MANAGER_ITEM_SORTS,
+  normalizeName,
+  sumQuantities,
+} from '@kulis/domain';
 import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
 import { getCachedItems } from '@kulis/app/src/features/items/itemCache';
 import {
   getKnownSales,
   getLocalBookings,
-  sumBookedUnits,
 } from '@kulis/app/src/features/items/knownSales';
 import {
   listFoldedNames,
@@ -91,7 +95,7 @@ export function useItemList({
       return item.outstandingQuantity;
     }
     const bookings = getLocalBookings(knownSales);
-    return sumBookedUnits(
+    return sumQuantities(
       listFoldedNames(item)
         .flatMap(name => bookings.get(name) ?? [])
         .filter(booking => booking.isOutstanding),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
+  NoResults,
   ScreenLayout,
   SearchField,
 } from '@kulis/app/src/components';
@@ -17,7 +18,7 @@ import { useFirmSearch } from '../hooks/useFirmSearch';
 export function FirmListScreen({
   navigation,
 }: ScreenProps<'FirmList'>): ReactElement {
-  const { t } = useTranslation(['directory', 'common', 'settings']);
+  const { t } = useTranslation(['directory', 'settings']);
   const { firms, query } = useFirms();
   const [search, setSearch] = useState('');
   const matchingFirms = useFirmSearch(firms, search);
@@ -44,12 +45,7 @@ export function FirmListScreen({
         onOpen={firmId => navigation.navigate('FirmDetail', { firmId })}
         emptyState={
           firms.length > 0 ? (
-            <EmptyState
-              icon="magnify"
-              tone="neutral"
-              title={t('common:noResults')}
-              message={t('firm.noMatchesHint')}
-            />
+            <NoResults message={t('firm.noMatchesHint')} />
           ) : (
             <EmptyState
               icon="domain"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatTimestamp, type QuoteFile } from '@kulis/domain';
+import type { QuoteFile } from '@kulis/domain';
 import {
   EmptyState,
   GroupedList,
@@ -13,8 +13,8 @@ import {
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { useSaleLog } from '@kulis/app/src/features/saleHistory/hooks/useSaleLog';
 import { useSale } from '@kulis/app/src/features/sales/hooks/useSale';
-import { useBusinessTimeZone } from '@kulis/app/src/hooks/useToday';
-import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
+import { useTimestampFormatter } from '@kulis/app/src/hooks/useTimestampFormatter';
+import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 
 import { DocumentProgressOverlay } from '../components/DocumentProgressOverlay';
@@ -29,8 +29,7 @@ export function QuoteFilesScreen({
   route,
 }: ScreenProps<'QuoteFiles'>): ReactElement {
   const { t } = useTranslation('documents');
-  const language = useLanguage();
-  const timeZone = useBusinessTimeZone();
+  const formatTimestamp = useTimestampFormatter();
   const { formatMoney } = useFormatters();
   const addVatLabel = useVatLabel(useSale(route.params.saleId).sale);
   const { progress, openDocument } = useDocumentOpener();
@@ -67,7 +66,7 @@ export function QuoteFilesScreen({
           <ListRow
             leading={<IconTile {...FORMAT_ICONS[file.format]} />}
             title={`${t(`format.${file.format}`)} · ${t(`language.${file.language}`)}`}
-            subtitle={formatTimestamp(file.createdAt, language, timeZone)}
+            subtitle={formatTimestamp(file.createdAt)}
             trailing={<Icon name="export-variant" size={22} />}
             onPress={() => shareFile(file)}
           />

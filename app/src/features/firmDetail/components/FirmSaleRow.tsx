@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { isOutstanding } from '@kulis/domain';
 import { ListRow, SyncBadge } from '@kulis/app/src/components';
-import { formatDeliveryName } from '@kulis/app/src/features/projects/reminder';
 import {
   FollowUpBadge,
   OutstandingBadge,
   StatusBadge,
 } from '@kulis/app/src/features/sales/components/StatusBadge';
 import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
+import { formatDeliveryName } from '@kulis/app/src/features/sales/saleCaption';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';

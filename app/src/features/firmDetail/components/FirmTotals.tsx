@@ -15,7 +15,7 @@ const UNKNOWN_TOTAL = '–';
 export function FirmTotals({ unpaid, uninvoiced }: FirmLists): ReactElement {
   const { t } = useTranslation(['firmDetail', 'invoices', 'projects']);
   const { formatMoney } = useFormatters();
-  const getVatLabel = useVatLabel();
+  const addVatLabel = useVatLabel();
   const { unpaidTotal, overdueTotal } = calculateReceivables(
     unpaid.items,
     useToday(),
@@ -45,7 +45,7 @@ export function FirmTotals({ unpaid, uninvoiced }: FirmLists): ReactElement {
         )}
       </ListRow>
       <ListRow
-        title={getVatLabel(t('projects:uninvoiced'))}
+        title={addVatLabel(t('projects:uninvoiced'))}
         value={
           uninvoiced.query.data ? formatMoney(uninvoicedTotal) : UNKNOWN_TOTAL
         }

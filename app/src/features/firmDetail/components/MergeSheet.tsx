@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type Firm, haveDifferentTaxNumbers } from '@kulis/domain';
 import {
-  EmptyState,
   GroupedList,
+  NoResults,
   Notice,
   PickerSheet,
   SearchField,
@@ -26,7 +26,7 @@ export function MergeSheet({
   sourceFirm,
   onClose,
 }: MergeSheetProps): ReactElement {
-  const { t } = useTranslation(['firmDetail', 'directory', 'common']);
+  const { t } = useTranslation(['firmDetail', 'directory']);
   const confirmAction = useSingleConfirmation();
   const submitWrite = useWriteAction();
   const { firms } = useFirms();
@@ -102,13 +102,7 @@ export function MergeSheet({
             }}
           />
         )}
-        emptyState={
-          <EmptyState
-            icon="magnify"
-            tone="neutral"
-            title={t('common:noResults')}
-          />
-        }
+        emptyState={<NoResults />}
       />
     </PickerSheet>
   );

@@ -8,7 +8,11 @@ import {
   type SaleHeader,
 } from '@kulis/domain';
 import { createCompleteListQuery } from '@kulis/app/src/api/completeLists';
-import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
+import {
+  hasCurrentData,
+  type QueryStatus,
+  useListQuery,
+} from '@kulis/app/src/api/queryHooks';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { resolveFirmId } from '@kulis/app/src/features/directory/mergedFirms';
@@ -101,7 +105,7 @@ function useOutstandingSales(firmId: string): FirmList<SaleListItem> {
       filter: 'outstanding',
     }),
   );
-  const isListCurrent = Boolean(query.isFetchedAfterMount) && !query.error;
+  const isListCurrent = hasCurrentData(query);
   const items = useMemo(() => {
     const cachedSales = [...getAllCachedSales(queryClient).values()];
     const sales = isListCurrent

@@ -33,7 +33,7 @@ export function InvoiceRow({
 }: InvoiceRowProps): ReactElement {
   const { id: invoiceId, saleId, invoiceNo, sales } = invoice;
   const isShared = sales.length > 1;
-  const { t } = useTranslation('invoices');
+  const { t } = useTranslation(['invoices', 'common']);
   const { formatMoney, formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { isManager } = useCurrentUser();
@@ -80,7 +80,7 @@ export function InvoiceRow({
           value={formatMoney(invoice.amount)}
           subtitle={
             isShared
-              ? `${t('saleCount', { count: sales.length })} · ${invoice.firmName}`
+              ? `${t('common:saleCount', { count: sales.length })} · ${invoice.firmName}`
               : formatSaleCaption(invoice)
           }
           trailing={<></>}

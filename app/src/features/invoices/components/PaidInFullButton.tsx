@@ -23,7 +23,7 @@ export function PaidInFullButton({
   const { t } = useTranslation('invoices');
   const language = useLanguage();
   const today = useToday();
-  const runWrite = useWriteAction();
+  const submitWrite = useWriteAction();
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
 
@@ -32,7 +32,7 @@ export function PaidInFullButton({
       return;
     }
     isSaving.current = true;
-    await runWrite(
+    await submitWrite(
       buildPaymentAddition(
         invoice,
         { amount: unpaidAmount, date: today },

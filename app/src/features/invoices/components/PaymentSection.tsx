@@ -32,7 +32,7 @@ export function PaymentSection({
   const { formatMoney, formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { confirmAction } = useAlerts();
-  const runWrite = useWriteAction();
+  const submitWrite = useWriteAction();
   const writesByEntityId = groupWrites(usePendingWrites(), 'entityId');
   const payments = [...(invoice.payments ?? [])].sort(
     (left, right) => Date.parse(left.date) - Date.parse(right.date),
@@ -46,7 +46,7 @@ export function PaymentSection({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runWrite(buildPaymentDeletion(invoice, payment, language));
+      await submitWrite(buildPaymentDeletion(invoice, payment, language));
     }
   }
 

@@ -64,7 +64,7 @@ function InvoiceDetail({
     dueDate,
     sales,
   } = invoice;
-  const { t } = useTranslation('invoices');
+  const { t } = useTranslation(['invoices', 'common']);
   const language = useLanguage();
   const { formatMoney, formatDate } = useFormatters();
   const navigation = useAppNavigation();
@@ -136,7 +136,7 @@ function InvoiceDetail({
         <InvoiceAmounts invoice={invoice} />
         <TapGuard isActive={hasFooterJustChanged}>
           {balance && <PaymentSection invoice={invoice} isUnpaid={isUnpaid} />}
-          <ListSection title={t('saleCount', { count: sales.length })}>
+          <ListSection title={t('common:saleCount', { count: sales.length })}>
             {sales.map(sale => (
               <ListRow
                 key={sale.id}

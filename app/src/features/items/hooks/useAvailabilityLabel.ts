@@ -7,10 +7,10 @@ import {
   getMonth,
   isBookingOverdue,
   type IsoDate,
+  sumQuantities,
 } from '@kulis/domain';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
-import { sumBookedUnits } from '../knownSales';
 import type { ItemAvailability } from '../localAvailability';
 
 /** A date that is further from today is shown with its year. */
@@ -39,7 +39,7 @@ export function useAvailabilityLabel(
     const units = t(isOutstanding ? 'outstandingUnits' : 'bookedUnits', {
       quantity: bookedQuantity,
     });
-    const quantity = sumBookedUnits(
+    const quantity = sumQuantities(
       bookings.filter(booking => isBookingOverdue(booking, today)),
     );
     if (quantity > 0) {

@@ -49,7 +49,7 @@ export function PhotoSale({
   onBeforePhoto,
   onDone,
 }: PhotoSaleProps): ReactElement {
-  const { t } = useTranslation(['photoSale', 'saleDetail', 'common']);
+  const { t } = useTranslation(['photoSale', 'common']);
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -80,7 +80,7 @@ export function PhotoSale({
       ? (photoDraft.groupName ?? null)
       : currentGroupName;
   const hasRoomForStatus = !isKeyboardVisible || fontScale < LARGE_FONT_SCALE;
-  const runningTotal = `${t('saleDetail:lineCount', { count: sale.lineCount })} · ${formatMoney(sale.quoteTotal)}`;
+  const runningTotal = `${t('common:lineCount', { count: sale.lineCount })} · ${formatMoney(sale.quoteTotal)}`;
 
   const openLines = (): void =>
     openSaleScreenFromModal(navigation, 'SaleLines', sale.id);

@@ -9,12 +9,12 @@ import {
   OutstandingBadge,
   StatusBadge,
 } from '@kulis/app/src/features/sales/components/StatusBadge';
+import { formatDeliveryName } from '@kulis/app/src/features/sales/saleCaption';
 import { useToday } from '@kulis/app/src/hooks/useToday';
 import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import type { Delivery, ProjectItem } from '../hooks/useProjectLists';
-import { formatDeliveryName } from '../reminder';
 
 export function ProjectItemRow({ item }: { item: ProjectItem }): ReactElement {
   if ('line' in item) {
@@ -38,7 +38,7 @@ export function ProjectItemRow({ item }: { item: ProjectItem }): ReactElement {
 }
 
 function DeliveryRow({ sale }: { sale: Delivery }): ReactElement {
-  const { t } = useTranslation(['projects', 'saleDetail']);
+  const { t } = useTranslation(['projects', 'common']);
   const navigation = useAppNavigation();
   const language = useLanguage();
   const { formatDate, formatMoney } = useFormatters();
@@ -56,7 +56,7 @@ function DeliveryRow({ sale }: { sale: Delivery }): ReactElement {
       value={
         outstandingUnitCount === undefined
           ? formatMoney(getAgreedAmount(sale))
-          : t('saleDetail:unitCount', { count: outstandingUnitCount })
+          : t('common:unitCount', { count: outstandingUnitCount })
       }
       onPress={() => navigation.push('SaleDetail', { saleId: sale.id })}
     >

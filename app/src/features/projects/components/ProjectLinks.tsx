@@ -69,16 +69,16 @@ export function ProjectLinks({
 }
 
 function UninvoicedRow({ sales }: { sales: SaleState[] }): ReactElement {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
-  const getVatLabel = useVatLabel(sales[0]);
+  const addVatLabel = useVatLabel(sales[0]);
   const [saleId, ...additionalSaleIds] = sales.map(sale => sale.id);
   return (
     <ListRow
       leading={<IconTile name="receipt-text-outline" tone="violet" />}
       title={t('uninvoiced')}
-      subtitle={getVatLabel(t('saleCount', { count: sales.length }))}
+      subtitle={addVatLabel(t('common:saleCount', { count: sales.length }))}
       value={formatMoney(
         sumMoney(sales.flatMap(sale => sale.approvedAmount ?? [])),
       )}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { compareDeliveries, isDepositDue, type SaleState } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
 import type { ProjectState } from '@kulis/app/src/features/sales/hooks/useProject';
+import { formatDeliveryName } from '@kulis/app/src/features/sales/saleCaption';
 import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
 import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { useUnchargedSales } from '../hooks/useUnchargedSales';
-import { formatDeliveryName } from '../reminder';
 
 /** What the deliveries' return lists still ask for. A project's return shows none of those lists. */
 export function ProjectNotices({

@@ -19,6 +19,7 @@ import {
   type Money,
   planExtension,
   proposeExtensionAmount,
+  sumQuantities,
   unitPriceSchema,
   ZERO_MONEY,
 } from '@kulis/domain';
@@ -54,7 +55,7 @@ export function ExtensionForm({
   addedSales,
   request,
 }: ExtensionFormProps): ReactElement {
-  const { t } = useTranslation(['rescheduling', 'saleDetail']);
+  const { t } = useTranslation(['rescheduling', 'common']);
   const user = useCurrentUser();
   const language = useLanguage();
   const today = useToday();
@@ -119,9 +120,9 @@ export function ExtensionForm({
     [rental, addedSales, oldDueDate, newDueDate],
   );
   useProposedValue(form, 'amount', toText(proposedAmount));
-  const unitCount = [rental, ...addedSales]
-    .flatMap(listExtendedUnits)
-    .reduce((sum, line) => sum + line.quantity, 0);
+  const unitCount = sumQuantities(
+    [rental, ...addedSales].flatMap(listExtendedUnits),
+  );
   const fillAmount = (amount: Money): void =>
     form.setValue('amount', toText(amount), { shouldValidate: true });
 
@@ -138,7 +139,7 @@ export function ExtensionForm({
         />
         <ListRow
           title={t('extension.outstanding')}
-          value={t('saleDetail:unitCount', { count: unitCount })}
+          value={t('common:unitCount', { count: unitCount })}
         />
         {request && (
           <ListRow

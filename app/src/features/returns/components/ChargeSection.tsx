@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SaleLineInput } from '@kulis/domain';
+import { type SaleLineInput, sumQuantities } from '@kulis/domain';
 import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
 import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/LinkedSaleRow';
 import type { LocalLinkedSale } from '@kulis/app/src/features/sales/linkedSales';
@@ -19,10 +19,7 @@ export function ChargeSection({
   onCharge,
 }: ChargeSectionProps): ReactElement {
   const { t } = useTranslation('returns');
-  const unchargedQty = unchargedLines?.reduce(
-    (sum, line) => sum + line.quantity,
-    0,
-  );
+  const unchargedQty = unchargedLines && sumQuantities(unchargedLines);
   return (
     <ListSection
       title={t(unchargedQty === 0 ? 'list.charged' : 'list.charges')}

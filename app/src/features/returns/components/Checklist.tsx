@@ -8,6 +8,7 @@ import {
   EmptyState,
   GroupedList,
   type HeaderAction,
+  NoResults,
   Notice,
   ScreenLayout,
   SearchField,
@@ -132,11 +133,7 @@ export function Checklist({
         footer={search !== '' && bulkButton}
         emptyState={
           search ? (
-            <EmptyState
-              icon="magnify"
-              tone="neutral"
-              title={t('common:noResults')}
-            />
+            <NoResults />
           ) : (
             <EmptyState
               icon="check-all"

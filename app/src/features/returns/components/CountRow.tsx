@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QuantityStepper, Text } from '@kulis/app/src/components';
 import { SPACING } from '@kulis/app/src/theme';
 
-export interface CountRange {
+interface CountRange {
   min: number;
   max: number;
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  EmptyState,
   GroupedList,
+  NoResults,
   Photo,
   PickerSheet,
   SearchField,
@@ -31,7 +31,7 @@ export function LinePicker({
   onSelect,
   onClose,
 }: LinePickerProps): ReactElement {
-  const { t } = useTranslation(['returns', 'common']);
+  const { t } = useTranslation('returns');
   const [search, setSearch] = useState('');
   const items = lineStates
     .filter(({ saleLine }) => !search || matchesLineSearch(saleLine, search))
@@ -66,13 +66,7 @@ export function LinePicker({
             <LineOption scope={scope} lineState={item} onSelect={onSelect} />
           </View>
         )}
-        emptyState={
-          <EmptyState
-            icon="magnify"
-            tone="neutral"
-            title={t('common:noResults')}
-          />
-        }
+        emptyState={<NoResults />}
       />
     </PickerSheet>
   );

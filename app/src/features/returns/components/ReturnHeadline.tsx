@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  formatTimestamp,
   listDispatchedLines,
   type ReturnGroup,
   type ReturnSummary,
@@ -17,8 +16,7 @@ import {
 } from '@kulis/app/src/components';
 import { StatusBadge } from '@kulis/app/src/features/sales/components/StatusBadge';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { useBusinessTimeZone } from '@kulis/app/src/hooks/useToday';
-import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
+import { useTimestampFormatter } from '@kulis/app/src/hooks/useTimestampFormatter';
 import type { SyncState } from '@kulis/app/src/sync/pendingWrite';
 import { RADIUS, SPACING, useColors } from '@kulis/app/src/theme';
 
@@ -39,14 +37,13 @@ export function ReturnHeadline({
   summary,
   syncState,
 }: ReturnHeadlineProps): ReactElement {
-  const { t } = useTranslation('returns');
-  const language = useLanguage();
-  const timeZone = useBusinessTimeZone();
+  const { t } = useTranslation(['returns', 'common']);
+  const formatTimestamp = useTimestampFormatter();
   const { returnCheck } = sale;
   const footer = returnCheck
     ? t('list.checkedBy', {
         name: returnCheck.checkedByName,
-        time: formatTimestamp(returnCheck.checkedAt, language, timeZone),
+        time: formatTimestamp(returnCheck.checkedAt),
       })
     : undefined;
   return (
@@ -54,7 +51,7 @@ export function ReturnHeadline({
       <ListRow
         isEmphasized
         title={sale.projectName}
-        subtitle={`${sale.firmName} · ${t('list.lineCount', { count: listDispatchedLines(sale.lines).length })}`}
+        subtitle={`${sale.firmName} · ${t('common:lineCount', { count: listDispatchedLines(sale.lines).length })}`}
       >
         <StatusBadge status={sale.status} />
         <SyncBadge syncState={syncState} />
@@ -81,7 +78,7 @@ function CountTile({
   groupName: ReturnGroupName;
   group: ReturnGroup;
 }): ReactElement {
-  const { t } = useTranslation('returns');
+  const { t } = useTranslation(['returns', 'common']);
   const { tone, icon } = RETURN_GROUP_STYLES[groupName];
   const { foreground, background } = useColors().tones[tone];
   return (
@@ -96,7 +93,7 @@ function CountTile({
         <Text
           variant="caption"
           style={{ color: foreground }}
-        >{`${t('list.lineCount', { count: lineCount })}, ${t('list.unitCount', { count: unitCount })}`}</Text>
+        >{`${t('common:lineCount', { count: lineCount })}, ${t('common:unitCount', { count: unitCount })}`}</Text>
       )}
     </View>
   );

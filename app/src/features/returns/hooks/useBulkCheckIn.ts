@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SaleLine } from '@kulis/domain';
-import { type Confirmation, useAlerts } from '@kulis/app/src/hooks/useAlerts';
+import { type SaleLine, sumQuantities } from '@kulis/domain';
+import type { Confirmation } from '@kulis/app/src/hooks/useAlerts';
+import { useSingleConfirmation } from '@kulis/app/src/hooks/useSingleConfirmation';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import { useAppSelector } from '@kulis/app/src/store/hooks';
 
@@ -32,14 +32,12 @@ export function useBulkCheckIn({
 }: BulkSelection): BulkCheckIn {
   const { t } = useTranslation('returns');
   const { store, device } = useUserServices();
-  const { confirmAction } = useAlerts();
+  const confirmAction = useSingleConfirmation();
   const editDrafts = useDraftEdit();
   const getDeliveryLabel = useDeliveryLabel(scope);
   const isAvailable = useAppSelector(({ drafts }) =>
     lines.some(line => hasNoResult(line, scope.savedLines, drafts)),
   );
-  // A ref, because a second tap can arrive before the alert covers the button.
-  const isConfirming = useRef(false);
 
   function selectRemainingLines(candidateLines: SaleLine[]): SaleLine[] {
     const { drafts } = store.getState();
@@ -50,10 +48,7 @@ export function useBulkCheckIn({
 
   function buildConfirmation(remainingLines: SaleLine[]): Confirmation {
     const saleCount = new Set(remainingLines.map(line => line.saleId)).size;
-    const unitCount = remainingLines.reduce(
-      (sum, line) => sum + line.quantity,
-      0,
-    );
+    const unitCount = sumQuantities(remainingLines);
     const paragraphs = [
       saleCount > 1
         ? t('bulk.deliveries', { count: saleCount })
@@ -70,12 +65,10 @@ export function useBulkCheckIn({
 
   async function confirmAndCheckIn(): Promise<void> {
     const remainingLines = selectRemainingLines(lines);
-    if (isConfirming.current || remainingLines.length === 0) {
+    if (remainingLines.length === 0) {
       return;
     }
-    isConfirming.current = true;
     const isConfirmed = await confirmAction(buildConfirmation(remainingLines));
-    isConfirming.current = false;
     if (isConfirmed) {
       device.haptics.triggerFeedback('success');
       await editDrafts(

@@ -1,4 +1,5 @@
-import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
+import { formatDeliveryName } from '@kulis/app/src/features/sales/saleCaption';
+import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
 
 import { needsDeliveryLabel, type ReturnScope } from '../returnScope';
 
@@ -6,13 +7,11 @@ import { needsDeliveryLabel, type ReturnScope } from '../returnScope';
 export function useDeliveryLabel(
   scope: ReturnScope,
 ): (saleId: string) => string | undefined {
-  const { formatDate } = useFormatters();
+  const language = useLanguage();
   return saleId => {
     const sale = scope.sales.find(({ id }) => id === saleId);
-    if (!sale || !needsDeliveryLabel(scope, saleId)) {
-      return undefined;
-    }
-    const dateText = formatDate(sale.deliveryDate);
-    return sale.saleNumber ? `#${sale.saleNumber} · ${dateText}` : dateText;
+    return sale && needsDeliveryLabel(scope, saleId)
+      ? formatDeliveryName(sale, language)
+      : undefined;
   };
 }

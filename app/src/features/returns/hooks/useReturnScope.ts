@@ -12,7 +12,7 @@ import { useAppSelector } from '@kulis/app/src/store/hooks';
 import { collectDraftSaleIds } from '../returnDrafts';
 import { buildReturnScope, type ReturnScope } from '../returnScope';
 
-export interface ReturnScopeState {
+interface ReturnScopeState {
   /** Null while there is no sale to list. QueryFallback shows why. */
   scope: ReturnScope | null;
   query: QueryStatus;

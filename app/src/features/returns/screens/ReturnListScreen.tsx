@@ -51,7 +51,7 @@ export function ReturnListScreen({
 }
 
 function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
-  const { t } = useTranslation('returns');
+  const { t } = useTranslation(['returns', 'common']);
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const { progress, shareReturnReport } = useSaleDocuments(sale.id);
@@ -68,7 +68,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
       RETURN_GROUP_NAMES.map(groupName => ({
         key: groupName,
         title: t(`condition.${groupName}`),
-        detail: t('list.unitCount', { count: summary[groupName].unitCount }),
+        detail: t('common:unitCount', { count: summary[groupName].unitCount }),
         items: listGroupItems(summary, groupName),
       })),
     [summary, t],

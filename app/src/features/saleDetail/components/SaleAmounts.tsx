@@ -21,7 +21,7 @@ export function SaleAmounts({
   openDocument,
 }: SaleAmountsProps): ReactElement {
   const { invoice } = sale;
-  const { t } = useTranslation(['sales', 'saleDetail', 'invoices']);
+  const { t } = useTranslation(['sales', 'common', 'saleDetail']);
   const { formatMoney, formatDate } = useFormatters();
   const saleCount = invoice?.saleIds?.length ?? 1;
   const navigation = useAppNavigation();
@@ -59,7 +59,7 @@ export function SaleAmounts({
           {saleCount > 1 && (
             <Badge
               tone="violet"
-              label={t('invoices:saleCount', { count: saleCount })}
+              label={t('common:saleCount', { count: saleCount })}
             />
           )}
         </ListRow>

@@ -21,7 +21,7 @@ import { useSaleCancellation } from './useSaleCancellation';
 import { useSaleCommands } from './useSaleCommands';
 import { useSaleDeletion } from './useSaleDeletion';
 
-export interface SaleActions {
+interface SaleActions {
   runAction(action: SaleAction): Promise<unknown>;
   openMenu(): void;
 }

@@ -16,7 +16,7 @@ import { useDevice, useUserServices } from '@kulis/app/src/services/contexts';
 
 import { useSaleStep } from './useSaleStep';
 
-export interface SaleCancellation {
+interface SaleCancellation {
   /** Asks first, and then offers to cancel each of the sale's Added items sales. */
   cancelSale(): Promise<void>;
   /** For a caller that has asked already. */

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { useSaleStep } from './useSaleStep';
 
-export interface SaleCommands {
+interface SaleCommands {
   markSent(): Promise<boolean>;
   markOnRent(): Promise<boolean>;
   startReturn(): Promise<void>;

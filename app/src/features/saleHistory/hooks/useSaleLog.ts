@@ -4,7 +4,7 @@ import { useUserServices } from '@kulis/app/src/services/contexts';
 
 import { createSaleLogQuery, type SaleLogRoute } from '../queries';
 
-export interface SaleLog<Item> {
+interface SaleLog<Item> {
   items: Item[];
   /** Undefined while the sale is only on this phone, where its log is empty. */
   query: QueryStatus | undefined;

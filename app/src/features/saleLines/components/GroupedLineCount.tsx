@@ -14,7 +14,7 @@ export function GroupedLineCount({
 }: {
   lines: SaleLine[];
 }): ReactElement | null {
-  const { t } = useTranslation('saleDetail');
+  const { t } = useTranslation();
   if (!lines.some(line => line.groupName)) {
     return null;
   }

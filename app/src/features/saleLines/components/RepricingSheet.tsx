@@ -33,7 +33,7 @@ export function RepricingSheet({
   onSubmit,
   onClose,
 }: RepricingSheetProps): ReactElement {
-  const { t } = useTranslation(['saleLines', 'saleDetail']);
+  const { t } = useTranslation(['saleLines', 'common']);
   const { formatMoney } = useFormatters();
   const schema = createRepricingSchema(lines);
   const { control, setValue, handleSubmit } = useForm<
@@ -70,7 +70,7 @@ export function RepricingSheet({
           onChange={value => setValue('direction', value)}
         />
         <ListSection
-          title={t('saleDetail:lineCount', { count: lines.length })}
+          title={t('common:lineCount', { count: lines.length })}
           footer={t('repricing.rounding')}
         >
           <TextField

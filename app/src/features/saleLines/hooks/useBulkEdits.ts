@@ -22,7 +22,7 @@ export function useBulkEdits(
   sale: LocalSale,
   { selectedLines, toggleLines, endSelection }: LineSelection,
 ): BulkEdits {
-  const saveWrite = useWriteAction();
+  const submitWrite = useWriteAction();
   const { showError } = useAlerts();
   const [undoWrite, setUndoWrite] = useState<BulkWrite>();
 
@@ -32,7 +32,7 @@ export function useBulkEdits(
   ): Promise<void> {
     endSelection();
     setUndoWrite(restoration);
-    if (!(await saveWrite(write))) {
+    if (!(await submitWrite(write))) {
       setUndoWrite(undoWrite);
       toggleLines(selectedLines);
     }
@@ -53,7 +53,7 @@ export function useBulkEdits(
 
   async function undoDeletion(): Promise<void> {
     setUndoWrite(undefined);
-    if (undoWrite && !(await saveWrite(undoWrite))) {
+    if (undoWrite && !(await submitWrite(undoWrite))) {
       setUndoWrite(undoWrite);
     }
   }

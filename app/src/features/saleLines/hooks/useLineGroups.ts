@@ -18,7 +18,7 @@ import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 
 import { countUnits } from '../lineRules';
 
-export interface NumberedLineItem extends LineItem {
+interface NumberedLineItem extends LineItem {
   /** Undefined for a line whose creation failed. */
   lineNumber?: number;
 }
@@ -28,7 +28,7 @@ export function useLineGroups(
   lines: SaleLine[],
   writes: PendingWrite[],
 ): ItemGroup<NumberedLineItem>[] {
-  const { t } = useTranslation(['saleLines', 'saleDetail']);
+  const { t } = useTranslation(['saleLines', 'common']);
   const language = useLanguage();
   return useMemo(() => {
     const items = buildLineItems(lines, writes);
@@ -41,9 +41,9 @@ export function useLineGroups(
         key: `group/${group.groupName ?? ''}`,
         title: isGrouped
           ? (group.groupName ?? t('groups.other'))
-          : t('saleDetail:lineCount', { count: lines.length }),
+          : t('common:lineCount', { count: lines.length }),
         detail: [
-          unitCount > 0 && t('saleDetail:unitCount', { count: unitCount }),
+          unitCount > 0 && t('common:unitCount', { count: unitCount }),
           isGrouped && formatMoney(calculateGroupSubtotal(group), language),
         ]
           .filter(Boolean)

@@ -56,13 +56,13 @@ export function OutstandingBadge({
   today: IsoDate;
   outstandingUnitCount?: number;
 }): ReactElement | null {
-  const { t } = useTranslation(['sales', 'saleDetail']);
+  const { t } = useTranslation(['sales', 'common']);
   if (sale.returnDueDate && isOverdue(sale, today)) {
     const delay = t('daysLate', {
       count: countDaysBetween(sale.returnDueDate, today),
     });
     const label = outstandingUnitCount
-      ? `${delay} · ${t('saleDetail:unitCount', { count: outstandingUnitCount })}`
+      ? `${delay} · ${t('common:unitCount', { count: outstandingUnitCount })}`
       : delay;
     return <Badge tone="red" icon="clock-alert-outline" label={label} />;
   }

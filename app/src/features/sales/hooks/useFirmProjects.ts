@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 
 import { type FirmReference, isSameFirm } from '@kulis/domain';
-import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
+import {
+  hasCurrentData,
+  type QueryStatus,
+  useListQuery,
+} from '@kulis/app/src/api/queryHooks';
 import { useReferenceData } from '@kulis/app/src/features/directory/hooks/useReferenceData';
 import { resolveFirmId } from '@kulis/app/src/features/directory/mergedFirms';
 import {
@@ -28,7 +32,7 @@ export function useFirmProjects({ firmId, firmName }: FirmReference): {
   const writes = usePendingWrites();
   const { referenceData } = useReferenceData();
   const { items, query } = useListQuery(createFirmProjectsQuery(api, firmId));
-  const isListCurrent = Boolean(query.isFetchedAfterMount) && !query.error;
+  const isListCurrent = hasCurrentData(query);
 
   const projects = useMemo(() => {
     const firm = { firmId: resolveFirmId(referenceData, firmId), firmName };

@@ -5,7 +5,11 @@ import {
   isSameProject,
   type ProjectReference,
 } from '@kulis/domain';
-import { type QueryStatus, useListQuery } from '@kulis/app/src/api/queryHooks';
+import {
+  hasCurrentData,
+  type QueryStatus,
+  useListQuery,
+} from '@kulis/app/src/api/queryHooks';
 import {
   useCurrentUser,
   useUserServices,
@@ -45,7 +49,7 @@ export function useProjectSales(saleId: string): ProjectSales {
       project?.projectName ?? '',
     ),
   );
-  const isListCurrent = Boolean(query.isFetchedAfterMount) && !query.error;
+  const isListCurrent = hasCurrentData(query);
 
   const sales = useMemo(() => {
     const cachedSales = [...getAllCachedSales(queryClient).values()];

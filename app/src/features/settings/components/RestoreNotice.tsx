@@ -3,12 +3,10 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatTimestamp } from '@kulis/domain';
 import { Notice } from '@kulis/app/src/components';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useAnnouncement } from '@kulis/app/src/hooks/useAnnouncement';
-import { useBusinessTimeZone } from '@kulis/app/src/hooks/useToday';
-import { useLanguage } from '@kulis/app/src/i18n/useFormatters';
+import { useTimestampFormatter } from '@kulis/app/src/hooks/useTimestampFormatter';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import {
   confirmRestoreReview,
@@ -32,13 +30,12 @@ function ReviewRequest({
   restore: RecordedRestore;
 }): ReactElement {
   const { t } = useTranslation('settings');
-  const language = useLanguage();
-  const timeZone = useBusinessTimeZone();
+  const formatTimestamp = useTimestampFormatter();
   const { queryClient } = useUserServices();
   const { confirmAction } = useAlerts();
   const times = {
-    backupTime: formatTimestamp(restore.backupCreatedAt, language, timeZone),
-    restoreTime: formatTimestamp(restore.restoredAt, language, timeZone),
+    backupTime: formatTimestamp(restore.backupCreatedAt),
+    restoreTime: formatTimestamp(restore.restoredAt),
   };
   const message = t('restore.notice', times);
   useAnnouncement(message);

@@ -28,12 +28,15 @@ export function HandoverReview({
   content,
   header,
 }: HandoverReviewProps): ReactElement {
-  const { t } = useTranslation('signatures');
+  const { t } = useTranslation(['sales', 'saleLines']);
   const groups = useMemo(
     () =>
       groupHandoverLines(
         content.lines.map(line => ({ ...line, id: line.saleLineId })),
-        { addedItems: t('addedItems'), otherGroup: t('otherGroup') },
+        {
+          addedItems: t('sales:followUpKind.AddItems'),
+          otherGroup: t('saleLines:groups.other'),
+        },
       ).map(({ key, heading, lines }) => ({
         key,
         title: heading,
@@ -70,7 +73,7 @@ function HandoverLineRow({ line }: { line: HandoverLine }): ReactElement {
 }
 
 function Conditions({ content }: { content: HandoverContent }): ReactElement {
-  const { t } = useTranslation(['signatures', 'sales']);
+  const { t } = useTranslation(['signatures', 'common', 'sales']);
   const { formatDate, formatMoney } = useFormatters();
   const { deliveryDate, returnDueDate, depositAmount, terms } = content;
   const dayCount = countRentalDays(content);
@@ -90,7 +93,7 @@ function Conditions({ content }: { content: HandoverContent }): ReactElement {
         {dayCount !== null && (
           <ListRow
             title={t('rentalDays')}
-            value={t('dayCount', { count: dayCount })}
+            value={t('common:dayCount', { count: dayCount })}
           />
         )}
         {depositAmount && (

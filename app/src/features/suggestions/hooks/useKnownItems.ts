@@ -2,11 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { canEditLines, type User } from '@kulis/domain';
 import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
-import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
+import { getKnownSales } from '@kulis/app/src/features/items/knownSales';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
-import { isSaleWrite } from '@kulis/app/src/features/sales/operations';
-import { applySaleWrites } from '@kulis/app/src/features/sales/pendingSale';
-import { getCachedSale } from '@kulis/app/src/features/sales/saleCache';
 import {
   buildSaleListItems,
   getAllCachedSales,
@@ -16,7 +13,6 @@ import {
   useUserServices,
 } from '@kulis/app/src/services/contexts';
 import type { UserServices } from '@kulis/app/src/services/userServices';
-import { groupWrites } from '@kulis/app/src/sync/pendingWrite';
 
 import {
   createKnownItem,
@@ -115,22 +111,7 @@ function listEditableSales(
   { queryClient, writeQueue }: UserServices,
   user: User,
 ): LocalSale[] {
-  const writesBySaleId = groupWrites(
-    writeQueue.getWrites().filter(isSaleWrite),
-    'partitionKey',
-  );
-  const cachedSaleIds = queryClient
-    .getQueriesData({ queryKey: [QUERY_ROOTS.saleDetail] })
-    .map(([[, saleId]]) => saleId as string);
-  return [...new Set([...cachedSaleIds, ...writesBySaleId.keys()])]
-    .flatMap(
-      saleId =>
-        applySaleWrites(
-          getCachedSale(queryClient, saleId),
-          writesBySaleId.get(saleId) ?? [],
-          user,
-        ) ?? [],
-    )
-    .filter(sale => canEditLines(sale.status))
+  return getKnownSales(queryClient, writeQueue.getWrites(), user)
+    .sales.filter(sale => canEditLines(sale.status))
     .reverse();
 }

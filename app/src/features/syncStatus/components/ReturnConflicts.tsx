@@ -24,15 +24,17 @@ export function ReturnConflicts({
   operation,
   storedLines,
 }: ReturnConflictsProps): ReactElement {
-  const { t } = useTranslation('syncStatus');
+  const { t } = useTranslation(['syncStatus', 'returns']);
   const sale = getCachedSale(useUserServices().queryClient, operation.saleId);
   const hiddenCount = storedLines.length - MAX_SHOWN_LINE_COUNT;
 
   function describeLine(line: ReturnLine): string {
     return [
       t('conflict.returned', { count: line.returnedQty }),
-      line.damagedQty > 0 && t('conflict.damaged', { count: line.damagedQty }),
-      line.missingQty > 0 && t('conflict.missing', { count: line.missingQty }),
+      line.damagedQty > 0 &&
+        t('returns:counts.damaged', { count: line.damagedQty }),
+      line.missingQty > 0 &&
+        t('returns:counts.missing', { count: line.missingQty }),
       line.condition === null && t('conflict.stillOut'),
       line.note && `“${line.note}”`,
     ]

@@ -21,7 +21,7 @@ import {
 } from '../uneditableSales';
 
 /** Each unsent write is in uneditableSales, failedWrites or queuedWrites, except the failed upload of a failed write. */
-export interface SyncStatus {
+interface SyncStatus {
   uneditableSales: UneditableSale[];
   failedWrites: PendingWrite[];
   queuedWrites: PendingWrite[];
