@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FONTS, RADIUS, useColors } from '../theme';
 
+const MAX_ENTRY_COUNT = 7;
+
 export interface MenuAction {
   label: string;
   isDestructive?: boolean;
@@ -62,9 +64,20 @@ export function useActionMenu(): (
     }
   }, [requestedMenu]);
 
-  return (actions, title) => {
+  /** A longer list, such as one of warehouses or deliveries, continues in another menu. */
+  function requestMenu(actions: MenuAction[], title?: string): void {
+    const entries = [...actions];
+    if (entries.length > MAX_ENTRY_COUNT) {
+      const remainingActions = entries.splice(MAX_ENTRY_COUNT - 1);
+      entries.push({
+        label: t('moreEntries'),
+        onPress: () => requestMenu(remainingActions, title),
+      });
+    }
     // Android's sheet is a plain view at the bottom of the window, which the keyboard would cover.
     Keyboard.dismiss();
-    setRequestedMenu({ actions, title });
-  };
+    setRequestedMenu({ actions: entries, title });
+  }
+
+  return requestMenu;
 }
