@@ -51,12 +51,13 @@ export async function claimIdempotencyKey(
   request: IdempotentRequest,
   now: Date,
 ): Promise<boolean> {
-  const { rowCount } = await client.query(
-    `INSERT INTO idempotency_records (user_id, key, request_hash, created_at)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT DO NOTHING`,
-    [request.userId, request.key, request.requestHash, now],
-  );
+  const { rowCount } = await client.query({
+    name: 'claimIdempotencyKey',
+    text: `INSERT INTO idempotency_records (user_id, key, request_hash, created_at)
+           VALUES ($1, $2, $3, $4)
+           ON CONFLICT DO NOTHING`,
+    values: [request.userId, request.key, request.requestHash, now],
+  });
   return rowCount === 1;
 }
 

@@ -40,6 +40,11 @@ export function buildPage<Item>(
   };
 }
 
+/** Returns the JSON of a page whose items are JSON already. */
+export function serializePage({ items, nextCursor }: Page<string>): string {
+  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
+
 /** Like buildPage, for rows whose sortKey column is not part of the response. */
 export function buildPageFromKeyedRows<Row extends { sortKey: object }>(
   rows: Row[],

@@ -12,6 +12,7 @@ import { buildLikePattern } from '../../db/search';
 import { sortKeyTextSchema } from '../../http/pagination';
 import {
   buildSearchCondition,
+  type SearchCondition,
   type SearchedText,
   type ValueBinder,
 } from '../sales/searchConditions';
@@ -42,7 +43,12 @@ export async function buildPageIdQuery(
   const { firmId, search } = query;
   if (!search) {
     return firmId
-      ? buildSalePageQuery('true', query, after, bindValue)
+      ? buildSalePageQuery(
+          { sql: 'true', isRare: false },
+          query,
+          after,
+          bindValue,
+        )
       : buildInvoicePageQuery('true', query, after, bindValue);
   }
   const saleCondition = await buildSearchCondition(
@@ -54,12 +60,7 @@ export async function buildPageIdQuery(
   const numberCondition = listInvoiceNumberTerms(search)
     .map(term => `search_text LIKE ${bindValue(buildLikePattern(term))}`)
     .join(' AND ');
-  const salePage = buildSalePageQuery(
-    `(${saleCondition})`,
-    query,
-    after,
-    bindValue,
-  );
+  const salePage = buildSalePageQuery(saleCondition, query, after, bindValue);
   const numberPage = buildInvoicePageQuery(
     numberCondition || 'false',
     query,
@@ -70,24 +71,27 @@ export async function buildPageIdQuery(
 }
 
 function buildSalePageQuery(
-  condition: string,
+  search: SearchCondition,
   { firmId, filter, limit }: InvoiceListQuery,
   after: InvoiceSortKey | undefined,
   bindValue: ValueBinder,
 ): string {
   const conditions = [
     IS_INVOICED,
-    condition,
+    search.sql,
     firmId && `firm_id = ${bindValue(firmId)}`,
     filter === 'unpaid' &&
       'invoice_id IN (SELECT id FROM invoices WHERE unpaid_amount > 0)',
     after &&
       `(invoice_sort_date, invoice_sort_no) < ${bindSortKey(after, bindValue)}`,
   ];
-  return `SELECT DISTINCT ON (invoice_sort_date, invoice_sort_no) invoice_id
+  const sortDate = search.isRare
+    ? 'invoice_sort_date + 0'
+    : 'invoice_sort_date';
+  return `SELECT DISTINCT ON (${sortDate}, invoice_sort_no) invoice_id
     FROM sales
     WHERE ${conditions.filter(Boolean).join(' AND ')}
-    ORDER BY invoice_sort_date DESC, invoice_sort_no DESC
+    ORDER BY ${sortDate} DESC, invoice_sort_no DESC
     LIMIT ${bindValue(limit + 1)}`;
 }
 

@@ -23,7 +23,6 @@ import { lockSale } from '../sales/repository';
 import { saveSaleChange } from '../sales/saleChange';
 import { resolveChargeLines } from './chargeService';
 import {
-  addLineToDigest,
   deleteSaleLineRow,
   findSaleLine,
   insertSaleLines,
@@ -46,7 +45,6 @@ export async function addSaleLine(
     saleId,
     await resolveChargeLines(write.client, sale, [input]),
   );
-  await addLineToDigest(write.client, line.id);
   const header = await saveSaleChange(write, sale, changedSale, {
     type: 'LineAdded',
     partChanges: listFieldChanges({}, line, line.itemName),

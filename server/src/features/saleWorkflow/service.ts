@@ -20,7 +20,7 @@ import { findInvoice } from '../invoices/repository';
 import { assertLinePhotos } from '../media/service';
 import { renameLinkedPurchases } from '../purchases/repository';
 import { resolveChargeLines } from '../saleLines/chargeService';
-import { insertSaleLines, updateLineDigest } from '../saleLines/repository';
+import { insertSaleLines } from '../saleLines/repository';
 import { insertSaleEvent } from '../sales/eventRepository';
 import { listFieldChanges } from '../sales/fieldChanges';
 import {
@@ -73,7 +73,6 @@ export async function createSale(
       saleId,
       await resolveChargeLines(client, draft, lines),
     );
-    await updateLineDigest(client, saleId);
   }
 
   const sale = await getSaleHeader(client, saleId);

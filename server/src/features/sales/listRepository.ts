@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   dateSchema,
+  DEFAULT_PAGE_SIZE,
   foldName,
   type IsoDate,
   parseSaleSearch,
@@ -13,7 +14,7 @@ import {
 
 import type { Database } from '../../db/pool';
 import { buildFilterCondition } from './filterConditions';
-import { SALE_HEADER_COLUMNS } from './repository';
+import { SALE_HEADER_JSON } from './repository';
 import { buildSearchCondition, type ValueBinder } from './searchConditions';
 
 export const saleSortKeySchema = z.object({
@@ -23,39 +24,56 @@ export const saleSortKeySchema = z.object({
 });
 type SaleSortKey = z.output<typeof saleSortKeySchema>;
 
-export function getSaleSortKey({
-  status,
-  deliveryDate,
-  saleNumber,
-}: SaleHeader): SaleSortKey {
+export function getSaleSortKey(headerJson: string): SaleSortKey {
+  const { status, deliveryDate, saleNumber }: SaleHeader =
+    JSON.parse(headerJson);
   return { status, deliveryDate, saleNumber };
 }
 
-/** Returns up to query.limit + 1 sales that sort after `after`. The sale whose number was searched sorts first. */
+/**
+ * Returns up to query.limit + 1 sales that sort after `after`, each as the JSON of a SaleHeader.
+ * The sale whose number was searched sorts first.
+ */
 export async function selectSales(
   database: Database,
   query: SaleListQuery,
   after: SaleSortKey | undefined,
   today: IsoDate,
-): Promise<SaleHeader[]> {
+): Promise<string[]> {
   const search = parseSaleSearch(query.search ?? '');
-  const values: unknown[] = [query.limit + 1];
+  const values: unknown[] = [];
   const bindValue: ValueBinder = value => `$${values.push(value)}`;
   const conditions = listFilterConditions(query, today, bindValue);
-  if (query.search) {
-    conditions.push(await buildSearchCondition(database, search, bindValue));
-  }
   if (after) {
     conditions.push(...listCursorConditions(after, search, bindValue));
+  }
+  // With the limit as a parameter, PostgreSQL would plan the prepared statement again for every request.
+  const limit = `LIMIT ${query.limit + 1}`;
+  if (query.search) {
+    const { sql, isRare } = await buildSearchCondition(
+      database,
+      search,
+      bindValue,
+    );
+    // Thousands of matches sort faster without their other columns. No index serves the order "sort_key + 0".
+    const pageKeys = `SELECT ${isRare ? 'sort_key + 0' : 'sort_key'} AS key
+      FROM sales WHERE ${joinConditions([...conditions, sql])} ORDER BY key ${limit}`;
+    conditions.push(
+      `sort_key = ANY (ARRAY(${pageKeys})) OR sale_number = ${bindValue(search.saleNumber)}`,
+    );
   }
   const order = search.saleNumber
     ? `sale_number <> ${bindValue(search.saleNumber)}, sort_key`
     : 'sort_key';
-  const { rows } = await database.query<SaleHeader>(
-    `SELECT ${SALE_HEADER_COLUMNS} FROM sales WHERE ${joinConditions(conditions)} ORDER BY ${order} LIMIT $1`,
+  const isDefaultPage =
+    conditions.length === 0 && query.limit === DEFAULT_PAGE_SIZE;
+  const { rows } = await database.query<{ json: string }>({
+    // The plan of any other page depends on its values: a firm has 5 sales or 5,000.
+    name: isDefaultPage ? 'selectSales' : undefined,
+    text: `SELECT ${SALE_HEADER_JSON}::text AS json FROM sales WHERE ${joinConditions(conditions)} ORDER BY ${order} ${limit}`,
     values,
-  );
-  return rows;
+  });
+  return rows.map(row => row.json);
 }
 
 function listFilterConditions(

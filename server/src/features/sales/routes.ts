@@ -4,7 +4,7 @@ import { saleCountsQuerySchema, saleListQuerySchema } from '@kulis/domain';
 
 import { getToday, type ServerContext } from '../../context';
 import { parseInput } from '../../http/input';
-import { buildPage, decodeCursor } from '../../http/pagination';
+import { buildPage, decodeCursor, serializePage } from '../../http/pagination';
 import { countSalesByFilter } from './countRepository';
 import {
   getSaleSortKey,
@@ -25,7 +25,9 @@ export function registerSaleListRoutes(
       after,
       getToday(context),
     );
-    response.json(buildPage(sales, query.limit, getSaleSortKey));
+    response
+      .type('json')
+      .send(serializePage(buildPage(sales, query.limit, getSaleSortKey)));
   });
 
   router.get('/sale-counts', async (request, response) => {

@@ -155,6 +155,23 @@ test('an added line is found when its name ends another name', async () => {
   expect(await searchSaleIds('at')).toEqual([sale.id]);
 });
 
+test('an added line is found by the one word that its sale lacked', async () => {
+  const line = { itemName: 'Kadife ceket', quantity: 1, unitPrice: '10' };
+  const sale = await createTestSale(server, { lines: [line] });
+
+  await server.staffClient
+    .post(`/sales/${sale.id}/lines`)
+    .send({ ...line, itemName: 'Kadife yelek' });
+
+  expect(await searchSaleIds('kadife yelek')).toEqual([sale.id]);
+});
+
+test('a term does not match a sale that has its trigrams in different words', async () => {
+  await createTestSale(server, { projectName: 'Deri pirinç' });
+
+  expect(await searchSaleIds('derin')).toEqual([]);
+});
+
 describe('among 32 sales', () => {
   beforeEach(async () => {
     for (let count = 0; count < 32; count++) {

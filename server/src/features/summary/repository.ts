@@ -18,8 +18,9 @@ export async function getSummary(
   // Amounts are cast to text because a numeric inside JSON would be parsed as a float.
   const { rows } = await database.query<
     Pick<Summary, 'warehouses' | 'topFirms'>
-  >(
-    `WITH month_sales AS (
+  >({
+    name: 'getSummary',
+    text: `WITH month_sales AS (
        SELECT warehouse_id, firm_id, approved_amount
        FROM sales
        WHERE delivery_date >= $1::date AND delivery_date < $1 + interval '1 month' AND status = ANY ($2)
@@ -31,12 +32,17 @@ export async function getSummary(
          (SELECT coalesce(sum(amount), 0.00) FROM month_expenses WHERE warehouse_id = warehouses.id) AS expense_total
        FROM warehouses
      ), top_firms AS (
-       SELECT firms.id, firms.name, sum(approved_amount) AS sales_total
-       FROM month_sales
-       JOIN firms ON firms.id = month_sales.firm_id
-       GROUP BY firms.id
-       ORDER BY sales_total DESC, firms.name
-       LIMIT $3
+       SELECT id, name, sales_total
+       FROM (
+         SELECT firm_id AS id, sum(approved_amount) AS sales_total
+         FROM month_sales
+         GROUP BY firm_id
+         ORDER BY sales_total DESC
+         FETCH FIRST ${TOP_FIRM_COUNT} ROWS WITH TIES
+       ) AS firm_totals
+       JOIN firms USING (id)
+       ORDER BY sales_total DESC, name
+       LIMIT ${TOP_FIRM_COUNT}
      )
      SELECT
        (SELECT coalesce(json_agg(json_build_object(
@@ -47,8 +53,8 @@ export async function getSummary(
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'name', name, 'salesTotal', sales_total::text) ORDER BY sales_total DESC, name), '[]')
         FROM top_firms) AS "topFirms"`,
-    [`${month}-01`, APPROVED_STATUSES, TOP_FIRM_COUNT],
-  );
+    values: [`${month}-01`, APPROVED_STATUSES],
+  });
   const { warehouses, topFirms } = rows[0];
   const salesTotal = sumMoney(warehouses.map(row => row.salesTotal));
   const expenseTotal = sumMoney(warehouses.map(row => row.expenseTotal));
