@@ -106,7 +106,7 @@ export async function overlapRequests(
   return Promise.all([firstRequest, secondRequest]);
 }
 
-async function countBlockedBackends(pool: Pool): Promise<number | null> {
+export async function countBlockedBackends(pool: Pool): Promise<number | null> {
   const { rowCount } = await pool.query(
     "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
   );

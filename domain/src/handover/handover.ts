@@ -1,6 +1,11 @@
 import { groupDispatchedLines } from '../sales/lineGroups';
 import type { SaleDetail, SaleState } from '../sales/sales';
-import { canDispatch, canEditLines, isOutstanding } from '../sales/saleStatus';
+import {
+  canDispatch,
+  canEditLines,
+  isAddedSale,
+  isOutstanding,
+} from '../sales/saleStatus';
 import type { WriteOrigin } from '../sales/saleTransitions';
 import { getStepTime } from '../sales/stepTime';
 import type {
@@ -34,10 +39,6 @@ interface HandoverRecords<Signed> {
   signatures: Signed[];
   /** Empty unless sale is itself an added sale. */
   parentSignatures: Signed[];
-}
-
-export function isAddedSale(sale: Pick<SaleState, 'followUpKind'>): boolean {
-  return sale.followUpKind === 'AddItems';
 }
 
 /** A signature for added items is stored on their parent, which outlasts the deletion of their Draft. */

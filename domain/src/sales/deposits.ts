@@ -5,11 +5,11 @@ import {
 import { createValidationError } from '../common/requestError';
 import type { SaleChanges } from './saleInputs';
 import type { SaleState } from './sales';
-import { hasGoods, isOutstanding } from './saleStatus';
+import { hasGoods, isAddedSale, isOutstanding } from './saleStatus';
 
 /** Added items are signed for on their parent's handover note, so the parent's deposit covers them. */
 export function canHaveDeposit(sale: SaleState): boolean {
-  return hasGoods(sale) && sale.followUpKind !== 'AddItems';
+  return hasGoods(sale) && !isAddedSale(sale);
 }
 
 /** Whether the company still holds a deposit although the return is complete or the sale ended without one. */

@@ -35,6 +35,7 @@ import type { SaleState } from './sales';
 import {
   canEditLines,
   isApprovedStatus,
+  isExtension,
   isOutstanding,
   isRental,
 } from './saleStatus';
@@ -76,7 +77,7 @@ export function canExtend(sale: SaleState): boolean {
 export function isExtensionRequest(
   sale: Pick<SaleState, 'followUpKind' | 'status'>,
 ): boolean {
-  return sale.followUpKind === 'Extension' && canEditLines(sale.status);
+  return isExtension(sale) && canEditLines(sale.status);
 }
 
 /** An approval needs an amount above 0, so a free extension only moves the dates. */

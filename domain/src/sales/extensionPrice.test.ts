@@ -88,3 +88,28 @@ test('added items are priced by their own period', () => {
     '700.00',
   );
 });
+
+test('added items without a line cost nothing', () => {
+  const emptyDraft = buildRental({
+    status: 'Draft',
+    dispatchedAt: null,
+    lines: [],
+    quoteTotal: '0.00',
+    approvedAmount: null,
+  });
+
+  expect(
+    proposeExtensionAmount([buildRental(), emptyDraft], '2027-02-16'),
+  ).toBe('500.00');
+});
+
+test('the share of the units is not rounded before it is multiplied by the days', () => {
+  const rental = buildRental({
+    deliveryDate: '2027-02-10',
+    lines: [{ ...CHAIRS, quantity: 3, dispatchedQuantity: 1 }],
+    quoteTotal: '300.00',
+    approvedAmount: '100.00',
+  });
+
+  expect(proposeExtensionAmount([rental], '2027-02-17')).toBe('200.00');
+});

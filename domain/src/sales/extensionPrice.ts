@@ -1,5 +1,3 @@
-import Big from 'big.js';
-
 import {
   countDaysBetween,
   countRentalDays,
@@ -8,7 +6,6 @@ import {
 import {
   type Money,
   type PricedLine,
-  roundMoney,
   sumMoney,
   ZERO_MONEY,
 } from '../common/money';
@@ -49,9 +46,8 @@ function priceExtraDays(sale: SaleWithParts, newDueDate: IsoDate): Money {
   if (!returnDueDate || !agreedDayCount || newDueDate <= returnDueDate) {
     return ZERO_MONEY;
   }
-  return roundMoney(
-    new Big(calculateAgreedShare(sale, listExtendedUnits(sale)))
-      .times(countDaysBetween(returnDueDate, newDueDate))
-      .div(agreedDayCount),
-  );
+  return calculateAgreedShare(sale, listExtendedUnits(sale), {
+    dayCount: countDaysBetween(returnDueDate, newDueDate),
+    agreedDayCount,
+  });
 }

@@ -6,7 +6,7 @@ import { getDispatchedQuantity } from './dispatchedLines';
 import { getOfferedAmount } from './offers';
 import type { SaleLine, SaleLineChanges, SaleLineInput } from './saleLines';
 import type { SaleState } from './sales';
-import { canEditLines } from './saleStatus';
+import { canEditLines, isExtension } from './saleStatus';
 import { markQuoteOutdated } from './saleTransitions';
 
 type ChangedLine = Pick<SaleLine, 'quantity' | 'unitPrice' | 'isService'>;
@@ -35,12 +35,34 @@ export function assertLineCount(lineCount: number): void {
   }
 }
 
+/** Goods on an extension would be billed, but never dispatched or checked in. */
+export function assertGoodsAllowed(
+  sale: SaleState,
+  lines: ChangedLine[],
+): void {
+  if (isExtension(sale) && lines.some(line => !line.isService)) {
+    throw new RequestError(
+      'no_goods',
+      `isService must be true, because sale ${sale.id} is an Extension`,
+    );
+  }
+}
+
+/** A new line without isService is goods, except on an extension. */
+export function applyServiceDefault(
+  sale: SaleState,
+  line: SaleLineInput,
+): SaleLineInput {
+  return { ...line, isService: line.isService ?? isExtension(sale) };
+}
+
 /** Returns the header after a change of its lines. It reads no other line, so a long sale costs no more. */
 export function applyLineChange<Sale extends SaleState>(
   sale: Sale,
   { removedLines = [], addedLines = [] }: LineChange,
 ): Sale {
   assertLinesEditable(sale);
+  assertGoodsAllowed(sale, addedLines);
   const lineCount = sale.lineCount - removedLines.length + addedLines.length;
   assertLineCount(lineCount);
   const quoteTotal = subtractMoney(

@@ -6,6 +6,8 @@ import type { SaleState } from './sales';
 import {
   canDispatch,
   isActiveSale,
+  isAddedSale,
+  isExtension,
   isOutstanding,
   isOverdue,
 } from './saleStatus';
@@ -64,12 +66,9 @@ function isDeliveryDue(sale: SaleState, today: IsoDate): boolean {
 }
 
 /** Added items and extensions are approved without a quote being sent. */
-function isAwaitingApproval({
-  status,
-  followUpKind,
-  lineCount,
-}: SaleState): boolean {
-  const isRequest = followUpKind === 'AddItems' || followUpKind === 'Extension';
+function isAwaitingApproval(sale: SaleState): boolean {
+  const { status, lineCount } = sale;
+  const isRequest = isAddedSale(sale) || isExtension(sale);
   return (
     status === 'QuoteSent' || (status === 'Draft' && isRequest && lineCount > 0)
   );

@@ -85,9 +85,17 @@ export function isDamageCharge(
   return sale.followUpKind === 'DamageCharge';
 }
 
+export function isExtension(sale: Pick<SaleHeader, 'followUpKind'>): boolean {
+  return sale.followUpKind === 'Extension';
+}
+
+export function isAddedSale(sale: Pick<SaleHeader, 'followUpKind'>): boolean {
+  return sale.followUpKind === 'AddItems';
+}
+
 /** A damage charge and an extension only bill the goods of another sale. */
 export function isRental(sale: Pick<SaleHeader, 'followUpKind'>): boolean {
-  return !isDamageCharge(sale) && sale.followUpKind !== 'Extension';
+  return !isDamageCharge(sale) && !isExtension(sale);
 }
 
 type GoodsField = 'followUpKind' | 'lineCount' | 'serviceLineCount';

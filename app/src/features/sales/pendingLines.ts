@@ -4,6 +4,7 @@ import {
   applyLineEdit,
   applyLineOrder,
   assertExpectedValues,
+  assertGoodsAllowed,
   assertLineCount,
   assertLinesEditable,
   type BulkLineEdit,
@@ -95,6 +96,7 @@ export class LineBatch {
 
   private addLine(line: SaleLine): void {
     this.assertLinesAddable(1);
+    assertGoodsAllowed(this.sale, [line]);
     this.linesById.set(line.id, line);
     this.addedLines.push(line);
     this.hasChanges = true;
@@ -103,6 +105,7 @@ export class LineBatch {
   private replaceLine(oldLine: SaleLine, line: SaleLine): void {
     if (line !== oldLine) {
       assertLinesEditable(this.sale);
+      assertGoodsAllowed(this.sale, [line]);
       const oldLines =
         line.groupName === oldLine.groupName ? null : this.listLines();
       this.linesById.set(line.id, line);
@@ -130,6 +133,7 @@ export class LineBatch {
     );
     if (removedLines.length + addedLines.length > 0) {
       this.assertLinesAddable(addedLines.length - removedLines.length);
+      assertGoodsAllowed(this.sale, addedLines);
       this.linesById = indexLines(lines);
       this.removedLines.push(...removedLines);
       this.addedLines.push(...addedLines);

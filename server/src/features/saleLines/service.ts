@@ -4,6 +4,7 @@ import {
   applyLineChange,
   applyLineEdit,
   applyLineOrder,
+  applyServiceDefault,
   assertExpectedValues,
   assertLinesEditable,
   type RecordValues,
@@ -38,12 +39,13 @@ export async function addSaleLine(
   input: SaleLineInput,
 ): Promise<SaleWriteResponse> {
   const sale = await lockSale(write.client, saleId);
-  const changedSale = applyLineChange(sale, { addedLines: [input] });
+  const addedLines = [applyServiceDefault(sale, input)];
+  const changedSale = applyLineChange(sale, { addedLines });
   await assertMediaKind(write.client, 'photo', { photoKey: input.photoKey });
   const [line] = await insertSaleLines(
     write.client,
     saleId,
-    await resolveChargeLines(write.client, sale, [input]),
+    await resolveChargeLines(write.client, sale, addedLines),
   );
   const header = await saveSaleChange(write, sale, changedSale, {
     type: 'LineAdded',

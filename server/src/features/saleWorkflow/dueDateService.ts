@@ -7,10 +7,10 @@ import {
 import type { WriteContext } from '../../http/write';
 import { deleteDueDateMoves, insertDueDateMove } from './dueDateRepository';
 import { insertExtendedLines } from './extendedLineRepository';
-import { lockRentalWithAdditions } from './followUpRepository';
+import { lockRentalWithFollowUps } from './followUpLocks';
 import { updateSale } from './service';
 
-// Both functions must run before saveSaleChange of the extension, which locks the rental ahead of its added items.
+// The callers of both functions hold lockSaleWithExtendedRental.
 
 /** The effect of an Extension's approval on its rental and that rental's added items. */
 export async function moveDueDates(
@@ -20,7 +20,7 @@ export async function moveDueDates(
   if (!parentSaleId || !returnDueDate) {
     return;
   }
-  const { rental, addedSales } = await lockRentalWithAdditions(
+  const { rental, addedSales } = await lockRentalWithFollowUps(
     write.client,
     parentSaleId,
   );
@@ -43,7 +43,7 @@ export async function restoreDueDates(
   if (!parentSaleId) {
     return;
   }
-  const { rental, addedSales } = await lockRentalWithAdditions(
+  const { rental, addedSales } = await lockRentalWithFollowUps(
     write.client,
     parentSaleId,
   );

@@ -13,6 +13,7 @@ import {
 const server = setUpTestServer();
 
 const PERIOD = { deliveryDate: '2027-02-01', returnDueDate: '2027-02-25' };
+const LINE = { itemName: 'Storage', quantity: 1, unitPrice: '50.00' };
 
 let rental;
 beforeEach(async () => {
@@ -197,6 +198,32 @@ describe('a request', () => {
 
     const { body } = await server.managerClient.get('/summary?month=2027-03');
     expect(body.salesTotal).toBe('100.00');
+  });
+
+  test('takes no goods', async () => {
+    const response = await server.staffClient
+      .post(`/sales/${request.id}/lines`)
+      .send({ ...LINE, isService: false });
+
+    expect(response.body.code).toBe('no_goods');
+  });
+
+  test('takes a line without isService as a service', async () => {
+    const response = await server.staffClient
+      .post(`/sales/${request.id}/lines`)
+      .send(LINE);
+
+    expect(response.body.line.isService).toBe(true);
+  });
+
+  test('cannot have its service changed to goods', async () => {
+    const { lines } = await fetchSale(server, request.id);
+
+    const response = await server.staffClient
+      .patch(`/sales/${request.id}/lines/${lines[0].id}`)
+      .send({ isService: false });
+
+    expect(response.body.code).toBe('no_goods');
   });
 
   test('that another manager has declined cannot be approved', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   applyLineChange,
   applySaleChanges,
+  applyServiceDefault,
   assertFirmChangeable,
   assertSaleDeletable,
   createDraftSale,
@@ -32,7 +33,7 @@ import {
   updateSearchText,
 } from '../sales/repository';
 import { saveSaleChange } from '../sales/saleChange';
-import { lockFollowUpList } from './followUpLock';
+import { lockFollowUpList } from './followUpLocks';
 import { resolveProjectName } from './projectNameRepository';
 import { getSaleDetail } from './saleDetail';
 import {
@@ -56,7 +57,7 @@ export async function createSale(
   if (!firmId) {
     throw createValidationError({ firmId: 'required' });
   }
-  const { id: saleId = randomUUID(), lines = [] } = input;
+  const saleId = input.id ?? randomUUID();
   const projectName = await resolveProjectName(client, firmId, input);
   // The names are not stored; getSaleHeader joins them.
   const draft = createDraftSale(
@@ -64,6 +65,9 @@ export async function createSale(
     { ...input, projectName },
     { firmId, firmName: '', warehouseName: '' },
     write,
+  );
+  const lines = (input.lines ?? []).map(line =>
+    applyServiceDefault(draft, line),
   );
   await insertSale(client, applyLineChange(draft, { addedLines: lines }));
   if (lines.length > 0) {

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
+import { isExtension } from '@kulis/domain';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
 import {
   getWrittenLine,
@@ -39,7 +40,7 @@ export function NewLineForm({
     schema: createLineFormSchema(language),
     initialValues: failedWrite
       ? getLineValues(getWrittenLine(failedWrite), language)
-      : EMPTY_LINE_VALUES,
+      : { ...EMPTY_LINE_VALUES, isService: isExtension(sale) },
     buildWrite: fields =>
       buildLineAddition(sale.id, saleLineId, {
         ...failedWrite?.operation.body,

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { canEditLines, isRental } from '@kulis/domain';
+import { canEditLines, isExtension, isRental } from '@kulis/domain';
 import {
   Button,
   type HeaderAction,
@@ -123,28 +123,31 @@ function SaleLines({ sale, writes, query }: LoadedSaleState): ReactElement {
               edits={edits}
             />
           )}
-          {isEditable && !isReordering && !isSelecting && (
-            <View style={styles.buttons}>
-              {isRental(sale) && (
+          {isEditable &&
+            !isExtension(sale) &&
+            !isReordering &&
+            !isSelecting && (
+              <View style={styles.buttons}>
+                {isRental(sale) && (
+                  <Button
+                    variant="secondary"
+                    label={t('catalog:pickItems')}
+                    style={styles.button}
+                    onPress={() =>
+                      navigation.navigate('ItemPicker', { saleId: sale.id })
+                    }
+                  />
+                )}
                 <Button
-                  variant="secondary"
-                  label={t('catalog:pickItems')}
+                  icon="camera-outline"
+                  label={t('photoSale:title')}
                   style={styles.button}
                   onPress={() =>
-                    navigation.navigate('ItemPicker', { saleId: sale.id })
+                    navigation.navigate('PhotoSale', { saleId: sale.id })
                   }
                 />
-              )}
-              <Button
-                icon="camera-outline"
-                label={t('photoSale:title')}
-                style={styles.button}
-                onPress={() =>
-                  navigation.navigate('PhotoSale', { saleId: sale.id })
-                }
-              />
-            </View>
-          )}
+              </View>
+            )}
         </TapGuard>
       }
     >

@@ -6,6 +6,7 @@ import {
   formatMoney,
   formatVatRate,
   isDamageCharge,
+  isExtension,
   type Money,
 } from '@kulis/domain';
 
@@ -27,7 +28,7 @@ export interface QuoteTotal {
 
 export function getQuoteTitle({ sale, language }: QuoteData): string {
   const labels = LABELS[language];
-  if (sale.followUpKind === 'Extension') {
+  if (isExtension(sale)) {
     return labels.extensionQuote;
   }
   return isDamageCharge(sale) ? labels.damageCharge : labels.quote;
