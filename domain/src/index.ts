@@ -65,6 +65,7 @@ export * from './sales/sales';
 export * from './sales/saleSearch';
 export * from './sales/saleStatus';
 export * from './sales/saleTransitions';
+export * from './sales/statusTransitions';
 export * from './sales/stepTime';
 export * from './suggestions/suggestions';
 export * from './summary/summary';

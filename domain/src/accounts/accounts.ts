@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { nameSchema } from '../common/fields';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../common/limits';
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.uuid(),
   username: z.string(),
   displayName: z.string(),

@@ -38,6 +38,14 @@ function countCodePoints(text: string): number {
 
 export const idSchema = z.uuid(createErrorParameters('invalid')).toLowerCase();
 
+export function areDistinct(ids: string[]): boolean {
+  return new Set(ids).size === ids.length;
+}
+
+export function haveDistinctLineIds(lines: { saleLineId: string }[]): boolean {
+  return areDistinct(lines.map(line => line.saleLineId));
+}
+
 export const languageSchema = z.enum(LANGUAGES);
 
 /** One line of up to 120 characters, possibly empty. */

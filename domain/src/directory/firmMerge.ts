@@ -10,13 +10,12 @@ export const BLANK_FIRM_DETAILS = {
   email: null,
   billingAddress: null,
 };
-export type FirmDetailField = keyof typeof BLANK_FIRM_DETAILS;
+type FirmDetailField = keyof typeof BLANK_FIRM_DETAILS;
 export const FIRM_DETAIL_FIELDS = Object.keys(
   BLANK_FIRM_DETAILS,
 ) as FirmDetailField[];
 
 export const firmMergeInputSchema = z.object({ targetFirmId: idSchema });
-export type FirmMergeInput = z.output<typeof firmMergeInputSchema>;
 
 /** Returns firm with its blank details taken from source. */
 export function fillFirmDetails(firm: Firm, source: FirmInput): Firm {

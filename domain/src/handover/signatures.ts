@@ -4,6 +4,7 @@ import {
   createErrorParameters,
   dateSchema,
   decimalSchema,
+  haveDistinctLineIds,
   idSchema,
   nameSchema,
   occurredAtSchema,
@@ -53,11 +54,7 @@ const handoverContentSchema = z.object({
   lines: z
     .array(handoverLineSchema)
     .min(1, 'required')
-    .refine(
-      lines =>
-        new Set(lines.map(line => line.saleLineId)).size === lines.length,
-      'duplicate',
-    ),
+    .refine(haveDistinctLineIds, 'duplicate'),
   firmName: optionalNameSchema,
   deliveryDate: dateSchema,
   returnDueDate: dateSchema.nullable().default(null),

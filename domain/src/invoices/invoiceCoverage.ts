@@ -1,18 +1,8 @@
-import { z } from 'zod';
-
 import { RequestError } from '../common/requestError';
-import { saleHeaderSchema, type SaleState } from '../sales/sales';
+import { type SaleState } from '../sales/sales';
 import { hasInvoice, isUninvoiced } from '../sales/saleStatus';
 import type { InvoiceCoverage } from './invoices';
 import type { Payment } from './payments';
-
-export const invoiceDeletionResponseSchema = z.object({
-  /** The sales that the invoice covered; none when it was deleted already. */
-  sales: z.array(saleHeaderSchema),
-});
-export type InvoiceDeletionResponse = z.output<
-  typeof invoiceDeletionResponseSchema
->;
 
 /** A sale leaves another invoice only if expectedInvoiceIds is absent or names that invoice. */
 function canCoverSale(

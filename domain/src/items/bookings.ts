@@ -55,7 +55,7 @@ export function indexBookings(
   return bookingsByItem;
 }
 
-export function createBooking(sale: SaleWithParts, quantity: number): Booking {
+function createBooking(sale: SaleWithParts, quantity: number): Booking {
   return {
     saleId: sale.id,
     saleNumber: sale.saleNumber,

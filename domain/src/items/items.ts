@@ -91,7 +91,6 @@ export type ItemMergeInput = z.output<typeof itemMergeInputSchema>;
 export const availabilityRequestSchema = z.object({
   itemNames: z.array(shortTextSchema).max(MAX_LINES_PER_SALE, 'too_many_lines'),
 });
-export type AvailabilityRequest = z.output<typeof availabilityRequestSchema>;
 
 const itemStockSchema = itemDetailSchema.pick({
   id: true,

@@ -41,11 +41,6 @@ export const projectChangesSchema = z.object({
 });
 export type ProjectChanges = z.output<typeof projectChangesSchema>;
 
-export const projectWriteResponseSchema = z.object({
-  sales: z.array(saleHeaderSchema),
-});
-export type ProjectWriteResponse = z.output<typeof projectWriteResponseSchema>;
-
 /** Groups sales by project. It has the firm's unique name instead of its id, which a new firm lacks. */
 export function getProjectKey({
   firmName,

@@ -101,7 +101,7 @@ export function validateReturnLine(
   return {};
 }
 
-export function isFullyReturnedOk(line: ReturnLine): boolean {
+function isFullyReturnedOk(line: ReturnLine): boolean {
   return line.condition === 'ok' && line.missingQty === 0;
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   createErrorParameters,
+  haveDistinctLineIds,
   idSchema,
   occurredAtSchema,
   optionalNoteSchema,
@@ -72,10 +73,6 @@ export const returnCheckInputSchema = z.object({
     .array(returnLineInputSchema)
     .min(1, 'required')
     .max(MAX_LINES_PER_SALE, 'too_many_lines')
-    .refine(
-      lines =>
-        new Set(lines.map(line => line.saleLineId)).size === lines.length,
-      'duplicate',
-    ),
+    .refine(haveDistinctLineIds, 'duplicate'),
 });
 export type ReturnCheckInput = z.output<typeof returnCheckInputSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../common/fields';
+import { areDistinct, idSchema } from '../common/fields';
 import { MAX_LINES_PER_SALE } from '../common/limits';
 import {
   assertExpectedValues,
@@ -49,10 +49,10 @@ const bulkLineListsSchema = z.object({
 });
 export type BulkLineEdit = z.output<typeof bulkLineListsSchema>;
 
-export const bulkLineEditSchema = bulkLineListsSchema.refine(edit => {
-  const saleLineIds = listEditedLineIds(edit);
-  return new Set(saleLineIds).size === saleLineIds.length;
-}, 'duplicate');
+export const bulkLineEditSchema = bulkLineListsSchema.refine(
+  edit => areDistinct(listEditedLineIds(edit)),
+  'duplicate',
+);
 
 /** An updated line is in both removedLines and addedLines. Both are empty when nothing changes. */
 export interface BulkLineResult {

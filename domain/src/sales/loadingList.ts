@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   createErrorParameters,
+  haveDistinctLineIds,
   idSchema,
   occurredAtSchema,
 } from '../common/fields';
@@ -15,7 +16,8 @@ import {
 import { getDispatchedQuantity } from './dispatchedLines';
 import type { SaleLine } from './saleLines';
 import type { SaleWithParts } from './sales';
-import { applyDispatch, type WriteOrigin } from './saleTransitions';
+import type { WriteOrigin } from './saleTransitions';
+import { applyDispatch } from './statusTransitions';
 
 const loadingCountSchema = z.object({
   saleLineId: idSchema,
@@ -32,11 +34,7 @@ export const loadingListInputSchema = z.object({
   lines: z
     .array(loadingCountSchema)
     .max(MAX_LINES_PER_SALE, 'too_many_lines')
-    .refine(
-      lines =>
-        new Set(lines.map(line => line.saleLineId)).size === lines.length,
-      'duplicate',
-    ),
+    .refine(haveDistinctLineIds, 'duplicate'),
 });
 export type LoadingListInput = z.output<typeof loadingListInputSchema>;
 

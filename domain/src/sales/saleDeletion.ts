@@ -11,7 +11,7 @@ import { saleLineFieldsSchema } from './saleLines';
 import type { SaleDetail, SaleState } from './sales';
 import { canDeleteSale } from './saleStatus';
 
-type SaleWithParts = SaleState &
+type DeletedContent = SaleState &
   Pick<SaleDetail, 'lines' | 'notes' | 'signatures'>;
 
 const HEADER_FIELDS = saleFieldsSchema
@@ -20,7 +20,7 @@ const HEADER_FIELDS = saleFieldsSchema
 const LINE_FIELDS = saleLineFieldsSchema.keyof().options;
 
 /** Returns what the author of a deletion must have seen, since it erases the lines, quote files and history. */
-export function getDeletionValues(sale: SaleWithParts): RecordValues {
+export function getDeletionValues(sale: DeletedContent): RecordValues {
   return {
     lineCount: sale.lineCount,
     quoteTotal: sale.quoteTotal,
@@ -30,7 +30,7 @@ export function getDeletionValues(sale: SaleWithParts): RecordValues {
 }
 
 export function assertSaleDeletable(
-  sale: SaleWithParts,
+  sale: DeletedContent,
   expectedValues: Partial<RecordValues> | undefined,
 ): void {
   if (!canDeleteSale(sale.status)) {
@@ -49,7 +49,7 @@ export function assertSaleDeletable(
 }
 
 /** Covers every entered value. It takes names for ids, because a phone does not know the id of a firm that it adds. */
-function calculateContentChecksum(sale: SaleWithParts): number {
+function calculateContentChecksum(sale: DeletedContent): number {
   return calculateCrc32(
     JSON.stringify([
       [sale.firmName, sale.warehouseName].map(foldName),

@@ -19,7 +19,6 @@ export const COUNTED_SALE_FILTERS = [
   'overdue',
   'awaitingApproval',
 ] as const;
-export type CountedSaleFilter = (typeof COUNTED_SALE_FILTERS)[number];
 
 export const SALE_FILTERS = [
   ...COUNTED_SALE_FILTERS,

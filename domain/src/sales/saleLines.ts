@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  areDistinct,
   idSchema,
   nameSchema,
   optionalNameSchema,
@@ -92,7 +93,7 @@ export const lineOrderInputSchema = z.object({
   saleLineIds: z
     .array(idSchema)
     .max(MAX_LINES_PER_SALE, 'too_many_lines')
-    .refine(ids => new Set(ids).size === ids.length, 'duplicate'),
+    .refine(areDistinct, 'duplicate'),
 });
 export type LineOrderInput = z.output<typeof lineOrderInputSchema>;
 

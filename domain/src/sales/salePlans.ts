@@ -11,7 +11,7 @@ import {
   type SaleInput,
 } from './saleInputs';
 import type { SaleLineInput } from './saleLines';
-import { type FollowUpKind, saleHeaderSchema, type SaleState } from './sales';
+import { type FollowUpKind, type SaleState } from './sales';
 import { hasGoods, isRental } from './saleStatus';
 
 // A plan is the list of ordinary operations that make up one composite write, so it can only take the usual status
@@ -44,12 +44,6 @@ export type PlannedOperation =
   | { type: 'saveApproval'; saleId: string; body: PlannedApproval }
   | { type: 'dispatchSale'; saleId: string; body: DispatchInput }
   | { type: 'cancelSale'; saleId: string; body: CancelInput };
-
-/** Has each sale that the plan created or changed. */
-export const planResponseSchema = z.object({
-  sales: z.array(saleHeaderSchema),
-});
-export type PlanResponse = z.output<typeof planResponseSchema>;
 
 /** The new sale has the customer, the project and the delivery of `source`, unless `fields` replaces them. */
 export function planCreation(

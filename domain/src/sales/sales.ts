@@ -128,6 +128,12 @@ export const saleWriteResponseSchema = saleHeaderSchema.extend({
 });
 export type SaleWriteResponse = z.output<typeof saleWriteResponseSchema>;
 
+/** The header of each sale that a write created or changed. */
+export const multiSaleResponseSchema = z.object({
+  sales: z.array(saleHeaderSchema),
+});
+export type MultiSaleResponse = z.output<typeof multiSaleResponseSchema>;
+
 export const invoiceWriteResponseSchema = saleHeaderSchema.extend({
   invoice: invoiceSchema,
   /** The other sales of this invoice and of those that it took a sale from. A response that release 1.0.0 recorded lacks it. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   companyProfileSchema,
   ERROR_STATUSES,
+  expectedValuesSchema,
   expenseSchema,
   FIELD_ERROR_DESCRIPTIONS,
   firmSchema,
@@ -28,6 +29,8 @@ export const errorBodySchema = z.object({
     .optional(),
   conflictingLines: z.array(returnLineSchema).optional(),
   conflictingSaleIds: z.array(z.uuid()).optional(),
+  currentValues: expectedValuesSchema,
+  existingId: z.uuid().optional(),
 });
 
 // Invoice and ReturnCheck stay inline: the generator writes a nullable reference as an allOf that rejects null.

@@ -2,7 +2,7 @@ import {
   directApprovalInputSchema,
   extensionInputSchema,
   loadingListInputSchema,
-  planResponseSchema,
+  multiSaleResponseSchema,
   postponementInputSchema,
   saleWriteResponseSchema,
 } from '@kulis/domain';
@@ -25,24 +25,25 @@ export const DELIVERY_OPERATIONS: Operation[] = [
     access: 'manager',
     body: directApprovalInputSchema,
     status: 200,
-    response: planResponseSchema,
+    response: multiSaleResponseSchema,
   },
   {
     method: 'post',
     path: '/sales/{saleId}/postponement',
     summary:
-      'Replace a sale that never left by its approved copy with new dates',
+      'Replace a sale that never left by its approved copy with new dates; an Invoiced sale takes the dates itself',
     access: 'manager',
     body: postponementInputSchema,
     status: 200,
-    response: planResponseSchema,
+    response: multiSaleResponseSchema,
   },
   {
     method: 'post',
     path: '/sales/{saleId}/extension',
-    summary: 'Request an extension; isApproved needs a manager',
+    summary:
+      'Request an extension of a rental or, as a manager with isApproved, grant it',
     body: extensionInputSchema,
     status: 200,
-    response: planResponseSchema,
+    response: multiSaleResponseSchema,
   },
 ];

@@ -20,7 +20,7 @@ export const DIRECTORY_OPERATIONS: Operation[] = [
     method: 'get',
     path: '/reference-data',
     summary:
-      'Get the active and the archived firms and warehouses, the time zone and the VAT rate',
+      'Get the firms and warehouses, archived and merged ones apart, with the time zone, VAT rate and terms',
     status: 200,
     response: referenceDataSchema,
   },
@@ -91,7 +91,7 @@ export const DIRECTORY_OPERATIONS: Operation[] = [
     method: 'post',
     path: '/firms/{firmId}/merge',
     summary:
-      "Move a firm's sales to targetFirmId, which takes over its id and name and is returned",
+      'Merge a firm into targetFirmId, which is returned; the old id and name then lead to it',
     access: 'manager',
     body: firmMergeInputSchema,
     status: 200,

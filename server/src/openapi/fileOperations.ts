@@ -55,7 +55,8 @@ export const MEDIA_OPERATIONS: Operation[] = [
       'image/jpeg',
       'image/png',
       'image/webp',
-      ...Object.values(DOCUMENT_CONTENT_TYPES),
+      DOCUMENT_CONTENT_TYPES.pdf,
+      DOCUMENT_CONTENT_TYPES.xlsx,
     ],
   },
 ];
@@ -64,7 +65,8 @@ export const SUGGESTION_OPERATIONS: Operation[] = [
   {
     method: 'get',
     path: '/known-items',
-    summary: 'List earlier item names with their last prices',
+    summary:
+      'List the latest item and service names, or those of one firm, with their prices',
     query: knownItemsQuerySchema,
     status: 200,
     response: knownItemsSchema,
@@ -80,7 +82,7 @@ export const SUGGESTION_OPERATIONS: Operation[] = [
   {
     method: 'post',
     path: '/suggest/return-match',
-    summary: 'Find the lines of a sale that best match a photo',
+    summary: 'Find the lines of one or more sales that best match a photo',
     body: returnMatchRequestSchema,
     status: 200,
     response: returnMatchSchema,

@@ -2,11 +2,11 @@ import {
   awaitingListQuerySchema,
   deletionQuerySchema,
   invoiceChangesSchema,
-  invoiceDeletionResponseSchema,
   invoiceInputSchema,
   invoiceListItemSchema,
   invoiceListQuerySchema,
   invoiceWriteResponseSchema,
+  multiSaleResponseSchema,
   paymentInputSchema,
   paymentSchema,
   receivablesSchema,
@@ -19,7 +19,8 @@ export const INVOICE_OPERATIONS: Operation[] = [
   {
     method: 'get',
     path: '/invoices/awaiting',
-    summary: 'List Approved and Returned sales, longest waiting first',
+    summary:
+      'List uninvoiced sales, longest waiting first; OnRent ones need includeOnRent',
     query: awaitingListQuerySchema,
     status: 200,
     response: createPageSchema(saleHeaderSchema),
@@ -52,7 +53,7 @@ export const INVOICE_OPERATIONS: Operation[] = [
   {
     method: 'patch',
     path: '/sales/{saleId}/invoice',
-    summary: 'Correct the invoice of a sale, or add or move sales to it',
+    summary: 'Correct the invoice of a sale, or change which sales it covers',
     access: 'manager',
     body: invoiceChangesSchema,
     status: 200,
@@ -65,7 +66,7 @@ export const INVOICE_OPERATIONS: Operation[] = [
     access: 'manager',
     query: deletionQuerySchema,
     status: 200,
-    response: invoiceDeletionResponseSchema,
+    response: multiSaleResponseSchema,
   },
   {
     method: 'post',

@@ -1,10 +1,10 @@
 import {
   documentQuerySchema,
   exportedFileSchema,
+  multiSaleResponseSchema,
   projectChangesSchema,
   projectListQuerySchema,
   projectSchema,
-  projectWriteResponseSchema,
 } from '@kulis/domain';
 
 import { createPageSchema, type Operation } from './operation';
@@ -25,7 +25,7 @@ export const PROJECT_OPERATIONS: Operation[] = [
       "Rename the sale's project; the name of another project of the firm joins the two",
     body: projectChangesSchema,
     status: 200,
-    response: projectWriteResponseSchema,
+    response: multiSaleResponseSchema,
   },
   {
     method: 'post',

@@ -52,7 +52,8 @@ export const SALE_OPERATIONS: Operation[] = [
   {
     method: 'get',
     path: '/sales/{saleId}',
-    summary: 'Get a sale with its lines, return check and invoice',
+    summary:
+      'Get a sale with its lines, return check, invoice, linked sales, notes and signatures',
     status: 200,
     response: saleDetailSchema,
   },

@@ -2,10 +2,10 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 
 import {
   type Invoice,
-  type InvoiceDeletionResponse,
   type InvoiceListItem,
   type InvoiceWriteResponse,
   listCoveredSaleIds,
+  type MultiSaleResponse,
   type Payment,
   type SaleHeader,
   ZERO_MONEY,
@@ -163,7 +163,7 @@ export function storeInvoiceResponse(
 export function storeInvoiceDeletion(
   queryClient: QueryClient,
   operation: InvoiceDeletion,
-  { sales }: InvoiceDeletionResponse,
+  { sales }: MultiSaleResponse,
 ): void {
   for (const sale of sales) {
     storeSaleResponse(queryClient, operation, sale);

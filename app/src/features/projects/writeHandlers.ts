@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { ProjectWriteResponse } from '@kulis/domain';
+import type { MultiSaleResponse } from '@kulis/domain';
 import { QUERY_ROOTS } from '@kulis/app/src/api/queryKeys';
 import {
   createSaleStepTarget,
@@ -41,7 +41,7 @@ export const projectWriteHandlers: WriteHandlers<ProjectOperation> = {
 function storeResponse(
   queryClient: QueryClient,
   operation: ProjectOperation,
-  { sales }: ProjectWriteResponse,
+  { sales }: MultiSaleResponse,
 ): void {
   for (const sale of sales) {
     storeSaleResponse(queryClient, { ...operation, saleId: sale.id }, sale);

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { PlanResponse } from '@kulis/domain';
+import type { MultiSaleResponse } from '@kulis/domain';
 import { COMPANY_PROFILE_ID } from '@kulis/app/src/features/companyProfile/writeHandlers';
 import type {
   OperationOfType,
@@ -107,7 +107,7 @@ function moveAttachmentsToOriginals(
 function storePlanResponse(
   queryClient: QueryClient,
   operation: PlanOperation,
-  { sales }: PlanResponse,
+  { sales }: MultiSaleResponse,
 ): void {
   for (const header of sales) {
     const creation = operation.plan.find(

@@ -104,12 +104,12 @@ function joinAddress(cells: FirmCells): string {
     .join(' ');
   const lastTerms = splitSearchTerms(street).slice(-3);
   const postcode = cells.postcode && cells.postcode.toString().padStart(5, '0');
-  const places = [postcode, cells.district, cells.city].filter(
-    place =>
-      place &&
-      !splitSearchTerms(place.toString()).every(term =>
+  const missingParts = [postcode, cells.district, cells.city].filter(
+    part =>
+      part &&
+      !splitSearchTerms(part.toString()).every(term =>
         lastTerms.includes(term),
       ),
   );
-  return `${street}\n${places.join(' ')}`;
+  return `${street}\n${missingParts.join(' ')}`;
 }

@@ -13,9 +13,9 @@ import {
   getCreationCoverage,
   type Invoice,
   type InvoiceChanges,
-  type InvoiceDeletionResponse,
   type InvoiceInput,
   type InvoiceWriteResponse,
+  type MultiSaleResponse,
   type RecordValues,
   RequestError,
   type SaleHeader,
@@ -108,7 +108,7 @@ export async function deleteInvoice(
   write: WriteContext,
   invoiceId: string,
   expectedValues: RecordValues | undefined,
-): Promise<InvoiceDeletionResponse> {
+): Promise<MultiSaleResponse> {
   const { client } = write;
   await lockInvoices(client);
   const invoice = await findInvoice(client, invoiceId);

@@ -2,6 +2,8 @@ import type { PoolClient } from 'pg';
 
 import type { IsoDate, LoadingCount } from '@kulis/domain';
 
+import { CAN_DISPATCH } from '../sales/filterConditions';
+
 /**
  * Locks one undispatched sale whose delivery date has come, skipping those that another server holds.
  * A sale approved today is not due before tomorrow.
@@ -13,8 +15,7 @@ export async function lockSaleDueForDispatch(
 ): Promise<string | undefined> {
   const { rows } = await client.query<{ id: string }>(
     `SELECT id FROM sales
-     WHERE dispatched_at IS NULL AND status IN ('Approved', 'Invoiced') AND has_goods
-       AND delivery_date <= $1 AND (approved_at AT TIME ZONE $2)::date < $1
+     WHERE ${CAN_DISPATCH} AND delivery_date <= $1 AND (approved_at AT TIME ZONE $2)::date < $1
      ORDER BY delivery_date
      LIMIT 1
      FOR NO KEY UPDATE SKIP LOCKED`,

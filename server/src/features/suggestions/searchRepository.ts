@@ -3,6 +3,7 @@ import type { PoolClient } from 'pg';
 import type { RentalMatch, SaleHeader, SaleLine } from '@kulis/domain';
 
 import { SALE_LINE_COLUMNS } from '../saleLines/repository';
+import { IS_OUTSTANDING } from '../sales/filterConditions';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
 
 /** A common name is on thousands of sales. Of those without outstanding or missing units, only the newest are read. */
@@ -38,7 +39,7 @@ export async function selectRentedLines(
      LEFT JOIN return_lines ON sale_line_id = sale_lines.id
      WHERE sale_lines.${column} = ANY(${SEARCHED_VALUES[column]}) AND NOT is_service AND rental_number IS NOT NULL
        AND sale_lines.sale_id = ANY (ARRAY(
-         SELECT id FROM sales WHERE dispatched_at IS NOT NULL AND returned_at IS NULL
+         SELECT id FROM sales WHERE ${IS_OUTSTANDING}
          UNION SELECT sale_id FROM return_lines WHERE missing_qty > 0
          UNION SELECT sale_id FROM unnest(${SEARCHED_VALUES[column]}) AS value, LATERAL (
            SELECT DISTINCT ON (rental_number) sale_id FROM sale_lines
