@@ -8,10 +8,10 @@ import {
 import { pressButton, pressText, typeText } from '../screens/support/actions';
 import {
   addLine,
-  expectSavedLines,
   launchEditLines,
   launchPhotoSale,
 } from '../screens/support/photoSale';
+import { expectSavedLines } from '../screens/support/serverState';
 
 const server = setUpTestServer();
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { planDiscard } from '@kulis/app/src/features/syncStatus/discardPlan';
 import {
   advanceSale,
   createTestSale,
@@ -13,14 +12,9 @@ import {
   buildSaleCreation,
 } from '@kulis/dev/testing/sync/writeFactories';
 
-import { launchOfflinePhone, type TestPhone } from './support/TestPhone';
+import { launchOfflinePhone } from './support/TestPhone';
 
 const server = setUpTestServer();
-
-async function discardFirstWrite(phone: TestPhone) {
-  const plan = planDiscard(phone.services, phone.getWrites()[0]);
-  await phone.services.writeQueue.changeWrites(() => plan.changes);
-}
 
 test('discarding an unreadable photo saves its line without it', async () => {
   const sale = await createTestSale(server, { lines: [] });
@@ -30,7 +24,7 @@ test('discarding an unreadable photo saves its line without it', async () => {
   );
   await phone.sendQueue();
 
-  await discardFirstWrite(phone);
+  await phone.discardFirstWrite();
   await phone.sendQueue();
 
   expect((await fetchSale(server, sale.id)).lines).toMatchObject([
@@ -49,7 +43,7 @@ test('discarding the photo of a purchase keeps the purchase for editing', async 
   );
   await phone.sendQueue();
 
-  await discardFirstWrite(phone);
+  await phone.discardFirstWrite();
 
   expect(phone.getWrites()).toMatchObject([
     { subject: 'createPurchase', failure: { code: 'file_missing' } },
@@ -64,7 +58,7 @@ test('discarding a new sale discards its lines and their uploads', async () => {
     buildLineAddition(creation.saleId, 'Top hat', await phone.takePhoto()),
   );
 
-  await discardFirstWrite(phone);
+  await phone.discardFirstWrite();
 
   expect(phone.getWrites()).toEqual([]);
 });
@@ -79,7 +73,7 @@ test('discarding a new warehouse keeps the sale that uses it', async () => {
   });
   await phone.saveOperation(buildSaleCreation(warehouseId));
 
-  await discardFirstWrite(phone);
+  await phone.discardFirstWrite();
 
   expect(phone.getWrites()).toMatchObject([{ subject: 'createSale' }]);
 });
@@ -106,7 +100,7 @@ test('after a discarded conflict, a later save of the same line is a conflict to
   await advanceSale(server, sale, 'Returned');
   await phone.sendQueue();
 
-  await discardFirstWrite(phone);
+  await phone.discardFirstWrite();
   await phone.sendQueue();
 
   expect(phone.getWrites()).toMatchObject([

@@ -1,3 +1,4 @@
+import { fetchPurchases } from '@kulis/dev/testing/purchases/purchaseFactories';
 import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { buildPurchaseCreation } from '@kulis/dev/testing/sync/writeFactories';
@@ -16,10 +17,6 @@ async function sendPurchase(phone: TestPhone, photoKey: string) {
   const { id: writeId } = await phone.saveOperation(creation);
   await phone.sendQueue();
   return { creation, writeId };
-}
-
-async function fetchPurchases() {
-  return (await server.staffClient.get('/project-purchases')).body.items;
 }
 
 test('a purchase fails together with the upload of its photo', async () => {
@@ -62,7 +59,7 @@ test('a purchase is sent once its failed photo is replaced', async () => {
   );
   await phone.sendQueue();
 
-  expect(await fetchPurchases()).toMatchObject([{ photoKey }]);
+  expect(await fetchPurchases(server)).toMatchObject([{ photoKey }]);
 });
 
 test('retrying a purchase also retries its upload', async () => {
@@ -75,5 +72,5 @@ test('retrying a purchase also retries its upload', async () => {
   await phone.services.writeQueue.retryWrites([writeId]);
   await phone.sendQueue();
 
-  expect(await fetchPurchases()).toMatchObject([{ itemName: 'Lantern' }]);
+  expect(await fetchPurchases(server)).toMatchObject([{ itemName: 'Lantern' }]);
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { planDiscard } from '@kulis/app/src/features/syncStatus/discardPlan';
 import {
   createTestSale,
   fetchSale,
@@ -40,8 +39,7 @@ test('a photo that is uploaded a day late keeps the time it was taken', async ()
 
 test('a note is sent without a photo whose upload was discarded', async () => {
   const { phone, saleId, photoKeys } = await saveOfflineNote();
-  const { changes } = planDiscard(phone.services, phone.getWrites()[0]);
-  await phone.services.writeQueue.changeWrites(() => changes);
+  await phone.discardFirstWrite();
 
   await phone.sendQueue();
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { planPostponement } from '@kulis/domain';
-import { planDiscard } from '@kulis/app/src/features/syncStatus/discardPlan';
 import {
   createTestSale,
   fetchSale,
@@ -66,9 +65,8 @@ test('the signature of the copy is sent once the postponement is accepted', asyn
 
 test('discarding the postponement moves the signature to the original sale and its lines', async () => {
   const { phone, sale } = await rejectSignedPostponement();
-  const { changes } = planDiscard(phone.services, phone.getWrites()[0]);
 
-  await phone.services.writeQueue.changeWrites(() => changes);
+  await phone.discardFirstWrite();
   await phone.sendQueue();
 
   expect((await fetchSale(server, sale.id)).signatures).toMatchObject([

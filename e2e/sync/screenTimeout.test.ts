@@ -19,7 +19,7 @@ async function saveSale(phone) {
   await phone.saveOperation(buildLineAddition(creation.saleId));
 }
 
-function locksAfterTimeout({ device: { wakeLock } }) {
+function isLockedAfterTimeout({ device: { wakeLock } }) {
   wakeLock.elapseScreenTimeout();
   return wakeLock.isLocked;
 }
@@ -43,7 +43,7 @@ test('the screen locks once the queue is sent', async () => {
 
   await phone.sendQueue();
 
-  expect(locksAfterTimeout(phone)).toBe(true);
+  expect(isLockedAfterTimeout(phone)).toBe(true);
 });
 
 test('the screen locks while writes wait for a connection', async () => {
@@ -51,7 +51,7 @@ test('the screen locks while writes wait for a connection', async () => {
 
   await saveSale(phone);
 
-  expect(locksAfterTimeout(phone)).toBe(true);
+  expect(isLockedAfterTimeout(phone)).toBe(true);
 });
 
 test('the screen locks when only a failed write is left', async () => {
@@ -60,7 +60,7 @@ test('the screen locks when only a failed write is left', async () => {
 
   await phone.sendQueue();
 
-  expect(locksAfterTimeout(phone)).toBe(true);
+  expect(isLockedAfterTimeout(phone)).toBe(true);
 });
 
 test('the screen locks when sending makes no progress for wakeLockTimeoutMs', async () => {
@@ -69,7 +69,7 @@ test('the screen locks when sending makes no progress for wakeLockTimeoutMs', as
     createErrorResponse('internal_error');
 
   await saveSale(phone);
-  await waitUntil(() => locksAfterTimeout(phone));
+  await waitUntil(() => isLockedAfterTimeout(phone));
 
   expect(phone.getWrites()).toHaveLength(2);
 });

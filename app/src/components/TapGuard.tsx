@@ -10,6 +10,8 @@ import { useDebouncedValue } from '@kulis/app/src/hooks/useDebouncedValue';
 
 export const DOUBLE_TAP_INTERVAL_MS = 500;
 
+export const DoubleTapIntervalContext = createContext(DOUBLE_TAP_INTERVAL_MS);
+
 const TapGuardContext = createContext(false);
 
 /**
@@ -35,9 +37,10 @@ export function useIsTapGuarded(): boolean {
   return useContext(TapGuardContext);
 }
 
-/** Returns true for DOUBLE_TAP_INTERVAL_MS after contentKey changes. */
+/** Returns true for the double-tap interval after contentKey changes. */
 export function useHasJustChanged(contentKey: string | undefined): boolean {
+  const intervalMs = useContext(DoubleTapIntervalContext);
   // A new object for each change, so that a quick return to an earlier key counts too.
   const content = useMemo(() => ({ contentKey }), [contentKey]);
-  return useDebouncedValue(content, DOUBLE_TAP_INTERVAL_MS) !== content;
+  return useDebouncedValue(content, intervalMs) !== content;
 }

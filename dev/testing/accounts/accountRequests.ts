@@ -3,7 +3,7 @@ import type { Test } from 'supertest';
 import { TEST_PASSWORD, type TestClients } from './testUsers';
 
 export function logIn(
-  server: TestClients,
+  server: Pick<TestClients, 'anonymousClient'>,
   username: string,
   password = TEST_PASSWORD,
 ): Test {

@@ -24,3 +24,11 @@ export function postFirmMerge(
     .post(`/firms/${firmId}/merge`)
     .send({ targetFirmId });
 }
+
+/** Archives the firm or the warehouse at path. */
+export function archiveRecord(server: TestClients, path: string): Test {
+  return server.managerClient
+    .patch(path)
+    .send({ isArchived: true })
+    .expect(200);
+}

@@ -41,7 +41,7 @@ export async function readPdfText(content: Uint8Array): Promise<string> {
   return (await readPdfPages(content)).join(' ');
 }
 
-/** Returns the images of the first page in drawing order. */
+/** Returns the images of one page in drawing order. */
 export async function readPdfImages(
   content: Uint8Array,
   pageNumber = 1,

@@ -4,9 +4,8 @@ import path from 'node:path';
 
 import supertest from 'supertest';
 
-import type { User } from '@kulis/domain';
-
-import { createTestClient, TEST_PASSWORD } from '../accounts/testUsers';
+import { logIn } from '../accounts/accountRequests';
+import { createTestClient } from '../accounts/testUsers';
 import type { FakeDevice } from '../device/FakeDevice';
 import { startServerOnStorage, type TestServer } from '../server/testServer';
 import { createTestStorage } from '../server/testStorage';
@@ -30,13 +29,14 @@ async function startUpgradedServer(
     recursive: true,
   });
   const server = await startServerOnStorage(storage);
-  const staff = await logIn(server.url, 'staff');
-  const manager = await logIn(server.url, 'manager');
+  const anonymousClient = supertest.agent(server.url);
+  const staff = (await logIn({ anonymousClient }, 'staff')).body.user;
+  const manager = (await logIn({ anonymousClient }, 'manager')).body.user;
   return {
     ...server,
     staff,
     manager,
-    anonymousClient: supertest.agent(server.url),
+    anonymousClient,
     staffClient: await createTestClient(server, staff),
     managerClient: await createTestClient(server, manager),
   };
@@ -72,12 +72,4 @@ export function installReleasedPhoneData(device: FakeDevice): void {
       readFileSync(path.join(documentsDirectory, fileName)),
     );
   }
-}
-
-async function logIn(serverUrl: string, username: string): Promise<User> {
-  const response = await supertest(serverUrl)
-    .post('/auth/login')
-    .send({ username, password: TEST_PASSWORD })
-    .expect(200);
-  return response.body.user;
 }

@@ -27,9 +27,7 @@ export interface BrowserTest {
 }
 
 /** Registers jest hooks that serve the preview against a new server. An uncaught error in a page fails the test. */
-export function setUpBrowserTest(
-  serverOptions?: Parameters<typeof setUpTestServer>[0],
-): BrowserTest {
+export function setUpBrowserTest(): BrowserTest {
   let browser: Browser | undefined;
   let preview: PreviewServer;
   let pageErrors: Error[];
@@ -44,7 +42,7 @@ export function setUpBrowserTest(
   });
   afterAll(() => browser?.close());
 
-  const server = setUpTestServer(serverOptions);
+  const server = setUpTestServer();
   beforeEach(async () => {
     pageErrors = [];
     preview = await servePreviewBuild(

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
 import { createPdfBytes } from '@kulis/dev/testing/media/mediaFactories';
@@ -20,16 +20,17 @@ import { launchSignedIn, restartApp } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
   fillInvoiceForm,
+  openInvoicedList,
   pickPdf,
   saveInvoice,
   selectSegment,
 } from '../support/invoices';
+import { addLine, launchEditLines } from '../support/photoSale';
 import {
-  addLine,
   expectSavedLines,
-  launchEditLines,
-} from '../support/photoSale';
-import { expectServerItems } from '../support/serverItems';
+  expectServerItems,
+  expectServerResponse,
+} from '../support/serverState';
 import { openSetting } from '../support/settings';
 
 const server = setUpTestServer();
@@ -116,9 +117,8 @@ test('an IBAN pasted with its label is saved', async () => {
   await typeText('IBAN', 'IBAN TR33 0006 1005 1978 6457 8413 26\u200c');
   await saveForm();
 
-  await waitFor(async () => {
-    const response = await server.managerClient.get('/company-profile');
-    expect(response.body.iban).toBe('TR330006100519786457841326');
+  await expectServerResponse(server, '/company-profile', {
+    iban: 'TR330006100519786457841326',
   });
 });
 
@@ -129,8 +129,7 @@ test('a used invoice number with an invisible character is rejected on its field
     status: 'Returned',
   });
   const device = await launchSignedIn(server, 'manager');
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
+  await openInvoicedList();
   await screen.findByText(invoice.invoiceNo, { exact: false });
   await selectSegment('Awaiting');
   await pressText('Night Train');

@@ -8,7 +8,8 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressAlertButton, pressButton, pressText } from '../support/actions';
 import { saveForm } from '../support/forms';
-import { expectSavedLines, launchEditLines } from '../support/photoSale';
+import { launchEditLines } from '../support/photoSale';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 

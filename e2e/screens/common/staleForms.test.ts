@@ -12,11 +12,11 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { openTab, pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
-import { selectSegment } from '../support/invoices';
-import { chooseMenuAction } from '../support/menus';
+import { openInvoiceCorrection, openInvoicedList } from '../support/invoices';
 import { openSale, openSaleAction } from '../support/sales';
+import { expectServerResponse } from '../support/serverState';
 import { openFirmForm, openSetting } from '../support/settings';
-import { openSummary } from '../support/summary';
+import { openExpenses } from '../support/summary';
 
 const server = setUpTestServer();
 
@@ -85,8 +85,7 @@ const FORMS = [
     createRecord: () => createTestExpense(server, { date: '2026-03-05' }),
     changeRecord: ({ id }) => patchRecord(`/expenses/${id}`, { amount: '250' }),
     async openForm() {
-      await openSummary('March 2026');
-      await pressText('Manage expenses');
+      await openExpenses('March 2026');
       await pressText('Rent');
     },
     getPath: () => '/expenses',
@@ -158,10 +157,8 @@ const FORMS = [
     changeRecord: ({ id }) =>
       patchRecord(`/sales/${id}/invoice`, { amount: '360' }),
     async openForm() {
-      await openTab('Invoices');
-      await selectSegment('Invoiced');
-      await pressButton('Actions for invoice INV-1');
-      await chooseMenuAction('Correct invoice');
+      await openInvoicedList();
+      await openInvoiceCorrection('INV-1');
     },
     getPath: ({ id }) => `/sales/${id}`,
     expectedBody: { invoice: { amount: '350.00' } },
@@ -208,7 +205,6 @@ describe.each(FORMS)('$title', form => {
     await screen.findAllByText(new RegExp(`[ ₺]${storedText}`));
     await saveForm();
 
-    const response = await server.managerClient.get(form.getPath(record));
-    expect(response.body).toMatchObject(form.expectedBody);
+    await expectServerResponse(server, form.getPath(record), form.expectedBody);
   });
 });

@@ -7,10 +7,10 @@ import { openTab, pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
-  expectServerSale,
   launchOfflineSale,
   reconnectAndOpenFailures,
 } from '../support/offlineSale';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 

@@ -13,11 +13,11 @@ import {
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
-  expectServerSale,
   launchOfflineSale,
   reconnectAndOpenFailures,
 } from '../support/offlineSale';
 import { chooseSaleAction } from '../support/sales';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 

@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
+import {
+  archiveRecord,
+  createTestFirm,
+} from '@kulis/dev/testing/directory/firmFactories';
 import {
   createTestSale,
   createTestWarehouse,
@@ -21,9 +24,9 @@ import { waitUntilCached } from '../support/cache';
 import { saveForm } from '../support/forms';
 import { chooseMenuAction } from '../support/menus';
 import { openSaleAction } from '../support/sales';
-import { expectServerItems } from '../support/serverItems';
+import { expectServerItems } from '../support/serverState';
 import { openSetting } from '../support/settings';
-import { openSummary } from '../support/summary';
+import { openExpenses } from '../support/summary';
 
 const server = setUpTestServer();
 
@@ -36,13 +39,6 @@ async function createSalesInTwoWarehouses() {
     warehouseId: south.id,
   });
   return createTestSale(server, { status: 'OnRent', warehouseId: north.id });
-}
-
-function archiveRecord(path) {
-  return server.managerClient
-    .patch(path)
-    .send({ isArchived: true })
-    .expect(200);
 }
 
 async function filterByWarehouse(label) {
@@ -65,8 +61,7 @@ function findPickerValue(name, text) {
 }
 
 async function openNewExpense() {
-  await openSummary('March 2026');
-  await pressText('Manage expenses');
+  await openExpenses('March 2026');
   await pressButton('New expense');
 }
 
@@ -79,7 +74,7 @@ async function restoreExpenseOfArchivedWarehouse() {
   await pressText('North');
   await typeText('Category', 'Fuel');
   await waitUntilCached(device, 'Fuel');
-  await archiveRecord(`/warehouses/${warehouseId}`);
+  await archiveRecord(server, `/warehouses/${warehouseId}`);
   await restartApp(server, device);
   await openNewExpense();
 }
@@ -119,7 +114,7 @@ test('the Sales filter shows every sale again once its warehouse is deleted', as
 
 test('staff filter by an archived warehouse that has goods out', async () => {
   const { warehouseId } = await createSalesInTwoWarehouses();
-  await archiveRecord(`/warehouses/${warehouseId}`);
+  await archiveRecord(server, `/warehouses/${warehouseId}`);
   await launchSignedIn(server);
 
   await filterByWarehouse('North (archived)');
@@ -153,8 +148,8 @@ test('a restored expense is booked to the warehouse chosen instead', async () =>
 
 test('Rent again marks the archived firm and warehouse that it saves', async () => {
   const { id, firmId, warehouseId } = await createSalesInTwoWarehouses();
-  await archiveRecord(`/firms/${firmId}`);
-  await archiveRecord(`/warehouses/${warehouseId}`);
+  await archiveRecord(server, `/firms/${firmId}`);
+  await archiveRecord(server, `/warehouses/${warehouseId}`);
   await launchSignedIn(server);
   await openSaleAction('Winter Tale', 'Rent again');
   await findPickerValue('Firm', 'Işık Film (archived)');
@@ -174,7 +169,7 @@ test('Rent again marks the archived firm and warehouse that it saves', async () 
 test('the typed name of an archived firm offers that firm, which stays archived', async () => {
   await createTestWarehouse(server);
   const firm = await createTestFirm(server, { name: 'Işık Film' });
-  await archiveRecord(`/firms/${firm.id}`);
+  await archiveRecord(server, `/firms/${firm.id}`);
   await launchSignedIn(server);
   await pressButton('New sale');
   await pressButton('Firm');

@@ -12,18 +12,18 @@ import {
   pressButton,
   pressText,
 } from '../support/actions';
-import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
-import { waitUntilCached } from '../support/cache';
+import { launchSignedIn, setAirplaneMode } from '../support/app';
+import { launchPrefetchedOffline } from '../support/items';
 import { chooseMenuAction } from '../support/menus';
 import { openSale } from '../support/sales';
-import { expectServerItems } from '../support/serverItems';
+import { expectServerItems } from '../support/serverState';
 import { openFirm } from '../support/settings';
 import { findSharedFiles } from '../support/sharedFiles';
 
 const server = setUpTestServer();
 
 /** The firm owes 1,200.00 with VAT. */
-async function createIndebtedFirm(fields) {
+async function createFirmWithDebt(fields) {
   const firm = await createTestFirm(server, fields);
   const sale = await createTestSale(server, {
     firmId: firm.id,
@@ -43,20 +43,17 @@ async function chooseMergeTarget(name) {
 }
 
 test("a sale leads to its firm's details and figures after an offline start", async () => {
-  const firm = await createIndebtedFirm({
+  const firm = await createFirmWithDebt({
     name: 'Işık Yapım',
     billingAddress: 'Moda Cd. 5',
   });
-  await createIndebtedFirm({ name: 'Ada Film' });
+  await createFirmWithDebt({ name: 'Ada Film' });
   await createTestSale(server, {
     firmId: firm.id,
     projectName: 'Spring',
     status: 'OnRent',
   });
-  const device = await launchSignedIn(server, 'manager');
-  await waitUntilCached(device, 'knownItems');
-  await setAirplaneMode(device, true);
-  await restartApp(server, device);
+  await launchPrefetchedOffline(server, 'manager');
   await openSale('Spring');
 
   await pressButton('Işık Yapım');
@@ -74,7 +71,7 @@ test("a sale leads to its firm's details and figures after an offline start", as
 });
 
 test('the statement is shared in the chosen language', async () => {
-  await createIndebtedFirm({ name: 'Işık Yapım' });
+  await createFirmWithDebt({ name: 'Işık Yapım' });
   const device = await launchSignedIn(server, 'manager');
   await openFirm('Işık Yapım');
 
@@ -110,8 +107,8 @@ test('a double tap on the target asks once, naming both firms and their tax numb
 });
 
 test("an offline merge shows both firms' debt at once, and is sent later", async () => {
-  await createIndebtedFirm({ name: 'Işık Yapım' });
-  await createIndebtedFirm({ name: 'Isik Yapim A.S.' });
+  await createFirmWithDebt({ name: 'Işık Yapım' });
+  await createFirmWithDebt({ name: 'Isik Yapim A.S.' });
   const device = await launchSignedIn(server, 'manager');
   await openFirm('Isik Yapim A.S.');
   await screen.findByText('Unpaid 1');
@@ -126,8 +123,8 @@ test("an offline merge shows both firms' debt at once, and is sent later", async
 });
 
 test("an offline merge lists both firms' projects at once", async () => {
-  await createIndebtedFirm({ name: 'Işık Yapım' });
-  const duplicateFirm = await createIndebtedFirm({ name: 'Isik Yapim A.S.' });
+  await createFirmWithDebt({ name: 'Işık Yapım' });
+  const duplicateFirm = await createFirmWithDebt({ name: 'Isik Yapim A.S.' });
   await createTestSale(server, {
     firmId: duplicateFirm.id,
     projectName: 'Spring',

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
+import {
+  archiveRecord,
+  createTestFirm,
+} from '@kulis/dev/testing/directory/firmFactories';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -14,7 +17,7 @@ import {
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
 import { saveForm } from '../support/forms';
-import { expectServerItems } from '../support/serverItems';
+import { expectServerItems } from '../support/serverState';
 import { openSetting } from '../support/settings';
 
 const server = setUpTestServer();
@@ -114,10 +117,7 @@ test('deleting a firm that has sales archives it, as the confirmation says', asy
 
 test('Restore returns an archived firm to the active ones', async () => {
   const firm = await createTestFirm(server, { name: 'Ada Yapım' });
-  await server.managerClient
-    .patch(`/firms/${firm.id}`)
-    .send({ isArchived: true })
-    .expect(200);
+  await archiveRecord(server, `/firms/${firm.id}`);
   await launchOnFirms();
 
   await pressButton('Restore');

@@ -9,7 +9,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { pressButton, typeText } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
-import { expectServerItems } from '../support/serverItems';
+import { expectServerItems } from '../support/serverState';
 import { openSetting } from '../support/settings';
 
 const server = setUpTestServer();

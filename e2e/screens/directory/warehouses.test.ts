@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { archiveRecord } from '@kulis/dev/testing/directory/firmFactories';
 import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -11,8 +12,8 @@ import {
   typeText,
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
-import { saveForm } from '../support/forms';
-import { expectServerItems } from '../support/serverItems';
+import { chooseNewFirm, saveForm } from '../support/forms';
+import { expectServerItems } from '../support/serverState';
 import { openSetting } from '../support/settings';
 
 const server = setUpTestServer();
@@ -25,10 +26,7 @@ async function launchOnWarehouses() {
 
 async function createArchivedWarehouse(name) {
   const { id } = await createTestWarehouse(server, name);
-  await server.managerClient
-    .patch(`/warehouses/${id}`)
-    .send({ isArchived: true })
-    .expect(200);
+  await archiveRecord(server, `/warehouses/${id}`);
   return id;
 }
 
@@ -38,9 +36,7 @@ async function addSaleWithFirstWarehouse(warehouseName) {
   await pressText('Add the first warehouse');
   await typeText('Warehouse name', warehouseName);
   await pressButton('Save');
-  await pressButton('Firm');
-  await typeText('Search or type a new firm', 'Ada Yapım');
-  await pressText(/Ada Yapım/);
+  await chooseNewFirm('Ada Yapım');
   await typeText('Project name', 'Winter Tale');
   await saveForm();
 }

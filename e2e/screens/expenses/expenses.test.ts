@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
 import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
@@ -15,14 +15,14 @@ import {
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
 import { saveForm } from '../support/forms';
-import { openSummary } from '../support/summary';
+import { expectServerItems } from '../support/serverState';
+import { openExpenses } from '../support/summary';
 
 const server = setUpTestServer();
 
 async function launchOnExpenses() {
   const device = await launchSignedIn(server, 'manager');
-  await openSummary('March 2026');
-  await pressText('Manage expenses');
+  await openExpenses('March 2026');
   await screen.findByText(/^(Total|No expenses in March 2026)$/);
   return device;
 }
@@ -48,21 +48,15 @@ async function addRejectedExpense() {
   await setAirplaneMode(device, false);
 }
 
-async function fetchExpenses() {
-  return (await server.managerClient.get('/expenses').expect(200)).body.items;
-}
-
 test('a new expense is saved in the month on screen', async () => {
   await createTestWarehouse(server);
   await launchOnExpenses();
 
   await addExpense('1.250,50', 'Fuel');
 
-  await waitFor(async () =>
-    expect(await fetchExpenses()).toMatchObject([
-      { category: 'Fuel', amount: '1250.50', date: '2026-03-01' },
-    ]),
-  );
+  await expectServerItems(server, '/expenses', [
+    { category: 'Fuel', amount: '1250.50', date: '2026-03-01' },
+  ]);
 });
 
 test('an amount of zero is rejected on its field', async () => {
@@ -109,11 +103,9 @@ test('an edit keeps a field that another manager changed meanwhile', async () =>
   await typeText('Amount', '120');
   await saveForm();
 
-  await waitFor(async () =>
-    expect(await fetchExpenses()).toMatchObject([
-      { amount: '120.00', note: 'Paid in cash' },
-    ]),
-  );
+  await expectServerItems(server, '/expenses', [
+    { amount: '120.00', note: 'Paid in cash' },
+  ]);
 });
 
 test('an expense that is moved to another month offline appears there', async () => {
@@ -142,7 +134,7 @@ test('a confirmed deletion removes the expense', async () => {
   expect(
     await screen.findByText('No expenses in March 2026'),
   ).toBeOnTheScreen();
-  await waitFor(async () => expect(await fetchExpenses()).toEqual([]));
+  await expectServerItems(server, '/expenses', []);
 });
 
 test('an earlier category is one tap away after an offline start', async () => {
@@ -170,11 +162,9 @@ test('a rejected expense opens from the list and is saved once corrected', async
   await pressText('South');
   await saveForm();
 
-  await waitFor(async () =>
-    expect(await fetchExpenses()).toMatchObject([
-      { amount: '75.00', warehouseName: 'South' },
-    ]),
-  );
+  await expectServerItems(server, '/expenses', [
+    { amount: '75.00', warehouseName: 'South' },
+  ]);
 });
 
 test('a rejected expense does not count in the total', async () => {

@@ -13,10 +13,10 @@ import {
 } from '../support/actions';
 import { setAirplaneMode } from '../support/app';
 import {
-  expectServerSale,
   launchOfflineSale,
   reconnectAndOpenFailures,
 } from '../support/offlineSale';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 

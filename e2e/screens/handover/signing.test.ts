@@ -12,8 +12,9 @@ import { sendSignature } from '@kulis/dev/testing/signatures/signatureFactories'
 import { pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
-import { expectServerSale, launchOfflineSale } from '../support/offlineSale';
+import { launchOfflineSale } from '../support/offlineSale';
 import { openSale } from '../support/sales';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 

@@ -8,15 +8,16 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
   findAlert,
-  openTab,
   pickDate,
   pressAlertButton,
-  pressButton,
   pressButtonWithoutWaiting,
 } from '../support/actions';
 import { launchSignedIn } from '../support/app';
-import { launchFilledInvoiceForm, selectSegment } from '../support/invoices';
-import { chooseMenuAction } from '../support/menus';
+import {
+  launchFilledInvoiceForm,
+  openInvoiceCorrection,
+  openInvoicedList,
+} from '../support/invoices';
 
 const server = setUpTestServer();
 
@@ -60,10 +61,8 @@ test('a date far in the future is questioned in the same confirmation', async ()
 test('a correction to a date far in the future is questioned', async () => {
   await createTestSale(server, { status: 'Invoiced' });
   const device = await launchSignedIn(server, 'manager');
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
-  await pressButton('Actions for invoice INV-1');
-  await chooseMenuAction('Correct invoice');
+  await openInvoicedList();
+  await openInvoiceCorrection('INV-1');
   await pickDate(device, 'Invoice date', '2072-03-01');
 
   await pressButtonWithoutWaiting('Save');

@@ -20,14 +20,15 @@ import { waitUntilCached } from '../support/cache';
 import { saveForm } from '../support/forms';
 import {
   fillInvoiceForm,
+  openInvoiceCorrection,
+  openInvoicedList,
   saveInvoice,
   selectSegment,
 } from '../support/invoices';
-import { chooseMenuAction } from '../support/menus';
 
 const server = setUpTestServer();
 
-async function openAwaitingList() {
+async function launchWithAwaitingSale() {
   const sale = await createTestSale(server, {
     status: 'Returned',
     projectName: 'Night Train',
@@ -39,18 +40,12 @@ async function openAwaitingList() {
   return { sale, device };
 }
 
-async function openInvoicedList() {
+async function launchWithInvoice() {
   const sale = await createTestSale(server, { status: 'Invoiced' });
   const device = await launchSignedIn(server, 'manager');
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
+  await openInvoicedList();
   await screen.findByText('INV-1');
   return { sale, device };
-}
-
-async function openCorrection() {
-  await pressButton('Actions for invoice INV-1');
-  await chooseMenuAction('Correct invoice');
 }
 
 /** INV-1 of 2027-02-01 is the invoice of the first test sale. */
@@ -67,7 +62,7 @@ async function fetchSentInvoice(saleId: string) {
 }
 
 test('the amount is prefilled with the approved amount', async () => {
-  await openAwaitingList();
+  await launchWithAwaitingSale();
 
   await pressText('Night Train');
 
@@ -76,7 +71,7 @@ test('the amount is prefilled with the approved amount', async () => {
 });
 
 test('a different amount is flagged', async () => {
-  await openAwaitingList();
+  await launchWithAwaitingSale();
   await pressText('Night Train');
 
   await typeText('Amount', '1300');
@@ -89,7 +84,7 @@ test('an amount that includes VAT is named as such', async () => {
     .patch('/company-profile')
     .send({ vatRate: '20' })
     .expect(200);
-  await openAwaitingList();
+  await launchWithAwaitingSale();
   await pressText('Night Train');
 
   await typeText('Amount (excl. VAT)', '1500,60');
@@ -111,7 +106,7 @@ test('VAT is recognised at the rate of the approval after the rate changed', asy
 });
 
 test('the number and the PDF are required', async () => {
-  await openAwaitingList();
+  await launchWithAwaitingSale();
   await pressText('Night Train');
 
   await pressButton('Save');
@@ -121,7 +116,7 @@ test('the number and the PDF are required', async () => {
 
 test('a number that the phone holds for the same year is rejected on its field, also offline', async () => {
   await createTestSale(server, { status: 'Invoiced' });
-  const { device } = await openAwaitingList();
+  const { device } = await launchWithAwaitingSale();
   await waitUntilCached(device, 'INV-1');
   await setAirplaneMode(device, true);
   await fillUsedNumber(device, '2027-03-01');
@@ -135,7 +130,7 @@ test('a number that the phone holds for the same year is rejected on its field, 
 
 test('a number used in another year is accepted', async () => {
   await createTestSale(server, { status: 'Invoiced' });
-  const { sale, device } = await openAwaitingList();
+  const { sale, device } = await launchWithAwaitingSale();
   await fillUsedNumber(device, '2026-12-31');
 
   await saveInvoice(device);
@@ -147,7 +142,7 @@ test('a number used in another year is accepted', async () => {
 });
 
 test('an invoice rejected after reconnecting reopens with its values and is replaced', async () => {
-  const { sale, device } = await openAwaitingList();
+  const { sale, device } = await launchWithAwaitingSale();
   await setAirplaneMode(device, true);
   await createTestSale(server, { status: 'Invoiced' });
   await pressText('Night Train');
@@ -169,7 +164,7 @@ test('an invoice rejected after reconnecting reopens with its values and is repl
 });
 
 test('a sale that was never opened is invoiced offline after a restart', async () => {
-  const { sale, device } = await openAwaitingList();
+  const { sale, device } = await launchWithAwaitingSale();
   await setAirplaneMode(device, true);
   await restartApp(server, device);
   await openTab('Invoices');
@@ -186,14 +181,14 @@ test('a sale that was never opened is invoiced offline after a restart', async (
 });
 
 test('an offline correction keeps a field that someone else changed meanwhile', async () => {
-  const { sale, device } = await openInvoicedList();
+  const { sale, device } = await launchWithInvoice();
   await setAirplaneMode(device, true);
   await server.managerClient
     .patch(`/sales/${sale.id}/invoice`)
     .send({ amount: '360.00' })
     .expect(200);
 
-  await openCorrection();
+  await openInvoiceCorrection('INV-1');
   await typeText('Invoice number', 'INV-9');
   await saveForm();
   await setAirplaneMode(device, false);
@@ -205,10 +200,10 @@ test('an offline correction keeps a field that someone else changed meanwhile', 
 });
 
 test('a rejected correction is edited from Pending changes', async () => {
-  const { sale, device } = await openInvoicedList();
+  const { sale, device } = await launchWithInvoice();
   await setAirplaneMode(device, true);
   const otherSale = await createTestSale(server, { status: 'Invoiced' });
-  await openCorrection();
+  await openInvoiceCorrection('INV-1');
   await typeText('Invoice number', otherSale.invoice.invoiceNo);
   await typeText('Amount', '360');
   await saveForm();
@@ -227,9 +222,9 @@ test('a rejected correction is edited from Pending changes', async () => {
 });
 
 test('saving an unchanged invoice queues nothing', async () => {
-  const { device } = await openInvoicedList();
+  const { device } = await launchWithInvoice();
   await setAirplaneMode(device, true);
-  await openCorrection();
+  await openInvoiceCorrection('INV-1');
 
   await saveForm();
 
@@ -244,9 +239,8 @@ test('an invoice whose number collided in an upgrade can be corrected', async ()
     [otherSale.id, 'INV-1\u061c'],
   );
   await launchSignedIn(server, 'manager');
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
-  await openCorrection();
+  await openInvoicedList();
+  await openInvoiceCorrection('INV-1');
 
   await typeText('Amount', '360');
   await saveForm();

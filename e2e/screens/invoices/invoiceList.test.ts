@@ -12,20 +12,14 @@ import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
   fillInvoiceForm,
+  launchInvoicedList,
+  openInvoicedList,
   saveInvoice,
-  selectSegment,
 } from '../support/invoices';
 import { chooseMenuAction, findMenuLabels } from '../support/menus';
 import { openSaleAction } from '../support/sales';
 
 const server = setUpTestServer();
-
-async function openInvoicedSegment(username: string) {
-  const device = await launchSignedIn(server, username);
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
-  return device;
-}
 
 async function createAwaitingSales(saleCount: number) {
   for (let index = 0; index < saleCount; index++) {
@@ -93,7 +87,7 @@ test('an awaiting sale opens Sale detail for staff', async () => {
 
 test('staff are not offered a correction', async () => {
   await createTestSale(server, { status: 'Invoiced' });
-  await openInvoicedSegment('staff');
+  await launchInvoicedList(server, 'staff');
 
   await pressButton('Actions for invoice INV-1');
 
@@ -111,7 +105,7 @@ test('an invoice shows its amount, date, number and difference from the approved
   });
   await advanceSale(server, sale, 'Invoiced', '300.00');
 
-  await openInvoicedSegment('staff');
+  await launchInvoicedList(server, 'staff');
 
   expect(
     await screen.findByRole('button', { name: /^Winter Tale/ }),
@@ -122,7 +116,7 @@ test('an invoice shows its amount, date, number and difference from the approved
 
 test('pressing an invoice opens its stored PDF', async () => {
   await createTestSale(server, { status: 'Invoiced' });
-  const device = await openInvoicedSegment('staff');
+  const device = await launchInvoicedList(server, 'staff');
 
   await pressText('INV-1');
 
@@ -145,8 +139,7 @@ test('the PDF of a pending invoice opens offline after a restart', async () => {
   await fillInvoiceForm(device, '2027/15');
   await saveInvoice(device);
   await restartApp(server, device);
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
+  await openInvoicedList();
 
   await pressText('2027/15');
 
@@ -159,7 +152,7 @@ test('the PDF of a pending invoice opens offline after a restart', async () => {
 
 test('Go to sale opens the sale of an invoice', async () => {
   await createTestSale(server, { status: 'Invoiced' });
-  await openInvoicedSegment('manager');
+  await launchInvoicedList(server, 'manager');
   await pressButton('Actions for invoice INV-1');
 
   await chooseMenuAction('Go to sale');

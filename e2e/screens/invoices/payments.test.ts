@@ -20,12 +20,12 @@ import {
   pressText,
   typeText,
 } from '../support/actions';
-import { launchSignedIn, setAirplaneMode } from '../support/app';
+import { setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import {
   launchFilledInvoiceForm,
+  launchInvoicedList,
   saveInvoice,
-  selectSegment,
 } from '../support/invoices';
 
 const server = setUpTestServer();
@@ -40,15 +40,8 @@ async function createUnpaidInvoice() {
   });
 }
 
-async function launchInvoicedList(username = 'manager') {
-  const device = await launchSignedIn(server, username);
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
-  return device;
-}
-
 async function launchInvoiceDetail() {
-  const device = await launchInvoicedList();
+  const device = await launchInvoicedList(server);
   await pressText('KLS-1');
   await screen.findByText('Payments');
   return device;
@@ -80,7 +73,7 @@ test('the due date is the invoice date plus the payment term', async () => {
 
 test('a part payment recorded offline lowers the unpaid total at once', async () => {
   const invoice = await createUnpaidInvoice();
-  const device = await launchInvoicedList();
+  const device = await launchInvoicedList(server);
   await pressButton('Unpaid');
   await screen.findByText('Unpaid (incl. VAT)');
   await setAirplaneMode(device, true);
@@ -160,7 +153,7 @@ test('deleting a payment makes the invoice unpaid again', async () => {
 test('staff see neither the Unpaid filter nor whether an invoice is paid', async () => {
   await createUnpaidInvoice();
 
-  await launchInvoicedList('staff');
+  await launchInvoicedList(server, 'staff');
 
   await screen.findByText('KLS-1');
   expect(screen.queryByText(/paid|overdue/i)).toBeNull();
@@ -168,7 +161,7 @@ test('staff see neither the Unpaid filter nor whether an invoice is paid', async
 
 test('without a payment term, the empty Unpaid list leads to setting one', async () => {
   await createTestSale(server, { status: 'Invoiced' });
-  await launchInvoicedList();
+  await launchInvoicedList(server);
   await pressText('Unpaid');
 
   await pressButton('Set a payment term');

@@ -21,10 +21,11 @@ import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
 import {
   fillInvoiceForm,
+  openInvoiceCorrection,
+  openInvoicedList,
   saveInvoice,
   selectSegment,
 } from '../support/invoices';
-import { chooseMenuAction } from '../support/menus';
 
 const server = setUpTestServer();
 
@@ -40,8 +41,8 @@ async function toggleSale(name: RegExp) {
   await fireEvent(await screen.findByRole('checkbox', { name }), 'click');
 }
 
-/** Opens the tick list of a new invoice for sale #1. */
-async function launchTickList() {
+/** Opens the sale selection of a new invoice for sale #1. */
+async function launchSaleSelection() {
   const device = await launchSignedIn(server, 'manager');
   await openTab('Invoices');
   await pressText('#1 · Işık Film');
@@ -51,10 +52,8 @@ async function launchTickList() {
 
 async function launchCorrection(invoiceNo: string) {
   const device = await launchSignedIn(server, 'manager');
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
-  await pressButton(`Actions for invoice ${invoiceNo}`);
-  await chooseMenuAction('Correct invoice');
+  await openInvoicedList();
+  await openInvoiceCorrection(invoiceNo);
   await pressText('Also covers');
   return device;
 }
@@ -70,10 +69,10 @@ function expectInvoiceNumbers(sales, expectedNumbers) {
   });
 }
 
-test('the tick list offers the uninvoiced sales of the firm and sums the amount', async () => {
+test('the sale selection offers the uninvoiced sales of the firm and sums the amount', async () => {
   await createSales('Returned', 'OnRent', 'Approved', 'Invoiced', 'QuoteSent');
   await createTestSale(server, { status: 'Approved', newFirmName: 'Ada' });
-  await launchTickList();
+  await launchSaleSelection();
 
   await toggleSale(/All sales/);
 
@@ -83,7 +82,7 @@ test('the tick list offers the uninvoiced sales of the firm and sums the amount'
 
 test('an invoice for several sales shows on each of them offline, and is sent as one', async () => {
   const sales = await createSales('Returned', 'Returned', 'OnRent');
-  const device = await launchTickList();
+  const device = await launchSaleSelection();
   await toggleSale(/All sales/);
   await waitUntilCached(device, sales[2].lines[0].id);
   await setAirplaneMode(device, true);
@@ -103,7 +102,7 @@ test('an invoice for several sales shows on each of them offline, and is sent as
 
 test('after a colleague has invoiced its first sale, the invoice is saved for the others with its PDF', async () => {
   const sales = await createSales('Returned', 'Returned');
-  const device = await launchTickList();
+  const device = await launchSaleSelection();
   await toggleSale(/#2/);
   await setAirplaneMode(device, true);
   await fillInvoiceForm(device, 'KLS-15');
@@ -187,8 +186,7 @@ test('offline, a search finds an invoice by the project of any of its sales', as
     }),
   ]);
   const device = await launchSignedIn(server, 'staff');
-  await openTab('Invoices');
-  await selectSegment('Invoiced');
+  await openInvoicedList();
   await screen.findByText('INV-1');
   await setAirplaneMode(device, true);
 

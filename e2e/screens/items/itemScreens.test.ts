@@ -24,7 +24,7 @@ import {
 import { reconnectAndOpenFailures } from '../support/offlineSale';
 import { addLine, takePhoto } from '../support/photoSale';
 import { openSaleAction } from '../support/sales';
-import { expectServerItems } from '../support/serverItems';
+import { expectServerItems } from '../support/serverState';
 
 const server = setUpTestServer({ createSuggestionService });
 

@@ -18,12 +18,12 @@ import {
 } from '../support/items';
 import {
   addLine,
-  expectSavedLines,
   launchEditLines,
   launchPhotoSale,
   takePhoto,
 } from '../support/photoSale';
 import { openSale, openSaleAction } from '../support/sales';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer({ createSuggestionService });
 

@@ -5,6 +5,7 @@ import { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
+import { suspendRequests } from '../../sync/support/networkFaults';
 import {
   findAlert,
   pressButton,
@@ -12,11 +13,8 @@ import {
   typeText,
 } from '../support/actions';
 import { setForeground } from '../support/app';
-import {
-  expectSavedLines,
-  launchPhotoSale,
-  suspendRequests,
-} from '../support/photoSale';
+import { launchPhotoSale } from '../support/photoSale';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { advanceSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
+import { suspendRequests } from '../../sync/support/networkFaults';
 import {
   findAlert,
   pressAlertButton,
@@ -11,22 +12,16 @@ import {
   typeText,
 } from '../support/actions';
 import { restartApp, setAirplaneMode } from '../support/app';
+import { saveForm } from '../support/forms';
 import {
-  expectSavedLines,
   launchPhotoSale,
-  saveLineForm,
-  suspendRequests,
+  namePhoto,
   takePhotoDrafts,
 } from '../support/photoSale';
 import { openSale } from '../support/sales';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
-
-async function namePhoto(itemName: string) {
-  await typeText('Item name', itemName);
-  await pressButton('Add line');
-  await screen.findByLabelText(new RegExp(`^Added ${itemName}`));
-}
 
 function countSuggestionRequests(device) {
   return device.network.requests.filter(
@@ -207,7 +202,7 @@ test('the added line can be corrected without leaving the camera', async () => {
 
   await pressButton(/^Added Wooden sword/);
   await typeText('Quantity', '6');
-  await saveLineForm();
+  await saveForm();
 
   expect(screen.getByLabelText('Take photo')).toBeOnTheScreen();
   await expectSavedLines(server, sale.id, [{ quantity: 6 }]);

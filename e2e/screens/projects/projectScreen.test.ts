@@ -212,7 +212,7 @@ describe('renaming', () => {
   });
 });
 
-describe('chasing', () => {
+describe('calls and reminders', () => {
   test('offline, staff call the contact or the firm', async () => {
     await createProject();
     const device = await openLatestSaleOffline();

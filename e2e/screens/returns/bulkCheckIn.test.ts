@@ -6,6 +6,7 @@ import {
   findAlert,
   pressAlertButton,
   pressButton,
+  pressButtonWithoutWaiting,
   typeText,
 } from '../support/actions';
 import {
@@ -14,7 +15,6 @@ import {
   findLineCheckbox,
   launchReturnCheck,
   markLine,
-  pressButtonWithAlert,
   sendReturn,
   toggleLine,
 } from '../support/returns';
@@ -26,7 +26,7 @@ test('Mark the rest as back gives the count and leaves a damaged line as it is',
   const device = await launchReturnCheck(server);
   await markLine('Oil lamp', 'Damaged', 'Dented');
 
-  await pressButtonWithAlert('Mark the rest as back');
+  await pressButtonWithoutWaiting('Mark the rest as back');
   const { title } = await findAlert(device);
   await pressAlertButton(device, 'Mark as back');
   await sendReturn();
@@ -43,7 +43,7 @@ test('one Undo reverts Mark the rest as back, and not the tap before it', async 
   await createRental(server);
   const device = await launchReturnCheck(server);
   await toggleLine('Oil lamp');
-  await pressButtonWithAlert('Mark the rest as back');
+  await pressButtonWithoutWaiting('Mark the rest as back');
   await pressAlertButton(device, 'Mark as back');
   await screen.findByText('3 of 3 back');
 
@@ -68,7 +68,7 @@ test('under a search for a group, only its lines are marked', async () => {
   const device = await launchReturnCheck(server);
   await typeText('Search items', 'hamlet');
 
-  await pressButtonWithAlert('Mark these as back');
+  await pressButtonWithoutWaiting('Mark these as back');
   await pressAlertButton(device, 'Mark as back');
 
   expect(await screen.findByText('2 of 3 back')).toBeOnTheScreen();

@@ -1,16 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
-import {
-  createTestSale,
-  fetchSale,
-} from '@kulis/dev/testing/sales/saleFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
   findAlert,
   pressAlertButton,
   pressButton,
+  pressButtonWithoutWaiting,
   pressText,
   typeText,
 } from '../support/actions';
@@ -22,13 +20,13 @@ import {
   fetchReturnLines,
   markLine,
   photographLine,
-  pressButtonWithAlert,
   pressRadio,
   saveRemoteReturn,
   saveReturn,
   sendReturn,
   toggleLine,
 } from '../support/returns';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -51,9 +49,7 @@ beforeEach(async () => {
 });
 
 function waitUntilReturned(sale) {
-  return waitFor(async () =>
-    expect((await fetchSale(server, sale.id)).status).toBe('Returned'),
-  );
+  return expectServerSale(server, sale.id, { status: 'Returned' });
 }
 
 describe('the return of one sale', () => {
@@ -106,7 +102,7 @@ describe('the return of a project', () => {
   });
 
   test('marks the rest of one delivery as back', async () => {
-    await pressButtonWithAlert(/^#1 .*Mark the rest as back/);
+    await pressButtonWithoutWaiting(/^#1 .*Mark the rest as back/);
     await pressAlertButton(device, 'Mark as back');
     await pressButton('Save');
 
@@ -121,7 +117,7 @@ describe('the return of a project', () => {
         .send({ depositAmount: '500.00' })
         .expect(200);
     }
-    await pressButtonWithAlert('Mark the rest as back');
+    await pressButtonWithoutWaiting('Mark the rest as back');
     await pressAlertButton(device, 'Mark as back');
 
     await saveForm();
@@ -157,9 +153,11 @@ describe('the return of a project', () => {
     await pressButton('Save');
 
     await screen.findByRole('button', { name: 'Next delivery' });
-    expect(await fetchReturnLines(server, firstSale.id)).toMatchObject({
-      'Oil lamp': { condition: 'ok' },
-    });
+    await waitFor(async () =>
+      expect(await fetchReturnLines(server, firstSale.id)).toMatchObject({
+        'Oil lamp': { condition: 'ok' },
+      }),
+    );
   });
 
   test('names a delivery whose save is rejected, and keeps only its lines as drafts', async () => {

@@ -1,11 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components/TapGuard';
 import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, pressText, typeText } from '../support/actions';
-import { launchSignedIn, setAirplaneMode } from '../support/app';
+import {
+  extendDoubleTapInterval,
+  launchSignedIn,
+  setAirplaneMode,
+} from '../support/app';
 import { createCharge, createRentalWithLosses } from '../support/charges';
 import { saveForm } from '../support/forms';
 import {
@@ -14,7 +17,7 @@ import {
 } from '../support/offlineSale';
 import { saveRemoteReturn } from '../support/returns';
 import { openSale, openSaleAction } from '../support/sales';
-import { suspendTimers } from '../support/timers';
+import { deleteRemoteLine } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -116,9 +119,7 @@ test('a renamed line that was removed because its item came back is not added ag
   await saveRemoteReturn(server, rental, {
     'Oil lamp': { expectedVersion: 1 },
   });
-  await server.managerClient
-    .delete(`/sales/${charge.id}/lines/${charge.lines[0].id}`)
-    .expect(200);
+  await deleteRemoteLine(server, charge.lines[0]);
   await reconnectAndOpenFailures(device);
   await pressButton('Edit');
 
@@ -135,15 +136,14 @@ test('a double tap on Retry does not act on the card that moves up', async () =>
   await saveLineQuantity('Tea glass (missing)', '4');
   await saveLineQuantity('Oil lamp (missing)', '2');
   await reconnectAndOpenFailures(device);
-  const findEnabledButtons = () =>
+  const queryEnabledButtons = () =>
     screen.queryAllByRole('button', { name: 'Retry', disabled: false });
-  await waitFor(() => expect(findEnabledButtons()).toHaveLength(2));
+  await waitFor(() => expect(queryEnabledButtons()).toHaveLength(2));
   await setAirplaneMode(device, true);
-  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+  await extendDoubleTapInterval(server, device);
 
-  await fireEvent.press(findEnabledButtons()[0]);
+  await fireEvent.press(queryEnabledButtons()[0]);
   await fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
-  resumeTimers();
 
   expect(screen.getByText('Quantity: 2')).toBeOnTheScreen();
 });

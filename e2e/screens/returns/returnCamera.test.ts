@@ -1,29 +1,32 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components/TapGuard';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
+import { suspendRequests } from '../../sync/support/networkFaults';
 import {
   findAlert,
   pressAlertButton,
   pressButton,
+  pressButtonWithoutWaiting,
   typeText,
   waitUntilTextDisappears,
 } from '../support/actions';
-import { restartApp, setAirplaneMode } from '../support/app';
+import {
+  extendDoubleTapInterval,
+  restartApp,
+  setAirplaneMode,
+} from '../support/app';
 import {
   createRental,
   fetchReturnLines,
   launchReturnCheck,
   markLine,
   photographLine,
-  pressButtonWithAlert,
   pressLine,
   saveReturn,
   sendReturn,
 } from '../support/returns';
 import { openSaleAction } from '../support/sales';
-import { suspendTimers } from '../support/timers';
 
 const server = setUpTestServer();
 
@@ -99,10 +102,7 @@ test('when matching fails the line is chosen by search', async () => {
 
 test('the shutter and the manual link do not wait for a match', async () => {
   const { device } = await openCamera();
-  let releaseRequests;
-  const gate = new Promise(resolve => (releaseRequests = resolve));
-  device.network.interceptRequest = (_request, forwardRequest) =>
-    gate.then(forwardRequest);
+  const resumeUploads = suspendRequests(device, '/media');
 
   await pressButton('Take photo');
   await pressButton('Take photo');
@@ -112,7 +112,7 @@ test('the shutter and the manual link do not wait for a match', async () => {
 
   expect(await screen.findByText('1 of 3 back')).toBeOnTheScreen();
   expect(screen.getByText('Finding the line…')).toBeOnTheScreen();
-  releaseRequests();
+  resumeUploads();
   await screen.findByRole('button', { name: /Tea glass/ });
 });
 
@@ -151,7 +151,7 @@ test('linking asks before it replaces a return photo', async () => {
   await photographLine('Oil lamp');
   await pressButton('Take photo');
 
-  await pressButtonWithAlert(/^Oil lamp/);
+  await pressButtonWithoutWaiting(/^Oil lamp/);
 
   expect((await findAlert(device)).title).toBe('Replace the return photo?');
 });
@@ -181,7 +181,7 @@ test('a photo is deleted after a confirmation', async () => {
   const { device } = await openCamera();
   await pressButton('Take photo');
 
-  await pressButtonWithAlert('Discard photo');
+  await pressButtonWithoutWaiting('Discard photo');
   await pressAlertButton(device, 'Discard');
 
   expect(await screen.findByText(/^Photograph an item/)).toBeOnTheScreen();
@@ -214,19 +214,18 @@ test('the last link can be marked damaged while another photo waits', async () =
 });
 
 test('a double tap on a proposal does not link the next photo too', async () => {
-  await openCamera();
+  const { device } = await openCamera();
   await pressButton('Take photo');
   await screen.findByRole('button', { name: /^Velvet cape/ });
   await pressButton('Take photo');
   await screen.findByText('2 photos to link');
   await screen.findByRole('button', { name: /^Oil lamp/, disabled: false });
-  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+  await extendDoubleTapInterval(server, device);
 
   await pressLine('Oil lamp');
   await fireEvent.press(
     await screen.findByRole('button', { name: /^Velvet cape/ }),
   );
-  resumeTimers();
 
   expect(screen.getByText('1 of 3 back')).toBeOnTheScreen();
 });

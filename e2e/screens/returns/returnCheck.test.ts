@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components/TapGuard';
 import { fetchSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -8,23 +7,27 @@ import {
   findAlert,
   pressAlertButton,
   pressButton,
+  pressButtonWithoutWaiting,
   typeText,
   waitUntilTextDisappears,
 } from '../support/actions';
-import { restartApp, setAirplaneMode, signIn } from '../support/app';
+import {
+  extendDoubleTapInterval,
+  restartApp,
+  setAirplaneMode,
+  signIn,
+} from '../support/app';
 import {
   createRental,
   fetchReturnLines,
   findLineCheckbox,
   launchReturnCheck,
   markLine,
-  pressButtonWithAlert,
   saveReturn,
   sendReturn,
   toggleLine,
 } from '../support/returns';
 import { openSaleAction } from '../support/sales';
-import { suspendTimers } from '../support/timers';
 
 const server = setUpTestServer();
 
@@ -175,7 +178,7 @@ test('Discard removes the unsaved changes after a confirmation', async () => {
   const device = await launchReturnCheck(server);
   await toggleLine('Oil lamp');
 
-  await pressButtonWithAlert('Discard unsaved changes');
+  await pressButtonWithoutWaiting('Discard unsaved changes');
   await pressAlertButton(device, 'Discard');
 
   expect(await screen.findByText('0 of 3 back')).toBeOnTheScreen();
@@ -219,18 +222,17 @@ test('a cancelled rental is checked in without a change of status', async () => 
 
 test('a double tap on Undo reverts one line', async () => {
   await createRental(server);
-  await launchReturnCheck(server);
+  const device = await launchReturnCheck(server);
   await toggleLine('Velvet cape');
   await toggleLine('Oil lamp');
   const undoButton = await screen.findByRole('button', {
     name: 'Undo',
     disabled: false,
   });
-  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+  await extendDoubleTapInterval(server, device);
 
   await fireEvent.press(undoButton);
   await fireEvent.press(undoButton);
-  resumeTimers();
 
   expect(screen.getByText('1 of 3 back')).toBeOnTheScreen();
 });

@@ -5,15 +5,15 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, pressText, typeText } from '../support/actions';
 import { setAirplaneMode } from '../support/app';
+import { saveForm } from '../support/forms';
 import { fakeKeyboard } from '../support/keyboard';
 import {
-  expectSavedLines,
   launchEditLines,
   launchPhotoSale,
-  saveLineForm,
   takePhoto,
   takePhotoDrafts,
 } from '../support/photoSale';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -48,7 +48,7 @@ test('the optional fields of the line form appear on request and are saved', asy
   await addGroup('Sultan');
   await typeText('Note', 'Size 38');
   await typeText('Replacement value', '4,000');
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [
     { groupName: 'Sultan', note: 'Size 38', replacementValue: '4000.00' },
@@ -62,7 +62,7 @@ test('a chosen name is a service again, at a last price that gives its days', as
   await typeText('Item name', 'trans');
 
   await pressText('Last price, 3 days: Işık Film, 1 Feb 2027');
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [
     { itemName: 'Transport', isService: true },
@@ -78,7 +78,7 @@ test('a name that only starts like a service is goods', async () => {
   await screen.findByRole('checkbox', { checked: true });
 
   await typeText('Item name', 'transport crate');
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [{}, { isService: false }]);
 });

@@ -11,11 +11,8 @@ import {
 } from '../support/actions';
 import { setAirplaneMode } from '../support/app';
 import { reconnectAndOpenFailures } from '../support/offlineSale';
-import {
-  addLine,
-  expectSavedLines,
-  launchEditLines,
-} from '../support/photoSale';
+import { addLine, launchEditLines } from '../support/photoSale';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 

@@ -11,13 +11,10 @@ import {
   typeText,
 } from '../support/actions';
 import { setAirplaneMode } from '../support/app';
+import { saveForm } from '../support/forms';
 import { chooseMenuAction } from '../support/menus';
-import {
-  addLine,
-  expectSavedLines,
-  launchEditLines,
-  saveLineForm,
-} from '../support/photoSale';
+import { addLine, launchEditLines } from '../support/photoSale';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -52,7 +49,7 @@ test.each([
 
     await pressText('Oil lamp');
     await typeText('Quantity', '2');
-    await saveLineForm();
+    await saveForm();
 
     await expectSavedLines(server, sale.id, [{ quantity: 2, unitPrice }]);
   },
@@ -63,7 +60,7 @@ test('saving an unchanged line leaves a sent quote sent', async () => {
 
   await pressText('Velvet cape');
   await typeText('Unit price', '150,5');
-  await saveLineForm();
+  await saveForm();
 
   expect(await fetchSale(server, sale.id)).toMatchObject({
     status: 'QuoteSent',
@@ -79,7 +76,7 @@ test('an edit keeps a field that someone else changed meanwhile', async () => {
     .send({ unitPrice: '80.00' });
 
   await typeText('Quantity', '4');
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [
     {},
@@ -94,7 +91,7 @@ test('a photo can be added to a line that has none', async () => {
 
   await pressButton('Gallery');
   await screen.findByLabelText('Photo of Winter Tale');
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [
     { photoKey: expect.any(String) },
@@ -147,7 +144,7 @@ test('a rejected line opens with its values, and saving replaces it', async () =
 
   await pressText('Wooden sword');
   await typeText('Quantity', '3');
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [
     { itemName: 'Wooden sword', quantity: 3, unitPrice: '75.00' },

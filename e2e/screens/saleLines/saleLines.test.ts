@@ -13,13 +13,10 @@ import {
   waitUntilTextDisappears,
 } from '../support/actions';
 import { setAirplaneMode } from '../support/app';
+import { saveForm } from '../support/forms';
 import { chooseMenuAction } from '../support/menus';
-import {
-  addLine,
-  expectSavedLines,
-  launchEditLines,
-  saveLineForm,
-} from '../support/photoSale';
+import { addLine, launchEditLines } from '../support/photoSale';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 const photoRowSpy = jest.spyOn(photoRowModule, 'PhotoRow');
@@ -51,7 +48,7 @@ test('editing one row renders only that row', async () => {
 
   await pressText('Chair 2');
   await typeText('Quantity', '3');
-  await saveLineForm();
+  await saveForm();
 
   expect(listRenderedTitles()).toEqual(['Chair 2']);
 });
@@ -63,7 +60,7 @@ test('sending an edit and refetching the sale render only the edited row', async
 
   await pressText('Chair 2');
   await typeText('Quantity', '3');
-  await saveLineForm();
+  await saveForm();
   await waitUntilTextDisappears('Pending');
 
   expect(listRenderedTitles()).toEqual(['Chair 2']);

@@ -1,15 +1,11 @@
-import { waitFor } from '@testing-library/react-native';
-
-import {
-  createTestSale,
-  fetchSale,
-} from '@kulis/dev/testing/sales/saleFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { findAlert, pressAlertButton } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -25,12 +21,6 @@ async function openCancellation() {
   const device = await launchSignedIn(server, 'manager');
   await openSaleAction('Winter Tale', 'Cancel sale');
   return device;
-}
-
-async function expectServerSale(sale, expectedFields) {
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject(expectedFields),
-  );
 }
 
 test('the confirmation names only the Added items sales that can be cancelled', async () => {
@@ -59,11 +49,11 @@ test('each Added items sale is kept or cancelled by its own answer', async () =>
   await pressAlertButton(device, 'Keep sale');
   await pressAlertButton(device, 'They never left');
 
-  await expectServerSale(cancelledSale, {
+  await expectServerSale(server, cancelledSale.id, {
     status: 'Cancelled',
     dispatchedAt: null,
   });
-  await expectServerSale(keptSale, { status: 'Draft' });
+  await expectServerSale(server, keptSale.id, { status: 'Draft' });
 });
 
 test('items added to an Added items sale are cancelled too, also offline', async () => {
@@ -82,6 +72,6 @@ test('items added to an Added items sale are cancelled too, also offline', async
   await setAirplaneMode(device, false);
 
   for (const cancelledSale of [sale, addedSale, nestedSale]) {
-    await expectServerSale(cancelledSale, { status: 'Cancelled' });
+    await expectServerSale(server, cancelledSale.id, { status: 'Cancelled' });
   }
 });

@@ -1,15 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   advanceSale,
   createTestSale,
-  fetchSale,
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn } from '../support/app';
 import { openSaleAction } from '../support/sales';
+import { deleteRemoteLine, expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -53,19 +53,13 @@ test('one tap fills in the quote total', async () => {
   await pressText('Use the quote total');
   await pressButton('Save');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      approvedAmount: '400.99',
-    }),
-  );
+  await expectServerSale(server, sale.id, { approvedAmount: '400.99' });
 });
 
 test('an approval of a quote that changed meanwhile is rejected with the new total', async () => {
   const sale = await openApprovalForm();
   await typeText('Approved amount', '350');
-  await server.staffClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[1].id}`,
-  );
+  await deleteRemoteLine(server, sale.lines[1]);
   await advanceSale(server, sale, 'QuoteSent');
 
   await pressButton('Save');
@@ -80,12 +74,10 @@ test('a correction changes the amount and keeps the status', async () => {
   await typeText('Approved amount', '375,50');
   await pressButton('Save');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      status: 'OnRent',
-      approvedAmount: '375.50',
-    }),
-  );
+  await expectServerSale(server, sale.id, {
+    status: 'OnRent',
+    approvedAmount: '375.50',
+  });
 });
 
 test('a correction does not overwrite that of another manager', async () => {

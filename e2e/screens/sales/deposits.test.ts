@@ -6,7 +6,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { pickDate, pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { openSale, openSaleAction } from '../support/sales';
-import { expectServerSale } from '../support/serverSale';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 

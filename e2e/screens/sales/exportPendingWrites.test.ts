@@ -4,6 +4,7 @@ import { readPdfText } from '@kulis/dev/testing/documents/documentReaders';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
+import { suspendRequests } from '../../sync/support/networkFaults';
 import {
   findAlert,
   openTab,
@@ -12,7 +13,6 @@ import {
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
-import { suspendRequests } from '../support/photoSale';
 import { openSaleAction } from '../support/sales';
 import { openFirmForm, openSetting } from '../support/settings';
 import { findSharedFiles } from '../support/sharedFiles';

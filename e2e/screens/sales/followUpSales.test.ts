@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createTestSale,
@@ -9,15 +9,14 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { pressButton, pressText } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 
 async function fetchFollowUp(parentSaleId: string) {
-  await waitFor(async () =>
-    expect(await fetchSale(server, parentSaleId)).toMatchObject({
-      followUpSales: [{ status: 'Draft' }],
-    }),
-  );
+  await expectServerSale(server, parentSaleId, {
+    followUpSales: [{ status: 'Draft' }],
+  });
   const { followUpSales } = await fetchSale(server, parentSaleId);
   return fetchSale(server, followUpSales[0].id);
 }

@@ -16,16 +16,14 @@ import {
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { chooseSaleAction, openSale } from '../support/sales';
-import { expectServerSale } from '../support/serverSale';
+import { deleteRemoteLine, expectServerSale } from '../support/serverState';
 import { findSharedFiles } from '../support/sharedFiles';
 
 const server = setUpTestServer();
 
 /** Takes the total from 400.99 to 301.00. */
 function deleteSecondLine(sale) {
-  return server.managerClient
-    .delete(`/sales/${sale.id}/lines/${sale.lines[1].id}`)
-    .expect(200);
+  return deleteRemoteLine(server, sale.lines[1]);
 }
 
 async function launchOnSale(username = 'staff') {

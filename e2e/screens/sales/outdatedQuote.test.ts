@@ -1,9 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createTestSale,
   createTestWarehouse,
-  fetchSale,
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -11,6 +10,7 @@ import { openTab, typeText, waitUntilTextDisappears } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
+import { expectServerSale } from '../support/serverState';
 import { openSetting } from '../support/settings';
 
 const NOTICE = /^Changed since it was sent\. /;
@@ -77,12 +77,10 @@ test.each(['Mark sent', 'Quote as Excel'])(
     await chooseSaleAction(action);
 
     await waitUntilTextDisappears(NOTICE);
-    await waitFor(async () =>
-      expect(await fetchSale(server, sale.id)).toMatchObject({
-        status: 'QuoteSent',
-        isQuoteOutdated: false,
-      }),
-    );
+    await expectServerSale(server, sale.id, {
+      status: 'QuoteSent',
+      isQuoteOutdated: false,
+    });
   },
 );
 

@@ -1,9 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import {
-  createTestSale,
-  fetchSale,
-} from '@kulis/dev/testing/sales/saleFactories';
+import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import {
@@ -17,15 +14,13 @@ import {
   launchSaleWithRejectedWrite,
   openSaleAction,
 } from '../support/sales';
+import {
+  deleteRemoteLine,
+  expectServerItems,
+  expectServerSale,
+} from '../support/serverState';
 
 const server = setUpTestServer();
-
-async function waitUntilServerHasNoSales() {
-  await waitFor(async () => {
-    const response = await server.staffClient.get('/sales');
-    expect(response.body.items).toEqual([]);
-  });
-}
 
 test('deleting a Draft returns to the list without it', async () => {
   await createTestSale(server);
@@ -35,7 +30,7 @@ test('deleting a Draft returns to the list without it', async () => {
   await pressAlertButton(device, 'Delete');
 
   expect(await screen.findByText(/No sales yet/)).toBeOnTheScreen();
-  await waitUntilServerHasNoSales();
+  await expectServerItems(server, '/sales', []);
 });
 
 test('a Draft with a rejected change can be deleted', async () => {
@@ -46,14 +41,12 @@ test('a Draft with a rejected change can be deleted', async () => {
   await pressAlertButton(device, 'Delete');
 
   expect(await screen.findByText(/No sales yet/)).toBeOnTheScreen();
-  await waitUntilServerHasNoSales();
+  await expectServerItems(server, '/sales', []);
 });
 
 async function createDraftWithSentQuote() {
   const sale = await createTestSale(server, { status: 'QuoteSent' });
-  await server.staffClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
-  );
+  await deleteRemoteLine(server, sale.lines[0]);
   return sale;
 }
 
@@ -79,9 +72,7 @@ test('choosing Cancel sale instead of Delete keeps the sale as cancelled', async
 
   await pressAlertButton(device, 'Cancel sale');
 
-  await waitFor(async () =>
-    expect((await fetchSale(server, sale.id)).status).toBe('Cancelled'),
-  );
+  await expectServerSale(server, sale.id, { status: 'Cancelled' });
 });
 
 test('a Draft whose quote was sent can still be deleted', async () => {
@@ -92,5 +83,5 @@ test('a Draft whose quote was sent can still be deleted', async () => {
   await pressAlertButton(device, 'Delete');
 
   expect(await screen.findByText(/No sales yet/)).toBeOnTheScreen();
-  await waitUntilServerHasNoSales();
+  await expectServerItems(server, '/sales', []);
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
+import { suspendRequests } from '../../sync/support/networkFaults';
 import {
   findAlert,
   pressButton,
@@ -12,8 +13,8 @@ import {
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { chooseMenuAction } from '../support/menus';
-import { suspendRequests } from '../support/photoSale';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
+import { deleteRemoteLine } from '../support/serverState';
 import { findSharedFiles } from '../support/sharedFiles';
 
 const server = setUpTestServer();
@@ -71,9 +72,7 @@ test('an earlier revision is shared again unchanged', async () => {
   const { body: firstFile } = await server.staffClient
     .post(quotePath)
     .query({ format: 'pdf' });
-  await server.staffClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[1].id}`,
-  );
+  await deleteRemoteLine(server, sale.lines[1]);
   await server.staffClient.post(quotePath).query({ format: 'xlsx' });
   const device = await launchSignedIn(server);
   await openSaleAction('Winter Tale', 'Earlier quote files');

@@ -1,16 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceSale,
   createTestSale,
   createTestWarehouse,
-  fetchSale,
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pickDate, pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { openSaleAction } from '../support/sales';
+import { expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -25,12 +25,10 @@ test('an edit keeps a field that someone else changed meanwhile', async () => {
 
   await pressButton('Save');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      projectName: 'Summer Tale',
-      contactName: 'Art director',
-    }),
-  );
+  await expectServerSale(server, sale.id, {
+    projectName: 'Summer Tale',
+    contactName: 'Art director',
+  });
 });
 
 test('after approval staff are told why firm, warehouse and delivery date are locked', async () => {
@@ -55,11 +53,7 @@ test('after approval staff still change the return due date', async () => {
   await pickDate(device, 'Return due date', '2027-02-09');
   await pressButton('Save');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      returnDueDate: '2027-02-09',
-    }),
-  );
+  await expectServerSale(server, sale.id, { returnDueDate: '2027-02-09' });
 });
 
 test('after approval a manager changes the delivery date', async () => {
@@ -70,11 +64,7 @@ test('after approval a manager changes the delivery date', async () => {
   await pickDate(device, 'Delivery date', '2027-03-01');
   await pressButton('Save');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      deliveryDate: '2027-03-01',
-    }),
-  );
+  await expectServerSale(server, sale.id, { deliveryDate: '2027-03-01' });
 });
 
 test('an offline edit that an approval made invalid is saved again without the locked field', async () => {
@@ -93,12 +83,10 @@ test('an offline edit that an approval made invalid is saved again without the l
   await screen.findByText('Locked after approval');
   await pressButton('Save');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      contactName: 'Art director',
-      deliveryDate: '2027-02-01',
-    }),
-  );
+  await expectServerSale(server, sale.id, {
+    contactName: 'Art director',
+    deliveryDate: '2027-02-01',
+  });
 });
 
 test('a rejected creation is corrected in the form and keeps its lines', async () => {
@@ -121,9 +109,7 @@ test('a rejected creation is corrected in the form and keeps its lines', async (
   );
   await pressButton('Save');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, parentSale.id)).toMatchObject({
-      followUpSales: [{ quoteTotal: '400.99' }],
-    }),
-  );
+  await expectServerSale(server, parentSale.id, {
+    followUpSales: [{ quoteTotal: '400.99' }],
+  });
 });

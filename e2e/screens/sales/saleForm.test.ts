@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestFirm } from '@kulis/dev/testing/directory/firmFactories';
 import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -12,6 +13,8 @@ import {
   waitUntilTextDisappears,
 } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
+import { chooseNewFirm } from '../support/forms';
+import { expectServerItems } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -19,9 +22,7 @@ async function fillNewSaleForm() {
   await createTestWarehouse(server);
   const device = await launchSignedIn(server);
   await pressButton('New sale');
-  await pressButton('Firm');
-  await typeText('Search or type a new firm', 'Işık Film');
-  await pressText('Add “Işık Film” as a new firm');
+  await chooseNewFirm('Işık Film');
   await typeText('Project name', 'Winter Tale');
   await pickDate(device, 'Delivery date', '2027-02-01');
   return device;
@@ -33,8 +34,7 @@ test('saving the form creates a Draft with a new firm and opens it', async () =>
   await pressButton('Save');
 
   await screen.findByText('No items yet');
-  const response = await server.staffClient.get('/sales');
-  expect(response.body.items).toMatchObject([
+  await expectServerItems(server, '/sales', [
     {
       status: 'Draft',
       firmName: 'Işık Film',
@@ -94,9 +94,7 @@ test('a rejection by the server appears in the form', async () => {
 
 test('a firm that was deleted meanwhile is rejected under its field', async () => {
   await createTestWarehouse(server);
-  const { body: firm } = await server.managerClient
-    .post('/firms')
-    .send({ name: 'Ada Yapım' });
+  const firm = await createTestFirm(server, { name: 'Ada Yapım' });
   await launchSignedIn(server);
   await pressButton('New sale');
   await typeText('Project name', 'Winter Tale');

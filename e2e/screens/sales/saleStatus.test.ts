@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   createTestSale,
@@ -19,9 +13,14 @@ import {
   pressButtonWithoutWaiting,
   waitUntilTextDisappears,
 } from '../support/actions';
-import { launchSignedIn, setAirplaneMode } from '../support/app';
+import {
+  extendDoubleTapInterval,
+  launchSignedIn,
+  setAirplaneMode,
+} from '../support/app';
 import { findMenuLabels } from '../support/menus';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
+import { deleteRemoteLine, expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -32,20 +31,14 @@ test('Mark sent moves a Draft to Quote sent', async () => {
   await openSaleAction('Winter Tale', 'Mark sent');
 
   expect(await screen.findByText('Quote sent')).toBeOnTheScreen();
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      status: 'QuoteSent',
-    }),
-  );
+  await expectServerSale(server, sale.id, { status: 'QuoteSent' });
 });
 
 test('Mark sent is rejected and shows the new total when someone changed the quote', async () => {
   const sale = await createTestSale(server);
   const device = await launchSignedIn(server);
   await openSale('Winter Tale');
-  await server.managerClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
-  );
+  await deleteRemoteLine(server, sale.lines[0]);
 
   await chooseSaleAction('Mark sent');
 
@@ -101,15 +94,12 @@ test('a tap just after confirming Mark on rent does not start the return', async
   await setAirplaneMode(device, true);
   const footerButton = screen.getByRole('button', { name: 'Mark on rent' });
   await userEvent.press(footerButton);
-  const alert = await findAlert(device);
-  jest.useFakeTimers({
-    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
-  });
+  await extendDoubleTapInterval(server, device);
 
-  await act(() => alert.pressButton('Mark on rent'));
-  await act(() => jest.advanceTimersByTimeAsync(300));
-  await fireEvent.press(footerButton);
-  jest.useRealTimers();
+  await pressAlertButton(device, 'Mark on rent');
+  await fireEvent.press(
+    await screen.findByRole('button', { name: 'Start return' }),
+  );
 
   expect(screen.getByRole('button', { name: 'Start return' })).toBeDisabled();
 });
@@ -121,11 +111,7 @@ test('Start return on an Approved sale dispatches it after a confirmation', asyn
 
   await pressAlertButton(device, 'Start return');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      status: 'OnRent',
-    }),
-  );
+  await expectServerSale(server, sale.id, { status: 'OnRent' });
 });
 
 test('staff cancel a sale that is not approved', async () => {
@@ -135,11 +121,7 @@ test('staff cancel a sale that is not approved', async () => {
 
   await pressAlertButton(device, 'Cancel sale');
 
-  await waitFor(async () =>
-    expect(await fetchSale(server, sale.id)).toMatchObject({
-      status: 'Cancelled',
-    }),
-  );
+  await expectServerSale(server, sale.id, { status: 'Cancelled' });
 });
 
 test.each([
@@ -154,12 +136,10 @@ test.each([
 
     await pressAlertButton(device, answer);
 
-    await waitFor(async () =>
-      expect(await fetchSale(server, sale.id)).toMatchObject({
-        status: 'Cancelled',
-        dispatchedAt,
-      }),
-    );
+    await expectServerSale(server, sale.id, {
+      status: 'Cancelled',
+      dispatchedAt,
+    });
   },
 );
 

@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  addDays,
-  DEFAULT_BUSINESS_TIME_ZONE,
-  getBusinessDate,
-} from '@kulis/domain';
+import { addDays } from '@kulis/domain';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -15,8 +11,7 @@ import {
   waitUntilTextDisappears,
 } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
-
-const server = setUpTestServer();
+import { startClockAt } from '../support/clock';
 
 const LINES = [
   { itemName: 'Tea glass', quantity: 19, unitPrice: '5.00' },
@@ -24,13 +19,18 @@ const LINES = [
   { itemName: 'Transport', quantity: 1, unitPrice: '9.00', isService: true },
 ];
 
+const TODAY = '2027-03-10';
+
+beforeEach(() => startClockAt(`${TODAY}T09:00:00Z`));
+
+const server = setUpTestServer();
+
 function createRental(projectName, daysUntilDue) {
-  const today = getBusinessDate(new Date(), DEFAULT_BUSINESS_TIME_ZONE);
   return createTestSale(server, {
     status: 'OnRent',
     projectName,
-    deliveryDate: addDays(today, -30),
-    returnDueDate: addDays(today, daysUntilDue),
+    deliveryDate: addDays(TODAY, -30),
+    returnDueDate: addDays(TODAY, daysUntilDue),
     lines: LINES,
   });
 }

@@ -4,26 +4,19 @@ import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { createErrorResponse } from '../../sync/support/networkFaults';
-import {
-  pressAlertButton,
-  pressButton,
-  pressText,
-  typeText,
-} from '../support/actions';
+import { pressAlertButton, pressButton, typeText } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { waitUntilCached } from '../support/cache';
-import { saveForm } from '../support/forms';
+import { chooseNewFirm, saveForm } from '../support/forms';
 import { chooseSaleAction } from '../support/sales';
-import { expectServerItems } from '../support/serverItems';
+import { expectServerItems } from '../support/serverState';
 import { openSetting } from '../support/settings';
 
 const server = setUpTestServer();
 
 async function createAndDeleteSale(device) {
   await pressButton('New sale');
-  await pressButton('Firm');
-  await typeText('Search or type a new firm', 'Ada Yapım');
-  await pressText(/Ada Yapım/);
+  await chooseNewFirm('Ada Yapım');
   await typeText('Project name', 'Pilot');
   await saveForm();
   await chooseSaleAction('Delete sale');

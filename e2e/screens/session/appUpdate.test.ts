@@ -12,7 +12,7 @@ import {
   submitCredentials,
 } from '../support/app';
 import { saveForm } from '../support/forms';
-import { expectServerItems } from '../support/serverItems';
+import { expectServerItems } from '../support/serverState';
 import { openSetting } from '../support/settings';
 
 const server = setUpTestServer();

@@ -7,6 +7,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { pressButton, pressText, typeText } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
+import { expectServerResponse } from '../support/serverState';
 import { openSetting } from '../support/settings';
 import { openSummary } from '../support/summary';
 
@@ -19,11 +20,8 @@ async function launchOnProfile() {
   return device;
 }
 
-async function expectServerProfile(expectedFields) {
-  await waitFor(async () => {
-    const response = await server.managerClient.get('/company-profile');
-    expect(response.body).toMatchObject(expectedFields);
-  });
+function expectServerProfile(expectedFields) {
+  return expectServerResponse(server, '/company-profile', expectedFields);
 }
 
 test('the typed profile is saved in its normalised form', async () => {
@@ -110,6 +108,7 @@ test('the profile reopens with the VAT rate that another phone has just saved', 
   await launchOnProfile();
   await typeText('VAT rate (%)', '20');
   await saveForm();
+  await expectServerProfile({ vatRate: '20.00' });
   await server.managerClient
     .patch('/company-profile')
     .send({ vatRate: '10' })

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components';
 import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
@@ -15,17 +14,20 @@ import {
   pressText,
   typeText,
 } from '../support/actions';
-import { restartApp, setAirplaneMode } from '../support/app';
+import {
+  extendDoubleTapInterval,
+  restartApp,
+  setAirplaneMode,
+} from '../support/app';
+import { saveForm } from '../support/forms';
 import {
   addLine,
-  expectSavedLines,
   launchEditLines,
   launchPhotoSale,
-  saveLineForm,
   takePhoto,
 } from '../support/photoSale';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
-import { suspendTimers } from '../support/timers';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer({ createSuggestionService });
 
@@ -63,12 +65,11 @@ test('a double tap on a suggestion does not name the next photo too', async () =
   await pressButton('Next photo');
   await screen.findByText('Velvet cape');
   await setAirplaneMode(device, true);
-  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+  await extendDoubleTapInterval(server, device);
 
   await pressText('Velvet cape');
   await screen.findByLabelText('1 photo to name');
   await fireEvent.press(await screen.findByText('Price on this sale'));
-  resumeTimers();
   await pressButton('Close');
 
   expect(await screen.findByTestId('runningTotal')).toHaveTextContent(
@@ -165,7 +166,7 @@ test('a name chosen in the line form brings its photo', async () => {
 
   await typeText('Item name', 'oil');
   await pressButton(/Oil lamp/);
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [{ photoKey: line.photoKey }]);
 });
@@ -178,7 +179,7 @@ test('a chosen name does not replace the line’s own photo', async () => {
 
   await typeText('Item name', 'vel');
   await pressText('Velvet cape');
-  await saveLineForm();
+  await saveForm();
 
   await expectSavedLines(server, sale.id, [
     { itemName: 'Velvet cape', photoKey: line.photoKey },

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, pressText } from '../support/actions';
-import { expectSavedLines, launchPhotoSale } from '../support/photoSale';
+import { launchPhotoSale } from '../support/photoSale';
 import { createRental, launchReturnCheck } from '../support/returns';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestExpense } from '@kulis/dev/testing/expenses/expenseFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
@@ -6,7 +6,12 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { pressButton, pressText } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
-import { createSummaryRecords, openSummary } from '../support/summary';
+import { expectServerItems } from '../support/serverState';
+import {
+  createSummaryRecords,
+  openExpenses,
+  openSummary,
+} from '../support/summary';
 
 const server = setUpTestServer();
 
@@ -24,18 +29,14 @@ test('Copy from last month, used offline, adds the rent but not the fuel', async
   await createTestExpense(server, { date: '2026-02-05', category: 'Rent' });
   await createTestExpense(server, { date: '2026-02-06', category: 'Fuel' });
   const device = await launchSignedIn(server, 'manager');
-  await openSummary('March 2026');
-  await pressText('Manage expenses');
+  await openExpenses('March 2026');
   await pressText('Copy from last month');
   await setAirplaneMode(device, true);
 
   await saveForm();
   await setAirplaneMode(device, false);
 
-  await waitFor(async () => {
-    const { body } = await server.managerClient.get('/expenses?month=2026-03');
-    expect(body.items).toMatchObject([
-      { date: '2026-03-05', category: 'Rent', amount: '100.00' },
-    ]);
-  });
+  await expectServerItems(server, '/expenses?month=2026-03', [
+    { date: '2026-03-05', category: 'Rent', amount: '100.00' },
+  ]);
 });

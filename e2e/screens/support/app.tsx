@@ -1,15 +1,44 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@kulis/app/src/App';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  DoubleTapIntervalContext,
+} from '@kulis/app/src/components/TapGuard';
 import { TEST_PASSWORD } from '@kulis/dev/testing/accounts/testUsers';
 import { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton, typeText } from './actions';
 
+const HOUR_MS = 3_600_000;
+
+function createAppElement(
+  server: TestServer,
+  device: FakeDevice,
+  doubleTapIntervalMs: number,
+) {
+  return (
+    <DoubleTapIntervalContext value={doubleTapIntervalMs}>
+      <App deviceServices={device} apiBaseUrl={server.url} />
+    </DoubleTapIntervalContext>
+  );
+}
+
 export async function launchApp(server: TestServer, device = new FakeDevice()) {
-  await render(<App deviceServices={device} apiBaseUrl={server.url} />);
+  await render(createAppElement(server, device, DOUBLE_TAP_INTERVAL_MS));
   return device;
+}
+
+/**
+ * Makes the next two presses a double tap, however slow the machine is. An active TapGuard stays active,
+ * so wait until the control is enabled first.
+ */
+export function extendDoubleTapInterval(
+  server: TestServer,
+  device: FakeDevice,
+) {
+  return screen.rerender(createAppElement(server, device, HOUR_MS));
 }
 
 /** Keeps only what the app has persisted on the device. */

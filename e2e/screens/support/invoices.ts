@@ -15,9 +15,30 @@ import {
   waitUntilTextDisappears,
 } from './actions';
 import { launchSignedIn } from './app';
+import { chooseMenuAction } from './menus';
 
 export async function selectSegment(name: 'Awaiting' | 'Invoiced') {
   await fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function openInvoicedList() {
+  await openTab('Invoices');
+  await selectSegment('Invoiced');
+}
+
+export async function launchInvoicedList(
+  server: TestServer,
+  username = 'manager',
+) {
+  const device = await launchSignedIn(server, username);
+  await openInvoicedList();
+  return device;
+}
+
+/** Opens the form of an invoice from the Invoiced list. */
+export async function openInvoiceCorrection(invoiceNo: string) {
+  await pressButton(`Actions for invoice ${invoiceNo}`);
+  await chooseMenuAction('Correct invoice');
 }
 
 export async function pickPdf(

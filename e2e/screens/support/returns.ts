@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ReturnLineInput, SaleDetail } from '@kulis/domain';
 import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
@@ -87,13 +82,6 @@ export async function toggleLine(itemName: string) {
 /** Presses the button that shows the line's name above its result. */
 export function pressLine(itemName: string) {
   return pressButton(new RegExp(`^${itemName}`));
-}
-
-/** fireEvent would wait for the button's handler, which waits for the answer to its alert. */
-export async function pressButtonWithAlert(name: string | RegExp) {
-  await userEvent.press(
-    await screen.findByRole('button', { name, disabled: false }),
-  );
 }
 
 export async function pressRadio(name: string) {

@@ -6,6 +6,7 @@ import type { TestServer } from '@kulis/dev/testing/server/testServer';
 import { pressButton, pressText } from './actions';
 import { launchSignedIn, setAirplaneMode } from './app';
 import { chooseMenuAction, findMenuLabels } from './menus';
+import { deleteRemoteLine } from './serverState';
 
 /** Opens Sale detail from the sales list. */
 export async function openSale(projectName: string) {
@@ -40,9 +41,7 @@ export async function launchSaleWithRejectedWrite(server: TestServer) {
   await setAirplaneMode(device, true);
   await chooseSaleAction('Mark sent');
   await screen.findByText('Quote sent');
-  await server.managerClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[0].id}`,
-  );
+  await deleteRemoteLine(server, sale.lines[0]);
   await setAirplaneMode(device, false);
   await screen.findByText('1 change was not saved');
   return device;

@@ -11,13 +11,11 @@ jest.mock('react-native-keyboard-controller', () =>
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// Responses of the real server arrive at any time, so React's warning about updates outside act() does not apply.
-const logError = console.error;
-console.error = (message, ...values) => {
-  if (!String(message).includes('act(...)')) {
-    logError(message, ...values);
-  }
-};
+// The real server's responses update the screens at any time, which no act() call can cover. Testing Library
+// turns this React flag on in its beforeAll hook, and again for the duration of each act() call.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 const IGNORED_REANIMATED_WARNINGS = [
   // The zoom and sorting libraries pass dependency arrays for their web builds.

@@ -7,10 +7,10 @@ import {
 } from '@kulis/dev/testing/sales/saleFactories';
 import type { TestServer } from '@kulis/dev/testing/server/testServer';
 
-import { openTab, pressButton } from './actions';
+import { openTab, pressButton, pressText } from './actions';
 
 /** Jumps to a month such as "March 2026", whatever today's date is. */
-export async function chooseMonth(monthTitle: string) {
+async function chooseMonth(monthTitle: string) {
   await pressButton(/^[A-Z][a-z]+ \d{4}$/);
   const shownYear = Number((await screen.findByText(/^\d{4}$/)).props.children);
   const yearOffset = Number(monthTitle.slice(-4)) - shownYear;
@@ -24,6 +24,11 @@ export async function openSummary(monthTitle: string) {
   await openTab('Summary');
   await chooseMonth(monthTitle);
   await screen.findByText(/^Top firms/);
+}
+
+export async function openExpenses(monthTitle: string) {
+  await openSummary(monthTitle);
+  await pressText('Manage expenses');
 }
 
 /** Creates two warehouses with approved sales and expenses in March 2026. */

@@ -14,9 +14,9 @@ import {
   launchOfflineSale,
   reconnectAndOpenFailures,
 } from '../support/offlineSale';
-import { expectSavedLines } from '../support/photoSale';
 import { takeFieldPhoto } from '../support/purchases';
 import { openSale } from '../support/sales';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 

@@ -8,13 +8,12 @@ import {
 } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { openTab, pressButton, pressText, typeText } from '../support/actions';
+import { openTab, pressText, typeText } from '../support/actions';
 import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
-import { selectSegment } from '../support/invoices';
-import { chooseMenuAction } from '../support/menus';
+import { openInvoiceCorrection, openInvoicedList } from '../support/invoices';
 import { openSaleAction } from '../support/sales';
 import { openSetting } from '../support/settings';
-import { openSummary } from '../support/summary';
+import { openExpenses } from '../support/summary';
 
 const server = setUpTestServer();
 
@@ -25,10 +24,8 @@ test.each([
     label: 'Invoice number',
     createRecord: () => createTestSale(server, { status: 'Invoiced' }),
     async openForm() {
-      await openTab('Invoices');
-      await selectSegment('Invoiced');
-      await pressButton('Actions for invoice INV-1');
-      await chooseMenuAction('Correct invoice');
+      await openInvoicedList();
+      await openInvoiceCorrection('INV-1');
     },
   },
   {
@@ -45,8 +42,7 @@ test.each([
     label: 'Category',
     createRecord: () => createTestExpense(server, { date: '2026-03-05' }),
     async openForm() {
-      await openSummary('March 2026');
-      await pressText('Manage expenses');
+      await openExpenses('March 2026');
       await pressText('Rent');
     },
   },

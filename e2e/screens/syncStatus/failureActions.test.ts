@@ -12,7 +12,6 @@ import {
 } from '../support/actions';
 import { saveForm } from '../support/forms';
 import {
-  expectServerSale,
   launchOfflineSale,
   reconnectAndOpenFailures,
 } from '../support/offlineSale';
@@ -20,7 +19,11 @@ import {
   chooseSaleAction,
   launchSaleWithRejectedWrite,
 } from '../support/sales';
-import { expectServerItems } from '../support/serverItems';
+import {
+  deleteRemoteLine,
+  expectServerItems,
+  expectServerSale,
+} from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -65,9 +68,7 @@ test('marking the quote sent again replaces the rejected write', async () => {
 
 test('a rejected approval is saved again against the new quote', async () => {
   const { sale, device } = await queueApproval();
-  await server.staffClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[1].id}`,
-  );
+  await deleteRemoteLine(server, sale.lines[1]);
   await advanceSale(server, sale, 'QuoteSent');
   await reconnectAndOpenFailures(device);
   await pressButton('Edit');
@@ -83,9 +84,7 @@ test('a rejected approval is saved again against the new quote', async () => {
 
 test('the approval of a sale that is a Draft again shows its amount and offers only Discard', async () => {
   const { sale, device } = await queueApproval();
-  await server.staffClient.delete(
-    `/sales/${sale.id}/lines/${sale.lines[1].id}`,
-  );
+  await deleteRemoteLine(server, sale.lines[1]);
 
   await reconnectAndOpenFailures(device);
 

@@ -16,13 +16,10 @@ import {
 } from '../support/actions';
 import { launchSignedIn, setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
-import {
-  expectServerSale,
-  reconnectAndOpenFailures,
-} from '../support/offlineSale';
+import { reconnectAndOpenFailures } from '../support/offlineSale';
 import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
-import { expectServerItems } from '../support/serverItems';
-import { openSummary } from '../support/summary';
+import { expectServerItems, expectServerSale } from '../support/serverState';
+import { openExpenses } from '../support/summary';
 
 const server = setUpTestServer();
 
@@ -79,8 +76,7 @@ test('a rejected deletion can be repeated once the new line is shown', async () 
 test('Save is sent after a rejected Delete in the form of a rejected write', async () => {
   const { id } = await createTestExpense(server, { date: '2026-03-05' });
   const device = await launchSignedIn(server, 'manager');
-  await openSummary('March 2026');
-  await pressText('Manage expenses');
+  await openExpenses('March 2026');
   await pressText('Rent');
   await setAirplaneMode(device, true);
   await typeText('Amount', '120');
@@ -101,8 +97,7 @@ test('Save is sent after a rejected Delete in the form of a rejected write', asy
 test('Save after a rejected Delete keeps the field that a colleague changed', async () => {
   const { id } = await createTestExpense(server, { date: '2026-03-05' });
   const device = await launchSignedIn(server, 'manager');
-  await openSummary('March 2026');
-  await pressText('Manage expenses');
+  await openExpenses('March 2026');
   await pressText('Rent');
   await pressText('Delete expense');
   await server.managerClient

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@kulis/app/src/components/TapGuard';
 import {
   advanceSale,
   createTestSale,
@@ -15,15 +14,19 @@ import {
   typeText,
   waitUntilTextDisappears,
 } from '../support/actions';
-import { launchSignedIn, restartApp, setAirplaneMode } from '../support/app';
+import {
+  extendDoubleTapInterval,
+  launchSignedIn,
+  restartApp,
+  setAirplaneMode,
+} from '../support/app';
 import { saveForm } from '../support/forms';
 import {
-  expectServerSale,
   launchOfflineSale,
   reconnectAndOpenFailures,
   saveLineQuantity,
 } from '../support/offlineSale';
-import { addLine, expectSavedLines } from '../support/photoSale';
+import { addLine } from '../support/photoSale';
 import {
   createRental,
   launchReturnCheck,
@@ -31,7 +34,7 @@ import {
   toggleLine,
 } from '../support/returns';
 import { chooseSaleAction, openSale } from '../support/sales';
-import { suspendTimers } from '../support/timers';
+import { expectSavedLines, expectServerSale } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -77,16 +80,19 @@ async function queueCancellationOfRental(username) {
   return { sale, device };
 }
 
-async function saveOverChangedQuantity() {
+async function editOutdatedQuantity() {
   const sale = await createTestSale(server);
-  await launchSignedIn(server);
+  const device = await launchSignedIn(server);
   await openSale('Winter Tale');
   await pressText('Velvet cape');
   await pressButton('Increase Quantity');
   await setRemoteQuantity(sale, 9);
+  return { sale, device };
+}
+
+async function saveWithConflict() {
   await pressButton('Save');
   await screen.findByText(/changed this in the meantime.\s+Quantity: 9/);
-  return sale;
 }
 
 test('a late deletion keeps the sale and shows what a colleague added', async () => {
@@ -128,15 +134,17 @@ test('a manager can confirm a late cancellation, and the goods stay out', async 
 });
 
 test('a form does not overwrite a quantity that changed while it was open', async () => {
-  const sale = await saveOverChangedQuantity();
+  const { sale } = await editOutdatedQuantity();
+  await saveWithConflict();
 
   await expectSavedLines(server, sale.id, [{ quantity: 9 }, {}]);
 });
 
 test('the second half of a double tap on Save cannot confirm a conflict', async () => {
-  const resumeTimers = suspendTimers(DOUBLE_TAP_INTERVAL_MS);
+  const { device } = await editOutdatedQuantity();
+  await extendDoubleTapInterval(server, device);
 
-  await saveOverChangedQuantity().finally(resumeTimers);
+  await saveWithConflict();
 
   expect(screen.getByLabelText('Save')).toBeDisabled();
 });
@@ -144,7 +152,8 @@ test('the second half of a double tap on Save cannot confirm a conflict', async 
 test.each(['3', '2'])(
   'after a conflict has been shown, Save stores the quantity %s',
   async quantity => {
-    const sale = await saveOverChangedQuantity();
+    const { sale } = await editOutdatedQuantity();
+    await saveWithConflict();
 
     await typeText('Quantity', quantity);
     await saveForm();

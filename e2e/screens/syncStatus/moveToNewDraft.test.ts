@@ -20,7 +20,7 @@ import {
   reconnectAndOpenFailures,
   saveLineQuantity,
 } from '../support/offlineSale';
-import { saveLineForm, takePhoto } from '../support/photoSale';
+import { takePhoto } from '../support/photoSale';
 import { takeFieldPhoto } from '../support/purchases';
 import { chooseSaleAction, openSaleAction } from '../support/sales';
 
@@ -55,7 +55,7 @@ describe.each(CLOSINGS)('when the sale has been $name', ({ closeSale }) => {
     await pressText('Velvet cape');
     await takeFieldPhoto();
     await typeText('Quantity', '5');
-    await saveLineForm();
+    await saveForm();
     await closeSale(sale);
     await reconnectAndOpenFailures(device);
     await screen.findByText(/Quantity: 5/);

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import type { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 import { fetchPurchases } from '@kulis/dev/testing/purchases/purchaseFactories';
 import {
   createTestSale,
@@ -15,9 +14,9 @@ import {
   type TestPhone,
 } from '../../sync/support/TestPhone';
 import { openTab, pressButton, pressText, typeText } from '../support/actions';
-import { saveForm } from '../support/forms';
+import { chooseNewFirm, saveForm } from '../support/forms';
 import { fillInvoiceForm, saveInvoice } from '../support/invoices';
-import { saveLineForm, takePhoto } from '../support/photoSale';
+import { namePhoto, takePhoto } from '../support/photoSale';
 import { launchOnPreparedPhone } from '../support/preparedPhone';
 import { startPurchase, typeProjectName } from '../support/purchases';
 import { createRental, saveReturn, toggleLine } from '../support/returns';
@@ -40,30 +39,22 @@ async function restartAndReconnect(phone: TestPhone) {
   expect(phone.getWrites()).toEqual([]);
 }
 
-async function addPhotoLine(device: FakeDevice, itemName: string) {
-  await takePhoto(device);
-  await typeText('Item name', itemName);
-  await pressButton('Add line');
-  await screen.findByLabelText(new RegExp(`^Added ${itemName}`));
-}
-
 test('a new firm, its sale, a photographed line and an edit are each saved once', async () => {
   await createTestWarehouse(server);
   const phone = await launchColdOffline();
 
   await pressButton('New sale');
-  await pressButton('Firm');
-  await typeText('Search or type a new firm', 'Işık Film');
-  await pressText('Add “Işık Film” as a new firm');
+  await chooseNewFirm('Işık Film');
   await typeText('Project name', 'Winter Tale');
   await saveForm();
   await chooseSaleAction('Photo sale');
-  await addPhotoLine(phone.device, 'Top hat');
+  await takePhoto(phone.device);
+  await namePhoto('Top hat');
   await pressButton('Done');
   await screen.findByTestId('runningTotal');
   await pressText('Top hat');
   await typeText('Unit price', '150,50');
-  await saveLineForm();
+  await saveForm();
   await restartAndReconnect(phone);
 
   expect((await server.staffClient.get('/sales')).body.items).toMatchObject([

@@ -29,9 +29,9 @@ import {
   pressText,
   typeText,
 } from '../support/actions';
-import { saveForm } from '../support/forms';
-import { expectSavedLines } from '../support/photoSale';
+import { chooseNewFirm, saveForm } from '../support/forms';
 import { launchOnPreparedPhone } from '../support/preparedPhone';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 
@@ -183,9 +183,7 @@ test('when the phone no longer has the old header, the move opens the sale form'
   await sendAndOpenFailures(phone);
 
   await pressButton('Move to a new draft');
-  await pressButton('Firm');
-  await typeText('Search or type a new firm', 'Işık Film');
-  await pressText('Add “Işık Film” as a new firm');
+  await chooseNewFirm('Işık Film');
   await typeText('Project name', 'Winter Tale');
   await saveForm();
 

@@ -4,6 +4,7 @@ import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { buildLineAddition } from '@kulis/dev/testing/sync/writeFactories';
 
+import { suspendRequests } from '../../sync/support/networkFaults';
 import { launchOfflinePhone } from '../../sync/support/TestPhone';
 import {
   findAlert,
@@ -13,7 +14,6 @@ import {
   waitUntilTextDisappears,
 } from '../support/actions';
 import { setAirplaneMode, signIn } from '../support/app';
-import { suspendRequests } from '../support/photoSale';
 import { launchOnPreparedPhone } from '../support/preparedPhone';
 
 const server = setUpTestServer();

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { getBusinessDate } from '@kulis/domain';
 import { createTestWarehouse } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
@@ -12,6 +11,7 @@ import {
   typeText,
 } from '../support/actions';
 import { launchSignedIn, restartApp } from '../support/app';
+import { startClockAt } from '../support/clock';
 import { launchPhotoSale, takePhotoDrafts } from '../support/photoSale';
 import {
   createRental,
@@ -106,17 +106,9 @@ test('signing out warns about unfinished work', async () => {
 });
 
 test('a sale form restored on a later day keeps its untouched delivery date', async () => {
+  startClockAt('2026-12-30T09:00:00Z');
   const device = await launchWithUnsavedSale();
-  const deliveryDate = getBusinessDate(new Date(), 'Europe/Istanbul');
-  // The draft becomes one that was stored on an earlier day.
-  const { entries } = device.keyValueStorage;
-  const draftKey = [...entries.keys()].find(key =>
-    key.endsWith('saleForm/new'),
-  );
-  entries.set(
-    draftKey,
-    entries.get(draftKey).replace(deliveryDate, '2026-12-30'),
-  );
+  jest.setSystemTime(Date.parse('2027-01-02T09:00:00Z'));
 
   await restartApp(server, device);
   await pressButton('New sale');

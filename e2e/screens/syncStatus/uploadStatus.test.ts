@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { fetchPurchases } from '@kulis/dev/testing/purchases/purchaseFactories';
 import { getDefaultWarehouseId } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { buildPurchaseCreation } from '@kulis/dev/testing/sync/writeFactories';
 
+import { suspendRequests } from '../../sync/support/networkFaults';
 import {
   launchOfflinePhone,
   type TestPhone,
@@ -16,7 +18,6 @@ import {
 } from '../support/actions';
 import { setAirplaneMode } from '../support/app';
 import { saveForm } from '../support/forms';
-import { suspendRequests } from '../support/photoSale';
 import { launchOnPreparedPhone } from '../support/preparedPhone';
 
 const server = setUpTestServer();
@@ -62,7 +63,5 @@ test('retaking an unreadable photo sends the purchase that is marked Not saved',
 
   await waitUntilTextDisappears('Edit purchase');
   await waitUntilTextDisappears('Pending');
-  expect(
-    (await server.staffClient.get('/project-purchases')).body.items,
-  ).toMatchObject([{ itemName: 'Lantern' }]);
+  expect(await fetchPurchases(server)).toMatchObject([{ itemName: 'Lantern' }]);
 });

@@ -1,3 +1,4 @@
+import { planDiscard } from '@kulis/app/src/features/syncStatus/discardPlan';
 import type { Operation } from '@kulis/app/src/sync/pendingWrite';
 import type { SyncTiming } from '@kulis/app/src/sync/timing';
 import { findBlockedWrites } from '@kulis/app/src/sync/writeOrder';
@@ -62,6 +63,11 @@ export class TestPhone {
       operation,
       subject,
     });
+  }
+
+  async discardFirstWrite() {
+    const { changes } = planDiscard(this.services, this.getWrites()[0]);
+    await this.services.writeQueue.changeWrites(() => changes);
   }
 
   /** Resolves to the photo's key. Nothing references the photo yet. */

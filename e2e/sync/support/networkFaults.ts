@@ -66,3 +66,18 @@ async function createFaultyResponse(
       return createErrorResponse(outcome);
   }
 }
+
+/** Delays the requests to `path` until the returned function is called. */
+export function suspendRequests(device: FakeDevice, path: string) {
+  let resumeRequests: () => void;
+  const resumption = new Promise<void>(resolve => {
+    resumeRequests = resolve;
+  });
+  device.network.interceptRequest = async (request, forwardRequest) => {
+    if (request.path === path) {
+      await resumption;
+    }
+    return forwardRequest();
+  };
+  return resumeRequests;
+}
