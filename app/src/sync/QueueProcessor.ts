@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import type { Unsubscribe } from '../device/deviceServices';
 import type { Logger } from '../logging/Logger';
 import type { UserStore } from '../store/userStore';
@@ -29,6 +31,8 @@ export class QueueProcessor {
     string,
     ReturnType<typeof setTimeout>
   >();
+  /** A sent write calls startAttempts twice with the same queue: when it is removed, and when its attempt ends. */
+  private readonly findSendableWrites = lruMemoize(findSendableWrites);
   private unsubscribe: Unsubscribe | undefined;
   private priorityPartitionKey: string | undefined;
 
@@ -74,7 +78,7 @@ export class QueueProcessor {
     ) {
       return;
     }
-    const writes = findSendableWrites(writeQueue.getWrites()).sort(
+    const writes = [...this.findSendableWrites(writeQueue.getWrites())].sort(
       (left, right) =>
         Number(isUpload(left)) - Number(isUpload(right)) ||
         this.getRank(left) - this.getRank(right),

@@ -44,48 +44,43 @@ export function findBlockedWrites(writes: PendingWrite[]): Set<PendingWrite> {
 
 /** Returns the first unblocked write of each partition, unless it waits for a creation or for an earlier write. */
 export function findSendableWrites(writes: PendingWrite[]): PendingWrite[] {
-  const blockedWrites = findBlockedWrites(writes);
-  const firstWrites = new Map<string, PendingWrite>();
-  for (const write of writes) {
-    for (const key of listPartitionKeys(write)) {
-      if (!firstWrites.has(key) && !blockedWrites.has(write)) {
-        firstWrites.set(key, write);
-      }
-    }
-  }
-  const candidates = [...new Set(firstWrites.values())];
+  const candidates = findFirstWrites(writes);
   const referencedIds = new Set(
     candidates.flatMap(write => write.referencedIds),
   );
   const uncreatedIds = getCreatedIds(
-    writes.filter(write => referencedIds.has(write.entityId)),
+    writes.filter(
+      write => write.isCreation && referencedIds.has(write.entityId),
+    ),
   );
-  return omitOvertakingWrites(candidates, referencedIds).filter(
-    write =>
-      !write.referencedIds.some(id => uncreatedIds.has(id)) &&
-      listPartitionKeys(write).every(key => firstWrites.get(key) === write),
+  return candidates.filter(
+    write => !write.referencedIds.some(id => uncreatedIds.has(id)),
   );
 }
 
-/** A write must not overtake an earlier change to a record that it references. candidates are in queue order. */
-function omitOvertakingWrites(
-  candidates: PendingWrite[],
-  referencedIds: Set<string>,
-): PendingWrite[] {
+/** A write must not overtake an earlier change to its partitions, or to a record that it references. */
+function findFirstWrites(writes: PendingWrite[]): PendingWrite[] {
+  const blockedWrites = findBlockedWrites(writes);
   const earlierKeys = new Set<string>();
   const earlierTypes = new Set<string | undefined>();
-  return candidates.filter(write => {
-    const isOvertaking =
-      write.referencedIds.some(id => earlierKeys.has(id)) ||
-      earlierTypes.has(write.awaitedPartitionType);
-    for (const key of listPartitionKeys(write)) {
-      if (referencedIds.has(key)) {
-        earlierKeys.add(key);
-      }
+  const isEarlierKey = (key: string): boolean => earlierKeys.has(key);
+  const firstWrites: PendingWrite[] = [];
+  for (const write of writes) {
+    const keys = listPartitionKeys(write);
+    if (keys.every(isEarlierKey) || blockedWrites.has(write)) {
+      continue;
     }
+    const isOvertaking =
+      keys.some(isEarlierKey) ||
+      write.referencedIds.some(isEarlierKey) ||
+      earlierTypes.has(write.awaitedPartitionType);
+    if (!isOvertaking) {
+      firstWrites.push(write);
+    }
+    keys.forEach(key => earlierKeys.add(key));
     earlierTypes.add(write.partitionType);
-    return !isOvertaking;
-  });
+  }
+  return firstWrites;
 }
 
 /** Returns whether the partition has only blocked writes left, or none. */
