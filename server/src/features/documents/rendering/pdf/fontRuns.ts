@@ -24,6 +24,8 @@ const INVISIBLE_NON_JOINERS =
 const EMOJI_SEQUENCE = /\u200d\p{Extended_Pictographic}/u;
 /** fontkit reverses a whole run that is in one of these scripts, digits included. */
 const REVERSED_SCRIPTS = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
+/** Both weights of Roboto have these characters, which saves a glyph lookup for each. */
+const COMMON_TEXT = /^[ -~ÇĞİÖŞÜçğıöşü₺]*$/;
 const REPLACEMENT_TEXT = '?';
 
 /** Returns the runs from left to right. PDFKit has neither font fallback nor bidirectional layout. */
@@ -32,7 +34,10 @@ export function splitFontRuns(
   weight: FontWeight,
   direction: TextDirection,
 ): FontRun[] {
-  if (direction === 'ltr' && hasGlyphs({ text: line, font: weight })) {
+  if (
+    COMMON_TEXT.test(line) ||
+    (direction === 'ltr' && hasGlyphs({ text: line, font: weight }))
+  ) {
     return [{ text: line, font: weight }];
   }
   const runs: FontRun[] = [];

@@ -35,7 +35,12 @@ export function translateItems(
   x: number,
   y: number,
 ): LayoutItem[] {
-  return items.map(item => ({ ...item, x: item.x + x, y: item.y + y }));
+  return items.map(item => ({
+    x: item.x + x,
+    y: item.y + y,
+    height: item.height,
+    draw: item.draw,
+  }));
 }
 
 export function buildSpacer(height: number): Block {

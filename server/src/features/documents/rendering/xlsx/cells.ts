@@ -103,5 +103,5 @@ export function buildTableRow(
   );
   const textHeight = Math.max(...fittedCells.map(cell => cell.height));
   const height = Math.max(minHeight, textHeight + ROW_PADDING);
-  return fittedCells.map(cell => ({ ...cell, ...ROW_STYLE, height }));
+  return fittedCells.map(cell => Object.assign(cell, ROW_STYLE, { height }));
 }

@@ -1,3 +1,4 @@
+import type { Font } from 'fontkit';
 import type { CellObject } from 'write-excel-file/node';
 
 import { FONTS } from '../fonts';
@@ -18,22 +19,41 @@ const UNKNOWN_CHARACTER_WIDTH = 1.2;
 const MAX_TEXT_HEIGHT = 400;
 const MIN_FONT_SIZE = 5;
 
-/** Returns the width in ems. Arimo has the metrics of Arial, and DejaVu is wider than most fallback fonts. */
+/** Arimo has the metrics of Arial, and DejaVu is wider than most fallback fonts. */
+const TYPEFACES = {
+  regular: {
+    fonts: [FONTS.arimo, FONTS.dejaVu],
+    widths: new Map<string, number>(),
+  },
+  bold: {
+    fonts: [FONTS.arimoBold, FONTS.dejaVuBold],
+    widths: new Map<string, number>(),
+  },
+};
+
+function measureCharacter(character: string, fonts: Font[]): number {
+  const codePoint = character.codePointAt(0) as number;
+  const font = fonts.find(candidate =>
+    candidate.hasGlyphForCodePoint(codePoint),
+  );
+  return font
+    ? font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm
+    : UNKNOWN_CHARACTER_WIDTH;
+}
+
+/** Returns the width in ems. */
 function measureText(text: string, isBold: boolean): number {
-  const fonts = isBold
-    ? [FONTS.arimoBold, FONTS.dejaVuBold]
-    : [FONTS.arimo, FONTS.dejaVu];
-  let width = 0;
+  const { fonts, widths } = isBold ? TYPEFACES.bold : TYPEFACES.regular;
+  let textWidth = 0;
   for (const character of text) {
-    const codePoint = character.codePointAt(0) as number;
-    const font = fonts.find(candidate =>
-      candidate.hasGlyphForCodePoint(codePoint),
-    );
-    width += font
-      ? font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm
-      : UNKNOWN_CHARACTER_WIDTH;
+    let width = widths.get(character);
+    if (width === undefined) {
+      width = measureCharacter(character, fonts);
+      widths.set(character, width);
+    }
+    textWidth += width;
   }
-  return width;
+  return textWidth;
 }
 
 function countLines(

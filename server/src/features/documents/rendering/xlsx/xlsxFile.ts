@@ -1,4 +1,4 @@
-import { unzipSync, type Zippable, zipSync } from 'fflate';
+import { unzipSync } from 'fflate';
 import { printedPageHeaderFooter } from 'write-excel-file/features';
 import writeExcelFile, {
   type Feature,
@@ -14,11 +14,10 @@ import { LABELS } from '../labels';
 import { createImageFeature, getImageFiles } from './imageFeature';
 import type { SheetImage } from './images';
 import { DEFAULT_FONT } from './textFit';
+import { writeZipArchive } from './zipArchive';
 
 const SHEET_FILE = 'xl/worksheets/sheet{id}.xml';
 const A4_PAPER_SIZE = 9;
-/** With a constant time, an unchanged document has the same bytes and its file is reused. */
-const ARCHIVE_ENTRY_TIME = '2000-01-01T00:00:00';
 
 export interface Worksheet extends Pick<
   SheetOptions<FileContent>,
@@ -81,18 +80,6 @@ function createPrintSetupFeature(
   };
 }
 
-/** Adds the images uncompressed: deflating JPEGs would take most of the rendering time and save almost nothing. */
-function repackArchive(
-  archive: Buffer,
-  imagesBySheet: SheetImage[][],
-): Uint8Array {
-  const files: Zippable = unzipSync(archive);
-  for (const [filePath, content] of getImageFiles(imagesBySheet)) {
-    files[filePath] = [content, { level: 0 }];
-  }
-  return zipSync(files, { mtime: ARCHIVE_ENTRY_TIME });
-}
-
 /** footerText is parsed for "&" codes, so it must not hold users' text. */
 export async function writeXlsx(
   sheets: Worksheet[],
@@ -122,5 +109,8 @@ export async function writeXlsx(
       ],
     },
   ).toBuffer();
-  return repackArchive(archive, imagesBySheet);
+  return writeZipArchive([
+    ...Object.entries(unzipSync(archive)),
+    ...getImageFiles(imagesBySheet),
+  ]);
 }
