@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { createValidationError, type Page } from '@kulis/domain';
 
+const COMMA = Buffer.from(',');
+
 /** Text in a sort key. It is compared as stored, so only NUL, which PostgreSQL rejects, is invalid. */
 export const sortKeyTextSchema = z
   .string()
@@ -41,8 +43,12 @@ export function buildPage<Item>(
 }
 
 /** Returns the JSON of a page whose items are JSON already. */
-export function serializePage({ items, nextCursor }: Page<string>): string {
-  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+export function serializePage({ items, nextCursor }: Page<Buffer>): Buffer {
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    ...items.flatMap(item => [COMMA, item]).slice(1),
+    Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
+  ]);
 }
 
 /** Like buildPage, for rows whose sortKey column is not part of the response. */

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import {
   dateSchema,
-  DEFAULT_PAGE_SIZE,
   foldName,
   type IsoDate,
   parseSaleSearch,
@@ -14,7 +13,7 @@ import {
 
 import type { Database } from '../../db/pool';
 import { buildFilterCondition } from './filterConditions';
-import { SALE_HEADER_JSON } from './repository';
+import { selectCachedHeaders, selectHeaders } from './headerCache';
 import { buildSearchCondition, type ValueBinder } from './searchConditions';
 
 export const saleSortKeySchema = z.object({
@@ -24,9 +23,10 @@ export const saleSortKeySchema = z.object({
 });
 type SaleSortKey = z.output<typeof saleSortKeySchema>;
 
-export function getSaleSortKey(headerJson: string): SaleSortKey {
-  const { status, deliveryDate, saleNumber }: SaleHeader =
-    JSON.parse(headerJson);
+export function getSaleSortKey(headerJson: Buffer): SaleSortKey {
+  const { status, deliveryDate, saleNumber }: SaleHeader = JSON.parse(
+    headerJson.toString(),
+  );
   return { status, deliveryDate, saleNumber };
 }
 
@@ -39,7 +39,7 @@ export async function selectSales(
   query: SaleListQuery,
   after: SaleSortKey | undefined,
   today: IsoDate,
-): Promise<string[]> {
+): Promise<Buffer[]> {
   const search = parseSaleSearch(query.search ?? '');
   const values: unknown[] = [];
   const bindValue: ValueBinder = value => `$${values.push(value)}`;
@@ -65,15 +65,15 @@ export async function selectSales(
   const order = search.saleNumber
     ? `sale_number <> ${bindValue(search.saleNumber)}, sort_key`
     : 'sort_key';
-  const isDefaultPage =
-    conditions.length === 0 && query.limit === DEFAULT_PAGE_SIZE;
-  const { rows } = await database.query<{ json: string }>({
-    // The plan of any other page depends on its values: a firm has 5 sales or 5,000.
-    name: isDefaultPage ? 'selectSales' : undefined,
-    text: `SELECT ${SALE_HEADER_JSON}::text AS json FROM sales WHERE ${joinConditions(conditions)} ORDER BY ${order} ${limit}`,
-    values,
-  });
-  return rows.map(row => row.json);
+  const clauses = `WHERE ${joinConditions(conditions)} ORDER BY ${order} ${limit}`;
+  // A cache miss would run the search twice.
+  if (query.search) {
+    return selectHeaders(database, { clauses, values });
+  }
+  // The best plan for a condition depends on its value: a firm has 5 sales or 5,000.
+  const statementName =
+    conditions.length === 0 ? `selectSales ${limit}` : undefined;
+  return selectCachedHeaders(database, { clauses, values }, statementName);
 }
 
 function listFilterConditions(
