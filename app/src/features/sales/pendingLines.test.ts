@@ -58,6 +58,18 @@ test('the line limit applies to each addition in turn', () => {
   expect(listItemNames(sale)).toEqual(['Oil lamp', 'Cane']);
 });
 
+test('an extension takes a pending service, but no goods', () => {
+  const service = buildLineAddition(saleId, 'Storage');
+  const extension = buildSale({ followUpKind: 'Extension', lines: [] });
+
+  const sale = applyOperations(extension, [
+    buildLineAddition(saleId, 'Top hat'),
+    { ...service, body: { ...service.body, isService: true } },
+  ]);
+
+  expect(listItemNames(sale)).toEqual(['Storage']);
+});
+
 test('a step sees the lines that were added before it', () => {
   const sale = applyOperations(buildSale(), [
     buildLineAddition(saleId),
