@@ -7,6 +7,7 @@ import {
   RequestError,
 } from '@kulis/domain';
 
+import { buildMonthCondition } from '../../db/monthCondition';
 import type { Database } from '../../db/pool';
 import { INVOICE_ITEM_SOURCE } from '../invoices/listRepository';
 import { readIntactFile } from '../media/integrity';
@@ -35,7 +36,7 @@ export async function selectMonthPdfs(
      FROM ${INVOICE_ITEM_SOURCE}
      JOIN firms ON firms.id = sales.firm_id
      JOIN media ON media.key = invoices.pdf_key
-     WHERE invoice_date >= $1::date AND invoice_date < $1 + interval '1 month'
+     WHERE ${buildMonthCondition('invoice_date', '$1')}
      ORDER BY invoice_date, invoice_no`,
     [`${month}-01`],
   );

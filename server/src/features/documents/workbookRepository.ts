@@ -1,5 +1,6 @@
 import { APPROVED_STATUSES, type Expense, type IsoMonth } from '@kulis/domain';
 
+import { buildMonthCondition } from '../../db/monthCondition';
 import type { Database } from '../../db/pool';
 import { EXPENSE_COLUMNS } from '../expenses/repository';
 import {
@@ -19,7 +20,7 @@ export async function selectMonthSales(
     `SELECT ${SALE_HEADER_COLUMNS}, invoices.invoice_no AS "invoiceNo"
      FROM sales
      LEFT JOIN invoices ON invoices.id = sales.invoice_id
-     WHERE sales.delivery_date >= $1::date AND sales.delivery_date < $1 + interval '1 month'
+     WHERE ${buildMonthCondition('sales.delivery_date', '$1')}
        AND sales.status = ANY ($2)
      ORDER BY sales.delivery_date, sales.sale_number`,
     [`${month}-01`, APPROVED_STATUSES],
@@ -35,7 +36,7 @@ export async function selectMonthInvoices(
     `SELECT ${INVOICE_ITEM_COLUMNS}, ${PAYMENTS_COLUMN}, firms.tax_office AS "taxOffice", firms.tax_no AS "taxNo"
      FROM ${INVOICE_ITEM_SOURCE}
      JOIN firms ON firms.id = sales.firm_id
-     WHERE invoices.invoice_date >= $1::date AND invoices.invoice_date < $1 + interval '1 month'
+     WHERE ${buildMonthCondition('invoices.invoice_date', '$1')}
      ORDER BY invoices.invoice_date, invoices.invoice_no`,
     [`${month}-01`],
   );
@@ -49,7 +50,7 @@ export async function selectMonthExpenses(
   const { rows } = await database.query<Expense>(
     `SELECT ${EXPENSE_COLUMNS}
      FROM expenses
-     WHERE date >= $1::date AND date < $1 + interval '1 month'
+     WHERE ${buildMonthCondition('date', '$1')}
      ORDER BY date, sequence_number`,
     [`${month}-01`],
   );

@@ -16,6 +16,7 @@ import {
   RequestError,
 } from '@kulis/domain';
 
+import { buildMonthCondition } from '../../db/monthCondition';
 import type { Database } from '../../db/pool';
 
 const MAX_CATEGORY_COUNT = 50;
@@ -54,7 +55,7 @@ export async function selectExpenses(
   const { rows } = await database.query<ExpenseRow>(
     `SELECT ${EXPENSE_COLUMNS}, json_build_object('date', date, 'sequenceNumber', sequence_number) AS "sortKey"
      FROM expenses
-     WHERE ($1::date IS NULL OR date >= $1 AND date < $1 + interval '1 month')
+     WHERE ($1::date IS NULL OR ${buildMonthCondition('date', '$1')})
        AND ($2::date IS NULL OR (date, sequence_number) < ($2, $3))
      ORDER BY date DESC, sequence_number DESC
      LIMIT $4`,

@@ -6,6 +6,7 @@ import {
   sumMoney,
 } from '@kulis/domain';
 
+import { buildMonthCondition } from '../../db/monthCondition';
 import type { Database } from '../../db/pool';
 
 const TOP_FIRM_COUNT = 5;
@@ -23,9 +24,9 @@ export async function getSummary(
     text: `WITH month_sales AS (
        SELECT warehouse_id, firm_id, approved_amount
        FROM sales
-       WHERE delivery_date >= $1::date AND delivery_date < $1 + interval '1 month' AND status = ANY ($2)
+       WHERE ${buildMonthCondition('delivery_date', '$1')} AND status = ANY ($2)
      ), month_expenses AS MATERIALIZED (
-       SELECT warehouse_id, amount FROM expenses WHERE date >= $1 AND date < $1 + interval '1 month'
+       SELECT warehouse_id, amount FROM expenses WHERE ${buildMonthCondition('date', '$1')}
      ), warehouse_totals AS MATERIALIZED (
        SELECT id, name, is_archived,
          (SELECT coalesce(sum(approved_amount), 0.00) FROM month_sales WHERE warehouse_id = warehouses.id) AS sales_total,

@@ -5,6 +5,7 @@ import {
   type YearSummary,
 } from '@kulis/domain';
 
+import { buildMonthCondition } from '../../db/monthCondition';
 import type { Database } from '../../db/pool';
 
 export async function getYearSummary(
@@ -14,9 +15,9 @@ export async function getYearSummary(
   const { rows: months } = await database.query<YearSummary['months'][number]>(
     `SELECT to_char(first_day, 'YYYY-MM') AS month,
        (SELECT coalesce(sum(approved_amount), 0.00) FROM sales
-        WHERE delivery_date >= first_day AND delivery_date < first_day + interval '1 month' AND status = ANY ($2)) AS "salesTotal",
+        WHERE ${buildMonthCondition('delivery_date', 'first_day')} AND status = ANY ($2)) AS "salesTotal",
        (SELECT coalesce(sum(amount), 0.00) FROM expenses
-        WHERE date >= first_day AND date < first_day + interval '1 month') AS "expenseTotal"
+        WHERE ${buildMonthCondition('date', 'first_day')}) AS "expenseTotal"
      FROM generate_series(1, 12) AS month_number, make_date($1, month_number, 1) AS first_day
      ORDER BY month_number`,
     [year, APPROVED_STATUSES],
