@@ -47,5 +47,10 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   button: { flexGrow: 1, padding: SPACING.xs },
   texts: { gap: SPACING.xs, padding: 6 },
-  control: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  control: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
 });
