@@ -59,6 +59,7 @@ const en: Record<ErrorStringKey, string> = {
     'A line’s return has been checked meanwhile, so its count is locked.',
   nothing_dispatched:
     'At least one piece must go out. If nothing left, a manager cancels or postpones the sale.',
+  sale_has_extension: 'This sale has an extension. Cancel that first.',
   dispatch_proven:
     'A return check or a signature shows that the items have left.',
   no_return_check: 'No return has been checked for this sale yet.',
@@ -149,6 +150,7 @@ const tr: typeof en = {
     'Bu arada bir kalemin iadesi kontrol edildiği için adedi artık değiştirilemez.',
   nothing_dispatched:
     'En az bir adet çıkmalı. Hiçbir şey çıkmadıysa bir yönetici satışı iptal eder veya erteler.',
+  sale_has_extension: 'Bu satışın süre uzatması var. Önce onu iptal edin.',
   dispatch_proven:
     'İade kontrolü veya imza, ürünlerin depodan çıktığını gösteriyor.',
   no_return_check: 'Bu satış için henüz iade kontrolü yapılmadı.',

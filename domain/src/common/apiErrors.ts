@@ -40,6 +40,7 @@ export const ERROR_STATUSES = {
   line_has_return_result: 409,
   nothing_dispatched: 409,
   dispatch_proven: 409,
+  sale_has_extension: 409,
   request_too_large: 413,
   file_too_large: 413,
   photo_too_large: 413,

@@ -39,6 +39,12 @@ function isDispatchProven(sale: SaleWithParts): boolean {
   return Boolean(sale.returnCheck ?? sale.signatures?.length);
 }
 
+function hasExtension({ followUpSales }: SaleWithParts): boolean {
+  return followUpSales.some(
+    sale => sale.followUpKind === 'Extension' && sale.status !== 'Cancelled',
+  );
+}
+
 function hasInterimInvoice(sale: SaleWithParts): boolean {
   return hasInvoice(sale) && sale.status !== 'Invoiced';
 }
@@ -98,6 +104,12 @@ function assertPostponable(rental: SaleWithParts): void {
     throw new RequestError(
       'sale_has_invoice',
       `Sale ${rental.id} cannot be cancelled for a postponement while it has an interim invoice`,
+    );
+  }
+  if (hasExtension(rental)) {
+    throw new RequestError(
+      'sale_has_extension',
+      `Sale ${rental.id} has an uncancelled Extension, which bills days of the old period`,
     );
   }
   if (!canPostpone(rental)) {

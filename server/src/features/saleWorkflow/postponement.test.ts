@@ -217,6 +217,18 @@ test('a sale with an interim invoice is not postponed', async () => {
   expect(response.body.code).toBe('sale_has_invoice');
 });
 
+test('a sale with an extension is not postponed', async () => {
+  const rental = await createRental();
+  await createTestSale(server, {
+    status: 'Approved',
+    followUp: { parentSaleId: rental.id, kind: 'Extension' },
+  });
+
+  const response = await postponeSale(rental);
+
+  expect(response.body.code).toBe('sale_has_extension');
+});
+
 test('two postponements at once make one copy', async () => {
   const rental = await createRental();
 
