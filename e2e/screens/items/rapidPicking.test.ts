@@ -4,7 +4,8 @@ import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
 import { pressButton } from '../support/actions';
-import { expectSavedLines, launchEditLines } from '../support/photoSale';
+import { launchEditLines } from '../support/photoSale';
+import { expectSavedLines } from '../support/serverState';
 
 const server = setUpTestServer();
 
