@@ -8,7 +8,7 @@ test('the nearest photo of an item that is well ahead of every other is recognis
   const candidates = findSearchCandidates([
     [
       createExample('a', 'Teapot', 0.78, 0.3),
-      createExample('b', 'Teapot', 0.72, 0.1),
+      createExample('b', 'Teapot', 0.72, 0.2),
     ],
     [createExample('c', 'Vase', 0.61, 0.15)],
   ]);
@@ -40,6 +40,15 @@ test('the small weights of five photos with one name do not add up to a recognit
   ]);
 
   expect(candidates.bestPhotoKeys).toEqual([]);
+});
+
+test('the small weights of five photos with one name do not prevent the recognition of another', () => {
+  const candidates = findSearchCandidates([
+    [createExample('f', 'Teapot', 0.78, 0.34)],
+    [...'abcde'].map(key => createExample(key, 'Dress', 0.5, 0.075)),
+  ]);
+
+  expect(candidates.recognizedNames).toEqual(['teapot']);
 });
 
 test('a close photo of another item is a look-alike beside the recognised one', () => {

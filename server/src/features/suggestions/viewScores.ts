@@ -7,9 +7,7 @@ const MAX_VIEW_COUNT = 5;
 const MAX_REGRESSION_PHOTO_COUNT = 64;
 /** With ResNet-50, two photos of one object have a similarity of about 0.78, and unrelated objects about 0.43. */
 export const CLOSE_SIMILARITY = 0.65;
-const LIKELY_MARGIN = 0.2;
-/** The small weights of many objects with one name, such as "Dress", must not add up to a likely match. */
-const TOP_WEIGHT_COUNT = 2;
+const LIKELY_MARGIN = 0.17;
 
 /** A view is a known photo of a candidate, which is an item or a sale line. */
 export interface ViewScore {
@@ -52,12 +50,9 @@ export function sumWeights(views: ViewScore[]): number {
   return views.reduce((sum, view) => sum + view.weight, 0);
 }
 
-function sumTopWeights(views: ViewScore[]): number {
-  return sumWeights(
-    views
-      .toSorted((left, right) => right.weight - left.weight)
-      .slice(0, TOP_WEIGHT_COUNT),
-  );
+/** In a sum, the small weights of many objects with one name, such as "Dress", would rival one matching view. */
+function getWeightNorm(views: ViewScore[]): number {
+  return Math.hypot(...views.map(view => Math.max(0, view.weight)));
 }
 
 export function hasCloseView(views: ViewScore[]): boolean {
@@ -74,11 +69,11 @@ export function isLikelyMatch(
 ): boolean {
   const photoKeys = new Set(views.map(view => view.photoKey));
   const otherWeights = viewsByCandidate.map(otherViews =>
-    sumTopWeights(otherViews.filter(view => !photoKeys.has(view.photoKey))),
+    getWeightNorm(otherViews.filter(view => !photoKeys.has(view.photoKey))),
   );
   return (
     hasCloseView(views) &&
-    sumTopWeights(views) - Math.max(0, ...otherWeights) >= LIKELY_MARGIN
+    getWeightNorm(views) - Math.max(0, ...otherWeights) >= LIKELY_MARGIN
   );
 }
 
