@@ -30,6 +30,11 @@ export function ItemOptionRow({
   const colors = useColors();
   const { formatMoney } = useFormatters();
   const describeSource = usePriceSource();
+  const priceSource = unitPrice && (
+    <Text variant="caption" color="secondaryText" numberOfLines={1}>
+      {describeSource(lastPrice)}
+    </Text>
+  );
   return (
     <Touchable
       aria-selected={isSelected}
@@ -66,17 +71,10 @@ export function ItemOptionRow({
               {warning.label}
             </Text>
           )}
-          {unitPrice && (
-            <Text
-              variant="caption"
-              color="secondaryText"
-              numberOfLines={1}
-              style={styles.texts}
-            >
-              {describeSource(lastPrice)}
-            </Text>
-          )}
+          {!isLikelyMatch && <View style={styles.texts}>{priceSource}</View>}
         </View>
+        {/* One tap adds a likely match at this price, so its source gets the full width. */}
+        {isLikelyMatch && priceSource}
       </View>
       {isSelected && <Icon name="check" color={colors.accent} />}
     </Touchable>
