@@ -9,7 +9,7 @@ import {
 } from '@kulis/domain';
 
 import { readSnapshot } from '../../db/transaction';
-import { refreshItems } from '../items/refresh';
+import { refreshItemsForLookup } from '../items/refresh';
 import { EmbeddingStore } from './embeddings/EmbeddingStore';
 import type { PhotoEmbedder } from './embeddings/photoEmbedder';
 import type { PhotoEmbedding } from './embeddings/repository';
@@ -57,7 +57,7 @@ export class PhotoSuggestionService implements SuggestionService {
   }: ItemNameRequest): Promise<ItemSuggestion[]> {
     const { pool } = this.context;
     return this.runLookup(photoKey, async () => {
-      const photo = await this.embeddings.getEmbedding(photoKey);
+      const photo = await this.prepareLookup(photoKey);
       // During a rebuild, names come from the part of the index that is loaded.
       await this.index.loadNewEntries();
       const examples = await this.findNearestExamples(photo);
@@ -115,7 +115,7 @@ export class PhotoSuggestionService implements SuggestionService {
 
   findSalesByPhoto(photoKey: string): Promise<PhotoSearchResult> {
     return this.runLookup(photoKey, async () => {
-      const photo = await this.embeddings.getEmbedding(photoKey);
+      const photo = await this.prepareLookup(photoKey);
       // A partial index lacks the newest rentals, so it would report that nobody has the item.
       if (!(await this.index.loadNewEntries())) {
         throw new Error('The photo index is being rebuilt');
@@ -134,6 +134,15 @@ export class PhotoSuggestionService implements SuggestionService {
     await Promise.all([this.embeddings.close(), this.index.close()]);
   }
 
+  /** Returns the photo's embedding. The items are refreshed while the worker thread computes it. */
+  private async prepareLookup(photoKey: string): Promise<PhotoEmbedding> {
+    const [photo] = await Promise.all([
+      this.embeddings.getEmbedding(photoKey),
+      refreshItemsForLookup(this.context.pool),
+    ]);
+    return photo;
+  }
+
   /** The index also holds photos without a name, so the search widens until it has EXAMPLE_COUNT named ones. */
   private async findNearestExamples(
     photo: PhotoEmbedding,
@@ -143,7 +152,6 @@ export class PhotoSuggestionService implements SuggestionService {
       vector: photo.vector,
       count: neighborCount,
     });
-    await refreshItems(this.context.pool);
     const examples = await selectExamples(
       this.context.pool,
       ids,

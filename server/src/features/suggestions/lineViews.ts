@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 
 import type { ReturnMatchRequest } from '@kulis/domain';
 
-import { refreshItems } from '../items/refresh';
+import { refreshItemsForLookup } from '../items/refresh';
 import type { EmbeddingStore } from './embeddings/EmbeddingStore';
 import type { PhotoEmbedding } from './embeddings/repository';
 import { getCosineSimilarity } from './embeddings/vectors';
@@ -34,7 +34,7 @@ export async function loadLineViews(
   request: ReturnMatchRequest,
   signal?: AbortSignal,
 ): Promise<LineViews[]> {
-  await refreshItems(pool);
+  await refreshItemsForLookup(pool);
   const lines = await selectCandidateLines(pool, request);
   const embeddings = await store.getEmbeddings(
     lines.flatMap(line => line.viewKeys),

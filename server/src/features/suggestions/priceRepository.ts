@@ -7,17 +7,15 @@ import {
   listItemNames,
 } from '@kulis/domain';
 
-import { refreshItems } from '../items/refresh';
 import { buildPriceObject } from '../items/sqlFragments';
 import { findKnownItem } from './knownItemRepository';
 
-/** Returns what is known of a name. Prefers the last price of firmId, and falls back to the last price of any firm. */
+/** Returns what the last item refresh knew of a name. Prefers the last price of firmId, and falls back to the last price of any firm. */
 export async function findItemDetails(
   pool: Pool,
   name: string,
   firmId?: string,
 ): Promise<Omit<ItemSuggestion, 'itemName' | 'examplePhotoKey'>> {
-  await refreshItems(pool);
   const item = await findKnownItem(pool, foldName(name));
   if (!item) {
     return { lastPrice: null, isService: false, replacementValue: null };
