@@ -11,11 +11,12 @@ import {
 
 import type { Database } from '../../db/pool';
 
+/** Amounts are cast to text because a numeric inside JSON would be parsed as a float. */
 export const SALE_LINE_COLUMNS = `
   sale_lines.id, sale_lines.sale_id AS "saleId", sale_lines.position, sale_lines.item_name AS "itemName",
   sale_lines.quantity, sale_lines.unit_price::text AS "unitPrice", sale_lines.photo_key AS "photoKey",
   to_json(sale_lines.suggested_names) AS "suggestedNames", sale_lines.is_service AS "isService",
-  sale_lines.group_name AS "groupName", sale_lines.note, sale_lines.replacement_value AS "replacementValue",
+  sale_lines.group_name AS "groupName", sale_lines.note, sale_lines.replacement_value::text AS "replacementValue",
   get_dispatched_quantity(sale_lines) AS "dispatchedQuantity", sale_lines.charged_sale_line_id AS "chargedSaleLineId",
   sale_lines.charged_condition AS "chargedCondition"`;
 
