@@ -22,11 +22,7 @@ interface VirtualListProps<Item>
     ListContentProps,
     Pick<
       FlashListProps<Item>,
-      | 'renderItem'
-      | 'keyExtractor'
-      | 'getItemType'
-      | 'numColumns'
-      | 'onViewableItemsChanged'
+      'renderItem' | 'keyExtractor' | 'getItemType' | 'onViewableItemsChanged'
     > {
   data: Item[];
 }

@@ -43,16 +43,18 @@ export function ItemGrid({
     1,
     Math.floor(gridWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP)),
   );
-  const columnWidth = gridWidth / columnCount;
-  // The list divides its whole width into equal cells, so each tile is shifted to leave the margins free.
-  const getTileOffset = (index: number): number =>
-    SPACING.lg - (index % columnCount) * (width / columnCount - columnWidth);
+  const tileWidth = gridWidth / columnCount - TILE_GAP;
+  // With FlashList's numColumns, rows overlap after a tile is replaced by a lower one.
+  const rows = Array.from(
+    { length: Math.ceil(list.items.length / columnCount) },
+    (_, index) =>
+      list.items.slice(index * columnCount, (index + 1) * columnCount),
+  );
 
   return (
     <VirtualList
-      data={list.items}
-      numColumns={columnCount}
-      keyExtractor={item => item.itemName}
+      data={rows}
+      keyExtractor={([firstItem]) => firstItem.itemName}
       query={isOffline ? undefined : list.query}
       header={
         <>
@@ -66,15 +68,17 @@ export function ItemGrid({
           )}
         </>
       }
-      renderItem={({ item, index }) => (
-        <View style={[styles.cell, { marginLeft: getTileOffset(index) }]}>
-          {renderTile(item, columnWidth - TILE_GAP)}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map((item, columnIndex) => (
+            <View key={columnIndex}>{renderTile(item, tileWidth)}</View>
+          ))}
         </View>
       )}
       onViewableItemsChanged={
         onScrollToIndex &&
         (({ viewableItems }) =>
-          onScrollToIndex(viewableItems.at(0)?.index ?? 0))
+          onScrollToIndex((viewableItems.at(0)?.index ?? 0) * columnCount))
       }
       emptyState={
         isFiltered ? (
@@ -92,5 +96,10 @@ export function ItemGrid({
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, paddingTop: TILE_GAP },
+  row: {
+    flexDirection: 'row',
+    gap: TILE_GAP,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: TILE_GAP,
+  },
 });
