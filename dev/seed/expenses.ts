@@ -2,7 +2,7 @@ import { roundMoney } from '@kulis/domain';
 
 import type { SeedApi } from './SeedApi';
 
-const EXPENSE_COUNT = 30;
+const EXPENSE_COUNT = 130;
 const DAYS_BETWEEN_EXPENSES = 3;
 
 const MONTHLY_EXPENSES = [

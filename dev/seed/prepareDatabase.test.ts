@@ -58,6 +58,15 @@ describe('after an interrupted seed and a second start', () => {
     );
   });
 
+  test('the sales span a year', async () => {
+    const months = await selectRows(
+      storage,
+      "SELECT DISTINCT date_trunc('month', delivery_date) FROM sales",
+    );
+
+    expect(months.length).toBeGreaterThan(12);
+  });
+
   test('a third start keeps the data', async () => {
     const statement = 'SELECT id FROM sales ORDER BY id';
     const expectedSales = await selectRows(storage, statement);

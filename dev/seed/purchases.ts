@@ -1,5 +1,6 @@
 import type { SaleDetail } from '@kulis/domain';
 
+import { HOUSEHOLD_PROPS } from './catalog';
 import { uploadPhoto } from './media';
 import { SALE_PLANS } from './salePlans';
 import { getCreationDay } from './saleSteps';
@@ -19,7 +20,7 @@ export async function seedPurchases(
 ): Promise<void> {
   for (let index = 0; index < sales.length; index += SALES_PER_PURCHASE) {
     const plan = SALE_PLANS[index];
-    const [item] = plan.items;
+    const [item = HOUSEHOLD_PROPS[0]] = plan.items;
     const client = await api.signInAt('staff', getCreationDay(plan), '16:00');
     const photoKey = await uploadPhoto(client, item, index + 1);
     await client.post('/project-purchases').send({

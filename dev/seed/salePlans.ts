@@ -46,7 +46,34 @@ const DAMAGED: SaleStep[] = [...ON_RENT, 'returnDamaged'];
 const RETURNED: SaleStep[] = [...ON_RENT, 'returnAll'];
 const INVOICED: SaleStep[] = [...RETURNED, 'invoice'];
 
-const SALE_ROWS: SaleRow[] = [
+export const SERIES_NAME = 'Boğazın İki Yakası';
+
+const PAST_PROJECT_NAMES = ['Kapalıçarşı', 'Son Vapur', 'Han Odaları'];
+
+/** Two sales a month fill the year before RECENT_ROWS. */
+const PAST_ROWS = Array.from({ length: 20 }, (_, index): SaleRow => {
+  const deliveryDay = -385 + index * 15;
+  const firstItemIndex = (index * 13) % 40;
+  const itemCount = 12 + ((index * 5) % 9);
+  return [
+    PAST_PROJECT_NAMES[index % PAST_PROJECT_NAMES.length],
+    deliveryDay,
+    deliveryDay + 9,
+    INVOICED,
+    TRUCK_ITEMS.slice(firstItemIndex, firstItemIndex + itemCount),
+  ];
+});
+
+const SERIES_ROWS: SaleRow[] = [
+  [SERIES_NAME, -35, -22, RETURNED, HOUSEHOLD_PROPS.slice(9, 15)],
+  [SERIES_NAME, -28, -15, RETURNED, COSTUMES.slice(11, 17)],
+  [SERIES_NAME, -21, -8, PARTLY_RETURNED, OFFICE_PROPS.slice(9)],
+  [SERIES_NAME, -14, -1, PARTLY_RETURNED, STAGE_PROPS.slice(5)],
+  [SERIES_NAME, -7, 6, PARTLY_RETURNED, HOUSEHOLD_PROPS.slice(10)],
+  [SERIES_NAME, 0, 13, APPROVED, COSTUMES.slice(12)],
+];
+
+const RECENT_ROWS: SaleRow[] = [
   ['Konakta Son Yaz', -88, -80, INVOICED, HOUSEHOLD_PROPS.slice(1, 12)],
   ['Rıhtımda Sabah', -84, -78, INVOICED, COSTUMES.slice(0, 8)],
   ['Caz Kulübü klibi', -79, -76, INVOICED, STAGE_PROPS.slice(0, 7)],
@@ -89,12 +116,16 @@ const SALE_ROWS: SaleRow[] = [
   ['Son Perde', 21, 28, DRAFT, STAGE_PROPS.slice(0, 3)],
 ];
 
-export const SALE_PLANS: SalePlan[] = SALE_ROWS.map(
-  ([projectName, deliveryDay, returnDueDay, steps, items]) => ({
+export const SALE_PLANS: SalePlan[] = [
+  ...PAST_ROWS,
+  ...SERIES_ROWS,
+  ...RECENT_ROWS,
+]
+  .map(([projectName, deliveryDay, returnDueDay, steps, items]) => ({
     projectName,
     deliveryDay,
     returnDueDay,
     steps,
     items,
-  }),
-);
+  }))
+  .sort((first, second) => first.deliveryDay - second.deliveryDay);

@@ -5,7 +5,8 @@ import {
 } from '@kulis/domain';
 
 import { COMPANY_PROFILE } from './directory';
-import { uploadInvoicePdf, uploadPhoto } from './media';
+import { createInvoice, createPayment, getApprovedAmount } from './invoices';
+import { uploadPhoto } from './media';
 import type { SalePlan, SaleStep } from './salePlans';
 import type { SeedApi } from './SeedApi';
 
@@ -16,15 +17,11 @@ interface StepContext {
 }
 
 const DAMAGE_SCENE_VARIANT = 3;
+const MAX_OVERDUE_DAYS = 15;
 
 /** Sending and approval take the two following days, so a sale is created at least three days ago. */
 export function getCreationDay(plan: SalePlan): number {
   return Math.min(plan.deliveryDay - 6, -3);
-}
-
-/** Firms negotiate the quote down to a multiple of 100. */
-function getApprovedAmount(sale: SaleDetail): string {
-  return sale.quoteTotal.replace(/\d\d\.\d\d$/, '00.00');
 }
 
 function createOkReturnLine(line: SaleLine): object {
@@ -109,28 +106,11 @@ async function invoiceSale(
   { api, sale }: StepContext,
   invoiceDay: number,
 ): Promise<void> {
-  const client = await api.signInAt('manager', invoiceDay, '10:50');
-  const invoiceDate = api.getDate(invoiceDay);
-  const serialNumber = String(sale.saleNumber).padStart(9, '0');
-  const invoice = {
-    invoiceNo: `KLS${invoiceDate.slice(0, 4)}${serialNumber}`,
-    invoiceDate,
-    amount: getApprovedAmount(sale),
-  };
-  const pdfKey = await uploadInvoicePdf(client, sale, invoice);
+  const invoice = await createInvoice(api, [sale], invoiceDay);
   const dueDay = invoiceDay + COMPANY_PROFILE.paymentTermDays;
-  const { body } = await client
-    .post(`/sales/${sale.id}/invoice`)
-    .send({ ...invoice, pdfKey, dueDate: api.getDate(dueDay) });
-  // Of the invoices that are due, every fourth stays unpaid.
-  if (dueDay < 0 && sale.saleNumber % 4 !== 0) {
-    await client
-      .post(`/invoices/${body.invoice.id}/payments`)
-      .send({
-        amount: calculateInvoiceBalance(body.invoice).grossAmount,
-        date: api.getDate(dueDay),
-        note: 'Havale',
-      });
+  if (dueDay < -MAX_OVERDUE_DAYS) {
+    const { grossAmount } = calculateInvoiceBalance(invoice);
+    await createPayment(api, invoice, grossAmount, dueDay);
   }
 }
 

@@ -26,7 +26,7 @@ const DELIVERY_ADDRESSES = [
 const PROJECT_NAMES = [...new Set(SALE_PLANS.map(plan => plan.projectName))];
 
 /** Sales share one photo per item, because the suggestion service spends half a second on each photo. */
-async function uploadItemPhotos(
+export async function uploadItemPhotos(
   client: TestClient,
 ): Promise<Map<CatalogItem, string>> {
   const items = [...new Set(SALE_PLANS.flatMap(plan => plan.items))];
@@ -41,10 +41,8 @@ async function uploadItemPhotos(
 export async function seedSales(
   api: SeedApi,
   { firmIds, warehouseIds }: SeedDirectory,
+  photoKeys: Map<CatalogItem, string>,
 ): Promise<SaleDetail[]> {
-  const photoKeys = await uploadItemPhotos(
-    await api.signInAt('staff', getCreationDay(SALE_PLANS[0]), '09:00'),
-  );
   const sales: SaleDetail[] = [];
 
   for (const plan of SALE_PLANS) {
