@@ -4,6 +4,8 @@ import { App } from '@kulis/app/src/App';
 
 import { browserDeviceServices } from './device/browserDeviceServices';
 import { setCameraImages } from './device/fakeCamera';
+import { setFontScale } from './device/fontScale';
+import { resetNavigation } from './device/navigation';
 import { getSettings, subscribeToSettings, updateSettings } from './settings';
 
 function applySafeArea(): void {
@@ -11,7 +13,12 @@ function applySafeArea(): void {
 }
 
 export function renderApp(container: HTMLElement): void {
-  window.previewControls = { updateSettings, setCameraImages };
+  window.previewControls = {
+    updateSettings,
+    setCameraImages,
+    setFontScale,
+    resetNavigation,
+  };
   applySafeArea();
   subscribeToSettings(applySafeArea);
 

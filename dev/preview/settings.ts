@@ -1,3 +1,5 @@
+import type { InitialState } from '@react-navigation/routers';
+
 export const SETTINGS_STORAGE_KEY = 'previewSettings';
 
 /** The state of the simulated phone. It survives a reload. */
@@ -5,6 +7,8 @@ export interface PreviewSettings {
   isAirplaneModeOn: boolean;
   cameraPermission: 'granted' | 'prompt' | 'denied';
   safeArea: 'none' | 'ios' | 'android';
+  /** Affects every JSON request except those of /auth/. */
+  apiFault: 'none' | 'no_response' | 'internal_error' | 'app_outdated';
 }
 
 /** What the side panel and the driver call on the app's window. */
@@ -12,6 +16,8 @@ export interface PreviewControls {
   updateSettings(changes: Partial<PreviewSettings>): void;
   /** The camera shows the next image after each photo. An empty array restores the drawings. */
   setCameraImages(images: Blob[]): void;
+  setFontScale(fontScale: number): void;
+  resetNavigation(state: InitialState): void;
 }
 
 declare global {
@@ -27,6 +33,7 @@ export function getSettings(): PreviewSettings {
     isAirplaneModeOn: false,
     cameraPermission: 'granted',
     safeArea: 'none',
+    apiFault: 'none',
     ...JSON.parse(localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}'),
   };
 }

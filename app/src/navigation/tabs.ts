@@ -1,6 +1,7 @@
 import type { IconName } from '../components';
 import type { commonStrings } from '../i18n/commonStrings';
-import type { TabParams, TabStackParams } from './routeParams';
+import type { TabParams } from './routeParams';
+import type { TabStackParams } from './tabStackRoutes';
 
 export interface TabDefinition {
   name: keyof TabParams;

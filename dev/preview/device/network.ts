@@ -1,3 +1,4 @@
+import { API_MARKER_HEADER, ERROR_STATUSES } from '@kulis/domain';
 import type { Connectivity } from '@kulis/app/src/device/deviceServices';
 
 import { getSettings, subscribeToSettings } from '../settings';
@@ -26,7 +27,28 @@ export function fetchUnlessOffline(
   url: string,
   options: RequestInit,
 ): Promise<Response> {
-  return sendUnlessOffline(() => fetch(url, options));
+  return sendUnlessOffline(() => fetchWithFault(url, options));
+}
+
+async function fetchWithFault(
+  url: string,
+  options: RequestInit,
+): Promise<Response> {
+  const { apiFault } = getSettings();
+  if (apiFault === 'none' || url.includes('/auth/')) {
+    return fetch(url, options);
+  }
+  if (apiFault === 'no_response') {
+    // Ignores options.signal, so that the app's timeout does not end the loading state.
+    return new Promise(() => undefined);
+  }
+  return new Response(
+    JSON.stringify({ code: apiFault, message: `apiFault is ${apiFault}` }),
+    {
+      status: ERROR_STATUSES[apiFault],
+      headers: { [API_MARKER_HEADER]: '1' },
+    },
+  );
 }
 
 export const connectivity: Connectivity = {

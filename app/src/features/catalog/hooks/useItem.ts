@@ -13,7 +13,7 @@ import {
   createItemDetailQuery,
   createItemStocksQuery,
 } from '@kulis/app/src/features/items/queries';
-import type { TabStackParams } from '@kulis/app/src/navigation/routeParams';
+import type { TabStackParams } from '@kulis/app/src/navigation/tabStackRoutes';
 import {
   useCurrentUser,
   useUserServices,
