@@ -2,11 +2,18 @@ import {
   ActivityIndicator,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { MIN_ROW_HEIGHT, RADIUS, SPACING, useColors } from '../theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_ROW_HEIGHT,
+  RADIUS,
+  SPACING,
+  useColors,
+} from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './iconName';
 import { Text } from './Text';
@@ -33,6 +40,8 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const hasRoomForIcon =
+    useWindowDimensions().fontScale < MAX_CONTROL_FONT_SCALE;
   const { foreground, background } = {
     primary: { foreground: colors.onAccent, background: colors.accent },
     secondary: colors.tones.accent,
@@ -47,8 +56,14 @@ export function Button({
       style={[styles.button, { backgroundColor: background }, style]}
     >
       {isLoading && <ActivityIndicator color={foreground} />}
-      {icon && !isLoading && <Icon name={icon} color={foreground} size={22} />}
-      <Text variant="headline" style={[styles.label, { color: foreground }]}>
+      {icon && hasRoomForIcon && !isLoading && (
+        <Icon name={icon} color={foreground} size={22} />
+      )}
+      <Text
+        variant="headline"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={[styles.label, { color: foreground }]}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,7 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from '../theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './iconName';
 import { Text } from './Text';
@@ -39,6 +45,7 @@ export function Chip({
           variant="detailStrong"
           color={textColor}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.label}
         >
           {label}
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     maxWidth: 280,
+    paddingVertical: 2,
     justifyContent: 'center',
     borderRadius: RADIUS.chip,
   },

@@ -14,7 +14,7 @@ interface ListRowProps {
   /** "accent" and "danger" make the row an action, without a chevron. */
   titleColor?: TextColor;
   subtitle?: string | null;
-  /** Shown opposite the title, or below it when both do not fit. With a subtitle, the title wraps first. */
+  /** Shown opposite the title, or below it when both do not fit. With a subtitle, even an empty one, the title wraps first. */
   value?: string | null;
   isEmphasized?: boolean;
   /** Makes the row one of several choices, with a check mark instead of a chevron. */
@@ -56,7 +56,10 @@ export function ListRow({
           <Text
             variant={variant}
             color={titleColor}
-            style={[styles.shrinking, subtitle ? wrappingTitleStyle : null]}
+            style={[
+              styles.shrinking,
+              subtitle !== undefined && wrappingTitleStyle,
+            ]}
           >
             {title}
           </Text>
@@ -64,7 +67,7 @@ export function ListRow({
             <Text
               variant={variant}
               color={isEmphasized ? 'text' : 'secondaryText'}
-              style={[styles.shrinking, subtitle ? styles.endAligned : null]}
+              style={styles.shrinking}
             >
               {value}
             </Text>
@@ -119,7 +122,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
-  endAligned: { marginLeft: 'auto' },
   subtitle: { marginTop: 2 },
   marks: {
     flexDirection: 'row',

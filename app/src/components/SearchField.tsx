@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_NAME_LENGTH } from '@kulis/domain';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from '../theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -27,6 +33,7 @@ export function SearchField({
     <View style={[styles.field, { backgroundColor: colors.fill }]}>
       <Icon name="magnify" size={22} />
       <TextInput
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         aria-label={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}

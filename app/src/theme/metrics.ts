@@ -11,6 +11,8 @@ export const RADIUS = {
 };
 export const MIN_TARGET_SIZE = 44;
 export const MIN_ROW_HEIGHT = 50;
+/** Buttons, chips and search fields stay on screen, so larger labels would leave no room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 
 // Android selects a font by file name and iOS by PostScript name, so each weight is a family of its own.
 export const FONTS = {

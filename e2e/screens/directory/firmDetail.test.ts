@@ -61,10 +61,10 @@ test("a sale leads to its firm's details and figures after an offline start", as
   for (const text of [
     'Moda Cd. 5',
     '₺350.00',
-    'Unpaid 1',
-    'Not invoiced yet 1',
-    'Still out 1',
-    'Projects 2',
+    'Unpaid · 1',
+    'Not invoiced yet · 1',
+    'Still out · 1',
+    'Projects · 2',
   ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
@@ -111,7 +111,7 @@ test("an offline merge shows both firms' debt at once, and is sent later", async
   await createFirmWithDebt({ name: 'Isik Yapim A.S.' });
   const device = await launchSignedIn(server, 'manager');
   await openFirm('Isik Yapim A.S.');
-  await screen.findByText('Unpaid 1');
+  await screen.findByText('Unpaid · 1');
   await setAirplaneMode(device, true);
 
   await chooseMergeTarget('Işık Yapım');
@@ -131,12 +131,12 @@ test("an offline merge lists both firms' projects at once", async () => {
   });
   const device = await launchSignedIn(server, 'manager');
   await openFirm('Isik Yapim A.S.');
-  await screen.findByText('Projects 2');
+  await screen.findByText('Projects · 2');
   await setAirplaneMode(device, true);
 
   await chooseMergeTarget('Işık Yapım');
   await pressAlertButton(device, 'Merge');
 
   await screen.findByRole('heading', { name: 'Işık Yapım' });
-  expect(screen.getByText('Projects 2')).toBeOnTheScreen();
+  expect(screen.getByText('Projects · 2')).toBeOnTheScreen();
 });

@@ -170,7 +170,9 @@ function FirmDetail({ firm }: { firm: LocalRecord<Firm> }): ReactElement {
               ).map(name => (
                 <Chip
                   key={name}
-                  label={`${t(LIST_LABEL_KEYS[name])} ${lists[name].items.length || ''}`.trim()}
+                  label={[t(LIST_LABEL_KEYS[name]), lists[name].items.length]
+                    .filter(Boolean)
+                    .join(' · ')}
                   isSelected={name === listName}
                   onPress={() => setChosenListName(name)}
                 />

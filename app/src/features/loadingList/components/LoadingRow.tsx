@@ -71,8 +71,9 @@ const styles = StyleSheet.create({
   counts: {
     width: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
 });
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAgreedAmount, hasGoods, isActiveSale } from '@kulis/domain';
-import { ListRow, PhotoRow, SyncBadge, Text } from '@kulis/app/src/components';
+import { ListRow, PhotoRow, SyncBadge } from '@kulis/app/src/components';
 import { PurchaseRow } from '@kulis/app/src/features/purchases/components/PurchaseRow';
 import {
   FollowUpBadge,
@@ -24,9 +24,7 @@ export function ProjectItemRow({ item }: { item: ProjectItem }): ReactElement {
         photoKey={photoKey}
         title={itemName}
         subtitle={[groupName, note].filter(Boolean).join(' · ')}
-        trailing={
-          <Text color="secondaryText">{`× ${item.outstandingQty}`}</Text>
-        }
+        value={`× ${item.outstandingQty}`}
       />
     );
   }

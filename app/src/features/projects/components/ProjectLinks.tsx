@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,12 @@ import {
   type SaleState,
   sumMoney,
 } from '@kulis/domain';
-import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
+import {
+  IconTile,
+  ListRow,
+  ListSection,
+  Text,
+} from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import { useDocumentMenu } from '@kulis/app/src/features/documents/hooks/useDocumentMenu';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
@@ -78,13 +84,21 @@ function UninvoicedRow({ sales }: { sales: SaleState[] }): ReactElement {
     <ListRow
       leading={<IconTile name="receipt-text-outline" tone="violet" />}
       title={t('uninvoiced')}
-      subtitle={addVatLabel(t('common:saleCount', { count: sales.length }))}
       value={formatMoney(
         sumMoney(sales.flatMap(sale => sale.approvedAmount ?? [])),
       )}
       onPress={() =>
         navigation.navigate('InvoiceForm', { saleId, additionalSaleIds })
       }
-    />
+    >
+      {/* As a subtitle, it would let the amount break the title's one long word. */}
+      <Text variant="detail" color="secondaryText" style={styles.saleCount}>
+        {addVatLabel(t('common:saleCount', { count: sales.length }))}
+      </Text>
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  saleCount: { flexShrink: 1 },
+});

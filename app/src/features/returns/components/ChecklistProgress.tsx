@@ -82,7 +82,12 @@ export function ChecklistProgress({
 export function ChecklistHint(): ReactElement {
   const { t } = useTranslation('returns');
   return (
-    <Text variant="caption" color="secondaryText" style={styles.hint}>
+    <Text
+      variant="caption"
+      color="secondaryText"
+      maxFontSizeMultiplier={1.2}
+      style={styles.hint}
+    >
       {t('check.hint')}
     </Text>
   );

@@ -79,7 +79,8 @@ export function useReturnScope(params: ReturnParams): ReturnScopeState {
     );
   }, [params, sale, writes, details, isProjectLoaded]);
 
-  if (!isProjectWide) {
+  const isSaleDeleted = !sale && saleQuery.data === null;
+  if (!isProjectWide || isSaleDeleted) {
     return { scope, query: saleQuery, unloadedCount: 0 };
   }
   return {

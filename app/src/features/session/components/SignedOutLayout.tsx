@@ -38,7 +38,12 @@ export function SignedOutLayout({
       >
         <View style={styles.heading}>
           <Logo size={84} />
-          <Text role="heading" variant="display" style={styles.title}>
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Text variant="detail" color="secondaryText" style={styles.subtitle}>

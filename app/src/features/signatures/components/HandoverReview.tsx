@@ -67,7 +67,8 @@ function HandoverLineRow({ line }: { line: HandoverLine }): ReactElement {
       lineNumber={line.lineNumber}
       title={line.itemName}
       subtitle={[note, valueText].filter(Boolean).join('\n')}
-      trailing={<Text variant="headline">× {line.quantity}</Text>}
+      value={`× ${line.quantity}`}
+      isEmphasized
     />
   );
 }
