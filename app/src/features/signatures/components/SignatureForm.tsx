@@ -84,7 +84,11 @@ export function SignatureForm({
           <SignaturePad path={field.value} onChange={setPath} />
           <View style={styles.padControls}>
             <View style={styles.hint}>
-              <Text variant="detail" color="secondaryText">
+              <Text
+                variant="detail"
+                color="secondaryText"
+                maxFontSizeMultiplier={1.3}
+              >
                 {t(isPathFull(field.value) ? 'full' : 'signHere')}
               </Text>
               <FieldErrorText error={fieldState.error} label={t('signature')} />
