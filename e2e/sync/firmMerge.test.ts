@@ -79,5 +79,5 @@ test("a colleague's queued edit of the source leaves one firm in the picker", as
 
   expect(
     phone.services.queryClient.getQueryData(['referenceData']).firms,
-  ).toEqual([{ id: target.id, name: 'Işık Yapım' }]);
+  ).toEqual([{ id: target.id, name: 'Işık Yapım', phone: '0212' }]);
 });
