@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 /** A wrapping title gets at least this width at the default text size. */
 const MIN_TITLE_WIDTH = 84;
+/** Beside a photo on a 320 pt screen, a larger amount would break between its digits. */
+const MAX_VALUE_FONT_SCALE = 1.6;
 
 interface ListRowProps {
   title: string;
@@ -67,6 +69,7 @@ export function ListRow({
             <Text
               variant={variant}
               color={isEmphasized ? 'text' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
               style={styles.shrinking}
             >
               {value}
