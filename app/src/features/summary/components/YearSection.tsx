@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IsoMonth, YearSummary } from '@kulis/domain';
+import { type IsoMonth, type YearSummary, ZERO_MONEY } from '@kulis/domain';
 import { Icon, ListRow, ListSection } from '@kulis/app/src/components';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
 import { useColors } from '@kulis/app/src/theme';
@@ -18,10 +18,16 @@ interface YearSectionProps {
 export function YearSection({
   summary,
   ...chartProps
-}: YearSectionProps): ReactElement {
+}: YearSectionProps): ReactElement | null {
   const { t } = useTranslation('summary');
   const { formatMoney } = useFormatters();
   const { tones } = useColors();
+  if (
+    summary.salesTotal === ZERO_MONEY &&
+    summary.expenseTotal === ZERO_MONEY
+  ) {
+    return null;
+  }
   return (
     <ListSection title={t('year', { year: summary.year })}>
       <YearChart months={summary.months} {...chartProps} />
