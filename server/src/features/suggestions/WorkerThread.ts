@@ -15,8 +15,6 @@ export class WorkerThread {
       name: exportName,
       minThreads: 1,
       maxThreads: 1,
-      // Requests and PostgreSQL get a busy processor first.
-      niceIncrement: 10,
       execArgv: ['--require', require.resolve('tsx/cjs')],
     });
     // A crash between calls is emitted as "error", which would end the process without a listener.
