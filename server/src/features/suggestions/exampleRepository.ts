@@ -34,6 +34,7 @@ export async function selectExamples(
   embeddingIds: number[],
   limit: number,
 ): Promise<Example[]> {
+  // With plain joins, a photo that many rows share makes PostgreSQL read every item for each neighbour.
   const { rows } = await pool.query<Example>(
     `SELECT ${EMBEDDING_COLUMNS}, item.*
      FROM unnest($1::integer[]) WITH ORDINALITY AS neighbor (id, number)
@@ -50,9 +51,11 @@ export async function selectExamples(
          WHERE return_lines.photo_key = photo_embeddings.photo_key AND ${IS_RETURN_VIEW}
          UNION
          SELECT folded_item_name, photo_key FROM project_purchases WHERE photo_key = photo_embeddings.photo_key
+         LIMIT $2
        ) AS sources (folded_name, line_photo_key)
-       JOIN item_names USING (folded_name)
-       JOIN items ON items.id = item_id
+       CROSS JOIN LATERAL (
+         SELECT * FROM items WHERE id = (SELECT item_id FROM item_names WHERE folded_name = sources.folded_name) LIMIT 1
+       ) AS items
        WHERE ${buildExampleCondition('photo_embeddings.photo_key')}
      ) AS item
      ORDER BY neighbor.number
