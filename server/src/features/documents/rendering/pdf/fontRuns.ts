@@ -35,8 +35,8 @@ export function splitFontRuns(
   direction: TextDirection,
 ): FontRun[] {
   if (
-    COMMON_TEXT.test(line) ||
-    (direction === 'ltr' && hasGlyphs({ text: line, font: weight }))
+    direction === 'ltr' &&
+    (COMMON_TEXT.test(line) || hasGlyphs({ text: line, font: weight }))
   ) {
     return [{ text: line, font: weight }];
   }
