@@ -86,7 +86,7 @@ export async function createDocumentCapturer(
           getPath(sale),
           { format, language },
         );
-        const label = `lines: ${sale.lineCount} ·  ${language}`;
+        const label = `lines: ${sale.lineCount} · ${language}`;
         rows.push(await renderPages({ label, format, content }, workDirectory));
       }
     }

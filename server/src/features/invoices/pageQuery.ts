@@ -85,6 +85,7 @@ function buildSalePageQuery(
     after &&
       `(invoice_sort_date, invoice_sort_no) < ${bindSortKey(after, bindValue)}`,
   ];
+  // No index serves the order "invoice_sort_date + 0", so PostgreSQL finds a rare term through the trigram index.
   const sortDate = search.isRare
     ? 'invoice_sort_date + 0'
     : 'invoice_sort_date';

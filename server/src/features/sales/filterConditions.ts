@@ -2,7 +2,7 @@ import type { IsoDate, SaleFilter } from '@kulis/domain';
 
 import type { ValueBinder } from './searchConditions';
 
-// PostgreSQL uses the index sales_active only for expressions that match its definition.
+// PostgreSQL uses the indexes sales_active and sales_awaiting_dispatch only for expressions that match their definitions.
 export const IS_OUTSTANDING =
   'dispatched_at IS NOT NULL AND returned_at IS NULL';
 export const CAN_DISPATCH =
@@ -20,6 +20,7 @@ export function buildFilterCondition(
 ): string {
   switch (filter) {
     case 'deliveryDue':
+      // Both alternatives imply IS_ACTIVE, which is stated so that PostgreSQL uses sales_active.
       return `(${IS_ACTIVE}) AND (
         (${CAN_DISPATCH} AND delivery_date <= ${bindValue(today)})
         OR (${IS_OUTSTANDING} AND status <> 'Cancelled' AND delivery_date = ${bindValue(today)})

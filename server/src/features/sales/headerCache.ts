@@ -4,7 +4,10 @@ import { SALE_HEADER_JSON } from './repository';
 /** About 5 MB. */
 const MAX_HEADER_COUNT = 5000;
 
-/** xmin is the transaction that wrote a row, so the key changes with every row that the header is read from. */
+/**
+ * xmin is the transaction that wrote a row, so the key changes with every write, also by another server.
+ * It must have the xmin of every row that SALE_HEADER_JSON reads.
+ */
 const CACHE_KEY = `concat_ws(' ', sales.id, sales.xmin,
   (SELECT xmin FROM firms WHERE firms.id = sales.firm_id),
   (SELECT xmin FROM warehouses WHERE warehouses.id = sales.warehouse_id))`;

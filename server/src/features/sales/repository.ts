@@ -63,6 +63,7 @@ const COLUMNS_BY_FIELD: Record<WritableField, string> = {
 const WRITABLE_FIELDS = Object.keys(COLUMNS_BY_FIELD) as WritableField[];
 const WRITABLE_COLUMNS = Object.values(COLUMNS_BY_FIELD).join(', ');
 
+/** A value from a further table needs that table in CACHE_KEY of headerCache.ts, or the list serves it stale. */
 const HEADER_EXPRESSIONS = Object.entries({
   id: 'sales.id',
   saleNumber: 'sales.sale_number',
@@ -149,7 +150,8 @@ export async function lockSale(
            FROM sales WHERE id = $1 FOR NO KEY UPDATE`,
     values: [saleId],
   });
-  // header is null if the sale changed during the wait for the lock: the statement's snapshot may lack its new firm.
+  // After a wait for the lock, the row is the newest one, but subqueries still read the statement's snapshot, which
+  // may lack the sale's new firm. The two versions then differ, so header is null and is read again.
   return rows[0]?.header ?? getSaleHeader(client, saleId);
 }
 
