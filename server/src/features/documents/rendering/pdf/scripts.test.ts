@@ -57,3 +57,14 @@ test.each(['quote?format=pdf', 'handover-note', 'return-report'])(
     expect(text).toContain('شركة النور');
   },
 );
+
+test('a wrapped line of numbers in an Arabic name runs from right to left', async () => {
+  const numbers = Array.from({ length: 25 }, (_, index) => 101 + index);
+
+  const text = await readDocumentText(
+    { newFirmName: `شركة ${numbers.join(' ')}` },
+    'quote?format=pdf',
+  );
+
+  expect(text).toContain('125 124 123');
+});
