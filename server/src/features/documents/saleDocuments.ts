@@ -99,15 +99,13 @@ export async function storeRenderedFile(
     contentType: DOCUMENT_CONTENT_TYPES[format],
     content,
   };
-  const existingKey = await findDocumentKey(
-    write.client,
-    await hashContent(content),
-  );
+  const contentHash = await hashContent(content);
+  const existingKey = await findDocumentKey(write.client, contentHash);
   if (existingKey) {
     await repairMedia(write.client, mediaStore, existingKey, file);
     return { key: existingKey, fileName };
   }
   const key = randomUUID();
-  await storeMedia(write, mediaStore, key, file);
+  await storeMedia(write, mediaStore, key, file, contentHash);
   return { key, fileName };
 }

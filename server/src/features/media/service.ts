@@ -29,9 +29,10 @@ export async function storeMedia(
   mediaStore: MediaStore,
   key: string,
   file: MediaFile & UploadQuery,
+  knownContentHash?: Buffer,
 ): Promise<void> {
   const { kind, contentType, content, thumbnail, takenAt, source } = file;
-  const contentHash = await hashContent(content);
+  const contentHash = knownContentHash ?? (await hashContent(content));
   const isInserted = await insertMedia(write, {
     key,
     kind,
