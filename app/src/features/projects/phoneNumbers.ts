@@ -15,12 +15,10 @@ export interface PhoneNumber {
 
 /** Finds the numbers in free text, such as "Ayşe 0532 111 22 33". One without a country code is Turkish. */
 export function findPhoneNumbers(text: string): PhoneNumber[] {
-  return text
-    .split(NUMBER_SEPARATOR)
-    .flatMap(part =>
-      findPhoneNumbersInText(part, 'TR').map(match => ({
-        text: part.slice(match.startsAt, match.endsAt),
-        number: match.number.number,
-      })),
-    );
+  return text.split(NUMBER_SEPARATOR).flatMap(part =>
+    findPhoneNumbersInText(part, 'TR').map(match => ({
+      text: part.slice(match.startsAt, match.endsAt),
+      number: match.number.number,
+    })),
+  );
 }
