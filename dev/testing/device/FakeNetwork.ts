@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { throwStorageError } from '@kulis/app/src/api/errors';
 import type {
   FileTransfer,
@@ -5,6 +7,7 @@ import type {
   TransferResponse,
 } from '@kulis/app/src/device/fileServices';
 
+import { waitUntil } from '../waitUntil';
 import type { FakeFileStore } from './FakeFileStore';
 import type { FakeScreen } from './FakeScreen';
 import type { FakeStateSource } from './FakeStateSource';
@@ -29,6 +32,7 @@ export class FakeNetwork implements FileTransfer {
   readonly requests: RecordedRequest[] = [];
   interceptRequest: RequestInterceptor = (_request, forwardRequest) =>
     forwardRequest();
+  private activeRequestCount = 0;
 
   constructor(
     private readonly connectivity: FakeStateSource,
@@ -49,7 +53,7 @@ export class FakeNetwork implements FileTransfer {
     };
     this.requests.push(request);
     return this.interceptRequest(request, () =>
-      fetch(url, {
+      this.forwardRequest(url, {
         ...options,
         headers: request.headers,
         signal: request.signal,
@@ -92,6 +96,30 @@ export class FakeNetwork implements FileTransfer {
       .catch(throwStorageError);
     onProgress(1);
     return toTransferResponse(response, '');
+  }
+
+  /** Waits for the server's responses and for the requests that they lead to, but not for one that an interceptor holds. */
+  async waitUntilIdle(): Promise<void> {
+    // The app sends a follow-up request within microtasks, so the count is only read between tasks.
+    await setImmediate();
+    await waitUntil(() => this.activeRequestCount === 0);
+  }
+
+  /** Like React Native's fetch, it resolves only once the body has arrived. */
+  private async forwardRequest(
+    url: string,
+    options: RequestInit,
+  ): Promise<Response> {
+    this.activeRequestCount++;
+    try {
+      const response = await fetch(url, options);
+      return new Response(
+        response.body && (await response.arrayBuffer()),
+        response,
+      );
+    } finally {
+      this.activeRequestCount--;
+    }
   }
 }
 

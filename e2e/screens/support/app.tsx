@@ -43,8 +43,10 @@ export function extendDoubleTapInterval(
 
 /** Keeps only what the app has persisted on the device. */
 export async function restartApp(server: TestServer, device: FakeDevice) {
+  await device.network.waitUntilIdle();
   await screen.unmount();
   await launchApp(server, device);
+  await device.network.waitUntilIdle();
 }
 
 export async function submitCredentials(
@@ -61,6 +63,7 @@ export async function signIn(username: string) {
   await screen.findByTestId('SalesTab');
 }
 
+/** Waits for the prefetch, so that every run of a test starts with the same cache. */
 export async function launchSignedIn(
   server: TestServer,
   username = 'staff',
@@ -68,10 +71,12 @@ export async function launchSignedIn(
 ) {
   await launchApp(server, device);
   await signIn(username);
+  await device.network.waitUntilIdle();
   return device;
 }
 
 export async function setAirplaneMode(device: FakeDevice, isEnabled: boolean) {
+  await device.network.waitUntilIdle();
   await act(() => device.connectivity.setValue(!isEnabled));
 }
 
