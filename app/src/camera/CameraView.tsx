@@ -24,6 +24,7 @@ import {
   ViewfinderButton,
   ViewfinderHeader,
   ViewfinderProgress,
+  ViewfinderTextButton,
 } from './ViewfinderControls';
 
 interface CameraViewProps {
@@ -33,8 +34,8 @@ interface CameraViewProps {
   bottomInset?: number;
   /** Shown below the header. */
   subheader?: ReactNode;
-  /** Shown beside the shutter, or in the header while the camera is unavailable. */
-  accessory?: ReactNode;
+  /** The label of the onDone button. Defaults to "Done". */
+  doneLabel?: string;
   /** Shown below the viewfinder, unless the camera is unavailable and its explanation needs the space. */
   footer?: ReactNode;
   /** Replaces footer while the camera is unavailable. */
@@ -45,6 +46,8 @@ interface CameraViewProps {
   isPaused?: boolean;
   /** Called for each captured or chosen photo. The shutter does not wait for it; a rejection is shown in an alert. */
   onPhoto: PhotoHandler;
+  /** Adds a button beside the shutter, or in the header while the camera is unavailable. */
+  onDone?(): void;
   onClose(): void;
 }
 
@@ -54,12 +57,13 @@ export function CameraView({
   allowsMultiple = false,
   bottomInset = 0,
   subheader,
-  accessory,
+  doneLabel,
   footer,
   compactFooter,
   cover,
   isPaused = false,
   onPhoto,
+  onDone,
   onClose,
 }: CameraViewProps): ReactElement {
   const { t } = useTranslation();
@@ -118,6 +122,13 @@ export function CameraView({
       .catch(showError);
   }
 
+  const doneButton = onDone && (
+    <ViewfinderTextButton
+      label={doneLabel ?? t('done')}
+      onPress={() => runAfterCaptures(onDone)}
+    />
+  );
+
   return (
     <>
       <View style={styles.viewfinder}>
@@ -137,7 +148,7 @@ export function CameraView({
             title={title}
             onClose={() => runAfterCaptures(onClose)}
           >
-            {isUnavailable && accessory}
+            {isUnavailable && doneButton}
             {capabilities?.hasTorch && (
               <ViewfinderButton
                 role="switch"
@@ -170,7 +181,7 @@ export function CameraView({
                 isDisabled={!capabilities}
                 onPress={capturePhoto}
               />
-              <View style={styles.trailingControl}>{accessory}</View>
+              <View style={styles.trailingControl}>{doneButton}</View>
             </View>
           )}
         </View>

@@ -11,8 +11,9 @@ import type { PhotoHandler } from '../camera/photoOrigin';
 interface CameraModalProps {
   title: string;
   allowsMultiple?: boolean;
-  accessory?: ReactNode;
+  subheader?: ReactNode;
   onPhoto: PhotoHandler;
+  onDone?(): void;
   onClose(): void;
 }
 

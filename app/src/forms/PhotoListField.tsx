@@ -55,6 +55,10 @@ export function PhotoListField<Values extends FieldValues, Output>({
     latestKeys.current = photoKeys;
   }, [photoKeys]);
 
+  function closeCamera(): void {
+    setIsCameraOpen(false);
+  }
+
   async function importPhoto(
     temporaryUri: string,
     { source }: PhotoOrigin,
@@ -69,7 +73,7 @@ export function PhotoListField<Values extends FieldValues, Output>({
     latestKeys.current = [...latestKeys.current, photoKey].slice(0, maxCount);
     field.onChange(latestKeys.current);
     if (isSingleShot || latestKeys.current.length === maxCount) {
-      setIsCameraOpen(false);
+      closeCamera();
     }
   }
 
@@ -112,13 +116,16 @@ export function PhotoListField<Values extends FieldValues, Output>({
         <CameraModal
           title={t('photoField.count', { count: photoKeys.length })}
           allowsMultiple
-          accessory={
+          subheader={
             photoKeys.length > 0 && (
-              <Photo photoKey={photoKeys.at(-1)} size={MIN_TARGET_SIZE} />
+              <View style={styles.lastPhoto}>
+                <Photo photoKey={photoKeys.at(-1)} size={MIN_TARGET_SIZE} />
+              </View>
             )
           }
           onPhoto={importPhoto}
-          onClose={() => setIsCameraOpen(false)}
+          onDone={isSingleShot ? undefined : closeCamera}
+          onClose={closeCamera}
         />
       )}
     </FieldFrame>
@@ -132,6 +139,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: SPACING.sm,
     marginVertical: SPACING.xs,
+  },
+  lastPhoto: {
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    marginBottom: 'auto',
   },
   buttons: {
     width: '100%',

@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { pressButton } from '../support/actions';
+import { pressButton, pressText } from '../support/actions';
+import { launchOfflineSale } from '../support/offlineSale';
 import { launchPhotoSale } from '../support/photoSale';
 import {
   createRental,
@@ -67,3 +68,17 @@ test.each(['Close', 'Done'])(
     expect(await screen.findByText('1 photo to name')).toBeOnTheScreen();
   },
 );
+
+test("Done right after the shutter keeps a note's photo", async () => {
+  const { device } = await launchOfflineSale(server);
+  await pressText('Add a note or photo');
+  await pressButton('Camera');
+  const resumeCaptures = suspendCaptures(device);
+  await pressButton('Take photo');
+
+  await pressButton('Done');
+  await act(() => resumeCaptures());
+
+  await waitFor(() => expect(device.camera.previewState).toBeNull());
+  expect(await screen.findByLabelText('Remove photo')).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ async function saveOfflineNote() {
   device.gallerySelection = [await createPhotoBytes()];
   await pressButton('Choose from gallery');
   await screen.findByText('2 photos');
-  await pressButton('Close');
+  await pressButton('Done');
   await pressButton('Save');
   await screen.findByText('Notes and photos');
   return { sale, device };

@@ -9,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraView } from '@kulis/app/src/camera/CameraView';
 import type { PhotoOrigin } from '@kulis/app/src/camera/photoOrigin';
-import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
 import { TapGuard, useHasJustChanged } from '@kulis/app/src/components';
 import { GroupPicker } from '@kulis/app/src/features/saleLines/components/GroupPicker';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -154,12 +153,6 @@ export function PhotoSale({
           title={sale.lineCount > 0 ? runningTotal : t('title')}
           isPaused={isCameraCovered && prefersReview}
           subheader={groupButton}
-          accessory={
-            <ViewfinderTextButton
-              label={t('common:done')}
-              onPress={finishScreen}
-            />
-          }
           // As the footer, an empty panel gives way to the explanation of a denied permission.
           footer={!photoDraft && panel}
           compactFooter={
@@ -182,6 +175,7 @@ export function PhotoSale({
             )
           }
           onPhoto={importPhoto}
+          onDone={finishScreen}
           onClose={closeScreen}
         />
       </View>

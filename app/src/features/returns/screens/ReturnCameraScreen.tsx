@@ -6,7 +6,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CameraView } from '@kulis/app/src/camera/CameraView';
 import type { PhotoOrigin } from '@kulis/app/src/camera/photoOrigin';
-import { ViewfinderTextButton } from '@kulis/app/src/camera/ViewfinderControls';
 import {
   DismissButton,
   QueryFallback,
@@ -122,12 +121,8 @@ function ReturnCamera({ scope }: { scope: ReturnScope }): ReactElement {
       <CameraView
         allowsMultiple
         title={t('progress', progress)}
-        accessory={
-          <ViewfinderTextButton
-            label={t('review')}
-            onPress={navigation.goBack}
-          />
-        }
+        doneLabel={t('review')}
+        onDone={navigation.goBack}
         footer={isPanelEmpty && panel}
         onPhoto={importPhoto}
         onClose={navigation.goBack}
