@@ -11,7 +11,15 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
-/** Says why a query has nothing to show: deleted (null data), not cached while offline, failed, or loading. */
+/** A deleted record has null data, and a list of a deleted sale fails with sale_not_found. */
+function isRecordDeleted({ data, error }: QueryStatus): boolean {
+  return (
+    data === null ||
+    (error instanceof ApiError && error.body.code === 'sale_not_found')
+  );
+}
+
+/** Says why a query has nothing to show: deleted, not cached while offline, failed, or loading. */
 export function QueryFallback({ query }: { query: QueryStatus }): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
@@ -21,12 +29,13 @@ export function QueryFallback({ query }: { query: QueryStatus }): ReactElement {
     <Button variant="secondary" label={t('retry')} onPress={query.refetch} />
   );
 
-  if (query.data === null) {
+  if (isRecordDeleted(query)) {
     return (
       <EmptyState
         icon="delete-outline"
         tone="neutral"
         title={t('query.deletedTitle')}
+        message={t('query.deletedMessage')}
       />
     );
   }

@@ -6,7 +6,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { pressText } from '../support/actions';
 import { launchSignedIn } from '../support/app';
 import { scrollToText } from '../support/lists';
-import { openSaleAction } from '../support/sales';
+import { chooseSaleAction, openSale, openSaleAction } from '../support/sales';
 
 const server = setUpTestServer();
 
@@ -82,4 +82,17 @@ test('History names a deleted follow-up', async () => {
 
   const title = await screen.findByText('Follow-up sale deleted');
   expect(title.parent).toHaveTextContent(/Type: Added items.*Sale: #2/);
+});
+
+test('History of a sale that was deleted meanwhile says so', async () => {
+  const sale = await createTestSale(server);
+  await launchSignedIn(server);
+  await openSale('Winter Tale');
+  await server.managerClient.delete(`/sales/${sale.id}`).expect(204);
+
+  await chooseSaleAction('History');
+
+  expect(
+    await screen.findByText('This record has been deleted'),
+  ).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ const en = {
   next: 'Next photo',
   notCached:
     'This photo is not on this phone yet. Connect to the internet to see it.',
-  failed: 'The photo could not be loaded.',
+  failed: 'The photo could not be loaded. Close it and try again.',
   thumbnailOnly: 'Showing a small copy. The full photo could not be loaded.',
 };
 
@@ -22,7 +22,7 @@ const tr: typeof en = {
   next: 'Sonraki fotoğraf',
   notCached:
     'Bu fotoğraf henüz bu telefonda yok. Görmek için internete bağlanın.',
-  failed: 'Fotoğraf yüklenemedi.',
+  failed: 'Fotoğraf yüklenemedi. Kapatıp tekrar deneyin.',
   thumbnailOnly: 'Küçük kopya gösteriliyor. Fotoğrafın aslı yüklenemedi.',
 };
 
