@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { SPACING, type Tone } from '../theme';
+import { SPACING, type Tone, useIsCompactLayout } from '../theme';
 import { IconTile } from './Icon';
 import type { IconName } from './iconName';
 import { Text } from './Text';
@@ -22,8 +22,9 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.container}>
+    <View style={isCompact ? styles.compactContainer : styles.container}>
       <IconTile name={icon} tone={tone} size={64} />
       <Text variant="headline" style={styles.title}>
         {title}
@@ -44,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 32,
     paddingVertical: 56,
   },
+  compactContainer: { alignItems: 'center', padding: SPACING.lg },
   title: { marginTop: SPACING.lg, textAlign: 'center' },
   message: { marginTop: SPACING.sm, textAlign: 'center' },
   actions: { marginTop: SPACING.xl, gap: SPACING.sm, maxWidth: '100%' },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
 
-import { type Tone, useColors } from '../theme';
+import { type Tone, useColors, useIsCompactLayout } from '../theme';
 import type { IconName } from './iconName';
 
 interface IconProps {
@@ -24,6 +24,7 @@ export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
   );
 }
 
+/** The compact layout omits the tile and leaves its space to the text. */
 export function IconTile({
   name,
   tone,
@@ -32,8 +33,12 @@ export function IconTile({
   name: IconName;
   tone: Tone;
   size?: number;
-}): ReactElement {
+}): ReactElement | null {
   const { foreground, background } = useColors().tones[tone];
+  const isCompact = useIsCompactLayout();
+  if (isCompact) {
+    return null;
+  }
   return (
     <View
       style={[

@@ -1,7 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { MIN_ROW_HEIGHT, SPACING, useColors } from '../theme';
+import {
+  MIN_ROW_HEIGHT,
+  SPACING,
+  useColors,
+  useIsCompactLayout,
+} from '../theme';
 import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
@@ -43,6 +48,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const hasChevron =
     onPress && !trailing && titleColor === 'text' && isSelected === undefined;
   const variant = isEmphasized ? 'headline' : 'body';
@@ -86,7 +92,7 @@ export function ListRow({
       {trailing}
       {isSelected && <Icon name="check" color={colors.accent} />}
       {hasChevron && (
-        <View style={styles.chevron}>
+        <View style={isCompact ? styles.compactChevron : styles.chevron}>
           <Icon name="chevron-right" size={20} />
         </View>
       )}
@@ -134,4 +140,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
   },
   chevron: { marginHorizontal: -6 },
+  // Lies in the row's padding.
+  compactChevron: { marginHorizontal: -14 },
 });

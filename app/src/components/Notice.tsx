@@ -8,6 +8,7 @@ import {
   SPACING,
   type Tone,
   useColors,
+  useIsCompactLayout,
 } from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './iconName';
@@ -30,11 +31,12 @@ export function Notice({
   onPress,
 }: NoticeProps): ReactElement {
   const { foreground, background } = useColors().tones[tone];
+  const isCompact = useIsCompactLayout();
   useAnnouncement(tone === 'red' && !onPress ? message : null);
   const style = [styles.notice, { backgroundColor: background }];
   const content = (
     <>
-      <Icon name={icon} color={foreground} size={20} />
+      {!isCompact && <Icon name={icon} color={foreground} size={20} />}
       <View style={styles.texts}>
         <Text variant="detail" style={[styles.message, { color: foreground }]}>
           {message}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { RADIUS, SPACING, useColors } from '../theme';
+import { RADIUS, SPACING, useColors, useIsCompactLayout } from '../theme';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { ViewablePhoto } from './ViewablePhoto';
@@ -25,27 +25,43 @@ export function PhotoRow({
   ...rowProps
 }: PhotoRowProps): ReactElement {
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
+  const photo = (
+    <View style={styles.photo}>
+      <ViewablePhoto photoKey={photoKey} size={56} caption={rowProps.title} />
+      {lineNumber !== undefined && (
+        <View
+          style={[
+            styles.number,
+            { backgroundColor: colors.text, borderColor: colors.card },
+          ]}
+        >
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={1.5}
+            style={{ color: colors.card }}
+          >
+            {lineNumber}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+
+  if (isCompact) {
+    return (
+      <View>
+        <View style={[styles.row, styles.compactHeader]}>
+          {photo}
+          {control}
+        </View>
+        <ListRow {...rowProps} />
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
-      <View style={styles.photo}>
-        <ViewablePhoto photoKey={photoKey} size={56} caption={rowProps.title} />
-        {lineNumber !== undefined && (
-          <View
-            style={[
-              styles.number,
-              { backgroundColor: colors.text, borderColor: colors.card },
-            ]}
-          >
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={1.5}
-              style={{ color: colors.card }}
-            >
-              {lineNumber}
-            </Text>
-          </View>
-        )}
-      </View>
+      {photo}
       <View style={styles.text}>
         <ListRow {...rowProps} />
       </View>
@@ -56,6 +72,12 @@ export function PhotoRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  compactHeader: {
+    justifyContent: 'space-between',
+    paddingTop: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    marginBottom: -SPACING.sm,
+  },
   photo: {
     marginLeft: SPACING.md,
     marginRight: -SPACING.xs,

@@ -6,7 +6,7 @@ import { Icon, Touchable, ViewablePhoto } from '@kulis/app/src/components';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 import { useDevice } from '@kulis/app/src/services/contexts';
 import { useDraftValue } from '@kulis/app/src/store/hooks';
-import { SPACING, useColors } from '@kulis/app/src/theme';
+import { SPACING, useColors, useIsCompactLayout } from '@kulis/app/src/theme';
 
 import { buildCheckIn, buildUndo, canUndo } from '../draftEdits';
 import { useDraftEdit } from '../hooks/useDraftEdit';
@@ -25,6 +25,7 @@ export const ChecklistRow = memo(function ChecklistRowContent({
   const { t } = useTranslation('returns');
   const navigation = useAppNavigation();
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   const { haptics } = useDevice();
   const editDrafts = useDraftEdit();
   const { id: saleLineId, saleId, itemName } = saleLine;
@@ -58,14 +59,19 @@ export const ChecklistRow = memo(function ChecklistRowContent({
 
   return (
     <View style={styles.row}>
-      <ViewablePhoto
-        photoKey={saleLine.photoKey}
-        size={56}
-        caption={itemName}
-      />
-      <Touchable onPress={openForm} style={styles.label}>
-        <LineLabel lineState={lineState} detailText={saleLine.note} />
-      </Touchable>
+      <View style={isCompact ? styles.compactItem : styles.item}>
+        <ViewablePhoto
+          photoKey={saleLine.photoKey}
+          size={56}
+          caption={itemName}
+        />
+        <Touchable
+          onPress={openForm}
+          style={isCompact ? styles.compactLabel : styles.label}
+        >
+          <LineLabel lineState={lineState} detailText={saleLine.note} />
+        </Touchable>
+      </View>
       <Touchable
         role="checkbox"
         aria-label={t('check.checkIn', { itemName })}
@@ -90,6 +96,18 @@ const styles = StyleSheet.create({
     minHeight: 72,
     paddingLeft: SPACING.md,
   },
+  item: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  compactItem: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
   label: {
     flex: 1,
     alignSelf: 'stretch',
@@ -97,6 +115,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,
   },
+  compactLabel: { alignSelf: 'stretch' },
   checkbox: {
     width: 64,
     alignSelf: 'stretch',

@@ -21,7 +21,7 @@ import {
 } from '@kulis/app/src/features/sales/components/StatusBadge';
 import type { SaleListItem } from '@kulis/app/src/features/sales/localSale';
 import { useFormatters } from '@kulis/app/src/i18n/useFormatters';
-import { SPACING } from '@kulis/app/src/theme';
+import { SPACING, useIsCompactLayout } from '@kulis/app/src/theme';
 
 export interface SaleRowProps {
   sale: SaleListItem;
@@ -44,14 +44,18 @@ export function SaleRow({
 }: SaleRowProps): ReactElement {
   const { t } = useTranslation('sales');
   const { formatMoney, formatDate } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const numberPrefix = sale.saleNumber ? `#${sale.saleNumber} · ` : '';
   return (
-    <Touchable style={styles.row} onPress={() => onPress()}>
+    <Touchable
+      style={isCompact ? styles.compactRow : styles.row}
+      onPress={() => onPress()}
+    >
       <Photo
         photoKey={matchingLine ? matchingLine.photoKey : sale.coverPhotoKey}
         size={60}
       />
-      <View style={styles.texts}>
+      <View style={!isCompact && styles.texts}>
         <Text variant="headline" numberOfLines={2}>
           {sale.projectName}
         </Text>
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingVertical: 10,
   },
+  compactRow: { gap: SPACING.sm, padding: SPACING.lg },
   texts: { flex: 1, gap: 1 },
   figures: {
     flexDirection: 'row',
