@@ -125,13 +125,13 @@ test('an export after a change of lines proposes the earlier percentage', async 
   });
 });
 
-test('Use the full price removes a stale offer and exports', async () => {
+test('Use the new quote total removes a stale offer and exports', async () => {
   const sale = await createTestSale(server, { offeredAmount: '360.89' });
   await deleteSecondLine(sale);
   const device = await launchOnSale();
 
   await chooseSaleAction('Quote as PDF');
-  await pressAlertButton(device, 'Use the full price');
+  await pressAlertButton(device, 'Use the new quote total');
 
   await findSharedFiles(device);
   await expectServerSale(server, sale.id, {

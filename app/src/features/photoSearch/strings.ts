@@ -27,7 +27,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'Fotoğrafla bul',
-  hint: 'Sahipsiz bir ürünün fotoğrafını çekin, hangi kiralamalarda olduğunu görün.',
+  hint: 'Sahipsiz bir ürünün fotoğrafını çekin, kimin kiraladığını görün.',
   itemHint: 'Aradığınız ürünün fotoğrafını çekin.',
   noItemTitle: 'Eşleşen ürün bulunamadı',
   noItemMessage: 'Ürünü düz bir zeminde tek başına çekin ya da adıyla arayın.',

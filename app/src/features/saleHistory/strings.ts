@@ -52,7 +52,7 @@ const tr: typeof en = {
     LineUpdated: 'Kalem değiştirildi',
     LineDeleted: 'Kalem silindi',
     LinesReordered: 'Kalemlerin sırası değiştirildi',
-    QuoteExported: 'Teklif dosyası oluşturuldu',
+    QuoteExported: 'Teklif paylaşıldı',
     MarkedSent: 'Teklif gönderildi olarak işaretlendi',
     Approved: 'Onay kaydedildi',
     ApprovalCorrected: 'Onaylanan tutar düzeltildi',

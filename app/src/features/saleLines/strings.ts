@@ -105,7 +105,7 @@ const tr: typeof en = {
   },
   moreFields: 'Grup, not, hizmet…',
   notePlaceholder: 'Teklifte görünür, ör. 38 beden',
-  serviceHint: 'Nakliye gibi: ücretlendirilir, ama teslim ve iade edilmez.',
+  serviceHint: 'Örneğin nakliye: ücreti alınır ama teslimi ve iadesi olmaz.',
   replacementValueHint: 'Kayıp bedeli, kaybolan her adet için alınır.',
   groups: {
     title: 'Gruplar',

@@ -6,7 +6,7 @@ const en = {
   placeholder: 'Existing wear, a phone call…',
   photos: 'Photos',
   empty: 'No notes yet',
-  emptyHint: 'Keep existing wear, signed papers and phone calls here.',
+  emptyHint: 'Record existing wear, signed papers and phone calls here.',
   deleteNote: 'Delete note',
   deleteTitle: 'Delete this note?',
   deleteMessage: 'The history keeps its text, but not its photos.',
@@ -21,7 +21,7 @@ const tr: typeof en = {
   photos: 'Fotoğraflar',
   empty: 'Henüz not yok',
   emptyHint:
-    'Mevcut yıpranmaları, imzalı evrakı ve telefon görüşmelerini burada saklayın.',
+    'Mevcut yıpranmaları, imzalı evrakı ve telefon görüşmelerini buraya kaydedin.',
   deleteNote: 'Notu sil',
   deleteTitle: 'Bu not silinsin mi?',
   deleteMessage: 'Metni geçmişte kalır, fotoğrafları kalmaz.',

@@ -10,7 +10,7 @@ const en = {
   agreedAmount: 'Agreed amount',
   includingVat: '{{amount}} incl. VAT',
   offerHint: 'Enter a percentage or the amount that you agreed on.',
-  useFullPrice: 'Use the full price',
+  useQuoteTotal: 'Use the quote total',
   surchargeWarning: {
     title: 'More than the quote total?',
     message: 'The quote will show a surcharge of {{amount}}.',
@@ -19,6 +19,7 @@ const en = {
     title: 'What is the price now?',
     message:
       'The lines changed after {{offeredAmount}} was agreed for a total of {{quoteTotal}}.',
+    remove: 'Use the new quote total',
     enter: 'Enter the new amount',
   },
   deposit: 'Deposit',
@@ -40,7 +41,7 @@ const tr: typeof en = {
   agreedAmount: 'Anlaşılan tutar',
   includingVat: 'KDV dahil {{amount}}',
   offerHint: 'İndirim oranını ya da anlaştığınız tutarı girin.',
-  useFullPrice: 'İndirimsiz fiyatı kullan',
+  useQuoteTotal: 'Teklif toplamını kullan',
   surchargeWarning: {
     title: 'Teklif toplamından fazla olsun mu?',
     message: 'Teklifte {{amount}} fiyat farkı görünecek.',
@@ -49,10 +50,12 @@ const tr: typeof en = {
     title: 'Yeni fiyat ne olacak?',
     message:
       'Toplam {{quoteTotal}} iken {{offeredAmount}} üzerinde anlaşılmıştı; sonra kalemler değişti.',
+    remove: 'Yeni teklif toplamını kullan',
     enter: 'Yeni tutarı gir',
   },
   deposit: 'Depozito',
-  depositHint: 'Teklifte ve teslim tutanağında yazar. Toplama dahil değildir.',
+  depositHint:
+    'Teklifte ve teslim tutanağında görünür. Toplama dahil değildir.',
   depositReturned: 'Depozito geri verildi',
   depositDue: 'Müşteriye geri verince işaretleyin.',
 };

@@ -76,7 +76,7 @@ export function OfferFields({ sale, form }: OfferFieldsProps): ReactElement {
         {Boolean(discountPercentage || offeredAmount) && (
           <ListRow
             titleColor="accent"
-            title={t('useFullPrice')}
+            title={t('useQuoteTotal')}
             onPress={() => setOfferTexts('', '')}
           />
         )}

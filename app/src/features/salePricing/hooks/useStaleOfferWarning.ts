@@ -37,7 +37,7 @@ export function useStaleOfferWarning(sale: SaleState): () => Promise<boolean> {
       message,
       buttons: [
         { choice: 'cancel', label: t('common:cancel'), style: 'cancel' },
-        { choice: 'remove', label: t('useFullPrice') },
+        { choice: 'remove', label: t('staleOffer.remove') },
         { choice: 'enter', label: t('staleOffer.enter') },
       ],
     });
