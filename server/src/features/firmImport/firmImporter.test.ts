@@ -138,6 +138,17 @@ test('a second name with the same tax number is created with a warning', async (
   );
 });
 
+test('a tax number that an earlier row filled in gives the same warning', async () => {
+  await createTestFirm(server, { name: 'Ada Film' });
+
+  const report = await importRows([
+    ['Ada Film', 1234567890],
+    ['Mavi Reklam', 1234567890],
+  ]);
+
+  expect(report).toContain('Row 3: warning: "Ada Film" has the same taxNo');
+});
+
 test('an existing firm keeps its name and values, and gains the missing ones', async () => {
   const firm = await createTestFirm(server, {
     name: 'Ada Film',

@@ -108,6 +108,7 @@ function fillFirm(state: ImportState, firm: Firm, input: FirmInput): RowResult {
   state.matchedFirms.add(firm);
   if (hasFields(changes)) {
     state.changedFirms.add(Object.assign(firm, changes));
+    state.firmsByTaxNo.set(firm.taxNo, firm);
   }
   return {
     outcome,
