@@ -40,6 +40,14 @@ export async function createTestInvoice(
   return body.invoice;
 }
 
+export function patchInvoice(
+  server: TestClients,
+  sale: SaleReference,
+  changes: object,
+): Test {
+  return server.managerClient.patch(`/sales/${sale.id}/invoice`).send(changes);
+}
+
 export function postPayment(
   server: TestClients,
   invoiceId: string,

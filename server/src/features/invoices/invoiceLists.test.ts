@@ -126,38 +126,36 @@ test.each([
   expect(await fetchSaleNumberPages(`${path}?firmId=${firmId}`)).toEqual([[2]]);
 });
 
-test('a search matches the invoice number, the firm and any covered sale', async () => {
-  await createTestSale(server, { status: 'Invoiced', newFirmName: 'Ada' });
-  const sales = [
-    await createTestSale(server, { status: 'Approved' }),
-    await createTestSale(server, {
-      status: 'Approved',
-      projectName: 'Çalıkuşu',
-    }),
-  ];
-  await createTestInvoice(server, sales, { invoiceNo: 'ŞLİ-2027/0045' });
-  const expectedNumbers = {
-    'sli-2027': [2],
-    ŞLİ20270045: [2],
-    45: [2],
-    ' ISIK ': [2],
-    calikusu: [2],
-    '#3': [2],
-    winter: [2, 1],
-    '%': [],
-    lamp: [],
-  };
+test.each([
+  ['the start of an invoice number', 'sli-2027', [2]],
+  ['an invoice number without punctuation', 'ŞLİ20270045', [2]],
+  ['the end of an invoice number', '45', [2]],
+  ['a firm', ' ISIK ', [2]],
+  ["an additional sale's project", 'calikusu', [2]],
+  ["an additional sale's number", '#3', [2]],
+  ['the project of two invoices', 'winter', [2, 1]],
+  ['a wildcard', '%', []],
+  ['an item', 'lamp', []],
+])(
+  'a search for %s, %j, finds the invoices of sales %j',
+  async (_description, search, expectedNumbers) => {
+    await createTestSale(server, { status: 'Invoiced', newFirmName: 'Ada' });
+    const sales = [
+      await createTestSale(server, { status: 'Approved' }),
+      await createTestSale(server, {
+        status: 'Approved',
+        projectName: 'Çalıkuşu',
+      }),
+    ];
+    await createTestInvoice(server, sales, { invoiceNo: 'ŞLİ-2027/0045' });
 
-  const numbers = {};
-  for (const search of Object.keys(expectedNumbers)) {
     const pages = await fetchSaleNumberPages(
       `/invoices?limit=1&search=${encodeURIComponent(search)}`,
     );
-    numbers[search] = pages.flat();
-  }
 
-  expect(numbers).toEqual(expectedNumbers);
-});
+    expect(pages.flat()).toEqual(expectedNumbers);
+  },
+);
 
 test('a search pages by the corrected date of an invoice', async () => {
   const sale = await createTestSale(server, { status: 'Invoiced' });

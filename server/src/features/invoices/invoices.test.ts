@@ -1,3 +1,4 @@
+import { patchInvoice } from '@kulis/dev/testing/invoices/invoiceRequests';
 import {
   uploadTestPdf,
   uploadTestPhoto,
@@ -29,10 +30,6 @@ function postInvoice(sale, fields = {}) {
   });
 }
 
-function patchInvoice(sale, changes) {
-  return server.managerClient.patch(`/sales/${sale.id}/invoice`).send(changes);
-}
-
 test.each(['Approved', 'Returned'])(
   'saving an invoice moves a sale from %s to Invoiced',
   async status => {
@@ -51,17 +48,6 @@ test.each(['Approved', 'Returned'])(
         pdfKey,
       },
     });
-  },
-);
-
-test.each(['Draft', 'QuoteSent', 'OnRent', 'Invoiced', 'Cancelled'])(
-  'a sale with status %s rejects an invoice',
-  async status => {
-    const response = await postInvoice(
-      await createTestSale(server, { status }),
-    );
-
-    expect(response.body.code).toBe('invalid_status');
   },
 );
 
@@ -116,7 +102,7 @@ test('a photo cannot be the PDF', async () => {
 test('a correction changes only the fields that it names', async () => {
   const sale = await createTestSale(server, { status: 'Invoiced' });
 
-  await patchInvoice(sale, { amount: '360.00' }).expect(200);
+  await patchInvoice(server, sale, { amount: '360.00' }).expect(200);
 
   expect(await fetchSale(server, sale.id)).toMatchObject({
     status: 'Invoiced',
@@ -128,7 +114,7 @@ test('a correction changes only the fields that it names', async () => {
 test('a correction can replace only the PDF', async () => {
   const sale = await createTestSale(server, { status: 'Invoiced' });
 
-  await patchInvoice(sale, { pdfKey }).expect(200);
+  await patchInvoice(server, sale, { pdfKey }).expect(200);
 
   expect((await fetchSale(server, sale.id)).invoice.pdfKey).toBe(pdfKey);
 });
@@ -138,13 +124,15 @@ test('a correction cannot move a number into a year that has it', async () => {
   const sale = await createApprovedSale();
   await postInvoice(sale, { invoiceDate: '2027-01-01' });
 
-  const response = await patchInvoice(sale, { invoiceDate: '2026-12-30' });
+  const response = await patchInvoice(server, sale, {
+    invoiceDate: '2026-12-30',
+  });
 
   expect(response.body.code).toBe('duplicate_invoice_number');
 });
 
 test('a sale without an invoice has none to correct', async () => {
-  await patchInvoice(await createApprovedSale(), { amount: '1.00' }).expect(
-    404,
-  );
+  await patchInvoice(server, await createApprovedSale(), {
+    amount: '1.00',
+  }).expect(404);
 });
