@@ -11,7 +11,10 @@ import {
   advanceSale,
   createTestSale,
 } from '@kulis/dev/testing/sales/saleFactories';
-import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
+import {
+  setServerTime,
+  setUpTestServer,
+} from '@kulis/dev/testing/server/testServer';
 
 const server = setUpTestServer();
 
@@ -201,6 +204,7 @@ test.each([
 });
 
 test('approving the offered amount keeps the revision and its file', async () => {
+  await setServerTime(server, '2027-01-30T09:00:00Z');
   const sale = await createSale();
   const firstResponse = await exportQuote(sale).expect(201);
   await advanceSale(server, sale, 'Approved', '34000');

@@ -12,6 +12,9 @@ import {
 
 const server = setUpTestServer();
 
+// A document prints its date, so the business day must not change between two exports.
+beforeEach(() => setServerTime(server, '2027-01-30T09:00:00Z'));
+
 async function exportKey(sale, route = 'quote?format=pdf') {
   const response = await server.staffClient
     .post(`/sales/${sale.id}/${route}`)
@@ -61,7 +64,6 @@ test('an export after a change gets a new file', async () => {
 });
 
 test('an export on a later day gets a new file', async () => {
-  await setServerTime(server, '2027-01-30T09:00:00Z');
   const sale = await createTestSale(server);
   const firstKey = await exportKey(sale);
   await setServerTime(server, '2027-01-31T09:00:00Z');
