@@ -11,7 +11,10 @@ import { createPool } from './db/pool';
 import { findLastRestore } from './features/backups/repository';
 import { createDocumentRenderer } from './features/documents/documentRenderer';
 import { openMediaStore } from './features/media/mediaDirectory';
-import type { SuggestionService } from './features/suggestions/suggestionService';
+import type {
+  SuggestionContext,
+  SuggestionService,
+} from './features/suggestions/suggestionService';
 import { MINIMUM_APP_VERSION } from './http/appVersion';
 import { createRequestQueues } from './http/requestQueues';
 
@@ -21,9 +24,7 @@ const IDLE_CONNECTION_POLL_MS = 50;
 export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
-  createSuggestionService(
-    context: Pick<ServerContext, 'pool' | 'mediaStore' | 'logger'>,
-  ): SuggestionService;
+  createSuggestionService(context: SuggestionContext): SuggestionService;
 }
 
 export interface RunningServer {

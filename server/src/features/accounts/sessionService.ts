@@ -21,7 +21,6 @@ export async function startSession(
   user: User,
   now: Date,
 ): Promise<Session> {
-  assertActive(user);
   const sessionId = await insertSession(client, user.id, now);
   return { ...(await issueTokens(client, sessionId, now)), user };
 }

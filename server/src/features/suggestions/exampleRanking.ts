@@ -96,8 +96,8 @@ function isSameKind({ similarity, labelOverlap }: ScoredExample): boolean {
 }
 
 /**
- * The mean outvotes one chance resemblance. Its effect is bounded because a name such as "Vase"
- * covers unlike objects, whose photos must not bury the photo of this one.
+ * The mean lowers the score of a single outlier. MAX_SCORE_PENALTY bounds that, because a name such as "Vase"
+ * covers unlike objects, whose photos must not outweigh the photo of this one.
  */
 function getItemScore(examples: ScoredExample[]): number {
   const similarities = examples.map(example => example.similarity);

@@ -56,6 +56,22 @@ export function buildHeading(
   };
 }
 
+/** Returns heading unchanged unless the sale is cancelled. */
+export function addCancellationMark(
+  heading: DocumentHeading,
+  { sale, language }: SaleDocumentData,
+): DocumentHeading {
+  if (sale.status !== 'Cancelled') {
+    return heading;
+  }
+  const { formatCancelled } = LABELS[language];
+  return {
+    ...heading,
+    title: formatCancelled(heading.title),
+    reference: formatCancelled(heading.reference),
+  };
+}
+
 /** The lines under the legal name. */
 export function listCompanyLines({
   company,

@@ -12,6 +12,7 @@ import {
 
 import type { QuoteData } from './documentData';
 import {
+  addCancellationMark,
   buildHeading,
   type DocumentHeading,
   formatNetLabel,
@@ -37,11 +38,8 @@ export function getQuoteTitle({ sale, language }: QuoteData): string {
 export function buildQuoteHeading(data: QuoteData): DocumentHeading {
   const { sale, company, revision, issueDate, language } = data;
   const labels = LABELS[language];
-  const isCancelled = sale.status === 'Cancelled';
-  const addStatus = (text: string): string =>
-    isCancelled ? labels.formatCancelled(text) : text;
   const { title, reference, fields } = buildHeading(getQuoteTitle(data), data);
-  if (company.quoteValidityDays !== null && !isCancelled) {
+  if (company.quoteValidityDays !== null && sale.status !== 'Cancelled') {
     const lastValidDate = addDays(issueDate, company.quoteValidityDays);
     fields.push({
       label: labels.validUntil,
@@ -49,11 +47,10 @@ export function buildQuoteHeading(data: QuoteData): DocumentHeading {
     });
   }
   fields.push({ label: labels.revision, value: String(revision) });
-  return {
-    title: addStatus(title),
-    reference: addStatus(`${reference} R${revision}`),
-    fields,
-  };
+  return addCancellationMark(
+    { title, reference: `${reference} R${revision}`, fields },
+    data,
+  );
 }
 
 /** The last entry is the amount to pay. */
