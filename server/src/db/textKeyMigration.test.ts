@@ -1,7 +1,5 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
 
 import { foldName, foldSearchText } from '@kulis/domain';
 import {
@@ -13,6 +11,7 @@ import { TEST_PASSWORD } from '@kulis/dev/testing/accounts/testUsers';
 import { fetchAllPages } from '@kulis/dev/testing/api/fetchAllPages';
 import { setUpUpgradedServer } from '@kulis/dev/testing/releases/releasedData';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
+import { runAdminCommand } from '@kulis/dev/testing/server/adminCommand';
 
 import { connectDatabase } from './pool';
 
@@ -61,16 +60,7 @@ beforeAll(async () => {
     .query(`${dump}; RESET search_path; ${RELEASED_ROWS}`)
     .finally(() => client.end());
   // Every admin command applies the pending migrations.
-  await promisify(execFile)(
-    process.execPath,
-    [
-      '--require',
-      require.resolve('tsx/cjs'),
-      require.resolve('../cli/main.ts'),
-      'list-users',
-    ],
-    { env: { ...process.env, DATABASE_URL: databaseUrl } },
-  );
+  await runAdminCommand(['list-users'], { DATABASE_URL: databaseUrl });
 });
 afterAll(() => dropDatabase(TEMPLATE_NAME));
 

@@ -164,18 +164,26 @@ test('tokens are stored as SHA-256 hashes', async () => {
   expect(rowCount).toBe(1);
 });
 
-test('logout ends that session only', async () => {
-  const { accessToken, refreshToken } = await startStaffSession();
+describe('logout', () => {
+  let session;
 
-  await server.anonymousClient
-    .post('/auth/logout')
-    .auth(accessToken, { type: 'bearer' })
-    .send({ refreshToken })
-    .expect(204);
+  beforeEach(async () => {
+    session = await startStaffSession();
+    await server.anonymousClient
+      .post('/auth/logout')
+      .auth(session.accessToken, { type: 'bearer' })
+      .send({ refreshToken: session.refreshToken })
+      .expect(204);
+  });
 
-  await fetchSalesWithToken(server, accessToken).expect(401);
-  await refreshTokens(server, refreshToken).expect(401);
-  await server.staffClient.get('/sales').expect(200);
+  test('invalidates both tokens of its session', async () => {
+    await fetchSalesWithToken(server, session.accessToken).expect(401);
+    await refreshTokens(server, session.refreshToken).expect(401);
+  });
+
+  test('leaves the other sessions of the user open', async () => {
+    await server.staffClient.get('/sales').expect(200);
+  });
 });
 
 test('a disabled account cannot refresh', async () => {
@@ -187,7 +195,7 @@ test('a disabled account cannot refresh', async () => {
   expect(response.body.code).toBe('disabled');
 });
 
-test('enabling a disabled account does not revive its sessions', async () => {
+test('enabling a disabled account does not restore its sessions', async () => {
   await disableUser(server.context.pool, 'staff');
 
   await enableUser(server.context.pool, 'staff');

@@ -89,7 +89,7 @@ test('a note beside a record does not make it a footnote', async () => {
   expect(inputs).toEqual([{ name: 'Vazo' }]);
 });
 
-test("a field's second column stands in for a blank first one", async () => {
+test("a field's second column is the fallback for a blank first one", async () => {
   const inputs = await parseRows([
     ['Item', 'Remark', 'Açıklama'],
     ['Lamba', 'Brass', 'Pirinç'],

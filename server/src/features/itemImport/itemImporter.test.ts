@@ -117,28 +117,40 @@ test('a blank cell keeps the stored value', async () => {
   });
 });
 
-test('the report names replaced values, old names, retired items and repeated rows', async () => {
-  await importRows([['Couch', 100]]);
-  await patchItem(server, await fetchItem(server, 'Couch'), {
-    itemName: 'Sofa',
-    isRetired: true,
+describe('the report', () => {
+  beforeEach(() => importRows([['Couch', 100]]));
+
+  test('names a replaced value', async () => {
+    expect(await importRows([['Couch', 150]])).toEqual([
+      'Row 2: updated "Couch"',
+      'Row 2: warning: replaced listPrice 100.00 with 150.00',
+    ]);
   });
 
-  const lines = await importRows([
-    ['Couch', 150],
-    ['Vase', null, 2],
-    ['VASE', 20, 2],
-  ]);
+  test.each([
+    [{ itemName: 'Sofa' }, 'the item is now named "Sofa"'],
+    [{ isRetired: true }, 'the item stays retired'],
+  ])('after the edit %j warns that %s', async (changes, expectedWarning) => {
+    await patchItem(server, await fetchItem(server, 'Couch'), changes);
 
-  expect(lines).toEqual([
-    'Row 2: updated "Couch"',
-    'Row 2: warning: replaced listPrice 100.00 with 150.00',
-    'Row 2: warning: the item is now named "Sofa"',
-    'Row 2: warning: the item stays retired',
-    'Row 3: created "Vase"',
-    'Row 4: repeated "VASE"',
-    'Row 4: warning: ignored ownedQuantity 2, because an earlier row gives 2',
-  ]);
+    expect(await importRows([['Couch', 100]])).toEqual([
+      'Row 2: unchanged "Couch"',
+      `Row 2: warning: ${expectedWarning}`,
+    ]);
+  });
+
+  test('names the ignored quantity of a repeated row', async () => {
+    const lines = await importRows([
+      ['Vase', null, 2],
+      ['VASE', 20, 2],
+    ]);
+
+    expect(lines).toEqual([
+      'Row 2: created "Vase"',
+      'Row 3: repeated "VASE"',
+      'Row 3: warning: ignored ownedQuantity 2, because an earlier row gives 2',
+    ]);
+  });
 });
 
 describe('an import after a sale', () => {
@@ -174,7 +186,7 @@ describe('an import after a sale', () => {
     expect(await importRows(ROWS)).toEqual(['Row 2: unchanged "SOFA"']);
   });
 
-  test('gives way to a later sale, also when it is run again', async () => {
+  test('is superseded by a later sale, also when it is run again', async () => {
     await createItemSale(server, [
       { unitPrice: '170.00', replacementValue: '9500.00' },
     ]);

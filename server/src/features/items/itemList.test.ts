@@ -65,7 +65,7 @@ describe('an item with a single line', () => {
     item = await fetchItem(server, 'Sfoa');
   });
 
-  test('gives way to the corrected name', async () => {
+  test('is replaced when the line is renamed', async () => {
     await server.staffClient
       .patch(getLinePath(sale))
       .send({ itemName: 'Sofa' });
@@ -95,17 +95,25 @@ describe('an item with a single line', () => {
   });
 });
 
-test('renaming or deleting a purchase leaves no item behind', async () => {
-  const lantern = await createTestPurchase(server);
-  const vase = await createTestPurchase(server, { itemName: 'Vase' });
-  await fetchItems(server);
+describe('an item with a single purchase', () => {
+  let purchasePath;
 
-  await server.staffClient
-    .patch(`/project-purchases/${lantern.id}`)
-    .send({ itemName: 'Oil lamp' });
-  await server.staffClient.delete(`/project-purchases/${vase.id}`);
+  beforeEach(async () => {
+    purchasePath = `/project-purchases/${(await createTestPurchase(server)).id}`;
+    await fetchItems(server);
+  });
 
-  expect(await fetchItemNames(server)).toEqual(['Oil lamp']);
+  test('is replaced when the purchase is renamed', async () => {
+    await server.staffClient.patch(purchasePath).send({ itemName: 'Oil lamp' });
+
+    expect(await fetchItemNames(server)).toEqual(['Oil lamp']);
+  });
+
+  test('disappears when the purchase is deleted', async () => {
+    await server.staffClient.delete(purchasePath);
+
+    expect(await fetchItems(server)).toEqual([]);
+  });
 });
 
 test.each([

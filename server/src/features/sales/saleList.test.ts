@@ -1,4 +1,5 @@
 import { SALE_STATUSES } from '@kulis/domain';
+import { fetchAllPages } from '@kulis/dev/testing/api/fetchAllPages';
 import {
   advanceSale,
   createTestSale,
@@ -26,11 +27,12 @@ async function listProjectNames(query = {}) {
   return (await fetchPage(query)).projectNames;
 }
 
-async function fetchAllPages(query) {
-  const { projectNames, nextCursor } = await fetchPage(query);
-  return nextCursor
-    ? [projectNames, ...(await fetchAllPages({ ...query, cursor: nextCursor }))]
-    : [projectNames];
+async function fetchProjectNamePages(query) {
+  const pages = await fetchAllPages(
+    server.staffClient,
+    `/sales?${new URLSearchParams(query)}`,
+  );
+  return pages.map(sales => sales.map(sale => sale.projectName));
 }
 
 /** Each sale's project is named after its status. */
@@ -87,7 +89,7 @@ describe('paging', () => {
   test('pages continue across statuses', async () => {
     await createSaleInEveryStatus();
 
-    expect(await fetchAllPages({ limit: 3 })).toEqual([
+    expect(await fetchProjectNamePages({ limit: 3 })).toEqual([
       ['Draft', 'QuoteSent', 'Approved'],
       ['OnRent', 'Returned', 'Invoiced'],
       ['Cancelled'],
@@ -105,7 +107,7 @@ describe('paging', () => {
       await createTestSale(server, { projectName });
     }
 
-    expect(await fetchAllPages({ search: 'pilot', limit: 2 })).toEqual([
+    expect(await fetchProjectNamePages({ search: 'pilot', limit: 2 })).toEqual([
       ['Pilot D', 'Pilot C'],
       ['Pilot B', 'Pilot A'],
     ]);

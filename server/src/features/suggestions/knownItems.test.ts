@@ -1,3 +1,4 @@
+import { fetchKnownItems } from '@kulis/dev/testing/items/itemRequests';
 import { uploadTestPhoto } from '@kulis/dev/testing/media/mediaFactories';
 import { createTestPurchase } from '@kulis/dev/testing/purchases/purchaseFactories';
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
@@ -10,20 +11,12 @@ function rentItem(line, options = {}) {
   return createTestSale(server, { lines: [{ ...CAPE, ...line }], ...options });
 }
 
-async function fetchKnownItems(query = {}) {
-  const response = await server.staffClient
-    .get('/known-items')
-    .query(query)
-    .expect(200);
-  return response.body.items;
-}
-
 test('a name is listed once, with its last spelling, photo and price', async () => {
   const photoKey = await uploadTestPhoto(server);
   await rentItem({ itemName: 'VELVET CAPE', photoKey });
   const sale = await rentItem({ unitPrice: '120.50' });
 
-  expect(await fetchKnownItems()).toEqual([
+  expect(await fetchKnownItems(server)).toEqual([
     {
       itemId: expect.any(String),
       itemName: 'Velvet cape',
@@ -48,7 +41,7 @@ test('the most recently used name comes first', async () => {
   await rentItem({ itemName: 'Oil lamp' });
   await rentItem({ itemName: 'Top hat' });
 
-  expect(await fetchKnownItems()).toMatchObject([
+  expect(await fetchKnownItems(server)).toMatchObject([
     { itemName: 'Top hat' },
     { itemName: 'Oil lamp' },
   ]);
@@ -58,7 +51,7 @@ test('an unpriced line does not replace the last price', async () => {
   await rentItem({ unitPrice: '100.00' });
   await rentItem({ unitPrice: '0' });
 
-  expect(await fetchKnownItems()).toMatchObject([
+  expect(await fetchKnownItems(server)).toMatchObject([
     { lastPrice: { unitPrice: '100.00' } },
   ]);
 });
@@ -73,7 +66,7 @@ test('a damage charge does not replace the last price', async () => {
     { followUp: { parentSaleId: rental.id, kind: 'DamageCharge' } },
   );
 
-  expect(await fetchKnownItems()).toMatchObject([
+  expect(await fetchKnownItems(server)).toMatchObject([
     { lastPrice: { unitPrice: '100.00' } },
   ]);
 });
@@ -83,7 +76,7 @@ test('a purchased item that was never rented is listed without a price', async (
     itemName: 'Brass lantern',
   });
 
-  expect(await fetchKnownItems()).toEqual([
+  expect(await fetchKnownItems(server)).toEqual([
     {
       itemId: expect.any(String),
       itemName: 'Brass lantern',
@@ -99,7 +92,7 @@ test('a purchased item that was also rented is listed once, with its price', asy
   await rentItem({ itemName: 'Brass lantern' });
   await createTestPurchase(server, { itemName: 'BRASS LANTERN' });
 
-  expect(await fetchKnownItems()).toMatchObject([
+  expect(await fetchKnownItems(server)).toMatchObject([
     { itemName: 'Brass lantern', lastPrice: { unitPrice: '100.00' } },
   ]);
 });
@@ -110,7 +103,7 @@ test("firmId selects the firm's own names and prices", async () => {
   await rentItem({ itemName: 'Oil lamp' }, { newFirmName: 'Perde Yapım' });
   await createTestPurchase(server);
 
-  expect(await fetchKnownItems({ firmId })).toMatchObject([
+  expect(await fetchKnownItems(server, { firmId })).toMatchObject([
     { itemName: 'Velvet cape', lastPrice: { unitPrice: '100.00' } },
   ]);
 });
@@ -119,7 +112,7 @@ test('a cancelled sale does not replace the last price', async () => {
   await rentItem({ unitPrice: '100.00' });
   await rentItem({ unitPrice: '900.00' }, { status: 'Cancelled' });
 
-  expect(await fetchKnownItems()).toMatchObject([
+  expect(await fetchKnownItems(server)).toMatchObject([
     { lastPrice: { unitPrice: '100.00' } },
   ]);
 });
@@ -132,7 +125,7 @@ test('the list ends after the 2,000 most recent names', async () => {
   }));
   await createTestSale(server, { lines });
 
-  const items = await fetchKnownItems();
+  const items = await fetchKnownItems(server);
 
   expect(items).toHaveLength(2000);
   expect(items.at(-1).itemName).toBe('Chair 0');
