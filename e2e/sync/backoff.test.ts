@@ -4,15 +4,12 @@ import { buildSaleCreation } from '@kulis/dev/testing/sync/writeFactories';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
 import { injectFaults } from './support/networkFaults';
-import { launchPhone } from './support/TestPhone';
+import { launchPhone, NO_RETRY_TIMING } from './support/TestPhone';
 
 const server = setUpTestServer();
-const HOUR_MS = 60 * 60_000;
-
-/** The sale's backoff is longer than the test. */
 async function launchWithSaleInBackoff() {
   const warehouseId = await getDefaultWarehouseId(server);
-  const phone = await launchPhone(server, 'staff', { retryDelayMs: HOUR_MS });
+  const phone = await launchPhone(server, 'staff', NO_RETRY_TIMING);
   injectFaults(phone.device, [{ outcome: 'htmlPage', isDelivered: false }]);
   await phone.saveOperation(buildSaleCreation(warehouseId));
   await waitUntil(() => !phone.getState().connection.isOnline);

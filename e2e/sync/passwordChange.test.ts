@@ -3,7 +3,7 @@ import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 import { resetPassword } from '@kulis/server/src/features/accounts/administrationService';
 
 import { injectFaults } from './support/networkFaults';
-import { launchPhone } from './support/TestPhone';
+import { launchPhone, NO_RETRY_TIMING } from './support/TestPhone';
 
 const CHANGE = {
   currentPassword: TEST_PASSWORD,
@@ -22,7 +22,8 @@ function changePassword(change = CHANGE) {
 
 describe('after a password change whose response was lost', () => {
   beforeEach(async () => {
-    phone = await launchPhone(server);
+    // A probe would start a prefetch, whose session recovery races with the test.
+    phone = await launchPhone(server, 'staff', NO_RETRY_TIMING);
     injectFaults(phone.device, [
       { outcome: 'connectionLost', isDelivered: true },
     ]);

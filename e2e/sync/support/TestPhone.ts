@@ -6,6 +6,9 @@ import { FakeDevice } from '@kulis/dev/testing/device/FakeDevice';
 import { HeadlessApp } from '@kulis/dev/testing/device/HeadlessApp';
 import { waitUntil } from '@kulis/dev/testing/waitUntil';
 
+/** The backoff of writes and of the connection probe outlasts the test. */
+export const NO_RETRY_TIMING = { retryDelayMs: 60 * 60_000 };
+
 const phones = new Set<TestPhone>();
 
 afterEach(killPhones);
