@@ -21,12 +21,15 @@ function buildBooking(quantity, deliveryDay, dueDay, fields = {}) {
   };
 }
 
-function buildOutstanding(quantity, deliveryDay, dueDay) {
+function buildOutstandingBooking(quantity, deliveryDay, dueDay) {
   return buildBooking(quantity, deliveryDay, dueDay, { isOutstanding: true });
 }
 
 /** Requests one unit from 20 to 30 January by default. */
-function calculateFor(bookings, { ownedQuantity = null, ...request } = {}) {
+function calculateForRequest(
+  bookings,
+  { ownedQuantity = null, ...request } = {},
+) {
   return calculateAvailability(
     { ownedQuantity, bookings },
     buildBooking(1, 20, 30, { saleId: 'own-sale', ...request }),
@@ -35,7 +38,9 @@ function calculateFor(bookings, { ownedQuantity = null, ...request } = {}) {
 }
 
 test('an overlapping rental gives its quantity and due date', () => {
-  expect(calculateFor([buildOutstanding(2, 5, 25)])).toMatchObject({
+  expect(
+    calculateForRequest([buildOutstandingBooking(2, 5, 25)]),
+  ).toMatchObject({
     bookedQuantity: 2,
     untilDate: '2027-01-25',
     isOverdue: false,
@@ -48,25 +53,29 @@ test.each([
   ['delivered on the due date', 2, buildBooking(2, 30, 31)],
   ['delivered after the due date', 0, buildBooking(2, 31, 31)],
   ['without a due date', 2, buildBooking(2, 12, null)],
-  ['that is out and due today', 0, buildOutstanding(2, 5, 10)],
+  ['that is out and due today', 0, buildOutstandingBooking(2, 5, 10)],
 ])('a booking %s holds %i units', (_description, expectedQuantity, booking) => {
-  expect(calculateFor([booking]).bookedQuantity).toBe(expectedQuantity);
+  expect(calculateForRequest([booking]).bookedQuantity).toBe(expectedQuantity);
 });
 
 test('overdue goods count as out, with no date', () => {
-  expect(calculateFor([buildOutstanding(2, 1, 9)])).toMatchObject({
-    bookedQuantity: 2,
-    untilDate: null,
-    isOverdue: true,
-  });
+  expect(calculateForRequest([buildOutstandingBooking(2, 1, 9)])).toMatchObject(
+    {
+      bookedQuantity: 2,
+      untilDate: null,
+      isOverdue: true,
+    },
+  );
 });
 
 test('goods that were dispatched early are out from today', () => {
-  expect(calculateFor([buildOutstanding(2, 31, 35)]).bookedQuantity).toBe(2);
+  expect(
+    calculateForRequest([buildOutstandingBooking(2, 31, 35)]).bookedQuantity,
+  ).toBe(2);
 });
 
 test('a request without a due date meets every later booking', () => {
-  const availability = calculateFor([buildBooking(2, 200, 210)], {
+  const availability = calculateForRequest([buildBooking(2, 200, 210)], {
     returnDueDate: null,
   });
 
@@ -76,7 +85,7 @@ test('a request without a due date meets every later booking', () => {
 test('bookings that follow each other count by their peak', () => {
   const bookings = [buildBooking(5, 18, 22), buildBooking(3, 23, 28)];
 
-  expect(calculateFor(bookings)).toMatchObject({
+  expect(calculateForRequest(bookings)).toMatchObject({
     bookedQuantity: 5,
     untilDate: '2027-01-22',
     bookings: [bookings[0]],
@@ -85,17 +94,19 @@ test('bookings that follow each other count by their peak', () => {
 
 test('simultaneous bookings add up until the last is due', () => {
   expect(
-    calculateFor([buildBooking(3, 22, 28), buildBooking(5, 18, 22)]),
+    calculateForRequest([buildBooking(3, 22, 28), buildBooking(5, 18, 22)]),
   ).toMatchObject({ bookedQuantity: 8, untilDate: '2027-01-28' });
 });
 
 test("the sale's own booking is not counted against it", () => {
   const ownBooking = buildBooking(1, 20, 30, { saleId: 'own-sale' });
 
-  expect(calculateFor([ownBooking], { ownedQuantity: 1 })).toMatchObject({
-    bookedQuantity: 0,
-    overbookedQuantity: 0,
-  });
+  expect(calculateForRequest([ownBooking], { ownedQuantity: 1 })).toMatchObject(
+    {
+      bookedQuantity: 0,
+      overbookedQuantity: 0,
+    },
+  );
 });
 
 test.each([
@@ -106,7 +117,7 @@ test.each([
 ])(
   'with 4 booked and ownedQuantity %s, a request for 3 overbooks %i',
   (ownedQuantity, expectedQuantity) => {
-    const availability = calculateFor([buildBooking(4, 18, 22)], {
+    const availability = calculateForRequest([buildBooking(4, 18, 22)], {
       ownedQuantity,
       quantity: 3,
     });
@@ -116,7 +127,7 @@ test.each([
 );
 
 test('bookedQuantity equals the highest daily count', () => {
-  const terms = fc.record({
+  const entryArbitrary = fc.record({
     quantity: fc.integer({ min: 1, max: 9 }),
     firstDay: fc.integer({ min: 10, max: 35 }),
     dayCount: fc.nat(12),
@@ -124,7 +135,7 @@ test('bookedQuantity equals the highest daily count', () => {
   const requestedDays = Array.from({ length: 11 }, (_, index) => 20 + index);
 
   fc.assert(
-    fc.property(fc.array(terms), entries => {
+    fc.property(fc.array(entryArbitrary), entries => {
       const dailyCounts = requestedDays.map(day =>
         entries
           .filter(entry => day >= entry.firstDay)
@@ -135,7 +146,7 @@ test('bookedQuantity equals the highest daily count', () => {
         buildBooking(quantity, firstDay, firstDay + dayCount),
       );
 
-      expect(calculateFor(bookings).bookedQuantity).toBe(
+      expect(calculateForRequest(bookings).bookedQuantity).toBe(
         Math.max(...dailyCounts),
       );
     }),

@@ -29,7 +29,7 @@ test('each group counts its lines and units', () => {
   });
 });
 
-test('a line with fine, broken and lost units is in all three groups', () => {
+test('a line with ok, damaged and missing units is in all three groups', () => {
   const summary = summarizeEntries([
     { quantity: 10, condition: 'damaged', returnedQty: 9, damagedQty: 2 },
   ]);

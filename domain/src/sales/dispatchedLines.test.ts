@@ -1,10 +1,10 @@
 import { getDispatchedQuantity, listDispatchedLines } from './dispatchedLines';
 
-test('a line without a loading count leaves whole', () => {
+test('a line without a loading count is dispatched in full', () => {
   expect(getDispatchedQuantity({ quantity: 3 })).toBe(3);
 });
 
-test('a service never leaves', () => {
+test('a service is never dispatched', () => {
   const line = { quantity: 3, dispatchedQuantity: 3, isService: true };
 
   expect(getDispatchedQuantity(line)).toBe(0);

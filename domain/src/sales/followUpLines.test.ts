@@ -1,6 +1,6 @@
 import { buildFollowUpLines, linkChargeLines } from './followUpLines';
 
-/** Ten glasses: seven fine, two broken and one lost. */
+/** Ten glasses: seven ok, two damaged and one missing. */
 function buildSale(itemName = 'Glass') {
   return {
     lines: [
@@ -188,7 +188,7 @@ test('a replacement value prices the missing units but not the damaged ones', ()
   ]);
 });
 
-test('Rent again keeps a service, group, note and replacement value', () => {
+test('RentAgain keeps a service, group, note and replacement value', () => {
   const details = {
     isService: true,
     groupName: 'Sultan',
