@@ -80,3 +80,11 @@ export function listImageRowNumbers(content: Uint8Array): number[] {
     ([, rowIndex]) => Number(rowIndex) + 1,
   );
 }
+
+/** Returns the rows that follow a manual page break, which exceljs does not read. */
+export function listPageStartRowNumbers(content: Uint8Array): number[] {
+  const xml = strFromU8(unzipSync(content)['xl/worksheets/sheet1.xml']);
+  return [...xml.matchAll(/<brk id="(\d+)"/g)].map(
+    ([, rowIndex]) => Number(rowIndex) + 1,
+  );
+}

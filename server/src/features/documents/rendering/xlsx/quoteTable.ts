@@ -145,23 +145,35 @@ function buildTotalRows(
   });
 }
 
-/** Returns the rows from the table's header to the last total, and the lines' photos. */
+interface QuoteTable {
+  /** From the table's header to the last total. */
+  rows: Row[];
+  images: SheetImage[];
+  /** The first row of each line, which is its group's heading if it opens the group. */
+  blockRowNumbers: number[];
+}
+
 export function buildQuoteTable(
   data: QuoteData,
   headerRowNumber: number,
-): { rows: Row[]; images: SheetImage[] } {
+): QuoteTable {
   const labels = LABELS[data.language];
   const groups = listRowGroups(data.lines, labels);
   const rows = [buildHeaderRow(labels)];
   const images: SheetImage[] = [];
+  const blockRowNumbers: number[] = [];
   const getNextRowNumber = (): number => headerRowNumber + rows.length;
 
   for (const { heading, rows: lines } of groups) {
+    blockRowNumbers.push(getNextRowNumber());
     if (heading) {
       rows.push(buildHeadingRow(heading));
     }
     const firstRowNumber = getNextRowNumber();
     for (const line of lines) {
+      if (line !== lines[0]) {
+        blockRowNumbers.push(getNextRowNumber());
+      }
       images.push(...listPhotoImages(line, getNextRowNumber()));
       rows.push(buildLineRow(line, getNextRowNumber(), labels));
     }
@@ -182,5 +194,5 @@ export function buildQuoteTable(
     rows.push([]);
   }
   rows.push(...buildTotalRows(data, sumFormula, getNextRowNumber()));
-  return { rows, images };
+  return { rows, images, blockRowNumbers };
 }

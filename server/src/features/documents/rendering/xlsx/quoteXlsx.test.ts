@@ -1,6 +1,7 @@
 import {
   exportSaleDocument,
   listImageRowNumbers,
+  listPageStartRowNumbers,
   listRowValues,
   readWorkbook,
 } from '@kulis/dev/testing/documents/documentReaders';
@@ -96,5 +97,35 @@ test('the sheet prints one page wide with the table header repeated', async () =
     fitToWidth: 1,
     fitToHeight: 0,
     printTitlesRow: `${headerRowNumber}:${headerRowNumber}`,
+  });
+});
+
+describe('page breaks', () => {
+  function buildLines(lineCount, groupName = null) {
+    return Array.from({ length: lineCount }, (_, index) => ({
+      itemName: `Hat ${index + 1}`,
+      quantity: 1,
+      unitPrice: '5',
+      groupName,
+    }));
+  }
+
+  /** Returns the first cell of each page after the first. */
+  async function exportPageStarts(lines) {
+    const content = await exportXlsx({ lines });
+    const [sheet] = (await readWorkbook(content)).worksheets;
+    return listPageStartRowNumbers(content).map(
+      rowNumber => sheet.getCell(rowNumber, 1).value,
+    );
+  }
+
+  test('totals that do not fit start a page with the last line', async () => {
+    expect(await exportPageStarts(buildLines(24))).toEqual([24]);
+  });
+
+  test('a heading whose first line does not fit starts a page', async () => {
+    const lines = [...buildLines(21, 'King'), ...buildLines(3, 'Queen')];
+
+    expect(await exportPageStarts(lines)).toEqual(['Queen']);
   });
 });

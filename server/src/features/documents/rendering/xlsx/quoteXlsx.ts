@@ -8,6 +8,7 @@ import {
   listPaymentBlocks,
 } from '../quoteText';
 import { buildLetterhead, buildTextRows, listBlockCells } from './letterhead';
+import { listPageRowNumbers } from './pageBreaks';
 import { buildQuoteTable, COLUMN_WIDTHS } from './quoteTable';
 import { writeXlsx } from './xlsxFile';
 
@@ -40,6 +41,7 @@ export async function renderQuoteXlsx(data: QuoteData): Promise<Uint8Array> {
   const leadingRows = [...letterhead.rows, ...buildSaleRows(data), []];
   const headerRowNumber = leadingRows.length + 1;
   const table = buildQuoteTable(data, headerRowNumber);
+  const closingRowNumber = headerRowNumber + table.rows.length;
   const closingCells = [...listPaymentBlocks(data), getTermsBlock(data)]
     .filter(block => block !== undefined)
     .flatMap(listBlockCells);
@@ -56,6 +58,11 @@ export async function renderQuoteXlsx(data: QuoteData): Promise<Uint8Array> {
         columnWidths: COLUMN_WIDTHS,
         images: [...letterhead.images, ...table.images],
         headerRowNumber,
+        pageRowNumbers: listPageRowNumbers(
+          rows,
+          [...table.blockRowNumbers, closingRowNumber],
+          headerRowNumber,
+        ),
         pageOrientation: 'portrait',
       },
     ],

@@ -18,6 +18,7 @@ import { writeZipArchive } from './zipArchive';
 
 const SHEET_FILE = 'xl/worksheets/sheet{id}.xml';
 const A4_PAPER_SIZE = 9;
+const LAST_COLUMN_INDEX = 16_383;
 
 export interface Worksheet extends Pick<
   SheetOptions<FileContent>,
@@ -30,7 +31,17 @@ export interface Worksheet extends Pick<
   columnWidths: number[];
   /** The 1-based row that is repeated on every printed page. */
   headerRowNumber: number;
+  /** The 1-based rows that start a new printed page. */
+  pageRowNumbers?: number[];
   pageOrientation: 'portrait' | 'landscape';
+}
+
+function buildRowBreaks(pageRowNumbers: number[]): string {
+  const breaks = pageRowNumbers.map(
+    rowNumber =>
+      `<brk id="${rowNumber - 1}" max="${LAST_COLUMN_INDEX}" man="1"/>`,
+  );
+  return `<rowBreaks count="${breaks.length}" manualBreakCount="${breaks.length}">${breaks.join('')}</rowBreaks>`;
 }
 
 function insertPageSetup(sheetXml: string, sheet: Worksheet): string {
@@ -39,6 +50,9 @@ function insertPageSetup(sheetXml: string, sheet: Worksheet): string {
     '<pageMargins left="0.6" right="0.6" top="0.6" bottom="0.8" header="0.3" footer="0.4"/>',
     `<pageSetup paperSize="${A4_PAPER_SIZE}" orientation="${sheet.pageOrientation}" fitToWidth="1" fitToHeight="0"/>`,
   ];
+  if (sheet.pageRowNumbers?.length) {
+    elements.push(buildRowBreaks(sheet.pageRowNumbers));
+  }
   return elements.reduce(
     (xml, element) =>
       insertElementMarkupAccordingToOrderOfSiblings(
