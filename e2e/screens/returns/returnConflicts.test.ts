@@ -101,7 +101,7 @@ test('settling an offline save keeps the saves queued after it', async () => {
   await saveReturn();
   await setAirplaneMode(device, false);
 
-  await pressButton(/Settle$/);
+  await pressButton(/Review$/);
   await pressRadio('Cracked glass');
   await sendReturn();
 

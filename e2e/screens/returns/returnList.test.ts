@@ -150,7 +150,7 @@ test('a cancelled charge does not count', async () => {
 
   await launchReturnList();
 
-  expect(screen.getByText('Damage and loss not charged yet')).toBeOnTheScreen();
+  expect(screen.getByText('4 pieces not charged yet')).toBeOnTheScreen();
 });
 
 test('a charge created offline counts while it is pending', async () => {

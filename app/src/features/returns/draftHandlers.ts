@@ -11,7 +11,7 @@ export const returnDraftHandlers: DraftHandlers = {
 
 function describeReturnDraft([saleId]: string[]): DraftDescription {
   return {
-    labelKey: 'returns:writes.saveReturnCheck',
+    labelKey: 'returns:check.title',
     route: { name: 'ReturnCheck', params: { saleId } },
     partitionKey: saleId,
   };

@@ -15,7 +15,8 @@ import {
 
 /** outstanding resets a line that was checked by mistake. */
 export const FORM_CONDITIONS = [...RETURN_CONDITIONS, 'outstanding'] as const;
-export const REMAINDER_STATES = ['outstanding', 'missing'] as const;
+/** In the order of FORM_CONDITIONS, so that each option is on the same side in both fields. */
+export const REMAINDER_STATES = ['missing', 'outstanding'] as const;
 
 // Text that is not a number gives NaN, which is rejected later and only while its field is shown.
 const countSchema = z.number().catch(NaN);

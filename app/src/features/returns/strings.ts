@@ -29,7 +29,6 @@ const en = {
     noteNeeded: 'Damage note needed',
     noChanges: 'No unsaved changes',
     nothingOutstanding: 'Nothing is still out',
-    camera: 'Camera',
     discard: 'Discard unsaved changes',
     discardMessage_one: 'Their notes and return photos are discarded too.',
     discardMessage_other:
@@ -70,7 +69,7 @@ const en = {
     damagedQtyHint: 'The returned quantity includes the damaged ones.',
     remainder_one: 'Where is the other one?',
     remainder_other: 'Where are the other {{count}}?',
-    nothingReturned: 'Nothing came back. Still out or missing?',
+    nothingReturned: 'Nothing came back. Missing or still out?',
     note: 'Note',
     notePlaceholder: 'What is damaged?',
     photo: 'Return photo',
@@ -120,7 +119,6 @@ const en = {
     sum: 'Both counts added up',
     openCount: '{{count}} left to choose',
     status: 'Your last save needs a decision',
-    resolve: 'Settle',
   },
   list: {
     title: 'Return list',
@@ -133,7 +131,6 @@ const en = {
     charges: 'Charges',
     chargeSale: 'Charge',
     charged: 'Damage and loss charged',
-    notCharged: 'Damage and loss not charged yet',
     unchargedUnits_one: '{{count}} piece not charged yet',
     unchargedUnits_other: '{{count}} pieces not charged yet',
   },
@@ -147,9 +144,6 @@ const en = {
       'Saving leaves out what is charged already, or no longer damaged or missing: {{items}}',
     approvedHint: 'A manager can cancel it or correct its approved amount.',
     remove: 'Remove from the charge',
-  },
-  writes: {
-    saveReturnCheck: 'Return check',
   },
 };
 
@@ -172,19 +166,18 @@ const tr: typeof en = {
   returnPhoto: 'İadede',
   review: 'İncele',
   searchPlaceholder: 'Ürün ara',
-  unsaved_one: '{{count}} değişiklik kaydedilmedi',
-  unsaved_other: '{{count}} değişiklik kaydedilmedi',
+  unsaved_one: '{{count}} değişiklik henüz kaydedilmedi',
+  unsaved_other: '{{count}} değişiklik henüz kaydedilmedi',
   unlinkedPhotos_one: '{{count}} fotoğraf eşleştirilecek',
   unlinkedPhotos_other: '{{count}} fotoğraf eşleştirilecek',
   check: {
     title: 'İade kontrolü',
-    hint: 'Eksiksiz dönen kalemin dairesine dokunun. Hasar ya da eksik adet için adına dokunun.',
+    hint: 'Eksiksiz dönen kalemin yuvarlağına dokunun. Hasar ya da eksik adet için adına dokunun.',
     checkIn: '{{itemName}} döndü',
     unsavedResult: '{{result}} · kaydedilmedi',
     noteNeeded: 'Hasar notu gerekli',
     noChanges: 'Kaydedilecek değişiklik yok',
     nothingOutstanding: 'Dışarıda ürün kalmadı',
-    camera: 'Kamera',
     discard: 'Kaydedilmemiş değişiklikleri sil',
     discardMessage_one: 'Bunların notları ve iade fotoğrafları da silinir.',
     discardMessage_other:
@@ -224,7 +217,7 @@ const tr: typeof en = {
     damagedQtyHint: 'Hasarlılar dönen adede dahildir.',
     remainder_one: 'Kalan {{count}} adet nerede?',
     remainder_other: 'Kalan {{count}} adet nerede?',
-    nothingReturned: 'Hiç dönmedi. Dışarıda mı, kayıp mı?',
+    nothingReturned: 'Hiç dönmedi. Kayıp mı, dışarıda mı?',
     note: 'Not',
     notePlaceholder: 'Hasar nedir?',
     photo: 'İade fotoğrafı',
@@ -274,7 +267,6 @@ const tr: typeof en = {
     sum: 'İki sayımın toplamı',
     openCount: '{{count}} seçim kaldı',
     status: 'Son kaydınız karar bekliyor',
-    resolve: 'Karar ver',
   },
   list: {
     title: 'İade listesi',
@@ -287,7 +279,6 @@ const tr: typeof en = {
     charges: 'Bedeller',
     chargeSale: 'Bedel',
     charged: 'Hasar ve kayıp bedeli oluşturuldu',
-    notCharged: 'Hasar ve kayıp bedeli henüz oluşturulmadı',
     unchargedUnits_one: '{{count}} adet için henüz bedel oluşturulmadı',
     unchargedUnits_other: '{{count}} adet için henüz bedel oluşturulmadı',
   },
@@ -301,9 +292,6 @@ const tr: typeof en = {
     approvedHint:
       'Yönetici bedeli iptal edebilir ya da onaylanan tutarı düzeltebilir.',
     remove: 'Bedelden çıkar',
-  },
-  writes: {
-    saveReturnCheck: 'İade kontrolü',
   },
 };
 

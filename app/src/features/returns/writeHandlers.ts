@@ -16,7 +16,7 @@ import { findDependentWrites } from '@kulis/app/src/sync/writeOrder';
 
 export const returnWriteHandlers: WriteHandlers<ReturnOperation> = {
   saveReturnCheck: {
-    labelKey: 'returns:writes.saveReturnCheck',
+    labelKey: 'returns:check.title',
     icon: 'clipboard-check-outline',
     getTarget: operation =>
       createSaleStepTarget(

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type SaleLineInput, sumQuantities } from '@kulis/domain';
-import { IconTile, ListRow, ListSection } from '@kulis/app/src/components';
+import { ListRow, ListSection } from '@kulis/app/src/components';
 import { LinkedSaleRow } from '@kulis/app/src/features/sales/components/LinkedSaleRow';
 import type { LocalLinkedSale } from '@kulis/app/src/features/sales/linkedSales';
 
@@ -33,12 +33,7 @@ export function ChargeSection({
       ))}
       {unchargedQty ? (
         <ListRow
-          leading={<IconTile name="cash-clock" tone="amber" />}
-          title={
-            charges.length === 0
-              ? t('list.notCharged')
-              : t('list.unchargedUnits', { count: unchargedQty })
-          }
+          title={t('list.unchargedUnits', { count: unchargedQty })}
           onPress={onCharge}
         />
       ) : null}

@@ -102,17 +102,13 @@ export function ChecklistFooter({
         <Button
           variant="secondary"
           icon="camera-outline"
-          label={t('check.camera')}
+          label={t('common:photoField.camera')}
           style={styles.button}
           isDisabled={scope.sales.length === 0}
           onPress={() => navigation.navigate('ReturnCamera', scope.params)}
         />
         <Button
-          label={
-            save.hasUnresolvedConflict
-              ? t('conflict.resolve')
-              : t('common:save')
-          }
+          label={save.hasUnresolvedConflict ? t('review') : t('common:save')}
           isLoading={save.status !== 'editing'}
           isDisabled={changeCount === 0 && !save.hasUnresolvedConflict}
           style={styles.button}

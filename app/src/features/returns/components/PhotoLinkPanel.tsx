@@ -1,5 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -27,7 +32,9 @@ import { LinePicker } from './LinePicker';
 import { PhotoCountQuestion } from './PhotoCountQuestion';
 import { ProposalFallback } from './ProposalFallback';
 
-const NEW_PHOTO_SIZE = 120;
+const MAX_PHOTO_SIZE = 120;
+/** Leaves the proposals of a narrow screen room for their names and notes. */
+const MAX_PHOTO_WIDTH_RATIO = 0.3;
 
 interface PhotoLinkPanelProps {
   scope: ReturnScope;
@@ -48,6 +55,8 @@ export function PhotoLinkPanel({
 }: PhotoLinkPanelProps): ReactElement {
   const { t } = useTranslation(['returns', 'common']);
   const colors = useColors();
+  const { width } = useWindowDimensions();
+  const photoSize = Math.min(MAX_PHOTO_SIZE, width * MAX_PHOTO_WIDTH_RATIO);
   const { haptics } = useDevice();
   const { confirmAction } = useAlerts();
   const editDrafts = useDraftEdit();
@@ -151,10 +160,10 @@ export function PhotoLinkPanel({
         />
       </View>
       <View style={styles.body}>
-        <View style={styles.newPhoto}>
+        <View style={[styles.newPhoto, { width: photoSize }]}>
           <ViewablePhoto
             photoKey={photoKey}
-            size={NEW_PHOTO_SIZE}
+            size={photoSize}
             caption={t('camera.newPhoto')}
           />
           <HeaderButton label={t('camera.allLines')} onPress={openPicker} />
@@ -210,7 +219,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
   },
   newPhoto: {
-    width: NEW_PHOTO_SIZE,
     alignItems: 'center',
     gap: SPACING.md,
     paddingTop: SPACING.xs,

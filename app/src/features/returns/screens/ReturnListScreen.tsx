@@ -121,7 +121,7 @@ function ReturnList({ sale, writes, query }: LoadedSaleState): ReactElement {
                 tone="red"
                 icon="cloud-alert-outline"
                 message={getErrorMessage(rejectedSave.failure)}
-                actionLabel={t('conflict.resolve')}
+                actionLabel={t('review')}
                 onPress={openCheck}
               />
             )}
