@@ -15,7 +15,7 @@ export const COMPANY_PROFILE = {
   quoteValidityDays: 15,
   paymentTermDays: 30,
   terms:
-    'Fiyatlar belirtilen kiralama süresi içindir. Nakliye kiracıya aittir. Hasarlı ve eksik ürünler ayrıca faturalanır.',
+    'Fiyatlar belirtilen kira süresi içindir. Nakliye kiracıya aittir. Hasarlı ve kayıp ürünler ayrıca faturalanır.',
   vatRate: '20',
 };
 

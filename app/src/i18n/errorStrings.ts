@@ -93,9 +93,9 @@ const en: Record<ErrorStringKey, string> = {
     'The photo could not be processed. Check the phone’s free space and retry.',
   file_missing: 'The file is no longer on this phone.',
   unsent_changes:
-    'Some changes to this sale have not reached the server. Settle them first.',
+    'Some changes to this sale have not reached the server. Review them first.',
   incomplete_document:
-    'The document would lack changes that have not reached the server. Settle them in Pending changes first.',
+    'The document would lack changes that have not reached the server. Review them in Pending changes first.',
   no_connection: 'This needs a connection. Try again when you are online.',
   unexpected: 'Something went wrong. Try again.',
   record_changed: 'Someone else changed this in the meantime.',
@@ -185,9 +185,9 @@ const tr: typeof en = {
     'Fotoğraf işlenemedi. Telefonun boş alanını kontrol edip tekrar deneyin.',
   file_missing: 'Dosya artık bu telefonda yok.',
   unsent_changes:
-    'Bu satıştaki bazı değişiklikler sunucuya ulaşmadı. Önce onları çözün.',
+    'Bu satıştaki bazı değişiklikler sunucuya ulaşmadı. Önce onları inceleyin.',
   incomplete_document:
-    'Sunucuya ulaşmayan değişiklikler belgede eksik kalır. Önce Bekleyen değişiklikler ekranından bunları çözün.',
+    'Sunucuya ulaşmayan değişiklikler belgede eksik kalır. Önce Bekleyen değişiklikler ekranından bunları inceleyin.',
   no_connection:
     'Bunun için bağlantı gerekiyor. İnternete bağlanınca tekrar deneyin.',
   unexpected: 'Bir sorun oluştu. Tekrar deneyin.',

@@ -26,7 +26,7 @@ const en = {
   noHistory: 'No bookings or prices yet',
   sections: {
     outstanding: 'Who has it',
-    coming: 'Coming bookings',
+    coming: 'Upcoming bookings',
     losses: 'Damage and loss',
     prices: 'Past prices',
   },

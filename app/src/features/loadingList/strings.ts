@@ -1,6 +1,6 @@
 const en = {
   title: 'Loading list',
-  hint: 'Lower the count of whatever stays in the warehouse.',
+  hint: 'Lower the count of whatever is left behind.',
   countLabel: '{{itemName}}, pieces loaded',
   undispatchedValue: 'Worth {{amount}} at the agreed price',
   checkedIn: 'Return checked',

@@ -14,7 +14,7 @@ const en = {
   empty: {
     outstanding: 'Nothing is out',
     deliveries: 'No deliveries',
-    purchases: 'This project has left nothing behind',
+    purchases: 'No purchases',
   },
   dueOn: 'Due back {{date}}',
   uncharged_one:
@@ -54,7 +54,7 @@ const tr: typeof en = {
   nextDelivery: 'Yeni teslimat',
   startReturn: 'İade kontrolü',
   shareReport: 'Sizdeki ürünler (PDF)',
-  uninvoiced: 'Faturalanmamış',
+  uninvoiced: 'Fatura bekleyen',
   lists: {
     outstanding: 'Dışarıda',
     deliveries: 'Teslimatlar',
@@ -63,7 +63,7 @@ const tr: typeof en = {
   empty: {
     outstanding: 'Dışarıda ürün yok',
     deliveries: 'Teslimat yok',
-    purchases: 'Bu projeden kalan ürün yok',
+    purchases: 'Alım yok',
   },
   dueOn: 'İade tarihi {{date}}',
   uncharged_one:
@@ -78,7 +78,7 @@ const tr: typeof en = {
   unloaded_other:
     '{{count}} teslimatın ürünleri henüz bu telefonda yok; liste eksik.',
   rename: {
-    title: 'Proje adını değiştir',
+    title: 'Adı değiştir',
     write: 'Proje adı değişikliği',
     hint: 'Projenin tüm satışları ve alımları yeni adı alır.',
     joinNotice:

@@ -1,7 +1,7 @@
 const en = {
   extension: {
     title: 'Extend',
-    currentDueDate: 'Now due back',
+    currentDueDate: 'Due back',
     outstanding: 'Still out',
     newDueDate: 'New return due date',
     amount: 'Amount',
@@ -41,7 +41,7 @@ const tr: typeof en = {
     proposal_one: 'Dışarıdaki ürünler için anlaşılan fiyattan {{count}} ek gün',
     proposal_other:
       'Dışarıdaki ürünler için anlaşılan fiyattan {{count}} ek gün',
-    waive: 'Ücretsiz uzat',
+    waive: 'Ücretsiz',
     booking: 'Tutar, bağlı bir satış olarak {{month}} dönemine yazılır.',
     requestHint: 'İade tarihi, bir yönetici onaylayınca değişir.',
     approve: 'Onayla',

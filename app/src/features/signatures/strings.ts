@@ -34,7 +34,7 @@ const tr: typeof en = {
   signHere: 'Parmağınızla imzalayın',
   full: 'Kutu doldu. Kaydedin ya da temizleyip yeniden imzalayın.',
   receivedBy: 'Teslim alan',
-  instruction: 'Telefonu ürünleri teslim alan kişiye verin.',
+  instruction: 'Telefonu, ürünleri teslim alan kişiye verin.',
   statement:
     'Listelenen ürünleri ({{counts}}) belirtilen adetlerde teslim aldım.',
   termsStatement: 'Koşulları kabul ediyorum.',

@@ -189,7 +189,7 @@ describe('a signed note', () => {
     await sendSignature(server, rental);
 
     expect(await exportText(rental)).toMatch(
-      /Corrected after signing .* Signed for Sent 1 Chair 5 4 Signed for by .* Qty 1 Chair 5 2 Lamp 1/,
+      /Corrected after signing .* Signed for Went out 1 Chair 5 4 Signed for by .* Qty 1 Chair 5 2 Lamp 1/,
     );
   });
 
@@ -239,7 +239,7 @@ describe('a signed note', () => {
     await sendSignature(server, rental, input);
 
     expect(await exportText(rental)).toMatch(
-      /Sent Added items #2 1 Cane 3 0 Signed for by .* Added items #2 1 Cane 3/,
+      /Went out Added items #2 1 Cane 3 0 Signed for by .* Added items #2 1 Cane 3/,
     );
   });
 

@@ -91,7 +91,7 @@ function UninvoicedRow({ sales }: { sales: SaleState[] }): ReactElement {
         navigation.navigate('InvoiceForm', { saleId, additionalSaleIds })
       }
     >
-      {/* As a subtitle, it would let the amount break the title's one long word. */}
+      {/* As a subtitle, it would let the amount wrap the title after each word at 320 pt. */}
       <Text variant="detail" color="secondaryText" style={styles.saleCount}>
         {addVatLabel(t('common:saleCount', { count: sales.length }))}
       </Text>

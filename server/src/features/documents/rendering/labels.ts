@@ -64,7 +64,7 @@ const ENGLISH_LABELS = {
   formatExcludedSale: (saleNumber: number): string =>
     `The added items of sale #${saleNumber} are not part of this report.`,
   returnedBy: 'Returned by',
-  sent: 'Sent',
+  sent: 'Went out',
   undamaged: 'OK',
   damaged: 'Damaged',
   missing: 'Missing',
@@ -164,7 +164,7 @@ const TURKISH_LABELS: Labels = {
   lineCount: 'Kalem sayısı',
   unitCount: 'Toplam adet',
   handoverStatement:
-    'Bu tutanakta listelenen ürünler, belirtilen adetlerde eksiksiz olarak teslim edilmiştir.',
+    'Bu tutanakta listelenen ürünler, belirtilen adetlerde teslim edilmiştir.',
   deliveredBy: 'Teslim eden',
   receivedBy: 'Teslim alan',
   fullName: 'Adı soyadı',
@@ -176,7 +176,7 @@ const TURKISH_LABELS: Labels = {
   photoAfter: 'İadede',
   damagePhotos: 'Hasar fotoğrafları',
   returnStatement:
-    'Ürünler, bu belgede belirtilen adet ve durumda iade edilmiştir.',
+    'Ürünler, bu raporda belirtilen adet ve durumda iade edilmiştir.',
   formatExcludedSale: saleNumber =>
     `#${saleNumber} numaralı satıştaki ek ürünler bu rapora dahil değildir.`,
   returnedBy: 'İade eden',

@@ -29,7 +29,7 @@ const TURKISH_LABELS: typeof ENGLISH_LABELS = {
   overdue: 'Vadesi geçen',
   scope: 'Vadesi belirtilmiş faturaları kapsar.',
   unpaidInvoices: 'Ödenmemiş faturalar (KDV dahil)',
-  uninvoicedSales: 'Faturalanmamış (KDV hariç)',
+  uninvoicedSales: 'Fatura bekleyen satışlar (KDV hariç)',
   invoice: 'Fatura',
   payment: 'Ödeme',
   closedRemainder: 'Kapatılan kalan',
