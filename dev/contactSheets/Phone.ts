@@ -62,8 +62,8 @@ export class Phone {
     return new Phone(page, language);
   }
 
-  async signIn(): Promise<void> {
-    await signIn(this.page, 'manager', TEST_PASSWORD);
+  async signIn(username: string): Promise<void> {
+    await signIn(this.page, username, TEST_PASSWORD);
     await this.page.getByRole('tablist').waitFor();
     await this.waitUntilIdle();
   }

@@ -18,6 +18,8 @@ export interface ScreenExample<Params> {
   params: Record<string, (records: SeedRecords) => Params>;
   /** Captured at a phone's height instead of a tall one, because the layout depends on it. */
   isFixedHeight?: boolean;
+  /** Adds a row with the first params for the staff role. */
+  hasStaffRow?: boolean;
   /** Further rows, each reached from the first params on a fresh installation. */
   interactions?: Record<string, (page: Page) => Promise<void>>;
 }
@@ -45,6 +47,10 @@ function takePhoto(page: Page): Promise<void> {
   return pressButton(page, /^(Take photo|Fotoğraf çek)$/);
 }
 
+function pressSave(page: Page): Promise<void> {
+  return pressButton(page, /^(Save|Kaydet)$/);
+}
+
 async function saveWarehouseOffline(page: Page): Promise<void> {
   await setAirplaneMode(page, true);
   await page.evaluate(() =>
@@ -56,14 +62,31 @@ async function saveWarehouseOffline(page: Page): Promise<void> {
     }),
   );
   await page.getByRole('textbox').fill('Hadımköy Dekor Deposu');
-  await pressButton(page, /^(Save|Kaydet)$/);
+  await pressSave(page);
+  await page.getByRole('textbox').waitFor({ state: 'hidden' });
+}
+
+async function saveRejectedWarehouse(page: Page): Promise<void> {
+  await saveWarehouseOffline(page);
+  await page.evaluate(() =>
+    window.previewControls.updateSettings({
+      isAirplaneModeOn: false,
+      apiFault: 'manager_required',
+    }),
+  );
 }
 
 const CAMERA = { isFixedHeight: true, interactions: { photo: takePhoto } };
 
 export const TAB_STACK_EXAMPLES: ScreenExamples<TabStackParams> = {
-  SaleList: WITHOUT_PARAMS,
-  SaleDetail: showSales('signed', 'quote', 'series', 'empty'),
+  SaleList: { ...WITHOUT_PARAMS, hasStaffRow: true },
+  SaleDetail: {
+    ...showSales('signed', 'quote', 'series', 'empty'),
+    hasStaffRow: true,
+    interactions: {
+      menu: page => pressButton(page, /^(More actions|Diğer işlemler)$/),
+    },
+  },
   SaleLines: showSales('quote', 'empty'),
   SaleHistory: showSales('signed'),
   SaleNotes: showSales('signed', 'empty'),
@@ -78,6 +101,7 @@ export const TAB_STACK_EXAMPLES: ScreenExamples<TabStackParams> = {
   },
   InvoiceList: {
     ...WITHOUT_PARAMS,
+    hasStaffRow: true,
     interactions: {
       invoiced: page =>
         page
@@ -98,7 +122,7 @@ export const TAB_STACK_EXAMPLES: ScreenExamples<TabStackParams> = {
     },
   },
   ExpenseList: { params: { full: ({ month }) => ({ month }) } },
-  Settings: WITHOUT_PARAMS,
+  Settings: { ...WITHOUT_PARAMS, hasStaffRow: true },
   WarehouseList: WITHOUT_PARAMS,
   FirmList: WITHOUT_PARAMS,
   FirmDetail: {
@@ -164,9 +188,15 @@ export const MODAL_EXAMPLES: ScreenExamples<ModalParams> = {
   ProjectForm: showSales('series'),
   PurchaseForm: {
     params: { full: ({ purchaseId }) => ({ purchaseId }), new: () => ({}) },
+    interactions: {
+      picker: page => pressButton(page, /^Proje/),
+    },
   },
   ExpenseCopy: TAB_STACK_EXAMPLES.ExpenseList,
-  ExpenseForm: { params: { new: ({ month }) => ({ month }) } },
+  ExpenseForm: {
+    params: { new: ({ month }) => ({ month }) },
+    interactions: { errors: pressSave },
+  },
   WarehouseForm: {
     params: {
       full: ({ sales }) => ({ warehouseId: sales.series.warehouseId }),
@@ -178,7 +208,10 @@ export const MODAL_EXAMPLES: ScreenExamples<ModalParams> = {
   PendingChanges: {
     ...WITHOUT_PARAMS,
     isFixedHeight: true,
-    interactions: { offline: saveWarehouseOffline },
+    interactions: {
+      offline: saveWarehouseOffline,
+      rejected: saveRejectedWarehouse,
+    },
   },
   PhotoSale: { ...showSales('quote'), ...CAMERA },
   PhotoSearch: { ...WITHOUT_PARAMS, ...CAMERA },

@@ -77,10 +77,11 @@ export async function createScreenCapturer({
   }
 
   async function openSignedInPhones(
+    username: string,
     options?: Partial<PhoneOptions>,
   ): Promise<Phone[]> {
     const phones = await openPhones(options);
-    await Promise.all(phones.map(phone => phone.signIn()));
+    await Promise.all(phones.map(phone => phone.signIn(username)));
     await Promise.all(phones.map(phone => phone.resetNavigation(IDLE_STATE)));
     return phones;
   }
@@ -98,11 +99,12 @@ export async function createScreenCapturer({
     return row;
   }
 
-  const seededPhones = await openSignedInPhones();
+  const managerPhones = await openSignedInPhones('manager');
+  const staffPhones = await openSignedInPhones('staff');
   const phonesByState = {
-    empty: await openSignedInPhones({ previewUrl: emptyPreviewUrl }),
-    loading: await openSignedInPhones({ apiFault: 'no_response' }),
-    failed: await openSignedInPhones({ apiFault: 'internal_error' }),
+    empty: await openSignedInPhones('manager', { previewUrl: emptyPreviewUrl }),
+    loading: await openSignedInPhones('manager', { apiFault: 'no_response' }),
+    failed: await openSignedInPhones('manager', { apiFault: 'internal_error' }),
   };
 
   return async name => {
@@ -114,7 +116,12 @@ export async function createScreenCapturer({
         await captureSignIn('outdated', 'staff', { apiFault: 'app_outdated' }),
       ];
     }
-    const { params, isFixedHeight, interactions = {} } = EXAMPLES[name];
+    const {
+      params,
+      isFixedHeight,
+      hasStaffRow,
+      interactions = {},
+    } = EXAMPLES[name];
     const height = isFixedHeight ? PHONE_HEIGHT : TALL_HEIGHT;
     const examples = Object.entries(params).map(([label, getParams]) => ({
       label,
@@ -125,10 +132,13 @@ export async function createScreenCapturer({
     async function captureFullRows(): Promise<Tile[][]> {
       const rows: Tile[][] = [];
       for (const { label, state } of examples) {
-        rows.push(await captureRoute(seededPhones, label, height, state));
+        rows.push(await captureRoute(managerPhones, label, height, state));
+      }
+      if (hasStaffRow) {
+        rows.push(await captureRoute(staffPhones, 'staff', height, firstState));
       }
       for (const [label, interact] of Object.entries(interactions)) {
-        const phones = await openSignedInPhones();
+        const phones = await openSignedInPhones('manager');
         rows.push(
           await captureRow(phones, label, height, async phone => {
             await phone.resetNavigation(firstState);

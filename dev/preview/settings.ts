@@ -8,7 +8,12 @@ export interface PreviewSettings {
   cameraPermission: 'granted' | 'prompt' | 'denied';
   safeArea: 'none' | 'ios' | 'android';
   /** Affects every JSON request except those of /auth/. */
-  apiFault: 'none' | 'no_response' | 'internal_error' | 'app_outdated';
+  apiFault:
+    | 'none'
+    | 'no_response'
+    | 'internal_error'
+    | 'manager_required'
+    | 'app_outdated';
 }
 
 /** What the side panel and the driver call on the app's window. */
