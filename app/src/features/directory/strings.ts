@@ -75,7 +75,7 @@ const tr: typeof en = {
     add: 'Firma ekle',
     edit: 'Firmayı düzenle',
     name: 'Firma adı',
-    searchPlaceholder: 'Ad ya da vergi numarası',
+    searchPlaceholder: 'Ad veya vergi no',
     noMatchesHint: 'Yazımı kontrol edin ya da + ile firmayı ekleyin.',
     empty: 'Henüz firma yok',
     emptyHint:

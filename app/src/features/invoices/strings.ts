@@ -142,7 +142,7 @@ const tr: typeof en = {
     noPaymentTermHint:
       'Burada yalnızca vadesi girilen faturalar görünür. Vade süresi yeni faturaların vadesini doldurur; eskilere “Faturayı düzelt” ile vade ekleyin.',
     setPaymentTerm: 'Vade süresini belirle',
-    search: 'Numara, firma ya da proje',
+    search: 'No, firma veya proje',
     searchEmpty: 'Eşleşen fatura yok',
     searchEmptyHint: 'Başka bir numara, firma ya da proje deneyin.',
     invoiceActions: '{{invoiceNo}} numaralı faturanın işlemleri',
@@ -201,7 +201,7 @@ const tr: typeof en = {
     conflictingSale: 'Bu arada değişti',
     dueDate: 'Vade',
     dueDateHint: 'Vadesi girilen faturaların ödemeleri takip edilir.',
-    grossAmount: '%{{rate}} KDV ile {{amount}}.',
+    grossAmount: '%{{rate}} KDV dahil {{amount}}.',
     mixedRates:
       'Bu satışlar farklı KDV oranlarıyla onaylanmış. Faturadaki oranı girin.',
     approvedAmount: 'Onaylanan tutar',

@@ -62,7 +62,7 @@ const tr: typeof en = {
     notCachedHint: 'Ürünü Alımlar’da arayıp oradan açın.',
   },
   projectPicker: {
-    searchPlaceholder: 'Proje arayın ya da yazın',
+    searchPlaceholder: 'Arayın veya yazın',
     useTypedName: '“{{name}}” adını satışa bağlamadan kullan',
     recentProjects: 'Son projeler',
     sales: 'Satışlar',

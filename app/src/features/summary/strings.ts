@@ -25,7 +25,7 @@ const tr: typeof en = {
   loss: 'Zarar',
   sales: 'Satışlar',
   expenses: 'Giderler',
-  salesHint: 'Satışlar, teslimat tarihine göre onaylanan tutarlardır.',
+  salesHint: 'Her satışın onaylanan tutarı, teslimat ayına yazılır.',
   vatHint: 'Tüm tutarlar KDV hariçtir.',
   year: '{{year}} yılı',
   yearNet: 'Yıllık net',
