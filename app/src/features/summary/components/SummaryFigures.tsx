@@ -41,7 +41,7 @@ export function SummaryFigures({
           label={t('sales')}
           amount={salesTotal}
           chartAmounts={totals}
-          tone="green"
+          tone="blue"
         />
         <BarRow
           label={t('expenses')}

@@ -67,7 +67,7 @@ export function YearChart({
           onPress={() => onSelect(month)}
         >
           <View style={[styles.bars, { borderBottomColor: colors.separator }]}>
-            {renderBar(salesTotal, 'green')}
+            {renderBar(salesTotal, 'blue')}
             {renderBar(expenseTotal, 'amber')}
           </View>
           <Text

@@ -33,11 +33,7 @@ export function YearSection({
       <YearChart months={summary.months} {...chartProps} />
       <ListRow
         leading={
-          <Icon
-            name="square-rounded"
-            size={16}
-            color={tones.green.foreground}
-          />
+          <Icon name="square-rounded" size={16} color={tones.blue.foreground} />
         }
         title={t('sales')}
         value={formatMoney(summary.salesTotal)}
