@@ -13,6 +13,13 @@ import {
   formatTypedIban,
 } from '../companyProfileForm';
 
+/** For a value without line breaks that is wider than a small screen. */
+const WRAPPING_FIELD_PROPS = {
+  multiline: true,
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+} as const;
+
 export function CompanyProfileFields<Output>({
   control,
 }: {
@@ -26,6 +33,7 @@ export function CompanyProfileFields<Output>({
       <ListSection footer={t('companyHint')}>
         <TextField
           {...optionalFieldProps}
+          {...WRAPPING_FIELD_PROPS}
           name="legalName"
           label={t('legalName')}
           autoCapitalize="words"
@@ -70,6 +78,7 @@ export function CompanyProfileFields<Output>({
       <ListSection title={t('quotes')}>
         <TextField
           {...optionalFieldProps}
+          {...WRAPPING_FIELD_PROPS}
           name="iban"
           label={t('iban')}
           autoCapitalize="characters"
