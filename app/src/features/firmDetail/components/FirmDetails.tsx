@@ -9,6 +9,9 @@ import { useActionMenu } from '@kulis/app/src/hooks/useActionMenu';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useDevice } from '@kulis/app/src/services/contexts';
 
+/** Lets a long email address wrap before its domain instead of inside a word. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 interface FirmDetailsProps {
   firm: Firm;
   onEdit(): void;
@@ -48,7 +51,10 @@ export function FirmDetails({ firm, onEdit }: FirmDetailsProps): ReactElement {
         />
       ) : null}
       {email ? (
-        <ListRow leading={<Icon name="email-outline" />} title={email} />
+        <ListRow
+          leading={<Icon name="email-outline" />}
+          title={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
+        />
       ) : null}
       {billingAddress ? (
         <ListRow

@@ -21,6 +21,7 @@ import { useApprovalDifference } from '../hooks/useApprovalDifference';
 import type { InvoicePdfOpener } from '../hooks/useInvoicePdf';
 import { hasInvoiceDetails } from '../invoiceLists';
 import type { LocalInvoice } from '../pendingInvoices';
+import { InvoiceNumber } from './InvoiceNumber';
 import { PaymentBadge } from './PaymentBadge';
 
 interface InvoiceRowProps extends Pick<InvoicePdfOpener, 'openPdf'> {
@@ -90,7 +91,7 @@ export function InvoiceRow({
               : () => openPdf('view', invoice)
           }
         >
-          <Badge tone="violet" icon="file-document-outline" label={invoiceNo} />
+          <InvoiceNumber invoiceNo={invoiceNo} />
           <Text variant="caption" color="secondaryText">
             {formatDate(invoice.invoiceDate)}
           </Text>

@@ -7,6 +7,7 @@ import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
 
 import { formatProjectNames } from '../coveredSales';
 import type { LocalUnpaidInvoice } from '../invoiceLists';
+import { InvoiceNumber } from './InvoiceNumber';
 import { PaymentBadge } from './PaymentBadge';
 
 /** Its amount includes VAT, which the screen must say. */
@@ -23,11 +24,12 @@ export function UnpaidInvoiceRow({
       isEmphasized
       title={formatProjectNames(invoice.sales)}
       value={formatMoney(invoice.unpaidAmount)}
-      subtitle={invoice.invoiceNo}
+      subtitle={null}
       onPress={() =>
         navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
       }
     >
+      <InvoiceNumber invoiceNo={invoice.invoiceNo} />
       <PaymentBadge invoice={invoice} />
       <Text variant="caption" color="secondaryText">
         {t('payment.dueOn', { date: formatDate(invoice.dueDate) })}

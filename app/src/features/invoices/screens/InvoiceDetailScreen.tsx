@@ -26,6 +26,7 @@ import {
 import { useCurrentUser } from '@kulis/app/src/services/contexts';
 
 import { InvoiceAmounts } from '../components/InvoiceAmounts';
+import { InvoiceNumber } from '../components/InvoiceNumber';
 import { PaidInFullButton } from '../components/PaidInFullButton';
 import { PaymentBadge } from '../components/PaymentBadge';
 import { PaymentSection } from '../components/PaymentSection';
@@ -117,8 +118,9 @@ function InvoiceDetail({
           <ListRow
             isEmphasized
             title={invoice.firmName}
-            subtitle={`${invoiceNo} · ${formatDate(invoiceDate)}`}
+            subtitle={formatDate(invoiceDate)}
           >
+            <InvoiceNumber invoiceNo={invoiceNo} />
             <PaymentBadge invoice={invoice} />
             {dueDate ? (
               <Text variant="caption" color="secondaryText">

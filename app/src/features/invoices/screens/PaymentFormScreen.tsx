@@ -30,6 +30,7 @@ import { useFormatters, useLanguage } from '@kulis/app/src/i18n/useFormatters';
 import type { ScreenProps } from '@kulis/app/src/navigation/routeParams';
 import { useFailedWrite } from '@kulis/app/src/sync/useFailedWrite';
 
+import { InvoiceNumber } from '../components/InvoiceNumber';
 import { useInvoice } from '../hooks/useInvoiceLists';
 import { buildPaymentAddition, createPaymentFormSchema } from '../paymentForm';
 import type { LocalInvoice } from '../pendingInvoices';
@@ -96,11 +97,9 @@ function PaymentForm({ invoice, paymentId }: PaymentFormProps): ReactElement {
   return (
     <FormLayout title={t('payment.title')} {...layoutState}>
       <ListSection>
-        <ListRow
-          isEmphasized
-          title={invoice.firmName}
-          subtitle={invoice.invoiceNo}
-        />
+        <ListRow isEmphasized title={invoice.firmName}>
+          <InvoiceNumber invoiceNo={invoice.invoiceNo} />
+        </ListRow>
         <ListRow
           title={t(
             invoice.vatRate ? 'payment.unpaidWithVat' : 'payment.unpaid',

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { IconTile, ListRow, Photo } from '@kulis/app/src/components';
+import { ListRow, Photo } from '@kulis/app/src/components';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { getWrittenValues } from '@kulis/app/src/sync/useFailedWrite';
 
 import { useWriteDescription } from '../hooks/useWriteDescription';
 import { findProjectName } from '../projectName';
-
-export const THUMBNAIL_SIZE = 44;
+import { ChangeIcon, THUMBNAIL_SIZE } from './ChangeIcon';
 
 interface WriteRowProps {
   write: PendingWrite;
@@ -37,7 +36,7 @@ export function WriteRow({
         photoKey ? (
           <Photo photoKey={photoKey} size={THUMBNAIL_SIZE} />
         ) : (
-          <IconTile name={icon} tone="neutral" size={THUMBNAIL_SIZE} />
+          <ChangeIcon name={icon} tone="neutral" />
         )
       }
     >
