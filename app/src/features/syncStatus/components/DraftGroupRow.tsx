@@ -3,7 +3,7 @@ import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListRow } from '@kulis/app/src/components';
+import { IconButton, IconTile, ListRow } from '@kulis/app/src/components';
 import { useAlerts } from '@kulis/app/src/hooks/useAlerts';
 import { useLabel } from '@kulis/app/src/i18n/useLabel';
 import { useAppNavigation } from '@kulis/app/src/navigation/routeParams';
@@ -12,7 +12,7 @@ import type { DraftGroup } from '@kulis/app/src/storage/draftHandler';
 import { SPACING, useColors } from '@kulis/app/src/theme';
 
 import { findProjectName } from '../projectName';
-import { ChangeIcon } from './ChangeIcon';
+import { THUMBNAIL_SIZE } from './WriteRow';
 
 /** Opens the screen that finishes the drafts. Discard is for those whose record no longer exists. */
 export function DraftGroupRow({ group }: { group: DraftGroup }): ReactElement {
@@ -54,7 +54,13 @@ export function DraftGroupRow({ group }: { group: DraftGroup }): ReactElement {
         <ListRow
           title={title}
           subtitle={details.join(' · ')}
-          leading={<ChangeIcon name="pencil-outline" tone="amber" />}
+          leading={
+            <IconTile
+              name="pencil-outline"
+              tone="amber"
+              size={THUMBNAIL_SIZE}
+            />
+          }
           onPress={() =>
             navigation.dispatch(
               CommonActions.navigate(route.name, route.params),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasFields, isApprovedStatus } from '@kulis/domain';
 import { useScreenQuery } from '@kulis/app/src/api/queryHooks';
-import { ListRow, Text } from '@kulis/app/src/components';
+import { IconTile, ListRow, Text } from '@kulis/app/src/components';
 import { getLastKnownSale } from '@kulis/app/src/features/sales/deletedSales';
 import { createSaleDetailQuery } from '@kulis/app/src/features/sales/queries';
 import { isAttachmentOperation } from '@kulis/app/src/features/sales/saleWrites';
@@ -19,10 +19,9 @@ import { getWrittenValues } from '@kulis/app/src/sync/useFailedWrite';
 import { useUnsentSummary } from '../hooks/useUnsentSummary';
 import { moveChangesToNewSale } from '../moveChangesToNewSale';
 import { planOrphanDiscard, type UneditableSale } from '../uneditableSales';
-import { ChangeIcon } from './ChangeIcon';
 import { FailureDetails } from './FailureDetails';
 import { ValueList } from './ValueList';
-import { WriteRow } from './WriteRow';
+import { THUMBNAIL_SIZE, WriteRow } from './WriteRow';
 
 /** The new Draft shows the rest. */
 const MAX_SHOWN_EDIT_COUNT = 5;
@@ -91,7 +90,9 @@ export function UneditableSaleCard({
   return (
     <>
       <ListRow
-        leading={<ChangeIcon name="hanger" tone="neutral" />}
+        leading={
+          <IconTile name="hanger" tone="neutral" size={THUMBNAIL_SIZE} />
+        }
         title={oldSale?.projectName ?? t('unknownSale')}
         subtitle={[
           unsent && t('notAdded', { unsent }),

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ListRow, Photo } from '@kulis/app/src/components';
+import { IconTile, ListRow, Photo } from '@kulis/app/src/components';
 import { useUserServices } from '@kulis/app/src/services/contexts';
 import type { PendingWrite } from '@kulis/app/src/sync/pendingWrite';
 import { getWrittenValues } from '@kulis/app/src/sync/useFailedWrite';
 
 import { useWriteDescription } from '../hooks/useWriteDescription';
 import { findProjectName } from '../projectName';
-import { ChangeIcon, THUMBNAIL_SIZE } from './ChangeIcon';
+
+export const THUMBNAIL_SIZE = 44;
 
 interface WriteRowProps {
   write: PendingWrite;
@@ -36,7 +37,7 @@ export function WriteRow({
         photoKey ? (
           <Photo photoKey={photoKey} size={THUMBNAIL_SIZE} />
         ) : (
-          <ChangeIcon name={icon} tone="neutral" />
+          <IconTile name={icon} tone="neutral" size={THUMBNAIL_SIZE} />
         )
       }
     >
