@@ -1,4 +1,5 @@
 import type { Layout } from './layout';
+import type { PdfDocument } from './PdfDocument';
 
 const A4_WIDTH = 595.28;
 const A4_HEIGHT = 841.89;
@@ -13,10 +14,10 @@ export function fitsOnPage(height: number, repeatedHeader?: Layout): boolean {
 
 /** Draws layouts below one another and adds pages as they fill. */
 export class PageWriter {
-  private readonly pdf: PDFKit.PDFDocument;
+  private readonly pdf: PdfDocument;
   private cursorY = PAGE_MARGIN;
 
-  constructor(pdf: PDFKit.PDFDocument) {
+  constructor(pdf: PdfDocument) {
     this.pdf = pdf;
   }
 

@@ -1,8 +1,8 @@
 import { SIGNATURE_CANVAS } from '@kulis/domain';
 
 import { COLORS } from '../colors';
-import { readThumbnail } from '../imageFiles';
 import { type Block, translateItems } from './layout';
+import type { PdfDocument } from './PdfDocument';
 
 const LINE_WIDTH = 0.5;
 const CORNER_RADIUS = 3;
@@ -10,7 +10,7 @@ const BOX_PADDING = 12;
 const CHECKBOX_SIZE = 12;
 
 type DrawGraphic = (
-  pdf: PDFKit.PDFDocument,
+  pdf: PdfDocument,
   x: number,
   y: number,
   width: number,
@@ -52,9 +52,9 @@ export function buildPhoto(
   verticalAlignment: 'center' | 'bottom' = 'center',
 ): Block {
   return buildGraphic(height, (pdf, x, y, width) => {
-    // Given a path instead of the bytes, PDFKit embeds a photo of several lines only once.
-    if (typeof photo !== 'string' || readThumbnail(photo)) {
-      pdf.image(photo, x, y, {
+    const image = typeof photo === 'string' ? pdf.openThumbnail(photo) : photo;
+    if (image) {
+      pdf.image(image, x, y, {
         fit: [width, height],
         align: 'center',
         valign: verticalAlignment,

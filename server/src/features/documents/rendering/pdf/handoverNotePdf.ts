@@ -34,7 +34,9 @@ type HandoverRow = HandoverLine & { photoPath: string | null };
 type CorrectionRow = HandoverLine & QuantityCorrection;
 
 /** Prints the corrections, each signature below its own lines and terms, and then the lines that still need one. */
-export function renderHandoverNotePdf(data: HandoverNoteData): Promise<Buffer> {
+export function renderHandoverNotePdf(
+  data: HandoverNoteData,
+): Promise<Uint8Array> {
   const sections = [
     buildCorrectionSection(data),
     ...data.handover.signatures.map((signature, index) =>

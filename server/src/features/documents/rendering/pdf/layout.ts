@@ -1,3 +1,5 @@
+import type { PdfDocument } from './PdfDocument';
+
 /** One drawing operation, positioned from the top left corner of its layout. All lengths are in points. */
 interface LayoutItem {
   x: number;
@@ -13,7 +15,7 @@ export interface Layout {
 }
 
 /** A part of a document. It is measured for a width before anything is drawn. */
-export type Block = (pdf: PDFKit.PDFDocument, width: number) => Layout;
+export type Block = (pdf: PdfDocument, width: number) => Layout;
 
 export interface Column {
   block: Block;

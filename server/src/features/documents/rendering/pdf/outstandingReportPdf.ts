@@ -36,7 +36,7 @@ function formatDeliveryHeading(
 
 export function renderOutstandingReportPdf(
   data: OutstandingReportData,
-): Promise<Buffer> {
+): Promise<Uint8Array> {
   const { deliveries, lines, issueDate, language } = data;
   const labels = LABELS[language];
   const unitCount = lines.reduce((sum, line) => sum + line.quantity, 0);

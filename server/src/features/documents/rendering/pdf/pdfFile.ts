@@ -1,7 +1,4 @@
-import { buffer } from 'node:stream/consumers';
-
-import type { Font } from 'fontkit';
-import PDFDocument from 'pdfkit';
+import { toBytes } from 'pdfkit/output';
 
 import type { IsoDate, Language } from '@kulis/domain';
 
@@ -9,16 +6,8 @@ import { FONTS } from '../fonts';
 import { LABELS } from '../labels';
 import { type Block, buildRow, buildSpacer, buildStack } from './layout';
 import { CONTENT_WIDTH, fitsOnPage, PageWriter } from './PageWriter';
+import { PdfDocument } from './PdfDocument';
 import { buildText, TEXT_STYLES } from './text';
-
-declare global {
-  namespace PDFKit.Mixins {
-    interface PDFFont {
-      /** PDFKit also accepts a parsed font; @types/pdfkit lacks this overload. */
-      registerFont(name: string, font: Font): this;
-    }
-  }
-}
 
 const CLOSING_GAP = 14;
 /** How much of a block that is split across pages stays with the closing: about two lines of text. */
@@ -75,7 +64,7 @@ function buildClosing({ summary, terms, signatures }: Closing): Block {
 
 /** closingBlock stays on the page where the last block ends. */
 function writeSection(
-  pdf: PDFKit.PDFDocument,
+  pdf: PdfDocument,
   writer: PageWriter,
   { blocks, header }: Section,
   closingBlock = buildSpacer(0),
@@ -96,7 +85,7 @@ function writeSection(
 }
 
 function writeClosedSection(
-  pdf: PDFKit.PDFDocument,
+  pdf: PdfDocument,
   writer: PageWriter,
   section: Section,
   closing: Closing,
@@ -118,8 +107,8 @@ function writeClosedSection(
   writeSection(pdf, writer, section, buildClosing(otherParts));
 }
 
-export function writePdf(file: PdfFile): Promise<Buffer> {
-  const pdf = new PDFDocument({
+export function writePdf(file: PdfFile): Promise<Uint8Array> {
+  const pdf = new PdfDocument({
     size: 'A4',
     lang: file.language,
     // Without the time of day, an unchanged document has the same bytes and its file is reused.
@@ -147,6 +136,7 @@ export function writePdf(file: PdfFile): Promise<Buffer> {
     const footer = buildFooter(file, pageIndex + 1, pageCount);
     writer.writeFooter(pageIndex, footer(pdf, CONTENT_WIDTH));
   }
+  const content = toBytes(pdf);
   pdf.end();
-  return buffer(pdf);
+  return content;
 }

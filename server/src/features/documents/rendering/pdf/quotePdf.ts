@@ -95,7 +95,7 @@ function buildTotals(data: QuoteData): Block {
   return buildStack(rows, 5);
 }
 
-export function renderQuotePdf(data: QuoteData): Promise<Buffer> {
+export function renderQuotePdf(data: QuoteData): Promise<Uint8Array> {
   const { lines, language } = data;
   const groups = listRowGroups(lines, LABELS[language]).map(group =>
     group.heading

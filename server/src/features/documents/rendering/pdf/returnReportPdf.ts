@@ -169,7 +169,7 @@ function buildSignatures({ company, firm, language }: ReturnReportData): Block {
 
 export async function renderReturnReportPdf(
   data: ReturnReportData,
-): Promise<Buffer> {
+): Promise<Uint8Array> {
   const { lines, returnCheck, checkDate, language } = data;
   const labels = LABELS[language];
   const summary = summarizeReturnCheck(lines, returnCheck.lines);

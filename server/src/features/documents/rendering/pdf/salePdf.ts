@@ -83,7 +83,7 @@ interface DocumentContent {
 export async function renderLetterheadPdf(
   data: DocumentData,
   { heading, subject, textBlocks, sections, closing = {} }: DocumentContent,
-): Promise<Buffer> {
+): Promise<Uint8Array> {
   const letterheadColumns = [
     { block: buildTitle(heading) },
     { block: await buildCompany(data), width: COMPANY_WIDTH },
@@ -117,7 +117,7 @@ export function renderSalePdf(
   heading: DocumentHeading,
   sections: Section[],
   closing?: Closing,
-): Promise<Buffer> {
+): Promise<Uint8Array> {
   return renderLetterheadPdf(data, {
     heading,
     subject: data.sale.projectName,

@@ -215,7 +215,7 @@ function getBalanceBlock(
   };
 }
 
-export function renderStatementPdf(data: StatementData): Promise<Buffer> {
+export function renderStatementPdf(data: StatementData): Promise<Uint8Array> {
   const { firm, issueDate, language } = data;
   const title = getStatementTitle(language);
   const dateText = formatDate(issueDate, language);

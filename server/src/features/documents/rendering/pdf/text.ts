@@ -4,7 +4,12 @@ import { getPrintableText } from '../printableText';
 import { wrapParagraph } from '../textWrap';
 import { type FontRun, splitFontRuns } from './fontRuns';
 import { type Alignment, type Block, getAlignmentOffset } from './layout';
-import { getTextDirection, hasRightToLeftLetters } from './textDirection';
+import type { PdfDocument } from './PdfDocument';
+import {
+  getTextDirection,
+  hasRightToLeftLetters,
+  type TextDirection,
+} from './textDirection';
 
 const LINE_HEIGHT_RATIO = 1.35;
 const ASCENT_RATIO = FONTS.regular.ascent / FONTS.regular.unitsPerEm;
@@ -14,6 +19,12 @@ export interface TextStyle {
   size?: number;
   color?: string;
   alignment?: Alignment;
+}
+
+interface LineFormat {
+  font: FontWeight;
+  size: number;
+  direction: TextDirection;
 }
 
 type MeasuredRun = FontRun & { width: number };
@@ -32,21 +43,22 @@ export const TEXT_STYLES = {
   footer: { size: 7.5, color: COLORS.secondaryText },
 } satisfies Record<string, TextStyle>;
 
-function measureRuns(
-  pdf: PDFKit.PDFDocument,
-  fontRuns: FontRun[],
-  size: number,
+function measureLine(
+  pdf: PdfDocument,
+  line: string,
+  { font: weight, size, direction }: LineFormat,
 ): MeasuredLine {
-  const runs = fontRuns.map(run => ({
-    ...run,
-    width: pdf.font(run.font, size).widthOfString(run.text),
+  const runs = splitFontRuns(line, weight, direction).map(({ text, font }) => ({
+    text,
+    font,
+    width: pdf.font(font, size).widthOfString(text),
   }));
   return { runs, width: runs.reduce((sum, run) => sum + run.width, 0) };
 }
 
 /** The fonts differ in ascent, so the runs are positioned by their common baseline. */
 function drawRuns(
-  pdf: PDFKit.PDFDocument,
+  pdf: PdfDocument,
   runs: MeasuredRun[],
   size: number,
   x: number,
@@ -76,16 +88,14 @@ export function buildText(text: string | null, style: TextStyle = {}): Block {
   const paragraphs = text ? getPrintableText(text).split('\n') : [];
   return (pdf, width) => {
     const lines = paragraphs.flatMap(paragraph => {
-      const direction = getTextDirection(paragraph);
-      const measureText = (line: string): MeasuredLine =>
-        measureRuns(pdf, splitFontRuns(line, font, direction), size);
-      const singleLine = measureText(paragraph);
+      const format = { font, size, direction: getTextDirection(paragraph) };
+      const singleLine = measureLine(pdf, paragraph, format);
       return singleLine.width <= width
         ? singleLine
         : wrapParagraph(
             paragraph,
-            line => measureText(line).width <= width,
-          ).map(measureText);
+            line => measureLine(pdf, line, format).width <= width,
+          ).map(line => measureLine(pdf, line, format));
     });
     return {
       height: lines.length * lineHeight,
@@ -93,7 +103,9 @@ export function buildText(text: string | null, style: TextStyle = {}): Block {
         x: getAlignmentOffset(alignment, width - line.width),
         y: index * lineHeight,
         height: lineHeight,
-        draw: (x, y) => drawRuns(pdf.fillColor(color), line.runs, size, x, y),
+        draw(x, y) {
+          drawRuns(pdf.fillColor(color), line.runs, size, x, y);
+        },
       })),
     };
   };
