@@ -12,8 +12,8 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import { createValueBinder } from '../../db/queryValues';
 import { SALE_HEADER_COLUMNS } from '../sales/repository';
-import type { ValueBinder } from '../sales/searchConditions';
 import { buildPageIdQuery, type InvoiceSortKey } from './pageQuery';
 import { PAYMENTS_COLUMN } from './paymentRepository';
 import { INVOICE_COLUMNS } from './repository';
@@ -96,7 +96,7 @@ export async function selectInvoices(
   user: User,
 ): Promise<InvoiceRow[]> {
   const values: unknown[] = [];
-  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const bindValue = createValueBinder(values);
   const idQuery = await buildPageIdQuery(database, query, after, bindValue);
   const { rows } = await database.query<InvoiceRow>(
     `SELECT ${listColumnsFor(user)},

@@ -8,13 +8,13 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import type { ValueBinder } from '../../db/queryValues';
 import { buildLikePattern } from '../../db/search';
 import { sortKeyTextSchema } from '../../http/pagination';
 import {
   buildSearchCondition,
   type SearchCondition,
   type SearchedText,
-  type ValueBinder,
 } from '../sales/searchConditions';
 
 const IS_INVOICED = 'invoice_id IS NOT NULL';

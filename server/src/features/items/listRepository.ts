@@ -8,9 +8,9 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import { createValueBinder } from '../../db/queryValues';
 import { buildLikePatterns } from '../../db/search';
 import { sortKeyTextSchema } from '../../http/pagination';
-import type { ValueBinder } from '../sales/searchConditions';
 import { ITEM_COLUMNS } from './repository';
 
 const TRIGRAM_LENGTH = 3;
@@ -37,7 +37,7 @@ export async function selectItems(
 ): Promise<(Item & { sortKey: ItemSortKey })[]> {
   const rank = RANKS_BY_SORT[query.sort];
   const values: unknown[] = [query.limit + 1];
-  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const bindValue = createValueBinder(values);
   const conditions = [
     `is_listed AND is_retired = ${bindValue(query.isRetired)}`,
     ...buildLikePatterns(query.search).map(

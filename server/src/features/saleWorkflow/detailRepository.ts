@@ -1,9 +1,9 @@
 import type { PoolClient } from 'pg';
 
-import { RequestError, type SaleHeader, type SaleLine } from '@kulis/domain';
+import type { SaleHeader, SaleLine } from '@kulis/domain';
 
 import { SALE_LINES_JSON } from '../saleLines/repository';
-import { SALE_HEADER_JSON } from '../sales/repository';
+import { createSaleNotFoundError, SALE_HEADER_JSON } from '../sales/repository';
 
 interface DetailRow {
   sale: SaleHeader;
@@ -28,7 +28,7 @@ export async function getDetailRow(
     values: [saleId],
   });
   if (rows.length === 0) {
-    throw new RequestError('sale_not_found', `Sale ${saleId} does not exist`);
+    throw createSaleNotFoundError(saleId);
   }
   return rows[0];
 }

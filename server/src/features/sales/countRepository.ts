@@ -5,8 +5,8 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import { createValueBinder } from '../../db/queryValues';
 import { buildFilterCondition, IS_ACTIVE } from './filterConditions';
-import type { ValueBinder } from './searchConditions';
 
 export async function countSalesByFilter(
   database: Database,
@@ -14,7 +14,7 @@ export async function countSalesByFilter(
   today: IsoDate,
 ): Promise<SaleCounts> {
   const values: unknown[] = [warehouseId];
-  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const bindValue = createValueBinder(values);
   const counts = COUNTED_SALE_FILTERS.map(
     filter =>
       `count(*) FILTER (WHERE ${buildFilterCondition(filter, today, bindValue)})::integer AS "${filter}"`,

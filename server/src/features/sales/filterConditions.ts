@@ -1,6 +1,6 @@
 import type { IsoDate, SaleFilter } from '@kulis/domain';
 
-import type { ValueBinder } from './searchConditions';
+import type { ValueBinder } from '../../db/queryValues';
 
 // PostgreSQL uses the indexes sales_active and sales_awaiting_dispatch only for expressions that match their definitions.
 export const IS_OUTSTANDING =

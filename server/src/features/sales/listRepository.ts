@@ -12,9 +12,10 @@ import {
 } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import { createValueBinder, type ValueBinder } from '../../db/queryValues';
 import { buildFilterCondition } from './filterConditions';
 import { selectCachedHeaders, selectHeaders } from './headerCache';
-import { buildSearchCondition, type ValueBinder } from './searchConditions';
+import { buildSearchCondition } from './searchConditions';
 
 export const saleSortKeySchema = z.object({
   status: z.enum(SALE_STATUSES),
@@ -42,7 +43,7 @@ export async function selectSales(
 ): Promise<Buffer[]> {
   const search = parseSaleSearch(query.search ?? '');
   const values: unknown[] = [];
-  const bindValue: ValueBinder = value => `$${values.push(value)}`;
+  const bindValue = createValueBinder(values);
   const conditions = listFilterConditions(query, today, bindValue);
   if (after) {
     conditions.push(...listCursorConditions(after, search, bindValue));

@@ -1,8 +1,8 @@
 import type { PoolClient } from 'pg';
 
-import { RequestError, type SaleHeader } from '@kulis/domain';
+import type { SaleHeader } from '@kulis/domain';
 
-import { SALE_HEADER_COLUMNS } from './repository';
+import { createSaleNotFoundError, SALE_HEADER_COLUMNS } from './repository';
 
 /**
  * Like lockSale for several sales, which it returns newest first. A write to a follow-up locks it and then its parent.
@@ -26,10 +26,7 @@ export async function lockSales(
   const foundIds = new Set(rows.map(sale => sale.id));
   const unknownId = saleIds.find(saleId => !foundIds.has(saleId));
   if (unknownId) {
-    throw new RequestError(
-      'sale_not_found',
-      `Sale ${unknownId} does not exist`,
-    );
+    throw createSaleNotFoundError(unknownId);
   }
   return rows;
 }

@@ -1,6 +1,7 @@
 import type { SaleSearch } from '@kulis/domain';
 
 import type { Database } from '../../db/pool';
+import type { ValueBinder } from '../../db/queryValues';
 import { buildLikePattern } from '../../db/search';
 
 /** Always true. PostgreSQL uses sales_search and sales_with_long_search_text only for a query with their predicates. */
@@ -10,9 +11,6 @@ const INDEX_PREDICATES =
 /** Below about 3% of the sales, sorting all matches is cheaper than reading the list until a page is full. */
 const SAMPLE_SIZE = 100;
 const MIN_FREQUENT_COUNT = 3;
-
-/** Adds a query parameter and returns its placeholder. */
-export type ValueBinder = (value: unknown) => string;
 
 interface SearchTerm {
   pattern: string;

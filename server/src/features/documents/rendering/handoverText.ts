@@ -1,7 +1,11 @@
 import type { Language } from '@kulis/domain';
 
 import type { SaleDocumentData } from './documentData';
-import { buildHeading, type DocumentHeading } from './documentText';
+import {
+  addCancellationMark,
+  buildHeading,
+  type DocumentHeading,
+} from './documentText';
 import { LABELS } from './labels';
 
 const ENGLISH_LABELS = {
@@ -39,14 +43,6 @@ export const HANDOVER_LABELS = {
 } satisfies Record<Language, object>;
 
 export function buildHandoverHeading(data: SaleDocumentData): DocumentHeading {
-  const { handoverNote, formatCancelled } = LABELS[data.language];
-  const heading = buildHeading(handoverNote, data);
-  if (data.sale.status !== 'Cancelled') {
-    return heading;
-  }
-  return {
-    ...heading,
-    title: formatCancelled(heading.title),
-    reference: formatCancelled(heading.reference),
-  };
+  const heading = buildHeading(LABELS[data.language].handoverNote, data);
+  return addCancellationMark(heading, data);
 }
