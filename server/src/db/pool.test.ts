@@ -28,6 +28,19 @@ test('a failed connection names DATABASE_URL', async () => {
   );
 });
 
+test('a single connection that is dropped while idle rejects its next query', async () => {
+  const client = await connectDatabase(server.storage.databaseUrl);
+  const { rows } = await client.query('SELECT pg_backend_pid() AS pid');
+  const disconnection = new Promise(resolve => client.once('end', resolve));
+
+  await server.context.pool.query('SELECT pg_terminate_backend($1)', [
+    rows[0].pid,
+  ]);
+  await disconnection;
+
+  await expect(client.query('SELECT 1')).rejects.toThrow('not queryable');
+});
+
 test.each([
   ['statement_timeout', '15s'],
   ['idle_in_transaction_session_timeout', '1min'],

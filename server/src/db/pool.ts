@@ -8,6 +8,8 @@ import type { Logger } from 'pino';
 export type Database = Pool | PoolClient;
 
 export const POOL_SIZE = 16;
+/** pg closes the others after 10 idle seconds, and a new connection must prepare every statement again. */
+const WARM_CONNECTION_COUNT = 4;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** The app's request timeout: no phone waits for a later result. Includes the time spent waiting for locks. */
 const STATEMENT_TIMEOUT_MS = 15_000;
@@ -30,6 +32,7 @@ function createTypeParsers(): TypeOverrides {
 export function createPool(databaseUrl: string, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
+    min: WARM_CONNECTION_COUNT,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
@@ -55,6 +58,8 @@ export async function connectDatabase(databaseUrl: string): Promise<Client> {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // Without a listener, a dropped connection would end the process. The next query rejects instead.
+  client.on('error', () => {});
   try {
     await client.connect();
     return client;
