@@ -14,7 +14,7 @@ export interface RequestQueues {
   uploads: RequestQueue;
   /** Each download holds its file in memory. Thumbnails are too small to count. */
   downloads: RequestQueue;
-  /** Decoding shares libuv's four threads with file access and password hashing. */
+  /** Uploads also start inference, so a second decode would take the processor from other requests. */
   photoDecodes: RequestQueue;
   /** Decoding one progressive 50-megapixel JPEG takes up to 400 MB. */
   largePhotoDecodes: RequestQueue;
@@ -48,7 +48,7 @@ export function createRequestQueues(): RequestQueues {
     }),
     photoDecodes: new RequestQueue({
       name: 'photo',
-      concurrency: 2,
+      concurrency: 1,
       maxWaitingCount: 16,
     }),
     largePhotoDecodes: new RequestQueue({
