@@ -3,10 +3,11 @@ import { KeyedRequestQueue, RequestQueue } from './RequestQueue';
 
 /** The second slot keeps a short quote from waiting behind a long one. */
 export const EXPORT_CONCURRENCY = 2;
+const READ_CONNECTION_COUNT = 8;
 
 /** The limits on one server's concurrent work. */
 export interface RequestQueues {
-  /** Writes can wait for locks, so they get only half of the database connections. */
+  /** Writes can wait for locks, so they leave READ_CONNECTION_COUNT database connections to reads. */
   writes: RequestQueue;
   /** Writes to one record: one holds its lock, one waits for it, and the rest wait without a connection. */
   recordWrites: KeyedRequestQueue;
@@ -28,7 +29,7 @@ export function createRequestQueues(): RequestQueues {
   return {
     writes: new RequestQueue({
       name: 'write',
-      concurrency: POOL_SIZE / 2,
+      concurrency: POOL_SIZE - READ_CONNECTION_COUNT,
       maxWaitingCount: 256,
     }),
     recordWrites: new KeyedRequestQueue({
