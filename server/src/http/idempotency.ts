@@ -66,10 +66,11 @@ export async function recordResponse(
   request: IdempotentRequest,
   responseBody: unknown,
 ): Promise<void> {
-  await client.query(
-    'UPDATE idempotency_records SET response_body = $3 WHERE user_id = $1 AND key = $2',
-    [request.userId, request.key, JSON.stringify(responseBody)],
-  );
+  await client.query({
+    name: 'recordResponse',
+    text: 'UPDATE idempotency_records SET response_body = $3 WHERE user_id = $1 AND key = $2',
+    values: [request.userId, request.key, JSON.stringify(responseBody)],
+  });
 }
 
 /** Returns undefined when no success is recorded under the key. */

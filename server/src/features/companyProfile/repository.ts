@@ -16,9 +16,10 @@ const PROFILE_COLUMNS = `
 export async function getCompanyProfile(
   database: Database,
 ): Promise<CompanyProfile> {
-  const { rows } = await database.query<CompanyProfile>(
-    `SELECT ${PROFILE_COLUMNS} FROM company_profile`,
-  );
+  const { rows } = await database.query<CompanyProfile>({
+    name: 'getCompanyProfile',
+    text: `SELECT ${PROFILE_COLUMNS} FROM company_profile`,
+  });
   return rows[0];
 }
 

@@ -65,10 +65,11 @@ export async function findFirm(
   database: Database,
   firmId: string,
 ): Promise<Firm | undefined> {
-  const { rows } = await database.query<Firm>(
-    `SELECT ${FIRM_COLUMNS} FROM firms WHERE id = $1`,
-    [firmId],
-  );
+  const { rows } = await database.query<Firm>({
+    name: 'findFirm',
+    text: `SELECT ${FIRM_COLUMNS} FROM firms WHERE id = $1`,
+    values: [firmId],
+  });
   return rows[0];
 }
 

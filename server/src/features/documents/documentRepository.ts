@@ -5,9 +5,10 @@ export async function findDocumentKey(
   database: Database,
   contentHash: Buffer,
 ): Promise<string | undefined> {
-  const { rows } = await database.query<{ key: string }>(
-    `SELECT key FROM media WHERE content_hash = $1 AND kind <> 'photo' LIMIT 1`,
-    [contentHash],
-  );
+  const { rows } = await database.query<{ key: string }>({
+    name: 'findDocumentKey',
+    text: `SELECT key FROM media WHERE content_hash = $1 AND kind <> 'photo' LIMIT 1`,
+    values: [contentHash],
+  });
   return rows[0]?.key;
 }

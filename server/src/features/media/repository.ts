@@ -24,11 +24,12 @@ export async function insertMedia(
   { client, user, now }: WriteContext,
   media: MediaRecord & UploadQuery,
 ): Promise<boolean> {
-  const { rowCount } = await client.query(
-    `INSERT INTO media (key, kind, content_type, byte_count, content_hash, created_by, created_at, taken_at, source)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-     ON CONFLICT (key) DO NOTHING`,
-    [
+  const { rowCount } = await client.query({
+    name: 'insertMedia',
+    text: `INSERT INTO media (key, kind, content_type, byte_count, content_hash, created_by, created_at, taken_at, source)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+           ON CONFLICT (key) DO NOTHING`,
+    values: [
       media.key,
       media.kind,
       media.contentType,
@@ -39,7 +40,7 @@ export async function insertMedia(
       media.takenAt && getStepTime({}, media.takenAt, now),
       media.source,
     ],
-  );
+  });
   return rowCount === 1;
 }
 
@@ -47,11 +48,12 @@ export async function findMedia(
   database: Database,
   key: string,
 ): Promise<MediaRecord | undefined> {
-  const { rows } = await database.query<MediaRecord>(
-    `SELECT key, kind, content_type AS "contentType", byte_count AS "byteCount", content_hash AS "contentHash"
+  const { rows } = await database.query<MediaRecord>({
+    name: 'findMedia',
+    text: `SELECT key, kind, content_type AS "contentType", byte_count AS "byteCount", content_hash AS "contentHash"
      FROM media WHERE key = $1`,
-    [key],
-  );
+    values: [key],
+  });
   return rows[0];
 }
 

@@ -173,6 +173,27 @@ describe('cover photo', () => {
     expect(response.body.coverPhotoKey).toBe(photoKey);
   });
 
+  test('it follows the order after a change of group', async () => {
+    const { id, lines } = await createTestSale(server, {
+      lines: [
+        { groupName: 'Sultan', photoKey: await uploadTestPhoto(server) },
+        { groupName: 'Vizier' },
+        { groupName: 'Sultan', photoKey },
+      ].map(line => ({
+        itemName: 'Kaftan',
+        quantity: 1,
+        unitPrice: '10.00',
+        ...line,
+      })),
+    });
+
+    const response = await server.staffClient
+      .patch(`/sales/${id}/lines/${lines[0].id}`)
+      .send({ groupName: 'Vizier' });
+
+    expect(response.body.coverPhotoKey).toBe(photoKey);
+  });
+
   test('it is cleared with the last photo', async () => {
     const response = await patchLine(lamp, { photoKey: null });
 

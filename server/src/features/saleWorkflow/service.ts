@@ -59,7 +59,7 @@ export async function createSale(
   }
   const saleId = input.id ?? randomUUID();
   const projectName = await resolveProjectName(client, firmId, input);
-  // The names are not stored; getSaleHeader joins them.
+  // The names are not stored; insertSale joins them.
   const draft = createDraftSale(
     saleId,
     { ...input, projectName },
@@ -69,7 +69,10 @@ export async function createSale(
   const lines = (input.lines ?? []).map(line =>
     applyServiceDefault(draft, line),
   );
-  await insertSale(client, applyLineChange(draft, { addedLines: lines }));
+  let sale = await insertSale(
+    client,
+    applyLineChange(draft, { addedLines: lines }),
+  );
   if (lines.length > 0) {
     await assertLinePhotos(client, lines);
     await insertSaleLines(
@@ -77,9 +80,10 @@ export async function createSale(
       saleId,
       await resolveChargeLines(client, draft, lines),
     );
+    // insertSaleLines has set coverPhotoKey.
+    sale = await getSaleHeader(client, saleId);
   }
 
-  const sale = await getSaleHeader(client, saleId);
   const changes =
     sale.lineCount > 0
       ? listFieldChanges({}, { quoteTotal: sale.quoteTotal })
@@ -127,8 +131,13 @@ export async function updateSale(
   if (changedSale.firmId !== sale.firmId) {
     assertFirmChangeable(await findInvoice(write.client, sale.invoiceId));
   }
-  await updateSearchText(write.client, changedSale);
-  await renameLinkedPurchases(write.client, saleId, changedSale.projectName);
+  const isRenamed = changedSale.projectName !== sale.projectName;
+  if (isRenamed || changedSale.contactName !== sale.contactName) {
+    await updateSearchText(write.client, changedSale);
+  }
+  if (isRenamed) {
+    await renameLinkedPurchases(write.client, saleId, changedSale.projectName);
+  }
   return saveSaleChange(write, sale, changedSale, { type: 'SaleUpdated' });
 }
 

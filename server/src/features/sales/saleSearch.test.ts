@@ -115,6 +115,17 @@ test('a deleted line is no longer found', async () => {
   expect(await searchSaleIds('velvet')).toEqual([]);
 });
 
+test('a changed contact is found by the new name only', async () => {
+  const sale = await createTestSale(server, { contactName: 'Set amiri' });
+
+  await server.staffClient
+    .patch(`/sales/${sale.id}`)
+    .send({ contactName: 'Kostüm şefi' });
+
+  expect(await searchSaleIds('sefi')).toEqual([sale.id]);
+  expect(await searchSaleIds('amiri')).toEqual([]);
+});
+
 test('a renamed project is found by its new name only', async () => {
   const sale = await createTestSale(server, { projectName: 'Winter Tale' });
 
