@@ -76,6 +76,11 @@ async function saveRejectedWarehouse(page: Page): Promise<void> {
   );
 }
 
+async function takeNotePhoto(page: Page): Promise<void> {
+  await pressButton(page, /^(Camera|Kamera)$/);
+  await takePhoto(page);
+}
+
 const CAMERA = { isFixedHeight: true, interactions: { photo: takePhoto } };
 
 export const TAB_STACK_EXAMPLES: ScreenExamples<TabStackParams> = {
@@ -145,7 +150,11 @@ export const MODAL_EXAMPLES: ScreenExamples<ModalParams> = {
   ItemForm: { params: { full: ({ item }) => ({ itemId: item.id }) } },
   PricingForm: showSales('quote'),
   PaymentForm: TAB_STACK_EXAMPLES.InvoiceDetail,
-  SaleNoteForm: showSales('signed'),
+  SaleNoteForm: {
+    ...showSales('signed'),
+    isFixedHeight: true,
+    interactions: { camera: takeNotePhoto },
+  },
   Handover: {
     ...showSales('approved', 'signed'),
     interactions: { signing: page => pressButton(page, /^(Sign|İmzala)$/) },

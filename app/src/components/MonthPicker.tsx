@@ -12,6 +12,7 @@ import {
 
 import { useLanguage } from '../i18n/useFormatters';
 import {
+  MAX_CONTROL_FONT_SCALE,
   MIN_ROW_HEIGHT,
   MIN_TARGET_SIZE,
   RADIUS,
@@ -55,7 +56,11 @@ export function MonthPicker({
           style={styles.titleButton}
           onPress={() => setIsOpen(true)}
         >
-          <Text variant="headline" style={styles.title}>
+          <Text
+            variant="headline"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Icon name="menu-down" />

@@ -1,7 +1,13 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from '../theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -45,6 +51,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="detailStrong"
                 color={isSelected ? 'onAccent' : 'text'}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.label}
               >
                 {label}

@@ -95,7 +95,7 @@ test('an invoice for several sales shows on each of them offline, and is sent as
   await pressText('3 sales · Işık Film');
   await pressText(/^#3 · /);
   await screen.findByText('Quote total');
-  expect(screen.getByText(/^KLS-15 · /)).toBeOnTheScreen();
+  expect(screen.getByText('KLS-15')).toBeOnTheScreen();
   await setAirplaneMode(device, false);
   await expectInvoiceNumbers(sales, ['KLS-15', 'KLS-15', 'KLS-15']);
 });

@@ -14,7 +14,7 @@ test('the invoice row opens its PDF for a staff member', async () => {
   const device = await launchSignedIn(server, 'staff');
   await openSale('Winter Tale');
 
-  await pressText(/^INV-1 · /);
+  await pressText('INV-1');
 
   await waitFor(() =>
     expect(device.viewedFiles).toMatchObject([
@@ -28,7 +28,7 @@ test('the invoice row opens its form for a manager', async () => {
   await launchSignedIn(server, 'manager');
   await openSale('Winter Tale');
 
-  await pressText(/^INV-1 · /);
+  await pressText('INV-1');
 
   expect(await screen.findByDisplayValue('INV-1')).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ const tr: typeof en = {
   listPrice: 'Liste fiyatı',
   confidence: {
     likely: 'Güçlü eşleşme',
-    similar: 'Yalnızca benzer',
+    similar: 'Zayıf eşleşme',
     unmatched: 'Yakın eşleşme yok',
   },
 };

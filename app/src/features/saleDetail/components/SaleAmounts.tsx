@@ -5,6 +5,7 @@ import { buildFileName, type Invoice } from '@kulis/domain';
 import { Badge, ListRow, ListSection } from '@kulis/app/src/components';
 import { useVatLabel } from '@kulis/app/src/features/directory/hooks/useVatLabel';
 import type { DocumentOpener } from '@kulis/app/src/features/documents/hooks/useDocumentOpener';
+import { InvoiceNumber } from '@kulis/app/src/features/invoices/components/InvoiceNumber';
 import { hasInvoiceDetails } from '@kulis/app/src/features/invoices/invoiceLists';
 import { PricingRows } from '@kulis/app/src/features/salePricing/components/PricingRows';
 import type { LocalSale } from '@kulis/app/src/features/sales/localSale';
@@ -52,10 +53,11 @@ export function SaleAmounts({
       {invoice && (
         <ListRow
           title={t('saleDetail:invoice')}
-          subtitle={`${invoice.invoiceNo} · ${formatDate(invoice.invoiceDate)}`}
+          subtitle={formatDate(invoice.invoiceDate)}
           value={formatMoney(invoice.amount)}
           onPress={() => openInvoice(invoice)}
         >
+          <InvoiceNumber invoiceNo={invoice.invoiceNo} />
           {saleCount > 1 && (
             <Badge
               tone="violet"

@@ -98,7 +98,9 @@ function listColumns({
       row => returnPhotos[row.id]?.at(0)?.thumbnailPath ?? null,
     ),
     { header: labels.item, buildCell: row => buildItemCell(row, labels) },
-    buildNumberColumn(labels.sent, 22, row => String(row.saleLine.quantity)),
+    buildNumberColumn(labels.sent, COUNT_COLUMN_WIDTH, row =>
+      String(row.saleLine.quantity),
+    ),
     buildCountColumn(labels.damaged, row => row.damagedQty),
     buildCountColumn(labels.missing, row => row.missingQty),
     buildCountColumn(labels.outstanding, row => row.outstandingQty),
