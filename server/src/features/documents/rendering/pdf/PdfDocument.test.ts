@@ -7,8 +7,10 @@ import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
 
 import { PdfDocument } from './PdfDocument';
 
-// fontkit is an ES module, which jest cannot load, and these tests draw no text.
-jest.mock('fontkit', () => ({}));
+// PDFKit requires ES modules, which jest's module loader rejects, so Node's own loader is used.
+jest.mock('pdfkit', () =>
+  process.getBuiltinModule('node:module').createRequire(__filename)('pdfkit'),
+);
 
 const RED_FILL_OPERATION = '1 0 0 scn';
 
