@@ -46,6 +46,8 @@ interface CameraViewProps {
   isPaused?: boolean;
   /** Called for each captured or chosen photo. The shutter does not wait for it; a rejection is shown in an alert. */
   onPhoto: PhotoHandler;
+  /** photoImport settles once onPhoto has handled a captured photo or a whole gallery selection. */
+  onImportStart?(photoImport: Promise<unknown>): void;
   /** Adds a button beside the shutter, or in the header while the camera is unavailable. */
   onDone?(): void;
   onClose(): void;
@@ -63,6 +65,7 @@ export function CameraView({
   cover,
   isPaused = false,
   onPhoto,
+  onImportStart,
   onDone,
   onClose,
 }: CameraViewProps): ReactElement {
@@ -116,10 +119,21 @@ export function CameraView({
     const capture = cameraRef.current.capturePhoto();
     trackCapture(capture);
     capture
-      .then(temporaryUri =>
-        onPhoto(temporaryUri, { source: 'camera', addedAtMs }),
-      )
+      .then(temporaryUri => {
+        const photoImport = onPhoto(temporaryUri, {
+          source: 'camera',
+          addedAtMs,
+        });
+        onImportStart?.(photoImport);
+        return photoImport;
+      })
       .catch(showError);
+  }
+
+  function openGallery(): Promise<void> {
+    const photoImport = importFromGallery();
+    onImportStart?.(photoImport);
+    return photoImport;
   }
 
   const doneButton = onDone && (
@@ -165,7 +179,7 @@ export function CameraView({
               reason={hasFailed ? 'failed' : 'denied'}
               onRetry={() => setHasFailed(false)}
               isImporting={isImporting}
-              onChooseFromGallery={importFromGallery}
+              onChooseFromGallery={openGallery}
             />
           ) : (
             <View style={[styles.controls, { marginBottom: bottomInset }]}>
@@ -174,7 +188,7 @@ export function CameraView({
                   icon="image-multiple-outline"
                   label={t('camera.chooseFromGallery')}
                   disabled={isImporting}
-                  onPress={importFromGallery}
+                  onPress={openGallery}
                 />
               </View>
               <ShutterButton

@@ -1,5 +1,5 @@
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Modal } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 import {
   SafeAreaInsetsContext,
   SafeAreaProvider,
@@ -7,6 +7,7 @@ import {
 
 import { CameraView } from '../camera/CameraView';
 import type { PhotoHandler } from '../camera/photoOrigin';
+import { FileImportContext } from './useFileImportReport';
 
 interface CameraModalProps {
   title: string;
@@ -19,6 +20,15 @@ interface CameraModalProps {
 
 /** A full-screen camera that a field mounts. Its insets differ from those of the sheet below it. */
 export function CameraModal(props: CameraModalProps): ReactElement {
+  const changeImportCount = useContext(FileImportContext);
+
+  // Unlike useFileImportReport, this also counts an import that continues after the camera has closed.
+  function reportImport(photoImport: Promise<unknown>): void {
+    const reportEnd = (): void => changeImportCount?.(-1);
+    changeImportCount?.(1);
+    photoImport.then(reportEnd, reportEnd);
+  }
+
   return (
     <Modal
       animationType="fade"
@@ -29,7 +39,13 @@ export function CameraModal(props: CameraModalProps): ReactElement {
     >
       <SafeAreaProvider>
         <SafeAreaInsetsContext.Consumer>
-          {insets => <CameraView bottomInset={insets?.bottom} {...props} />}
+          {insets => (
+            <CameraView
+              bottomInset={insets?.bottom}
+              onImportStart={reportImport}
+              {...props}
+            />
+          )}
         </SafeAreaInsetsContext.Consumer>
       </SafeAreaProvider>
     </Modal>

@@ -2,8 +2,8 @@ import {
   type ReactElement,
   type ReactNode,
   useLayoutEffect,
+  useReducer,
   useRef,
-  useState,
 } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -54,12 +54,15 @@ export function FormLayout({
   children,
   ...frameProps
 }: FormLayoutProps): ReactElement {
-  const [isImportingFile, setIsImportingFile] = useState(false);
+  const [importCount, changeImportCount] = useReducer(
+    (count: number, countChange: number) => count + countChange,
+    0,
+  );
   const paddingBottom = useBottomInset() + SPACING.xl;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
-    <FormFrame {...frameProps} isImportingFile={isImportingFile}>
+    <FormFrame {...frameProps} isImportingFile={importCount > 0}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}
@@ -69,7 +72,7 @@ export function FormLayout({
       >
         {frameProps.isDraftRestored && <RestoredDraftNotice />}
         <FormScrollViewContext value={scrollViewRef}>
-          <FileImportContext value={setIsImportingFile}>
+          <FileImportContext value={changeImportCount}>
             {children}
           </FileImportContext>
         </FormScrollViewContext>

@@ -1,8 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createPhotoBytes } from '@kulis/dev/testing/media/mediaFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
 
-import { pressButton, pressText } from '../support/actions';
+import {
+  pressButton,
+  pressButtonWithoutWaiting,
+  pressText,
+} from '../support/actions';
 import { launchOfflineSale } from '../support/offlineSale';
 import { launchPhotoSale } from '../support/photoSale';
 import {
@@ -69,16 +74,59 @@ test.each(['Close', 'Done'])(
   },
 );
 
-test("Done right after the shutter keeps a note's photo", async () => {
-  const { device } = await launchOfflineSale(server);
-  await pressText('Add a note or photo');
-  await pressButton('Camera');
-  const resumeCaptures = suspendCaptures(device);
-  await pressButton('Take photo');
+describe("Done in a form's camera", () => {
+  let device;
 
-  await pressButton('Done');
-  await act(() => resumeCaptures());
+  /** Delays the calls of a device method until the returned function is called. */
+  function suspendMethod(service, methodName) {
+    const callMethod = service[methodName].bind(service);
+    let resumeCalls;
+    const resumption = new Promise(resolve => {
+      resumeCalls = resolve;
+    });
+    service[methodName] = (...parameters) =>
+      resumption.then(() => callMethod(...parameters));
+    return resumeCalls;
+  }
 
-  await waitFor(() => expect(device.camera.previewState).toBeNull());
-  expect(await screen.findByLabelText('Remove photo')).toBeOnTheScreen();
+  async function finishCamera() {
+    await pressButton('Done');
+    await waitFor(() => expect(device.camera.previewState).toBeNull());
+  }
+
+  beforeEach(async () => {
+    ({ device } = await launchOfflineSale(server));
+    await pressText('Add a note or photo');
+    await pressButton('Camera');
+  });
+
+  test('keeps a photo that is still being taken', async () => {
+    const resumeCaptures = suspendCaptures(device);
+    await pressButton('Take photo');
+
+    await pressButton('Done');
+    await act(() => resumeCaptures());
+
+    await waitFor(() => expect(device.camera.previewState).toBeNull());
+    expect(await screen.findByLabelText('Remove photo')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Take photo', 'fileStore', 'importFile'],
+    ['Choose from gallery', 'gallery', 'pickPhotos'],
+  ])(
+    'after %s disables Save until the photo is imported',
+    async (buttonName, serviceName, methodName) => {
+      device.gallerySelection = [await createPhotoBytes()];
+      const resumeImport = suspendMethod(device[serviceName], methodName);
+      await pressButtonWithoutWaiting(buttonName);
+
+      await finishCamera();
+
+      expect(screen.getByLabelText('Save')).toBeDisabled();
+      await act(() => resumeImport());
+      await waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled());
+      expect(screen.getByLabelText('Remove photo')).toBeOnTheScreen();
+    },
+  );
 });
