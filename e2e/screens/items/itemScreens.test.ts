@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestSale } from '@kulis/dev/testing/sales/saleFactories';
 import { setUpTestServer } from '@kulis/dev/testing/server/testServer';
@@ -126,7 +126,7 @@ test('a removed photo leaves the item', async () => {
   await pressAlertButton(device, 'Remove');
 
   await expectServerItems(server, '/items', [{ coverPhotoKey: null }]);
-  expect(screen.queryByTestId('photo')).toBeNull();
+  await waitFor(() => expect(screen.queryAllByTestId('photo').length).toBe(0));
 });
 
 test("an offline count does not override a colleague's without a question", async () => {

@@ -105,10 +105,11 @@ test('with a VAT rate, Summary says "excl. VAT" once', async () => {
 });
 
 test('the profile reopens with the VAT rate that another phone has just saved', async () => {
-  await launchOnProfile();
+  const device = await launchOnProfile();
   await typeText('VAT rate (%)', '20');
   await saveForm();
   await expectServerProfile({ vatRate: '20.00' });
+  await device.network.waitUntilIdle();
   await server.managerClient
     .patch('/company-profile')
     .send({ vatRate: '10' })

@@ -33,4 +33,6 @@ export async function saveLineQuantity(itemName: string, quantity: string) {
 export async function reconnectAndOpenFailures(device: FakeDevice) {
   await setAirplaneMode(device, false);
   await pressText(/^\d+ changes? not saved$/);
+  // A rejection makes the phone fetch the record, which decides what the offered actions do.
+  await device.network.waitUntilIdle();
 }
