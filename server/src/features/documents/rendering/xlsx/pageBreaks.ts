@@ -12,27 +12,27 @@ function sumRowHeights(rows: Row[]): number {
 }
 
 /**
- * Returns those of blockRowNumbers that start a printed page. A block extends to the start of the next, and is
+ * Returns those of blockStartRowNumbers that start a printed page. A block extends to the start of the next, and is
  * split only if it is taller than a page. Row numbers are 1-based.
  */
-export function listPageRowNumbers(
+export function calculatePageStartRowNumbers(
   rows: Row[],
-  blockRowNumbers: number[],
+  blockStartRowNumbers: number[],
   headerRowNumber: number,
 ): number[] {
   const headerHeight = sumRowHeights([rows[headerRowNumber - 1]]);
-  const rowIndexes = blockRowNumbers.map(rowNumber => rowNumber - 1);
-  const pageRowNumbers: number[] = [];
+  const rowIndexes = blockStartRowNumbers.map(rowNumber => rowNumber - 1);
+  const pageStartRowNumbers: number[] = [];
   let usedHeight = sumRowHeights(rows.slice(0, rowIndexes[0]));
   for (const [blockIndex, rowIndex] of rowIndexes.entries()) {
     const blockHeight = sumRowHeights(
       rows.slice(rowIndex, rowIndexes[blockIndex + 1]),
     );
     if (usedHeight + blockHeight > PAGE_HEIGHT) {
-      pageRowNumbers.push(rowIndex + 1);
+      pageStartRowNumbers.push(rowIndex + 1);
       usedHeight = headerHeight;
     }
     usedHeight += blockHeight;
   }
-  return pageRowNumbers;
+  return pageStartRowNumbers;
 }

@@ -150,7 +150,7 @@ interface QuoteTable {
   rows: Row[];
   images: SheetImage[];
   /** The first row of each line, which is its group's heading if it opens the group. */
-  blockRowNumbers: number[];
+  blockStartRowNumbers: number[];
 }
 
 export function buildQuoteTable(
@@ -161,18 +161,18 @@ export function buildQuoteTable(
   const groups = listRowGroups(data.lines, labels);
   const rows = [buildHeaderRow(labels)];
   const images: SheetImage[] = [];
-  const blockRowNumbers: number[] = [];
+  const blockStartRowNumbers: number[] = [];
   const getNextRowNumber = (): number => headerRowNumber + rows.length;
 
   for (const { heading, rows: lines } of groups) {
-    blockRowNumbers.push(getNextRowNumber());
+    blockStartRowNumbers.push(getNextRowNumber());
     if (heading) {
       rows.push(buildHeadingRow(heading));
     }
     const firstRowNumber = getNextRowNumber();
     for (const line of lines) {
       if (line !== lines[0]) {
-        blockRowNumbers.push(getNextRowNumber());
+        blockStartRowNumbers.push(getNextRowNumber());
       }
       images.push(...listPhotoImages(line, getNextRowNumber()));
       rows.push(buildLineRow(line, getNextRowNumber(), labels));
@@ -194,5 +194,5 @@ export function buildQuoteTable(
     rows.push([]);
   }
   rows.push(...buildTotalRows(data, sumFormula, getNextRowNumber()));
-  return { rows, images, blockRowNumbers };
+  return { rows, images, blockStartRowNumbers };
 }

@@ -8,7 +8,7 @@ import {
   listPaymentBlocks,
 } from '../quoteText';
 import { buildLetterhead, buildTextRows, listBlockCells } from './letterhead';
-import { listPageRowNumbers } from './pageBreaks';
+import { calculatePageStartRowNumbers } from './pageBreaks';
 import { buildQuoteTable, COLUMN_WIDTHS } from './quoteTable';
 import { writeXlsx } from './xlsxFile';
 
@@ -58,9 +58,9 @@ export async function renderQuoteXlsx(data: QuoteData): Promise<Uint8Array> {
         columnWidths: COLUMN_WIDTHS,
         images: [...letterhead.images, ...table.images],
         headerRowNumber,
-        pageRowNumbers: listPageRowNumbers(
+        pageStartRowNumbers: calculatePageStartRowNumbers(
           rows,
-          [...table.blockRowNumbers, closingRowNumber],
+          [...table.blockStartRowNumbers, closingRowNumber],
           headerRowNumber,
         ),
         pageOrientation: 'portrait',

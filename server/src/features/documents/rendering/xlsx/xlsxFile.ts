@@ -32,12 +32,12 @@ export interface Worksheet extends Pick<
   /** The 1-based row that is repeated on every printed page. */
   headerRowNumber: number;
   /** The 1-based rows that start a new printed page. */
-  pageRowNumbers?: number[];
+  pageStartRowNumbers?: number[];
   pageOrientation: 'portrait' | 'landscape';
 }
 
-function buildRowBreaks(pageRowNumbers: number[]): string {
-  const breaks = pageRowNumbers.map(
+function buildRowBreaks(pageStartRowNumbers: number[]): string {
+  const breaks = pageStartRowNumbers.map(
     rowNumber =>
       `<brk id="${rowNumber - 1}" max="${LAST_COLUMN_INDEX}" man="1"/>`,
   );
@@ -50,8 +50,8 @@ function insertPageSetup(sheetXml: string, sheet: Worksheet): string {
     '<pageMargins left="0.6" right="0.6" top="0.6" bottom="0.8" header="0.3" footer="0.4"/>',
     `<pageSetup paperSize="${A4_PAPER_SIZE}" orientation="${sheet.pageOrientation}" fitToWidth="1" fitToHeight="0"/>`,
   ];
-  if (sheet.pageRowNumbers?.length) {
-    elements.push(buildRowBreaks(sheet.pageRowNumbers));
+  if (sheet.pageStartRowNumbers?.length) {
+    elements.push(buildRowBreaks(sheet.pageStartRowNumbers));
   }
   return elements.reduce(
     (xml, element) =>
