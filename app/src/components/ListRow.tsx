@@ -140,6 +140,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
   },
   chevron: { marginHorizontal: -6 },
-  // Lies in the row's padding.
+  // The negative margin moves the chevron into the row's horizontal padding.
   compactChevron: { marginHorizontal: -14 },
 });

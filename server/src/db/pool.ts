@@ -8,7 +8,7 @@ import type { Logger } from 'pino';
 export type Database = Pool | PoolClient;
 
 export const POOL_SIZE = 24;
-/** pg closes the others after 10 idle seconds, and a new connection must prepare every statement again. */
+/** pg closes connections beyond this count after 10 idle seconds, and a new connection must prepare every statement again. */
 const WARM_CONNECTION_COUNT = 4;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** The app's request timeout: no phone waits for a later result. Includes the time spent waiting for locks. */

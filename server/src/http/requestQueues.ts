@@ -15,7 +15,7 @@ export interface RequestQueues {
   uploads: RequestQueue;
   /** Each download holds its file in memory. Thumbnails are too small to count. */
   downloads: RequestQueue;
-  /** Uploads also start inference, so a second decode would take the processor from other requests. */
+  /** Uploads also start inference, so a second decode would compete with other requests for CPU time. */
   photoDecodes: RequestQueue;
   /** Decoding one progressive 50-megapixel JPEG takes up to 400 MB. */
   largePhotoDecodes: RequestQueue;

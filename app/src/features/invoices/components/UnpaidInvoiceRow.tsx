@@ -24,6 +24,7 @@ export function UnpaidInvoiceRow({
       isEmphasized
       title={formatProjectNames(invoice.sales)}
       value={formatMoney(invoice.unpaidAmount)}
+      // With a null subtitle, title wraps and value stays beside it.
       subtitle={null}
       onPress={() =>
         navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })

@@ -4,7 +4,7 @@ import { readThumbnail } from '../imageFiles';
 
 type Thumbnail = PDFKit.Mixins.ImageSrc | null;
 
-/** Adds the state that saves repeated work in a long table. */
+/** Caches the opened thumbnails and each page's fill colour. */
 export class PdfDocument extends PDFKitDocument {
   private readonly thumbnailsByPath = new Map<string, Thumbnail>();
   private readonly fillColorsByPage = new Map<PDFKit.PDFPage, string>();
@@ -20,7 +20,7 @@ export class PdfDocument extends PDFKitDocument {
     return thumbnail;
   }
 
-  /** Writes color only when it differs from the page's last one, so it must not be set between save and restore. */
+  /** Skips a color that the page already has. Do not call it between save and restore: restore does not update the cache. */
   override fillColor(color: string): this {
     if (this.fillColorsByPage.get(this.page) !== color) {
       this.fillColorsByPage.set(this.page, color);

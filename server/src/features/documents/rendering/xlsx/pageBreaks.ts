@@ -1,6 +1,6 @@
 import type { CellObject, Row } from 'write-excel-file/node';
 
-/** In points: the 741 between the margins of portrait A4, before the quote is scaled to at most 94% to fit the width. */
+/** In unscaled points. Portrait A4 has 741 points between its margins, and fitToWidth scales the quote to at most 94%. */
 const PAGE_HEIGHT = 785;
 const EMPTY_ROW_HEIGHT = 15;
 
